@@ -1,0 +1,26 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Text limits count characters as people see them in a field: one code point each. */
+export const LIMITS = {
+  displayName: 60,
+  passwordMin: 8,
+  passwordMax: 256,
+  notes: 2000,
+  customTagLength: 30,
+  customTagsPerLook: 10,
+  pieceNameLength: 40,
+  piecesPerLook: 12,
+  priceCents: 2_000_000_000,
+  bio: 600,
+  specialtyLength: 30,
+  specialties: 8,
+  messageText: 4000,
+  looksPerAccount: 20_000,
+  importPhotos: 100,
+  page: 1000,
+  photoEdge: 1600,
+  photoBytes: 2_000_000,
+  uploadBytes: 12 * MEGABYTE,
+  uploadPixels: 64_000_000,
+  jsonBytes: 256 * 1024,
+} as const;

@@ -1,0 +1,51 @@
+import type { Look } from '../api/looks';
+import type { StylingService } from '../api/services';
+import {
+  DAYS_READABLE_AFTER_CLOSE,
+  daysAfter,
+  serviceAt,
+  serviceDeadline,
+  type ServiceStatus,
+  type ServiceTimeline,
+} from './service-steps';
+
+/** What a service lets its stylist do. Each level includes the ones before it. */
+export const ACCESS_LEVELS = ['none', 'introduce', 'read', 'discuss', 'style'] as const;
+export type AccessLevel = (typeof ACCESS_LEVELS)[number];
+
+const LEVEL_BY_STATUS: Record<ServiceStatus, AccessLevel> = {
+  requested: 'introduce',
+  accepted: 'discuss',
+  in_progress: 'style',
+  delivered: 'discuss',
+  closed: 'read',
+  declined: 'none',
+};
+
+/** When reading ends, once that is known: from delivery or from the close. */
+export function accessEndsAt(service: ServiceTimeline): string | null {
+  const { status } = service;
+  const closesAt =
+    status === 'closed' ? service.endedAt : status === 'delivered' && serviceDeadline(service);
+  return closesAt ? daysAfter(closesAt, DAYS_READABLE_AFTER_CLOSE) : null;
+}
+
+export function accessLevel(service: ServiceTimeline, now: Date): AccessLevel {
+  const endsAt = accessEndsAt(service);
+  if (endsAt && endsAt <= now.toISOString()) return 'none';
+  return LEVEL_BY_STATUS[serviceAt(service, now).status];
+}
+
+export const allows = (level: AccessLevel, needed: AccessLevel): boolean =>
+  ACCESS_LEVELS.indexOf(level) >= ACCESS_LEVELS.indexOf(needed);
+
+export const stylistMayEdit = (
+  look: Pick<Look, 'serviceId'>,
+  service: Pick<StylingService, 'id' | 'status'>,
+): boolean => LEVEL_BY_STATUS[service.status] === 'style' && look.serviceId === service.id;
+
+/** A Look that the client has worn or loved is theirs: its stylist can no longer delete it. */
+export const clientHasAdopted = (look: Pick<Look, 'wearCount' | 'favourite'>): boolean =>
+  look.wearCount > 0 || look.favourite;
+
+export const lacksStylistNotes = (notes: string): boolean => notes.trim() === '';
