@@ -1,0 +1,77 @@
+// Plain JavaScript on Node's own modules: this runs before anything is installed.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const WEB_BUILD = join(ROOT, 'mobile/dist/web');
+
+const NOT_WEB_SOURCE = /^(node_modules|dist|build|ios|android|test|\..*)$|\.(test\.|tsbuildinfo)/;
+
+/** Runs a set-up step. All it prints goes to stderr, so a command's own output stays clean. */
+export function setUp(description, command, args) {
+  console.error(`${description}...`);
+  const { status } = spawnSync(command, args, { cwd: ROOT, stdio: ['ignore', 2, 2] });
+  if (status === 0) return;
+  console.error(`${description} failed: ${command} ${args.join(' ')}`);
+  process.exit(status ?? 1);
+}
+
+const packagesIn = lockfile => JSON.parse(readFileSync(lockfile, 'utf8')).packages;
+
+/** Compares versions with npm's own record, because file times change with every checkout. */
+export function matchesLockfile(folder) {
+  const record = join(folder, 'node_modules/.package-lock.json');
+  if (!existsSync(record)) return false;
+  const installed = packagesIn(record);
+  return Object.entries(packagesIn(join(folder, 'package-lock.json')))
+    .filter(([path]) => path.includes('node_modules/'))
+    .every(([path, { version, optional }]) =>
+      installed[path] ? installed[path].version === version : optional,
+    );
+}
+
+/** False after a change of Node version, or an install that skipped build scripts. */
+const sqliteLoads = () =>
+  spawnSync(process.execPath, ['-e', "require('better-sqlite3')(':memory:')"], {
+    cwd: join(ROOT, 'server'),
+  }).status === 0;
+
+export function ensureInstalled() {
+  if (!matchesLockfile(ROOT)) {
+    setUp('Installing packages (a few minutes, once)', 'npm', ['ci', '--include=dev']);
+  }
+  if (!sqliteLoads()) {
+    setUp('Building SQLite', 'npm', ['rebuild', 'better-sqlite3', '--ignore-scripts=false']);
+  }
+}
+
+/** A folder's own time counts too: it is what shows that a file was deleted. */
+function lastChange(path) {
+  const stats = statSync(path);
+  return stats.isDirectory() ? Math.max(stats.mtimeMs, lastChangeWithin(path)) : stats.mtimeMs;
+}
+
+const lastChangeWithin = folder =>
+  Math.max(
+    ...readdirSync(folder)
+      .filter(name => !NOT_WEB_SOURCE.test(name))
+      .map(name => lastChange(join(folder, name))),
+  );
+
+export function webBuildIsCurrent(folder) {
+  const page = statSync(join(folder, 'mobile/dist/web/index.html'), { throwIfNoEntry: false });
+  const sourcesChanged = Math.max(
+    lastChangeWithin(join(folder, 'mobile')),
+    lastChange(join(folder, 'core/src')),
+    lastChange(join(folder, 'package-lock.json')),
+  );
+  return page !== undefined && page.mtimeMs >= sourcesChanged;
+}
+
+export function ensureWebBuild() {
+  if (!webBuildIsCurrent(ROOT)) {
+    setUp('Building the browser app', 'npm', ['run', '--silent', 'build']);
+  }
+}
