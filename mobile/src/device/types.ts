@@ -36,3 +36,42 @@ export interface SyncDevice {
   newId(): string;
   now(): Date;
 }
+
+export type PhotoSource = 'selfie' | 'flatlay' | 'library';
+
+export interface PickRequest {
+  source: PhotoSource;
+  /** The most photos to take from the library. A camera gives one. */
+  limit: number;
+}
+
+/** A temporary file of any format and size. Show and keep only what `preparePhoto` makes of it. */
+export interface PickedPhoto {
+  uri: string;
+  name: string;
+  /** In pixels, where the picker tells. */
+  size?: PhotoSize;
+}
+
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+/** A temporary JPEG that is fit to upload. */
+export interface PreparedPhoto {
+  uri: string;
+}
+
+export type PickOutcome =
+  /** `leftOut` counts the photos picked beyond the limit. */
+  | { status: 'picked'; photos: [PickedPhoto, ...PickedPhoto[]]; leftOut: number }
+  /** iOS reports a denied camera as a cancelled capture, so `mayBeDenied` calls for a hint. */
+  | { status: 'cancelled'; mayBeDenied: boolean }
+  | { status: 'denied' }
+  | { status: 'unavailable' }
+  | { status: 'failed'; message: string };
+
+export interface EncodedPhoto extends PreparedPhoto {
+  bytes: number;
+}

@@ -1,0 +1,70 @@
+import BlobUtil from 'react-native-blob-util';
+import { toFilePath, toFileUri } from './file-uris';
+import { newId } from './ids';
+import { assertImageAnswer, DOWNLOAD_TIMEOUT_MS } from './photo-download';
+import type { DownloadRequest, PhotoFolder } from './types';
+
+const { fs } = BlobUtil;
+
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
+}
+
+async function ensureDirectory(path: string): Promise<void> {
+  await fs.mkdir(path).catch(async (error: unknown) => {
+    // `mkdir` also rejects when the directory is there already.
+    if (!(await fs.isDir(path))) throw error;
+  });
+}
+
+async function downloadTo(path: string, { url, headers }: DownloadRequest): Promise<void> {
+  const request = BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS });
+  const answer = (await request.fetch('GET', url, headers)).info();
+  const contentType = Object.entries<string>(answer.headers).find(
+    ([header]) => header.toLowerCase() === 'content-type',
+  );
+  assertImageAnswer(answer.status, contentType?.[1]);
+}
+
+export function openFolder(folderName: string): PhotoFolder {
+  // iOS moves the app's container on update, so paths are built afresh and never stored.
+  const directory = `${fs.dirs.DocumentDir}/photos/${folderName}`;
+  const pathOf = (name: string) => `${directory}/${name}`;
+
+  /** Fills a file in the cache, where the OS sweeps what a crash leaves, then moves it in. */
+  async function write(name: string, fill: (path: string) => Promise<unknown>): Promise<void> {
+    const partial = `${fs.dirs.CacheDir}/${newId()}.part`;
+    try {
+      await fill(partial);
+      await ensureDirectory(directory);
+      // iOS refuses to move onto an existing file.
+      await removePath(pathOf(name));
+      await fs.mv(partial, pathOf(name));
+    } catch (error) {
+      await removePath(partial);
+      throw error;
+    }
+  }
+
+  async function uri(name: string): Promise<string | null> {
+    return (await fs.exists(pathOf(name))) ? toFileUri(pathOf(name)) : null;
+  }
+
+  return {
+    list: async () => ((await fs.exists(directory)) ? fs.ls(directory) : []),
+    has: name => fs.exists(pathOf(name)),
+    keep: (name, sourceUri) => write(name, path => fs.cp(toFilePath(sourceUri), path)),
+    download: (name, request) => write(name, path => downloadTo(path, request)),
+    uri,
+    async uploadForm(name) {
+      const fileUri = await uri(name);
+      if (!fileUri) return null;
+      const form = new FormData();
+      // React Native's FormData takes a description of a file where the browser's takes a Blob.
+      form.append('file', { uri: fileUri, name: 'photo.jpg', type: 'image/jpeg' } as never);
+      return form;
+    },
+    remove: name => removePath(pathOf(name)),
+    clear: () => removePath(directory),
+  };
+}

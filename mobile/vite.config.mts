@@ -1,0 +1,49 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { interFamilies } from './web/plugins/inter-families.mts';
+import { precompress } from './web/plugins/precompress.mts';
+import { worklets } from './web/plugins/worklets.mts';
+
+const reactNativeWeb = path.dirname(
+  createRequire(import.meta.url).resolve('react-native-web/package.json'),
+);
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// React Native libraries publish JSX in `.js` files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => {
+  const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
+  return {
+    root: import.meta.dirname,
+    plugins: [worklets(), interFamilies(), precompress()],
+    define,
+    resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
+    optimizeDeps: {
+      entries: ['index.html'],
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions },
+        transform: { define },
+        plugins: [worklets()],
+      },
+    },
+    server: {
+      host: '127.0.0.1',
+      proxy: {
+        '/api': { target: process.env.LOOKBOOK_SERVER ?? 'http://127.0.0.1:4000', ws: true },
+      },
+    },
+    build: {
+      outDir: 'dist/web',
+      assetsInlineLimit: 0,
+      reportCompressedSize: false,
+      // The HEIC decoder, which loads only when a HEIC photo is picked.
+      chunkSizeWarningLimit: 3200,
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
+    },
+  };
+});
