@@ -3,7 +3,7 @@ import type { WearEntry } from '../api/wears';
 import { compareText } from '../text';
 
 /** A Look with its whole history, newest first and one entry a day. Insights start from these. */
-export interface WornLook<Wear extends WearEntry = WearEntry> extends Look {
+export interface WornLook<Wear extends WearEntry = WearEntry> extends Omit<Look, 'imageKey'> {
   wears: readonly Wear[];
 }
 

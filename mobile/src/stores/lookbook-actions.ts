@@ -1,0 +1,13 @@
+import type { Editor } from '../sync/editor';
+import { session } from './session';
+
+export type { LookDraft, LookEdit } from '../sync/editor';
+
+/**
+ * Every change to a lookbook, online or not: `edits().logWear(lookId, today)`. A call resolves once
+ * the change is stored and shown, and rejects only when the device cannot store it.
+ */
+export const edits = (): Editor => session().replica.editor;
+
+/** For pull-to-refresh and Retry. */
+export const syncNow = (): Promise<void> => session().replica.sync();

@@ -1,0 +1,31 @@
+import type { ImageSize } from '@lookbook/core/api/images';
+import { useEffect, useState } from 'react';
+import type { PhotoRef } from '../sync/lookbook-view';
+import { session } from './session';
+import { useIsOffline } from './sync-status';
+
+const photoKey = (photo: PhotoRef) =>
+  'uri' in photo ? photo.uri : 'file' in photo ? photo.file : photo.imageKey;
+
+/** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */
+export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | undefined {
+  const key = `${size} ${photoKey(photo)}`;
+  const [found, setFound] = useState<{ key: string; uri: string | null }>();
+  // A download that failed is tried again when the server is back.
+  const offline = useIsOffline();
+
+  useEffect(() => {
+    let wanted = true;
+    const find = async () => session().replica.photos.uri(photo, size);
+    void find()
+      .catch(() => null)
+      .then(uri => wanted && setFound({ key, uri }));
+    return () => {
+      wanted = false;
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for `photo` and `size`
+  }, [key, offline]);
+
+  // A recycled tile must not show the photo of the Look that it held before.
+  return found?.key === key ? found.uri : undefined;
+}

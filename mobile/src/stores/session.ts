@@ -1,0 +1,75 @@
+import type { User } from '@lookbook/core/api/accounts';
+import { watchConnectivity, watchForeground } from '../device/connectivity';
+import { openFolder } from '../device/folders';
+import { newId } from '../device/ids';
+import { openStorage } from '../device/storage';
+import type { SyncDevice } from '../device/types';
+import { activateConnection, apiUrl, connect, type Credentials } from '../services/http';
+import { LiveSocket, type SocketEvent } from '../services/socket';
+import { AccountSpace } from '../sync/account-space';
+import { Replica } from '../sync/replica';
+import { NO_REPLICA, useReplicaState } from './replica-state';
+import { announceServerEvent } from './server-events';
+
+const device: SyncDevice = { openStorage, openFolder, newId, now: () => new Date() };
+
+/** Everything that runs while someone is signed in. */
+export interface Session {
+  replica: Replica;
+  socket: LiveSocket;
+  space: AccountSpace;
+}
+
+let running: { session: Session; stopWatching: (() => void)[] } | null = null;
+
+export function session(): Session {
+  if (!running) throw new Error('Nobody is signed in.');
+  return running.session;
+}
+
+function syncOn(event: SocketEvent, replica: Replica): void {
+  if (event.type === 'lookbook_changed') void replica.sync([event.ownerId]);
+  // Changes may have been missed before `ready`, and a service's end also ends access.
+  if (event.type === 'ready' || event.type === 'services_changed') void replica.sync();
+}
+
+export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
+  const connection = connect(serverUrl, credentials);
+  const space = new AccountSpace(device, serverUrl, user.id);
+  const onChange = useReplicaState.setState;
+  const replica = await Replica.open({ user, device, space, connection, onChange });
+  const socket = new LiveSocket(serverUrl, credentials.token, event => {
+    syncOn(event, replica);
+    announceServerEvent(event);
+  });
+  const resume = () => {
+    socket.reconnect();
+    void replica.sync();
+  };
+
+  let wasOnline = true;
+  const stopWatching = [
+    watchForeground(resume),
+    watchConnectivity(apiUrl(serverUrl, '/health'), online => {
+      if (online && !wasOnline) resume();
+      // A failed attempt is what tells screens that the server is out of reach.
+      else if (!online) void replica.sync();
+      wasOnline = online;
+    }),
+  ];
+  activateConnection(connection);
+  running = { session: { replica, socket, space }, stopWatching };
+  resume();
+}
+
+/** Resolves with the session that ran, once it has stopped sending and storing. */
+export async function closeSession(): Promise<Session | null> {
+  if (!running) return null;
+  const { session: ended, stopWatching } = running;
+  running = null;
+  for (const stop of stopWatching) stop();
+  ended.socket.close();
+  await ended.replica.close();
+  useReplicaState.setState(NO_REPLICA);
+  return ended;
+}

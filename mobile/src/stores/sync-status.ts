@@ -1,0 +1,22 @@
+import { useShallow } from 'zustand/react/shallow';
+import { UnreachableError } from '../services/api-error';
+import { sendable } from '../sync/writes';
+import { useReplicaState } from './replica-state';
+
+export const useIsOffline = (): boolean =>
+  useReplicaState(state => state.failure instanceof UnreachableError);
+
+export const useSyncStatus = () =>
+  useReplicaState(
+    useShallow(({ writes, failure, unreadableWrites }) => {
+      const waiting = sendable(writes);
+      return {
+        /** Everything that signing out would lose. */
+        unsent: writes.length + unreadableWrites,
+        waiting: waiting.length,
+        waitingPhotos: waiting.filter(write => write.type === 'addLook').length,
+        needAttention: writes.filter(write => write.problem).length + unreadableWrites,
+        failure,
+      };
+    }),
+  );

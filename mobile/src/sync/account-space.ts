@@ -1,0 +1,77 @@
+import type { KeyValueStorage, PhotoFolder, SyncDevice } from '../device/types';
+import type { PhotoFolders } from './photo-store';
+
+const openOnce = <Place>(open: (name: string) => Place) => {
+  const opened = new Map<string, Place>();
+  return (name: string): Place => {
+    const place = opened.get(name) ?? open(name);
+    opened.set(name, place);
+    return place;
+  };
+};
+
+/** Every place where the device keeps something for one user of one server. */
+export class AccountSpace {
+  private readonly storage: (name: string) => KeyValueStorage;
+  private readonly folder: (name: string) => PhotoFolder;
+
+  constructor(
+    device: SyncDevice,
+    serverUrl: string,
+    private readonly userId: string,
+  ) {
+    const prefix = `${serverUrl.replace(/[^a-z0-9]+/gi, '-').slice(-80)}.${userId}`;
+    this.storage = openOnce(name => device.openStorage(`${prefix}.${name}`));
+    this.folder = openOnce(name => device.openFolder(`${prefix}.${name}`));
+  }
+
+  get queue(): KeyValueStorage {
+    return this.storage('queue');
+  }
+
+  /** What the user has begun and not yet saved. */
+  get drafts(): KeyValueStorage {
+    return this.storage('drafts');
+  }
+
+  get draftPhotos(): PhotoFolder {
+    return this.folder('drafts');
+  }
+
+  /** Small things to remember, such as a stylist's last visit. Nothing here is irreplaceable. */
+  get preferences(): KeyValueStorage {
+    return this.storage('preferences');
+  }
+
+  /** A stylist's saved client lookbooks, each with the time at which it must go. */
+  get clientDeadlines(): KeyValueStorage {
+    return this.storage('clients');
+  }
+
+  get photoFolders(): PhotoFolders {
+    return {
+      outbox: this.folder('outbox'),
+      thumbnails: this.folder('thumbnails'),
+      recent: this.folder('recent'),
+    };
+  }
+
+  copyOf(ownerId: string): KeyValueStorage {
+    return this.storage(`copy.${ownerId}`);
+  }
+
+  /** Removes what the server can supply again. */
+  async clearCopies(): Promise<void> {
+    const { thumbnails, recent } = this.photoFolders;
+    const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
+    const places = [...ownerIds.map(id => this.copyOf(id)), thumbnails, recent, this.preferences];
+    await Promise.all(places.map(place => place.clear()));
+    await this.clientDeadlines.clear();
+  }
+
+  async clearAll(): Promise<void> {
+    await this.clearCopies();
+    const places = [this.queue, this.photoFolders.outbox, this.drafts, this.draftPhotos];
+    await Promise.all(places.map(place => place.clear()));
+  }
+}

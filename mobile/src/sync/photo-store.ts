@@ -1,0 +1,136 @@
+import type { ImageSize } from '@lookbook/core/api/images';
+import type { DownloadRequest, PhotoFolder } from '../device/types';
+import { imagePath } from '../services/images';
+import type { PhotoRef, StoredPhoto } from './lookbook-view';
+
+const RECENT_FILES = 200;
+const PARALLEL_PREFETCHES = 3;
+
+export interface PhotoFolders {
+  /** Photos that wait for their upload. */
+  outbox: PhotoFolder;
+  /** A thumbnail of every saved Look, so that the whole lookbook shows offline. */
+  thumbnails: PhotoFolder;
+  /** Full photos and attachments, bounded in number. */
+  recent: PhotoFolder;
+}
+
+const fileName = ({ ownerId, imageKey }: StoredPhoto) => `${ownerId}.${imageKey}.jpg`;
+const belongsTo = (ownerId: string, name: string) => name.startsWith(`${ownerId}.`);
+
+/** Photos as files on the device. Each is downloaded once, when it is first needed. */
+export class PhotoStore {
+  private readonly downloads = new Map<string, Promise<void>>();
+  private readonly prefetching = new Map<string, symbol>();
+  private readonly forgotten = new Set<string>();
+  private recentNames?: Promise<Set<string>>;
+  private closed = false;
+
+  constructor(
+    private readonly folders: PhotoFolders,
+    private readonly request: (path: string) => DownloadRequest,
+  ) {}
+
+  /** An address to show: that size if it can be had, or else whatever the device has. */
+  async uri(photo: PhotoRef, size: ImageSize): Promise<string | null> {
+    if ('uri' in photo) return photo.uri;
+    if ('file' in photo) return this.folders.outbox.uri(photo.file);
+    const folder = this.folderFor(size);
+    const name = fileName(photo);
+    const saved = await folder.uri(name);
+    if (!saved) await this.download(photo, size).catch(() => {});
+    const uri = saved ?? (await folder.uri(name));
+    if (uri && size === 'full') await this.markRecent(name);
+    return uri ?? this.savedUri(photo);
+  }
+
+  /** The best copy that is on the device already. */
+  async savedUri(photo: StoredPhoto): Promise<string | null> {
+    const name = fileName(photo);
+    return (await this.folders.recent.uri(name)) ?? this.folders.thumbnails.uri(name);
+  }
+
+  /** Keeps an uploaded photo under its key, so that it need not be downloaded again. */
+  async keepUploaded(file: string, photo: StoredPhoto): Promise<void> {
+    const uri = await this.folders.outbox.uri(file);
+    if (!uri) return;
+    await this.folders.recent.keep(fileName(photo), uri);
+    await this.markRecent(fileName(photo));
+    await this.download(photo, 'thumb');
+  }
+
+  /** Downloads the missing thumbnails of a lookbook, in order, until a later call takes over. */
+  async prefetch(ownerId: string, photos: readonly StoredPhoto[]): Promise<void> {
+    const run = Symbol();
+    this.prefetching.set(ownerId, run);
+    const saved = new Set(await this.folders.thumbnails.list());
+    const missing = photos.filter(photo => !saved.has(fileName(photo))).reverse();
+    const work = async () => {
+      for (let photo; this.prefetching.get(ownerId) === run && (photo = missing.pop());) {
+        if (await this.folders.thumbnails.has(fileName(photo))) continue;
+        // One failure ends one worker: a single bad image stops nothing, and being offline does.
+        await this.download(photo, 'thumb');
+      }
+    };
+    await Promise.allSettled(Array.from({ length: PARALLEL_PREFETCHES }, work));
+  }
+
+  async remove(photos: readonly StoredPhoto[]): Promise<void> {
+    for (const name of photos.map(fileName)) await this.removeFile(name);
+  }
+
+  /** Removes every photo of that owner, also those whose download is still under way. */
+  async forget(ownerId: string): Promise<void> {
+    this.forgotten.add(ownerId);
+    this.prefetching.delete(ownerId);
+    const names = [
+      ...(await this.folders.thumbnails.list()),
+      ...(await this.folders.recent.list()),
+    ];
+    for (const name of names) if (belongsTo(ownerId, name)) await this.removeFile(name);
+  }
+
+  admit(ownerId: string): void {
+    this.forgotten.delete(ownerId);
+  }
+
+  close(): void {
+    this.closed = true;
+    this.prefetching.clear();
+  }
+
+  private download(photo: StoredPhoto, size: ImageSize): Promise<void> {
+    const path = imagePath(photo.imageKey, size);
+    const name = fileName(photo);
+    const start = async () => {
+      try {
+        await this.folderFor(size).download(name, this.request(path));
+        if (this.closed || this.forgotten.has(photo.ownerId)) await this.removeFile(name);
+      } finally {
+        this.downloads.delete(path);
+      }
+    };
+    const download = this.downloads.get(path) ?? Promise.resolve().then(start);
+    this.downloads.set(path, download);
+    return download;
+  }
+
+  private async markRecent(name: string): Promise<void> {
+    this.recentNames ??= this.folders.recent.list().then(names => new Set(names));
+    const names = await this.recentNames;
+    names.delete(name);
+    names.add(name);
+    for (const oldest of [...names].slice(0, -RECENT_FILES)) {
+      names.delete(oldest);
+      await this.folders.recent.remove(oldest);
+    }
+  }
+
+  private async removeFile(name: string): Promise<void> {
+    await Promise.all([this.folders.thumbnails.remove(name), this.folders.recent.remove(name)]);
+  }
+
+  private folderFor(size: ImageSize): PhotoFolder {
+    return size === 'thumb' ? this.folders.thumbnails : this.folders.recent;
+  }
+}

@@ -1,0 +1,150 @@
+import type { User } from '@lookbook/core/api/accounts';
+import type { SyncDevice } from '../device/types';
+import type { Connection } from '../services/http';
+import { lookbookApi } from '../services/lookbook-api';
+import type { AccountSpace } from './account-space';
+import { ClientCopies } from './client-copies';
+import { Editor } from './editor';
+import { LocalState, type LocalSnapshot } from './local-state';
+import { PhotoStore } from './photo-store';
+import { Puller } from './puller';
+import { SavedCopy } from './saved-copy';
+import { Sender } from './sender';
+import { SyncLoop } from './sync-loop';
+import { WriteQueue } from './write-queue';
+import { photoOf, sendable } from './writes';
+
+export interface ReplicaState extends LocalSnapshot {
+  /** Why the last attempt to sync failed, or null if it did not. */
+  failure: unknown;
+  upload: { writeId: string; fraction: number } | null;
+  unreadableWrites: number;
+}
+
+export interface ReplicaOptions {
+  user: User;
+  device: SyncDevice;
+  space: AccountSpace;
+  connection: Connection;
+  onChange(state: Partial<ReplicaState>): void;
+}
+
+/**
+ * One account's lookbooks on one device. Pulls and sends take turns and never overlap, so each
+ * answer from the server is at least as new as the one before it.
+ */
+export class Replica {
+  readonly editor: Editor;
+  readonly photos: PhotoStore;
+  readonly clients: ClientCopies;
+  private readonly local: LocalState;
+  private readonly puller: Puller;
+  private readonly sender: Sender;
+  private readonly loop: SyncLoop;
+  private readonly stale = new Set<string>();
+  private readonly pulled = new Set<string>();
+
+  private constructor(
+    private readonly options: ReplicaOptions,
+    queue: WriteQueue,
+  ) {
+    const { user, device, space, connection, onChange } = options;
+    const api = lookbookApi(connection.http);
+    this.photos = new PhotoStore(space.photoFolders, connection.request);
+    this.local = new LocalState(user, space, queue, this.photos, onChange);
+    this.loop = new SyncLoop(
+      () => this.pass(),
+      failure => onChange({ failure, upload: null }),
+    );
+    this.editor = new Editor(this.local, device, () => this.loop.runUnlessBackingOff());
+    this.clients = new ClientCopies(this.local, device);
+    this.puller = new Puller(this.local, api, this.clients, device);
+    this.sender = new Sender(this.local, api, {
+      pull: ownerId => this.puller.pull(ownerId),
+      onProgress: (writeId, fraction) => onChange({ upload: { writeId, fraction } }),
+    });
+  }
+
+  /** Reads what the device has, without the network. Call `sync` next. */
+  static async open(options: ReplicaOptions): Promise<Replica> {
+    const { user, space } = options;
+    const [queue, ownCopy] = await Promise.all([
+      WriteQueue.open(space.queue),
+      user.role === 'client' && SavedCopy.open(space.copyOf(user.id), user.id),
+    ]);
+    const replica = new Replica(options, queue);
+    if (!ownCopy) await replica.clients.dropExpired();
+    await replica.local.change(async () => ownCopy && replica.local.addCopy(ownCopy));
+    for (const ownerId of replica.local.openOwnerIds) replica.stale.add(ownerId);
+    options.onChange({ unreadableWrites: queue.unreadableCount });
+    if (!queue.unreadableCount) replica.sweepOutbox(queue).catch(() => {});
+    return replica;
+  }
+
+  /** The server's data epoch as of the last sync of the user's own lookbook. */
+  get epoch(): string | undefined {
+    return this.local.copyOf(this.options.user.id)?.progress?.epoch;
+  }
+
+  /** Shows a client's saved lookbook, and starts to bring it up to date. */
+  async openClient(ownerId: string): Promise<void> {
+    await this.clients.dropExpired();
+    await this.local.change(() => this.local.openCopy(ownerId));
+    void this.sync([ownerId]);
+  }
+
+  /** Pulls those lookbooks and sends what waits. It never rejects: see `ReplicaState.failure`. */
+  sync(ownerIds: readonly string[] = this.local.openOwnerIds): Promise<void> {
+    for (const ownerId of ownerIds) this.stale.add(ownerId);
+    return this.loop.run();
+  }
+
+  /** Resolves once nothing more will be sent or stored. */
+  close(): Promise<void> {
+    this.loop.stop();
+    this.options.connection.close();
+    return this.local.close();
+  }
+
+  private async pass(): Promise<void> {
+    try {
+      // Pulling comes first, to notice a server that went back before anything is sent to it.
+      await this.pullStale();
+      for (let write; (write = sendable(this.local.queue.writes)[0]);) {
+        await this.sender.send(write);
+        await this.pullStale();
+      }
+    } catch (failure) {
+      for (const ownerId of this.local.openOwnerIds) this.stale.add(ownerId);
+      if (this.options.user.role === 'stylist') await this.clients.dropExpired();
+      throw failure;
+    }
+    this.prefetchThumbnails();
+  }
+
+  private async pullStale(): Promise<void> {
+    for (const ownerId of [...this.stale]) {
+      this.stale.delete(ownerId);
+      await this.puller.pull(ownerId);
+      this.pulled.add(ownerId);
+    }
+  }
+
+  private prefetchThumbnails(): void {
+    for (const ownerId of this.pulled) {
+      const looks = this.local.viewOf(ownerId)?.looks ?? [];
+      const photos = looks.flatMap(({ photo }) => ('imageKey' in photo ? photo : []));
+      this.photos.prefetch(ownerId, photos).catch(() => {});
+    }
+    this.pulled.clear();
+  }
+
+  /** Removes photos whose Save was cut short before it reached the queue. */
+  private async sweepOutbox(queue: WriteQueue): Promise<void> {
+    const { outbox } = this.options.space.photoFolders;
+    const wanted = new Set(queue.writes.map(write => photoOf(write)?.file));
+    for (const file of await outbox.list()) {
+      if (!wanted.has(file) && !this.editor.stagedFiles.has(file)) await outbox.remove(file);
+    }
+  }
+}
