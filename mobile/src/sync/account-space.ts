@@ -38,7 +38,7 @@ export class AccountSpace {
     return this.folder('drafts');
   }
 
-  /** Small things to remember, such as a stylist's last visit. Nothing here is irreplaceable. */
+  /** Small things to remember. Nothing here is irreplaceable. */
   get preferences(): KeyValueStorage {
     return this.storage('preferences');
   }
@@ -60,12 +60,23 @@ export class AccountSpace {
     return this.storage(`copy.${ownerId}`);
   }
 
+  /** What a stylist's device remembers of a client. Write only while that lookbook is `ready`. */
+  clientNotes(ownerId: string): KeyValueStorage {
+    return this.storage(`notes.${ownerId}`);
+  }
+
+  async clearRecordsOf(ownerId: string): Promise<void> {
+    await Promise.all([this.copyOf(ownerId).clear(), this.clientNotes(ownerId).clear()]);
+  }
+
   /** Removes what the server can supply again. */
   async clearCopies(): Promise<void> {
     const { thumbnails, recent } = this.photoFolders;
     const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
-    const places = [...ownerIds.map(id => this.copyOf(id)), thumbnails, recent, this.preferences];
-    await Promise.all(places.map(place => place.clear()));
+    await Promise.all([
+      ...ownerIds.map(ownerId => this.clearRecordsOf(ownerId)),
+      ...[thumbnails, recent, this.preferences].map(place => place.clear()),
+    ]);
     await this.clientDeadlines.clear();
   }
 

@@ -70,7 +70,7 @@ export class LocalState {
   async dropCopy(ownerId: string): Promise<void> {
     this.projections.delete(ownerId);
     this.show(emptyView(ownerId, 'ended'));
-    await Promise.all([this.space.copyOf(ownerId).clear(), this.photos.forget(ownerId)]);
+    await Promise.all([this.space.clearRecordsOf(ownerId), this.photos.forget(ownerId)]);
   }
 
   /** Records what the server said. A copy that is not open learns it from its next sync. */
