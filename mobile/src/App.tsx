@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState } from './components/EmptyState';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { GestureRoot } from './components/GestureRoot';
+import { preloadComponents } from './components/lazy-component';
+import { ToastHost } from './components/ToastHost';
+import { reportCrash } from './device/crash-reports';
+import { AppNavigator } from './navigation/AppNavigator';
+import { returnHome } from './navigation/return-home';
+import { restoreAccount, useAccount } from './stores/account';
+import { colors } from './theme';
+import './translations';
+
+/** Leaves the first screen time to draw its photos before other code competes with it. */
+const PRELOAD_AFTER_MS = 2000;
+
+export function App() {
+  useEffect(() => {
+    void restoreAccount();
+    const timer = setTimeout(preloadComponents, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <GestureRoot style={styles.app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="dark-content" />
+        <ErrorBoundary onError={reportCrash} fallback={reset => <Crashed reset={reset} />}>
+          <Account />
+        </ErrorBoundary>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}
+
+function Account() {
+  const { t } = useTranslation();
+  const { status, user } = useAccount();
+  switch (status) {
+    case 'loading':
+      return null;
+    case 'signedOut':
+      return <AppNavigator key="signed-out" user={null} />;
+    case 'signedIn':
+      return <AppNavigator key={user?.id} user={user} />;
+    case 'openElsewhere':
+      return (
+        <EmptyState
+          testID="open-elsewhere"
+          title={t('app.elsewhereTitle')}
+          message={t('app.elsewhereMessage')}
+        />
+      );
+    case 'storageFailed':
+      return (
+        <EmptyState
+          testID="storage-failed"
+          title={t('app.storageTitle')}
+          message={t('app.storageMessage')}
+          action={{ testID: 'storage-retry', label: t('common.retry'), onPress: restoreAccount }}
+        />
+      );
+  }
+}
+
+function Crashed({ reset }: { reset: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      testID="crashed"
+      title={t('app.crashTitle')}
+      message={t('app.crashMessage')}
+      action={{
+        testID: 'crashed-restart',
+        label: t('app.crashAction'),
+        onPress: () => returnHome(reset),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });

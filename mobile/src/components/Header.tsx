@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../theme';
+import { IconButton } from './IconButton';
+import { MainScreenContext } from './main-screen';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Takes the place of the menu or Back button. */
+  left?: ReactNode;
+  /** Usually one `<IconButton variant="raised">`. */
+  right?: ReactNode;
+  /** Takes the place of going back, as in a step of a quiz. */
+  onBack?: () => void;
+}
+
+export function Header({ title, subtitle, left, right, onBack }: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const main = use(MainScreenContext);
+  const leave = main
+    ? { testID: 'header-menu', label: t('menu.open'), icon: Menu, onPress: main.openMenu }
+    : {
+        testID: 'header-back',
+        label: t('common.back'),
+        icon: ChevronLeft,
+        onPress: onBack ?? (() => navigation.goBack()),
+      };
+  return (
+    <View style={styles.header}>
+      <View style={styles.end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" centered numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="muted" centered numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.end, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    zIndex: 1,
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  end: { minWidth: sizes.target, flexDirection: 'row', gap: space.sm },
+  right: { justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LookView } from '../stores/lookbook';
+import { useToday } from '../stores/today';
+import { grid, space } from '../theme';
+import { LookTile, type LookTileProps } from './LookTile';
+import { useGridColumns } from './useGridColumns';
+
+/** How far the grid sets its tiles, header and empty state in from the screen's edges. */
+export const GRID_INSET = grid.margin - grid.gap / 2;
+
+interface Props extends Pick<LookTileProps, 'onPress' | 'onLongPress' | 'onWear'> {
+  testID: string;
+  looks: readonly LookView[];
+  /** Scrolls away with the tiles. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** Turns the tiles into checkboxes. */
+  selectedIds?: ReadonlySet<string>;
+  badgeOf?: (look: LookView) => string | undefined;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  ref?: Ref<FlashListRef<LookView>>;
+}
+
+const keyOf = (look: LookView) => look.id;
+const STAY_AT_OFFSET = { disabled: true };
+
+/** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
+export function LookGrid(props: Props) {
+  const { looks, header, empty, onPress, onLongPress, onWear, selectedIds, badgeOf, ...list } =
+    props;
+  const today = useToday();
+  const renderItem = useCallback(
+    ({ item: look }: { item: LookView }) => (
+      <LookTile
+        {...{ look, today, onPress, onLongPress, onWear }}
+        selected={selectedIds?.has(look.id)}
+        badge={badgeOf?.(look)}
+        style={styles.cell}
+      />
+    ),
+    [today, onPress, onLongPress, onWear, selectedIds, badgeOf],
+  );
+  return (
+    <FlashList
+      {...list}
+      data={looks}
+      numColumns={useGridColumns()}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GRID_INSET, paddingBottom: space.sm },
+  cell: { margin: grid.gap / 2 },
+});

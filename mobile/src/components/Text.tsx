@@ -1,0 +1,23 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { tones, typography, type Tone } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'default', centered, style, ...rest }: TextProps) {
+  return (
+    <NativeText
+      {...rest}
+      style={[variants[variant], inks[tone], centered && styles.centered, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, { color }])),
+);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

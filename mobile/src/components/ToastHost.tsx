@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { colors, motion, radii, sizes, space } from '../theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useToastClearance, type ToastAction } from './toast';
+
+function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastAction[] }>) {
+  return (
+    <View testID="toast" style={styles.toast}>
+      <Text role="alert" variant="small" tone="inverse" style={styles.message}>
+        {text1}
+      </Text>
+      {props.actions.map(({ testID, label, onPress }) => (
+        <Tappable
+          key={testID}
+          testID={testID}
+          label={label}
+          style={styles.action}
+          onPress={() => {
+            hide();
+            onPress();
+          }}
+        >
+          <Text variant="smallStrong" tone="highlight" centered>
+            {label}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const config: ToastConfig = { message: params => params.isVisible && <Message {...params} /> };
+const animation = { type: 'timing', duration: motion.quick } as const;
+
+export function ToastHost() {
+  const bottom = useToastClearance();
+  return (
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={config}
+        type="message"
+        position="bottom"
+        bottomOffset={space.sm}
+        visibilityTime={motion.toast}
+        animationConfig={animation}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: space.md,
+    right: space.md,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.readable,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.control,
+  },
+  message: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.lg },
+  action: { justifyContent: 'center', paddingHorizontal: space.sm },
+});

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { motion } from '../theme';
+
+let reduceMotion = false;
+const follow = (enabled: boolean) => {
+  reduceMotion = enabled;
+};
+void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+
+export const prefersReducedMotion = () => reduceMotion;
+
+export function animateTo(value: Animated.Value, toValue: number, duration: number) {
+  Animated.timing(value, {
+    toValue,
+    duration: reduceMotion ? 0 : duration,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: motion.useNativeDriver,
+  }).start();
+}
+
+/** A value that starts at `target` and glides whenever it changes. */
+export function useGlide(target: number, duration: number = motion.exit) {
+  const [value] = useState(() => new Animated.Value(target));
+  useEffect(() => animateTo(value, target, duration), [value, target, duration]);
+  return value;
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState, type ComponentType } from 'react';
+
+const notYetLoaded: (() => Promise<unknown>)[] = [];
+
+/**
+ * A component whose code loads when it is first shown, or earlier through `preloadComponents`.
+ * Unlike `React.lazy` it never suspends: React holds a Suspense fallback for 300 ms, even when
+ * the code has already arrived.
+ */
+export function lazyComponent<Props extends object>(load: () => Promise<ComponentType<Props>>) {
+  let loaded: ComponentType<Props> | undefined;
+  const fetchCode = async () => (loaded ??= await load());
+  notYetLoaded.push(fetchCode);
+
+  return function Lazy(props: Props) {
+    const [{ Component, error }, setState] = useState<{
+      Component?: ComponentType<Props>;
+      error?: unknown;
+    }>({ Component: loaded });
+
+    useEffect(() => {
+      if (Component) return;
+      fetchCode().then(
+        arrived => setState({ Component: arrived }),
+        (cause: unknown) => setState({ error: cause }),
+      );
+    }, [Component]);
+
+    if (error) throw error;
+    return Component ? <Component {...props} /> : null;
+  };
+}
+
+/** Loads the remaining screens one by one, so that they open at once and without a connection. */
+export async function preloadComponents() {
+  for (let next = notYetLoaded.shift(); next; next = notYetLoaded.shift()) {
+    // A failure here shows when the component is needed and fails again.
+    await next().catch(() => undefined);
+  }
+}

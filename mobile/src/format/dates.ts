@@ -1,0 +1,52 @@
+import { daysBetween, localDate, type CalendarDate } from '@lookbook/core/dates';
+import { t } from '../translations';
+
+/** A calendar date has no zone, so it is read and written as UTC and never shifts. */
+function calendarFormat(options: Intl.DateTimeFormatOptions) {
+  let format: Intl.DateTimeFormat | undefined;
+  return (date: string) => {
+    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    return format.format(new Date(date));
+  };
+}
+
+/** "Jan 6, 2027" */
+export const formatDate = calendarFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+/** "Wednesday, January 6, 2027" */
+export const formatFullDate = calendarFormat({
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
+/** "Wed, Jan 6" */
+export const formatDay = calendarFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+/** "Wed" */
+export const formatWeekday = calendarFormat({ weekday: 'short' });
+/** "January 2027", from a date or from `YYYY-MM`. */
+export const formatMonth = calendarFormat({ month: 'long', year: 'numeric' });
+/** "Jan", from a date or from `YYYY-MM`. */
+export const formatShortMonth = calendarFormat({ month: 'short' });
+
+/** The device's date at an ISO 8601 time. */
+export const dateOf = (time: string): CalendarDate => localDate(new Date(time));
+
+/** "9:41 AM", in the zone that the device is in now. */
+export const formatTime = (time: string): string =>
+  new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+
+/** "Today", "Yesterday", "3 days ago", "5 weeks ago" and so on. */
+export function formatAgo(date: CalendarDate, today: CalendarDate): string {
+  const days = daysBetween(date, today);
+  // After a flight west, a wear can lie on a day that has not begun here yet.
+  if (days < 0) return days === -1 ? t('when.tomorrow') : formatDate(date);
+  if (days === 0) return t('when.today');
+  if (days === 1) return t('when.yesterday');
+  if (days < 14) return t('when.daysAgo', { count: days });
+  if (days < 61) return t('when.weeksAgo', { count: Math.floor(days / 7) });
+  if (days < 365) return t('when.monthsAgo', { count: Math.floor(days / 30.5) });
+  return t('when.yearsAgo', { count: Math.floor(days / 365) });
+}
+
+export const formatLastWorn = (lastWornAt: CalendarDate | null, today: CalendarDate): string =>
+  lastWornAt ? formatAgo(lastWornAt, today) : t('look.neverWorn');

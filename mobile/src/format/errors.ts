@@ -1,0 +1,10 @@
+import { ApiError, UnreachableError } from '../services/api-error';
+import { StorageError } from '../sync/stored-format';
+import { t } from '../translations';
+
+/** What to tell the user about a failed call or save. */
+export function describeError(error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  if (error instanceof UnreachableError) return t('errors.unreachable');
+  return t(error instanceof StorageError ? 'errors.storage' : 'errors.unexpected');
+}

@@ -1,0 +1,53 @@
+import type { User } from '@lookbook/core/api/accounts';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType } from 'react';
+import { prefersReducedMotion } from '../components/animation';
+import { MainScreenContext } from '../components/main-screen';
+import { colors } from '../theme';
+import { t } from '../translations';
+import { isMainScreen } from './destinations';
+import { HOME, linkingFor, routesFor } from './routes';
+import { openMenu, SignedInFrame } from './SignedInFrame';
+import type { AppParams } from './types';
+
+const Stack = createNativeStackNavigator<AppParams>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const documentTitle = { formatter: () => t('common.appName') };
+const mainScreen = { openMenu };
+
+/** Holds only the screens that this person may open. Remount it when the person changes. */
+export function AppNavigator({ user }: { user: User | null }) {
+  const audience = user?.role ?? 'signedOut';
+  const linking = useMemo(() => linkingFor(audience), [audience]);
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator
+        initialRouteName={HOME[audience]}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation:
+            isMainScreen(audience, route.name) || prefersReducedMotion() ? 'none' : 'default',
+        })}
+        screenLayout={({ route, children }) => (
+          <MainScreenContext value={isMainScreen(audience, route.name) ? mainScreen : null}>
+            {children}
+          </MainScreenContext>
+        )}
+        layout={({ state, navigation, children }) =>
+          user ? (
+            <SignedInFrame user={user} state={state} dispatch={navigation.dispatch}>
+              {children}
+            </SignedInFrame>
+          ) : (
+            <>{children}</>
+          )
+        }
+      >
+        {routesFor(audience).map(([name, { screen }]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

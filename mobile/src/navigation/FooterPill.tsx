@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGlide } from '../components/animation';
+import { Icon } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { colors, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '../theme';
+import { DESTINATION_ICONS, slugOf, type MainScreen } from './destinations';
+
+interface Props {
+  screens: readonly MainScreen[];
+  current: MainScreen;
+  onChoose: (name: MainScreen) => void;
+}
+
+export function FooterPill({ screens, current, onChoose }: Props) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const translateX = useGlide(screens.indexOf(current) * sizes.footerItem);
+  return (
+    <View style={[styles.footer, { bottom }]}>
+      <View role="tablist" style={styles.pill}>
+        <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+        {screens.map(name => {
+          const tone = name === current ? 'default' : 'muted';
+          return (
+            <Tappable
+              key={name}
+              testID={`nav-${slugOf(name)}`}
+              label={t(`menu.${name}`)}
+              role="tab"
+              aria-selected={name === current}
+              onPress={() => onChoose(name)}
+              style={styles.item}
+            >
+              <Icon glyph={DESTINATION_ICONS[name]} tone={tone} />
+              <Text
+                variant="captionStrong"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              >
+                {t(`menu.short.${name}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: sizes.footer,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.tile,
+  },
+  thumb: {
+    position: 'absolute',
+    top: space.xs,
+    bottom: space.xs,
+    left: space.xs,
+    width: sizes.footerItem,
+    borderRadius: radii.tile,
+    backgroundColor: colors.page,
+    ...shadows.thumb,
+  },
+  item: { width: sizes.footerItem, alignItems: 'center', paddingVertical: space.xs },
+});

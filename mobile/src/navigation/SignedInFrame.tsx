@@ -1,0 +1,95 @@
+import type { User } from '@lookbook/core/api/accounts';
+import {
+  CommonActions,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+import { create } from 'zustand';
+import { colors, radii, sizes } from '../theme';
+import { FOOTER, isMainScreen, type Destination } from './destinations';
+import { FooterPill } from './FooterPill';
+import { Menu } from './Menu';
+
+const useMenuOpen = create(() => false);
+export const openMenu = () => useMenuOpen.setState(true);
+const closeMenu = () => useMenuOpen.setState(false);
+
+interface Props {
+  user: User;
+  state: NavigationState;
+  dispatch: (action: NavigationAction) => void;
+  children: ReactNode;
+}
+
+/** The drawer and the footer pill, which stay in place while screens change. */
+export function SignedInFrame({ user, state, dispatch, children }: Props) {
+  const { t } = useTranslation();
+  const open = useMenuOpen();
+  const [menuShown, setMenuShown] = useState(false);
+  const width = Math.min(sizes.drawer, useWindowDimensions().width - sizes.header);
+  const current = state.routes[state.index]?.name ?? '';
+
+  useEffect(() => closeMenu, [current]);
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeMenu();
+      return true;
+    });
+    return () => listener.remove();
+  }, [open]);
+
+  // Home stays mounted beneath the other main screens, so it keeps its place and Back leads to it.
+  const goTo = (name: Destination) => {
+    closeMenu();
+    if (name === current) return;
+    if (!isMainScreen(user.role, name)) return dispatch(CommonActions.navigate(name));
+    const home = state.routes.slice(0, 1);
+    const routes = home[0]?.name === name ? home : [...home, { name }];
+    dispatch(CommonActions.reset({ ...state, index: routes.length - 1, routes }));
+  };
+
+  return (
+    <Drawer
+      open={open}
+      onOpen={openMenu}
+      onClose={closeMenu}
+      onTransitionEnd={closing => setMenuShown(!closing)}
+      drawerType="slide"
+      swipeEnabled={open}
+      style={styles.behind}
+      drawerStyle={[styles.behind, { width }]}
+      overlayStyle={styles.overlay}
+      overlayAccessibilityLabel={t('menu.close')}
+      renderDrawerContent={() =>
+        (open || menuShown) && <Menu user={user} current={current} onChoose={goTo} />
+      }
+    >
+      {open && <StatusBar barStyle="light-content" />}
+      <View style={[styles.page, open && styles.pushedAside]}>
+        {children}
+        {isMainScreen(user.role, current) && (
+          <FooterPill screens={FOOTER[user.role]} current={current} onChoose={goTo} />
+        )}
+      </View>
+    </Drawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: { backgroundColor: colors.control, overflow: 'hidden' },
+  overlay: { backgroundColor: colors.clear },
+  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  pushedAside: { borderRadius: radii.dialog },
+});

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInSchema } from '@lookbook/core/api/accounts';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { submitWith } from '../../components/form-errors';
+import { EmailField, PasswordField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import { signIn } from '../../services/account-api';
+import { beginSession } from '../../stores/account';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const submit = submitWith(form, async values => beginSession(await signIn(values)));
+
+  return (
+    <Screen
+      testID="sign-in"
+      title={t('welcome.signIn')}
+      footer={
+        <Button
+          testID="sign-in-submit"
+          label={t('welcome.signIn')}
+          busy={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <EmailField
+        testID="sign-in-email"
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        testID="sign-in-password"
+        control={form.control}
+        name="password"
+        label={t('common.password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Notice testID="sign-in-error" message={errors.root?.message} danger />
+      <Button
+        testID="sign-in-forgot-password"
+        label={t('welcome.forgotPassword')}
+        variant="text"
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
+    </Screen>
+  );
+}

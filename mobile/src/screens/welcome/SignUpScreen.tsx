@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signUpSchema } from '@lookbook/core/api/accounts';
+import { LIMITS } from '@lookbook/core/limits';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { submitWith } from '../../components/form-errors';
+import { EmailField, FormField, PasswordField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { signUp } from '../../services/account-api';
+import { beginSession } from '../../stores/account';
+import { RoleFields } from './RoleFields';
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { role: 'client', inviteCode: '', displayName: '', email: '', password: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const submit = submitWith(form, async ({ inviteCode, ...values }) =>
+    beginSession(await signUp(values.role === 'stylist' ? { ...values, inviteCode } : values)),
+  );
+
+  return (
+    <Screen
+      testID="sign-up"
+      title={t('welcome.createAccount')}
+      footer={
+        <>
+          <Notice testID="sign-up-error" message={errors.root?.message} danger />
+          <Button
+            testID="sign-up-submit"
+            label={t('welcome.createAccount')}
+            busy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <RoleFields testID="sign-up" control={form.control} />
+      <FormField
+        testID="sign-up-name"
+        control={form.control}
+        name="displayName"
+        label={t('welcome.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        testID="sign-up-email"
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        testID="sign-up-password"
+        control={form.control}
+        name="password"
+        label={t('common.password')}
+        hint={t('welcome.passwordHint', { count: LIMITS.passwordMin })}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import capture from './en/capture.json';
+import clients from './en/clients.json';
+import history from './en/history.json';
+import insights from './en/insights.json';
+import lookDetail from './en/lookDetail.json';
+import lookbook from './en/lookbook.json';
+import platformSignIn from './en/platformSignIn.json';
+import settings from './en/settings.json';
+import shared from './en/shared.json';
+import stylist from './en/stylist.json';
+import sync from './en/sync.json';
+import threads from './en/threads.json';
+import weather from './en/weather.json';
+import welcome from './en/welcome.json';
+
+const en = {
+  ...shared,
+  capture,
+  clients,
+  history,
+  insights,
+  lookDetail,
+  lookbook,
+  platformSignIn,
+  settings,
+  stylist,
+  sync,
+  threads,
+  weather,
+  welcome,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React renders text as text, and HTML escaping would show up in people's names.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components; components call `useTranslation`. */
+export const { t } = i18next;
