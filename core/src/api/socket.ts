@@ -13,16 +13,19 @@ export const deviceEventSchema = z.discriminatedUnion('type', [
 
 export type DeviceEvent = z.infer<typeof deviceEventSchema>;
 
+/** A nudge carries no data: the device fetches what changed over HTTP, where access is checked. */
+export type Nudge =
+  | { type: 'lookbook_changed'; ownerId: string }
+  | { type: 'services_changed' }
+  | { type: 'threads_changed' }
+  | { type: 'account_changed' };
+
 export type ServerEvent =
   | { type: 'ready' }
   | { type: 'pong' }
   /** Sent before the server closes a socket whose sign-in is invalid or has ended. */
   | { type: 'signed_out' }
-  // Nudges carry no data: the device fetches what changed over HTTP, where access is checked.
-  | { type: 'lookbook_changed'; ownerId: string }
-  | { type: 'services_changed' }
-  | { type: 'threads_changed' }
-  | { type: 'account_changed' }
+  | Nudge
   | { type: 'thread_joined'; threadId: string }
   | { type: 'message_received'; message: Message }
   | { type: 'message_acknowledged'; message: Message }

@@ -1,0 +1,173 @@
+/**
+ * Every answer to "who may do what". Whatever no rule here grants is refused: with 404 when the
+ * caller may not know of the thing, and with 403 when they see it but may not act.
+ */
+import type { Role } from '@lookbook/core/api/accounts';
+import type { Look, LookContent } from '@lookbook/core/api/looks';
+import type { StylingService } from '@lookbook/core/api/services';
+import {
+  accessEndsAt,
+  accessLevel,
+  allows,
+  clientHasAdopted,
+  stylistMayEdit,
+  type AccessLevel,
+} from '@lookbook/core/stylists/access';
+import { STEP_RULES, type ServiceStep } from '@lookbook/core/stylists/service-steps';
+import type { Account } from './accounts/sessions';
+import type { Scope } from './context';
+import type { Tables } from './database/tables';
+import { forbidden, notFound } from './refusal';
+import { findServices, PARTY_COLUMN } from './services/queries';
+
+/** Someone who may see a lookbook: its owner, or a stylist through a service. */
+export type Viewer = { isOwner: true } | { isOwner: false; service: StylingService };
+
+type ThreadParties = Pick<Tables['threads'], 'clientId' | 'stylistId'>;
+
+/** Of services listed newest first, the newest that allows this much. */
+export const serviceAllowing = (services: StylingService[], needed: AccessLevel, now: Date) =>
+  services.find(service => allows(accessLevel(service, now), needed));
+
+export function requireRole(account: Account, role: Role): void {
+  if (account.role !== role) throw forbidden(`Only a ${role} can do that.`);
+}
+
+// Lookbooks
+
+export async function findViewer(
+  scope: Scope,
+  account: Account,
+  ownerId: string,
+): Promise<Viewer | undefined> {
+  if (account.id === ownerId) return { isOwner: true };
+  const services = await findServices(scope, { clientId: ownerId, stylistId: account.id });
+  const service =
+    serviceAllowing(services, 'discuss', scope.now) ?? serviceAllowing(services, 'read', scope.now);
+  return service && { isOwner: false, service };
+}
+
+export async function requireViewer(
+  scope: Scope,
+  account: Account,
+  ownerId: string,
+  thing = 'lookbook',
+): Promise<Viewer> {
+  const viewer = await findViewer(scope, account, ownerId);
+  if (!viewer) throw notFound(thing);
+  return viewer;
+}
+
+export async function viewerIdsOf(scope: Scope, ownerId: string): Promise<string[]> {
+  const services = await findServices(scope, { clientId: ownerId });
+  const reading = services.filter(service => serviceAllowing([service], 'read', scope.now));
+  return [...new Set([ownerId, ...reading.map(service => service.stylistId)])];
+}
+
+export const viewEndsAt = (viewer: Viewer) =>
+  viewer.isOwner ? null : accessEndsAt(viewer.service);
+
+export const maySeePrices = (viewer: Viewer): boolean => viewer.isOwner;
+
+/** Wears and piece prices are the client's alone to change. */
+export function requireWearer(account: Account, viewer: Viewer): void {
+  if (!viewer.isOwner || account.role !== 'client') throw forbidden('Only the client can do that.');
+}
+
+// Looks
+
+export function requireLookWriter({ now }: Scope, account: Account, viewer: Viewer): void {
+  if (viewer.isOwner && account.role !== 'client') {
+    throw forbidden("A stylist adds Looks to a client's lookbook.");
+  }
+  if (!viewer.isOwner && !serviceAllowing([viewer.service], 'style', now)) {
+    throw forbidden('Looks can be added or changed only while the service is in progress.');
+  }
+}
+
+export function requireMaySet(viewer: Viewer, content: Partial<LookContent>): void {
+  if (!viewer.isOwner && (content.favourite !== undefined || content.archived !== undefined)) {
+    throw forbidden('Only the client can love or archive a Look.');
+  }
+}
+
+export function requireMayEdit(viewer: Viewer, look: Look): void {
+  if (!viewer.isOwner && !stylistMayEdit(look, viewer.service)) {
+    throw forbidden('You can change only the Looks that you added in this service.');
+  }
+}
+
+export function requireMayDelete(viewer: Viewer, look: Look): void {
+  requireMayEdit(viewer, look);
+  if (!viewer.isOwner && clientHasAdopted(look)) {
+    throw forbidden('Your client has worn or loved this Look, so it stays.');
+  }
+}
+
+// Services
+
+export function requireStepTaker(
+  account: Account,
+  service: StylingService | undefined,
+  step: ServiceStep,
+): StylingService {
+  if (service?.[PARTY_COLUMN[account.role]] !== account.id) throw notFound('service');
+  if (STEP_RULES[step][account.role].length === 0) {
+    throw forbidden('Only the stylist can take that step.');
+  }
+  return service;
+}
+
+// Threads
+
+/** A client keeps their threads. A stylist sees their own while they may see the lookbook. */
+export const seesThread = (
+  { now }: Scope,
+  account: Account,
+  thread: ThreadParties,
+  servicesBetween: StylingService[],
+): boolean =>
+  account.id === thread.clientId ||
+  (account.id === thread.stylistId && serviceAllowing(servicesBetween, 'read', now) !== undefined);
+
+export async function maySeeThread(scope: Scope, account: Account, thread: ThreadParties) {
+  const { clientId, stylistId } = thread;
+  return seesThread(scope, account, thread, await findServices(scope, { clientId, stylistId }));
+}
+
+export function requireMayDiscuss({ now }: Scope, viewer: Viewer): void {
+  if (!viewer.isOwner && !serviceAllowing([viewer.service], 'discuss', now)) {
+    throw forbidden('This service has closed, so its threads are read-only.');
+  }
+}
+
+// Images
+
+/** A new image is its uploader's. An attached one is seen by whoever sees what holds it. */
+export async function maySeeImage(scope: Scope, account: Account, image: Tables['images']) {
+  switch (image.state) {
+    case 'uploaded':
+      return image.uploaderId === account.id;
+    case 'profile':
+      return true;
+    case 'look': {
+      const look = await scope.db
+        .selectFrom('looks')
+        .select('ownerId')
+        .where('id', '=', image.holderId)
+        .executeTakeFirst();
+      return look !== undefined && (await findViewer(scope, account, look.ownerId)) !== undefined;
+    }
+    case 'message': {
+      const thread = await scope.db
+        .selectFrom('messages')
+        .innerJoin('threads', 'threads.id', 'messages.threadId')
+        .select(['clientId', 'stylistId'])
+        .where('messages.id', '=', image.holderId)
+        .executeTakeFirst();
+      return thread !== undefined && maySeeThread(scope, account, thread);
+    }
+    case 'discarded':
+      return false;
+  }
+}

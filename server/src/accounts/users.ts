@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import type { Role, User } from '@lookbook/core/api/accounts';
+import type { Scope } from '../context';
+import type { Db } from '../database/tables';
+import type { Write } from '../database/transaction';
+import { conflict, signedOut } from '../refusal';
+import { linkedService } from '../services/queries';
+import { redeemInvite } from '../stylists/invites';
+
+/** A platform account has neither email nor password. */
+export interface NewUser {
+  role: Role;
+  displayName: string;
+  email?: string;
+  passwordHash?: string;
+  inviteCode?: string | null;
+}
+
+/** Returns the new user's id. A stylist uses up an invite. */
+export async function createUser(write: Write, user: NewUser): Promise<string> {
+  const { role, displayName, email = null, passwordHash = null } = user;
+  const id = randomUUID();
+  const createdAt = write.now.toISOString();
+  const created = await write.db
+    .insertInto('users')
+    .values({ id, role, displayName, email, passwordHash, units: 'metric', createdAt })
+    .onConflict(clash => clash.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) {
+    throw conflict('email_taken', 'That email address already has an account.', { field: 'email' });
+  }
+  await write.db
+    .insertInto('lookbooks')
+    .values({ ownerId: id, position: 0, changedAt: createdAt })
+    .execute();
+  if (role === 'stylist') await redeemInvite(write, id, user.inviteCode);
+  return id;
+}
+
+export const findUserBy = (db: Db, column: 'id' | 'email', value: string) =>
+  db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
+
+export async function getUser(scope: Scope, id: string): Promise<User> {
+  const row = await findUserBy(scope.db, 'id', id);
+  if (!row) throw signedOut();
+  const { passwordHash, ...user } = row;
+  const linkedStylistId = (await linkedService(scope, id))?.stylistId ?? null;
+  return { ...user, hasPassword: passwordHash !== null, linkedStylistId };
+}

@@ -1,0 +1,1 @@
+export const up = (): Promise<void> => Promise.resolve();

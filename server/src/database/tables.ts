@@ -1,0 +1,103 @@
+import type { Role, Units } from '@lookbook/core/api/accounts';
+import type { StylingService } from '@lookbook/core/api/services';
+import type { Message } from '@lookbook/core/api/threads';
+import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Kysely } from 'kysely';
+import type { ForecastTables } from '../forecast/tables';
+import type { PlatformSignInTables } from '../platform-sign-in/tables';
+
+/** SQLite binds no booleans. */
+type Flag = 0 | 1;
+type JsonText = string;
+
+/** A row that `/sync` carries. Its position is unique in its lookbook, and renewed by a change. */
+interface Synced {
+  ownerId: string;
+  position: number;
+}
+
+export interface ServiceTerms {
+  priceCents: number;
+  currency: string;
+  looksPromised: number;
+}
+
+export interface Tables extends ForecastTables, PlatformSignInTables {
+  installation: { epoch: string };
+  users: {
+    id: string;
+    role: Role;
+    displayName: string;
+    email: string | null;
+    passwordHash: string | null;
+    units: Units;
+    createdAt: string;
+  };
+  sessions: { tokenHash: string; userId: string; createdAt: string };
+  resetCodes: { userId: string; codeHash: string; expiresAt: string };
+  images: {
+    key: string;
+    uploaderId: string | null;
+    state: 'uploaded' | 'look' | 'message' | 'profile' | 'discarded';
+    /** The id of the Look, message or stylist that `state` names. */
+    holderId: string | null;
+    createdAt: string;
+  };
+  lookbooks: { ownerId: string; position: number; changedAt: string };
+  lookbookWrites: {
+    ownerId: string;
+    firstPosition: number;
+    lastPosition: number;
+    stamp: string;
+    editId: string | null;
+    writtenAt: string;
+  };
+  looks: Synced & {
+    id: string;
+    authorId: string;
+    authorName: string | null;
+    serviceId: string | null;
+    imageKey: string;
+    content: JsonText;
+    /** These three repeat parts of `content` in a form that both databases can search. */
+    archived: Flag;
+    tagIndex: string;
+    pieceIndex: string;
+    createdAt: string;
+    updatedAt: string;
+    /** Empty if never worn, which sorts first everywhere; NULL does not. */
+    lastWornAt: string;
+    wearCount: number;
+  };
+  wears: Synced & WearEntry;
+  pieces: Synced & {
+    foldedName: string;
+    name: string;
+    priceCents: number | null;
+    currency: string | null;
+  };
+  tombstones: Synced & { kind: 'look' | 'wear'; id: string };
+  invites: ServiceTerms & { codeHash: string; expiresAt: string };
+  stylistProfiles: ServiceTerms & {
+    userId: string;
+    bio: string;
+    specialties: JsonText;
+    photoKey: string | null;
+    available: Flag;
+  };
+  quizResponses: { userId: string; answers: JsonText; vector: JsonText; submittedAt: string };
+  services: StylingService & { updatedAt: string };
+  threads: {
+    id: string;
+    lookId: string;
+    clientId: string;
+    stylistId: string;
+    lastMessageAt: string;
+    /** The `sentAt` up to which each side has read; empty at first. */
+    clientReadAt: string;
+    stylistReadAt: string;
+  };
+  messages: Message;
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,41 @@
+import { LIMITS } from '@lookbook/core/limits';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { registerApi } from './api';
+import { errorHandler, sendError } from './errors';
+import { DEFAULT_RATES, type Rates } from './rate-limits';
+import { API_PREFIX } from './routes';
+import { DEFAULT_WEB_ROOT, registerWebApp } from './web-app';
+
+export interface FastifyOptions {
+  logger?: boolean | { level?: string; stream?: { write(line: string): void } };
+  trustProxy?: boolean | string;
+}
+
+export interface AppOptions {
+  rates?: Partial<Rates>;
+  /** The folder of the browser build. */
+  webRoot?: string;
+}
+
+/** The route's pattern and not the address, which can hold a position or a piece's name. */
+const serializers = {
+  req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
+};
+
+export const createFastify = ({ logger = false, trustProxy }: FastifyOptions): FastifyInstance =>
+  Fastify({
+    logger: logger && { ...(logger === true ? {} : logger), serializers },
+    trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 5 * 60_000,
+    routerOptions: { maxParamLength: 2000 },
+    frameworkErrors: sendError,
+  });
+
+export async function buildApp(app: FastifyInstance, context: Context, options: AppOptions) {
+  const rates = { ...DEFAULT_RATES, ...options.rates };
+  app.setErrorHandler(errorHandler(context));
+  await app.register(api => registerApi(api, context, rates), { prefix: API_PREFIX });
+  await app.register(web => registerWebApp(web, options.webRoot ?? DEFAULT_WEB_ROOT));
+}

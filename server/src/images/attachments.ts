@@ -1,0 +1,49 @@
+import type { Write } from '../database/transaction';
+import { Refusal } from '../refusal';
+import { eraseImage } from './store';
+
+interface Holder {
+  kind: 'look' | 'message' | 'profile';
+  id: string;
+}
+
+export const DISCARDED = { state: 'discarded', holderId: null } as const;
+
+/** Hands a new upload to what will hold it. An image is attached once, by its uploader. */
+export async function attachImage(write: Write, uploaderId: string, key: string, holder: Holder) {
+  const attached = await write.db
+    .updateTable('images')
+    .set({ state: holder.kind, holderId: holder.id })
+    .where('key', '=', key)
+    .where('uploaderId', '=', uploaderId)
+    .where('state', '=', 'uploaded')
+    .returning('key')
+    .executeTakeFirst();
+  if (!attached) {
+    throw new Refusal(404, 'image_missing', 'That photo could not be found. Upload it again.');
+  }
+}
+
+export async function discardImage(write: Write, key: string): Promise<void> {
+  await write.db.updateTable('images').set(DISCARDED).where('key', '=', key).execute();
+  write.afterCommit(context => eraseImage(context, key));
+}
+
+/** Marks every image that goes with an account, for the sweep to erase. */
+export async function discardImagesOf({ db }: Write, userId: string): Promise<void> {
+  const ownThreads = db.selectFrom('threads').select('id').where('clientId', '=', userId);
+  const holders = [
+    db.selectFrom('looks').select('imageKey as key').where('ownerId', '=', userId),
+    db.selectFrom('messages').select('imageKey as key').where('senderId', '=', userId),
+    db.selectFrom('messages').select('imageKey as key').where('threadId', 'in', ownThreads),
+    db.selectFrom('stylistProfiles').select('photoKey as key').where('userId', '=', userId),
+    db
+      .selectFrom('images')
+      .select('key')
+      .where('uploaderId', '=', userId)
+      .where('state', '=', 'uploaded'),
+  ];
+  for (const keys of holders) {
+    await db.updateTable('images').set(DISCARDED).where('key', 'in', keys).execute();
+  }
+}

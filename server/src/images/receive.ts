@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { LIMITS } from '@lookbook/core/limits';
+import type { FastifyRequest } from 'fastify';
+import { preparePhoto } from '../media/prepare-photo';
+import { invalid, tooLarge } from '../refusal';
+
+const FORM_LIMITS = { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1000 };
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+const overLimit = () => tooLarge(`A photo can be at most ${LIMITS.uploadBytes / 2 ** 20} MB.`);
+const noFile = () => invalid('Send one photo as the multipart field "file".', 'file');
+
+async function saveFile(request: FastifyRequest, path: string): Promise<void> {
+  if (Number(request.headers['content-length']) > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES) {
+    throw overLimit();
+  }
+  const part = await request.file({ limits: FORM_LIMITS }).catch(() => undefined);
+  if (part?.fieldname !== 'file') throw noFile();
+  await pipeline(part.file, createWriteStream(path, { mode: 0o600 })).catch(
+    (error: NodeJS.ErrnoException) => {
+      // A failed system call is the disk's fault; anything else is a form that broke off.
+      throw error.syscall ? error : noFile();
+    },
+  );
+  if (part.file.truncated) throw overLimit();
+}
+
+/** Uploads wait on disk, so that memory stays bounded however many arrive at once. */
+export async function receivePhoto(request: FastifyRequest, incomingDir: string) {
+  const path = join(incomingDir, randomUUID());
+  try {
+    await saveFile(request, path);
+    return await preparePhoto(path);
+  } finally {
+    await rm(path, { force: true });
+  }
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { ImageSize } from '@lookbook/core/api/images';
+import { maySeeImage } from '../access';
+import { lockCaller } from '../accounts/lock';
+import type { Account } from '../accounts/sessions';
+import { reading, type Context } from '../context';
+import { transact } from '../database/transaction';
+import { notFound } from '../refusal';
+
+export const IMAGE_FORMATS = {
+  full: { suffix: '.jpg', type: 'image/jpeg' },
+  thumb: { suffix: '.thumb.webp', type: 'image/webp' },
+} as const;
+export const IMAGE_SIZES = ['full', 'thumb'] as const;
+
+export const blobName = (key: string, size: ImageSize): string => key + IMAGE_FORMATS[size].suffix;
+
+/** The row goes first, so that a crash never leaves a file which no job knows of. */
+export async function storeImage(
+  context: Context,
+  uploaderId: string,
+  photo: Record<ImageSize, Buffer>,
+): Promise<string> {
+  const key = randomUUID();
+  await transact(context, async write => {
+    await lockCaller(write, uploaderId);
+    const createdAt = write.now.toISOString();
+    await write.db
+      .insertInto('images')
+      .values({ key, uploaderId, state: 'uploaded', holderId: null, createdAt })
+      .execute();
+  });
+  await Promise.all(IMAGE_SIZES.map(size => context.blobs.put(blobName(key, size), photo[size])));
+  return key;
+}
+
+export async function readImage(context: Context, account: Account, key: string, size: ImageSize) {
+  const image = await context.db
+    .selectFrom('images')
+    .selectAll()
+    .where('key', '=', key)
+    .executeTakeFirst();
+  const visible = image && (await maySeeImage(reading(context), account, image));
+  const bytes = visible && (await context.blobs.get(blobName(key, size)));
+  if (!bytes) throw notFound('photo');
+  return bytes;
+}
+
+/** The row goes last, so that a job finishes what a crash interrupts. */
+export async function eraseImage({ db, blobs }: Context, key: string): Promise<void> {
+  await Promise.all(IMAGE_SIZES.map(size => blobs.remove(blobName(key, size))));
+  await db.deleteFrom('images').where('key', '=', key).execute();
+}

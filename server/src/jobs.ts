@@ -1,0 +1,40 @@
+import { forgetExpiredResetCodes } from './accounts/passwords';
+import type { Context } from './context';
+import { sweepImages, sweepIncoming } from './images/sweep';
+import { recordDeadlines } from './services/queries';
+import { forgetExpiredInvites } from './stylists/invites';
+import { forgetOldWrites } from './sync/lookbook-write';
+
+const INTERVAL_MS = 10 * 60_000;
+
+/** Each may run twice, or on two instances at once, with the same result. */
+const JOBS = [
+  recordDeadlines,
+  sweepImages,
+  sweepIncoming,
+  forgetOldWrites,
+  forgetExpiredInvites,
+  forgetExpiredResetCodes,
+];
+
+export async function runJobs(context: Context): Promise<void> {
+  const failures: unknown[] = [];
+  for (const job of JOBS) await job(context).catch((error: unknown) => failures.push(error));
+  if (failures.length > 0) throw new AggregateError(failures, 'A periodic job failed');
+}
+
+/** Runs the jobs now and then periodically. Returns how to stop them. */
+export function scheduleJobs(context: Context): () => Promise<void> {
+  let running = Promise.resolve();
+  const run = () => {
+    running = running
+      .then(() => runJobs(context))
+      .catch((error: unknown) => context.log.error(error));
+  };
+  run();
+  const timer = setInterval(run, INTERVAL_MS).unref();
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

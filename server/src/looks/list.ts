@@ -1,0 +1,56 @@
+import { dateField, idField, timeField } from '@lookbook/core/api/fields';
+import { looksQuery, type LooksPage } from '@lookbook/core/api/looks';
+import { TAG_CATEGORIES } from '@lookbook/core/looks/tags';
+import { distinctNames } from '@lookbook/core/text';
+import * as z from 'zod';
+import { requireViewer } from '../access';
+import type { Account } from '../accounts/sessions';
+import type { Scope } from '../context';
+import { decodeCursor, pageOf } from '../cursor';
+import { invalid } from '../refusal';
+import { indexHas, selectLooks, toLook } from './queries';
+
+const MOST_TAGS_A_FILTER = 100;
+
+export const listQuery = looksQuery.extend({
+  archived: z
+    .enum(['false', 'true', 'all'])
+    .default('false')
+    .describe('`true` lists only archived Looks, and `all` lists both.'),
+});
+
+const cursorSchema = z.tuple([dateField.or(z.literal('')), timeField, idField]);
+
+/** Least recently worn first. Tags combine as AND across categories and OR within one. */
+export async function listLooks(
+  scope: Scope,
+  account: Account,
+  query: z.infer<typeof listQuery>,
+): Promise<LooksPage> {
+  const { ownerId = account.id, limit, cursor, archived } = query;
+  await requireViewer(scope, account, ownerId);
+  let looks = selectLooks(scope.db, ownerId);
+  if (archived !== 'all') looks = looks.where('archived', '=', archived === 'true' ? 1 : 0);
+  for (const category of TAG_CATEGORIES) {
+    const tags = distinctNames(query[category]);
+    if (tags.length > MOST_TAGS_A_FILTER) {
+      throw invalid(`A filter can have at most ${MOST_TAGS_A_FILTER} tags.`, category);
+    }
+    if (tags.length === 0) continue;
+    looks = looks.where(({ or }) => or(tags.map(tag => indexHas('tagIndex', tag))));
+  }
+  if (cursor) {
+    const after = decodeCursor(cursor, cursorSchema);
+    looks = looks.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('lastWornAt', 'createdAt', 'id'), '>', tuple(...after)),
+    );
+  }
+  const found = await looks
+    .orderBy('lastWornAt')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const { rows, nextCursor } = pageOf(found, limit, row => [row.lastWornAt, row.createdAt, row.id]);
+  return { looks: rows.map(toLook), nextCursor };
+}

@@ -1,0 +1,100 @@
+import type { Look, LookContent } from '@lookbook/core/api/looks';
+import { contentOf } from '@lookbook/core/looks/changes';
+import { allTags } from '@lookbook/core/looks/tags';
+import { foldName } from '@lookbook/core/text';
+import { sql } from 'kysely';
+import type { Db, Tables } from '../database/tables';
+import { idTaken } from '../refusal';
+import type { LookbookWrite } from '../sync/lookbook-write';
+
+export const LOOK_COLUMNS = [
+  'id',
+  'ownerId',
+  'authorId',
+  'authorName',
+  'serviceId',
+  'imageKey',
+  'content',
+  'createdAt',
+  'updatedAt',
+  'lastWornAt',
+  'wearCount',
+] as const;
+
+type LookRow = Pick<Tables['looks'], (typeof LOOK_COLUMNS)[number]>;
+
+export function toLook(row: LookRow): Look {
+  const content = JSON.parse(row.content) as LookContent;
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    authorId: row.authorId,
+    authorName: row.authorName,
+    serviceId: row.serviceId,
+    imageKey: row.imageKey,
+    ...content,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    lastWornAt: row.lastWornAt || null,
+    wearCount: row.wearCount,
+  };
+}
+
+// A name holds no line break, so one on each side marks a whole name.
+const nameIndex = (names: readonly string[]) => `\n${names.map(foldName).join('\n')}\n`;
+
+export function indexHas(column: 'tagIndex' | 'pieceIndex', name: string) {
+  const pattern = `%${nameIndex([name]).replace(/[!%_]/g, '!$&')}%`;
+  return sql<boolean>`${sql.ref(column)} like ${pattern} escape '!'`;
+}
+
+export const toLookRow = (look: Look, position: number): Tables['looks'] => ({
+  id: look.id,
+  ownerId: look.ownerId,
+  position,
+  authorId: look.authorId,
+  authorName: look.authorName,
+  serviceId: look.serviceId,
+  imageKey: look.imageKey,
+  content: JSON.stringify(contentOf(look)),
+  archived: look.archived ? 1 : 0,
+  tagIndex: nameIndex(allTags(look)),
+  pieceIndex: nameIndex(look.pieces),
+  createdAt: look.createdAt,
+  updatedAt: look.updatedAt,
+  lastWornAt: look.lastWornAt ?? '',
+  wearCount: look.wearCount,
+});
+
+export const selectLooks = (db: Db, ownerId: string) =>
+  db.selectFrom('looks').select(LOOK_COLUMNS).where('ownerId', '=', ownerId);
+
+export async function findLook(db: Db, ownerId: string, id: string): Promise<Look | undefined> {
+  const row = await selectLooks(db, ownerId).where('id', '=', id).executeTakeFirst();
+  return row && toLook(row);
+}
+
+export async function countLooks(db: Db, ownerId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('looks')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export async function insertLook(lookbook: LookbookWrite, look: Look): Promise<void> {
+  await lookbook.db
+    .insertInto('looks')
+    .values(toLookRow(look, lookbook.nextPosition()))
+    .onConflict(clash => clash.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
+}
+
+export async function saveLook(lookbook: LookbookWrite, look: Look): Promise<Look> {
+  const saved = { ...look, updatedAt: lookbook.now.toISOString() };
+  const { id, ...row } = toLookRow(saved, lookbook.nextPosition());
+  await lookbook.db.updateTable('looks').set(row).where('id', '=', id).execute();
+  return saved;
+}

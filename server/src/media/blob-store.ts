@@ -1,0 +1,8 @@
+/** Where image bytes live. Names are made by the server and are safe in a path or a URL. */
+export interface BlobStore {
+  /** Resolves once the bytes would survive a power cut. */
+  put(name: string, bytes: Buffer): Promise<void>;
+  get(name: string): Promise<Buffer | null>;
+  /** Removing what is not there succeeds. */
+  remove(name: string): Promise<void>;
+}

@@ -1,0 +1,86 @@
+import type { ImageSize } from '@lookbook/core/api/images';
+import { LIMITS } from '@lookbook/core/limits';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+import { tooLarge } from '../refusal';
+import { requireAcceptedFormat, unusableImage } from './photo-format';
+
+const THUMB = { width: 360, height: 480, bytes: 30_000 };
+const FULL_QUALITIES = [85, 70, 50, 30];
+const THUMB_ATTEMPTS = [
+  { scale: 1, quality: 72 },
+  { scale: 1, quality: 45 },
+  { scale: 0.75, quality: 40 },
+  { scale: 0.5, quality: 30 },
+  { scale: 0.1, quality: 30 },
+];
+/** A progressive JPEG or interlaced PNG is held whole while it decodes, so big ones go singly. */
+const LARGE_PIXELS = 8_000_000;
+
+const ordinaryTurn = pLimit(2);
+const largeTurn = pLimit(1);
+
+sharp.cache(false);
+// Uploads are decoded from files, and only as JPEG, PNG or WebP.
+sharp.block({
+  operation: ['Svg', 'Heif', 'Tiff', 'Nsgif', 'Vips'].map(name => `VipsForeignLoad${name}File`),
+});
+
+function damaged(): never {
+  throw unusableImage('That photo is damaged or incomplete.');
+}
+
+/** Upright sRGB pixels on white. Being raw, they carry no metadata. */
+async function decode(path: string): Promise<() => Sharp> {
+  // Phones write JPEGs that draw warnings from the decoder and are perfectly good.
+  const { data, info } = await sharp(path, { failOn: 'error' })
+    .autoOrient()
+    .resize(LIMITS.photoEdge, LIMITS.photoEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);
+  const { width, height, channels } = info;
+  return () => sharp(data, { raw: { width, height, channels } });
+}
+
+async function firstWithin<Attempt>(
+  maxBytes: number,
+  attempts: Attempt[],
+  encode: (attempt: Attempt) => Sharp,
+): Promise<Buffer> {
+  for (const attempt of attempts) {
+    const bytes = await encode(attempt).toBuffer();
+    if (bytes.length <= maxBytes) return bytes;
+  }
+  throw unusableImage('That photo could not be made small enough.');
+}
+
+async function encodeSizes(pixels: () => Sharp) {
+  const [full, thumb] = await Promise.all([
+    firstWithin(LIMITS.photoBytes, FULL_QUALITIES, quality => pixels().jpeg({ quality })),
+    firstWithin(THUMB.bytes, THUMB_ATTEMPTS, ({ scale, quality }) =>
+      pixels()
+        .resize(THUMB.width * scale, THUMB.height * scale, {
+          fit: 'outside',
+          withoutEnlargement: true,
+        })
+        .webp({ quality, effort: 2 }),
+    ),
+  ]);
+  return { full, thumb };
+}
+
+/** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
+export async function preparePhoto(path: string): Promise<Record<ImageSize, Buffer>> {
+  await requireAcceptedFormat(path);
+  const { width, height } = await sharp(path, { failOn: 'error', limitInputPixels: false })
+    .metadata()
+    .catch(damaged);
+  if (width * height > LIMITS.uploadPixels) {
+    throw tooLarge(`A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
+  }
+  const takeTurn = width * height > LARGE_PIXELS ? largeTurn : ordinaryTurn;
+  return takeTurn(async () => encodeSizes(await decode(path)));
+}

@@ -1,0 +1,1 @@
+export type PlatformSignInTables = Record<never, never>;

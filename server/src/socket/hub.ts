@@ -1,0 +1,50 @@
+import { findAccount } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { BusEvent } from '../events/bus';
+import type { Connection } from './connection';
+
+const HEARTBEAT_MS = 30_000;
+
+/** Carries the bus's events to the signed-in sockets of this instance. */
+export function createHub(context: Context) {
+  const connections = new Map<string, Set<Connection>>();
+
+  async function checkSession(connection: Connection) {
+    const { account } = connection;
+    if (!account || !(await findAccount(context.db, account.tokenHash))) connection.signOut();
+  }
+
+  async function deliver(connection: Connection, event: BusEvent) {
+    if (event.type === 'nudge') connection.send(event.nudge);
+    if (event.type === 'sessions_ended') await checkSession(connection);
+  }
+
+  const unsubscribe = context.events.subscribe(event => {
+    for (const connection of event.userIds.flatMap(id => [...(connections.get(id) ?? [])])) {
+      connection.enqueue(() => deliver(connection, event));
+    }
+  });
+
+  // The session is checked too, in case the news of its end was lost between instances.
+  const heartbeat = setInterval(() => {
+    for (const connection of [...connections.values()].flatMap(set => [...set])) {
+      connection.beat();
+      connection.enqueue(() => checkSession(connection));
+    }
+  }, HEARTBEAT_MS).unref();
+
+  return {
+    add(userId: string, connection: Connection) {
+      connections.set(userId, (connections.get(userId) ?? new Set<Connection>()).add(connection));
+    },
+    remove(connection: Connection) {
+      const userId = connection.account?.id ?? '';
+      connections.get(userId)?.delete(connection);
+      if (connections.get(userId)?.size === 0) connections.delete(userId);
+    },
+    close() {
+      clearInterval(heartbeat);
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { deviceEventSchema, type DeviceEvent } from '@lookbook/core/api/socket';
+import type { FastifyRequest } from 'fastify';
+import { findAccount } from '../accounts/sessions';
+import { serverFault } from '../http/errors';
+import { PUBLIC, type Routes } from '../http/routes';
+import { validate } from '../http/validation';
+import { invalid, Refusal } from '../refusal';
+import { hashSecret } from '../secrets';
+import { Connection } from './connection';
+import { createHub } from './hub';
+
+/** Room for the longest message, even with every character escaped. */
+export const SOCKET_OPTIONS = { maxPayload: 64 * 1024 };
+
+const TIME_TO_AUTHENTICATE_MS = 10_000;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw invalid('The event is not valid JSON.');
+  }
+}
+
+/** The id of the thread or message that an event is about, even if the event is not valid. */
+function subjectOf(input: unknown): string | null {
+  const event = input as { threadId?: unknown; message?: { id?: unknown } } | null | undefined;
+  const id = event?.threadId ?? event?.message?.id;
+  return typeof id === 'string' ? id : null;
+}
+
+export const socketRoutes: Routes = (api, context) => {
+  const hub = createHub(context);
+  api.addHook('onClose', () => hub.close());
+
+  async function authenticate(connection: Connection, event: DeviceEvent) {
+    if (event.type !== 'authenticate') return connection.signOut();
+    const account = await findAccount(context.db, hashSecret(event.token));
+    if (!account || !connection.isOpen) return connection.signOut();
+    connection.account = account;
+    hub.add(account.id, connection);
+    connection.send({ type: 'ready' });
+  }
+
+  function act(connection: Connection, event: DeviceEvent) {
+    if (event.type === 'ping') connection.send({ type: 'pong' });
+  }
+
+  async function receive(connection: Connection, request: FastifyRequest, text: string) {
+    const { account } = connection;
+    let input: unknown;
+    try {
+      input = parseJson(text);
+      if (account) request.account = account;
+      await api.limits.countCall(request);
+      const parsed = validate(deviceEventSchema, input);
+      if ('error' in parsed) throw parsed.error;
+      await (account ? act(connection, parsed.value) : authenticate(connection, parsed.value));
+    } catch (error) {
+      if (!(error instanceof Refusal)) context.log.error(error);
+      const refusal = error instanceof Refusal ? error : serverFault();
+      connection.send({ type: 'refused', about: subjectOf(input), error: refusal.answer.error });
+    }
+  }
+
+  api.get(
+    '/socket',
+    {
+      websocket: true,
+      config: PUBLIC,
+      schema: { summary: 'A WebSocket for nudges and chat; its first event carries the token' },
+    },
+    (socket, request) => {
+      const connection = new Connection(socket, error => context.log.error(error));
+      const deadline = setTimeout(() => {
+        if (!connection.account) socket.terminate();
+      }, TIME_TO_AUTHENTICATE_MS);
+      socket.on('message', (data: Buffer) =>
+        connection.enqueue(() => receive(connection, request, data.toString())),
+      );
+      socket.on('close', () => {
+        clearTimeout(deadline);
+        hub.remove(connection);
+      });
+    },
+  );
+};

@@ -1,0 +1,38 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from './context';
+import { buildApp, createFastify, type AppOptions, type FastifyOptions } from './http/app';
+import { scheduleJobs } from './jobs';
+import { closeContext, openContext } from './open-context';
+
+export interface ServerOptions extends AppOptions, FastifyOptions {
+  dataDir: string;
+  host?: string;
+  /** 0 takes any free port. */
+  port?: number;
+  now?: () => Date;
+  /** False leaves the periodic jobs to whoever calls `runJobs`. */
+  jobs?: boolean;
+}
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  context: Context;
+  close: () => Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { dataDir, now, host = '127.0.0.1', port = 0, jobs = true } = options;
+  const app = createFastify(options);
+  const context = await openContext({ dataDir, now, log: app.log });
+  app.addHook('onClose', () => closeContext(context));
+  try {
+    await buildApp(app, context, options);
+    if (jobs) app.addHook('onClose', scheduleJobs(context));
+    const url = await app.listen({ host, port });
+    return { url, app, context, close: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,44 @@
+import { idParams, pageQuery } from '@lookbook/core/api/fields';
+import { loggedWearSchema, newWearSchema, wearsPageSchema } from '@lookbook/core/api/wears';
+import { reading } from '../context';
+import { NO_CONTENT, type Routes } from '../http/routes';
+import { listWears } from './queries';
+import { logWear, removeWear } from './rules';
+
+export const wearRoutes: Routes = (api, context) => {
+  api.post(
+    '/wears',
+    {
+      schema: {
+        summary: 'Log a wear; a replay answers 200',
+        body: newWearSchema,
+        response: { 200: loggedWearSchema, 201: loggedWearSchema },
+      },
+    },
+    async ({ account, body }, reply) => {
+      const { isNew, ...logged } = await logWear(context, account, body);
+      return reply.code(isNew ? 201 : 200).send(logged);
+    },
+  );
+
+  api.get(
+    '/wears',
+    {
+      schema: {
+        summary: 'Wears, newest first',
+        querystring: pageQuery,
+        response: { 200: wearsPageSchema },
+      },
+    },
+    ({ account, query }) => listWears(reading(context), account, query),
+  );
+
+  api.delete(
+    '/wears/:id',
+    { schema: { summary: 'Remove a wear', params: idParams, response: NO_CONTENT } },
+    async ({ account, params }, reply) => {
+      await removeWear(context, account, params.id);
+      return reply.code(204).send();
+    },
+  );
+};

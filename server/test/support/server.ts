@@ -1,0 +1,53 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DAY_MS } from '@lookbook/core/dates';
+import { runJobs } from '../../src/jobs';
+import { startServer, type ServerOptions } from '../../src/start';
+
+const UNLIMITED = { failedSignInsPerMinute: 1e9, signUpsPerHour: 1e9, callsPerMinute: 1e9 };
+
+/** Runs with the real time until `set` stops it at a moment. */
+export function createClock() {
+  let stoppedAt: number | undefined;
+  let offset = 0;
+  const now = () => new Date((stoppedAt ?? Date.now()) + offset);
+  return {
+    now,
+    today: () => now().toISOString().slice(0, 10),
+    set(time: string) {
+      stoppedAt = Date.parse(time);
+      offset = 0;
+    },
+    advance({ days = 0, ms = 0 }) {
+      offset += days * DAY_MS + ms;
+    },
+  };
+}
+
+/** The real server on a free port, with a database file of its own and no rate limits. */
+export async function startTestServer(options: Partial<ServerOptions> = {}) {
+  const dataDir = options.dataDir ?? (await mkdtemp(join(tmpdir(), 'lookbook-test-')));
+  const clock = createClock();
+  const server = await startServer({
+    now: clock.now,
+    jobs: false,
+    logger: { level: 'error' },
+    ...options,
+    dataDir,
+    rates: { ...UNLIMITED, ...options.rates },
+  });
+  return {
+    ...server,
+    dataDir,
+    clock,
+    runJobs: () => runJobs(server.context),
+    /** A data folder that the caller supplied is left in place. */
+    async close() {
+      await server.close();
+      if (!options.dataDir) await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
