@@ -1,0 +1,65 @@
+import { daysBetween, localDate, type CalendarDate } from '../dates';
+import { compareText } from '../text';
+import type { WornLook } from '../wears/worn-look';
+import { clientHasAdopted } from './access';
+
+/** How long a stylist's Look may wait, neither worn nor loved, before it counts as ignored. */
+export const DAYS_UNTIL_IGNORED = 14;
+
+export type Verdict = 'adopted' | 'fresh' | 'ignored';
+
+export interface LookOutcome<L> {
+  look: L;
+  verdict: Verdict;
+  addedOn: CalendarDate;
+  /** From the day it was added; a wear dated before that counts as the same day. */
+  daysToFirstWear: number | null;
+}
+
+export interface Outcomes<L> {
+  /** Newest Look first. */
+  outcomes: LookOutcome<L>[];
+  worn: number;
+  loved: number;
+  ignored: number;
+  /** The median among the Looks that were worn, rounded up. */
+  usualDaysToFirstWear: number | null;
+}
+
+function outcomeOf<L extends WornLook>(look: L, today: CalendarDate): LookOutcome<L> {
+  const addedOn = localDate(new Date(look.createdAt));
+  const firstWear = look.wears[look.wears.length - 1];
+  const passedOver = look.archived || daysBetween(addedOn, today) >= DAYS_UNTIL_IGNORED;
+  return {
+    look,
+    addedOn,
+    verdict: clientHasAdopted(look) ? 'adopted' : passedOver ? 'ignored' : 'fresh',
+    daysToFirstWear: firstWear ? Math.max(0, daysBetween(addedOn, firstWear.wornOn)) : null,
+  };
+}
+
+function median(values: number[]): number | null {
+  const sorted = [...values].sort((a, b) => a - b);
+  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
+  return low === undefined || high === undefined ? null : Math.ceil((low + high) / 2);
+}
+
+/** How the Looks that one stylist made for a client have fared, over all their services. */
+export function outcomesFor<L extends WornLook>(
+  stylistId: string,
+  looks: readonly L[],
+  today: CalendarDate,
+): Outcomes<L> {
+  const outcomes = looks
+    .filter(look => look.authorId === stylistId)
+    .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
+    .map(look => outcomeOf(look, today));
+  const waits = outcomes.flatMap(outcome => outcome.daysToFirstWear ?? []);
+  return {
+    outcomes,
+    worn: waits.length,
+    loved: outcomes.filter(({ look }) => look.favourite).length,
+    ignored: outcomes.filter(({ verdict }) => verdict === 'ignored').length,
+    usualDaysToFirstWear: median(waits),
+  };
+}

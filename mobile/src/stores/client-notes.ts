@@ -1,0 +1,45 @@
+import type { Client } from '@lookbook/core/api/services';
+import type { Visit } from '@lookbook/core/stylists/visits';
+import { useReplicaState } from './replica-state';
+import { session } from './session';
+
+/** What a stylist's device remembers of a client. It is erased with that client's lookbook. */
+interface Notes {
+  client: Client;
+  visit: Visit;
+}
+
+/** Null when there is none. A note is a convenience, so one that cannot be read is no error. */
+export async function readNote<Name extends keyof Notes>(
+  ownerId: string,
+  name: Name,
+): Promise<Notes[Name] | null> {
+  try {
+    const stored = await session().space.clientNotes(ownerId).getMany([name]);
+    return JSON.parse(stored[name] ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
+export function writeNote<Name extends keyof Notes>(
+  ownerId: string,
+  name: Name,
+  note: Notes[Name],
+) {
+  // Written at any other time, a note would have no deadline and could outstay the access.
+  if (useReplicaState.getState().lookbooks[ownerId]?.status !== 'ready') return;
+  session()
+    .space.clientNotes(ownerId)
+    .setMany({ [name]: JSON.stringify(note) })
+    .catch(() => {});
+}
+
+/** The clients whose workspaces open without a connection. */
+export async function readSavedClients(): Promise<Client[]> {
+  const { replica, space } = session();
+  await replica.clients.dropExpired();
+  const ownerIds = await space.clientDeadlines.getAllKeys();
+  const clients = await Promise.all(ownerIds.map(ownerId => readNote(ownerId, 'client')));
+  return clients.flatMap(client => client ?? []);
+}

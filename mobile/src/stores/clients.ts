@@ -1,0 +1,90 @@
+import type { Client, ClientSummary, StylingService } from '@lookbook/core/api/services';
+import { accessLevel, allows, type AccessLevel } from '@lookbook/core/stylists/access';
+import { serviceAt } from '@lookbook/core/stylists/service-steps';
+import { useEffect, useState } from 'react';
+import { isNotFound } from '../services/api-error';
+import { fetchClient, fetchClients } from '../services/stylist-api';
+import { useUser } from './account';
+import { readNote, readSavedClients, writeNote } from './client-notes';
+import { keepOnlyClients, openClientLookbook } from './lookbook';
+import { useOnlineData } from './queries';
+import { useReplicaState } from './replica-state';
+
+export const serviceAllows = (service: StylingService | undefined, needed: AccessLevel): boolean =>
+  !!service && allows(accessLevel(service, new Date()), needed);
+
+// Goes by the server's word alone, so that a wrong clock on the device erases nothing.
+const isReadable = (client: ClientSummary | null | undefined): boolean =>
+  !!client && client.service.status !== 'requested';
+
+async function fetchAndPruneClients(): Promise<ClientSummary[]> {
+  const clients = await fetchClients();
+  await keepOnlyClients(clients.filter(isReadable).map(client => client.clientId));
+  return clients;
+}
+
+/** The stylist's clients. While the server cannot be asked, `saved` has those on this device. */
+export function useClients() {
+  const query = useOnlineData(['services', 'clients'], fetchAndPruneClients);
+  const [saved, setSaved] = useState<Client[]>();
+  const failed = query.isError;
+  useEffect(() => {
+    if (failed) readSavedClients().then(setSaved, () => setSaved([]));
+  }, [failed]);
+  return { query, saved: query.data ? undefined : saved };
+}
+
+/** Null stands for a 404, so that the answer also pushes the client out of the query cache. */
+const fetchClientOrNull = (ownerId: string) =>
+  fetchClient(ownerId).catch((error: unknown) => {
+    if (isNotFound(error)) return null;
+    throw error;
+  });
+
+/**
+ * One of the stylist's clients: from the device at once, then from the server. `data` is null once
+ * access has ended. For the user's own id, or none, it asks nobody.
+ */
+export function useClient(givenOwnerId: string | undefined) {
+  const userId = useUser().id;
+  const ownerId = givenOwnerId ?? userId;
+  const isClient = ownerId !== userId;
+  const query = useOnlineData(
+    ['services', 'client', ownerId],
+    () => fetchClientOrNull(ownerId),
+    isClient,
+  );
+  const lookbookStatus = useReplicaState(state => state.lookbooks[ownerId]?.status);
+  const { data: fetched, dataUpdatedAt } = query;
+
+  const [saved, setSaved] = useState<Client | null>(null);
+  useEffect(() => {
+    if (isClient) void readNote(ownerId, 'client').then(setSaved);
+  }, [ownerId, isClient]);
+
+  useEffect(() => {
+    if (fetched && lookbookStatus === 'ready') writeNote(ownerId, 'client', fetched);
+  }, [ownerId, fetched, lookbookStatus]);
+
+  // Once for each answer: a lookbook that was shut, as during a request, opens again on Accept.
+  useEffect(() => {
+    const wasShut = useReplicaState.getState().lookbooks[ownerId]?.status === 'ended';
+    if (wasShut && isReadable(fetched)) void openClientLookbook(ownerId);
+  }, [ownerId, fetched, dataUpdatedAt]);
+
+  const known = saved?.clientId === ownerId && lookbookStatus !== 'ended' ? saved : undefined;
+  const client = fetched === undefined ? known : fetched;
+  return {
+    data: client && { ...client, service: serviceAt(client.service, new Date()) },
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.refetch,
+  };
+}
+
+export const useClientService = (ownerId: string | undefined): StylingService | undefined =>
+  useClient(ownerId).data?.service;
+
+/** Whether the user is a stylist who may add Looks to that lookbook now. */
+export const useMayStyle = (ownerId: string | undefined): boolean =>
+  serviceAllows(useClientService(ownerId), 'style');
