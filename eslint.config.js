@@ -7,7 +7,15 @@ import { importRules } from './scripts/lint/imports.js';
 import { portabilityRules } from './scripts/lint/portability.js';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/build', 'data', 'test-results', 'mobile/ios', 'mobile/android']),
+  globalIgnores([
+    '**/dist',
+    '**/build',
+    'data',
+    'test-results',
+    '**/*.local.*',
+    'mobile/ios',
+    'mobile/android',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -9,6 +9,8 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   name => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );
 
+const ONLY_THIS_MACHINE = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+
 const HOW_TO_INSTALL = `Chromium was not found, and could not be installed.
 Install it (Debian: sudo apt-get install chromium; macOS: brew install --cask google-chrome),
 or set CHROMIUM_PATH to the browser's executable.`;
@@ -41,7 +43,7 @@ function installChromium(): string | undefined {
 /** How the tests and the benchmark launch the browser. */
 export function chromiumOptions() {
   const executablePath = findChromium() ?? installChromium();
-  if (executablePath) return { executablePath, args: ['--disable-quic'] };
+  if (executablePath) return { executablePath, args: ['--disable-quic', ONLY_THIS_MACHINE] };
   console.error(HOW_TO_INSTALL);
   process.exit(1);
 }

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { CalendarDate } from '@lookbook/core/dates';
+import { succeeded, type Person } from '../server/test/support/caller';
+import type { TestServer } from '../server/test/support/server';
+import type { SampleLook } from './history';
+import type { Outfit } from './outfits';
+import { photoOf } from './photos';
+import { WARDROBE } from './wardrobe';
+
+export type SampleServer = Pick<TestServer, 'url' | 'context' | 'clock'>;
+
+/** Does the work with the server's clock turned back to that day, so that records are dated then. */
+export async function onDay<Result>(
+  { clock }: SampleServer,
+  day: CalendarDate,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const ms = Date.parse(`${day}T08:00:00Z`) - clock.now().getTime();
+  clock.advance({ ms });
+  return work().finally(() => clock.advance({ ms: -ms }));
+}
+
+/** Adds an outfit with its picture, and answers with the Look's id. */
+export async function addOutfit(author: Person, outfit: Outfit, fields = {}): Promise<string> {
+  const { imageKey } = succeeded(await author.upload(await photoOf(outfit)));
+  const look = { id: randomUUID(), imageKey, kind: 'flatlay', ...outfit, ...fields };
+  return succeeded(await author.post('/looks', look)).id;
+}
+
+export async function seedLookbook(server: SampleServer, client: Person, looks: SampleLook[]) {
+  const added = await Promise.all(
+    looks.map(async ({ outfit, favourite, archived, addedOn, wornOn }, index) => {
+      const createdAt = new Date(Date.parse(`${addedOn}T07:00:00Z`) + index * 1000).toISOString();
+      return { id: await addOutfit(client, outfit, { favourite, archived, createdAt }), wornOn };
+    }),
+  );
+
+  const owned = new Set(looks.flatMap(look => look.outfit.pieces));
+  for (const { name, priceCents } of WARDROBE) {
+    if (!owned.has(name) || priceCents === null) continue;
+    const path = `/pieces/${encodeURIComponent(name)}`;
+    succeeded(await client.patch(path, { priceCents, currency: 'USD' }));
+  }
+
+  const wears = added.flatMap(({ id, wornOn }) => wornOn.map(day => ({ id, day })));
+  for (const { id, day } of wears.sort((a, b) => a.day.localeCompare(b.day))) {
+    await onDay(server, day, () => client.logWear(id, day));
+  }
+}

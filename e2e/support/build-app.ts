@@ -1,0 +1,1 @@
+export { ensureWebBuild as default } from '../../scripts/setup.js';

@@ -1,0 +1,72 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { ServerOptions } from '../../server/src/start';
+import { signUp, signUpStylist, type Person } from '../../server/test/support/caller';
+import { startTestServer, type TestServer } from '../../server/test/support/server';
+import { Faults } from './faults';
+import { storeSession } from './phone';
+
+interface Fixtures {
+  /** Set with `test.use`. */
+  serverOptions: Partial<ServerOptions>;
+  /** A test has its server to itself, so its clock and its stylists are the test's own. */
+  server: TestServer;
+  client: Person;
+  stylist: Person;
+  faults: Faults;
+  /** Opens the app in `page`, signed in as that person. */
+  openAs: (person: Person, path?: string) => Promise<void>;
+  /** Opens the app on another device; without a person it is signed out. */
+  openDevice: (person?: Person, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  server: async ({ serverOptions }, use) => {
+    const server = await startTestServer(serverOptions);
+    await use(server);
+    server.app.server.closeAllConnections();
+    await server.close();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+  client: async ({ server }, use) => use(await signUp(server)),
+  stylist: async ({ server }, use) => use(await signUpStylist(server)),
+
+  faults: async ({}, use) => {
+    const faults = new Faults();
+    await use(faults);
+    expect(faults.unexpected, 'console errors and calls to outside hosts').toEqual([]);
+  },
+
+  context: async ({ context, faults }, use) => {
+    faults.watch(context);
+    await use(context);
+  },
+
+  openAs: ({ page, server }, use) =>
+    use(async (person, path = '/') => {
+      await storeSession(page, server.url, person);
+      await page.goto(path);
+    }),
+
+  openDevice: async ({ browser, server, faults }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (person, path = '/', options = {}) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      faults.watch(context);
+      const page = await context.newPage();
+      if (person) await storeSession(page, server.url, person);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});

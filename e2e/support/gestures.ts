@@ -1,0 +1,46 @@
+import type { Locator, Page } from '@playwright/test';
+
+const LONG_PRESS_MS = 900;
+
+/** How many times a finger came down on the page while the work ran. */
+export async function countTaps(page: Page, work: () => Promise<unknown>): Promise<number> {
+  const counter = await page.evaluateHandle(() => {
+    const tally = { taps: 0 };
+    addEventListener('pointerdown', () => tally.taps++, { capture: true });
+    return tally;
+  });
+  await work();
+  return counter.evaluate(tally => tally.taps);
+}
+
+export const longPress = (target: Locator) => target.click({ delay: LONG_PRESS_MS });
+
+/** Drags a finger sideways through the middle of the target; a negative distance is leftwards. */
+export async function swipe(target: Locator, distance: number): Promise<void> {
+  await target.tap({ trial: true });
+  const box = await target.boundingBox();
+  if (!box) throw new Error('There is nothing to swipe.');
+  const touch = await target.page().context().newCDPSession(target.page());
+  const steps = 12;
+  for (let step = 0; step <= steps; step++) {
+    const x = box.x + box.width / 2 + distance * (step / steps - 0.5);
+    const touchPoints = [{ x, y: box.y + box.height / 2 }];
+    await touch.send('Input.dispatchTouchEvent', {
+      type: step ? 'touchMove' : 'touchStart',
+      touchPoints,
+    });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await touch.detach();
+}
+
+/** The ids in test IDs that start with the prefix, in reading order. Lists reuse their nodes. */
+export const idsOnScreen = (page: Page, prefix = 'look-tile-'): Promise<string[]> =>
+  page.locator(`[data-testid^="${prefix}"]:visible`).evaluateAll(
+    (elements, skipped) =>
+      elements
+        .map(element => ({ id: element.dataset.testid ?? '', at: element.getBoundingClientRect() }))
+        .sort((a, b) => (Math.abs(a.at.y - b.at.y) > 8 ? a.at.y - b.at.y : a.at.x - b.at.x))
+        .map(({ id }) => id.slice(skipped)),
+    prefix.length,
+  );

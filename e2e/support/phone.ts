@@ -1,0 +1,23 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { SignedIn } from '@lookbook/core/api/accounts';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+} satisfies BrowserContextOptions;
+
+/** Leaves in the browser what the sign-in screen would, so that the app opens signed in. */
+export async function storeSession(page: Page, serverUrl: string, { token, user }: SignedIn) {
+  const blank = `${serverUrl}/blank`;
+  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(blank);
+  await page.evaluate(
+    secret => localStorage.setItem('lookbook.session', secret),
+    JSON.stringify({ token, user, serverUrl }),
+  );
+  await page.unroute(blank);
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './e2e/support/phone';
+import { chromiumOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/build-app.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Generous, so that a busy machine fails no test: no test measures time.
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...PHONE,
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
