@@ -1,0 +1,61 @@
+import { monthOf, type CalendarDate } from '../dates';
+import { compareText } from '../text';
+import { newestWearFirst, type WornLook } from '../wears/worn-look';
+
+export interface DiaryEntry<L extends WornLook> {
+  look: L;
+  wear: L['wears'][number];
+}
+
+export interface MonthCount {
+  /** `YYYY-MM` */
+  month: string;
+  count: number;
+}
+
+/** A lookbook's wears by date. Only days are sorted; a day's entries are made when asked for. */
+export class Diary<L extends WornLook> {
+  /** The days with a wear, newest first. */
+  readonly days: readonly CalendarDate[];
+  readonly wearsByMonth = new Map<string, number>();
+  private readonly looksByDay = new Map<CalendarDate, L[]>();
+
+  constructor(looks: readonly L[]) {
+    for (const look of looks) {
+      for (const { wornOn } of look.wears) {
+        const thatDay = this.looksByDay.get(wornOn);
+        if (thatDay) thatDay.push(look);
+        else this.looksByDay.set(wornOn, [look]);
+      }
+    }
+    for (const [day, worn] of this.looksByDay) {
+      const month = monthOf(day);
+      this.wearsByMonth.set(month, (this.wearsByMonth.get(month) ?? 0) + worn.length);
+    }
+    this.days = [...this.looksByDay.keys()].sort((a, b) => compareText(b, a));
+  }
+
+  /** The last one logged comes first. */
+  on(day: CalendarDate): DiaryEntry<L>[] {
+    return (this.looksByDay.get(day) ?? [])
+      .map(look => ({ look, wear: look.wears.find(wear => wear.wornOn === day)! }))
+      .sort((a, b) => newestWearFirst(a.wear, b.wear));
+  }
+
+  latest(limit: number): DiaryEntry<L>[] {
+    const entries: DiaryEntry<L>[] = [];
+    for (const day of this.days) {
+      if (entries.length >= limit) break;
+      entries.push(...this.on(day).slice(0, limit - entries.length));
+    }
+    return entries;
+  }
+}
+
+const diaries = new WeakMap<object, unknown>();
+
+/** Made once for each state of a lookbook, and shared by the history, calendar and chart. */
+export function diaryOf<L extends WornLook>(looks: readonly L[]): Diary<L> {
+  if (!diaries.has(looks)) diaries.set(looks, new Diary(looks));
+  return diaries.get(looks) as Diary<L>;
+}

@@ -1,0 +1,123 @@
+import type { CalendarDate } from '../dates';
+import { compareText, foldName } from '../text';
+import type { WornLook } from '../wears/worn-look';
+import { periodStart, type Period } from './period';
+
+export interface OwnedPiece<L> {
+  /** The folded name, by which prices are kept too. */
+  key: string;
+  /** As it is spelt in its oldest Look. */
+  name: string;
+  /** Archived ones too, in the order given. */
+  looks: L[];
+  /** The Look whose photo stands for the piece: its most worn. */
+  cover: L;
+  /** Every one of its Looks is archived. */
+  archived: boolean;
+  lastWornAt: CalendarDate | null;
+}
+
+export interface WornPiece<L> extends OwnedPiece<L> {
+  /** Days within the period on which it was worn. */
+  wearCount: number;
+}
+
+type PiecesByKey<L> = ReadonlyMap<string, OwnedPiece<L>>;
+
+const indexes = new WeakMap<object, unknown>();
+
+/** Every piece that a Look names, by folded name. Made once for each state of a lookbook. */
+export function piecesOf<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
+  if (!indexes.has(looks)) indexes.set(looks, indexPieces(looks));
+  return indexes.get(looks) as PiecesByKey<L>;
+}
+
+function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
+  const byKey = new Map<string, OwnedPiece<L> & { namedAt: string }>();
+  // Folding is slow, and a few hundred spellings fill thousands of Looks.
+  const bySpelling: typeof byKey = new Map();
+
+  for (const look of looks) {
+    for (const name of look.pieces) {
+      let piece = bySpelling.get(name);
+      if (!piece) {
+        const key = foldName(name);
+        piece = byKey.get(key) ?? {
+          key,
+          name,
+          namedAt: look.createdAt,
+          looks: [],
+          cover: look,
+          archived: true,
+          lastWornAt: null,
+        };
+        byKey.set(key, piece);
+        bySpelling.set(name, piece);
+      }
+      piece.looks.push(look);
+      piece.archived &&= look.archived;
+      if (look.wearCount > piece.cover.wearCount) piece.cover = look;
+      if ((look.lastWornAt ?? '') > (piece.lastWornAt ?? '')) piece.lastWornAt = look.lastWornAt;
+      if (look.createdAt < piece.namedAt) [piece.name, piece.namedAt] = [name, look.createdAt];
+    }
+  }
+  return byKey;
+}
+
+/** A wear of a Look is a wear of its pieces, at most once a day each. */
+export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): number {
+  const days = new Set<CalendarDate>();
+  for (const look of looks) {
+    for (const { wornOn } of look.wears) {
+      if (wornOn < start) break;
+      days.add(wornOn);
+    }
+  }
+  return days.size;
+}
+
+export const withWears = <L extends WornLook>(
+  piece: OwnedPiece<L>,
+  start?: CalendarDate,
+): WornPiece<L> => ({ ...piece, wearCount: daysWorn(piece.looks, start) });
+
+type Ranked = WornPiece<unknown>;
+const byWears = (a: Ranked, b: Ranked) =>
+  a.wearCount - b.wearCount || compareText(a.lastWornAt ?? '', b.lastWornAt ?? '');
+const byName = (a: Ranked, b: Ranked) => compareText(a.key, b.key);
+
+export const PIECE_ORDERS = ['mostWorn', 'leastWorn', 'name'] as const;
+export type PieceOrder = (typeof PIECE_ORDERS)[number];
+
+export const comparePieces: Record<PieceOrder, (a: Ranked, b: Ranked) => number> = {
+  mostWorn: (a, b) => byWears(b, a) || byName(a, b),
+  leastWorn: (a, b) => Number(a.archived) - Number(b.archived) || byWears(a, b) || byName(a, b),
+  name: byName,
+};
+
+/** Most worn first; ties go to the more recently worn. */
+export function wornPieces<L extends WornLook>(
+  looks: readonly L[],
+  period: Period,
+  today: CalendarDate,
+): WornPiece<L>[] {
+  const start = periodStart(period, today);
+  return [...piecesOf(looks).values()]
+    .map(piece => withWears(piece, start))
+    .sort(comparePieces.mostWorn);
+}
+
+/** The two ends of `wornPieces`. A piece is least worn only if all the most worn outdo it. */
+export function mostAndLeastWorn<L>(ranked: readonly WornPiece<L>[], count: number) {
+  const most = ranked.slice(0, count).filter(piece => piece.wearCount > 0);
+  const bar = most[most.length - 1]?.wearCount ?? 0;
+  const least = ranked
+    .filter(piece => !piece.archived && piece.wearCount < bar)
+    .sort(comparePieces.leastWorn)
+    .slice(0, count);
+  return { most, least };
+}
+
+/** In cents, over every wear that the piece has had. Null until its first. */
+export const costPerWear = (priceCents: number, wearCount: number): number | null =>
+  wearCount ? Math.round(priceCents / wearCount) : null;

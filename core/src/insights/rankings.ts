@@ -1,0 +1,91 @@
+import type { CalendarDate } from '../dates';
+import { compareLooks } from '../looks/order';
+import { compareText } from '../text';
+import type { WornLook } from '../wears/worn-look';
+import { countWearsSince, periodStart, RECENT, wornSince, type Period } from './period';
+
+export const MOST_WORN_SHOWN = 5;
+
+export interface CountedLook<L> {
+  look: L;
+  /** Wears within the period. */
+  count: number;
+}
+
+export const mostWornFirst = (a: CountedLook<WornLook>, b: CountedLook<WornLook>): number =>
+  b.count - a.count ||
+  compareText(b.look.lastWornAt ?? '', a.look.lastWornAt ?? '') ||
+  compareLooks.newest(b.look, a.look);
+
+function wornInPeriod<L extends WornLook>(looks: readonly L[], start: CalendarDate) {
+  const worn: CountedLook<L>[] = [];
+  for (const look of looks) {
+    if (wornSince(look, start)) worn.push({ look, count: countWearsSince(look, start) });
+  }
+  return worn;
+}
+
+/** The first `limit` in order, without sorting the thousands behind them. */
+function leading<Item>(items: Item[], compare: (a: Item, b: Item) => number, limit: number) {
+  if (items.length <= limit) return items.sort(compare);
+  const leaders = items.slice(0, limit).sort(compare);
+  // A lookbook is kept least recently worn first, so the leaders tend to be at its end.
+  for (let index = items.length - 1; index >= limit; index--) {
+    if (compare(items[index]!, leaders[limit - 1]!) >= 0) continue;
+    leaders[limit - 1] = items[index]!;
+    leaders.sort(compare);
+  }
+  return leaders;
+}
+
+/** Ties go to the more recently worn. Archived Looks count, since their history is kept. */
+export const mostWorn = <L extends WornLook>(
+  looks: readonly L[],
+  period: Period,
+  today: CalendarDate,
+  limit = Infinity,
+): CountedLook<L>[] =>
+  leading(wornInPeriod(looks, periodStart(period, today)), mostWornFirst, limit);
+
+/** Looks still in the lookbook that were repeated, or worn and loved. Love settles a tie. */
+export const bestLooks = <L extends WornLook>(
+  looks: readonly L[],
+  period: Period,
+  today: CalendarDate,
+  limit = Infinity,
+): CountedLook<L>[] =>
+  leading(
+    wornInPeriod(looks, periodStart(period, today)).filter(
+      ({ look, count }) => !look.archived && (count > 1 || look.favourite),
+    ),
+    (a, b) =>
+      b.count - a.count ||
+      Number(b.look.favourite) - Number(a.look.favourite) ||
+      mostWornFirst(a, b),
+    limit,
+  );
+
+/** In the order given, as are the lists below. */
+export function notWorn<L extends WornLook>(
+  looks: readonly L[],
+  period: Period,
+  today: CalendarDate,
+): L[] {
+  const start = periodStart(period, today);
+  return looks.filter(look => !look.archived && !wornSince(look, start));
+}
+
+export const lovedLooks = <L extends WornLook>(looks: readonly L[]): L[] =>
+  looks.filter(look => look.favourite && !look.archived);
+
+export const lovedButUnworn = <L extends WornLook>(looks: readonly L[], today: CalendarDate): L[] =>
+  notWorn(lovedLooks(looks), RECENT, today);
+
+/** Loved but long unworn. A Look that was added lately and is waiting its turn is not forgotten. */
+export function forgottenFavourites<L extends WornLook>(
+  looks: readonly L[],
+  today: CalendarDate,
+): L[] {
+  const start = periodStart(RECENT, today);
+  return lovedButUnworn(looks, today).filter(look => look.lastWornAt || look.createdAt < start);
+}

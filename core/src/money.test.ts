@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { LIMITS } from './limits';
+import { formatPrice, parsePrice, priceAsTyped, usualCurrency } from './money';
+
+describe('parsePrice', () => {
+  test.each([
+    ['49', 4900],
+    ['0', 0],
+    ['49.9', 4990],
+    ['49,90', 4990],
+    ['19.99', 1999],
+    ['.99', 99],
+    ['$.99', 99],
+    ['49.', 4900],
+    ['49,-', 4900],
+    ['1,299', 129900],
+    ['1,299.00', 129900],
+    ['1.299,50', 129950],
+    ['1 299', 129900],
+    ['1\u202f299,50', 129950],
+    ['1’299.50', 129950],
+    ['1.299.000', 129900000],
+    ['1,29,999.50', 12999950],
+    ['  $ 150.00 ', 15000],
+    ['４９．９０', 4990],
+  ])('reads %s', (typed, priceCents) => {
+    expect(parsePrice(typed, 'USD')).toEqual({ ok: true, priceCents, currency: 'USD' });
+  });
+
+  test.each([
+    ['€49', 'USD', 4900, 'EUR'],
+    ['49,90 €', 'USD', 4990, 'EUR'],
+    ['49 gbp', 'USD', 4900, 'GBP'],
+    ['$49', 'CAD', 4900, 'CAD'],
+    ['$49', 'EUR', 4900, 'USD'],
+    ['$49 AUD', 'USD', 4900, 'AUD'],
+    ['499 kr.', 'NOK', 49900, 'NOK'],
+    ['Rs.499', 'INR', 49900, 'INR'],
+    ['¥5,000', 'USD', 500000, 'JPY'],
+    ['250.000', 'VND', 25000000, 'VND'],
+    ['5000.00', 'JPY', 500000, 'JPY'],
+  ])('takes the currency of %s with %s in hand', (typed, inHand, priceCents, currency) => {
+    expect(parsePrice(typed, inHand)).toEqual({ ok: true, priceCents, currency });
+  });
+
+  test.each([
+    ['', 'empty'],
+    ['free', 'invalid'],
+    ['40-50', 'invalid'],
+    ['1e3', 'invalid'],
+    ['2k', 'invalid'],
+    ['49 90', 'invalid'],
+    ['1,2,3', 'invalid'],
+    ['1,299,00', 'invalid'],
+    ['€49 USD', 'invalid'],
+    ['9'.repeat(100_000), 'invalid'],
+    ['-49', 'negative'],
+    ['$-49', 'negative'],
+    ['1.299', 'ambiguous'],
+    ['0.999', 'tooPrecise'],
+    ['49.9999', 'tooPrecise'],
+    ['¥49.50', 'wholeOnly'],
+    ['20,000,000.01', 'tooLarge'],
+  ])('refuses case %#', (typed, problem) => {
+    expect(parsePrice(typed, 'USD')).toEqual({ ok: false, problem });
+  });
+
+  test("three digits after the writer's own decimal mark are the only doubt", () => {
+    expect(parsePrice('1.299', 'EUR', ',')).toMatchObject({ priceCents: 129900 });
+    expect(parsePrice('1,299', 'EUR', ',')).toEqual({ ok: false, problem: 'ambiguous' });
+  });
+
+  test('reads back every price that it shows', () => {
+    const writers = fc.constantFrom(
+      ['en-US', 'USD', '.'],
+      ['de-DE', 'EUR', ','],
+      ['fr-FR', 'EUR', ','],
+      ['de-CH', 'CHF', '.'],
+      ['en-IN', 'INR', '.'],
+      ['sv-SE', 'SEK', ','],
+    );
+    const prices = fc.integer({ min: 0, max: LIMITS.priceCents });
+    fc.assert(
+      fc.property(prices, writers, (priceCents, [locale, currency, mark]) => {
+        const same = { ok: true, priceCents, currency };
+        expect(parsePrice(formatPrice(priceCents, currency, locale), currency, mark)).toEqual(same);
+        expect(parsePrice(priceAsTyped(priceCents, mark), currency, mark)).toEqual(same);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+test('formatPrice shows cents only where there are any', () => {
+  expect(formatPrice(15000, 'USD', 'en-US')).toBe('$150');
+  expect(formatPrice(4990, 'USD', 'en-US')).toBe('$49.90');
+  expect(formatPrice(500000 / 3, 'JPY', 'en-US')).toBe('¥1,667');
+});
+
+test('usualCurrency is the commonest one', () => {
+  const prices = ['USD', null, null, null, 'EUR', 'EUR'].map(currency => ({ currency }));
+  expect(usualCurrency(prices)).toBe('EUR');
+  expect(usualCurrency([])).toBeUndefined();
+});
