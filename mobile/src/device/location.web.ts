@@ -1,0 +1,9 @@
+import { locateWith, type LocationOutcome } from './location-outcome';
+
+export async function locateSilently(): Promise<LocationOutcome> {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  if (state === 'granted') return locateWith(navigator.geolocation);
+  return { status: state === 'denied' ? 'denied' : 'unasked' };
+}
+
+export const askAndLocate = (): Promise<LocationOutcome> => locateWith(navigator.geolocation);

@@ -1,0 +1,42 @@
+import { PermissionsAndroid, Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { assertArchiveAnswer, ZIP_TYPE, type ArchiveOutcome } from './archive-download';
+import { toFileUri } from './file-uris';
+import type { DownloadRequest } from './types';
+
+/** From Android 10 an app may add to Downloads without asking. */
+const FIRST_SCOPED_STORAGE_API = 29;
+
+async function share(path: string): Promise<ArchiveOutcome> {
+  const { action } = await Share.share({ url: toFileUri(path) });
+  return action === Share.sharedAction ? 'shared' : 'cancelled';
+}
+
+async function copyToDownloads(path: string, name: string): Promise<ArchiveOutcome> {
+  if (Number(Platform.Version) < FIRST_SCOPED_STORAGE_API) {
+    const answer = await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE');
+    if (answer !== 'granted') return 'cancelled';
+  }
+  const file = { name, parentFolder: '', mimeType: ZIP_TYPE };
+  await BlobUtil.MediaCollection.copyToMediaStore(file, 'Download', path);
+  return 'downloaded';
+}
+
+/** Streams a ZIP to a file, then hands it over: the share sheet on iOS, Downloads on Android. */
+export async function saveArchive(
+  name: string,
+  { url, headers }: DownloadRequest,
+): Promise<ArchiveOutcome> {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  try {
+    const answer = (await BlobUtil.config({ path }).fetch('GET', url, headers)).info();
+    assertArchiveAnswer(
+      answer.status,
+      answer.headers['content-type'] ?? answer.headers['Content-Type'],
+    );
+    return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
+  } finally {
+    // The OS sweeps the cache too, so a failure here costs nothing.
+    await BlobUtil.fs.unlink(path).catch(() => undefined);
+  }
+}
