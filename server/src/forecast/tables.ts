@@ -1,1 +1,5 @@
-export type ForecastTables = Record<never, never>;
+import type { PlaceForecast } from '@lookbook/core/api/forecast';
+
+export interface ForecastTables {
+  forecasts: PlaceForecast & { fetchedAt: string };
+}

@@ -1,0 +1,50 @@
+import type { Readable } from 'node:stream';
+import type { Account } from '../accounts/sessions';
+import { reading, type Context } from '../context';
+import { blobName } from '../images/store';
+import { servicesOf } from '../services/queries';
+import { csvTable, jsonArray, LOOK_CSV_COLUMNS, photoPath, WEAR_CSV_COLUMNS } from './formats';
+import {
+  accountRecord,
+  allLooks,
+  allMessages,
+  allWears,
+  piecePrices,
+  visibleThreads,
+} from './queries';
+import { streamZip } from './zip-writer';
+
+/** A ZIP of everything that the account holds, made while it is read. */
+export function accountArchive(context: Context, account: Account): Readable {
+  const scope = reading(context);
+  const imageKeys = new Set<string>();
+
+  async function* notingPhotos<Row extends { imageKey: string | null }>(rows: AsyncIterable<Row>) {
+    for await (const row of rows) {
+      if (row.imageKey) imageKeys.add(row.imageKey);
+      yield row;
+    }
+  }
+
+  return streamZip(scope.now, async zip => {
+    const record = await accountRecord(scope, account);
+    if (record.stylistProfile?.photoKey) imageKeys.add(record.stylistProfile.photoKey);
+    await zip.addText('account.json', [JSON.stringify(record, null, 2)]);
+    await zip.addText('looks.json', jsonArray(notingPhotos(allLooks(scope, account))));
+    await zip.addText('wears.json', jsonArray(allWears(scope, account)));
+    await zip.addText('piece-prices.json', jsonArray(await piecePrices(scope, account)));
+    await zip.addText('services.json', jsonArray(await servicesOf(scope, account)));
+    await zip.addText('threads.json', jsonArray(await visibleThreads(scope, account)));
+    await zip.addText('messages.json', jsonArray(notingPhotos(allMessages(scope, account))));
+    await zip.addText(
+      'looks.csv',
+      csvTable(LOOK_CSV_COLUMNS, notingPhotos(allLooks(scope, account))),
+    );
+    await zip.addText('wears.csv', csvTable(WEAR_CSV_COLUMNS, allWears(scope, account)));
+    for (const key of imageKeys) {
+      // A photo is gone if its Look was deleted while the archive was being read.
+      const bytes = await context.blobs.get(blobName(key, 'full'));
+      if (bytes) await zip.addStored(photoPath(key), bytes);
+    }
+  });
+}

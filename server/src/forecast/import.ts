@@ -1,0 +1,60 @@
+import { placeForecastSchema, type PlaceForecast } from '@lookbook/core/api/forecast';
+import type { Context } from '../context';
+import { transact } from '../database/transaction';
+import { invalid } from '../refusal';
+
+// Seven values a row, and SQLite binds at most 32,766 in a statement.
+const ROWS_PER_STATEMENT = 1000;
+const ROW_SHAPE = '{date, lat, lon, tempMax, tempMin, conditions}';
+
+function parseRows(fileText: string): unknown[] {
+  let rows: unknown;
+  try {
+    rows = JSON.parse(fileText.replace(/^\uFEFF/, ''));
+  } catch (error) {
+    throw invalid(`The file is not valid JSON: ${(error as SyntaxError).message}`);
+  }
+  if (!Array.isArray(rows)) throw invalid(`The file must hold a JSON array of ${ROW_SHAPE}.`);
+  return rows;
+}
+
+function checkRow(row: unknown, index: number): PlaceForecast {
+  const { data, error } = placeForecastSchema.safeParse(row);
+  if (data) return data;
+  const { path: [field] = [], message } = error.issues[0] ?? {};
+  throw invalid(
+    field
+      ? `Row ${index + 1}, ${String(field)}: ${message}`
+      : `Row ${index + 1} must be an object of ${ROW_SHAPE}.`,
+  );
+}
+
+/**
+ * Stores all of a file's forecasts or, if one row is wrong, none. A forecast replaces any earlier
+ * one for its date and place. Resolves with the number stored.
+ */
+export async function importForecasts(context: Context, fileText: string): Promise<number> {
+  const rows = parseRows(fileText).map(checkRow);
+  const forecasts = [
+    ...new Map(rows.map(row => [`${row.date} ${row.lat} ${row.lon}`, row])).values(),
+  ];
+  await transact(context, async ({ db, now }) => {
+    const fetchedAt = now.toISOString();
+    for (let start = 0; start < forecasts.length; start += ROWS_PER_STATEMENT) {
+      const batch = forecasts.slice(start, start + ROWS_PER_STATEMENT);
+      await db
+        .insertInto('forecasts')
+        .values(batch.map(forecast => ({ ...forecast, fetchedAt })))
+        .onConflict(clash =>
+          clash.columns(['date', 'lat', 'lon']).doUpdateSet(({ ref }) => ({
+            tempMax: ref('excluded.tempMax'),
+            tempMin: ref('excluded.tempMin'),
+            conditions: ref('excluded.conditions'),
+            fetchedAt,
+          })),
+        )
+        .execute();
+    }
+  });
+  return forecasts.length;
+}
