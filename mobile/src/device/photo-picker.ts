@@ -10,12 +10,15 @@ import {
 import { releasePhoto } from './temporary-photos';
 import type { PickedPhoto, PickOutcome, PickRequest } from './types';
 
+/** The iOS editor would otherwise draw each photo at full size. */
+const SHRUNK = { maxWidth: LIMITS.photoEdge, maxHeight: LIMITS.photoEdge };
+/** Android's picker would turn transparency black, and convert every HEIC before it returns. */
+const UNTOUCHED = { assetRepresentationMode: 'current' } as const;
+
 function launch({ source, limit }: PickRequest): Promise<ImagePickerResponse> {
   const options: OptionsCommon = {
     mediaType: 'photo',
-    // On iOS the picker shrinks each photo, since the editor would draw it at full size twice.
-    // Android's would turn transparency black, so there the encoder gets the original.
-    ...(Platform.OS === 'ios' && { maxWidth: LIMITS.photoEdge, maxHeight: LIMITS.photoEdge }),
+    ...(Platform.OS === 'ios' ? SHRUNK : UNTOUCHED),
   };
   return source === 'library'
     ? launchImageLibrary({ ...options, selectionLimit: limit })

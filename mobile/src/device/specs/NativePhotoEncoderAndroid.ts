@@ -1,0 +1,12 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+/** Implemented by PhotoEncoderModule.kt. Codegen needs the name `Spec` and a default export. */
+export interface Spec extends TurboModule {
+  encodeJpeg(
+    path: string,
+    longEdge: number,
+    quality: number,
+  ): Promise<{ uri: string; bytes: number }>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('PhotoEncoderAndroid');
