@@ -9,3 +9,14 @@ import { App } from './src/App';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+/** Late enough not to compete with the first screen. */
+const KEEP_APP_AFTER_MS = 3000;
+
+// Browsers offer service workers only over HTTPS and on localhost.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  setTimeout(() => {
+    // This fails without a connection, and the next start tries again.
+    navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+  }, KEEP_APP_AFTER_MS);
+}

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { interFamilies } from './web/plugins/inter-families.mts';
+import { offlineStart } from './web/plugins/offline-start.mts';
 import { precompress } from './web/plugins/precompress.mts';
 import { worklets } from './web/plugins/worklets.mts';
 
@@ -16,7 +17,7 @@ export default defineConfig(({ mode }) => {
   const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
   return {
     root: import.meta.dirname,
-    plugins: [worklets(), interFamilies(), precompress()],
+    plugins: [worklets(), interFamilies(), offlineStart(), precompress()],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
     optimizeDeps: {
