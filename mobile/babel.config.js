@@ -3,7 +3,8 @@ module.exports = {
   plugins: [
     // zod is published with `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    // Must come last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself; Jest needs it turned into `require`.
+  env: { test: { plugins: ['dynamic-import-node'] } },
 };

@@ -18,8 +18,10 @@ async function ensureDirectory(path: string): Promise<void> {
 }
 
 async function downloadTo(path: string, { url, headers }: DownloadRequest): Promise<void> {
-  const request = BlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS });
-  const answer = (await request.fetch('GET', url, headers)).info();
+  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+  // The library's own timeout does not cover reading a file on Android.
+  const deadline = setTimeout(() => task.cancel(), DOWNLOAD_TIMEOUT_MS);
+  const answer = (await task.finally(() => clearTimeout(deadline))).info();
   const contentType = Object.entries<string>(answer.headers).find(
     ([header]) => header.toLowerCase() === 'content-type',
   );

@@ -1,0 +1,40 @@
+const DOUBLES = {
+  '@invertase/react-native-apple-authentication': 'apple-sign-in',
+  '@react-native-async-storage/async-storage': 'async-storage',
+  '@react-native-community/geolocation': 'geolocation',
+  '@react-native-community/image-editor': 'image-editor',
+  '@react-native-community/netinfo': 'netinfo',
+  '@react-native-firebase/crashlytics': 'crashlytics',
+  '@react-native-google-signin/google-signin': 'google-sign-in',
+  'react-native-blob-util': 'blob-util',
+  'react-native-image-picker': 'image-picker',
+  'react-native-keychain': 'keychain',
+};
+
+// These are published as ES modules, Flow or TypeScript.
+const UNCOMPILED =
+  'react-native|@react-native|@react-navigation|@shopify|lucide|uuid|standard-navigation';
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test/phone'],
+  testMatch: ['**/*.test.ts?(x)'],
+  transform: {
+    // An absolute path, so that the config also applies to `core` and to hoisted packages.
+    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(DOUBLES).map(([library, file]) => [
+      `^${library}$`,
+      `<rootDir>/test/native/${file}.ts`,
+    ]),
+  ),
+  globalSetup: '<rootDir>/test/support/start-server.js',
+  globalTeardown: '<rootDir>/test/support/stop-server.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // The first render of a screen compiles it, which takes a while on a cold cache.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,14 @@
+export const statusCodes = {
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+  PLAY_SERVICES_NOT_AVAILABLE: 'PLAY_SERVICES_NOT_AVAILABLE',
+};
+
+export const GoogleSignin = {
+  configure: jest.fn(),
+  hasPlayServices: jest.fn(async () => true),
+  /** Cancelling resolves. A test signs in with `mockResolvedValueOnce`. */
+  signIn: jest.fn(async () => ({ type: 'cancelled', data: null })),
+  signOut: jest.fn(async () => null),
+};
+
+export const isSuccessResponse = response => response.type === 'success';

@@ -1,0 +1,34 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { signOut, useAccount } from '../../src/stores/account';
+import { PASSWORD } from './server';
+
+// A screen is compiled when it first opens.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The stores outlive a test, and an open session would keep its socket and timers.
+afterEach(async () => {
+  if (useAccount.getState().status === 'signedIn') await act(signOut);
+});
+
+export async function press(testID) {
+  const control = await screen.findByTestId(testID);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(testID, text) {
+  const field = await screen.findByTestId(testID);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Starts the whole app against the real server. With an account, signs in through the screens. */
+export async function renderApp(account?) {
+  render(<App />);
+  await screen.findByTestId('welcome-sign-in');
+  if (!account) return;
+  await press('welcome-sign-in');
+  await type('sign-in-email', account.email);
+  await type('sign-in-password', PASSWORD);
+  await press('sign-in-submit');
+  await screen.findByTestId('header-menu');
+}

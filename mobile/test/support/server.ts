@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+export const serverUrl = process.env.LOOKBOOK_TEST_SERVER;
+export const PASSWORD = 'a sample password';
+
+export const newEmail = () => `${randomUUID()}@example.com`;
+
+/** Calls the API as another device would, whatever the state of the phone's radio. */
+export async function call(token, method, path, body?) {
+  const answer = await fetch(`${serverUrl}/api/v1${path}`, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    },
+    body: body && JSON.stringify(body),
+  });
+  if (!answer.ok) throw new Error(`${method} ${path}: ${answer.status} ${await answer.text()}`);
+  return answer.status === 204 ? null : answer.json();
+}
+
+export async function createClient() {
+  const email = newEmail();
+  const details = { email, password: PASSWORD, displayName: 'Sample Client', role: 'client' };
+  return { email, ...(await call(null, 'POST', '/auth/sign-up', details)) };
+}
