@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { Readable, type PassThrough } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
@@ -31,22 +30,19 @@ export function streamZip(mtime: Date, fill: (zip: ZipWriter) => Promise<void>):
   const zip = new ZipFile();
   const output = zip.outputStream as PassThrough;
   const reader = new AbortController();
-  const { signal } = reader;
   const fail = (error: Error) => output.destroy(error);
   output.once('close', () => reader.abort());
   zip.on('error', fail);
 
+  function add(path: string, source: Readable, compress: boolean): Promise<void> {
+    zip.addReadStream(source, path, { mtime, compress });
+    return finished(source, { signal: reader.signal, cleanup: true });
+  }
+
   fill({
-    async addText(path, text) {
-      const source = Readable.from(inChunks(text), { objectMode: false });
-      zip.addReadStream(source, path, { mtime });
-      await finished(source, { signal });
-    },
-    async addStored(path, bytes) {
-      signal.throwIfAborted();
-      zip.addBuffer(bytes, path, { mtime, compress: false });
-      if (output.writableNeedDrain) await once(output, 'drain', { signal });
-    },
+    addText: (path, text) => add(path, Readable.from(inChunks(text), { objectMode: false }), true),
+    // `addBuffer` would keep every buffer until the whole archive is done.
+    addStored: (path, bytes) => add(path, new PassThrough().end(bytes), false),
   }).then(() => zip.end(), fail);
   return output;
 }

@@ -1,15 +1,9 @@
 import { forecastQuery, forecastSchema } from '@lookbook/core/api/forecast';
-import type { Context } from '../context';
-import type { Api } from '../http/routes';
+import type { Routes } from '../http/routes';
 import { notFound } from '../refusal';
-import { importedForecasts, type ForecastSource } from './sources';
+import { importedForecasts } from './sources';
 
-export interface ForecastOptions {
-  /** Takes the place of the imported forecasts. */
-  forecasts?: ForecastSource;
-}
-
-export function forecastRoutes(api: Api, context: Context, options: ForecastOptions = {}): void {
+export const forecastRoutes: Routes = (api, context, options) => {
   const findForecast = options.forecasts ?? importedForecasts(context.db);
   api.get(
     '/forecast',
@@ -22,4 +16,4 @@ export function forecastRoutes(api: Api, context: Context, options: ForecastOpti
     },
     async ({ query }) => (await findForecast(query)) ?? Promise.reject(notFound('forecast')),
   );
-}
+};

@@ -20,7 +20,7 @@ import { syncRoutes } from '../sync/routes';
 import { wearRoutes } from '../wears/routes';
 import { registerOpenApi } from './openapi';
 import { createRateLimits, type Rates } from './rate-limits';
-import { NO_CONTENT, type Routes } from './routes';
+import { NO_CONTENT, type FeatureOptions, type Routes } from './routes';
 import { validate } from './validation';
 
 const healthRoutes: Routes = api =>
@@ -86,7 +86,12 @@ function requireSignIn(app: FastifyInstance, context: Context) {
   });
 }
 
-export async function registerApi(app: FastifyInstance, context: Context, rates: Rates) {
+export async function registerApi(
+  app: FastifyInstance,
+  context: Context,
+  rates: Rates,
+  options: FeatureOptions,
+) {
   app.setValidatorCompiler<z.ZodType>(
     ({ schema }) =>
       input =>
@@ -102,5 +107,6 @@ export async function registerApi(app: FastifyInstance, context: Context, rates:
   requireSignIn(app, context);
   await registerOpenApi(app);
   app.setNotFoundHandler(() => Promise.reject(notFound('call')));
-  for (const addRoutes of FEATURES) addRoutes(app.withTypeProvider<ZodTypeProvider>(), context);
+  for (const addRoutes of FEATURES)
+    addRoutes(app.withTypeProvider<ZodTypeProvider>(), context, options);
 }

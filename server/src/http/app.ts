@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { registerApi } from './api';
 import { errorHandler, sendError } from './errors';
 import { DEFAULT_RATES, type Rates } from './rate-limits';
-import { API_PREFIX } from './routes';
+import { API_PREFIX, type FeatureOptions } from './routes';
 import { DEFAULT_WEB_ROOT, registerWebApp } from './web-app';
 
 export interface FastifyOptions {
@@ -12,7 +12,7 @@ export interface FastifyOptions {
   trustProxy?: boolean | string;
 }
 
-export interface AppOptions {
+export interface AppOptions extends FeatureOptions {
   rates?: Partial<Rates>;
   /** The folder of the browser build. */
   webRoot?: string;
@@ -36,6 +36,6 @@ export const createFastify = ({ logger = false, trustProxy }: FastifyOptions): F
 export async function buildApp(app: FastifyInstance, context: Context, options: AppOptions) {
   const rates = { ...DEFAULT_RATES, ...options.rates };
   app.setErrorHandler(errorHandler(context));
-  await app.register(api => registerApi(api, context, rates), { prefix: API_PREFIX });
+  await app.register(api => registerApi(api, context, rates, options), { prefix: API_PREFIX });
   await app.register(web => registerWebApp(web, options.webRoot ?? DEFAULT_WEB_ROOT));
 }

@@ -9,6 +9,8 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
+import type { ForecastSource } from '../forecast/sources';
+import type { PlatformSignInOptions } from '../platform-sign-in/settings';
 import type { RateLimits } from './rate-limits';
 
 declare module 'fastify' {
@@ -37,8 +39,13 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+export interface FeatureOptions extends PlatformSignInOptions {
+  /** Takes the place of the imported forecasts. */
+  forecasts?: ForecastSource;
+}
+
 /** A feature's calls. Paths are relative to the API's prefix. */
-export type Routes = (api: Api, context: Context) => void;
+export type Routes = (api: Api, context: Context, options: FeatureOptions) => void;
 
 export const PUBLIC = { public: true };
 export const NO_CONTENT = { 204: z.undefined().describe('Done.') };

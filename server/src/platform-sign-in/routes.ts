@@ -1,17 +1,11 @@
 import { signedInSchema } from '@lookbook/core/api/accounts';
 import { platformSignInSchema, providersSchema } from '@lookbook/core/api/platform-sign-in';
-import type { Context } from '../context';
-import { PUBLIC, type Api } from '../http/routes';
+import { PUBLIC, type Routes } from '../http/routes';
 import { appleGrants } from './apple-grants';
 import { identityVerifier } from './identity-tokens';
 import { signInAs } from './rules';
-import type { PlatformSignInOptions } from './settings';
 
-export function platformSignInRoutes(
-  api: Api,
-  context: Context,
-  options: PlatformSignInOptions = {},
-): void {
+export const platformSignInRoutes: Routes = (api, context, options) => {
   const { apple, google } = options;
   const verifyIdentity = identityVerifier(context, options);
   const grants = appleGrants(context, apple);
@@ -55,4 +49,4 @@ export function platformSignInRoutes(
       return signedIn;
     },
   );
-}
+};
