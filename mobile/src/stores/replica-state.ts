@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 import type { ReplicaState } from '../sync/replica';
 
+export type { Problem, QueuedWrite } from '../sync/writes';
+
 export const NO_REPLICA: ReplicaState = {
   lookbooks: {},
   writes: [],

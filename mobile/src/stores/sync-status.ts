@@ -8,7 +8,7 @@ export const useIsOffline = (): boolean =>
 
 export const useSyncStatus = () =>
   useReplicaState(
-    useShallow(({ writes, failure, unreadableWrites }) => {
+    useShallow(({ lookbooks, writes, failure, unreadableWrites }) => {
       const waiting = sendable(writes);
       return {
         /** Everything that signing out would lose. */
@@ -16,6 +16,7 @@ export const useSyncStatus = () =>
         waiting: waiting.length,
         waitingPhotos: waiting.filter(write => write.type === 'addLook').length,
         needAttention: writes.filter(write => write.problem).length + unreadableWrites,
+        loading: Object.values(lookbooks).some(lookbook => lookbook.status === 'loading'),
         failure,
       };
     }),

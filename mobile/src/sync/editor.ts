@@ -147,7 +147,8 @@ export class Editor {
       if (write?.type !== 'editLook' || write.problem?.kind !== 'notesChanged') return;
       const baseNotes = write.problem.theirNotes;
       if (notes === baseNotes) return this.local.dropWrites([write]);
-      await this.local.queue.put([{ ...write, changes: { notes }, baseNotes, problem: undefined }]);
+      const chosen = { editId: this.device.newId(), changes: { notes }, baseNotes };
+      await this.local.queue.put([{ ...write, ...chosen, problem: undefined }]);
     });
   }
 

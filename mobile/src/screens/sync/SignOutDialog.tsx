@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/Dialog';
+import { attempt } from '../../components/toast';
+import { useAfterClose, type OverlayState } from '../../components/useOverlay';
+import { signOut } from '../../stores/account';
+import { useSyncStatus } from '../../stores/sync-status';
+
+export function SignOutDialog({ visible, onClose }: OverlayState) {
+  const { t } = useTranslation();
+  const { unsent } = useSyncStatus();
+  const { closeThen, onClosed } = useAfterClose(onClose);
+  const wording = unsent
+    ? {
+        title: t('sync.signOut.unsentTitle', { count: unsent }),
+        message: t('sync.signOut.unsentMessage'),
+        cancelLabel: t('sync.signOut.stay'),
+        confirmLabel: t('sync.signOut.discardAndSignOut'),
+      }
+    : {
+        title: t('sync.signOut.title'),
+        message: t('sync.signOut.message'),
+        confirmLabel: t('sync.signOut.action'),
+      };
+  return (
+    <Dialog
+      testID="sign-out"
+      {...{ visible, onClose, onClosed }}
+      {...wording}
+      danger={unsent > 0}
+      onConfirm={() => closeThen(() => void attempt(signOut()))}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import { FlashList } from '@shopify/flash-list';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { readableColumn, Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { attempt } from '../../components/toast';
+import { useOverlay } from '../../components/useOverlay';
+import { describeError } from '../../format/errors';
+import { edits, syncNow } from '../../stores/lookbook-actions';
+import { useReplicaState, type QueuedWrite } from '../../stores/replica-state';
+import { sendable } from '../../sync/writes';
+import { space } from '../../theme';
+import { WriteRow } from './WriteRow';
+
+interface Group {
+  id: 'attention' | 'recovered' | 'waiting';
+  writes: QueuedWrite[];
+}
+
+/** Writes that wait behind a parked Look are not listed: they go, or are discarded, with it. */
+function rowsOf(writes: readonly QueuedWrite[]): (Group | QueuedWrite)[] {
+  const isRecovered = (write: QueuedWrite) => write.problem?.kind === 'recovered';
+  const groups: Group[] = [
+    { id: 'attention', writes: writes.filter(write => write.problem && !isRecovered(write)) },
+    { id: 'recovered', writes: writes.filter(isRecovered) },
+    { id: 'waiting', writes: sendable(writes) },
+  ];
+  return groups.flatMap(group => (group.writes.length ? [group, ...group.writes] : []));
+}
+
+export function SyncStatusScreen() {
+  const { t } = useTranslation();
+  const writes = useReplicaState(state => state.writes);
+  const rows = useMemo(() => rowsOf(writes), [writes]);
+
+  const [discardedId, setDiscardedId] = useState('');
+  const { open, closeThen, props: dialog } = useOverlay();
+  const askToDiscard = useCallback(
+    (writeId: string) => {
+      setDiscardedId(writeId);
+      open();
+    },
+    [open],
+  );
+
+  return (
+    <Screen testID="sync-status" title={t('sync.title')} scroll={false}>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.id}
+        getItemType={row => ('writes' in row ? 'group' : 'write')}
+        renderItem={({ item: row }) => (
+          <View style={readableColumn}>
+            {'writes' in row ? (
+              <GroupHeading {...row} />
+            ) : (
+              <WriteRow write={row} onDiscard={askToDiscard} />
+            )}
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={Troubles}
+        ListEmptyComponent={
+          <EmptyState
+            testID="sync-empty"
+            icon={CloudCheck}
+            title={t('sync.empty.title')}
+            message={t('sync.empty.message')}
+          />
+        }
+      />
+      <Dialog
+        {...dialog}
+        testID="sync-discard"
+        title={t('sync.discard.title')}
+        message={t('sync.discard.message')}
+        confirmLabel={t('common.discard')}
+        danger
+        onConfirm={() => closeThen(() => void attempt(edits().discard(discardedId)))}
+      />
+    </Screen>
+  );
+}
+
+function Troubles() {
+  const { t } = useTranslation();
+  const failure = useReplicaState(state => state.failure);
+  const unreadable = useReplicaState(state => state.unreadableWrites);
+  const [syncing, setSyncing] = useState(false);
+  const retry = () => {
+    setSyncing(true);
+    void syncNow().then(() => setSyncing(false));
+  };
+  return (
+    <View style={[readableColumn, styles.troubles]}>
+      <Notice
+        testID="sync-failure"
+        message={failure ? t('sync.keptSafe', { reason: describeError(failure) }) : null}
+      >
+        <Button
+          testID="sync-now"
+          label={t('sync.syncNow')}
+          compact
+          busy={syncing}
+          onPress={retry}
+        />
+      </Notice>
+      <Notice
+        testID="sync-unreadable"
+        danger
+        message={unreadable ? t('sync.unreadable', { count: unreadable }) : null}
+      />
+    </View>
+  );
+}
+
+function GroupHeading({ id, writes }: Group) {
+  const { t } = useTranslation();
+  const recovered = id === 'recovered';
+  return (
+    <Section
+      title={t(`sync.groups.${id}`)}
+      subtitle={recovered ? t('sync.groups.recoveredHint') : undefined}
+      style={styles.group}
+    >
+      {recovered && (
+        <Button
+          testID="sync-restore-all"
+          label={t('sync.groups.restoreAll')}
+          compact
+          onPress={() => void attempt(edits().retry(writes.map(write => write.id)))}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  troubles: { gap: space.sm, paddingTop: space.sm },
+  group: { paddingTop: space.lg },
+});

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { showToast } from '../../components/toast';
+import { useReplicaState, type QueuedWrite } from '../../stores/replica-state';
+import { t } from '../../translations';
+import { describeProblem } from './describe-write';
+
+const parked = (writes: readonly QueuedWrite[]) => writes.filter(write => write.problem);
+
+/** Tells the user, on whichever screen they are, when a change could not be saved. */
+export function useProblemToasts(review: () => void): void {
+  useEffect(
+    () =>
+      useReplicaState.subscribe(({ writes }, before) => {
+        if (writes === before.writes) return;
+        const known = new Set(parked(before.writes).map(write => write.id));
+        const problem = parked(writes).find(write => !known.has(write.id))?.problem;
+        if (!problem) return;
+        const action = { testID: 'toast-review-sync', label: t('sync.review'), onPress: review };
+        showToast(describeProblem(problem), action);
+      }),
+    [review],
+  );
+}

@@ -1,0 +1,80 @@
+import axios, { AxiosError } from 'axios';
+
+const realHttp = axios.getAdapter('http');
+const noAnswer = config => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+function answerWith(config, status, data) {
+  const response = { status, data, config, headers: {} };
+  if (status < 300) return response;
+  throw new AxiosError(`Status ${status}`, undefined, config, undefined, response);
+}
+
+const errorBody = code => JSON.stringify({ error: { code, message: 'Try again later.' } });
+
+/** Each takes a call, and `deliver`, which sends it to the real server. */
+const FAULTS = {
+  dropped: config => Promise.reject(noAnswer(config)),
+  answerLost: async (config, deliver) => {
+    await deliver().catch(() => {});
+    throw noAnswer(config);
+  },
+  delayed: (config, deliver, network) => {
+    network.late.push(deliver);
+    throw noAnswer(config);
+  },
+  repeated: (_config, deliver, network) => {
+    network.late.push(deliver);
+    return deliver();
+  },
+  portal: config => answerWith(config, 200, '<html>Accept the terms to go online</html>'),
+  portalRefusal: config => answerWith(config, 401, '<html>Sign in to the Wi-Fi</html>'),
+  proxyLimit: config => answerWith(config, 413, '<html>Request Entity Too Large</html>'),
+  tooFast: config => answerWith(config, 429, errorBody('too_fast')),
+  serverError: config => answerWith(config, 503, errorBody('unavailable')),
+};
+
+/** What lies between one device and the real server. */
+export class Network {
+  offline = false;
+  /** Calls that are stuck on their way, and reach the server at `deliverLate`. */
+  late = [];
+  /** Every call that the device made, as "POST /looks". */
+  calls = [];
+  /** Names the fault that a call meets, if any. It may also hold the call up. */
+  faultFor = _call => undefined;
+
+  /** The next call that starts with `prefix` meets the fault. */
+  once(prefix, fault) {
+    const before = this.faultFor;
+    this.faultFor = call => {
+      if (!call.startsWith(prefix)) return before(call);
+      this.faultFor = before;
+      return typeof fault === 'function' ? fault() : fault;
+    };
+  }
+
+  /** Holds the next such call in flight. Resolves with the function that lets it go on. */
+  hold(prefix) {
+    return new Promise(held =>
+      this.once(prefix, () => new Promise(release => held(() => release()))),
+    );
+  }
+
+  async deliverLate() {
+    for (const deliver of this.late.splice(0)) await deliver().catch(() => {});
+  }
+
+  adapter(life) {
+    return async config => {
+      life.check();
+      const call = `${config.method.toUpperCase()} ${config.url}`;
+      this.calls.push(call);
+      const fault = this.offline ? 'dropped' : await this.faultFor(call);
+      const deliver = () => realHttp({ ...config, signal: undefined, proxy: false });
+      return fault ? FAULTS[fault](config, deliver, this) : deliver();
+    };
+  }
+
+  download = ({ url, headers }) =>
+    this.offline ? Promise.reject(new Error('Offline')) : fetch(url, { headers });
+}
