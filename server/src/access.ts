@@ -13,12 +13,17 @@ import {
   stylistMayEdit,
   type AccessLevel,
 } from '@lookbook/core/stylists/access';
-import { STEP_RULES, type ServiceStep } from '@lookbook/core/stylists/service-steps';
+import {
+  isActive,
+  STEP_RULES,
+  type ServiceStep,
+  type ServiceTimeline,
+} from '@lookbook/core/stylists/service-steps';
 import type { Account } from './accounts/sessions';
 import type { Scope } from './context';
 import type { Tables } from './database/tables';
 import { forbidden, notFound } from './refusal';
-import { findServices, PARTY_COLUMN } from './services/queries';
+import { findServices, linkedService, PARTY_COLUMN } from './services/queries';
 
 /** Someone who may see a lookbook: its owner, or a stylist through a service. */
 export type Viewer = { isOwner: true } | { isOwner: false; service: StylingService };
@@ -26,8 +31,21 @@ export type Viewer = { isOwner: true } | { isOwner: false; service: StylingServi
 type ThreadParties = Pick<Tables['threads'], 'clientId' | 'stylistId'>;
 
 /** Of services listed newest first, the newest that allows this much. */
-export const serviceAllowing = (services: StylingService[], needed: AccessLevel, now: Date) =>
-  services.find(service => allows(accessLevel(service, now), needed));
+export const serviceAllowing = <Service extends ServiceTimeline>(
+  services: Service[],
+  needed: AccessLevel,
+  now: Date,
+) => services.find(service => allows(accessLevel(service, now), needed));
+
+/** A stylist can hold a closed service beside an active one. The active one counts first. */
+export function currentService<Service extends ServiceTimeline>(
+  services: Service[],
+  needed: AccessLevel,
+  now: Date,
+) {
+  const active = services.filter(service => isActive(service.status));
+  return serviceAllowing(active, needed, now) ?? serviceAllowing(services, needed, now);
+}
 
 export function requireRole(account: Account, role: Role): void {
   if (account.role !== role) throw forbidden(`Only a ${role} can do that.`);
@@ -42,8 +60,7 @@ export async function findViewer(
 ): Promise<Viewer | undefined> {
   if (account.id === ownerId) return { isOwner: true };
   const services = await findServices(scope, { clientId: ownerId, stylistId: account.id });
-  const service =
-    serviceAllowing(services, 'discuss', scope.now) ?? serviceAllowing(services, 'read', scope.now);
+  const service = currentService(services, 'read', scope.now);
   return service && { isOwner: false, service };
 }
 
@@ -135,10 +152,11 @@ export async function maySeeThread(scope: Scope, account: Account, thread: Threa
   return seesThread(scope, account, thread, await findServices(scope, { clientId, stylistId }));
 }
 
-export function requireMayDiscuss({ now }: Scope, viewer: Viewer): void {
-  if (!viewer.isOwner && !serviceAllowing([viewer.service], 'discuss', now)) {
-    throw forbidden('This service has closed, so its threads are read-only.');
-  }
+/** The service under which a viewer of this client's lookbook may write in its threads. */
+export async function requireMayDiscuss(scope: Scope, account: Account, clientId: string) {
+  const service = await linkedService(scope, clientId);
+  if (service && [service.clientId, service.stylistId].includes(account.id)) return service;
+  throw forbidden('Messages can be sent only while a styling service is open.');
 }
 
 // Images

@@ -6,6 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { accountRoutes } from '../accounts/routes';
 import { findAccount } from '../accounts/sessions';
+import { chatRoutes } from '../chat/routes';
 import type { Context } from '../context';
 import { exportRoutes } from '../export/routes';
 import { forecastRoutes } from '../forecast/routes';
@@ -15,7 +16,9 @@ import { pieceRoutes } from '../pieces/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { invalid, notFound, signedOut } from '../refusal';
 import { hashSecret } from '../secrets';
+import { serviceRoutes } from '../services/routes';
 import { SOCKET_OPTIONS, socketRoutes } from '../socket/routes';
+import { stylistRoutes } from '../stylists/routes';
 import { syncRoutes } from '../sync/routes';
 import { wearRoutes } from '../wears/routes';
 import { registerOpenApi } from './openapi';
@@ -42,6 +45,9 @@ const FEATURES = [
   wearRoutes,
   pieceRoutes,
   syncRoutes,
+  stylistRoutes,
+  serviceRoutes,
+  chatRoutes,
   socketRoutes,
   forecastRoutes,
   exportRoutes,

@@ -1,5 +1,7 @@
 import { findAccount } from '../accounts/sessions';
-import type { Context } from '../context';
+import { findMessage } from '../chat/messages';
+import { findThread } from '../chat/threads';
+import { reading, type Context } from '../context';
 import type { BusEvent } from '../events/bus';
 import type { Connection } from './connection';
 
@@ -14,8 +16,19 @@ export function createHub(context: Context) {
     if (!account || !(await findAccount(context.db, account.tokenHash))) connection.signOut();
   }
 
+  /** Access is checked for each message, since it may have ended after the thread was joined. */
+  async function deliverMessage(connection: Connection, messageId: string) {
+    const { account, threadIds } = connection;
+    const message = threadIds.size > 0 && (await findMessage(context.db, messageId));
+    if (!account || !message || !threadIds.has(message.threadId)) return;
+    if (await findThread(reading(context), account, message.threadId)) {
+      connection.send({ type: 'message_received', message });
+    }
+  }
+
   async function deliver(connection: Connection, event: BusEvent) {
     if (event.type === 'nudge') connection.send(event.nudge);
+    if (event.type === 'message_posted') await deliverMessage(connection, event.messageId);
     if (event.type === 'sessions_ended') await checkSession(connection);
   }
 

@@ -1,6 +1,9 @@
-import { deviceEventSchema, type DeviceEvent } from '@lookbook/core/api/socket';
+import { deviceEventSchema, type DeviceEvent, type ServerEvent } from '@lookbook/core/api/socket';
 import type { FastifyRequest } from 'fastify';
-import { findAccount } from '../accounts/sessions';
+import { findAccount, type Account } from '../accounts/sessions';
+import { postMessage } from '../chat/messages';
+import { requireThread } from '../chat/threads';
+import { reading } from '../context';
 import { serverFault } from '../http/errors';
 import { PUBLIC, type Routes } from '../http/routes';
 import { validate } from '../http/validation';
@@ -42,8 +45,32 @@ export const socketRoutes: Routes = (api, context) => {
     connection.send({ type: 'ready' });
   }
 
-  function act(connection: Connection, event: DeviceEvent) {
-    if (event.type === 'ping') connection.send({ type: 'pong' });
+  async function answer(
+    connection: Connection,
+    account: Account,
+    event: DeviceEvent,
+  ): Promise<ServerEvent> {
+    switch (event.type) {
+      case 'authenticate':
+        throw invalid('This socket is already signed in.');
+      case 'ping':
+        return { type: 'pong' };
+      case 'join_thread':
+        await requireThread(reading(context), account, event.threadId);
+        connection.threadIds.add(event.threadId);
+        return { type: 'thread_joined', threadId: event.threadId };
+      case 'send_message': {
+        const { message } = await postMessage(context, account, event.lookId, event.message);
+        return { type: 'message_acknowledged', message };
+      }
+    }
+  }
+
+  /** Like a call over HTTP, each event needs a session that still stands. */
+  async function act(connection: Connection, { tokenHash }: Account, event: DeviceEvent) {
+    const account = await findAccount(context.db, tokenHash);
+    if (account) connection.send(await answer(connection, account, event));
+    else connection.signOut();
   }
 
   async function receive(connection: Connection, request: FastifyRequest, text: string) {
@@ -55,7 +82,8 @@ export const socketRoutes: Routes = (api, context) => {
       await api.limits.countCall(request);
       const parsed = validate(deviceEventSchema, input);
       if ('error' in parsed) throw parsed.error;
-      await (account ? act(connection, parsed.value) : authenticate(connection, parsed.value));
+      if (account) await act(connection, account, parsed.value);
+      else await authenticate(connection, parsed.value);
     } catch (error) {
       if (!(error instanceof Refusal)) context.log.error(error);
       const refusal = error instanceof Refusal ? error : serverFault();
