@@ -21,7 +21,10 @@ export function clientNeed({ service, unreadThreads }: Ranked): ClientNeed | nul
 /** Days until the service ends by itself, a started day counting as one; null with no deadline. */
 export function daysLeft(service: ServiceTimeline, now: Date): number | null {
   const deadline = serviceDeadline(service);
-  return deadline ? Math.max(1, Math.ceil((Date.parse(deadline) - now.getTime()) / DAY_MS)) : null;
+  if (!deadline) return null;
+  // A device whose clock is a little behind the server's must not count a day more than there is.
+  const from = Math.max(now.getTime(), Date.parse(service.deliveredAt ?? service.createdAt));
+  return Math.max(1, Math.ceil((Date.parse(deadline) - from) / DAY_MS));
 }
 
 export const CLIENT_GROUPS = ['waiting', 'styling', 'finished'] as const;
