@@ -1,8 +1,22 @@
-import type { OwnerParams, RouteTable } from '../../navigation/route-table';
+import { lazyComponent } from '../../components/lazy-component';
+import type { RouteTable } from '../../navigation/route-table';
+
+interface DraftParams {
+  ownerId?: string;
+  /** The draft to continue. Without it the screen begins one. */
+  draftId?: string;
+  /** Chosen from the start, separated by commas. */
+  tags?: string;
+}
 
 export type CaptureParams = {
-  LookForm: { lookId?: string; ownerId?: string; tags?: string } | undefined;
-  Import: OwnerParams;
+  LookForm: (DraftParams & { lookId?: string }) | undefined;
+  Import: DraftParams | undefined;
 };
 
-export const captureRoutes: RouteTable<CaptureParams> = {};
+export const captureRoutes: RouteTable<CaptureParams> = {
+  LookForm: {
+    path: 'look-form',
+    screen: lazyComponent(async () => (await import('./form/LookFormScreen')).LookFormScreen),
+  },
+};

@@ -1,0 +1,57 @@
+import { compareText, distinctNames, foldName } from '../text';
+import { foldForSearch, searchWords } from './search';
+
+/** Tags or pieces as a form holds them: the chips, and text that is not a chip yet. */
+export interface NameEntry {
+  names: readonly string[];
+  typed: string;
+}
+
+export const nameEntry = (names: readonly string[] = []): NameEntry => ({ names, typed: '' });
+
+/** People list names with commas, in whichever script they type. */
+export const splitNames = (text: string): string[] => text.split(/[,\n，、،]/);
+
+/** Everything that the user has given, including what they typed last and did not confirm. */
+export const enteredNames = ({ names, typed }: NameEntry): string[] =>
+  distinctNames([...names, ...splitNames(typed)]);
+
+export function namesWithout(names: readonly string[], unwanted: readonly string[]): string[] {
+  const identities = new Set(unwanted.map(foldName));
+  return names.filter(name => !identities.has(foldName(name)));
+}
+
+/** Each name once, in its first spelling, the most used first. */
+export function namesByUse(names: readonly string[]): string[] {
+  const usesBySpelling = new Map<string, number>();
+  for (const name of names) usesBySpelling.set(name, (usesBySpelling.get(name) ?? 0) + 1);
+
+  const totals = new Map<string, { name: string; uses: number }>();
+  for (const [name, uses] of usesBySpelling) {
+    const identity = foldName(name);
+    const total = totals.get(identity) ?? { name, uses: 0 };
+    totals.set(identity, { name: total.name, uses: total.uses + uses });
+  }
+  return [...totals.values()]
+    .sort((a, b) => b.uses - a.uses || compareText(a.name, b.name))
+    .map(({ name }) => name);
+}
+
+/** The known names that could finish what is being typed. Matches at a word's start come first. */
+export function suggestNames(known: readonly string[], entry: NameEntry, most: number): string[] {
+  const words = searchWords(splitNames(entry.typed).pop() ?? '');
+  const chosen = new Set(entry.names.map(foldName));
+  const atWordStart: string[] = [];
+  const within: string[] = [];
+  for (const name of known) {
+    if (atWordStart.length === most) break;
+    const text = ` ${foldForSearch(name)}`;
+    if (!words.every(word => text.includes(word)) || chosen.has(foldName(name))) continue;
+    (words.every(word => text.includes(` ${word}`)) ? atWordStart : within).push(name);
+  }
+  return [...atWordStart, ...within].slice(0, most);
+}
+
+/** Puts a suggestion in place of the name that was being typed. */
+export const withSuggestion = (entry: NameEntry, suggestion: string): NameEntry =>
+  nameEntry(distinctNames([...entry.names, ...splitNames(entry.typed).slice(0, -1), suggestion]));

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { attempt, showToast } from '../../../components/toast';
+import { newId } from '../../../device/ids';
+import { useAppNavigation } from '../../../navigation/types';
+import { t } from '../../../translations';
+import { holdsWork, type Draft } from './draft';
+import type { LookFields } from './fields';
+import { saveDraft } from './save-draft';
+import { useDrafts, useDraftStore } from './useDrafts';
+
+/**
+ * The draft that a screen works on. `begin` makes it when there is none to continue, and may
+ * answer undefined until it has what it needs.
+ */
+export function useOpenDraft(
+  givenId: string | undefined,
+  begin: (id: string) => Draft | undefined,
+): Draft | undefined {
+  const navigation = useAppNavigation();
+  const store = useDraftStore();
+  const { loaded, drafts } = useDrafts();
+  const [id] = useState(() => givenId ?? newId());
+  const current = drafts.find(draft => draft.id === id);
+
+  // A draft that has been saved or discarded stays on the screen while that slides away.
+  const [shown, setShown] = useState(current);
+  if (current && current !== shown) setShown(current);
+
+  useEffect(() => {
+    const begun = loaded && !shown && !store.find(id) && begin(id);
+    if (begun) store.add(begun);
+  });
+
+  useEffect(() => {
+    // With the id in the browser's address, a reload finds the same draft.
+    if (!givenId) navigation.setParams({ draftId: id });
+  }, [navigation, givenId, id]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const left = store.find(id);
+        if (!left || !holdsWork(left)) return store.discard(id);
+        const onPress = () => store.discard(id);
+        const discard = { testID: 'draft-toast-discard', label: t('common.discard'), onPress };
+        // The lookbook offers a new Look's draft at once, and asks before its photos are lost.
+        showToast(t('capture.draft.kept'), ...(left.type === 'edit' ? [discard] : []));
+      }),
+    [navigation, store, id],
+  );
+
+  return current ?? shown;
+}
+
+export function useDraftActions(draft: Draft) {
+  const navigation = useAppNavigation();
+  const store = useDraftStore();
+  const [saving, setSaving] = useState(false);
+  const leave = () => navigation.isFocused() && navigation.goBack();
+
+  return {
+    saving,
+    change: (changes: Partial<LookFields>) =>
+      store.update(draft.id, ({ fields }) => ({ fields: { ...fields, ...changes } })),
+    discard: () => {
+      store.discard(draft.id);
+      leave();
+    },
+    save: async (confirmation: string) => {
+      setSaving(true);
+      await attempt(saveDraft(store, draft));
+      if (store.find(draft.id)) return setSaving(false);
+      leave();
+      showToast(confirmation);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { Skeleton } from '../../../components/Skeleton';
+import type { ScreenProps } from '../../../navigation/types';
+import { useLookbook } from '../../../stores/lookbook';
+import { draftLook, newDraft } from '../drafts/draft';
+import { fieldsOfLook, startingFields } from '../drafts/fields';
+import { useOpenDraft } from '../drafts/useOpenDraft';
+import { LookForm } from './LookForm';
+
+export function LookFormScreen({ route }: ScreenProps<'LookForm'>) {
+  const { t } = useTranslation();
+  const { lookId, draftId, tags } = route.params ?? {};
+  const lookbook = useLookbook(route.params?.ownerId);
+  const { ownerId } = lookbook;
+  const look = lookId ? lookbook.lookById.get(lookId) : undefined;
+  const draft = useOpenDraft(lookId ?? draftId, id => {
+    const fields = lookId ? look && fieldsOfLook(look) : startingFields(lookbook, tags);
+    const type = lookId ? 'edit' : 'new';
+    return fields && newDraft({ id, type, ownerId }, fields, [draftLook()]);
+  });
+
+  if (draft) return <LookForm draft={draft} />;
+  const isGone = !!lookId && !look && lookbook.status !== 'loading';
+  return (
+    <Screen
+      testID="look-form-waiting"
+      title={t(lookId ? 'capture.form.editTitle' : 'capture.form.addTitle')}
+    >
+      {isGone ? (
+        <EmptyState
+          testID="look-form-gone"
+          title={t('capture.form.goneTitle')}
+          message={t('capture.form.goneMessage')}
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

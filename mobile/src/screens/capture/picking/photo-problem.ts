@@ -1,0 +1,11 @@
+import { LIMITS } from '@lookbook/core/limits';
+import { t } from '../../../translations';
+import type { DraftLook } from '../drafts/draft';
+
+/** Names the file that could not be used, and the cause. */
+export const describePhotoProblem = ({ problem, name }: DraftLook): string | undefined =>
+  problem &&
+  t(`capture.photo.problem.${problem}`, {
+    name: name || t('capture.photo.unnamed'),
+    megapixels: LIMITS.uploadPixels / 1e6,
+  });
