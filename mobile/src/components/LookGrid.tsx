@@ -10,7 +10,7 @@ import { useGridColumns } from './useGridColumns';
 /** How far the grid sets its tiles, header and empty state in from the screen's edges. */
 export const GRID_INSET = grid.margin - grid.gap / 2;
 
-interface Props extends Pick<LookTileProps, 'onPress' | 'onLongPress' | 'onWear'> {
+export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPress' | 'onWear'> {
   testID: string;
   looks: readonly LookView[];
   /** Scrolls away with the tiles. */
@@ -28,7 +28,7 @@ const keyOf = (look: LookView) => look.id;
 const STAY_AT_OFFSET = { disabled: true };
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
-export function LookGrid(props: Props) {
+export function LookGrid(props: LookGridProps) {
   const { looks, header, empty, onPress, onLongPress, onWear, selectedIds, badgeOf, ...list } =
     props;
   const today = useToday();

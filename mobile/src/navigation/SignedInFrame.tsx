@@ -7,8 +7,6 @@ import {
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
-  Platform,
   StatusBar,
   StyleSheet,
   useWindowDimensions,
@@ -16,6 +14,7 @@ import {
 } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
+import { useAndroidBack } from '../components/useAndroidBack';
 import { colors, radii, sizes } from '../theme';
 import { FOOTER, isMainScreen, type Destination } from './destinations';
 import { FooterPill } from './FooterPill';
@@ -41,14 +40,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   const current = state.routes[state.index]?.name ?? '';
 
   useEffect(() => closeMenu, [current]);
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeMenu();
-      return true;
-    });
-    return () => listener.remove();
-  }, [open]);
+  useAndroidBack(open ? closeMenu : undefined);
 
   // Home stays mounted beneath the other main screens, so it keeps its place and Back leads to it.
   const goTo = (name: Destination) => {

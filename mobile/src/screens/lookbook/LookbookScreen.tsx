@@ -1,18 +1,101 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LookGrid } from '../../components/LookGrid';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { lazyComponent } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
+import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
-import { useLookbook } from '../../stores/lookbook';
+import { holdInPlace, releaseHeld, shownLooks, useBrowsingOf } from '../../stores/filters';
+import { useLookbook, type LookView } from '../../stores/lookbook';
+import { today } from '../../stores/today';
+import { logWear } from '../look-detail/look-actions';
+import { LookBrowser } from './LookBrowser';
+import { useSelection } from './useSelection';
+
+const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).SelectionBar);
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
-  const { looks } = useLookbook();
+  const lookbook = useLookbook();
+  const { ownerId } = lookbook;
+  const { order } = useBrowsingOf(ownerId);
+  const { ids: selectedIds, select, toggle, stop } = useSelection();
+  const adding = useOverlay();
+
+  useFocusEffect(
+    useCallback(() => {
+      releaseHeld(ownerId);
+      return stop;
+    }, [ownerId, stop]),
+  );
+
+  const wear = useCallback(
+    (look: LookView) => {
+      holdInPlace(look);
+      void logWear(look, today(), {
+        testID: 'toast-add-note',
+        label: t('lookDetail.notes.addShort'),
+        onPress: () => navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' }),
+      });
+    },
+    [navigation, t],
+  );
+
+  const selectingFrame = (ids: ReadonlySet<string>) => {
+    // Only what the grid shows is acted on, so a filter cannot hide a Look that then gets deleted.
+    const shown = shownLooks(lookbook);
+    const chosen = shown.filter(look => ids.has(look.id));
+    const allChosen = chosen.length > 0 && chosen.length === shown.length;
+    return {
+      title: t('lookbook.select.title', { count: chosen.length }),
+      left: <IconButton testID="selection-stop" label={t('lookbook.select.stop')} icon={X} variant="raised" onPress={stop} />,
+      right: (
+        <Button
+          testID="selection-all"
+          label={t(allChosen ? 'lookbook.select.none' : 'lookbook.select.all')}
+          variant="text"
+          compact
+          onPress={() => select(allChosen ? [] : shown)}
+        />
+      ),
+      footer: <SelectionBar looks={chosen} onDone={stop} />,
+    };
+  };
+
+  const hasLooks = lookbook.looks.length > 0;
+  const browsingFrame = () => ({
+    title: t('menu.Lookbook'),
+    subtitle: hasLooks ? t(`lookbook.orderedBy.${order}`) : undefined,
+    right: hasLooks && (
+      <IconButton testID="selection-start" label={t('lookbook.select.start')} icon={CircleCheck} variant="raised" onPress={() => select([])} />
+    ),
+    floating: <IconButton testID="lookbook-add" label={t('lookbook.add')} icon={Plus} variant="primary" onPress={adding.open} />,
+  });
+
   return (
-    <Screen testID="lookbook" title={t('menu.Lookbook')} scroll={false}>
-      <LookGrid
-        testID="lookbook-grid"
-        looks={looks}
-        onPress={look => navigation.navigate('LookDetail', { lookId: look.id })}
+    <Screen testID="lookbook" scroll={false} {...(selectedIds ? selectingFrame(selectedIds) : browsingFrame())}>
+      <LookBrowser
+        ownerId={ownerId}
+        selectedIds={selectedIds}
+        onPress={selectedIds && toggle}
+        onLongPress={toggle}
+        onWear={wear}
+        empty={
+          <EmptyState
+            testID="lookbook-empty"
+            icon={Camera}
+            title={t('lookbook.empty.title')}
+            message={t('lookbook.empty.message')}
+            action={{ testID: 'lookbook-add-first', label: t('lookbook.empty.action'), onPress: adding.open }}
+          />
+        }
       />
     </Screen>
   );

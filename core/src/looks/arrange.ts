@@ -1,0 +1,25 @@
+import type { Look } from '../api/looks';
+import { compareLooks, type LookOrder } from './order';
+
+/**
+ * Puts Looks that come least recently worn first into `order`. A Look in `held` stays where its
+ * earlier self would stand, so that a tile does not leave from under the finger that logged it.
+ */
+export function arrangeLooks<L extends Look>(
+  looks: readonly L[],
+  order: LookOrder,
+  held: ReadonlyMap<string, Look>,
+): readonly L[] {
+  if (order === 'leastRecentlyWorn' && held.size === 0) return looks;
+  const compare = compareLooks[order];
+  const placeOf = (look: L) => held.get(look.id) ?? look;
+
+  const arranged = looks.filter(look => !held.has(look.id));
+  if (order !== 'leastRecentlyWorn') arranged.sort(compare);
+  for (const look of looks.filter(({ id }) => held.has(id))) {
+    const place = placeOf(look);
+    const next = arranged.findIndex(other => compare(place, placeOf(other)) < 0);
+    arranged.splice(next < 0 ? arranged.length : next, 0, look);
+  }
+  return arranged;
+}

@@ -1,0 +1,44 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import { useLookbook } from '../../stores/lookbook';
+import { FirstSync } from '../lookbook/FirstSync';
+import { LookPage } from './LookPage';
+import { useNeighbours } from './useNeighbours';
+
+export function LookDetailScreen({ route, navigation }: ScreenProps<'LookDetail'>) {
+  const { t } = useTranslation();
+  const { lookId, ownerId, from, focus } = route.params;
+  const lookbook = useLookbook(ownerId);
+  const look = lookbook.lookById.get(lookId);
+  const neighbours = useNeighbours(lookbook, lookId, from === 'grid');
+
+  if (look) {
+    return (
+      <LookPage
+        look={look}
+        neighbours={neighbours}
+        onShow={({ id }) => navigation.setParams({ lookId: id, focus: undefined })}
+        notesOpen={focus === 'notes'}
+        onNotesOpen={open => navigation.setParams({ focus: open ? 'notes' : undefined })}
+      />
+    );
+  }
+  return (
+    <Screen testID="look-detail" title={t('lookDetail.title')}>
+      {lookbook.status === 'loading' ? (
+        <FirstSync shape="rows" />
+      ) : (
+        <EmptyState
+          testID="look-gone"
+          icon={ImageOff}
+          title={t('lookDetail.gone.title')}
+          message={t('lookDetail.gone.message')}
+          action={{ testID: 'look-gone-back', label: t('common.back'), onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { prefersReducedMotion } from '../../components/animation';
+import { Button } from '../../components/Button';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useAppNavigation } from '../../navigation/types';
+import type { LookView } from '../../stores/lookbook';
+import { useNoteDrafts } from '../../stores/note-drafts';
+import { useToday } from '../../stores/today';
+import { toggleFavourite } from './look-actions';
+import { LookFacts } from './LookFacts';
+import { MoreActions } from './MoreActions';
+import { saveNotes } from './note-saving';
+import { Notes } from './Notes';
+import { PhotoPager } from './PhotoPager';
+import { useLookRights } from './useLookRights';
+import type { Neighbours } from './useNeighbours';
+import { WearDates } from './WearDates';
+import { WearPanel } from './WearPanel';
+
+interface Props {
+  look: LookView;
+  neighbours: Neighbours;
+  onShow: (look: LookView) => void;
+  notesOpen: boolean;
+  onNotesOpen: (open: boolean) => void;
+}
+
+export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const rights = useLookRights(look);
+  const owner = rights.own ? {} : { ownerId: look.ownerId };
+
+  const hasUnsavedNotes = useNoteDrafts(drafts => drafts[look.id] !== undefined);
+  const writing = rights.edit && (notesOpen || hasUnsavedNotes);
+  const openNotes = () => onNotesOpen(true);
+  const scroll = useRef<ScrollView>(null);
+  const [notesTop, setNotesTop] = useState(0);
+  useEffect(() => {
+    if (writing) scroll.current?.scrollTo({ y: notesTop, animated: !prefersReducedMotion() });
+  }, [writing, notesTop]);
+
+  const edit = () => navigation.navigate('LookForm', { lookId: look.id, ...owner });
+  const footer = () => {
+    if (writing) {
+      const finish = async () => (await saveNotes(look)) && onNotesOpen(false);
+      return <Button testID="look-notes-done" label={t('common.done')} onPress={finish} />;
+    }
+    if (rights.own) {
+      return <WearPanel key={look.id} look={look} today={today} onAddNote={openNotes} onEdit={edit} />;
+    }
+    return rights.edit && <Button testID="look-edit" label={t('common.edit')} icon={SquarePen} onPress={edit} />;
+  };
+
+  const { index, count } = neighbours;
+  return (
+    <Screen
+      testID="look-detail"
+      title={count > 1 ? t('lookDetail.position', { position: index + 1, count }) : t('lookDetail.title')}
+      right={
+        rights.own && (
+          <IconButton
+            testID="look-favourite"
+            label={t('look.favourite')}
+            role="checkbox"
+            aria-checked={look.favourite}
+            icon={Heart}
+            variant="raised"
+            tone={look.favourite ? 'danger' : 'default'}
+            filled={look.favourite}
+            onPress={() => toggleFavourite(look)}
+          />
+        )
+      }
+      scrollRef={scroll}
+      footer={footer()}
+    >
+      <PhotoPager look={look} {...neighbours} onShow={onShow} />
+      <LookFacts look={look} today={today} />
+      <Notes
+        look={look}
+        editing={writing}
+        onEdit={rights.edit ? openNotes : undefined}
+        onLayout={event => setNotesTop(event.nativeEvent.layout.y)}
+      />
+      {rights.discuss && (
+        <Button
+          testID="look-discuss"
+          label={t(rights.own ? 'lookDetail.discuss' : 'lookDetail.discussWithClient')}
+          icon={MessageCircle}
+          variant="outline"
+          onPress={() => navigation.navigate('Thread', { lookId: look.id, ...owner })}
+        />
+      )}
+      {look.pieces.length > 0 && (
+        <Section title={t('lookDetail.pieces')}>
+          <ChipGroup>
+            {look.pieces.map(name => (
+              <Chip key={name} testID={`look-piece-${name}`} label={name} onPress={() => navigation.push('Piece', { name, ...owner })} />
+            ))}
+          </ChipGroup>
+        </Section>
+      )}
+      <WearDates look={look} today={today} canRemove={rights.own} />
+      {rights.delete && <MoreActions look={look} rights={rights} />}
+    </Screen>
+  );
+}

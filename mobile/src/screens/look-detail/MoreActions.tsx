@@ -1,0 +1,36 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { useOverlay } from '../../components/useOverlay';
+import { useAppNavigation } from '../../navigation/types';
+import type { LookView } from '../../stores/lookbook';
+import { DeleteLooksDialog } from './DeleteLooksDialog';
+import { setArchived } from './look-actions';
+import type { LookRights } from './useLookRights';
+
+export function MoreActions({ look, rights }: { look: LookView; rights: LookRights }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const deleting = useOverlay();
+  return (
+    <View>
+      {rights.own && (
+        <ListRow
+          testID={look.archived ? 'look-restore' : 'look-archive'}
+          title={t(look.archived ? 'lookDetail.archive.restore' : 'lookDetail.archive.action')}
+          subtitle={t(look.archived ? 'lookDetail.archive.restoreHint' : 'lookDetail.archive.hint')}
+          icon={look.archived ? ArchiveRestore : Archive}
+          trailing={null}
+          onPress={() => setArchived([look], !look.archived)}
+        />
+      )}
+      {rights.delete && (
+        <ListRow testID="look-delete" title={t('lookDetail.delete.action')} icon={Trash} danger last onPress={deleting.open} />
+      )}
+      <DeleteLooksDialog {...deleting.props} looks={[look]} onDone={() => navigation.goBack()} />
+    </View>
+  );
+}

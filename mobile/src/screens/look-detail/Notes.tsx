@@ -1,0 +1,90 @@
+import { LIMITS } from '@lookbook/core/limits';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { Card, Section } from '../../components/Section';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import type { LookView } from '../../stores/lookbook';
+import { useNoteDrafts } from '../../stores/note-drafts';
+import { notesProblem, saveNotes, saveNotesOnLeaving, typeNotes } from './note-saving';
+
+/** A pause in typing saves too, so that little is lost if the app is killed. */
+const PAUSE_MS = 2000;
+
+interface Props {
+  look: LookView;
+  editing: boolean;
+  /** Without it the notes are read-only. */
+  onEdit?: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function Notes({ look, editing, onEdit, onLayout }: Props) {
+  const { t } = useTranslation();
+  if (!onEdit && !look.notes) return null;
+  const { notes } = look;
+  const card = (
+    <Card style={styles.card}>
+      <Text testID="look-notes" tone={notes ? 'default' : 'muted'} style={styles.text}>
+        {notes || t('lookDetail.notes.add')}
+      </Text>
+      {onEdit && <Icon glyph={Pencil} tone="muted" small />}
+    </Card>
+  );
+  const label = notes ? t('lookDetail.notes.edit', { notes }) : t('lookDetail.notes.add');
+  const shown = onEdit ? (
+    <Tappable testID="look-notes-edit" label={label} onPress={onEdit}>
+      {card}
+    </Tappable>
+  ) : (
+    card
+  );
+  return (
+    <Section title={t('lookDetail.notes.title')} onLayout={onLayout}>
+      {editing ? <NotesField key={look.id} look={look} /> : shown}
+    </Section>
+  );
+}
+
+function NotesField({ look }: { look: LookView }) {
+  const { t } = useTranslation();
+  const { id, ownerId } = look;
+  const typed = useNoteDrafts(drafts => drafts[id]?.text);
+
+  useEffect(() => {
+    const timer = setTimeout(() => void saveNotes({ id, ownerId }), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [id, ownerId, typed]);
+
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => void saveNotes({ id, ownerId }));
+    return () => {
+      listener.remove();
+      saveNotesOnLeaving({ id, ownerId });
+    };
+  }, [id, ownerId]);
+
+  return (
+    <Field
+      testID="look-notes-field"
+      label={t('lookDetail.notes.title')}
+      hideLabel
+      placeholder={t('lookDetail.notes.placeholder')}
+      multiline
+      autoFocus
+      limit={LIMITS.notes}
+      value={typed ?? look.notes}
+      error={typed === undefined ? undefined : notesProblem(look, typed)}
+      onChangeText={text => typeNotes(look, text)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { withChoiceToggled, YES, type Facet } from '@lookbook/core/looks/filter';
+import { memo } from 'react';
+import { Chip } from '../../components/Chip';
+import { formatNumber } from '../../format/numbers';
+import { changeFilter, type FilteredLooks } from '../../stores/filters';
+import { choiceLabel } from './filter-labels';
+
+interface Choice {
+  facet: Facet;
+  choice: string;
+  /** A custom tag's own spelling. */
+  label?: string;
+}
+
+/** One choice, with how many Looks it would leave. */
+export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }) {
+  return (
+    <CountedChip
+      {...rest}
+      ownerId={shown.ownerId}
+      selected={shown.filter[rest.facet].includes(rest.choice)}
+      count={shown.countWith(rest.facet, rest.choice)}
+    />
+  );
+}
+
+const CountedChip = memo(function CountedChip(
+  props: Choice & { ownerId: string; selected: boolean; count: number },
+) {
+  const { ownerId, facet, choice, label = choiceLabel(facet, choice), selected, count } = props;
+  const isSwitch = facet !== 'custom' && choice === YES;
+  return (
+    <Chip
+      testID={`filter-chip-${isSwitch ? facet : choice}`}
+      label={label}
+      detail={formatNumber(count)}
+      selected={selected}
+      quiet={count === 0}
+      onPress={() => changeFilter(ownerId, filter => withChoiceToggled(filter, facet, choice))}
+    />
+  );
+});

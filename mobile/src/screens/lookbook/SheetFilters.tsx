@@ -1,0 +1,28 @@
+import { activeParts, withoutPart, type FilterPart } from '@lookbook/core/looks/filter';
+import { BUILT_IN_CATEGORIES } from '@lookbook/core/looks/tags';
+import X from 'lucide-react-native/icons/x';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { changeFilter, type FilteredLooks } from '../../stores/filters';
+import { partLabel } from './filter-labels';
+
+const SHOWN_ELSEWHERE: readonly FilterPart[] = [...BUILT_IN_CATEGORIES, 'search'];
+
+/** What was switched on in the sheet, so that no filter works unseen. */
+export function SheetFilters({ shown: { ownerId, filter } }: { shown: FilteredLooks }) {
+  const parts = activeParts(filter).filter(part => !SHOWN_ELSEWHERE.includes(part));
+  if (parts.length === 0) return null;
+  return (
+    <ChipGroup>
+      {parts.map(part => (
+        <Chip
+          key={part}
+          testID={`filter-active-${part}`}
+          label={partLabel(filter, part)}
+          selected
+          trailingIcon={X}
+          onPress={() => changeFilter(ownerId, current => withoutPart(current, part))}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

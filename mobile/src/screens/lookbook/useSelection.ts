@@ -1,0 +1,23 @@
+import { useCallback, useState } from 'react';
+import { useAndroidBack } from '../../components/useAndroidBack';
+import type { LookView } from '../../stores/lookbook';
+
+/** `ids` is undefined outside selection mode. */
+export function useSelection() {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const select = useCallback((looks: readonly LookView[]) => setIds(new Set(looks.map(look => look.id))), []);
+  const stop = useCallback(() => setIds(undefined), []);
+  const toggle = useCallback(
+    ({ id }: LookView) =>
+      setIds(before => {
+        const after = new Set(before);
+        if (!after.delete(id)) after.add(id);
+        return after;
+      }),
+    [],
+  );
+  useAndroidBack(ids && stop);
+  return { ids, select, toggle, stop };
+}
+
+export type Selection = ReturnType<typeof useSelection>;

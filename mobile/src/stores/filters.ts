@@ -1,0 +1,72 @@
+import { arrangeLooks } from '@lookbook/core/looks/arrange';
+import { filterLooks, NO_FILTER, type LookFilter } from '@lookbook/core/looks/filter';
+import type { LookOrder } from '@lookbook/core/looks/order';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { useAccount } from './account';
+import { useLookbook, type LookbookView, type LookView } from './lookbook';
+
+interface Browsing {
+  filter: LookFilter;
+  order: LookOrder;
+  /** Counts the times that held Looks were let go. */
+  releases: number;
+}
+
+const UNTOUCHED: Browsing = { filter: NO_FILTER, order: 'leastRecentlyWorn', releases: 0 };
+const useBrowsing = create<Record<string, Browsing>>(() => ({}));
+const browsingOf = (ownerId: string) => useBrowsing.getState()[ownerId] ?? UNTOUCHED;
+
+/** Looks as they were before a wear from their tile. Holding moves nothing, so it renders nothing. */
+const held = new Map<string, LookView>();
+
+export function holdInPlace(look: LookView) {
+  if (!held.has(look.id)) held.set(look.id, look);
+}
+
+/** Every change also lets held Looks move to their true places. */
+function update(ownerId: string, changes: Partial<Browsing>) {
+  const before = browsingOf(ownerId);
+  const releases = before.releases + (held.size > 0 ? 1 : 0);
+  held.clear();
+  useBrowsing.setState({ [ownerId]: { ...before, ...changes, releases } });
+}
+
+export function releaseHeld(ownerId: string) {
+  if (held.size > 0) update(ownerId, {});
+}
+
+export const changeFilter = (ownerId: string, change: (filter: LookFilter) => LookFilter) =>
+  update(ownerId, { filter: change(browsingOf(ownerId).filter) });
+
+export const clearFilter = (ownerId: string) => update(ownerId, { filter: NO_FILTER });
+
+export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId, { order });
+
+export const useBrowsingOf = (ownerId: string) => useBrowsing(state => state[ownerId] ?? UNTOUCHED);
+
+/** A lookbook as its grid shows it, with the counts for the chips. */
+export function useFilteredLooks(ownerId: string) {
+  const { looks } = useLookbook(ownerId);
+  const { filter, order, releases } = useBrowsingOf(ownerId);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
+  const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
+  return useMemo(
+    () => ({ ownerId, filter, order, ...filterLooks(arranged, filter) }),
+    [ownerId, arranged, filter, order],
+  );
+}
+
+export type FilteredLooks = ReturnType<typeof useFilteredLooks>;
+
+/** The grid's Looks at this moment. */
+export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {
+  const { filter, order } = browsingOf(ownerId);
+  return filterLooks(arrangeLooks(looks, order, held), filter).looks;
+}
+
+useAccount.subscribe(({ status }) => {
+  if (status === 'signedIn') return;
+  held.clear();
+  useBrowsing.setState({}, true);
+});
