@@ -1,14 +1,14 @@
-import type { Look } from '../api/looks';
+import type { WornLook } from '../wears/worn-look';
 import { compareLooks, type LookOrder } from './order';
 
 /**
  * Puts Looks that come least recently worn first into `order`. A Look in `held` stays where its
  * earlier self would stand, so that a tile does not leave from under the finger that logged it.
  */
-export function arrangeLooks<L extends Look>(
+export function arrangeLooks<L extends WornLook>(
   looks: readonly L[],
   order: LookOrder,
-  held: ReadonlyMap<string, Look>,
+  held: ReadonlyMap<string, L>,
 ): readonly L[] {
   if (order === 'leastRecentlyWorn' && held.size === 0) return looks;
   const compare = compareLooks[order];

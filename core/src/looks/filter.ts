@@ -1,4 +1,4 @@
-import type { Look } from '../api/looks';
+import type { WornLook } from '../wears/worn-look';
 import { foldName } from '../text';
 import { hasWords, searchWords } from './search';
 import { TAG_CATEGORIES } from './tags';
@@ -50,9 +50,9 @@ export const withoutPart = (filter: LookFilter, part: FilterPart): LookFilter =>
 });
 
 const [IS, IS_NOT] = [[YES], []];
-const valuesByLook = new WeakMap<Look, Record<Facet, readonly string[]>>();
+const valuesByLook = new WeakMap<WornLook, Record<Facet, readonly string[]>>();
 
-function facetValues(look: Look) {
+function facetValues(look: WornLook) {
   let values = valuesByLook.get(look);
   if (!values) {
     values = {
@@ -84,7 +84,10 @@ export interface Filtered<L> {
  * Filters and counts for every chip in one pass. A Look matters to a count only when it fails no
  * part of the filter, or fails just the part that the chip would change.
  */
-export function filterLooks<L extends Look>(all: readonly L[], filter: LookFilter): Filtered<L> {
+export function filterLooks<L extends WornLook>(
+  all: readonly L[],
+  filter: LookFilter,
+): Filtered<L> {
   const narrowed = FACETS.filter(facet => filter[facet].length > 0);
   const open = FACETS.filter(facet => filter[facet].length === 0);
   const words = searchWords(filter.search);

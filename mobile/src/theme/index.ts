@@ -26,6 +26,9 @@ export const colors = {
   clear: 'transparent',
 } as const;
 
+/** The clothes in the welcome picture. */
+export const artwork = { olive: '#76805B', rust: '#B4613F', denim: '#3F5673' } as const;
+
 /** The colours that text and icons may take. */
 export const tones = {
   default: colors.text,

@@ -25,7 +25,10 @@ export function LookFacts({ look, today }: { look: LookView; today: CalendarDate
   const author = () => {
     if (look.authorId === userId) return t('lookDetail.addedByYou', { date });
     if (look.authorId === look.ownerId) return t('lookDetail.addedByClient', { date });
-    return t('lookDetail.addedByStylist', { date, name: look.authorName ?? t('lookDetail.aStylist') });
+    return t('lookDetail.addedByStylist', {
+      date,
+      name: look.authorName ?? t('lookDetail.aStylist'),
+    });
   };
 
   return (
@@ -45,8 +48,12 @@ export function LookFacts({ look, today }: { look: LookView; today: CalendarDate
         </Text>
       </View>
       <View testID="look-tags" style={styles.tags}>
-        {look.archived && <Badge testID="look-archived" label={t('look.archived')} variant="strong" />}
-        {look.favourite && look.ownerId !== userId && <Badge label={t('look.favourite')} variant="danger" />}
+        {look.archived && (
+          <Badge testID="look-archived" label={t('look.archived')} variant="strong" />
+        )}
+        {look.favourite && look.ownerId !== userId && (
+          <Badge label={t('look.favourite')} variant="danger" />
+        )}
         {allTags(look).map(tag => (
           <Badge key={tag} label={tagLabel(tag)} />
         ))}

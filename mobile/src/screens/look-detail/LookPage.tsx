@@ -56,16 +56,24 @@ export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: P
       return <Button testID="look-notes-done" label={t('common.done')} onPress={finish} />;
     }
     if (rights.own) {
-      return <WearPanel key={look.id} look={look} today={today} onAddNote={openNotes} onEdit={edit} />;
+      return (
+        <WearPanel key={look.id} look={look} today={today} onAddNote={openNotes} onEdit={edit} />
+      );
     }
-    return rights.edit && <Button testID="look-edit" label={t('common.edit')} icon={SquarePen} onPress={edit} />;
+    return (
+      rights.edit && (
+        <Button testID="look-edit" label={t('common.edit')} icon={SquarePen} onPress={edit} />
+      )
+    );
   };
 
   const { index, count } = neighbours;
   return (
     <Screen
       testID="look-detail"
-      title={count > 1 ? t('lookDetail.position', { position: index + 1, count }) : t('lookDetail.title')}
+      title={
+        count > 1 ? t('lookDetail.position', { position: index + 1, count }) : t('lookDetail.title')
+      }
       right={
         rights.own && (
           <IconButton
@@ -105,7 +113,12 @@ export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: P
         <Section title={t('lookDetail.pieces')}>
           <ChipGroup>
             {look.pieces.map(name => (
-              <Chip key={name} testID={`look-piece-${name}`} label={name} onPress={() => navigation.push('Piece', { name, ...owner })} />
+              <Chip
+                key={name}
+                testID={`look-piece-${name}`}
+                label={name}
+                onPress={() => navigation.push('Piece', { name, ...owner })}
+              />
             ))}
           </ChipGroup>
         </Section>

@@ -28,7 +28,14 @@ export function MoreActions({ look, rights }: { look: LookView; rights: LookRigh
         />
       )}
       {rights.delete && (
-        <ListRow testID="look-delete" title={t('lookDetail.delete.action')} icon={Trash} danger last onPress={deleting.open} />
+        <ListRow
+          testID="look-delete"
+          title={t('lookDetail.delete.action')}
+          icon={Trash}
+          danger
+          last
+          onPress={deleting.open}
+        />
       )}
       <DeleteLooksDialog {...deleting.props} looks={[look]} onDone={() => navigation.goBack()} />
     </View>

@@ -45,7 +45,13 @@ export function PhotoPager({ look, previous, next, index, onShow }: Props) {
     // A screen that lies beneath another measures 0 in the browser.
     <View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || undefined)}>
       <GestureDetector gesture={gesture} touchAction={zoomed ? 'none' : 'pan-y'}>
-        <View testID="look-photo" accessible role="img" aria-label={label} style={[styles.window, { height }]}>
+        <View
+          testID="look-photo"
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.window, { height }]}
+        >
           <Animated.View testID="look-photo-zoom" style={[styles.fill, zoomStyle]}>
             <Animated.View style={[styles.fill, trackStyle]}>
               {[previous, look, next].map(
@@ -65,10 +71,22 @@ export function PhotoPager({ look, previous, next, index, onShow }: Props) {
         </View>
       </GestureDetector>
       {previous && !zoomed && (
-        <IconButton testID="look-previous" label={t('lookDetail.previous')} icon={ChevronLeft} onPress={() => onStep(-1)} style={[styles.step, styles.previous]} />
+        <IconButton
+          testID="look-previous"
+          label={t('lookDetail.previous')}
+          icon={ChevronLeft}
+          onPress={() => onStep(-1)}
+          style={[styles.step, styles.previous]}
+        />
       )}
       {next && !zoomed && (
-        <IconButton testID="look-next" label={t('lookDetail.next')} icon={ChevronRight} onPress={() => onStep(1)} style={[styles.step, styles.next]} />
+        <IconButton
+          testID="look-next"
+          label={t('lookDetail.next')}
+          icon={ChevronRight}
+          onPress={() => onStep(1)}
+          style={[styles.step, styles.next]}
+        />
       )}
     </View>
   );
@@ -78,7 +96,12 @@ const styles = StyleSheet.create({
   window: { borderRadius: radii.button, backgroundColor: colors.tile, overflow: 'hidden' },
   fill: { flex: 1, pointerEvents: 'none' },
   page: { position: 'absolute', top: 0, bottom: 0 },
-  step: { position: 'absolute', bottom: space.sm, borderRadius: radii.full, backgroundColor: colors.overPhoto },
+  step: {
+    position: 'absolute',
+    bottom: space.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.overPhoto,
+  },
   previous: { left: space.sm },
   next: { right: space.sm },
 });

@@ -44,16 +44,29 @@ export function WearDates({ look, today, canRemove }: Props) {
       title={t('lookDetail.wear.dates')}
       action={
         look.wearCount > LATEST_SHOWN && (
-          <Button testID="look-wears-all" label={t('lookDetail.wear.allDates', { count: look.wearCount })} variant="text" compact onPress={sheet.open} />
+          <Button
+            testID="look-wears-all"
+            label={t('lookDetail.wear.allDates', { count: look.wearCount })}
+            variant="text"
+            compact
+            onPress={sheet.open}
+          />
         )
       }
     >
       <View>{look.wears.slice(0, LATEST_SHOWN).map(wear => row(wear, remove => remove()))}</View>
-      <Sheet {...sheet.props} testID="look-wears-sheet" title={t('lookDetail.wear.dates')} scroll={false}>
+      <Sheet
+        {...sheet.props}
+        testID="look-wears-sheet"
+        title={t('lookDetail.wear.dates')}
+        scroll={false}
+      >
         <FlashList
           data={look.wears}
           keyExtractor={wear => wear.wornOn}
-          renderItem={({ item }) => <View style={readableColumn}>{row(item, sheet.closeThen)}</View>}
+          renderItem={({ item }) => (
+            <View style={readableColumn}>{row(item, sheet.closeThen)}</View>
+          )}
         />
       </Sheet>
     </Section>
@@ -74,7 +87,13 @@ function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => 
         <>
           {pending && <Badge label={t('look.pending')} style={styles.pending} />}
           {props.onRemove && (
-            <IconButton testID={`look-worn-remove-${wornOn}`} label={t('lookDetail.wear.remove', { date })} icon={X} tone="muted" onPress={props.onRemove} />
+            <IconButton
+              testID={`look-worn-remove-${wornOn}`}
+              label={t('lookDetail.wear.remove', { date })}
+              icon={X}
+              tone="muted"
+              onPress={props.onRemove}
+            />
           )}
         </>
       }

@@ -32,7 +32,14 @@ export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
   return (
     <>
       {wasWornOn(justLogged) && (
-        <Button testID="look-add-note" label={t('lookDetail.notes.add')} icon={NotebookPen} variant="outline" compact onPress={onAddNote} />
+        <Button
+          testID="look-add-note"
+          label={t('lookDetail.notes.add')}
+          icon={NotebookPen}
+          variant="outline"
+          compact
+          onPress={onAddNote}
+        />
       )}
       <Button
         testID="look-wear-today"
@@ -41,8 +48,22 @@ export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
         onPress={() => log(todayNow())}
       />
       <View style={styles.quiet}>
-        <Button testID="look-wore-it-on" label={t('lookDetail.wear.earlier')} icon={CalendarDays} variant="text" compact onPress={earlier.open} />
-        <Button testID="look-edit" label={t('common.edit')} icon={SquarePen} variant="text" compact onPress={onEdit} />
+        <Button
+          testID="look-wore-it-on"
+          label={t('lookDetail.wear.earlier')}
+          icon={CalendarDays}
+          variant="text"
+          compact
+          onPress={earlier.open}
+        />
+        <Button
+          testID="look-edit"
+          label={t('common.edit')}
+          icon={SquarePen}
+          variant="text"
+          compact
+          onPress={onEdit}
+        />
       </View>
       <WoreItOnSheet {...earlier.props} look={look} today={today} onPick={log} />
     </>

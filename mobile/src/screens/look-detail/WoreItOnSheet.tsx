@@ -18,7 +18,11 @@ export function WoreItOnSheet({ look, today, onPick, visible, onClose }: Props) 
   const pick = (date: CalendarDate) => closeThen(() => onPick(date));
   const yesterday = addDays(today, -1);
   return (
-    <Sheet {...{ visible, onClose, onClosed }} testID="wore-it-on" title={t('lookDetail.wear.earlierTitle')}>
+    <Sheet
+      {...{ visible, onClose, onClosed }}
+      testID="wore-it-on"
+      title={t('lookDetail.wear.earlierTitle')}
+    >
       <Button
         testID="wore-it-on-yesterday"
         label={`${t('when.yesterday')} · ${formatDay(yesterday)}`}

@@ -13,12 +13,20 @@ const undoWith = (edit: () => Promise<unknown>): ToastAction => ({
 });
 
 /** Logs the wear and says so, with Undo. Resolves with whether it was new. */
-export async function logWear(look: Pick<LookView, 'id'>, wornOn: CalendarDate, ...offers: ToastAction[]) {
+export async function logWear(
+  look: Pick<LookView, 'id'>,
+  wornOn: CalendarDate,
+  ...offers: ToastAction[]
+) {
   const outcome = await edits().logWear(look.id, wornOn).catch(showErrorToast);
   const remove = undoWith(() => edits().removeWear(look.id, wornOn));
   const date = wornOn !== today() && formatDay(wornOn);
   if (outcome === 'logged') {
-    showToast(date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'), ...offers, remove);
+    showToast(
+      date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'),
+      ...offers,
+      remove,
+    );
   } else if (outcome === 'alreadyLogged') {
     // A double tap has just replaced the toast that held Undo.
     showToast(date ? t('lookDetail.wear.alreadyOn', { date }) : t('lookDetail.wear.already'), {
@@ -32,7 +40,10 @@ export async function logWear(look: Pick<LookView, 'id'>, wornOn: CalendarDate, 
 
 export async function removeWear(lookId: string, wornOn: CalendarDate) {
   if (!(await attempt(edits().removeWear(lookId, wornOn)))) return;
-  showToast(t('lookDetail.wear.removed', { date: formatDay(wornOn) }), undoWith(() => edits().logWear(lookId, wornOn)));
+  showToast(
+    t('lookDetail.wear.removed', { date: formatDay(wornOn) }),
+    undoWith(() => edits().logWear(lookId, wornOn)),
+  );
 }
 
 /** Archives or restores, with Undo. Resolves with whether that was stored. */
@@ -41,12 +52,20 @@ export async function setArchived(given: readonly LookView[], archived: boolean)
   const [first] = looks;
   if (!first) return true;
   const mark = (value: boolean) =>
-    edits().editLooks(first.ownerId, looks.map(look => ({ lookId: look.id, changes: { archived: value } })));
+    edits().editLooks(
+      first.ownerId,
+      looks.map(look => ({ lookId: look.id, changes: { archived: value } })),
+    );
   if (!(await attempt(mark(archived)))) return false;
   const message = archived ? 'lookDetail.archive.archived' : 'lookDetail.archive.restored';
-  showToast(t(message, { count: looks.length }), undoWith(() => mark(!archived)));
+  showToast(
+    t(message, { count: looks.length }),
+    undoWith(() => mark(!archived)),
+  );
   return true;
 }
 
 export const toggleFavourite = (look: LookView) =>
-  attempt(edits().editLooks(look.ownerId, [{ lookId: look.id, changes: { favourite: !look.favourite } }]));
+  attempt(
+    edits().editLooks(look.ownerId, [{ lookId: look.id, changes: { favourite: !look.favourite } }]),
+  );

@@ -30,7 +30,9 @@ export async function saveNotes(look: NotedLook): Promise<boolean> {
 
   // Whatever was typed in the meantime builds on the text that has just been saved.
   const text = draftOf(look.id)?.text ?? draft.text;
-  useNoteDrafts.setState({ [look.id]: text === draft.text ? undefined : { text, base: draft.text } });
+  useNoteDrafts.setState({
+    [look.id]: text === draft.text ? undefined : { text, base: draft.text },
+  });
   return true;
 }
 

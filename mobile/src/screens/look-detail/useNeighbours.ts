@@ -10,7 +10,11 @@ export interface Neighbours {
 }
 
 /** The grid's order is taken once, so that a wear or an edit here does not change what is next. */
-export function useNeighbours(lookbook: LookbookView, lookId: string, fromGrid: boolean): Neighbours {
+export function useNeighbours(
+  lookbook: LookbookView,
+  lookId: string,
+  fromGrid: boolean,
+): Neighbours {
   const [order, setOrder] = useState<string[]>();
   if (fromGrid && !order && lookbook.status === 'ready') {
     setOrder(shownLooks(lookbook).map(look => look.id));

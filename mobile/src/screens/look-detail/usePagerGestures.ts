@@ -116,7 +116,8 @@ export function usePagerGestures({ width, height, page, hasPrevious, hasNext, on
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       const reach = (translationX + velocityX * MOMENTUM_SECONDS) / width;
-      const turns = !canceled && Math.abs(reach) > TURN_SHARE && (reach > 0 ? hasPrevious : hasNext);
+      const turns =
+        !canceled && Math.abs(reach) > TURN_SHARE && (reach > 0 ? hasPrevious : hasNext);
       if (turns) scheduleOnRN(onStep, reach > 0 ? -1 : 1);
       else position.set(withTiming(page, GLIDE));
     },

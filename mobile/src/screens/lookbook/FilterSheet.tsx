@@ -110,7 +110,13 @@ function CustomTags({ shown }: Props) {
     <Section title={categoryLabel('custom')}>
       <ChipGroup>
         {names.slice(0, limit).map(name => (
-          <FilterChip key={name} shown={shown} facet="custom" choice={foldName(name)} label={name} />
+          <FilterChip
+            key={name}
+            shown={shown}
+            facet="custom"
+            choice={foldName(name)}
+            label={name}
+          />
         ))}
         {names.length > limit && (
           <Chip

@@ -18,8 +18,9 @@ import { Toolbar } from './Toolbar';
 
 const FilterSheet = lazyComponent(async () => (await import('./FilterSheet')).FilterSheet);
 
-interface Props
-  extends Partial<Pick<LookGridProps, 'onPress' | 'onLongPress' | 'onWear' | 'selectedIds'>> {
+interface Props extends Partial<
+  Pick<LookGridProps, 'onPress' | 'onLongPress' | 'onWear' | 'selectedIds'>
+> {
   ownerId: string;
   /** Above the filters; it scrolls away with them. */
   header?: ReactNode;

@@ -55,7 +55,15 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     const allChosen = chosen.length > 0 && chosen.length === shown.length;
     return {
       title: t('lookbook.select.title', { count: chosen.length }),
-      left: <IconButton testID="selection-stop" label={t('lookbook.select.stop')} icon={X} variant="raised" onPress={stop} />,
+      left: (
+        <IconButton
+          testID="selection-stop"
+          label={t('lookbook.select.stop')}
+          icon={X}
+          variant="raised"
+          onPress={stop}
+        />
+      ),
       right: (
         <Button
           testID="selection-all"
@@ -74,13 +82,31 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     title: t('menu.Lookbook'),
     subtitle: hasLooks ? t(`lookbook.orderedBy.${order}`) : undefined,
     right: hasLooks && (
-      <IconButton testID="selection-start" label={t('lookbook.select.start')} icon={CircleCheck} variant="raised" onPress={() => select([])} />
+      <IconButton
+        testID="selection-start"
+        label={t('lookbook.select.start')}
+        icon={CircleCheck}
+        variant="raised"
+        onPress={() => select([])}
+      />
     ),
-    floating: <IconButton testID="lookbook-add" label={t('lookbook.add')} icon={Plus} variant="primary" onPress={adding.open} />,
+    floating: (
+      <IconButton
+        testID="lookbook-add"
+        label={t('lookbook.add')}
+        icon={Plus}
+        variant="primary"
+        onPress={adding.open}
+      />
+    ),
   });
 
   return (
-    <Screen testID="lookbook" scroll={false} {...(selectedIds ? selectingFrame(selectedIds) : browsingFrame())}>
+    <Screen
+      testID="lookbook"
+      scroll={false}
+      {...(selectedIds ? selectingFrame(selectedIds) : browsingFrame())}
+    >
       <LookBrowser
         ownerId={ownerId}
         selectedIds={selectedIds}
@@ -93,7 +119,11 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
             icon={Camera}
             title={t('lookbook.empty.title')}
             message={t('lookbook.empty.message')}
-            action={{ testID: 'lookbook-add-first', label: t('lookbook.empty.action'), onPress: adding.open }}
+            action={{
+              testID: 'lookbook-add-first',
+              label: t('lookbook.empty.action'),
+              onPress: adding.open,
+            }}
           />
         }
       />

@@ -5,7 +5,10 @@ import type { LookView } from '../../stores/lookbook';
 /** `ids` is undefined outside selection mode. */
 export function useSelection() {
   const [ids, setIds] = useState<ReadonlySet<string>>();
-  const select = useCallback((looks: readonly LookView[]) => setIds(new Set(looks.map(look => look.id))), []);
+  const select = useCallback(
+    (looks: readonly LookView[]) => setIds(new Set(looks.map(look => look.id))),
+    [],
+  );
   const stop = useCallback(() => setIds(undefined), []);
   const toggle = useCallback(
     ({ id }: LookView) =>

@@ -1,25 +1,67 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { canChangeServer } from '../../device/server-address';
 import type { ScreenProps } from '../../navigation/types';
+import { useAccount } from '../../stores/account';
+import { space } from '../../theme';
+import { WelcomeArt } from './WelcomeArt';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const { serverUrl, expired } = useAccount();
+  const open = (next: 'SignIn' | 'SignUp') =>
+    serverUrl ? navigation.navigate(next) : navigation.navigate('Server', { next });
+
   return (
     <Screen testID="welcome">
-      <Text variant="hero">{t('welcome.headline')}</Text>
-      <Button
-        testID="welcome-sign-up"
-        label={t('welcome.createAccount')}
-        onPress={() => navigation.navigate('SignUp')}
-      />
-      <Button
-        testID="welcome-sign-in"
-        variant="outline"
-        label={t('welcome.signIn')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
+      <Text variant="heading" centered style={styles.name}>
+        {t('common.appName')}
+      </Text>
+      <WelcomeArt />
+      <View style={styles.group}>
+        <Text role="heading" variant="hero" centered>
+          {t('welcome.headline')}
+        </Text>
+        <Text tone="muted" centered>
+          {t('welcome.pitch')}
+        </Text>
+      </View>
+      <Notice testID="welcome-expired" message={expired ? t('welcome.expired') : null} />
+      <View style={styles.group}>
+        <Button
+          testID="welcome-sign-up"
+          label={t('welcome.createAccount')}
+          onPress={() => open('SignUp')}
+        />
+        <Button
+          testID="welcome-sign-in"
+          label={t('welcome.signIn')}
+          variant="outline"
+          onPress={() => open('SignIn')}
+        />
+        {canChangeServer && (
+          <Button
+            testID="welcome-server"
+            label={
+              serverUrl
+                ? t('welcome.server.current', { address: serverUrl })
+                : t('welcome.server.choose')
+            }
+            variant="text"
+            compact
+            onPress={() => navigation.navigate('Server')}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { marginTop: space.lg },
+  group: { gap: space.sm },
+});

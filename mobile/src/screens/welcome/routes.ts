@@ -1,4 +1,5 @@
 import { lazyComponent } from '../../components/lazy-component';
+import { canChangeServer } from '../../device/server-address';
 import type { RouteTable } from '../../navigation/route-table';
 import { WelcomeScreen } from './WelcomeScreen';
 
@@ -6,7 +7,7 @@ export type WelcomeParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
-  Server: undefined;
+  Server: { next?: 'SignIn' | 'SignUp' } | undefined;
 };
 
 export const welcomeRoutes: RouteTable<WelcomeParams> = {
@@ -21,4 +22,11 @@ export const welcomeRoutes: RouteTable<WelcomeParams> = {
     audience: 'signedOut',
     screen: lazyComponent(async () => (await import('./SignUpScreen')).SignUpScreen),
   },
+  ...(canChangeServer && {
+    Server: {
+      path: 'server',
+      audience: 'signedOut',
+      screen: lazyComponent(async () => (await import('./ServerScreen')).ServerScreen),
+    },
+  }),
 };

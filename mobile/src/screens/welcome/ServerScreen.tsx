@@ -1,0 +1,60 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { submitWith } from '../../components/form-errors';
+import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/types';
+import { serverAnswers } from '../../services/health-api';
+import { changeServer, useAccount } from '../../stores/account';
+import { serverUrlFrom } from './server-url';
+
+export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { address: useAccount(state => state.serverUrl) } });
+  const { errors, isSubmitting } = form.formState;
+  const refuse = (message: string) => form.setError('address', { message });
+
+  const submit = submitWith(form, async values => {
+    const address = serverUrlFrom(values.address);
+    if (!address) return refuse(t('welcome.server.invalid'));
+    if (!(await serverAnswers(address)))
+      return refuse(t('welcome.server.unreachable', { address }));
+    await changeServer(address);
+    if (!navigation.isFocused()) return;
+    if (route.params?.next) navigation.replace(route.params.next);
+    else navigation.goBack();
+  });
+
+  return (
+    <Screen
+      testID="server"
+      title={t('welcome.server.title')}
+      footer={
+        <Button
+          testID="server-submit"
+          label={t('welcome.server.connect')}
+          busy={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="muted">{t('welcome.server.about')}</Text>
+      <FormField
+        testID="server-address"
+        control={form.control}
+        name="address"
+        label={t('welcome.server.address')}
+        hint={t('welcome.server.example')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Notice testID="server-error" message={errors.root?.message} danger />
+    </Screen>
+  );
+}
