@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   focused: { borderColor: colors.control, boxShadow: `0 0 0 ${sizes.border}px ${colors.control}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 ${sizes.border}px ${colors.danger}` },
   leading: { paddingLeft: space.md },
   input: {
     flex: 1,

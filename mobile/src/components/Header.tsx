@@ -12,6 +12,7 @@ import { Text } from './Text';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
+  underTitle?: ReactNode;
   /** Takes the place of the menu or Back button. */
   left?: ReactNode;
   /** Usually one `<IconButton variant="raised">`. */
@@ -20,7 +21,7 @@ export interface HeaderProps {
   onBack?: () => void;
 }
 
-export function Header({ title, subtitle, left, right, onBack }: HeaderProps) {
+export function Header({ title, subtitle, underTitle, left, right, onBack }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const main = use(MainScreenContext);
@@ -44,6 +45,7 @@ export function Header({ title, subtitle, left, right, onBack }: HeaderProps) {
             {subtitle}
           </Text>
         )}
+        {underTitle}
       </View>
       <View style={[styles.end, styles.right]}>{right}</View>
     </View>

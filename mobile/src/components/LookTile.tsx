@@ -105,7 +105,6 @@ const styles = StyleSheet.create({
     aspectRatio: grid.tileRatio,
     justifyContent: 'flex-end',
     gap: space.xs,
-    paddingHorizontal: space.xxs,
     paddingBottom: space.sm,
   },
   photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
@@ -118,7 +117,11 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   heart: { padding: space.xs, borderRadius: radii.full, backgroundColor: colors.overPhoto },
-  badge: { alignSelf: 'center' },
+  badge: {
+    alignSelf: 'center',
+    paddingVertical: space.xxs,
+    paddingHorizontal: space.sm - space.xxs,
+  },
   selected: { borderWidth: sizes.selectionBorder, borderColor: colors.control },
   corner: {
     position: 'absolute',

@@ -54,9 +54,9 @@ export function Screen(props: Props) {
         {footer && (
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[readableColumn, styles.footer]}
+            style={styles.footerEdge}
           >
-            {footer}
+            <View style={[readableColumn, styles.footer]}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
+  footerEdge: { borderTopWidth: sizes.border, borderTopColor: colors.divider },
   footer: { gap: space.sm, paddingVertical: space.md },
   floating: {
     position: 'absolute',

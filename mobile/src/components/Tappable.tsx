@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -25,13 +25,12 @@ export interface TappableProps extends Omit<
 
 /** The base of every control. Give its state as `aria-checked` and the like; never nest two. */
 export function Tappable({ label, role = 'button', style, ...rest }: TappableProps) {
-  const [feedback, setFeedback] = useState<ReturnType<typeof pressFeedback>>();
-
   // Made at the first touch: a grid mounts dozens of controls that are never pressed.
-  const pressIn = () => {
-    const current = feedback ?? pressFeedback();
-    setFeedback(current);
-    animateTo(current.depth, 1, motion.quick);
+  const depth = useRef<Animated.Value>(undefined);
+  const [feedback, setFeedback] = useState<ReturnType<typeof feedbackFor>>();
+  const press = (to: 0 | 1) => {
+    if (!depth.current) setFeedback(feedbackFor((depth.current = new Animated.Value(0))));
+    animateTo(depth.current, to, motion.quick);
   };
 
   return (
@@ -39,20 +38,18 @@ export function Tappable({ label, role = 'button', style, ...rest }: TappablePro
       {...rest}
       role={role}
       aria-label={label}
-      onPressIn={pressIn}
-      onPressOut={() => feedback && animateTo(feedback.depth, 0, motion.quick)}
-      style={[styles.target, style, feedback?.style, rest.disabled && styles.disabled]}
+      onPressIn={() => press(1)}
+      onPressOut={() => press(0)}
+      style={[styles.target, style, feedback, rest.disabled && styles.disabled]}
     />
   );
 }
 
-function pressFeedback() {
-  const depth = new Animated.Value(0);
+function feedbackFor(depth: Animated.Value) {
   const towards = (end: number) => depth.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
-  const style = prefersReducedMotion()
+  return prefersReducedMotion()
     ? { opacity: towards(opacities.pressed) }
     : { transform: [{ scale: towards(motion.pressScale) }] };
-  return { depth, style };
 }
 
 const styles = StyleSheet.create({

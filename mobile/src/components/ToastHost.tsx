@@ -11,22 +11,24 @@ function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastActio
       <Text role="alert" variant="small" tone="inverse" style={styles.message}>
         {text1}
       </Text>
-      {props.actions.map(({ testID, label, onPress }) => (
-        <Tappable
-          key={testID}
-          testID={testID}
-          label={label}
-          style={styles.action}
-          onPress={() => {
-            hide();
-            onPress();
-          }}
-        >
-          <Text variant="smallStrong" tone="highlight" centered>
-            {label}
-          </Text>
-        </Tappable>
-      ))}
+      <View style={styles.actions}>
+        {props.actions.map(({ testID, label, onPress }) => (
+          <Tappable
+            key={testID}
+            testID={testID}
+            label={label}
+            style={styles.action}
+            onPress={() => {
+              hide();
+              onPress();
+            }}
+          >
+            <Text variant="smallStrong" tone="highlight" centered>
+              {label}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
     </View>
   );
 }
@@ -64,11 +66,14 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.readable,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: space.sm,
+    justifyContent: 'flex-end',
+    padding: space.xs,
     borderRadius: radii.control,
     backgroundColor: colors.control,
   },
-  message: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.lg },
-  action: { justifyContent: 'center', paddingHorizontal: space.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.md },
+  actions: { flexDirection: 'row', flexShrink: 1 },
+  action: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.sm },
 });

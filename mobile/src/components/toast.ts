@@ -15,6 +15,8 @@ export function showToast(message: string, ...actions: ToastAction[]) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export const hideToast = () => Toast.hide();
+
 /** The height of what the focused screen pins to its bottom edge. Toasts stay above it. */
 export const useToastClearance = create(() => 0);
 

@@ -1,10 +1,13 @@
 import type { User } from '@lookbook/core/api/accounts';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
+import { Icon, type Glyph } from '../components/Icon';
+import { Tappable, type TappableProps } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { useOverlay } from '../components/useOverlay';
+import { SignOutDialog } from '../screens/sync/SignOutDialog';
 import { colors, radii, sizes, space } from '../theme';
 import { DESTINATION_ICONS, MENU, slugOf, type Destination } from './destinations';
 
@@ -17,6 +20,7 @@ interface Props {
 export function Menu({ user, current, onChoose }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const signingOut = useOverlay();
   return (
     <ScrollView
       testID="menu"
@@ -31,23 +35,40 @@ export function Menu({ user, current, onChoose }: Props) {
         </Text>
       </View>
       <View role="navigation" style={styles.items}>
-        {MENU[user.role].map(name => {
-          const tone = name === current ? 'default' : 'inverse';
-          return (
-            <Tappable
-              key={name}
-              testID={`menu-${slugOf(name)}`}
-              label={t(`menu.${name}`)}
-              onPress={() => onChoose(name)}
-              style={[styles.item, name === current && styles.current]}
-            >
-              <Icon glyph={DESTINATION_ICONS[name]} tone={tone} />
-              <Text tone={tone}>{t(`menu.${name}`)}</Text>
-            </Tappable>
-          );
-        })}
+        {MENU[user.role].map(name => (
+          <Item
+            key={name}
+            testID={`menu-${slugOf(name)}`}
+            label={t(`menu.${name}`)}
+            icon={DESTINATION_ICONS[name]}
+            current={name === current}
+            onPress={() => onChoose(name)}
+          />
+        ))}
+        <Item
+          testID="menu-sign-out"
+          label={t('menu.signOut')}
+          icon={LogOut}
+          onPress={signingOut.open}
+        />
       </View>
+      <SignOutDialog {...signingOut.props} />
     </ScrollView>
+  );
+}
+
+interface ItemProps extends TappableProps {
+  icon: Glyph;
+  current?: boolean;
+}
+
+function Item({ icon, current, ...control }: ItemProps) {
+  const tone = current ? 'default' : 'inverse';
+  return (
+    <Tappable {...control} style={[styles.item, current && styles.current]}>
+      <Icon glyph={icon} tone={tone} />
+      <Text tone={tone}>{control.label}</Text>
+    </Tappable>
   );
 }
 

@@ -4,19 +4,26 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
+import { lazyComponent } from '../components/lazy-component';
+import { hideToast } from '../components/toast';
 import { useAndroidBack } from '../components/useAndroidBack';
+import { useProblemToasts } from '../screens/sync/useProblemToasts';
 import { colors, radii, sizes } from '../theme';
 import { FOOTER, isMainScreen, type Destination } from './destinations';
 import { FooterPill } from './FooterPill';
-import { Menu } from './Menu';
+
+const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
 
 const useMenuOpen = create(() => false);
-export const openMenu = () => useMenuOpen.setState(true);
+export function openMenu() {
+  hideToast();
+  useMenuOpen.setState(true);
+}
 const closeMenu = () => useMenuOpen.setState(false);
 
 interface Props {
@@ -34,6 +41,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   const width = Math.min(sizes.drawer, useWindowDimensions().width - sizes.header);
   const current = state.routes[state.index]?.name ?? '';
 
+  useProblemToasts(useCallback(() => dispatch(CommonActions.navigate('SyncStatus')), [dispatch]));
   useEffect(() => closeMenu, [current]);
   useAndroidBack(open ? closeMenu : undefined);
 

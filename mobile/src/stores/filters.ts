@@ -13,7 +13,8 @@ interface Browsing {
   releases: number;
 }
 
-const UNTOUCHED: Browsing = { filter: NO_FILTER, order: 'leastRecentlyWorn', releases: 0 };
+export const USUAL_ORDER: LookOrder = 'leastRecentlyWorn';
+const UNTOUCHED: Browsing = { filter: NO_FILTER, order: USUAL_ORDER, releases: 0 };
 const useBrowsing = create<Record<string, Browsing>>(() => ({}));
 const browsingOf = (ownerId: string) => useBrowsing.getState()[ownerId] ?? UNTOUCHED;
 

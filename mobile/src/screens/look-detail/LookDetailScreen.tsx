@@ -20,9 +20,8 @@ export function LookDetailScreen({ route, navigation }: ScreenProps<'LookDetail'
       <LookPage
         look={look}
         neighbours={neighbours}
-        onShow={({ id }) => navigation.setParams({ lookId: id, focus: undefined })}
         notesOpen={focus === 'notes'}
-        onNotesOpen={open => navigation.setParams({ focus: open ? 'notes' : undefined })}
+        show={(id, part) => navigation.setParams({ lookId: id, focus: part })}
       />
     );
   }

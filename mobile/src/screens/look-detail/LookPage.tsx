@@ -8,6 +8,7 @@ import { prefersReducedMotion } from '../../components/animation';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../navigation/types';
@@ -28,12 +29,12 @@ import { WearPanel } from './WearPanel';
 interface Props {
   look: LookView;
   neighbours: Neighbours;
-  onShow: (look: LookView) => void;
   notesOpen: boolean;
-  onNotesOpen: (open: boolean) => void;
+  /** Changes the Look on show, and whether its notes are open. */
+  show: (lookId: string, focus?: 'notes') => void;
 }
 
-export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: Props) {
+export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -42,7 +43,12 @@ export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: P
 
   const hasUnsavedNotes = useNoteDrafts(drafts => drafts[look.id] !== undefined);
   const writing = rights.edit && (notesOpen || hasUnsavedNotes);
-  const openNotes = () => onNotesOpen(true);
+  const openNotes = () => show(look.id, 'notes');
+  // A toast's offer can be taken up after this screen has been left.
+  const addNote = () =>
+    navigation.isFocused()
+      ? openNotes()
+      : navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' });
   const scroll = useRef<ScrollView>(null);
   const [notesTop, setNotesTop] = useState(0);
   useEffect(() => {
@@ -52,12 +58,12 @@ export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: P
   const edit = () => navigation.navigate('LookForm', { lookId: look.id, ...owner });
   const footer = () => {
     if (writing) {
-      const finish = async () => (await saveNotes(look)) && onNotesOpen(false);
+      const finish = async () => (await saveNotes(look)) && show(look.id);
       return <Button testID="look-notes-done" label={t('common.done')} onPress={finish} />;
     }
     if (rights.own) {
       return (
-        <WearPanel key={look.id} look={look} today={today} onAddNote={openNotes} onEdit={edit} />
+        <WearPanel key={look.id} look={look} today={today} onAddNote={addNote} onEdit={edit} />
       );
     }
     return (
@@ -92,7 +98,18 @@ export function LookPage({ look, neighbours, onShow, notesOpen, onNotesOpen }: P
       scrollRef={scroll}
       footer={footer()}
     >
-      <PhotoPager look={look} {...neighbours} onShow={onShow} />
+      {look.syncState === 'parked' && (
+        <Notice testID="look-parked" message={t('lookDetail.parked.message')} danger>
+          <Button
+            testID="look-parked-review"
+            label={t('lookDetail.parked.action')}
+            variant="outline"
+            compact
+            onPress={() => navigation.navigate('SyncStatus')}
+          />
+        </Notice>
+      )}
+      <PhotoPager look={look} {...neighbours} onShow={({ id }) => show(id)} />
       <LookFacts look={look} today={today} />
       <Notes
         look={look}

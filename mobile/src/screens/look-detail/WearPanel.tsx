@@ -2,17 +2,15 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { PastDateSheet } from '../../components/PastDateSheet';
 import { useOverlay } from '../../components/useOverlay';
 import type { LookView } from '../../stores/lookbook';
 import { today as todayNow } from '../../stores/today';
 import { logWear } from './look-actions';
-import { WoreItOnSheet } from './WoreItOnSheet';
 
 interface Props {
   look: LookView;
@@ -25,26 +23,15 @@ interface Props {
 export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
   const { t } = useTranslation();
   const earlier = useOverlay();
-  const [justLogged, setJustLogged] = useState<CalendarDate>();
-  const wasWornOn = (date?: CalendarDate) => look.wears.some(wear => wear.wornOn === date);
-  const log = async (date: CalendarDate) => (await logWear(look, date)) && setJustLogged(date);
+  const worn = look.wears.map(wear => wear.wornOn);
+  const log = (date: CalendarDate) => void logWear(look, date, onAddNote);
 
   return (
     <>
-      {wasWornOn(justLogged) && (
-        <Button
-          testID="look-add-note"
-          label={t('lookDetail.notes.add')}
-          icon={NotebookPen}
-          variant="outline"
-          compact
-          onPress={onAddNote}
-        />
-      )}
       <Button
         testID="look-wear-today"
         label={t('look.wearToday')}
-        icon={wasWornOn(today) ? Check : CalendarPlus}
+        icon={worn.includes(today) ? Check : CalendarPlus}
         onPress={() => log(todayNow())}
       />
       <View style={styles.quiet}>
@@ -65,7 +52,13 @@ export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
           onPress={onEdit}
         />
       </View>
-      <WoreItOnSheet {...earlier.props} look={look} today={today} onPick={log} />
+      <PastDateSheet
+        {...earlier.props}
+        testID="wore-it-on"
+        title={t('lookDetail.wear.earlierTitle')}
+        worn={worn}
+        onPick={date => earlier.closeThen(() => log(date))}
+      />
     </>
   );
 }

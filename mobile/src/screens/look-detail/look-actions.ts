@@ -12,11 +12,11 @@ const undoWith = (edit: () => Promise<unknown>): ToastAction => ({
   onPress: () => void attempt(edit()),
 });
 
-/** Logs the wear and says so, with Undo. Resolves with whether it was new. */
+/** Logs the wear and says so, with Undo and the offer of a note. */
 export async function logWear(
   look: Pick<LookView, 'id'>,
   wornOn: CalendarDate,
-  ...offers: ToastAction[]
+  onAddNote: () => void,
 ) {
   const outcome = await edits().logWear(look.id, wornOn).catch(showErrorToast);
   const remove = undoWith(() => edits().removeWear(look.id, wornOn));
@@ -24,7 +24,7 @@ export async function logWear(
   if (outcome === 'logged') {
     showToast(
       date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'),
-      ...offers,
+      { testID: 'toast-add-note', label: t('lookDetail.notes.add'), onPress: onAddNote },
       remove,
     );
   } else if (outcome === 'alreadyLogged') {
@@ -35,7 +35,6 @@ export async function logWear(
       label: t('common.remove'),
     });
   }
-  return outcome === 'logged';
 }
 
 export async function removeWear(lookId: string, wornOn: CalendarDate) {

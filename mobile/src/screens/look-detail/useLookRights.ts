@@ -1,4 +1,6 @@
+import { clientHasAdopted, stylistMayEdit } from '@lookbook/core/stylists/access';
 import { useUser } from '../../stores/account';
+import { serviceAllows, useClientService } from '../../stores/clients';
 import type { LookView } from '../../stores/lookbook';
 
 export interface LookRights {
@@ -11,6 +13,15 @@ export interface LookRights {
 
 export function useLookRights(look: LookView): LookRights {
   const user = useUser();
-  const own = look.ownerId === user.id;
-  return { own, edit: own, delete: own, discuss: own && user.linkedStylistId !== null };
+  const service = useClientService(look.ownerId);
+  if (look.ownerId === user.id) {
+    return { own: true, edit: true, delete: true, discuss: user.linkedStylistId !== null };
+  }
+  const edit = !!service && stylistMayEdit(look, service);
+  return {
+    own: false,
+    edit,
+    delete: edit && !clientHasAdopted(look),
+    discuss: serviceAllows(service, 'discuss'),
+  };
 }

@@ -1,3 +1,4 @@
+import { filterLooks } from '@lookbook/core/looks/filter';
 import { useFocusEffect } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -12,10 +13,11 @@ import { lazyComponent } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
-import { holdInPlace, releaseHeld, shownLooks, useBrowsingOf } from '../../stores/filters';
+import { holdInPlace, releaseHeld, useBrowsingOf } from '../../stores/filters';
 import { useLookbook, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
 import { logWear } from '../look-detail/look-actions';
+import { SyncLine } from '../sync/SyncLine';
 import { LookBrowser } from './LookBrowser';
 import { useSelection } from './useSelection';
 
@@ -25,7 +27,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
   const lookbook = useLookbook();
   const { ownerId } = lookbook;
-  const { order } = useBrowsingOf(ownerId);
+  const { filter } = useBrowsingOf(ownerId);
   const { ids: selectedIds, select, toggle, stop } = useSelection();
   const adding = useOverlay();
 
@@ -39,18 +41,16 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const wear = useCallback(
     (look: LookView) => {
       holdInPlace(look);
-      void logWear(look, today(), {
-        testID: 'toast-add-note',
-        label: t('lookDetail.notes.addShort'),
-        onPress: () => navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' }),
-      });
+      void logWear(look, today(), () =>
+        navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' }),
+      );
     },
-    [navigation, t],
+    [navigation],
   );
 
   const selectingFrame = (ids: ReadonlySet<string>) => {
     // Only what the grid shows is acted on, so a filter cannot hide a Look that then gets deleted.
-    const shown = shownLooks(lookbook);
+    const shown = filterLooks(lookbook.looks, filter).looks;
     const chosen = shown.filter(look => ids.has(look.id));
     const allChosen = chosen.length > 0 && chosen.length === shown.length;
     return {
@@ -80,7 +80,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const hasLooks = lookbook.looks.length > 0;
   const browsingFrame = () => ({
     title: t('menu.Lookbook'),
-    subtitle: hasLooks ? t(`lookbook.orderedBy.${order}`) : undefined,
+    underTitle: <SyncLine />,
     right: hasLooks && (
       <IconButton
         testID="selection-start"

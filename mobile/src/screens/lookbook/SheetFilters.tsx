@@ -1,18 +1,28 @@
 import { activeParts, withoutPart, type FilterPart } from '@lookbook/core/looks/filter';
 import { BUILT_IN_CATEGORIES } from '@lookbook/core/looks/tags';
 import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { changeFilter, type FilteredLooks } from '../../stores/filters';
+import { changeFilter, changeOrder, USUAL_ORDER, type FilteredLooks } from '../../stores/filters';
 import { partLabel } from './filter-labels';
 
 const SHOWN_ELSEWHERE: readonly FilterPart[] = [...BUILT_IN_CATEGORIES, 'search'];
 
 /** What was switched on in the sheet, so that no filter works unseen. */
-export function SheetFilters({ shown: { ownerId, filter } }: { shown: FilteredLooks }) {
+export function SheetFilters({ shown: { ownerId, filter, order } }: { shown: FilteredLooks }) {
+  const { t } = useTranslation();
   const parts = activeParts(filter).filter(part => !SHOWN_ELSEWHERE.includes(part));
-  if (parts.length === 0) return null;
   return (
     <ChipGroup>
+      {order !== USUAL_ORDER && (
+        <Chip
+          testID="filter-active-order"
+          label={t(`lookbook.orders.${order}`)}
+          selected
+          trailingIcon={X}
+          onPress={() => changeOrder(ownerId, USUAL_ORDER)}
+        />
+      )}
       {parts.map(part => (
         <Chip
           key={part}
