@@ -4,6 +4,7 @@ import type { EncodeAnswer, EncodeRequest } from './jpeg-encoder.worker';
 // Inlined, so that a photo can be added without a connection.
 import EncoderWorker from './jpeg-encoder.worker?worker&inline';
 import { PhotoError } from './photo-error';
+import { isDisplayP3 } from './photo-headers.web';
 import type { EncodedPhoto, PickedPhoto } from './types';
 
 const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)$/;
@@ -20,12 +21,15 @@ function countPixels(uri: string): Promise<number | null> {
   });
 }
 
-async function decodeHeic(file: Blob): Promise<ImageBitmap> {
+async function decodeHeic(file: Blob): Promise<Omit<EncodeRequest, 'quality'>> {
   if (!HEIC_SIGNATURE.test(await file.slice(4, 12).text())) throw new PhotoError('unreadable');
   const { heicTo } = await import('heic-to/csp').catch((error: unknown) => {
     throw new PhotoError('needsConnection', error);
   });
-  return heicTo({ blob: file, type: 'bitmap' });
+  return {
+    source: await heicTo({ blob: file, type: 'bitmap' }),
+    displayP3: await isDisplayP3(file),
+  };
 }
 
 /** `preparePhoto` sends one photo at a time, so the next answer is this request's. */
@@ -47,7 +51,7 @@ export async function encodeJpeg({ uri }: PickedPhoto, quality: number): Promise
   if (!file) throw new PhotoError('missing');
   const pixels = await countPixels(uri);
   if (pixels !== null && pixels > LIMITS.uploadPixels) throw new PhotoError('tooLarge');
-  const source = pixels === null ? await decodeHeic(file) : file;
-  const jpeg = await encodeInWorker({ source, quality });
+  const picture = pixels === null ? await decodeHeic(file) : { source: file };
+  const jpeg = await encodeInWorker({ ...picture, quality });
   return { uri: holdBlob(jpeg), bytes: jpeg.size };
 }
