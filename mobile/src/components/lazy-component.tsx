@@ -31,6 +31,18 @@ export function lazyComponent<Props extends object>(load: () => Promise<Componen
   };
 }
 
+/** A sheet or dialog that costs nothing until it is first opened, and then stays mounted. */
+export function lazyOverlay<Props extends { visible: boolean }>(
+  load: () => Promise<ComponentType<Props>>,
+) {
+  const Lazy = lazyComponent(load);
+  return function LazyOverlay(props: Props) {
+    const [wasOpened, setWasOpened] = useState(false);
+    if (props.visible && !wasOpened) setWasOpened(true);
+    return wasOpened ? <Lazy {...props} /> : null;
+  };
+}
+
 /** Loads the remaining screens one by one, so that they open at once and without a connection. */
 export async function preloadComponents() {
   for (let next = notYetLoaded.shift(); next; next = notYetLoaded.shift()) {

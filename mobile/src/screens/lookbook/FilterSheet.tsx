@@ -1,7 +1,8 @@
 import { activeParts, YES } from '@lookbook/core/looks/filter';
+import { namesByUse } from '@lookbook/core/looks/names';
 import { LOOK_ORDERS } from '@lookbook/core/looks/order';
 import { LOOK_KINDS } from '@lookbook/core/looks/tags';
-import { compareText, distinctNames, foldName } from '@lookbook/core/text';
+import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -98,13 +99,7 @@ function CustomTags({ shown }: Props) {
   const { t } = useTranslation();
   const { looks } = useLookbook(shown.ownerId);
   const [limit, setLimit] = useState(TAGS_AT_A_TIME);
-  const names = useMemo(
-    () =>
-      distinctNames([...new Set(looks.flatMap(look => look.customTags))]).sort((a, b) =>
-        compareText(foldName(a), foldName(b)),
-      ),
-    [looks],
-  );
+  const names = useMemo(() => namesByUse(looks.flatMap(look => look.customTags)), [looks]);
   if (names.length === 0) return null;
   return (
     <Section title={categoryLabel('custom')}>

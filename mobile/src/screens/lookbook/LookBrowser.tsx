@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { lazyComponent } from '../../components/lazy-component';
+import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
 import { useOverlay } from '../../components/useOverlay';
 import { useAppNavigation } from '../../navigation/types';
@@ -16,7 +16,7 @@ import { NoMatch } from './NoMatch';
 import { SheetFilters } from './SheetFilters';
 import { Toolbar } from './Toolbar';
 
-const FilterSheet = lazyComponent(async () => (await import('./FilterSheet')).FilterSheet);
+const FilterSheet = lazyOverlay(async () => (await import('./FilterSheet')).FilterSheet);
 
 interface Props extends Partial<
   Pick<LookGridProps, 'onPress' | 'onLongPress' | 'onWear' | 'selectedIds'>
@@ -37,7 +37,6 @@ export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles 
   const { looks: all, status } = useLookbook(ownerId);
   const shown = useFilteredLooks(ownerId);
   const sheet = useOverlay();
-  const [sheetNeeded, setSheetNeeded] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
 
   const openLook = useCallback(
@@ -50,10 +49,6 @@ export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles 
     setRefreshing(true);
     void syncNow().finally(() => setRefreshing(false));
   }, [ownerId]);
-  const openSheet = () => {
-    setSheetNeeded(true);
-    sheet.open();
-  };
 
   const nothingYet = empty ?? (
     <EmptyState
@@ -78,7 +73,7 @@ export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles 
             {header}
             {all.length > 0 && (
               <>
-                <Toolbar shown={shown} onOpenSheet={openSheet} />
+                <Toolbar shown={shown} onOpenSheet={sheet.open} />
                 <ChipRows shown={shown} weatherShortcut={weatherShortcut} />
                 <SheetFilters shown={shown} />
               </>
@@ -87,7 +82,7 @@ export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles 
         }
         empty={all.length > 0 ? <NoMatch shown={shown} /> : withoutLooks}
       />
-      {sheetNeeded && <FilterSheet {...sheet.props} shown={shown} />}
+      <FilterSheet {...sheet.props} shown={shown} />
     </>
   );
 }

@@ -6,21 +6,27 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { lazyComponent } from '../../components/lazy-component';
+import { lazyComponent, lazyOverlay } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
 import { holdInPlace, releaseHeld, useBrowsingOf } from '../../stores/filters';
 import { useLookbook, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
+import { space } from '../../theme';
 import { logWear } from '../look-detail/look-actions';
 import { SyncLine } from '../sync/SyncLine';
 import { LookBrowser } from './LookBrowser';
 import { useSelection } from './useSelection';
 
+const AddLookSheet = lazyOverlay(
+  async () => (await import('../capture/AddLookSheet')).AddLookSheet,
+);
+const DraftOffers = lazyComponent(async () => (await import('../capture/DraftOffers')).DraftOffers);
 const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).SelectionBar);
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
@@ -109,6 +115,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     >
       <LookBrowser
         ownerId={ownerId}
+        header={<DraftOffers most={1} style={styles.drafts} />}
         selectedIds={selectedIds}
         onPress={selectedIds && toggle}
         onLongPress={toggle}
@@ -127,6 +134,9 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
           />
         }
       />
+      <AddLookSheet {...adding.props} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ drafts: { margin: space.xxs, marginBottom: space.sm } });

@@ -10,6 +10,7 @@ import type { LookView } from '../../stores/lookbook';
 import { space } from '../../theme';
 import { DeleteLooksDialog } from '../look-detail/DeleteLooksDialog';
 import { setArchived } from '../look-detail/look-actions';
+import { TagSheet } from './TagSheet';
 
 interface Props {
   looks: readonly LookView[];
@@ -48,12 +49,13 @@ export function SelectionBar({ looks, onDone }: Props) {
         variant="dangerText"
         onPress={deleting.open}
       />
+      <TagSheet {...tagging.props} looks={looks} onDone={onDone} />
       <DeleteLooksDialog {...deleting.props} looks={looks} onDone={onDone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });

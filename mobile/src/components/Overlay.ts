@@ -1,0 +1,4 @@
+import { lazyOverlay } from './lazy-component';
+
+/** What Sheet and Dialog are built on. */
+export const Overlay = lazyOverlay(async () => (await import('./ModalLayer')).ModalLayer);
