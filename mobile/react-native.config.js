@@ -15,6 +15,8 @@ module.exports = {
   dependencies: {
     '@react-native-firebase/app': firebase,
     '@react-native-firebase/crashlytics': firebase,
+    // Apple is offered on iOS only.
+    '@invertase/react-native-apple-authentication': { platforms: { android: null } },
     // Android has the app's own PhotoEncoderModule instead.
     '@react-native-community/image-editor': { platforms: { android: null } },
   },

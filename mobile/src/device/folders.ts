@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+import { downloadFile } from './download-file';
 import { toFilePath, toFileUri } from './file-uris';
 import { newId } from './ids';
 import { assertImageAnswer, DOWNLOAD_TIMEOUT_MS } from './photo-download';
@@ -17,15 +18,9 @@ async function ensureDirectory(path: string): Promise<void> {
   });
 }
 
-async function downloadTo(path: string, { url, headers }: DownloadRequest): Promise<void> {
-  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
-  // The library's own timeout does not cover reading a file on Android.
-  const deadline = setTimeout(() => task.cancel(), DOWNLOAD_TIMEOUT_MS);
-  const answer = (await task.finally(() => clearTimeout(deadline))).info();
-  const contentType = Object.entries<string>(answer.headers).find(
-    ([header]) => header.toLowerCase() === 'content-type',
-  );
-  assertImageAnswer(answer.status, contentType?.[1]);
+async function downloadTo(path: string, request: DownloadRequest): Promise<void> {
+  const { status, contentType } = await downloadFile(path, request, DOWNLOAD_TIMEOUT_MS);
+  assertImageAnswer(status, contentType);
 }
 
 export function openFolder(folderName: string): PhotoFolder {

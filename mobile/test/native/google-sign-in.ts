@@ -11,4 +11,4 @@ export const GoogleSignin = {
   signOut: jest.fn(async () => null),
 };
 
-export const isSuccessResponse = response => response.type === 'success';
+export const isErrorWithCode = error => error instanceof Error && 'code' in error;
