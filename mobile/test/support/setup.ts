@@ -5,6 +5,9 @@ import { phone } from '../native/phone';
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: require('../native/app-state').appState,
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: require('../native/modal').Modal,
+}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock(
   'react-native-safe-area-context',
