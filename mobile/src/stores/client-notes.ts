@@ -35,11 +35,22 @@ export function writeNote<Name extends keyof Notes>(
     .catch(() => {});
 }
 
+/** Those whose deadline has passed are erased first. */
+async function savedOwnerIds(): Promise<string[]> {
+  try {
+    const { replica, space } = session();
+    await replica.clients.dropExpired();
+    return await space.clientDeadlines.getAllKeys();
+  } catch {
+    return [];
+  }
+}
+
+export const readSavedClient = async (ownerId: string): Promise<Client | null> =>
+  (await savedOwnerIds()).includes(ownerId) ? readNote(ownerId, 'client') : null;
+
 /** The clients whose workspaces open without a connection. */
 export async function readSavedClients(): Promise<Client[]> {
-  const { replica, space } = session();
-  await replica.clients.dropExpired();
-  const ownerIds = await space.clientDeadlines.getAllKeys();
-  const clients = await Promise.all(ownerIds.map(ownerId => readNote(ownerId, 'client')));
-  return clients.flatMap(client => client ?? []);
+  const notes = (await savedOwnerIds()).map(ownerId => readNote(ownerId, 'client'));
+  return (await Promise.all(notes)).flatMap(client => client ?? []);
 }

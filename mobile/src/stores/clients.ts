@@ -4,11 +4,13 @@ import { serviceAt } from '@lookbook/core/stylists/service-steps';
 import { useEffect, useState } from 'react';
 import { isNotFound } from '../services/api-error';
 import { fetchClient, fetchClients } from '../services/stylist-api';
+import { sendable } from '../sync/writes';
 import { useUser } from './account';
-import { readNote, readSavedClients, writeNote } from './client-notes';
+import { readSavedClient, readSavedClients, writeNote } from './client-notes';
 import { keepOnlyClients, openClientLookbook } from './lookbook';
 import { useOnlineData } from './queries';
 import { useReplicaState } from './replica-state';
+import { session } from './session';
 
 export const serviceAllows = (service: StylingService | undefined, needed: AccessLevel): boolean =>
   !!service && allows(accessLevel(service, new Date()), needed);
@@ -29,17 +31,24 @@ export function useClients() {
   const [saved, setSaved] = useState<Client[]>();
   const failed = query.isError;
   useEffect(() => {
-    if (failed) readSavedClients().then(setSaved, () => setSaved([]));
+    if (failed) void readSavedClients().then(setSaved);
   }, [failed]);
   return { query, saved: query.data ? undefined : saved };
 }
 
 /** Null stands for a 404, so that the answer also pushes the client out of the query cache. */
-const fetchClientOrNull = (ownerId: string) =>
-  fetchClient(ownerId).catch((error: unknown) => {
-    if (isNotFound(error)) return null;
-    throw error;
-  });
+async function fetchAndFollowAccess(ownerId: string): Promise<Client | null> {
+  try {
+    const client = await fetchClient(ownerId);
+    const wasShut = useReplicaState.getState().lookbooks[ownerId]?.status === 'ended';
+    if (wasShut && isReadable(client)) await openClientLookbook(ownerId);
+    return client;
+  } catch (error) {
+    if (!isNotFound(error)) throw error;
+    await session().replica.clients.drop(ownerId);
+    return null;
+  }
+}
 
 /**
  * One of the stylist's clients: from the device at once, then from the server. `data` is null once
@@ -51,29 +60,24 @@ export function useClient(givenOwnerId: string | undefined) {
   const isClient = ownerId !== userId;
   const query = useOnlineData(
     ['services', 'client', ownerId],
-    () => fetchClientOrNull(ownerId),
+    () => fetchAndFollowAccess(ownerId),
     isClient,
   );
   const lookbookStatus = useReplicaState(state => state.lookbooks[ownerId]?.status);
-  const { data: fetched, dataUpdatedAt } = query;
+  const fetched = query.data;
 
   const [saved, setSaved] = useState<Client | null>(null);
   useEffect(() => {
-    if (isClient) void readNote(ownerId, 'client').then(setSaved);
+    if (isClient) void readSavedClient(ownerId).then(setSaved);
   }, [ownerId, isClient]);
 
   useEffect(() => {
     if (fetched && lookbookStatus === 'ready') writeNote(ownerId, 'client', fetched);
   }, [ownerId, fetched, lookbookStatus]);
 
-  // Once for each answer: a lookbook that was shut, as during a request, opens again on Accept.
-  useEffect(() => {
-    const wasShut = useReplicaState.getState().lookbooks[ownerId]?.status === 'ended';
-    if (wasShut && isReadable(fetched)) void openClientLookbook(ownerId);
-  }, [ownerId, fetched, dataUpdatedAt]);
-
-  const known = saved?.clientId === ownerId && lookbookStatus !== 'ended' ? saved : undefined;
-  const client = fetched === undefined ? known : fetched;
+  const known = fetched === undefined && saved?.clientId === ownerId ? saved : fetched;
+  const hasLapsed = lookbookStatus === 'ended' && isReadable(known);
+  const client = hasLapsed ? null : known;
   return {
     data: client && { ...client, service: serviceAt(client.service, new Date()) },
     error: query.error,
@@ -88,3 +92,7 @@ export const useClientService = (ownerId: string | undefined): StylingService | 
 /** Whether the user is a stylist who may add Looks to that lookbook now. */
 export const useMayStyle = (ownerId: string | undefined): boolean =>
   serviceAllows(useClientService(ownerId), 'style');
+
+/** How many of the stylist's changes to that lookbook are still being sent. */
+export const useWaitingWrites = (ownerId: string): number =>
+  useReplicaState(state => sendable(state.writes).filter(each => each.ownerId === ownerId).length);

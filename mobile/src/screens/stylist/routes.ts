@@ -1,3 +1,4 @@
+import { lazyComponent } from '../../components/lazy-component';
 import type { RouteTable } from '../../navigation/route-table';
 
 export type StylistParams = {
@@ -6,4 +7,19 @@ export type StylistParams = {
   Matches: undefined;
 };
 
-export const stylistRoutes: RouteTable<StylistParams> = {};
+export const stylistRoutes: RouteTable<StylistParams> = {
+  MyStylist: {
+    path: 'stylist',
+    audience: 'client',
+    screen: lazyComponent(async () => (await import('./MyStylistScreen')).MyStylistScreen),
+  },
+  Quiz: {
+    path: 'quiz',
+    screen: lazyComponent(async () => (await import('./QuizScreen')).QuizScreen),
+  },
+  Matches: {
+    path: 'matches',
+    audience: 'client',
+    screen: lazyComponent(async () => (await import('./MatchesScreen')).MatchesScreen),
+  },
+};

@@ -1,0 +1,107 @@
+import type { ClientSummary } from '@lookbook/core/api/services';
+import { foldForSearch, searchWords } from '@lookbook/core/looks/search';
+import {
+  CLIENT_GROUPS,
+  clientGroup,
+  neediestFirst,
+  type ClientGroup,
+} from '@lookbook/core/stylists/client-order';
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { readableColumn } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/types';
+import { useToday } from '../../stores/today';
+import { space } from '../../theme';
+import { ClientRow } from './ClientRow';
+
+/** A shorter list is quicker to read than to search. */
+const SEARCH_FROM = 8;
+
+type Row = ClientGroup | ClientSummary;
+
+const isHeading = (row: Row) => typeof row === 'string';
+const keyOf = (row: Row) => (isHeading(row) ? row : row.clientId);
+const typeOf = (row: Row) => (isHeading(row) ? 'heading' : 'client');
+
+function toRows(clients: readonly ClientSummary[], search: string): Row[] {
+  const words = searchWords(search);
+  const found = clients
+    .filter(client => words.every(word => foldForSearch(client.displayName).includes(word)))
+    .sort(neediestFirst);
+  return CLIENT_GROUPS.flatMap(group => {
+    const members = found.filter(client => clientGroup(client) === group);
+    return members.length > 0 ? [group, ...members] : [];
+  });
+}
+
+interface Props {
+  clients: readonly ClientSummary[];
+  notice: ReactNode;
+}
+
+export function ClientList({ clients, notice }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const rows = useMemo(() => toRows(clients, search), [clients, search]);
+  const open = useCallback(
+    (ownerId: string) => navigation.navigate('Workspace', { ownerId }),
+    [navigation],
+  );
+
+  const renderRow = ({ item: row }: { item: Row }) =>
+    isHeading(row) ? (
+      <Text role="heading" variant="smallStrong" tone="muted" style={styles.heading}>
+        {t(`clients.list.${row}`)}
+      </Text>
+    ) : (
+      <ClientRow client={row} today={today} onPress={open} />
+    );
+
+  return (
+    <FlashList
+      testID="client-list"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={readableColumn}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {notice}
+          {(clients.length >= SEARCH_FROM || search !== '') && (
+            <Field
+              testID="client-search"
+              label={t('clients.list.search')}
+              placeholder={t('clients.list.search')}
+              hideLabel
+              leading={<Icon glyph={Search} tone="muted" small />}
+              autoCorrect={false}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <Text tone="muted" centered style={styles.heading}>
+          {t('clients.list.noMatch')}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingTop: space.xs },
+  heading: { paddingTop: space.lg },
+});

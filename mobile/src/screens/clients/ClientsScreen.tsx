@@ -1,0 +1,89 @@
+import { useFocusEffect } from '@react-navigation/native';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { OnlineData } from '../../components/OnlineData';
+import { readableColumn, Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/types';
+import { useClients } from '../../stores/clients';
+import { useProfile } from '../../stores/styling';
+import { SyncLine } from '../sync/SyncLine';
+import { ClientList } from './ClientList';
+import { QuizReminder } from './QuizReminder';
+
+export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
+  const { t } = useTranslation();
+  const { query, saved } = useClients();
+  const profile = useProfile().data;
+  const needsQuiz = profile?.quizVector === null;
+
+  // The server nudges about services and threads, but a client's last activity moves without either.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const offline = (
+    <Notice testID="clients-offline" message={t('clients.list.offline')}>
+      <Button
+        testID="clients-retry"
+        label={t('common.retry')}
+        variant="outline"
+        compact
+        busy={query.isFetching}
+        onPress={() => void refetch()}
+      />
+    </Notice>
+  );
+
+  const whyEmpty = needsQuiz
+    ? 'clients.profile.needsQuiz'
+    : profile?.available === false
+      ? 'clients.profile.unavailable'
+      : 'clients.list.emptyMessage';
+  const empty = (
+    <EmptyState
+      testID="clients-empty"
+      icon={UsersRound}
+      title={t('clients.list.emptyTitle')}
+      message={t(whyEmpty)}
+      action={{
+        testID: 'clients-get-started',
+        label: t(needsQuiz ? 'stylist.invite.takeQuiz' : 'clients.list.openProfile'),
+        onPress: () => (needsQuiz ? navigation.navigate('Quiz') : navigation.navigate('Profile')),
+      }}
+    />
+  );
+
+  const loading = (
+    <View style={readableColumn}>
+      <Skeleton />
+    </View>
+  );
+
+  return (
+    <Screen
+      testID="clients"
+      title={t('clients.list.title')}
+      underTitle={<SyncLine />}
+      scroll={false}
+    >
+      {saved?.length ? (
+        <ClientList clients={saved} notice={offline} />
+      ) : (
+        <OnlineData query={query} loading={loading}>
+          {clients =>
+            clients.length === 0 ? (
+              empty
+            ) : (
+              <ClientList clients={clients} notice={needsQuiz && <QuizReminder />} />
+            )
+          }
+        </OnlineData>
+      )}
+    </Screen>
+  );
+}

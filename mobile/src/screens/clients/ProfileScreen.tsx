@@ -1,0 +1,60 @@
+import type { StylistProfile } from '@lookbook/core/api/stylists';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { OnlineData } from '../../components/OnlineData';
+import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
+import { showErrorToast } from '../../components/toast';
+import { useAppNavigation } from '../../navigation/types';
+import { useChangeProfile, useProfile } from '../../stores/styling';
+import { ProfileForm } from './ProfileForm';
+import { ProfilePhoto } from './ProfilePhoto';
+import { QuizReminder } from './QuizReminder';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen testID="profile" title={t('clients.profile.title')}>
+      <OnlineData query={useProfile()}>
+        {profile => (
+          <>
+            <ProfilePhoto profile={profile} />
+            {!profile.quizVector && <QuizReminder />}
+            <Matching profile={profile} />
+            <ProfileForm profile={profile} />
+          </>
+        )}
+      </OnlineData>
+    </Screen>
+  );
+}
+
+/** The two things that decide whether clients are matched with the stylist. */
+function Matching({ profile }: { profile: StylistProfile }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const change = useChangeProfile();
+  const available = (change.isPending ? change.variables : profile).available ?? false;
+  const whenAvailable = profile.quizVector ? 'availableOn' : 'availableAfterQuiz';
+
+  return (
+    <View>
+      <SwitchRow
+        testID="profile-available"
+        title={t('clients.profile.available')}
+        subtitle={t(`clients.profile.${available ? whenAvailable : 'availableOff'}`)}
+        value={available}
+        onChange={next => change.mutate({ available: next }, { onError: showErrorToast })}
+      />
+      {profile.quizVector && (
+        <ListRow
+          testID="profile-quiz"
+          title={t('clients.profile.quiz')}
+          subtitle={t('clients.profile.quizTaken')}
+          onPress={() => navigation.navigate('Quiz')}
+        />
+      )}
+    </View>
+  );
+}

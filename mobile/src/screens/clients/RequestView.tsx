@@ -1,0 +1,49 @@
+import type { Client } from '@lookbook/core/api/services';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Screen } from '../../components/Screen';
+import { Card, Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { formatTerms, statusLabel } from '../../format/services';
+import { space } from '../../theme';
+import { EndServiceButton } from '../stylist/EndServiceButton';
+import { needLabel } from './need-label';
+import { QuizAnswerList } from './QuizAnswerList';
+import { StepButton } from './StepButton';
+
+/** A client who has only asked so far: their name and quiz answers are all there is to see. */
+export function RequestView({ client }: { client: Client }) {
+  const { t } = useTranslation();
+  const { displayName: name, service } = client;
+  const answer = { serviceId: service.id, style: styles.answer };
+  return (
+    <Screen
+      testID="workspace-request"
+      title={name}
+      subtitle={statusLabel(service.status)}
+      footer={
+        <View style={styles.answers}>
+          <EndServiceButton {...answer} ending="decline" name={name} variant="outline" />
+          <StepButton {...answer} step="accept" />
+        </View>
+      }
+    >
+      <Card>
+        <Badge label={needLabel(client)} variant="highlight" />
+        <Text variant="title">{formatTerms(service)}</Text>
+        <Text variant="small" tone="muted">
+          {t('clients.request.locked', { name })}
+        </Text>
+      </Card>
+      <Section title={t('clients.request.answers')}>
+        <QuizAnswerList answers={client.quizAnswers} />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: space.sm },
+  answer: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import type { Client } from '@lookbook/core/api/services';
+import { looksStillOwed } from '@lookbook/core/stylists/service-steps';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useOverlay } from '../../components/useOverlay';
+import { formatProgress, statusLabel } from '../../format/services';
+import { useWaitingWrites } from '../../stores/clients';
+import { space } from '../../theme';
+import { AddLookSheet } from '../capture/AddLookSheet';
+import { EndServiceButton } from '../stylist/EndServiceButton';
+import { endingLabel } from './need-label';
+import { StepButton } from './StepButton';
+
+/** Where the service stands, and the step that the stylist can take next. */
+export function ServiceBar({ client }: { client: Client }) {
+  const { t } = useTranslation();
+  const { clientId, displayName, service } = client;
+  const { id: serviceId, status } = service;
+  const adding = useOverlay();
+  // Delivery ends the right to write, which would strand whatever is still on its way.
+  const waiting = useWaitingWrites(clientId);
+  const progress = formatProgress(service);
+  const remark =
+    waiting > 0 ? t('clients.service.sending', { count: waiting }) : endingLabel(service);
+
+  return (
+    <View testID="service-bar" style={styles.bar}>
+      <View style={styles.standing}>
+        <Text testID="service-status" variant="smallStrong">
+          {statusLabel(status)}
+        </Text>
+        {status === 'in_progress' && (
+          <ProgressBar
+            label={progress}
+            value={service.looksDelivered}
+            max={service.looksPromised}
+          />
+        )}
+        <Text testID="service-progress" variant="caption" tone="muted">
+          {[progress, remark].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {status === 'accepted' && <StepButton serviceId={serviceId} step="start" compact />}
+      {status === 'in_progress' && (
+        <>
+          <StepButton
+            serviceId={serviceId}
+            step="deliver"
+            variant="outline"
+            compact
+            disabled={looksStillOwed(service) > 0 || waiting > 0}
+          />
+          <IconButton
+            testID="workspace-add-look"
+            label={t('clients.service.addLook')}
+            icon={Plus}
+            variant="primary"
+            onPress={adding.open}
+          />
+        </>
+      )}
+      {status === 'delivered' && (
+        <EndServiceButton
+          serviceId={serviceId}
+          ending="closeAsStylist"
+          name={displayName}
+          variant="outline"
+          compact
+        />
+      )}
+      <AddLookSheet {...adding.props} ownerId={clientId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  standing: { flex: 1, gap: space.xxs, paddingRight: space.xs },
+});

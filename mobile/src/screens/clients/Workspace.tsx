@@ -1,0 +1,79 @@
+import type { Client } from '@lookbook/core/api/services';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { readableColumn, Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppNavigation } from '../../navigation/types';
+import { useLookbook } from '../../stores/lookbook';
+import { space } from '../../theme';
+import { FirstSync } from '../lookbook/FirstSync';
+import { LookBrowser } from '../lookbook/LookBrowser';
+import { SyncLine } from '../sync/SyncLine';
+import { Brief } from './brief/Brief';
+import { useLastVisit } from './brief/useLastVisit';
+import { MyLooks } from './MyLooks';
+import { ServiceBar } from './ServiceBar';
+
+export const WORKSPACE_VIEWS = ['brief', 'lookbook', 'mine'] as const;
+type WorkspaceView = (typeof WORKSPACE_VIEWS)[number];
+
+interface Props {
+  client: Client;
+  view: WorkspaceView;
+  onChangeView: (view: WorkspaceView) => void;
+}
+
+/** A client whose lookbook the stylist can read. */
+export function Workspace({ client, view, onChangeView }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { clientId: ownerId, unreadThreads: count } = client;
+  const lookbook = useLookbook(ownerId);
+  const lastVisit = useLastVisit(lookbook);
+
+  const content = () => {
+    if (view === 'lookbook') return <LookBrowser ownerId={ownerId} />;
+    if (lookbook.status !== 'ready') return <FirstSync shape="rows" />;
+    if (view === 'mine') return <MyLooks lookbook={lookbook} />;
+    return <Brief client={client} lookbook={lookbook} lastVisit={lastVisit} />;
+  };
+
+  return (
+    <Screen
+      testID="workspace"
+      title={client.displayName}
+      underTitle={<SyncLine />}
+      scroll={false}
+      right={
+        <IconButton
+          testID="workspace-threads"
+          label={t(`clients.workspace.${count > 0 ? 'threadsUnread' : 'threads'}`, { count })}
+          icon={count > 0 ? MessageCircleMore : MessageCircle}
+          tone={count > 0 ? 'danger' : 'default'}
+          variant="raised"
+          onPress={() => navigation.navigate('Threads')}
+        />
+      }
+      footer={<ServiceBar client={client} />}
+    >
+      <View style={[readableColumn, styles.views]}>
+        <SegmentedControl
+          testID="workspace-view"
+          label={t('clients.workspace.views')}
+          options={WORKSPACE_VIEWS.map(value => ({
+            value,
+            label: t(`clients.workspace.${value}`),
+          }))}
+          value={view}
+          onChange={onChangeView}
+        />
+      </View>
+      {content()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ views: { paddingBottom: space.sm } });

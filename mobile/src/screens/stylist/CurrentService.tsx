@@ -1,0 +1,79 @@
+import type { StylingService } from '@lookbook/core/api/services';
+import type { StylistCard } from '@lookbook/core/api/stylists';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Card, Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { formatProgress, formatTerms, statusLabel } from '../../format/services';
+import { useAppNavigation } from '../../navigation/types';
+import { space } from '../../theme';
+import { EndServiceButton } from './EndServiceButton';
+import { ServiceSteps } from './ServiceSteps';
+import { SharingTerms } from './SharingTerms';
+import { StylistIntro } from './StylistIntro';
+
+interface Props {
+  service: StylingService;
+  stylist: StylistCard;
+}
+
+export function CurrentService({ service, stylist }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const name = stylist.displayName;
+  const isRequest = service.status === 'requested';
+  const progress = formatProgress(service);
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <StylistIntro
+          stylist={stylist}
+          subtitle={formatTerms(service)}
+          badge={
+            <Badge testID="service-status" label={statusLabel(service.status)} variant="strong" />
+          }
+        />
+        <Text variant="caption" tone="muted">
+          {t('stylist.service.payment')}
+        </Text>
+      </Card>
+      <ServiceSteps service={service} name={name} />
+      <Section
+        title={t('stylist.service.delivery')}
+        action={
+          <Text testID="service-progress" variant="small" tone="muted">
+            {progress}
+          </Text>
+        }
+      >
+        <ProgressBar label={progress} value={service.looksDelivered} max={service.looksPromised} />
+
+        {!isRequest && (
+          <View>
+            <ListRow
+              testID="service-threads"
+              icon={MessageCircle}
+              title={t('stylist.service.threads')}
+              subtitle={t('stylist.service.threadsHint')}
+              onPress={() => navigation.navigate('Threads')}
+            />
+          </View>
+        )}
+      </Section>
+      <SharingTerms />
+      <EndServiceButton
+        serviceId={service.id}
+        ending={isRequest ? 'withdraw' : 'closeAsClient'}
+        name={name}
+        variant="dangerText"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.md } });
