@@ -6,6 +6,11 @@ import { PASSWORD } from './server';
 // A screen is compiled when it first opens.
 configure({ asyncUtilTimeout: 30_000 });
 
+// A real server answers when it does, so updates cannot all happen inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // The stores outlive a test, and an open session would keep its socket and timers.
 afterEach(async () => {
   if (useAccount.getState().status === 'signedIn') await act(signOut);
