@@ -61,9 +61,12 @@ export function yearOfWears(seed: string, today: CalendarDate, share = 1): Sampl
       wornOn: [] as CalendarDate[],
     }));
 
-  for (let daysAgo = YEAR; daysAgo > 0; daysAgo--) {
-    const date = addDays(today, -daysAgo);
-    const weather = weatherOn(date, random);
+  const days = Array.from({ length: YEAR }, (_, index) => {
+    const date = addDays(today, index - YEAR);
+    return { date, daysAgo: YEAR - index, weather: weatherOn(date, random) };
+  });
+
+  for (const { date, daysAgo, weather } of days) {
     for (const occasion of occasionsOn(date, random)) {
       const suitable = looks.filter(
         ({ tags, addedOn, habit, wornOn }) =>
@@ -77,9 +80,14 @@ export function yearOfWears(seed: string, today: CalendarDate, share = 1): Sampl
     }
   }
 
-  // Whatever the seasons brought, only the Looks meant to be unworn are.
-  for (const { habit, addedOn, wornOn } of looks) {
-    if (habit !== 'unworn' && wornOn.length === 0) wornOn.push(addDays(addedOn, random.below(50)));
+  // A Look that chance passed over still has one outing, in weather that suits it if there was any.
+  for (const { habit, tags, addedOn, wornOn } of looks) {
+    if (habit === 'unworn' || wornOn.length > 0) continue;
+    const suitable = days.filter(
+      ({ date, daysAgo, weather }) =>
+        date >= addedOn && daysAgo > HABITS[habit].untilDaysAgo && tags.includes(weather),
+    );
+    wornOn.push(suitable.at(-1)?.date ?? addedOn);
   }
   return looks;
 }

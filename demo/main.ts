@@ -4,9 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { ensureWebBuild } from '../scripts/setup.js';
+import { fixedForecast } from '../server/src/forecast/sources';
 import { startServer } from '../server/src/start';
 import { createClock } from '../server/test/support/server';
-import { SAMPLE_PASSWORD, seedDemo } from './seed';
+import { SAMPLE_PASSWORD } from './people';
+import { seedDemo } from './seed';
 
 function refuse(error: Error): never {
   console.error(`${error.message}\nUsage: npm run demo -- [--port 4000] [--host 127.0.0.1]`);
@@ -20,7 +22,7 @@ async function start(dataDir: string) {
   }).values;
   ensureWebBuild();
   const clock = createClock();
-  const options = { dataDir, host, port: Number(port), now: clock.now };
+  const options = { dataDir, host, port: Number(port), now: clock.now, forecasts: fixedForecast() };
   return { ...(await startServer({ ...options, logger: { level: 'warn' } })), clock };
 }
 
@@ -30,11 +32,19 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => p
 
 const server = await start(dataDir).catch(refuse);
 console.error('Drawing the sample Looks...');
-const people = await seedDemo(server);
+const { client, stylist, otherStylist, newcomer } = await seedDemo(server);
+
+const signIns = [
+  [client.email, 'a full lookbook, a year of wears and a service under way'],
+  [newcomer.email, 'a client with nothing yet'],
+  [stylist.email, 'a stylist with a client in each state of a service'],
+  [otherStylist.email, 'a stylist who is one Look from delivering'],
+  ['client-b@example.com', "the stylists' other clients, up to client-g"],
+].map(([email = '', about]) => `  ${email.padEnd(24)}${about}`);
 
 console.log(`
-The demo is at ${server.url}. Its data is thrown away when it stops.
-Every sample account has the password ${SAMPLE_PASSWORD}
+The demo is at ${server.url}
+Its data is thrown away when it stops. Every sample account has the password ${SAMPLE_PASSWORD}
 
-  ${people.client.email}
+${signIns.join('\n')}
 `);

@@ -44,14 +44,14 @@ blush silk shirt, pinstripe trousers, black heels, black tote, watch | work mild
   unworn: outfits(`
 camel coat, burgundy wrap dress, brown ankle boots, tan crossbody | evening cold polished dinner | Saving this for a birthday dinner.
 denim jacket, gingham sundress, white trainers, straw basket | casual warm playful weekend | For the first picnic of the year.
-mustard cable knit, navy pleated skirt, tan loafers, tan tote, watch | work cool playful | Tuck the front of the knit in.
-linen blazer, sage tee, white linen trousers, tan sandals, tan crossbody, sunglasses | travel warm relaxed holiday |
-forest coat, oat roll neck, ecru jeans, brown ankle boots, tan tote | casual cold polished | Try winter white for once.`),
+mustard cable knit, navy pleated skirt, tan loafers, tan tote, watch | work cool playful | Tuck the front of the knit in.`),
   archived: outfits(`
 lilac cardigan, denim mini skirt, white trainers, tan crossbody | casual warm playful | The skirt rides up on the bike.
 black tee, olive trousers, black loafers, black tote | work mild relaxed | A bit flat.
 mustard cable knit, check mini skirt, black ankle boots, black tote | casual cool playful | Too much going on.`),
   sometimes: outfits(`
+linen blazer, sage tee, white linen trousers, tan sandals, tan crossbody, sunglasses | travel warm relaxed holiday |
+forest coat, oat roll neck, ecru jeans, brown ankle boots, tan tote | casual cold polished | Winter white. Keep away from puddles.
 white shirt, black trousers, black loafers, tan tote, watch | work mild warm polished | Two buttons open, cuffs turned once.
 grey cashmere jumper, pinstripe trousers, white trainers, black tote, gold hoops | work cool relaxed |
 navy blazer, white shirt, camel trousers, tan loafers, tan tote | work mild cool polished presentation | The safe choice for a first meeting.

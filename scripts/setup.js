@@ -7,6 +7,8 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const WEB_BUILD = join(ROOT, 'mobile/dist/web');
 
+// `npm run -s` would otherwise pass its silence on to a failing install.
+const SHOW_ERRORS = '--loglevel=error';
 const NOT_WEB_SOURCE = /^(node_modules|dist|build|ios|android|test|\..*)$|\.(test\.|tsbuildinfo)/;
 
 /** Runs a set-up step. All it prints goes to stderr, so a command's own output stays clean. */
@@ -40,10 +42,15 @@ const sqliteLoads = () =>
 
 export function ensureInstalled() {
   if (!matchesLockfile(ROOT)) {
-    setUp('Installing packages (a few minutes, once)', 'npm', ['ci', '--include=dev']);
+    setUp('Installing packages (a few minutes, once)', 'npm', ['ci', '--include=dev', SHOW_ERRORS]);
   }
   if (!sqliteLoads()) {
-    setUp('Building SQLite', 'npm', ['rebuild', 'better-sqlite3', '--ignore-scripts=false']);
+    setUp('Building SQLite', 'npm', [
+      'rebuild',
+      'better-sqlite3',
+      '--ignore-scripts=false',
+      SHOW_ERRORS,
+    ]);
   }
 }
 

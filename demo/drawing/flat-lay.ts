@@ -96,7 +96,8 @@ export function flatLay(garments: Garment[], variant: number): Svg {
       .map(({ drawing }) => group(`translate(${x} ${y}) rotate(${tilt}) scale(${scale})`, drawing)),
   );
   const ground = GROUNDS[variant % GROUNDS.length] as string;
-  const facing = variant % 2 ? 'translate(900 0) scale(-1 1)' : 'scale(1)';
+  // Set in from the edges, where a tile has its badge and buttons.
+  const facing = `translate(450 25) scale(${variant % 2 ? -0.9 : 0.9} 0.9) translate(-450 0)`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
     <filter id="shadow" color-interpolation-filters="sRGB">
       <feDropShadow dx="2" dy="9" stdDeviation="9" flood-color="#2e1d10" flood-opacity=".32"/>
