@@ -61,19 +61,23 @@ export class Editor {
     const photos = await Promise.all(
       edits.map(({ photoUri }) => (photoUri ? this.stagePhoto(photoUri) : undefined)),
     );
-    await this.enqueue(ownerId, () =>
-      edits.flatMap(({ lookId, changes, baseNotes }, index) => {
+    await this.change(async () => {
+      const mended: QueuedWrite[] = [];
+      const writes = edits.flatMap(({ lookId, changes, baseNotes }, index) => {
         const look = this.look(ownerId, lookId);
+        const edited = look && withChanges(look, changes);
+        const [first] = look?.syncState === 'parked' ? this.writesOn(lookId) : [];
+        // A new Look that was refused is tried again as it now stands.
+        if (edited && first?.type === 'addLook') {
+          mended.push({ ...first, content: contentOf(edited), problem: undefined });
+        }
         // An edit of a Look that has just been deleted elsewhere still goes, so the user is told.
-        const changed = look ? changedFields(look, withChanges(look, changes)) : changes;
-        const edit = {
-          changes: changed,
-          baseNotes: baseNotes ?? look?.notes,
-          photo: photos[index],
-        };
-        return editWrites({ lookId, ...edit }, this.device.newId);
-      }),
-    );
+        const changed = look && edited ? changedFields(look, edited) : changes;
+        const edit = { lookId, changes: changed, baseNotes: baseNotes ?? look?.notes };
+        return editWrites({ ...edit, photo: photos[index] }, this.device.newId);
+      });
+      await this.local.queue.put([...mended, ...this.queued(ownerId, writes)]);
+    });
   }
 
   async deleteLooks(ownerId: string, lookIds: readonly string[]): Promise<void> {
@@ -87,7 +91,7 @@ export class Editor {
       const deletes = lookIds
         .filter(id => ids.has(id))
         .map((lookId): Write => ({ type: 'deleteLook', lookId }));
-      await this.append(ownerId, deletes);
+      await this.local.queue.put(this.queued(ownerId, deletes));
       await this.local.dropWrites(pointless);
     });
   }
@@ -156,7 +160,7 @@ export class Editor {
   private enqueue(ownerId: string, decide: () => Write[]): Promise<Write[]> {
     return this.change(async () => {
       const writes = decide();
-      await this.append(ownerId, writes);
+      await this.local.queue.put(this.queued(ownerId, writes));
       return writes;
     });
   }
@@ -167,16 +171,14 @@ export class Editor {
     return result;
   }
 
-  private append(ownerId: string, writes: readonly Write[]): Promise<void> {
-    const { queue } = this.local;
-    return queue.put(
-      writes.map((write, index) => ({
-        ...write,
-        id: this.device.newId(),
-        position: queue.nextPosition + index,
-        ownerId,
-      })),
-    );
+  private queued(ownerId: string, writes: readonly Write[]): QueuedWrite[] {
+    const first = this.local.queue.nextPosition;
+    return writes.map((write, index) => ({
+      ...write,
+      id: this.device.newId(),
+      position: first + index,
+      ownerId,
+    }));
   }
 
   private async stagePhoto(uri: string): Promise<StagedPhoto> {

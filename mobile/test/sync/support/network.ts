@@ -38,19 +38,20 @@ export class Network {
   offline = false;
   /** Calls that are stuck on their way, and reach the server at `deliverLate`. */
   late = [];
+  delivered = [];
   /** Every call that the device made, as "POST /looks". */
   calls = [];
-  /** Names the fault that a call meets, if any. It may also hold the call up. */
-  faultFor = _call => undefined;
+  planned = [];
 
   /** The next call that starts with `prefix` meets the fault. */
   once(prefix, fault) {
-    const before = this.faultFor;
-    this.faultFor = call => {
-      if (!call.startsWith(prefix)) return before(call);
-      this.faultFor = before;
-      return typeof fault === 'function' ? fault() : fault;
-    };
+    this.planned.push({ prefix, fault });
+  }
+
+  faultFor(call) {
+    const index = this.planned.findIndex(({ prefix }) => call.startsWith(prefix));
+    const { fault } = index < 0 ? {} : this.planned.splice(index, 1)[0];
+    return typeof fault === 'function' ? fault() : fault;
   }
 
   /** Holds the next such call in flight. Resolves with the function that lets it go on. */
@@ -58,6 +59,11 @@ export class Network {
     return new Promise(held =>
       this.once(prefix, () => new Promise(release => held(() => release()))),
     );
+  }
+
+  /** Waits for the calls of a killed app too: they still reach the server. */
+  idle() {
+    return Promise.allSettled(this.delivered.splice(0));
   }
 
   async deliverLate() {
@@ -70,7 +76,11 @@ export class Network {
       const call = `${config.method.toUpperCase()} ${config.url}`;
       this.calls.push(call);
       const fault = this.offline ? 'dropped' : await this.faultFor(call);
-      const deliver = () => realHttp({ ...config, signal: undefined, proxy: false });
+      const deliver = () => {
+        const answer = realHttp({ ...config, signal: undefined, proxy: false });
+        this.delivered.push(answer);
+        return answer;
+      };
       return fault ? FAULTS[fault](config, deliver, this) : deliver();
     };
   }
