@@ -21,6 +21,20 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** Lets calls in flight finish. A connection that falls idle after that would be kept alive. */
+async function shutDown(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(sweep);
+    clearTimeout(cutOff);
+  }
+}
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { dataDir, now, host = '127.0.0.1', port = 0, jobs = true } = options;
   const app = createFastify(options);
@@ -30,7 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await buildApp(app, context, options);
     if (jobs) app.addHook('onClose', scheduleJobs(context));
     const url = await app.listen({ host, port });
-    return { url, app, context, close: () => app.close() };
+    return { url, app, context, close: () => shutDown(app) };
   } catch (error) {
     await app.close();
     throw error;

@@ -3,7 +3,12 @@ import { wearSchema } from './wears';
 
 /** The codes that the app acts on. Any other refusal is shown by its message. */
 export type HandledErrorCode =
-  'already_logged' | 'notes_changed' | 'image_missing' | 'look_deleted' | 'wear_deleted';
+  | 'already_logged'
+  | 'notes_changed'
+  | 'image_missing'
+  | 'look_deleted'
+  | 'wear_deleted'
+  | 'role_needed';
 
 export const errorAnswerSchema = z.object({
   error: z.object({

@@ -38,6 +38,14 @@ export class AccountSpace {
     return this.folder('drafts');
   }
 
+  get unsentMessages(): KeyValueStorage {
+    return this.storage('messages');
+  }
+
+  get messagePhotos(): PhotoFolder {
+    return this.folder('messages');
+  }
+
   /** Small things to remember. Nothing here is irreplaceable. */
   get preferences(): KeyValueStorage {
     return this.storage('preferences');
@@ -82,7 +90,8 @@ export class AccountSpace {
 
   async clearAll(): Promise<void> {
     await this.clearCopies();
-    const places = [this.queue, this.photoFolders.outbox, this.drafts, this.draftPhotos];
-    await Promise.all(places.map(place => place.clear()));
+    const stores = [this.queue, this.drafts, this.unsentMessages];
+    const folders = [this.photoFolders.outbox, this.draftPhotos, this.messagePhotos];
+    await Promise.all([...stores, ...folders].map(place => place.clear()));
   }
 }
