@@ -3,11 +3,14 @@ import type { WornLook } from '../wears/worn-look';
 import { garmentWords, kindOf, namesSameThing } from './garment-words';
 import { comparePieces, daysWorn, piecesOf, withWears, type WornPiece } from './pieces';
 
-export interface OwnedAlike<L> {
+interface PiecesAlike<L> {
   /** Pieces whose name has every word typed. Wears are of all time, the most worn first. */
   same: WornPiece<L>[];
   /** The same sort of garment, in another colour or cloth. */
   similar: WornPiece<L>[];
+}
+
+export interface OwnedAlike<L> extends PiecesAlike<L> {
   /** Looks with one of those pieces, then Looks whose notes or custom tags have the words. */
   looks: L[];
   /** Days on which any of the `same` pieces was worn, or else any of the similar ones. */
@@ -15,8 +18,10 @@ export interface OwnedAlike<L> {
   lastWornAt: string | null;
 }
 
-/** What the lookbook already holds that is like something about to be bought. */
-export function ownedAlike<L extends WornLook>(looks: readonly L[], query: string): OwnedAlike<L> {
+export function piecesAlike<L extends WornLook>(
+  looks: readonly L[],
+  query: string,
+): PiecesAlike<L> {
   const wanted = garmentWords(query);
   const kind = kindOf(wanted);
   const named = wanted.length
@@ -36,15 +41,18 @@ export function ownedAlike<L extends WornLook>(looks: readonly L[], query: strin
     if (wanted.every(word => has(words, word))) same.push(withWears(piece));
     else if (kind && has([kindOf(words) ?? ''], kind)) similar.push(withWears(piece));
   }
-  same.sort(comparePieces.mostWorn);
-  similar.sort(comparePieces.mostWorn);
+  return { same: same.sort(comparePieces.mostWorn), similar: similar.sort(comparePieces.mostWorn) };
+}
 
+/** What the lookbook already holds that is like something about to be bought. */
+export function ownedAlike<L extends WornLook>(looks: readonly L[], query: string): OwnedAlike<L> {
+  const { same, similar } = piecesAlike(looks, query);
   const closest = (same.length ? same : similar).flatMap(piece => piece.looks);
   const lastWornAt = closest.reduce(
     (latest, look) => (look.lastWornAt && look.lastWornAt > latest ? look.lastWornAt : latest),
     '',
   );
-  const mentions = wanted.length ? looks.filter(mentioning(query)) : [];
+  const mentions = garmentWords(query).length ? looks.filter(mentioning(query)) : [];
   return {
     same,
     similar,

@@ -1,0 +1,71 @@
+import type { MonthOfWears } from '@lookbook/core/insights/rotation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { formatMonth, formatShortMonth } from '../format/dates';
+import { formatNumber } from '../format/numbers';
+import { colors, sizes, space, TIGHT_FONT_SCALE } from '../theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const TALLEST = 2 * sizes.target;
+const BAR_WIDTH = space.xl;
+
+interface Props {
+  /** Each bar gets `<testID>-<month>`. */
+  testID: string;
+  months: readonly MonthOfWears[];
+  onPress: (month: string) => void;
+}
+
+/** Wears per month. Every bar is a button named with its figure, and the latest is in view. */
+export function MonthChart({ testID, months, onPress }: Props) {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const most = Math.max(1, ...months.map(({ count }) => count));
+  return (
+    <ScrollView
+      ref={scroller}
+      testID={testID}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.chart}
+    >
+      {months.map(({ month, count, inPeriod }) => {
+        const height = Math.max(space.xxs, Math.round((TALLEST * count) / most));
+        const opensLongYear = month.endsWith('-01') && months.length > 12;
+        return (
+          <Tappable
+            key={month}
+            testID={`${testID}-${month}`}
+            label={`${formatMonth(month)}: ${t('common.wears', { count })}`}
+            onPress={() => onPress(month)}
+            style={styles.column}
+          >
+            <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+              {formatNumber(count)}
+            </Text>
+            <Svg aria-hidden width={BAR_WIDTH} height={height}>
+              <Rect
+                width={BAR_WIDTH}
+                height={height}
+                rx={space.xs}
+                fill={inPeriod && count ? colors.control : colors.chip}
+              />
+            </Svg>
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+              {opensLongYear ? month.slice(0, 4) : formatShortMonth(month)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1 },
+  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+});

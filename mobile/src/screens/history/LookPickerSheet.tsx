@@ -1,0 +1,77 @@
+import { hasWords, searchWords } from '@lookbook/core/looks/search';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { LookGrid } from '../../components/LookGrid';
+import { Sheet } from '../../components/Sheet';
+import type { OverlayState } from '../../components/useOverlay';
+import type { LookView } from '../../stores/lookbook';
+import { grid, space } from '../../theme';
+
+interface Choices {
+  testID: string;
+  looks: readonly LookView[];
+  /** Lets several be chosen. */
+  selectedIds?: ReadonlySet<string>;
+  onPress: (look: LookView) => void;
+}
+
+interface Props extends Choices, OverlayState {
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+}
+
+export function LookPickerSheet({ looks, selectedIds, onPress, ...sheet }: Props) {
+  return (
+    <Sheet {...sheet} scroll={false}>
+      <SearchableLooks {...{ testID: sheet.testID, looks, selectedIds, onPress }} />
+    </Sheet>
+  );
+}
+
+// Mounted each time the sheet opens, so the search starts empty.
+function SearchableLooks({ testID, looks, ...tiles }: Choices) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const found = useMemo(() => {
+    const words = searchWords(search);
+    return looks.filter(look => hasWords(look, words));
+  }, [looks, search]);
+  return (
+    <>
+      <View style={styles.search}>
+        <Field
+          testID={`${testID}-search`}
+          label={t('history.picker.search')}
+          placeholder={t('history.picker.search')}
+          hideLabel
+          autoCapitalize="none"
+          autoCorrect={false}
+          leading={<Icon glyph={Search} tone="muted" small />}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+      <LookGrid
+        {...tiles}
+        testID={`${testID}-grid`}
+        looks={found}
+        empty={
+          <EmptyState
+            testID={`${testID}-empty`}
+            title={t(looks.length ? 'history.picker.noMatch' : 'history.picker.noLooks')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: grid.margin, paddingBottom: space.sm },
+});

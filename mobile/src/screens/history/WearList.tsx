@@ -1,0 +1,119 @@
+import { monthOf } from '@lookbook/core/dates';
+import { diaryOf, type MonthCount } from '@lookbook/core/insights/diary';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { readableColumn } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { formatMonth } from '../../format/dates';
+import type { LookView } from '../../stores/lookbook';
+import { colors, space } from '../../theme';
+import type { Scope } from '../insights/scope';
+import { SwipeToRemove } from './SwipeToRemove';
+import { removeWithUndo } from './wear-actions';
+import { keyOfEntry, WearRow, type Entry } from './WearRow';
+
+/** The list lays out every row that it is given, so it gets more only as the end comes near. */
+const FIRST_ROWS = 200;
+const STAY_AT_OFFSET = { disabled: true };
+
+type Row = MonthCount | Entry;
+
+const isMonth = (row: Row): row is MonthCount => 'month' in row;
+const keyOf = (row: Row) => (isMonth(row) ? row.month : keyOfEntry(row));
+const typeOf = (row: Row) => (isMonth(row) ? 'month' : 'wear');
+
+function rowsOf(looks: readonly LookView[], limit: number) {
+  const diary = diaryOf(looks);
+  const entries = diary.latest(limit);
+  const rows: Row[] = [];
+  const monthIndices: number[] = [];
+  let month = '';
+  for (const entry of entries) {
+    if (monthOf(entry.wear.wornOn) !== month) {
+      month = monthOf(entry.wear.wornOn);
+      monthIndices.push(rows.length);
+      rows.push({ month, count: diary.wearsByMonth.get(month) ?? 0 });
+    }
+    rows.push(entry);
+  }
+  return { rows, monthIndices, mayHaveMore: entries.length === limit };
+}
+
+interface Props {
+  testID: string;
+  scope: Scope;
+  /** The Looks whose wears are listed. */
+  looks: readonly LookView[];
+  removable?: boolean;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+/** Wears, newest first, under months that stick to the top. */
+export function WearList({ testID, scope: { openLook }, looks, removable, header, empty }: Props) {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const { rows, monthIndices, mayHaveMore } = useMemo(() => rowsOf(looks, limit), [looks, limit]);
+
+  const renderItem = useCallback(
+    ({ item: row }: { item: Row }) => {
+      if (isMonth(row)) return <MonthHeading {...row} />;
+      if (!removable) return <WearRow {...row} onOpen={openLook} style={readableColumn} />;
+      return (
+        <SwipeToRemove itemKey={keyOfEntry(row)} onRemove={() => removeWithUndo(row)}>
+          {wasSwiped => (
+            <WearRow
+              {...row}
+              onOpen={look => !wasSwiped() && openLook(look)}
+              onRemove={entry => !wasSwiped() && void removeWithUndo(entry)}
+              style={readableColumn}
+            />
+          )}
+        </SwipeToRemove>
+      );
+    },
+    [removable, openLook],
+  );
+
+  return (
+    <FlashList
+      testID={testID}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      stickyHeaderIndices={monthIndices}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={mayHaveMore ? () => setLimit(limit * 4) : undefined}
+      onEndReachedThreshold={4}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+    />
+  );
+}
+
+function MonthHeading({ month, count }: MonthCount) {
+  const { t } = useTranslation();
+  return (
+    <View testID={`wear-month-${month}`} style={[readableColumn, styles.month]}>
+      <Text role="heading" variant="heading">
+        {formatMonth(month)}
+      </Text>
+      <Text variant="small" tone="muted">
+        {t('common.wears', { count })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingVertical: space.sm,
+    backgroundColor: colors.page,
+  },
+});

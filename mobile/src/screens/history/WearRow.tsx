@@ -1,0 +1,85 @@
+import type { DiaryEntry } from '@lookbook/core/insights/diary';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { dayOfMonth } from '../../components/MonthCalendar';
+import { Thumbnail } from '../../components/Photo';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { formatFullDate, formatWeekday } from '../../format/dates';
+import { lookName } from '../../format/looks';
+import type { LookView } from '../../stores/lookbook';
+import { colors, sizes, space } from '../../theme';
+
+export type Entry = DiaryEntry<LookView>;
+
+/** Unlike the wear's id, this stays the same when another device logged that day first. */
+export const keyOfEntry = ({ wear }: Entry): string => `${wear.wornOn} ${wear.lookId}`;
+
+interface Props extends Entry {
+  onOpen: (look: LookView) => void;
+  onRemove?: (entry: Entry) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
+  const { t } = useTranslation();
+  const names = { date: formatFullDate(wear.wornOn), name: lookName(look) };
+  const label = t('history.worn.entry', names);
+  const detail = look.pieces.join(', ') || look.notes;
+  return (
+    <View style={[styles.row, style]}>
+      <Tappable
+        testID={`wear-row-${wear.id}`}
+        label={wear.pending ? `${label}. ${t('look.pending')}` : label}
+        onPress={() => onOpen(look)}
+        style={styles.entry}
+      >
+        <View style={styles.date}>
+          <Text variant="heading">{dayOfMonth(wear.wornOn)}</Text>
+          <Text variant="caption" tone="muted">
+            {formatWeekday(wear.wornOn)}
+          </Text>
+        </View>
+        <Thumbnail photo={look.photo} width={sizes.button} />
+        <View style={styles.texts}>
+          <Text variant="smallStrong" numberOfLines={1}>
+            {names.name}
+          </Text>
+          {!!detail && (
+            <Text variant="caption" tone="muted" numberOfLines={wear.pending ? 1 : 2}>
+              {detail}
+            </Text>
+          )}
+          {wear.pending && <Badge testID={`wear-pending-${wear.id}`} label={t('look.pending')} />}
+        </View>
+      </Tappable>
+      {onRemove && (
+        <IconButton
+          testID={`wear-remove-${wear.id}`}
+          label={t('history.worn.remove', names)}
+          icon={X}
+          tone="muted"
+          onPress={() => onRemove({ look, wear })}
+          style={styles.remove}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.page },
+  entry: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  date: { minWidth: space.xxl, alignItems: 'center' },
+  texts: { flex: 1, gap: space.xxs },
+  remove: { marginRight: -space.md },
+});

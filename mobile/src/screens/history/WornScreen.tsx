@@ -1,0 +1,46 @@
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { useScope } from '../insights/scope';
+import { WhenReady } from '../insights/WhenReady';
+import { WearList } from './WearList';
+import { WornSummary } from './WornSummary';
+
+export function WornScreen({ route }: ScreenProps<'Worn'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const scope = useScope(route.params?.ownerId);
+  const chooseLook = {
+    testID: 'worn-choose-look',
+    label: t('history.worn.openLookbook'),
+    onPress: () => navigation.popTo('Lookbook'),
+  };
+  return (
+    <Screen
+      testID="worn-screen"
+      title={t(scope.isOwn ? 'menu.Worn' : 'history.worn.theirTitle')}
+      scroll={false}
+    >
+      <WhenReady scope={scope}>
+        <WearList
+          testID="worn-list"
+          scope={scope}
+          looks={scope.looks}
+          removable={scope.isOwn}
+          header={<WornSummary scope={scope} />}
+          empty={
+            <EmptyState
+              testID="worn-empty"
+              icon={History}
+              title={t('history.worn.emptyTitle')}
+              message={t('history.worn.emptyMessage', { context: scope.voice })}
+              action={scope.isOwn ? chooseLook : undefined}
+            />
+          }
+        />
+      </WhenReady>
+    </Screen>
+  );
+}

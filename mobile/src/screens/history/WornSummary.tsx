@@ -1,0 +1,74 @@
+import { diaryOf } from '@lookbook/core/insights/diary';
+import { notWorn } from '@lookbook/core/insights/rankings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { readableColumn } from '../../components/Screen';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { formatNumber } from '../../format/numbers';
+import { DESTINATION_ICONS, slugOf } from '../../navigation/destinations';
+import { useAppNavigation } from '../../navigation/types';
+import { colors, grid, radii, space, typography } from '../../theme';
+import { MostWornCard } from '../insights/cards/MostWornCard';
+import { useFigure, type Scope } from '../insights/scope';
+
+const FURTHER = ['Calendar', 'Insights'] as const;
+
+/** The top bar of What I've Worn. */
+export function WornSummary({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const count = useFigure(scope, notWorn).length;
+  const label = t('history.worn.notWorn');
+  return (
+    <View style={[readableColumn, styles.summary]}>
+      {diaryOf(scope.looks).days.length > 0 && <MostWornCard scope={scope} />}
+      <View style={styles.tiles}>
+        <Tappable
+          testID="not-worn-count"
+          label={`${label}: ${t('common.looks', { count })}`}
+          onPress={() => scope.openFigure({ figure: 'notWorn' })}
+          style={[styles.tile, styles.wide]}
+        >
+          <Text variant="title">{formatNumber(count)}</Text>
+          <Text variant="caption" tone="muted" centered>
+            {label}
+          </Text>
+        </Tappable>
+        {FURTHER.map(name => (
+          <Tappable
+            key={name}
+            testID={`worn-${slugOf(name)}`}
+            label={t(`menu.${name}`)}
+            onPress={() => navigation.navigate(name, scope.owner)}
+            style={styles.tile}
+          >
+            <View style={styles.icon}>
+              <Icon glyph={DESTINATION_ICONS[name]} />
+            </View>
+            <Text variant="caption" tone="muted" centered>
+              {t(`menu.${name}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  tiles: { flexDirection: 'row', gap: grid.gap },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  wide: { flex: 2 },
+  icon: { height: typography.title.lineHeight, justifyContent: 'center' },
+});

@@ -1,0 +1,131 @@
+import { ownedAlike, type OwnedAlike } from '@lookbook/core/insights/owned-alike';
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { readableColumn, Screen } from '../../components/Screen';
+import { Card, Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { formatAgo } from '../../format/dates';
+import { DESTINATION_ICONS } from '../../navigation/destinations';
+import type { ScreenProps } from '../../navigation/types';
+import type { LookView } from '../../stores/lookbook';
+import { space } from '../../theme';
+import { PieceRow } from './PieceRow';
+import { LooksBelow } from './LooksBelow';
+import { useScope, type Scope } from './scope';
+import { WhenReady } from './WhenReady';
+
+const PIECES_AT_FIRST = 3;
+const PIECES_AT_A_TIME = 20;
+
+export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYouBuy'>) {
+  const { t } = useTranslation();
+  const scope = useScope(undefined, 'all');
+  const [typed, setTyped] = useState(String(route.params?.query ?? ''));
+  const query = useDeferredValue(typed.trim());
+  const found = useMemo(() => ownedAlike(scope.looks, query), [scope.looks, query]);
+  const state = query ? 'nothing' : 'start';
+
+  return (
+    <Screen testID="before-you-buy-screen" title={t('menu.BeforeYouBuy')} scroll={false}>
+      <View style={[readableColumn, styles.search]}>
+        <Field
+          testID="buy-query"
+          label={t('insights.buy.label')}
+          placeholder={t('insights.buy.placeholder')}
+          autoFocus={!route.params?.query}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          leading={<Icon glyph={Search} tone="muted" small />}
+          value={typed}
+          onChangeText={setTyped}
+          onBlur={() => navigation.setParams({ query: typed.trim() || undefined })}
+        />
+      </View>
+      <WhenReady scope={scope}>
+        {found.looks.length ? (
+          <LooksBelow key={query} testID="buy-looks" scope={scope} looks={found.looks}>
+            <Verdict {...{ scope, found }} />
+            <PieceGroup scope={scope} name="same" pieces={found.same} />
+            <PieceGroup scope={scope} name="similar" pieces={found.similar} />
+            <Section title={t('insights.buy.looks', { count: found.looks.length })} />
+          </LooksBelow>
+        ) : (
+          <EmptyState
+            testID={`buy-${state}`}
+            icon={DESTINATION_ICONS.BeforeYouBuy}
+            title={t(`insights.buy.${state}Title`)}
+            message={t(`insights.buy.${state}Message`)}
+          />
+        )}
+      </WhenReady>
+    </Screen>
+  );
+}
+
+function Verdict({ scope, found }: { scope: Scope; found: OwnedAlike<LookView> }) {
+  const { t } = useTranslation();
+  const closest = found.same.length ? 'same' : found.similar.length ? 'similar' : 'looks';
+  const use = found.lastWornAt
+    ? t('insights.buy.worn', {
+        count: found.wearCount,
+        when: formatAgo(found.lastWornAt, scope.today),
+      })
+    : t('look.neverWorn');
+  return (
+    <Card testID="buy-verdict" style={styles.verdict}>
+      <Text role="status" aria-live="polite" variant="heading">
+        {t(`insights.buy.verdict.${closest}`, { count: found[closest].length })}
+      </Text>
+      {closest !== 'looks' && (
+        <Text variant="small" tone="muted">
+          {use}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+interface GroupProps {
+  scope: Scope;
+  name: 'same' | 'similar';
+  pieces: OwnedAlike<LookView>['same'];
+}
+
+function PieceGroup({ scope, name, pieces }: GroupProps) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PIECES_AT_FIRST);
+  if (!pieces.length) return null;
+  return (
+    <View>
+      <Section title={t(`insights.buy.${name}`)} />
+      {pieces.slice(0, limit).map((piece, index) => (
+        <PieceRow
+          key={piece.key}
+          testIDPrefix={`buy-${name}`}
+          {...{ scope, piece }}
+          last={index === pieces.length - 1}
+        />
+      ))}
+      {pieces.length > limit && (
+        <Button
+          testID={`buy-more-${name}`}
+          label={t('insights.buy.more')}
+          variant="text"
+          compact
+          onPress={() => setLimit(limit + PIECES_AT_A_TIME)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: space.md },
+  verdict: { gap: space.xxs },
+});

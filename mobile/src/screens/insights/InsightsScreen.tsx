@@ -1,0 +1,74 @@
+import { PERIODS, RECENT } from '@lookbook/core/insights/period';
+import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { readableColumn, Screen } from '../../components/Screen';
+import { DESTINATION_ICONS } from '../../navigation/destinations';
+import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { space } from '../../theme';
+import { BestLooksCard, ForgottenCard } from './cards/FavouriteCards';
+import { GapsCard } from './cards/GapsCard';
+import { PiecesCard } from './cards/PiecesCard';
+import { RotationCard } from './cards/RotationCard';
+import { StyleCard } from './cards/StyleCard';
+import { PeriodControl } from './PeriodControl';
+import { oneOf } from './routes';
+import { useScope, type Scope } from './scope';
+import { useAfterPaint } from './useAfterPaint';
+import { WhenReady } from './WhenReady';
+
+export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
+  const { t } = useTranslation();
+  const period = oneOf(PERIODS, route.params?.period, RECENT);
+  // The cards follow a moment later, so they never delay a tap here or on a screen above.
+  const scope = useDeferredValue(useScope(route.params?.ownerId, period));
+  return (
+    <Screen testID="insights-screen" title={t('menu.Insights')} scroll={false}>
+      <WhenReady scope={scope}>
+        <View style={[readableColumn, styles.period]}>
+          <PeriodControl
+            testID="insights-period"
+            value={period}
+            onChange={next => navigation.setParams({ period: next })}
+          />
+        </View>
+        <Cards scope={scope} />
+      </WhenReady>
+    </Screen>
+  );
+}
+
+const Cards = memo(function Cards({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const painted = useAfterPaint();
+  return (
+    <ScrollView testID="insights-cards" contentContainerStyle={[readableColumn, styles.cards]}>
+      <RotationCard scope={scope} />
+      <BestLooksCard scope={scope} />
+      {painted && (
+        <>
+          <StyleCard scope={scope} />
+          <ForgottenCard scope={scope} />
+          <PiecesCard scope={scope} />
+          <GapsCard scope={scope} />
+          {scope.isOwn && (
+            <Button
+              testID="insights-before-you-buy"
+              label={t('menu.BeforeYouBuy')}
+              variant="outline"
+              icon={DESTINATION_ICONS.BeforeYouBuy}
+              onPress={() => navigation.navigate('BeforeYouBuy')}
+            />
+          )}
+        </>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  period: { paddingBottom: space.sm },
+  cards: { gap: space.xxl, paddingTop: space.lg, paddingBottom: space.xxl },
+});

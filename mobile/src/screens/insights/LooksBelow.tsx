@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GRID_INSET, LookGrid } from '../../components/LookGrid';
+import { readableColumn } from '../../components/Screen';
+import type { LookView } from '../../stores/lookbook';
+import { space } from '../../theme';
+import type { Scope } from './scope';
+
+interface Props {
+  testID: string;
+  scope: Scope;
+  looks: readonly LookView[];
+  children: ReactNode;
+}
+
+/** A page of text and figures that runs on into a grid of the Looks behind them. */
+export function LooksBelow({ testID, scope, looks, children }: Props) {
+  const header = (
+    <View style={styles.fullWidth}>
+      <PageTop>{children}</PageTop>
+    </View>
+  );
+  return <LookGrid {...{ testID, looks, header }} onPress={scope.openLook} />;
+}
+
+export const PageTop = ({ children }: { children: ReactNode }) => (
+  <View style={[readableColumn, styles.top]}>{children}</View>
+);
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -GRID_INSET },
+  top: { gap: space.lg, paddingBottom: space.sm },
+});

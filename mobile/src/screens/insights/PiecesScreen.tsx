@@ -1,0 +1,76 @@
+import { PERIODS } from '@lookbook/core/insights/period';
+import { comparePieces, PIECE_ORDERS, wornPieces } from '@lookbook/core/insights/pieces';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { readableColumn, Screen } from '../../components/Screen';
+import { DESTINATION_ICONS } from '../../navigation/destinations';
+import type { ScreenProps } from '../../navigation/types';
+import { space } from '../../theme';
+import { PeriodControl } from './PeriodControl';
+import { PieceRow } from './PieceRow';
+import { oneOf } from './routes';
+import { useFigure, useScope } from './scope';
+import { WhenReady } from './WhenReady';
+
+export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
+  const { t } = useTranslation();
+  const scope = useScope(params?.ownerId, oneOf(PERIODS, params?.period, 'all'));
+  const order = oneOf(PIECE_ORDERS, params?.order, 'mostWorn');
+  const ranked = useFigure(scope, wornPieces);
+  const pieces = useMemo(() => [...ranked].sort(comparePieces[order]), [ranked, order]);
+
+  return (
+    <Screen testID="pieces-screen" title={t('menu.Pieces')} scroll={false}>
+      <WhenReady scope={scope}>
+        {pieces.length ? (
+          <>
+            <View style={[readableColumn, styles.controls]}>
+              <PeriodControl
+                testID="pieces-period"
+                value={scope.period}
+                onChange={period => navigation.setParams({ period })}
+              />
+              <ChipGroup>
+                {PIECE_ORDERS.map(name => (
+                  <Chip
+                    key={name}
+                    testID={`pieces-order-${name}`}
+                    label={t(`insights.pieces.order.${name}`)}
+                    role="radio"
+                    selected={name === order}
+                    onPress={() => navigation.setParams({ order: name })}
+                  />
+                ))}
+              </ChipGroup>
+            </View>
+            <FlashList
+              key={`${scope.period} ${order}`}
+              testID="pieces-list"
+              data={pieces}
+              extraData={scope}
+              keyExtractor={piece => piece.key}
+              renderItem={({ item: piece }) => (
+                <View style={readableColumn}>
+                  <PieceRow testIDPrefix="piece-row" {...{ scope, piece }} />
+                </View>
+              )}
+            />
+          </>
+        ) : (
+          <EmptyState
+            testID="pieces-empty"
+            icon={DESTINATION_ICONS.Pieces}
+            title={t('insights.pieces.emptyTitle')}
+            message={t('insights.pieces.hint', { context: scope.voice })}
+          />
+        )}
+      </WhenReady>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: space.xs } });

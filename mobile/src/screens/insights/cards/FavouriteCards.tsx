@@ -1,0 +1,57 @@
+import { bestLooks, forgottenFavourites } from '@lookbook/core/insights/rankings';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LookStrip } from '../../../components/LookStrip';
+import { formatLastWorn } from '../../../format/dates';
+import { grid } from '../../../theme';
+import type { Scope } from '../scope';
+import { InsightCard } from './InsightCard';
+import { withWearCount } from './MostWornCard';
+
+const SHOWN = grid.minColumns;
+
+export function BestLooksCard({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const { looks, period, today, voice: context } = scope;
+  const best = useMemo(() => bestLooks(looks, period, today, SHOWN), [looks, period, today]);
+  return (
+    <InsightCard
+      testID="best-card"
+      title={t('insights.figure.best')}
+      subtitle={t('insights.best.about', { context })}
+      hint={!best.length && t('insights.best.hint', { context })}
+      onSeeAll={() => scope.openFigure({ figure: 'best' })}
+    >
+      <LookStrip
+        testIDPrefix="best-look"
+        items={best.map(withWearCount)}
+        places={SHOWN}
+        onPress={scope.openLook}
+      />
+    </InsightCard>
+  );
+}
+
+export function ForgottenCard({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const { looks, today, voice: context } = scope;
+  const forgotten = useMemo(() => forgottenFavourites(looks, today), [looks, today]);
+  return (
+    <InsightCard
+      testID="forgotten-card"
+      title={t('insights.figure.forgotten')}
+      subtitle={t('insights.forgotten.about', { count: forgotten.length })}
+      hint={!forgotten.length && t('insights.forgotten.hint', { context })}
+      onSeeAll={() => scope.openFigure({ figure: 'forgotten' })}
+    >
+      <LookStrip
+        testIDPrefix="forgotten-look"
+        items={forgotten
+          .slice(0, SHOWN)
+          .map(look => ({ look, badge: formatLastWorn(look.lastWornAt, today) }))}
+        places={SHOWN}
+        onPress={scope.openLook}
+      />
+    </InsightCard>
+  );
+}

@@ -1,0 +1,39 @@
+import { MOST_WORN_SHOWN, mostWorn, type CountedLook } from '@lookbook/core/insights/rankings';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LookStrip, type StripItem } from '../../../components/LookStrip';
+import type { LookView } from '../../../stores/lookbook';
+import { t as translate } from '../../../translations';
+import type { Scope } from '../scope';
+import { InsightCard } from './InsightCard';
+
+export const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem => ({
+  look,
+  badge: translate('insights.times', { count }),
+  detail: translate('common.wears', { count }),
+});
+
+export function MostWornCard({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const { looks, period, today } = scope;
+  const top = useMemo(
+    () => mostWorn(looks, period, today, MOST_WORN_SHOWN),
+    [looks, period, today],
+  );
+  return (
+    <InsightCard
+      testID="top-looks-card"
+      title={t('insights.figure.mostWorn')}
+      subtitle={t(`insights.period.long.${period}`)}
+      hint={!top.length && t('insights.noWears', { when: t(`insights.period.within.${period}`) })}
+      onSeeAll={() => scope.openFigure({ figure: 'mostWorn' })}
+    >
+      <LookStrip
+        testIDPrefix="most-worn"
+        items={top.map(withWearCount)}
+        places={MOST_WORN_SHOWN}
+        onPress={scope.openLook}
+      />
+    </InsightCard>
+  );
+}

@@ -1,0 +1,63 @@
+import { LIMITS } from '@lookbook/core/limits';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { attempt, showToast } from '../../../components/toast';
+import type { LookView } from '../../../stores/lookbook';
+import { edits } from '../../../stores/lookbook-actions';
+import { LookPickerSheet } from '../../history/LookPickerSheet';
+import type { PieceSheetProps } from './sheet-props';
+
+export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: PieceSheetProps) {
+  const { t } = useTranslation();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const { choices, full } = useMemo(() => {
+    const haveIt = new Set(piece.looks);
+    const others = looks.filter(look => !look.archived && !haveIt.has(look));
+    const withRoom = others.filter(look => look.pieces.length < LIMITS.piecesPerLook);
+    return { choices: withRoom, full: others.length - withRoom.length };
+  }, [looks, piece]);
+  const chosen = choices.filter(look => selectedIds.has(look.id));
+
+  const toggle = useCallback(
+    ({ id }: LookView) =>
+      setSelectedIds(before => {
+        const after = new Set(before);
+        return after.delete(id) ? after : after.add(id);
+      }),
+    [],
+  );
+  const add = async () => {
+    const changes = chosen.map(look => ({
+      lookId: look.id,
+      changes: { pieces: [...look.pieces, piece.name] },
+    }));
+    if (!(await attempt(edits().editLooks(ownerId, changes)))) return;
+    setSelectedIds(new Set());
+    showToast(t('insights.addToLooks.done', { count: chosen.length }));
+  };
+
+  return (
+    <LookPickerSheet
+      {...overlay.props}
+      testID="add-to-looks"
+      title={t('insights.addToLooks.title', { name: piece.name })}
+      subtitle={
+        full
+          ? t('insights.addToLooks.full', { count: full, most: LIMITS.piecesPerLook })
+          : undefined
+      }
+      looks={choices}
+      selectedIds={selectedIds}
+      onPress={toggle}
+      footer={
+        <Button
+          testID="add-to-looks-save"
+          label={t('insights.addToLooks.save', { count: chosen.length })}
+          disabled={!chosen.length}
+          onPress={() => overlay.closeThen(() => void add())}
+        />
+      }
+    />
+  );
+}

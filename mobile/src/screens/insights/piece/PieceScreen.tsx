@@ -1,0 +1,176 @@
+import { costPerWear, piecesOf, withWears, type WornPiece } from '@lookbook/core/insights/pieces';
+import { formatPrice } from '@lookbook/core/money';
+import { foldName } from '@lookbook/core/text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { useOverlay } from '../../../components/useOverlay';
+import { formatAgo } from '../../../format/dates';
+import type { ScreenProps } from '../../../navigation/types';
+import type { LookView } from '../../../stores/lookbook';
+import { space } from '../../../theme';
+import { WearList } from '../../history/WearList';
+import { LooksBelow, PageTop } from '../LooksBelow';
+import { useScope, type Scope } from '../scope';
+import { Stat, StatRow } from '../Stat';
+import { WhenReady } from '../WhenReady';
+import { AddToLooksSheet } from './AddToLooksSheet';
+import { PriceSheet } from './PriceSheet';
+import { RenameSheet } from './RenameSheet';
+
+export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piece'>) {
+  const { t } = useTranslation();
+  const scope = useScope(params?.ownerId, 'all');
+  const name = String(params?.name ?? '');
+  // The Looks and the address change a moment apart, so during a rename either name will do.
+  const [nextName, setNextName] = useState('');
+  const piece = useMemo(() => {
+    const pieces = piecesOf(scope.looks);
+    const owned = pieces.get(foldName(name)) ?? pieces.get(foldName(nextName));
+    return owned && withWears(owned);
+  }, [scope.looks, name, nextName]);
+
+  return (
+    <Screen testID="piece-screen" title={t('insights.piece.title')} scroll={false}>
+      <WhenReady scope={scope}>
+        {piece ? (
+          <PiecePage
+            {...{ scope, piece }}
+            onRenaming={setNextName}
+            onRenamed={renamed => navigation.setParams({ name: renamed })}
+          />
+        ) : (
+          <EmptyState
+            testID="piece-missing"
+            title={t('insights.piece.missingTitle')}
+            message={t('insights.piece.missingMessage')}
+          />
+        )}
+      </WhenReady>
+    </Screen>
+  );
+}
+
+interface PageProps {
+  scope: Scope;
+  piece: WornPiece<LookView>;
+  onRenaming: (name: string) => void;
+  onRenamed: (name: string) => void;
+}
+
+function PiecePage({ scope, piece, ...rename }: PageProps) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<'looks' | 'wears'>('looks');
+  const [pricing, renaming, adding] = [useOverlay(), useOverlay(), useOverlay()];
+
+  const top = (
+    <>
+      <Text testID="piece-name" role="heading" variant="title" centered>
+        {piece.name}
+      </Text>
+      <StatRow>
+        <Stat
+          testID="piece-wears"
+          value={t('common.wears', { count: piece.wearCount })}
+          label={
+            piece.lastWornAt
+              ? t('look.lastWorn', { when: formatAgo(piece.lastWornAt, scope.today) })
+              : t('look.neverWorn')
+          }
+          onPress={() => setTab('wears')}
+        />
+        {scope.isOwn && <CostStat {...{ scope, piece }} onPress={pricing.open} />}
+      </StatRow>
+      {scope.isOwn && (
+        <View style={styles.actions}>
+          <Button
+            testID="piece-rename"
+            label={t('insights.rename.open')}
+            variant="outline"
+            icon={Pencil}
+            compact
+            onPress={renaming.open}
+            style={styles.action}
+          />
+          <Button
+            testID="piece-add-to-looks"
+            label={t('insights.addToLooks.open')}
+            variant="outline"
+            icon={Plus}
+            compact
+            onPress={adding.open}
+            style={styles.action}
+          />
+        </View>
+      )}
+      <SegmentedControl
+        testID="piece-tab"
+        label={t('insights.group.label')}
+        options={[
+          { value: 'looks', label: t('common.looks', { count: piece.looks.length }) },
+          { value: 'wears', label: t('insights.piece.history') },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {tab === 'looks' ? (
+        <LooksBelow testID="piece-looks" scope={scope} looks={piece.looks}>
+          {top}
+        </LooksBelow>
+      ) : (
+        <WearList
+          testID="piece-history"
+          scope={scope}
+          looks={piece.looks}
+          header={<PageTop>{top}</PageTop>}
+          empty={<EmptyState testID="piece-never-worn" title={t('look.neverWorn')} />}
+        />
+      )}
+      {scope.isOwn && (
+        <>
+          <PriceSheet {...{ scope, piece }} overlay={pricing} />
+          <RenameSheet {...{ scope, piece }} {...rename} overlay={renaming} />
+          <AddToLooksSheet {...{ scope, piece }} overlay={adding} />
+        </>
+      )}
+    </>
+  );
+}
+
+function CostStat(props: Pick<PageProps, 'scope' | 'piece'> & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const { scope, piece, onPress } = props;
+  const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
+  const stat = { testID: 'piece-price', onPress };
+  if (priceCents == null || !currency) {
+    return <Stat {...stat} value={t('insights.price.add')} label={t('insights.price.why')} />;
+  }
+  const price = formatPrice(priceCents, currency);
+  const cost = costPerWear(priceCents, piece.wearCount);
+  return cost === null ? (
+    <Stat {...stat} value={price} label={t('insights.price.unworn')} />
+  ) : (
+    <Stat
+      {...stat}
+      value={formatPrice(cost, currency)}
+      label={t('insights.price.perWear', { price })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});
