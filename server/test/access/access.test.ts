@@ -1,0 +1,70 @@
+import { subscribe } from 'node:diagnostics_channel';
+import { beforeAll, describe, expect, it } from 'vitest';
+import * as z from 'zod';
+import { caller } from '../support/caller';
+import { useServer } from '../support/use-server';
+import { EXTRA_ROWS } from './extra-rows';
+import { DESTRUCTIVE_ROWS, ROWS } from './rows';
+import { ACTORS, buildScene, type Scene } from './scene';
+
+// Taken from Fastify itself, since a route can be left out of the OpenAPI document.
+const registered = new Set<string>();
+subscribe('fastify.initialization', ({ fastify }) =>
+  fastify.addHook('onRoute', ({ method, url }) => {
+    if (method === 'HEAD' || !url.startsWith('/api/')) return;
+    registered.add(`${method} ${url.replace('/api/v1', '').replace(/:(\w+)/g, '{$1}')}`);
+  }),
+);
+
+const server = useServer();
+const TABLE = [...ROWS, ...EXTRA_ROWS, ...DESTRUCTIVE_ROWS];
+const operations = new Map();
+
+beforeAll(async () => {
+  const { paths } = (await caller(server).get('/openapi.json')).body;
+  for (const [path, methods] of Object.entries(paths)) {
+    for (const [method, operation] of Object.entries(methods)) {
+      operations.set(`${method.toUpperCase()} ${path.replace('/api/v1', '')}`, operation);
+    }
+  }
+});
+
+/** Parsing strictly also fails on a field that the contract does not have. */
+function expectDocumentedShape(route: string, { status, body }) {
+  const { responses = {} } = operations.get(route) ?? {};
+  const documented = responses[status] ?? (status >= 400 ? responses['4XX'] : undefined);
+  const schema = documented?.content?.['application/json']?.schema;
+  if (schema && status !== 204 && !Buffer.isBuffer(body)) z.fromJSONSchema(schema).parse(body);
+}
+
+it('the table has a row for every route', () => {
+  expect([...new Set(TABLE.map(row => row.route))].sort()).toEqual([...registered].sort());
+});
+
+describe.each(ACTORS)('as %s', actorName => {
+  let scene: Scene | undefined;
+
+  for (const row of TABLE) {
+    const { statuses, route, about } = row;
+    const expected = statuses[actorName] ?? (actorName === 'visitor' ? 401 : statuses.otherwise);
+
+    it(`${route}${about ? `, ${about},` : ''} answers ${expected}`, async () => {
+      scene ??= await buildScene(server, actorName);
+      const answer = await row.call(scene.actor, scene);
+      if (answer.status < 300 && DESTRUCTIVE_ROWS.includes(row)) scene = undefined;
+      expect(answer.status).toBe(expected);
+      expectDocumentedShape(route, answer);
+    });
+  }
+});
+
+it.each(['stranger', 'otherStylist', 'declined', 'lapsed', 'requested'] as const)(
+  'lists show %s nothing of the lookbook or its threads',
+  async actorName => {
+    const { actor, look, message } = await buildScene(server, actorName);
+    for (const path of ['/looks', '/wears', '/sync', '/threads', '/services', '/clients']) {
+      const listed = JSON.stringify((await actor.get(path)).body);
+      expect(listed).not.toMatch(new RegExp(`${look.id}|${message.threadId}`));
+    }
+  },
+);

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+import { issueResetCode } from '../src/accounts/passwords';
+import { caller, signUp, succeeded } from './support/caller';
+import { storedSizes } from './support/photos';
+import { pair, takeQuiz } from './support/services';
+import { useServer } from './support/use-server';
+
+const server = useServer();
+
+async function everyRow(): Promise<string> {
+  const { db } = server.context;
+  const tables = await db.introspection.getTables();
+  const own = tables.filter(({ schema }) => schema === undefined || schema === 'public');
+  const read = ({ name }) => sql`select * from ${sql.table(name)}`.execute(db);
+  return JSON.stringify(await Promise.all(own.map(read)));
+}
+
+async function sendPhoto(person, lookId, text) {
+  const message = { id: randomUUID(), text, imageKey: await person.newImageKey() };
+  return succeeded(await person.post(`/looks/${lookId}/messages`, message));
+}
+
+describe('deleting an account', () => {
+  it("ends a client's sign-in and images at once, and leaves no row or file", async () => {
+    const { client, stylist, addStylistLook } = await pair(server, 'in_progress');
+    const looks = [await client.addLook({ pieces: ['scarf'] }), await addStylistLook()];
+    const messages = [
+      await sendPhoto(client, looks[0].id, 'Private words'),
+      await sendPhoto(stylist, looks[0].id, 'Private words'),
+    ];
+    const keys = [...[...looks, ...messages].map(it => it.imageKey), await client.newImageKey()];
+    await client.logWear(looks[0].id, '2020-01-01');
+    await client.delete(`/wears/${randomUUID()}`);
+    await client.patch('/pieces/scarf', { priceCents: 100 });
+    await takeQuiz(client);
+    await issueResetCode(server.context, client.email);
+    expect(await everyRow()).toContain('Private words');
+
+    expect((await client.delete('/me')).status).toBe(204);
+    const { email, password } = client;
+    expect((await client.get('/me')).status).toBe(401);
+    expect((await caller(server).post('/auth/sign-in', { email, password })).status).toBe(401);
+    for (const key of keys) expect((await stylist.get(`/images/${key}`)).status).toBe(404);
+    expect((await stylist.get('/clients')).body.clients).toEqual([]);
+
+    await Promise.all([server.runJobs(), server.runJobs()]);
+    const rows = await everyRow();
+    for (const trace of [client.id, email, 'Private words', 'scarf', looks[0].id, ...keys]) {
+      expect(rows).not.toContain(trace);
+    }
+    for (const key of keys) expect(await storedSizes(server, key)).toEqual([]);
+    expect((await signUp(server, { email })).id).not.toBe(client.id);
+  });
+
+  it("closes a stylist's services, and the client keeps the Looks", async () => {
+    const { client, stylist, addStylistLook } = await pair(server, 'in_progress');
+    const photoKey = await stylist.newImageKey();
+    await stylist.patch('/me', { displayName: 'Departing Stylist' });
+    await stylist.patch('/me/profile', { photoKey });
+    const look = await addStylistLook();
+    const own = await sendPhoto(client, look.id, 'Mine');
+    const theirs = await sendPhoto(stylist, look.id, 'Theirs');
+
+    await stylist.delete('/me');
+    await server.runJobs();
+    expect((await client.get('/me')).body.linkedStylistId).toBeNull();
+    expect((await client.get('/services')).body.services).toMatchObject([
+      { status: 'closed', stylist: null },
+    ]);
+    expect((await client.get('/threads')).body.threads).toMatchObject([
+      { partnerName: null, readOnly: true, unread: false },
+    ]);
+    expect((await client.get(`/threads/${own.threadId}/messages`)).body.messages).toEqual([own]);
+    expect((await client.get(`/images/${look.imageKey}`)).status).toBe(200);
+    for (const key of [photoKey, theirs.imageKey]) {
+      expect(await storedSizes(server, key)).toEqual([]);
+    }
+    expect(await everyRow()).not.toContain('Departing Stylist');
+  });
+
+  it('runs its hooks first, and goes ahead when one fails', async () => {
+    const client = await signUp(server);
+    const seen = [];
+    const faults = [];
+    server.context.log = { error: fault => faults.push(fault) };
+    server.context.beforeAccountDeletion.push(async userId => {
+      seen.push([userId, (await client.get('/me')).status]);
+      throw new Error('The provider is down');
+    });
+    expect((await client.delete('/me')).status).toBe(204);
+    expect(seen).toEqual([[client.id, 200]]);
+    expect(faults).toHaveLength(1);
+  });
+});
