@@ -1,5 +1,7 @@
 import { createCipheriv } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, utimes, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { LIMITS } from '@lookbook/core/limits';
 import sharp from 'sharp';
@@ -166,6 +168,17 @@ describe('an upload', () => {
       const brokenOff = { method: 'POST', headers, body: part };
       expect((await fetch(`${server.url}/api/v1/images`, brokenOff)).status).toBe(400);
     }
+  });
+
+  it('of unknown length is refused as soon as it passes the limit', async () => {
+    const type = 'multipart/form-data; boundary=b';
+    const headers = { authorization: `Bearer ${client.token}`, 'content-type': type };
+    const unfinished = request(`${server.url}/api/v1/images`, { method: 'POST', headers });
+    unfinished.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    unfinished.write(Buffer.alloc(LIMITS.uploadBytes + 100_000));
+    const [answer] = await once(unfinished, 'response');
+    unfinished.destroy();
+    expect(answer.statusCode).toBe(413);
   });
 
   it('is swept after a day unless it was attached', async () => {

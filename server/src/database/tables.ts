@@ -54,20 +54,16 @@ export interface Tables extends ForecastTables, PlatformSignInTables {
   };
   looks: Synced & {
     id: string;
-    authorId: string;
-    authorName: string | null;
+    /** The whole Look, as the API gives it. The other columns repeat what queries need of it. */
+    record: JsonText;
     serviceId: string | null;
     imageKey: string;
-    content: JsonText;
-    /** These three repeat parts of `content` in a form that both databases can search. */
     archived: Flag;
     tagIndex: string;
     pieceIndex: string;
     createdAt: string;
-    updatedAt: string;
     /** Empty if never worn, which sorts first everywhere; NULL does not. */
     lastWornAt: string;
-    wearCount: number;
   };
   wears: Synced & WearEntry;
   pieces: Synced & {

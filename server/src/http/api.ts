@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
@@ -17,7 +16,7 @@ import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { invalid, notFound, signedOut } from '../refusal';
 import { hashSecret } from '../secrets';
 import { serviceRoutes } from '../services/routes';
-import { SOCKET_OPTIONS, socketRoutes } from '../socket/routes';
+import { socketRoutes } from '../socket/routes';
 import { stylistRoutes } from '../stylists/routes';
 import { syncRoutes } from '../sync/routes';
 import { wearRoutes } from '../wears/routes';
@@ -108,7 +107,6 @@ export async function registerApi(
   parseBodies(app);
   await app.register(helmet, DATA_HEADERS);
   await app.register(multipart);
-  await app.register(websocket, { options: SOCKET_OPTIONS });
   app.decorate('limits', await createRateLimits(app, rates));
   requireSignIn(app, context);
   await registerOpenApi(app);

@@ -1,6 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { registerSockets } from '../socket/plugin';
 import { registerApi } from './api';
 import { errorHandler, sendError } from './errors';
 import { DEFAULT_RATES, type Rates } from './rate-limits';
@@ -36,6 +37,7 @@ export const createFastify = ({ logger = false, trustProxy }: FastifyOptions): F
 export async function buildApp(app: FastifyInstance, context: Context, options: AppOptions) {
   const rates = { ...DEFAULT_RATES, ...options.rates };
   app.setErrorHandler(errorHandler(context));
+  await registerSockets(app);
   await app.register(api => registerApi(api, context, rates, options), { prefix: API_PREFIX });
   await app.register(web => registerWebApp(web, options.webRoot ?? DEFAULT_WEB_ROOT));
 }

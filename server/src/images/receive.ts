@@ -20,13 +20,17 @@ async function saveFile(request: FastifyRequest, path: string): Promise<void> {
   }
   const part = await request.file({ limits: FORM_LIMITS }).catch(() => undefined);
   if (part?.fieldname !== 'file') throw noFile();
-  await pipeline(part.file, createWriteStream(path, { mode: 0o600 })).catch(
+  const { file } = part;
+  // Without this the rest of an oversized file would be read before the refusal.
+  file.once('limit', () => file.destroy());
+  await pipeline(file, createWriteStream(path, { mode: 0o600 })).catch(
     (error: NodeJS.ErrnoException) => {
       // A failed system call is the disk's fault; anything else is a form that broke off.
-      throw error.syscall ? error : noFile();
+      if (error.syscall) throw error;
+      if (!file.truncated) throw noFile();
     },
   );
-  if (part.file.truncated) throw overLimit();
+  if (file.truncated) throw overLimit();
 }
 
 /** Uploads wait on disk, so that memory stays bounded however many arrive at once. */
@@ -36,6 +40,8 @@ export async function receivePhoto(request: FastifyRequest, incomingDir: string)
     await saveFile(request, path);
     return await preparePhoto(path);
   } finally {
+    // What is left of a refused form is dropped, so that its sender gets to read the answer.
+    request.raw.unpipe().resume();
     await rm(path, { force: true });
   }
 }

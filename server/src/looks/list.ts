@@ -1,5 +1,5 @@
 import { dateField, idField, timeField } from '@lookbook/core/api/fields';
-import { looksQuery, type LooksPage } from '@lookbook/core/api/looks';
+import { looksQuery } from '@lookbook/core/api/looks';
 import { TAG_CATEGORIES } from '@lookbook/core/looks/tags';
 import { distinctNames } from '@lookbook/core/text';
 import * as z from 'zod';
@@ -21,12 +21,15 @@ export const listQuery = looksQuery.extend({
 
 const cursorSchema = z.tuple([dateField.or(z.literal('')), timeField, idField]);
 
-/** Least recently worn first. Tags combine as AND across categories and OR within one. */
-export async function listLooks(
+/**
+ * Least recently worn first. Tags combine as AND across categories and OR within one.
+ * The page is joined from the stored JSON, which spares parsing each Look only to write it again.
+ */
+export async function listLooksAsJson(
   scope: Scope,
   account: Account,
   query: z.infer<typeof listQuery>,
-): Promise<LooksPage> {
+): Promise<string> {
   const { ownerId = account.id, limit, cursor, archived } = query;
   await requireViewer(scope, account, ownerId);
   let looks = selectLooks(scope.db, ownerId);
@@ -51,6 +54,10 @@ export async function listLooks(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  const { rows, nextCursor } = pageOf(found, limit, row => [row.lastWornAt, row.createdAt, row.id]);
-  return { looks: rows.map(toLook), nextCursor };
+  const { rows, nextCursor } = pageOf(found, limit, row => {
+    const { lastWornAt, createdAt, id } = toLook(row);
+    return [lastWornAt ?? '', createdAt, id];
+  });
+  const records = rows.map(row => row.record).join(',');
+  return `{"looks":[${records}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,5 +1,4 @@
-import type { Look, LookContent } from '@lookbook/core/api/looks';
-import { contentOf } from '@lookbook/core/looks/changes';
+import type { Look } from '@lookbook/core/api/looks';
 import { allTags } from '@lookbook/core/looks/tags';
 import { foldName } from '@lookbook/core/text';
 import { sql } from 'kysely';
@@ -7,38 +6,7 @@ import type { Db, Tables } from '../database/tables';
 import { idTaken } from '../refusal';
 import type { LookbookWrite } from '../sync/lookbook-write';
 
-export const LOOK_COLUMNS = [
-  'id',
-  'ownerId',
-  'authorId',
-  'authorName',
-  'serviceId',
-  'imageKey',
-  'content',
-  'createdAt',
-  'updatedAt',
-  'lastWornAt',
-  'wearCount',
-] as const;
-
-type LookRow = Pick<Tables['looks'], (typeof LOOK_COLUMNS)[number]>;
-
-export function toLook(row: LookRow): Look {
-  const content = JSON.parse(row.content) as LookContent;
-  return {
-    id: row.id,
-    ownerId: row.ownerId,
-    authorId: row.authorId,
-    authorName: row.authorName,
-    serviceId: row.serviceId,
-    imageKey: row.imageKey,
-    ...content,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-    lastWornAt: row.lastWornAt || null,
-    wearCount: row.wearCount,
-  };
-}
+export const toLook = (row: { record: string }) => JSON.parse(row.record) as Look;
 
 // A name holds no line break, so one on each side marks a whole name.
 const nameIndex = (names: readonly string[]) => `\n${names.map(foldName).join('\n')}\n`;
@@ -52,22 +20,18 @@ export const toLookRow = (look: Look, position: number): Tables['looks'] => ({
   id: look.id,
   ownerId: look.ownerId,
   position,
-  authorId: look.authorId,
-  authorName: look.authorName,
+  record: JSON.stringify(look),
   serviceId: look.serviceId,
   imageKey: look.imageKey,
-  content: JSON.stringify(contentOf(look)),
   archived: look.archived ? 1 : 0,
   tagIndex: nameIndex(allTags(look)),
   pieceIndex: nameIndex(look.pieces),
   createdAt: look.createdAt,
-  updatedAt: look.updatedAt,
   lastWornAt: look.lastWornAt ?? '',
-  wearCount: look.wearCount,
 });
 
 export const selectLooks = (db: Db, ownerId: string) =>
-  db.selectFrom('looks').select(LOOK_COLUMNS).where('ownerId', '=', ownerId);
+  db.selectFrom('looks').select('record').where('ownerId', '=', ownerId);
 
 export async function findLook(db: Db, ownerId: string, id: string): Promise<Look | undefined> {
   const row = await selectLooks(db, ownerId).where('id', '=', id).executeTakeFirst();

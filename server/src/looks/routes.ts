@@ -7,7 +7,7 @@ import {
 } from '@lookbook/core/api/looks';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
-import { listLooks, listQuery } from './list';
+import { listLooksAsJson, listQuery } from './list';
 import { getLook } from './locate';
 import { addLook, deleteLook, editLook } from './rules';
 
@@ -36,7 +36,11 @@ export const lookRoutes: Routes = (api, context) => {
         response: { 200: looksPageSchema },
       },
     },
-    ({ account, query }) => listLooks(reading(context), account, query),
+    async ({ account, query }, reply) => {
+      const json = await listLooksAsJson(reading(context), account, query);
+      // Fastify sends text as it is, though its types expect the object.
+      return reply.type('application/json').send(json as never);
+    },
   );
 
   api.get(

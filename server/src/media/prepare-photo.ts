@@ -16,6 +16,8 @@ const THUMB_ATTEMPTS = [
 ];
 /** A progressive JPEG or interlaced PNG is held whole while it decodes, so big ones go singly. */
 const LARGE_PIXELS = 8_000_000;
+/** Phones write JPEGs that draw warnings from the decoder and are perfectly good. */
+const TOLERANCE = { failOn: 'error' } as const;
 
 const ordinaryTurn = pLimit(2);
 const largeTurn = pLimit(1);
@@ -30,20 +32,19 @@ function damaged(): never {
   throw unusableImage('That photo is damaged or incomplete.');
 }
 
-/** Upright sRGB pixels on white. Being raw, they carry no metadata. */
-async function decode(path: string): Promise<() => Sharp> {
-  // Phones write JPEGs that draw warnings from the decoder and are perfectly good.
-  const { data, info } = await sharp(path, { failOn: 'error' })
+/** Upright, in sRGB and on white. sharp writes no metadata unless it is asked to. */
+const fullSize = (path: string, quality: number) =>
+  sharp(path, TOLERANCE)
     .autoOrient()
     .resize(LIMITS.photoEdge, LIMITS.photoEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(damaged);
-  const { width, height, channels } = info;
-  return () => sharp(data, { raw: { width, height, channels } });
-}
+    .jpeg({ quality });
+
+const thumbnail = (full: Buffer, { scale, quality }: (typeof THUMB_ATTEMPTS)[number]) =>
+  sharp(full)
+    .resize(THUMB.width * scale, THUMB.height * scale, { fit: 'outside', withoutEnlargement: true })
+    .webp({ quality, effort: 2 });
 
 async function firstWithin<Attempt>(
   maxBytes: number,
@@ -51,36 +52,27 @@ async function firstWithin<Attempt>(
   encode: (attempt: Attempt) => Sharp,
 ): Promise<Buffer> {
   for (const attempt of attempts) {
-    const bytes = await encode(attempt).toBuffer();
+    const bytes = await encode(attempt).toBuffer().catch(damaged);
     if (bytes.length <= maxBytes) return bytes;
   }
   throw unusableImage('That photo could not be made small enough.');
 }
 
-async function encodeSizes(pixels: () => Sharp) {
-  const [full, thumb] = await Promise.all([
-    firstWithin(LIMITS.photoBytes, FULL_QUALITIES, quality => pixels().jpeg({ quality })),
-    firstWithin(THUMB.bytes, THUMB_ATTEMPTS, ({ scale, quality }) =>
-      pixels()
-        .resize(THUMB.width * scale, THUMB.height * scale, {
-          fit: 'outside',
-          withoutEnlargement: true,
-        })
-        .webp({ quality, effort: 2 }),
-    ),
-  ]);
+async function encodeSizes(path: string) {
+  const full = await firstWithin(LIMITS.photoBytes, FULL_QUALITIES, each => fullSize(path, each));
+  const thumb = await firstWithin(THUMB.bytes, THUMB_ATTEMPTS, each => thumbnail(full, each));
   return { full, thumb };
 }
 
 /** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
 export async function preparePhoto(path: string): Promise<Record<ImageSize, Buffer>> {
   await requireAcceptedFormat(path);
-  const { width, height } = await sharp(path, { failOn: 'error', limitInputPixels: false })
+  const { width, height } = await sharp(path, { ...TOLERANCE, limitInputPixels: false })
     .metadata()
     .catch(damaged);
   if (width * height > LIMITS.uploadPixels) {
     throw tooLarge(`A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
   }
   const takeTurn = width * height > LARGE_PIXELS ? largeTurn : ordinaryTurn;
-  return takeTurn(async () => encodeSizes(await decode(path)));
+  return takeTurn(() => encodeSizes(path));
 }

@@ -12,9 +12,6 @@ import { hashSecret } from '../secrets';
 import { Connection } from './connection';
 import { createHub } from './hub';
 
-/** Room for the longest message, even with every character escaped. */
-export const SOCKET_OPTIONS = { maxPayload: 64 * 1024 };
-
 const TIME_TO_AUTHENTICATE_MS = 10_000;
 
 function parseJson(text: string): unknown {

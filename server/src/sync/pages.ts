@@ -7,7 +7,7 @@ import type { Scope } from '../context';
 import { decodeCursor, encodeCursor } from '../cursor';
 import { currentEpoch } from '../database/epoch';
 import type { Db } from '../database/tables';
-import { LOOK_COLUMNS, toLook } from '../looks/queries';
+import { toLook } from '../looks/queries';
 import { PIECE_COLUMNS } from '../pieces/queries';
 import { notFound } from '../refusal';
 import { WEAR_COLUMNS } from '../wears/queries';
@@ -65,7 +65,7 @@ async function resumeAt(db: Db, cursor: string, epoch: string, ownerId: string, 
 }
 
 async function changesIn(db: Db, span: Span, withPrices: boolean) {
-  const looks = await db.selectFrom('looks').where(within(span)).select(LOOK_COLUMNS).execute();
+  const looks = await db.selectFrom('looks').where(within(span)).select('record').execute();
   const wears = await db.selectFrom('wears').where(within(span)).select(WEAR_COLUMNS).execute();
   const pieces = withPrices
     ? await db.selectFrom('pieces').where(within(span)).select(PIECE_COLUMNS).execute()

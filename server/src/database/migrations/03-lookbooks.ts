@@ -28,18 +28,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await syncedTable('looks')
     .addColumn('id', 'uuid', primaryKey)
-    .addColumn('authorId', 'uuid', required)
-    .addColumn('authorName', 'text')
     .addColumn('serviceId', 'uuid')
     .addColumn('imageKey', 'uuid', required)
-    .addColumn('content', 'text', required)
     .addColumn('archived', 'integer', required)
     .addColumn('tagIndex', 'text', required)
     .addColumn('pieceIndex', 'text', required)
     .addColumn('createdAt', 'text', required)
-    .addColumn('updatedAt', 'text', required)
     .addColumn('lastWornAt', 'text', required)
-    .addColumn('wearCount', 'integer', required)
+    .addColumn('record', 'text', required)
     .execute();
   await addIndex(db, 'looks', 'ownerId', 'lastWornAt', 'createdAt', 'id');
   await addIndex(db, 'looks', 'serviceId');
