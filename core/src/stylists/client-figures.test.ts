@@ -43,7 +43,7 @@ describe('how a stylist’s Looks fared', () => {
   );
 
   test('each has a verdict and the days to its first wear, newest first', () => {
-    expect(fared.outcomes.map(each => [each.look.id, each.verdict, each.daysToFirstWear])).toEqual([
+    expect(fared.all.map(each => [each.look.id, each.verdict, each.daysToFirstWear])).toEqual([
       ['put away', 'ignored', null],
       ['day 13', 'fresh', null],
       ['day 14', 'ignored', null],
@@ -54,7 +54,13 @@ describe('how a stylist’s Looks fared', () => {
   });
 
   test('the totals count only this stylist’s Looks', () => {
-    expect(fared).toMatchObject({ worn: 2, loved: 2, ignored: 2, usualDaysToFirstWear: 6 });
+    const [worn, loved, ignored] = [fared.worn, fared.loved, fared.ignored].map(outcomes =>
+      outcomes.map(each => each.look.id),
+    );
+    expect(worn).toEqual(['slow', 'staple']);
+    expect(loved).toEqual(['admired', 'staple']);
+    expect(ignored).toEqual(['put away', 'day 14']);
+    expect(fared.usualDaysToFirstWear).toBe(6);
   });
 
   test('a wear dated before the Look was added is no negative wait, and no wear claims none', () => {

@@ -17,11 +17,11 @@ export interface LookOutcome<L> {
 }
 
 export interface Outcomes<L> {
-  /** Newest Look first. */
-  outcomes: LookOutcome<L>[];
-  worn: number;
-  loved: number;
-  ignored: number;
+  /** Newest Look first, as are the three lists below. */
+  all: LookOutcome<L>[];
+  worn: LookOutcome<L>[];
+  loved: LookOutcome<L>[];
+  ignored: LookOutcome<L>[];
   /** The median among the Looks that were worn, rounded up. */
   usualDaysToFirstWear: number | null;
 }
@@ -54,12 +54,11 @@ export function outcomesFor<L extends WornLook>(
     .filter(look => look.authorId === stylistId)
     .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
     .map(look => outcomeOf(look, today));
-  const waits = outcomes.flatMap(outcome => outcome.daysToFirstWear ?? []);
   return {
-    outcomes,
-    worn: waits.length,
-    loved: outcomes.filter(({ look }) => look.favourite).length,
-    ignored: outcomes.filter(({ verdict }) => verdict === 'ignored').length,
-    usualDaysToFirstWear: median(waits),
+    all: outcomes,
+    worn: outcomes.filter(({ look }) => look.wearCount > 0),
+    loved: outcomes.filter(({ look }) => look.favourite),
+    ignored: outcomes.filter(({ verdict }) => verdict === 'ignored'),
+    usualDaysToFirstWear: median(outcomes.flatMap(each => each.daysToFirstWear ?? [])),
   };
 }

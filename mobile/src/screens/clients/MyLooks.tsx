@@ -6,19 +6,23 @@ import {
 } from '@lookbook/core/stylists/outcomes';
 import { FlashList } from '@shopify/flash-list';
 import Shirt from 'lucide-react-native/icons/shirt';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { readableColumn } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { formatNumber } from '../../format/numbers';
 import { useUser } from '../../stores/account';
 import type { LookbookView, LookView } from '../../stores/lookbook';
 import { useToday } from '../../stores/today';
-import { space } from '../../theme';
-import { FigureRow, FigureTile } from './FigureTile';
+import { sizes, space } from '../../theme';
+import { Stat, StatRow } from '../insights/Stat';
 import { OutcomeRow } from './OutcomeRow';
+
+const FIGURES = ['worn', 'loved', 'ignored'] as const;
+type Shown = (typeof FIGURES)[number] | 'all';
 
 const keyOf = ({ look }: LookOutcome<LookView>) => look.id;
 const renderRow = ({ item }: { item: LookOutcome<LookView> }) => <OutcomeRow outcome={item} />;
@@ -28,9 +32,10 @@ export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
   const { t } = useTranslation();
   const stylistId = useUser().id;
   const today = useToday();
+  const [shown, setShown] = useState<Shown>('all');
   const fared = useMemo(() => outcomesFor(stylistId, looks, today), [stylistId, looks, today]);
 
-  if (fared.outcomes.length === 0) {
+  if (fared.all.length === 0) {
     return (
       <EmptyState
         testID="my-looks-empty"
@@ -43,44 +48,63 @@ export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
   return (
     <FlashList
       testID="my-looks"
-      data={fared.outcomes}
+      data={fared[shown]}
       keyExtractor={keyOf}
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={readableColumn}
-      ListHeaderComponent={<Summary fared={fared} />}
+      ListHeaderComponent={<Summary fared={fared} shown={shown} onShow={setShown} />}
       ListFooterComponent={
-        <View style={styles.part}>
-          <Text variant="caption" tone="muted">
-            {t('clients.mine.ignoredMeans', { days: DAYS_UNTIL_IGNORED })}
-          </Text>
-        </View>
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {t('clients.mine.ignoredMeans', { days: DAYS_UNTIL_IGNORED })}
+        </Text>
       }
     />
   );
 }
 
-function Summary({ fared }: { fared: Outcomes<LookView> }) {
+interface SummaryProps {
+  fared: Outcomes<LookView>;
+  shown: Shown;
+  onShow: (shown: Shown) => void;
+}
+
+function Summary({ fared, shown, onShow }: SummaryProps) {
   const { t } = useTranslation();
   const count = fared.usualDaysToFirstWear;
   return (
-    <Section
-      title={t('clients.mine.title')}
-      subtitle={count === null ? undefined : t('clients.mine.usualWait', { count })}
-      style={styles.part}
-    >
-      <FigureRow>
-        {(['worn', 'loved', 'ignored'] as const).map(figure => (
-          <FigureTile
+    <View style={styles.part}>
+      <StatRow>
+        {FIGURES.map(figure => (
+          <Stat
             key={figure}
             testID={`my-looks-${figure}`}
-            value={t('clients.mine.outOf', { count: fared[figure], total: fared.outcomes.length })}
+            value={formatNumber(fared[figure].length)}
             label={t(`clients.mine.${figure}`)}
+            onPress={() => onShow(figure === shown ? 'all' : figure)}
           />
         ))}
-      </FigureRow>
-    </Section>
+      </StatRow>
+      {count !== null && (
+        <Text testID="my-looks-wait" variant="small" tone="muted">
+          {t('clients.mine.usualWait', { count })}
+        </Text>
+      )}
+      <View style={styles.heading}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {t(`clients.mine.heading.${shown}`, { count: fared[shown].length })}
+        </Text>
+        {shown !== 'all' && (
+          <Chip testID="my-looks-all" label={t('common.seeAll')} onPress={() => onShow('all')} />
+        )}
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ part: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  part: { gap: space.sm },
+  note: { paddingVertical: space.md },
+  heading: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

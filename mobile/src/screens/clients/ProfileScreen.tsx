@@ -8,21 +8,28 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { showErrorToast } from '../../components/toast';
 import { useAppNavigation } from '../../navigation/types';
 import { useChangeProfile, useProfile } from '../../stores/styling';
-import { ProfileForm } from './ProfileForm';
+import { ProfileFields, ProfileSave } from './ProfileForm';
 import { ProfilePhoto } from './ProfilePhoto';
 import { QuizReminder } from './QuizReminder';
+import { useProfileForm } from './useProfileForm';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const query = useProfile();
+  const form = useProfileForm(query.data);
   return (
-    <Screen testID="profile" title={t('clients.profile.title')}>
-      <OnlineData query={useProfile()}>
+    <Screen
+      testID="profile"
+      title={t('clients.profile.title')}
+      footer={form.isChanged ? <ProfileSave form={form} /> : undefined}
+    >
+      <OnlineData query={query}>
         {profile => (
           <>
             <ProfilePhoto profile={profile} />
             {!profile.quizVector && <QuizReminder />}
             <Matching profile={profile} />
-            <ProfileForm profile={profile} />
+            <ProfileFields form={form} />
           </>
         )}
       </OnlineData>

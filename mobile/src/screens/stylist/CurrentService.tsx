@@ -2,15 +2,15 @@ import type { StylingService } from '@lookbook/core/api/services';
 import type { StylistCard } from '@lookbook/core/api/stylists';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Card, Section } from '../../components/Section';
+import { Card } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { formatProgress, formatTerms, statusLabel } from '../../format/services';
+import { formatTerms, statusLabel } from '../../format/services';
 import { useAppNavigation } from '../../navigation/types';
 import { space } from '../../theme';
+import { DeliveredLooks } from './DeliveredLooks';
 import { EndServiceButton } from './EndServiceButton';
 import { ServiceSteps } from './ServiceSteps';
 import { SharingTerms } from './SharingTerms';
@@ -26,7 +26,6 @@ export function CurrentService({ service, stylist }: Props) {
   const navigation = useAppNavigation();
   const name = stylist.displayName;
   const isRequest = service.status === 'requested';
-  const progress = formatProgress(service);
 
   return (
     <>
@@ -43,28 +42,16 @@ export function CurrentService({ service, stylist }: Props) {
         </Text>
       </Card>
       <ServiceSteps service={service} name={name} />
-      <Section
-        title={t('stylist.service.delivery')}
-        action={
-          <Text testID="service-progress" variant="small" tone="muted">
-            {progress}
-          </Text>
-        }
-      >
-        <ProgressBar label={progress} value={service.looksDelivered} max={service.looksPromised} />
-
-        {!isRequest && (
-          <View>
-            <ListRow
-              testID="service-threads"
-              icon={MessageCircle}
-              title={t('stylist.service.threads')}
-              subtitle={t('stylist.service.threadsHint')}
-              onPress={() => navigation.navigate('Threads')}
-            />
-          </View>
-        )}
-      </Section>
+      <DeliveredLooks service={service} />
+      {!isRequest && (
+        <ListRow
+          testID="service-threads"
+          icon={MessageCircle}
+          title={t('stylist.service.threads')}
+          subtitle={t('stylist.service.threadsHint')}
+          onPress={() => navigation.navigate('Threads')}
+        />
+      )}
       <SharingTerms />
       <EndServiceButton
         serviceId={service.id}

@@ -1,20 +1,82 @@
 import type { Client } from '@lookbook/core/api/services';
-import { ScrollView } from 'react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { readableColumn } from '../../../components/Screen';
-import type { LookbookView } from '../../../stores/lookbook';
+import { Section } from '../../../components/Section';
+import { useAppNavigation } from '../../../navigation/types';
+import { space } from '../../../theme';
+import { GapsCard } from '../../insights/cards/GapsCard';
+import { MostWornCard } from '../../insights/cards/MostWornCard';
+import { useScope } from '../../insights/scope';
+import { useAfterPaint } from '../../insights/useAfterPaint';
 import { QuizAnswerList } from '../QuizAnswerList';
+import { LovedAndUnworn } from './LovedAndUnworn';
+import { SaidAndWorn } from './SaidAndWorn';
+import { SinceLastVisit } from './SinceLastVisit';
+import { TopPieces } from './TopPieces';
 import type { LastVisit } from './useLastVisit';
 
-export function Brief({
-  client,
-}: {
-  client: Client;
-  lookbook: LookbookView;
-  lastVisit?: LastVisit;
-}) {
+const LINKS = [
+  { route: 'Worn', name: 'history', icon: History },
+  { route: 'Calendar', name: 'calendar', icon: CalendarDays },
+  { route: 'Insights', name: 'insights', icon: ChartNoAxesColumn },
+] as const;
+
+/** What a client wears, loves and leaves unworn, at a glance. Every figure opens its Looks. */
+export function Brief({ client, lastVisit }: { client: Client; lastVisit?: LastVisit }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { clientId: ownerId, quizAnswers } = client;
+  const scope = useScope(ownerId);
+  const painted = useAfterPaint();
+
+  if (scope.looks.length === 0) {
+    return (
+      <ScrollView testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
+        <Notice testID="brief-empty" message={t('clients.brief.empty')} />
+        <Section title={t('clients.request.answers')}>
+          <QuizAnswerList answers={quizAnswers} />
+        </Section>
+      </ScrollView>
+    );
+  }
+
   return (
-    <ScrollView contentContainerStyle={readableColumn}>
-      <QuizAnswerList answers={client.quizAnswers} />
+    <ScrollView testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
+      {lastVisit && <SinceLastVisit scope={scope} lastVisit={lastVisit} />}
+      <View style={styles.figures}>
+        <MostWornCard scope={scope} />
+        <LovedAndUnworn scope={scope} />
+      </View>
+      <SaidAndWorn scope={scope} answers={quizAnswers} />
+      {painted && (
+        <>
+          <TopPieces scope={scope} />
+          <GapsCard scope={scope} />
+          <View>
+            {LINKS.map(({ route, name, icon }) => (
+              <ListRow
+                key={route}
+                testID={`workspace-${name}`}
+                icon={icon}
+                title={t(`clients.brief.${name}`)}
+                last={route === 'Insights'}
+                onPress={() => navigation.navigate(route, { ownerId })}
+              />
+            ))}
+          </View>
+        </>
+      )}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingBottom: space.lg },
+  figures: { gap: space.xs },
+});

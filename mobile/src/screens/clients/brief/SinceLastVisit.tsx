@@ -1,0 +1,79 @@
+import { changesSince } from '@lookbook/core/stylists/visits';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
+import { LookStrip } from '../../../components/LookStrip';
+import { Thumbnail } from '../../../components/Photo';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useOverlay } from '../../../components/useOverlay';
+import { dateOf, formatAgo } from '../../../format/dates';
+import { colors, radii, sizes, space } from '../../../theme';
+import type { Scope } from '../../insights/scope';
+import type { LastVisit } from './useLastVisit';
+
+const KINDS = ['worn', 'added', 'loved'] as const;
+const PLACES = 5;
+
+/** What the client has done since the stylist last looked. It keeps up while the screen is open. */
+export function SinceLastVisit({ scope, lastVisit }: { scope: Scope; lastVisit: LastVisit }) {
+  const { t } = useTranslation();
+  const sheet = useOverlay();
+  const { seen, isFirst } = lastVisit;
+  const changes = useMemo(() => changesSince(seen, scope.looks), [seen, scope.looks]);
+  const when = formatAgo(dateOf(seen.at), scope.today);
+
+  const groups = KINDS.filter(kind => changes[kind].length > 0).map(kind => ({
+    kind,
+    looks: changes[kind],
+    summary: t(`clients.visit.${kind}`, {
+      count: kind === 'worn' ? changes.wearCount : changes[kind].length,
+    }),
+  }));
+  const newest = groups[0]?.looks[0];
+  if (!newest) {
+    return isFirst ? null : (
+      <Text testID="brief-nothing-new" variant="caption" tone="muted" centered>
+        {t('clients.visit.nothing', { when })}
+      </Text>
+    );
+  }
+
+  const since = isFirst ? t('clients.visit.justNow') : t('clients.visit.since', { when });
+  return (
+    <View aria-live="polite">
+      <ListRow
+        testID="brief-changes"
+        title={groups.map(group => group.summary).join(', ')}
+        subtitle={since}
+        leading={<Thumbnail photo={newest.photo} width={sizes.chip} />}
+        last
+        onPress={sheet.open}
+        style={styles.row}
+      />
+      <Sheet {...sheet.props} testID="changes-sheet" title={since}>
+        {groups.map(({ kind, looks, summary }) => (
+          <Section key={kind} title={summary}>
+            <LookStrip
+              testIDPrefix={`changes-${kind}`}
+              items={looks.slice(0, PLACES).map(look => ({ look }))}
+              places={PLACES}
+              onPress={look => sheet.closeThen(() => scope.openLook(look))}
+            />
+          </Section>
+        ))}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,44 @@
+import { mostAndLeastWorn, wornPieces } from '@lookbook/core/insights/pieces';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { Section } from '../../../components/Section';
+import { space } from '../../../theme';
+import { useFigure, type Scope } from '../../insights/scope';
+
+const SHOWN = 6;
+
+/** Shows nothing for a client who names no pieces. */
+export function TopPieces({ scope }: { scope: Scope }) {
+  const { t } = useTranslation();
+  const { most } = mostAndLeastWorn(useFigure(scope, wornPieces), SHOWN);
+  if (most.length === 0) return null;
+
+  return (
+    <Section testID="brief-pieces" title={t('clients.brief.pieces')} style={styles.section}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.chips}
+      >
+        {most.map(({ key, name, wearCount: count }) => (
+          <Chip
+            key={key}
+            testID={`brief-piece-${key}`}
+            label={name}
+            detail={t('insights.times', { count })}
+            name={`${name}, ${t('common.wears', { count })}`}
+            onPress={() => scope.openPiece(name)}
+          />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 0 },
+  bleed: { marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,63 @@
+import type { StylingService } from '@lookbook/core/api/services';
+import { NO_FILTER, YES } from '@lookbook/core/looks/filter';
+import { compareLooks } from '@lookbook/core/looks/order';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { LookStrip } from '../../components/LookStrip';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { formatProgress } from '../../format/services';
+import { useAppNavigation } from '../../navigation/types';
+import { changeFilter } from '../../stores/filters';
+import { useLookbook } from '../../stores/lookbook';
+
+const PLACES = 5;
+
+/** Looks delivered against Looks promised, with the newest of them. */
+export function DeliveredLooks({ service }: { service: StylingService }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { ownerId, looks } = useLookbook();
+  const delivered = useMemo(
+    () => looks.filter(look => look.serviceId === service.id).sort(compareLooks.newest),
+    [looks, service.id],
+  );
+  const progress = formatProgress(service);
+
+  const showInLookbook = () => {
+    changeFilter(ownerId, () => ({ ...NO_FILTER, byStylist: [YES] }));
+    navigation.popTo('Lookbook');
+  };
+
+  return (
+    <Section
+      title={t('stylist.service.delivery')}
+      action={
+        <Text testID="service-progress" variant="small" tone="muted">
+          {progress}
+        </Text>
+      }
+    >
+      <ProgressBar label={progress} value={service.looksDelivered} max={service.looksPromised} />
+      {delivered.length > 0 && (
+        <>
+          <LookStrip
+            testIDPrefix="delivered"
+            items={delivered.map(look => ({ look }))}
+            places={PLACES}
+            onPress={look => navigation.navigate('LookDetail', { lookId: look.id })}
+          />
+          <Button
+            testID="service-see-looks"
+            label={t('stylist.service.seeLooks')}
+            variant="outline"
+            compact
+            onPress={showInLookbook}
+          />
+        </>
+      )}
+    </Section>
+  );
+}
