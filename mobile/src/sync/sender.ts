@@ -91,7 +91,10 @@ export class Sender {
   private async onRefused(write: QueuedWrite, error: ApiError): Promise<void> {
     const photo = photoOf(write);
     const { wear, notes } = error.answer;
-    if (error.is('image_missing') && photo?.imageKey) {
+    if (write.type === 'addLook' && this.local.copyOf(write.ownerId)?.look(write.lookId)) {
+      // An earlier attempt got through, and the service has ended since.
+      await this.confirm(write, {});
+    } else if (error.is('image_missing') && photo?.imageKey) {
       await this.amend(write, { photo: { file: photo.file } });
     } else if (error.is('already_logged') && write.type === 'addWear' && wear) {
       await this.adopt(write, wear);

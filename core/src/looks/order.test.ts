@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { compareLooks } from './order';
+
+const look = (id, added, lastWornAt, wearCount) => ({
+  id,
+  createdAt: `2026-01-0${added}T08:00:00.000Z`,
+  lastWornAt,
+  wearCount,
+});
+
+const LOOKS = [
+  look('recent', 1, '2026-02-10', 1),
+  look('tie-b', 3, '2026-02-01', 2),
+  look('never-new', 6, null, 0),
+  look('tie-a', 3, '2026-02-01', 2),
+  look('tie-older', 2, '2026-02-01', 5),
+  look('never-old', 5, null, 0),
+];
+
+test.each([
+  ['leastRecentlyWorn', ['never-old', 'never-new', 'tie-older', 'tie-a', 'tie-b', 'recent']],
+  ['fewestWears', ['never-old', 'never-new', 'recent', 'tie-a', 'tie-b', 'tie-older']],
+  ['newest', ['never-new', 'never-old', 'tie-b', 'tie-a', 'tie-older', 'recent']],
+])('the order %s', (order, ids) => {
+  expect([...LOOKS].sort(compareLooks[order]).map(({ id }) => id)).toEqual(ids);
+});

@@ -1,0 +1,60 @@
+import { DAY_MS } from '@lookbook/core/dates';
+import { expect, test, vi } from 'vitest';
+import { succeeded } from '../../../server/test/support/caller';
+import { pair } from '../../../server/test/support/services';
+import { useServer } from '../../../server/test/support/use-server';
+import { phoneOf, whileOffline } from './support/account';
+
+const server = useServer();
+
+async function workspaceOnPhone(status) {
+  const { client, stylist, service } = await pair(server, status);
+  await client.addLook({ notes: 'Private notes' });
+  const phone = await phoneOf(server, stylist);
+  await phone.replica.openClient(client.id);
+  await phone.sync();
+  await vi.waitFor(() => expect(phone.disk.files('thumbnails')).not.toEqual([]), 30_000);
+  expect(phone.disk.dump()).toContain('Private notes');
+  return { client, stylist, service, phone };
+}
+
+async function startOfflineAfter(phone, days) {
+  phone.network.offline = true;
+  phone.disk.clockOffsetMs = days * DAY_MS;
+  await phone.restart();
+}
+
+test("a client's records and photos leave on the first 404", async () => {
+  const { client, phone } = await workspaceOnPhone('accepted');
+  succeeded(await client.delete('/me'));
+  await phone.sync();
+  expect(phone.state.lookbooks[client.id]).toMatchObject({ status: 'ended', looks: [] });
+  expect(phone.disk.dump()).not.toMatch(new RegExp(`Private notes|${client.id}`));
+});
+
+test('offline, they stay for 30 days after the last sync and no longer', async () => {
+  const { client, phone } = await workspaceOnPhone('accepted');
+  await startOfflineAfter(phone, 29);
+  expect(phone.disk.dump()).toContain('Private notes');
+  await startOfflineAfter(phone, 30);
+  expect(phone.disk.dump()).not.toMatch(new RegExp(`Private notes|${client.id}`));
+});
+
+test('offline, they leave at the known deadline when that is sooner', async () => {
+  const { phone } = await workspaceOnPhone('closed');
+  phone.disk.clockOffsetMs = 20 * DAY_MS;
+  await phone.sync();
+  await startOfflineAfter(phone, 31);
+  expect(phone.disk.dump()).not.toContain('Private notes');
+});
+
+test('a Look whose answer was lost is not reported as refused once the service has ended', async () => {
+  const { client, service, phone } = await workspaceOnPhone('in_progress');
+  const lookId = await whileOffline(phone, () => phone.addLook({ notes: 'Belt it' }, client.id));
+  phone.network.once('POST /looks', 'answerLost');
+  await phone.sync();
+  succeeded(await client.post(`/services/${service.id}/close`));
+  await phone.sync();
+  expect(phone.writes).toEqual([]);
+  expect(phone.state.lookbooks[client.id].lookById.get(lookId).syncState).toBe('saved');
+});
