@@ -1,4 +1,5 @@
 import { contentOf } from '@lookbook/core/looks/changes';
+import { compareLooks } from '@lookbook/core/looks/order';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { signUp } from '../../../../server/test/support/caller';
@@ -20,8 +21,9 @@ const step = (weight, action, fields = {}) => ({
   weight,
   arbitrary: fc.record({
     action: fc.constant(action),
-    device: fc.nat(2),
-    look: fc.nat(5),
+    // Most steps meet on one phone and one Look, where order matters.
+    device: fc.constantFrom(0, 0, 0, 1, 1, 2),
+    look: fc.constantFrom(0, 0, 0, 1, 2, 3),
     ...fields,
   }),
 });
@@ -33,7 +35,8 @@ export const histories = fc.array(
     step(3, 'add'),
     step(6, 'wear', { day }),
     step(3, 'unwear', { day }),
-    step(5, 'edit', { changes }),
+    step(4, 'edit', { changes }),
+    step(4, 'toggleFavourite'),
     step(1, 'replacePhoto'),
     step(1, 'remove'),
     step(1, 'rename', { piece, name: piece }),
@@ -43,11 +46,12 @@ export const histories = fc.array(
       fault: fc.constantFrom(...FAULTS),
       call: fc.constantFrom('', 'POST', 'PATCH', 'DELETE'),
     }),
+    step(2, 'repeatAll'),
     step(2, 'toggleOffline'),
     step(2, 'deliverLate'),
     step(2, 'kill', { afterOperations: fc.nat(8) }),
   ),
-  { minLength: 15, maxLength: 45 },
+  { minLength: 15, maxLength: 45, size: 'max' },
 );
 
 /** What the user asked for. An intent is `confirmed` once the app has said that it is stored. */
@@ -77,8 +81,8 @@ class Intents {
 }
 
 async function act(phone, { action, look: lookIndex, ...given }, intents) {
-  const { looks } = phone.lookbook;
-  const { id, wears } = looks[lookIndex % looks.length] ?? {};
+  const looks = [...phone.lookbook.looks].sort(compareLooks.newest).reverse();
+  const { id, wears, favourite } = looks[lookIndex % looks.length] ?? {};
   const { editor, network, user } = phone;
   if (action === 'add') {
     const draft = phone.draft({ pieces: ['blazer'] });
@@ -86,6 +90,7 @@ async function act(phone, { action, look: lookIndex, ...given }, intents) {
   }
   if (action === 'sync') await phone.sync();
   if (action === 'fault') network.once(given.call, given.fault);
+  if (action === 'repeatAll') network.repeatsAll = true;
   if (action === 'toggleOffline') network.offline = !network.offline;
   if (action === 'deliverLate') await network.deliverLate();
   if (action === 'kill') phone.killAt(() => given.afterOperations-- === 0);
@@ -103,9 +108,10 @@ async function act(phone, { action, look: lookIndex, ...given }, intents) {
   if (action === 'unwear' && worn) {
     await intents.record(`${id} ${given.day}`, phone, false, editor.removeWear(id, given.day));
   }
-  if (action === 'edit') {
-    const [[field, value]] = Object.entries(given.changes);
-    await intents.record(`${id} ${field}`, phone, value, phone.edit(id, given.changes));
+  if (action === 'edit' || action === 'toggleFavourite') {
+    const edit = given.changes ?? { favourite: !favourite };
+    const [[field, value]] = Object.entries(edit);
+    await intents.record(`${id} ${field}`, phone, value, phone.edit(id, edit));
   }
   if (action === 'replacePhoto') {
     await editor.editLooks(user.id, [

@@ -38,6 +38,8 @@ export class Network {
   offline = false;
   /** Calls that are stuck on their way, and reach the server at `deliverLate`. */
   late = [];
+  /** Every write arrives a second time, late. */
+  repeatsAll = false;
   delivered = [];
   /** Every call that the device made, as "POST /looks". */
   calls = [];
@@ -50,7 +52,8 @@ export class Network {
 
   faultFor(call) {
     const index = this.planned.findIndex(({ prefix }) => call.startsWith(prefix));
-    const { fault } = index < 0 ? {} : this.planned.splice(index, 1)[0];
+    if (index < 0) return this.repeatsAll && !call.startsWith('GET') ? 'repeated' : undefined;
+    const { fault } = this.planned.splice(index, 1)[0];
     return typeof fault === 'function' ? fault() : fault;
   }
 
@@ -66,8 +69,9 @@ export class Network {
     return Promise.allSettled(this.delivered.splice(0));
   }
 
+  /** The oldest arrives last, which is the order that does most harm. */
   async deliverLate() {
-    for (const deliver of this.late.splice(0)) await deliver().catch(() => {});
+    for (const deliver of this.late.splice(0).reverse()) await deliver().catch(() => {});
   }
 
   adapter(life) {
