@@ -1,6 +1,6 @@
 export const ZIP_TYPE = 'application/zip';
 
-/** Where an archive went. `cancelled`: the user closed the share sheet, or refused storage. */
+/** Where an archive went. `cancelled`: the user closed the share sheet. */
 export type ArchiveOutcome = 'downloaded' | 'shared' | 'cancelled';
 
 export class ArchiveDownloadError extends Error {

@@ -1,11 +1,8 @@
-import { PermissionsAndroid, Platform, Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { assertArchiveAnswer, ZIP_TYPE, type ArchiveOutcome } from './archive-download';
 import { toFileUri } from './file-uris';
 import type { DownloadRequest } from './types';
-
-/** From Android 10 an app may add to Downloads without asking. */
-const FIRST_SCOPED_STORAGE_API = 29;
 
 async function share(path: string): Promise<ArchiveOutcome> {
   const { action } = await Share.share({ url: toFileUri(path) });
@@ -13,10 +10,6 @@ async function share(path: string): Promise<ArchiveOutcome> {
 }
 
 async function copyToDownloads(path: string, name: string): Promise<ArchiveOutcome> {
-  if (Number(Platform.Version) < FIRST_SCOPED_STORAGE_API) {
-    const answer = await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE');
-    if (answer !== 'granted') return 'cancelled';
-  }
   const file = { name, parentFolder: '', mimeType: ZIP_TYPE };
   await BlobUtil.MediaCollection.copyToMediaStore(file, 'Download', path);
   return 'downloaded';

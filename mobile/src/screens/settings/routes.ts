@@ -1,3 +1,4 @@
+import { lazyComponent } from '../../components/lazy-component';
 import type { RouteTable } from '../../navigation/route-table';
 
 export type SettingsParams = {
@@ -6,4 +7,20 @@ export type SettingsParams = {
   ResetPassword: undefined;
 };
 
-export const settingsRoutes: RouteTable<SettingsParams> = {};
+export const settingsRoutes: RouteTable<SettingsParams> = {
+  Settings: {
+    path: 'settings',
+    screen: lazyComponent(async () => (await import('./SettingsScreen')).SettingsScreen),
+  },
+  ChangePassword: {
+    path: 'settings/password',
+    screen: lazyComponent(
+      async () => (await import('./ChangePasswordScreen')).ChangePasswordScreen,
+    ),
+  },
+  ResetPassword: {
+    path: 'reset-password',
+    audience: 'signedOut',
+    screen: lazyComponent(async () => (await import('./ResetPasswordScreen')).ResetPasswordScreen),
+  },
+};

@@ -1,0 +1,67 @@
+import type { Provider } from '@lookbook/core/api/platform-sign-in';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { showErrorToast } from '../../components/toast';
+import { watchForeground } from '../../device/connectivity';
+import { hasSignInProviders, signInOffers, type SignInOffer } from '../../device/sign-in-providers';
+import { useAppNavigation } from '../../navigation/types';
+import { ApiError } from '../../services/api-error';
+import { fetchProviders, signInWithPlatform } from '../../services/platform-sign-in-api';
+import { beginSession, useAccount } from '../../stores/account';
+import { useNewcomer } from './newcomer';
+
+function useOffers(): SignInOffer[] {
+  const serverUrl = useAccount(state => state.serverUrl);
+  const [found, setFound] = useState<{ serverUrl: string; offers: SignInOffer[] }>();
+  useEffect(() => {
+    if (!hasSignInProviders || !serverUrl) return;
+    // A server that cannot be reached has no buttons, and is asked again when the app returns.
+    const ask = () =>
+      fetchProviders().then(
+        providers => setFound({ serverUrl, offers: signInOffers(providers) }),
+        () => undefined,
+      );
+    void ask();
+    return watchForeground(ask);
+  }, [serverUrl]);
+  return found?.serverUrl === serverUrl ? found.offers : [];
+}
+
+/** One button for each provider that both the server and the phone are set up for. */
+export function PlatformButtons() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [busyWith, setBusyWith] = useState<Provider>();
+
+  async function signIn(offer: SignInOffer) {
+    const identity = await offer.identify();
+    if (!identity) return;
+    try {
+      await beginSession(await signInWithPlatform({ proof: identity.proof }));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.is('role_needed'))) throw error;
+      useNewcomer.setState({ offer, identity });
+      navigation.navigate('PickRole');
+    }
+  }
+
+  function start(offer: SignInOffer) {
+    if (busyWith) return;
+    setBusyWith(offer.provider);
+    void signIn(offer)
+      .catch(showErrorToast)
+      .finally(() => setBusyWith(undefined));
+  }
+
+  return useOffers().map(offer => (
+    <Button
+      key={offer.provider}
+      testID={`welcome-${offer.provider}`}
+      label={t(`platformSignIn.${offer.provider}`)}
+      variant="outline"
+      busy={busyWith === offer.provider}
+      onPress={() => start(offer)}
+    />
+  ));
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { changePasswordSchema } from '@lookbook/core/api/accounts';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { submitWith } from '../../components/form-errors';
+import { PasswordField } from '../../components/FormField';
+import { FormFooter } from '../../components/FormFooter';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
+import type { ScreenProps } from '../../navigation/types';
+import { changePassword } from '../../services/settings-api';
+import { renewSession } from '../../stores/account';
+import { NewPasswordField } from './NewPasswordField';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation();
+  const title = t('settings.password.change');
+  const form = useForm({
+    resolver: zodResolver(changePasswordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const submit = submitWith(form, async values => {
+    await renewSession(() => changePassword(values));
+    navigation.popTo('Settings');
+    showToast(t('settings.password.changed'));
+  });
+
+  return (
+    <Screen
+      testID="change-password"
+      title={title}
+      footer={
+        <FormFooter
+          testID="change-password"
+          label={title}
+          control={form.control}
+          onSubmit={submit}
+        />
+      }
+    >
+      <PasswordField
+        testID="change-password-current"
+        control={form.control}
+        name="currentPassword"
+        label={t('settings.password.current')}
+        autoComplete="current-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        testID="change-password-new"
+        control={form.control}
+        onSubmitEditing={submit}
+      />
+      <Text variant="small" tone="muted">
+        {t('settings.password.about')}
+      </Text>
+    </Screen>
+  );
+}

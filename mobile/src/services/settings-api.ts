@@ -1,0 +1,17 @@
+import type {
+  AccountChanges,
+  ChangePassword,
+  ResetPassword,
+  SignedIn,
+  User,
+} from '@lookbook/core/api/accounts';
+import { api, apiRequest, dataOf } from './http';
+
+export const changeAccount = (changes: AccountChanges) =>
+  api().patch<User>('/me', changes).then(dataOf);
+export const changePassword = (form: ChangePassword) =>
+  api().post<SignedIn>('/me/password', form).then(dataOf);
+export const resetPassword = (form: ResetPassword) =>
+  api().post<SignedIn>('/auth/reset-password', form).then(dataOf);
+export const deleteAccount = () => api().delete('/me');
+export const exportRequest = () => apiRequest('/me/export');
