@@ -1,8 +1,12 @@
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { assertArchiveAnswer, ZIP_TYPE, type ArchiveOutcome } from './archive-download';
+import { downloadFile } from './download-file';
 import { toFileUri } from './file-uris';
 import type { DownloadRequest } from './types';
+
+/** The largest lookbook is several gigabytes. */
+const TIMEOUT_MS = 2 * 3_600_000;
 
 async function share(path: string): Promise<ArchiveOutcome> {
   const { action } = await Share.share({ url: toFileUri(path) });
@@ -16,17 +20,11 @@ async function copyToDownloads(path: string, name: string): Promise<ArchiveOutco
 }
 
 /** Streams a ZIP to a file, then hands it over: the share sheet on iOS, Downloads on Android. */
-export async function saveArchive(
-  name: string,
-  { url, headers }: DownloadRequest,
-): Promise<ArchiveOutcome> {
+export async function saveArchive(name: string, request: DownloadRequest): Promise<ArchiveOutcome> {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   try {
-    const answer = (await BlobUtil.config({ path }).fetch('GET', url, headers)).info();
-    assertArchiveAnswer(
-      answer.status,
-      answer.headers['content-type'] ?? answer.headers['Content-Type'],
-    );
+    const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS);
+    assertArchiveAnswer(status, contentType);
     return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
   } finally {
     // The OS sweeps the cache too, so a failure here costs nothing.

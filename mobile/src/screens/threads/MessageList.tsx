@@ -1,0 +1,103 @@
+import type { Message } from '@lookbook/core/api/threads';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { readableColumn } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useOverlay } from '../../components/useOverlay';
+import { dateOf, formatDate, formatTime } from '../../format/dates';
+import { useUser } from '../../stores/account';
+import type { PhotoRef } from '../../stores/lookbook';
+import { useToday } from '../../stores/today';
+import type { UnsentMessage } from '../../stores/unsent-messages';
+import { space } from '../../theme';
+import { Bubble } from './Bubble';
+import { MessagePhoto } from './MessagePhoto';
+import { UnsentBubble } from './UnsentBubble';
+
+type Row = Message | UnsentMessage;
+
+interface Props {
+  messages: readonly Message[];
+  unsent: readonly UnsentMessage[];
+  /** The client, whose photos these count as on the device. */
+  ownerId: string;
+  canSend: boolean;
+}
+
+const isSent = (row: Row | undefined): row is Message => !!row && 'sentAt' in row;
+const keyOf = (row: Row) => row.id;
+const typeOf = (row: Row) => (isSent(row) ? (row.imageKey ? 'photo' : 'text') : 'unsent');
+const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
+  const { t } = useTranslation();
+  const userId = useUser().id;
+  const today = useToday();
+  const list = useRef<FlashListRef<Row>>(null);
+  const rows = useMemo((): Row[] => [...messages, ...unsent], [messages, unsent]);
+  const viewer = useOverlay();
+  const [opened, setOpened] = useState<PhotoRef>();
+
+  // One's own new message comes into view from anywhere in the thread.
+  const lastUnsentId = unsent.at(-1)?.id;
+  useEffect(() => {
+    if (lastUnsentId) list.current?.scrollToEnd();
+  }, [lastUnsentId]);
+
+  function renderSent({ id, senderId, text, imageKey, sentAt }: Message, before: Row | undefined) {
+    const date = dateOf(sentAt);
+    const opensDay = !isSent(before) || dateOf(before.sentAt) !== date;
+    const photo = imageKey ? { ownerId, imageKey } : undefined;
+    const openPhoto = () => {
+      setOpened(photo);
+      viewer.open();
+    };
+    return (
+      <>
+        {opensDay && (
+          <Text variant="captionStrong" tone="muted" centered style={styles.day}>
+            {date === today ? t('when.today') : formatDate(date)}
+          </Text>
+        )}
+        <Bubble
+          {...{ id, text, photo }}
+          isOwn={senderId === userId}
+          note={formatTime(sentAt)}
+          onOpenPhoto={openPhoto}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        testID="thread-messages"
+        tabIndex={0}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item, index }) => (
+          <View style={readableColumn}>
+            {isSent(item) ? (
+              renderSent(item, rows[index - 1])
+            ) : (
+              <UnsentBubble key={item.id} message={item} canSend={canSend} />
+            )}
+          </View>
+        )}
+        maintainVisibleContentPosition={FOLLOW_THE_END}
+        keyboardShouldPersistTaps="handled"
+      />
+      <Sheet {...viewer.props} testID="thread-photo" title={t('threads.photo')} scroll={false}>
+        {opened && <MessagePhoto photo={opened} whole />}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.lg, paddingBottom: space.sm } });

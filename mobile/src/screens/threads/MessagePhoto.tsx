@@ -1,0 +1,36 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import type { PhotoRef } from '../../stores/lookbook';
+import { usePhotoUri } from '../../stores/photos';
+import { colors, grid, radii } from '../../theme';
+
+const BUBBLE_PHOTO_WIDTH = 180;
+
+/** Unlike `Photo` it takes no thumbnail, which the device would keep for good. */
+export function MessagePhoto({ photo, whole }: { photo: PhotoRef; whole?: boolean }) {
+  const uri = usePhotoUri(photo, 'full');
+  return (
+    <View style={[styles.frame, whole ? styles.whole : styles.inBubble]}>
+      {uri === null && <Icon glyph={ImageOff} tone="muted" />}
+      {!!uri && (
+        <Image
+          source={{ uri }}
+          resizeMode={whole ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  whole: { flex: 1 },
+  inBubble: {
+    width: BUBBLE_PHOTO_WIDTH,
+    aspectRatio: grid.tileRatio,
+    borderRadius: radii.button,
+    backgroundColor: colors.tile,
+  },
+});

@@ -1,0 +1,64 @@
+import type { Thread } from '@lookbook/core/api/threads';
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { OnlineData } from '../../components/OnlineData';
+import { Screen } from '../../components/Screen';
+import { HOME } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/types';
+import { useUser } from '../../stores/account';
+import { useThreads } from '../../stores/threads';
+import { useToday } from '../../stores/today';
+import { useUnsentMessages } from '../../stores/unsent-messages';
+import { ThreadRow } from './ThreadRow';
+
+const keyOf = (thread: Thread) => thread.id;
+/** A thread that moves to the top must come into view, and not slip in above it. */
+const STAY_AT_OFFSET = { disabled: true };
+
+export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const query = useThreads();
+  const today = useToday();
+  const failed = useUnsentMessages().filter(message => !message.sending);
+
+  const renderItem = ({ item: thread }: { item: Thread }) => (
+    <ThreadRow
+      thread={thread}
+      today={today}
+      hasUnsent={failed.some(message => message.lookId === thread.lookId)}
+      onPress={() => navigation.navigate('Thread', { lookId: thread.lookId, threadId: thread.id })}
+    />
+  );
+
+  return (
+    <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
+      <OnlineData query={query}>
+        {threads =>
+          threads.length > 0 ? (
+            <FlashList
+              data={threads}
+              keyExtractor={keyOf}
+              renderItem={renderItem}
+              maintainVisibleContentPosition={STAY_AT_OFFSET}
+            />
+          ) : (
+            <EmptyState
+              testID="threads-empty"
+              icon={MessageCircle}
+              title={t('threads.empty.title')}
+              message={t(`threads.empty.${role}`)}
+              action={{
+                testID: 'threads-empty-action',
+                label: t(`threads.empty.action.${role}`),
+                onPress: () => navigation.popTo(HOME[role]),
+              }}
+            />
+          )
+        }
+      </OnlineData>
+    </Screen>
+  );
+}

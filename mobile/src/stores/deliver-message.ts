@@ -1,0 +1,35 @@
+import type { Message, NewMessage } from '@lookbook/core/api/threads';
+import { postMessage } from '../services/threads-api';
+import { onServerEvent } from './server-events';
+import { session } from './session';
+
+const ACKNOWLEDGEMENT_WAIT_MS = 5000;
+
+/** Resolves with null when the socket is down, stays silent or refuses. */
+function sendOverSocket(lookId: string, message: NewMessage): Promise<Message | null> {
+  if (!session().socket.send({ type: 'send_message', lookId, message })) {
+    return Promise.resolve(null);
+  }
+  return new Promise(resolve => {
+    const finish = (acknowledged: Message | null) => {
+      clearTimeout(deadline);
+      stopListening();
+      resolve(acknowledged);
+    };
+    const deadline = setTimeout(() => finish(null), ACKNOWLEDGEMENT_WAIT_MS);
+    const stopListening = onServerEvent(event => {
+      if (event.type === 'disconnected') finish(null);
+      if (event.type === 'refused' && event.about === message.id) finish(null);
+      if (event.type === 'message_acknowledged' && event.message.id === message.id) {
+        finish(event.message);
+      }
+    });
+  });
+}
+
+/**
+ * Sending twice is harmless, since the device made the id. So anything but an acknowledgement is
+ * settled over HTTP, and a refusal rejects like that of any other call.
+ */
+export const deliverMessage = async (lookId: string, message: NewMessage): Promise<Message> =>
+  (await sendOverSocket(lookId, message)) ?? postMessage(lookId, message);

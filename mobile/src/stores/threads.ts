@@ -1,0 +1,61 @@
+import type { Message } from '@lookbook/core/api/threads';
+import { mergeMessages } from '@lookbook/core/threads/merge-messages';
+import { useEffect } from 'react';
+import { fetchMessages, fetchThreads } from '../services/threads-api';
+import { queryClient, useOnlineData } from './queries';
+import { onServerEvent } from './server-events';
+import { session } from './session';
+
+interface Conversation {
+  messages: Message[];
+  /**
+   * Nothing is missing up to this `sentAt`. Only a fetch moves it, since a message that comes over
+   * the socket can lie beyond a gap.
+   */
+  wholeUpTo?: string;
+}
+
+const conversationKey = (threadId: string) => ['threads', 'messages', threadId] as const;
+const conversationOf = (threadId: string) =>
+  queryClient.getQueryData<Conversation>(conversationKey(threadId));
+
+export const useThreads = () => useOnlineData(['threads', 'list'], fetchThreads);
+
+async function catchUp(threadId: string): Promise<Conversation> {
+  const since = conversationOf(threadId)?.wholeUpTo;
+  const missed = await fetchMessages(threadId, since);
+  return {
+    messages: mergeMessages(conversationOf(threadId)?.messages ?? [], missed),
+    wholeUpTo: missed.at(-1)?.sentAt ?? since,
+  };
+}
+
+export function showMessage(message: Message): void {
+  queryClient.setQueryData<Conversation>(conversationKey(message.threadId), known => ({
+    ...known,
+    messages: mergeMessages(known?.messages ?? [], [message]),
+  }));
+}
+
+/** Joins the thread on every connection, then fetches whatever was sent before the join held. */
+function follow(threadId: string): () => void {
+  const join = () => session().socket.send({ type: 'join_thread', threadId });
+  const filter = { queryKey: conversationKey(threadId) };
+  join();
+  return onServerEvent(event => {
+    if (event.type === 'ready') join();
+    if (event.type === 'thread_joined' && event.threadId === threadId) {
+      // A first fetch that is still under way may have been answered before the join.
+      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+    }
+    if (event.type === 'message_received' && event.message.threadId === threadId) {
+      showMessage(event.message);
+    }
+  });
+}
+
+/** A thread's messages, kept up to date. Without a thread it asks nobody. */
+export function useConversation(threadId = '') {
+  useEffect(() => (threadId ? follow(threadId) : undefined), [threadId]);
+  return useOnlineData(conversationKey(threadId), () => catchUp(threadId), !!threadId);
+}
