@@ -4,10 +4,11 @@ import { attempt } from '../../components/toast';
 import { useAfterClose, type OverlayState } from '../../components/useOverlay';
 import { signOut } from '../../stores/account';
 import { useSyncStatus } from '../../stores/sync-status';
+import { useUnsentMessages } from '../../stores/unsent-messages';
 
 export function SignOutDialog({ visible, onClose }: OverlayState) {
   const { t } = useTranslation();
-  const { unsent } = useSyncStatus();
+  const unsent = useSyncStatus().unsent + useUnsentMessages().length;
   const { closeThen, onClosed } = useAfterClose(onClose);
   const wording = unsent
     ? {

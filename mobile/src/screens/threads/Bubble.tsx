@@ -33,11 +33,7 @@ export function Bubble({ id, text, photo, isOwn, note, failed, onOpenPhoto, chil
       )}
       {!!text && (
         <View style={[styles.bubble, isOwn && styles.ownBubble]}>
-          <Text
-            selectable
-            tone={isOwn ? 'inverse' : 'default'}
-            aria-label={isOwn ? t('threads.fromYou', { text }) : undefined}
-          >
+          <Text selectable tone={isOwn ? 'inverse' : 'default'}>
             {text}
           </Text>
         </View>

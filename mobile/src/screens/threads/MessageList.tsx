@@ -49,6 +49,8 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
 
   function renderSent({ id, senderId, text, imageKey, sentAt }: Message, before: Row | undefined) {
     const date = dateOf(sentAt);
+    const time = formatTime(sentAt);
+    const isOwn = senderId === userId;
     const opensDay = !isSent(before) || dateOf(before.sentAt) !== date;
     const photo = imageKey ? { ownerId, imageKey } : undefined;
     const openPhoto = () => {
@@ -64,8 +66,8 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
         )}
         <Bubble
           {...{ id, text, photo }}
-          isOwn={senderId === userId}
-          note={formatTime(sentAt)}
+          isOwn={isOwn}
+          note={isOwn ? t('threads.sentAt', { time }) : time}
           onOpenPhoto={openPhoto}
         />
       </>

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { OnlineData } from '../../components/OnlineData';
 import { Screen } from '../../components/Screen';
 import { HOME } from '../../navigation/routes';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { useUser } from '../../stores/account';
 import { useThreads } from '../../stores/threads';
 import { useToday } from '../../stores/today';
@@ -17,10 +17,13 @@ const keyOf = (thread: Thread) => thread.id;
 /** A thread that moves to the top must come into view, and not slip in above it. */
 const STAY_AT_OFFSET = { disabled: true };
 
-export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
+export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThreads'>, 'route'>) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const ownerId = route.params?.ownerId;
   const { role } = useUser();
   const query = useThreads();
+  const data = query.data?.filter(thread => !ownerId || thread.clientId === ownerId);
   const today = useToday();
   const failed = useUnsentMessages().filter(message => !message.sending);
 
@@ -35,7 +38,7 @@ export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
 
   return (
     <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
-      <OnlineData query={query}>
+      <OnlineData query={{ ...query, data }}>
         {threads =>
           threads.length > 0 ? (
             <FlashList
@@ -53,7 +56,7 @@ export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
               action={{
                 testID: 'threads-empty-action',
                 label: t(`threads.empty.action.${role}`),
-                onPress: () => navigation.popTo(HOME[role]),
+                onPress: () => (ownerId ? navigation.goBack() : navigation.popTo(HOME[role])),
               }}
             />
           )
