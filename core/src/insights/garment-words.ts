@@ -30,13 +30,16 @@ const COLOURS = new Set(
 const singular = (word: string) =>
   word.length > 3 ? word.replace(/(ss|ch|sh)es$|([^s])s$/, '$1$2') : word;
 
-/** The words of a garment's name, so that "Gray T-shirts" and "grey tee" have the same ones. */
-export const garmentWords = (name: string): string[] =>
+export const plainWords = (name: string): string[] =>
   foldForSearch(name)
     .replace(/\b(t|roll|polo|turtle)[- ](?=shirt|neck)/g, '$1')
     .replace(/'/g, '')
     .split(/[\s!-/:-?]+/)
-    .filter(word => word && !FILLERS.has(word))
+    .filter(word => word && !FILLERS.has(word));
+
+/** The words of a garment's name, so that "Gray T-shirts" and "grey tee" have the same ones. */
+export const garmentWords = (name: string): string[] =>
+  plainWords(name)
     .map(singular)
     .map(word => USUAL_WORD.get(word) ?? word);
 

@@ -1,6 +1,6 @@
-import { foldForSearch } from '../looks/search';
+import { foldForSearch, searchWords } from '../looks/search';
 import type { WornLook } from '../wears/worn-look';
-import { garmentWords, kindOf, namesSameThing } from './garment-words';
+import { garmentWords, kindOf, namesSameThing, plainWords } from './garment-words';
 import { comparePieces, daysWorn, piecesOf, withWears, type WornPiece } from './pieces';
 
 interface PiecesAlike<L> {
@@ -23,17 +23,22 @@ export function piecesAlike<L extends WornLook>(
   query: string,
 ): PiecesAlike<L> {
   const wanted = garmentWords(query);
+  const last = wanted[wanted.length - 1];
+  if (!last) return { same: [], similar: [] };
   const kind = kindOf(wanted);
-  const named = wanted.length
-    ? [...piecesOf(looks).values()].map(piece => ({ piece, words: garmentWords(piece.name) }))
-    : [];
+  const named = [...piecesOf(looks).values()].map(piece => ({
+    piece,
+    words: garmentWords(piece.name),
+  }));
 
-  const whole = (words: string[], word: string) => words.some(own => namesSameThing(own, word));
   // The last word may still be half typed, unless it already names something.
-  const last = wanted[wanted.length - 1] ?? '';
-  const unfinished = !named.some(({ words }) => whole(words, last));
+  const isWhole = named.some(({ words }) => words.some(own => namesSameThing(own, last)));
+  const begun = (isWhole ? [] : named.flatMap(({ piece }) => plainWords(piece.name))).filter(own =>
+    own.startsWith(last),
+  );
+  const endings = new Set(begun.flatMap(garmentWords));
   const has = (words: string[], word: string) =>
-    whole(words, word) || (unfinished && word === last && words.some(own => own.startsWith(word)));
+    words.some(own => namesSameThing(own, word) || (word === last && endings.has(own)));
 
   const same: WornPiece<L>[] = [];
   const similar: WornPiece<L>[] = [];
@@ -64,8 +69,8 @@ export function ownedAlike<L extends WornLook>(looks: readonly L[], query: strin
 
 /** For people who describe their clothes in notes and name no pieces. */
 function mentioning(query: string) {
-  const phrase = foldForSearch(query).trim().replace(/\s+/g, ' ');
-  const atWordStart = new RegExp(`(?:^|[^a-z])${phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+  const words = searchWords(query).map(word => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  const phrase = new RegExp(`(?:^|[^a-z])${words.join('\\s+')}(?:e?s)?(?![a-z])`);
   return ({ notes, customTags }: WornLook) =>
-    [notes, ...customTags].some(text => text && atWordStart.test(foldForSearch(text)));
+    [notes, ...customTags].some(text => text && phrase.test(foldForSearch(text)));
 }

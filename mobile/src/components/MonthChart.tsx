@@ -67,5 +67,12 @@ export function MonthChart({ testID, months, onPress }: Props) {
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1 },
-  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  // On most phones this cuts a bar at the edge, which shows that there is more to scroll to.
+  column: {
+    minWidth: sizes.target + space.xs,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+  },
 });

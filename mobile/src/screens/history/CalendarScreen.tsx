@@ -12,10 +12,10 @@ import { formatFullDate } from '../../format/dates';
 import type { ScreenProps } from '../../navigation/types';
 import { useScope } from '../insights/scope';
 import { WhenReady } from '../insights/WhenReady';
+import { logWear } from '../look-detail/look-actions';
 import { CalendarDay } from './CalendarDay';
 import { DaySheet } from './DaySheet';
 import { LookPickerSheet } from './LookPickerSheet';
-import { logWithUndo } from './wear-actions';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();
@@ -41,6 +41,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
     return <CalendarDay {...{ date, today, entries }} onPress={sheet && open} />;
   };
 
+  const addNote = (lookId: string) => navigation.navigate('LookDetail', { lookId, focus: 'notes' });
   const count = diary.days.filter(date => date.startsWith(month)).length;
   return (
     <Screen testID="calendar-screen" title={t('menu.Calendar')}>
@@ -75,7 +76,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         title={t('history.calendar.pickTitle')}
         subtitle={formatFullDate(day)}
         looks={choices}
-        onPress={look => picker.closeThen(() => void logWithUndo(look.id, day))}
+        onPress={look => picker.closeThen(() => void logWear(look, day, () => addNote(look.id)))}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import type { useOverlay } from '../../components/useOverlay';
 import { formatFullDate } from '../../format/dates';
 import type { Scope } from '../insights/scope';
-import { removeWithUndo } from './wear-actions';
+import { removeWear } from '../look-detail/look-actions';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 /** Everything worn on one day. */
 export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: Props) {
   const { t } = useTranslation();
-  const remove = (entry: Entry) => closeThen(() => void removeWithUndo(entry));
+  const remove = ({ look }: Entry) => closeThen(() => void removeWear(look.id, day));
   return (
     <Sheet
       {...props}

@@ -1,7 +1,7 @@
 import { monthOf } from '@lookbook/core/dates';
 import { diaryOf, type MonthCount } from '@lookbook/core/insights/diary';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn } from '../../components/Screen';
@@ -10,12 +10,13 @@ import { formatMonth } from '../../format/dates';
 import type { LookView } from '../../stores/lookbook';
 import { colors, space } from '../../theme';
 import type { Scope } from '../insights/scope';
+import { removeWear } from '../look-detail/look-actions';
 import { SwipeToRemove } from './SwipeToRemove';
-import { removeWithUndo } from './wear-actions';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
 const FIRST_ROWS = 200;
+const DOUBLE_TAP_MS = 300;
 const STAY_AT_OFFSET = { disabled: true };
 
 type Row = MonthCount | Entry;
@@ -23,6 +24,8 @@ type Row = MonthCount | Entry;
 const isMonth = (row: Row): row is MonthCount => 'month' in row;
 const keyOf = (row: Row) => (isMonth(row) ? row.month : keyOfEntry(row));
 const typeOf = (row: Row) => (isMonth(row) ? 'month' : 'wear');
+
+const remove = ({ wear }: Entry) => removeWear(wear.lookId, wear.wornOn);
 
 function rowsOf(looks: readonly LookView[], limit: number) {
   const diary = diaryOf(looks);
@@ -56,24 +59,32 @@ export function WearList({ testID, scope: { openLook }, looks, removable, header
   const [limit, setLimit] = useState(FIRST_ROWS);
   const { rows, monthIndices, mayHaveMore } = useMemo(() => rowsOf(looks, limit), [looks, limit]);
 
+  // The second half of a double tap would land on the next row, which has moved up.
+  const lastTap = useRef(0);
+  const isFirstTap = useCallback(() => {
+    const previous = lastTap.current;
+    lastTap.current = Date.now();
+    return lastTap.current - previous > DOUBLE_TAP_MS;
+  }, []);
+
   const renderItem = useCallback(
     ({ item: row }: { item: Row }) => {
       if (isMonth(row)) return <MonthHeading {...row} />;
       if (!removable) return <WearRow {...row} onOpen={openLook} style={readableColumn} />;
       return (
-        <SwipeToRemove itemKey={keyOfEntry(row)} onRemove={() => removeWithUndo(row)}>
+        <SwipeToRemove itemKey={keyOfEntry(row)} onRemove={() => remove(row)}>
           {wasSwiped => (
             <WearRow
               {...row}
               onOpen={look => !wasSwiped() && openLook(look)}
-              onRemove={entry => !wasSwiped() && void removeWithUndo(entry)}
+              onRemove={entry => !wasSwiped() && isFirstTap() && void remove(entry)}
               style={readableColumn}
             />
           )}
         </SwipeToRemove>
       );
     },
-    [removable, openLook],
+    [removable, openLook, isFirstTap],
   );
 
   return (

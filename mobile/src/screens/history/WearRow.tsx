@@ -49,7 +49,7 @@ export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
             {names.name}
           </Text>
           {!!detail && (
-            <Text variant="caption" tone="muted" numberOfLines={wear.pending ? 1 : 2}>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
               {detail}
             </Text>
           )}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { useScope } from '../insights/scope';
 import { WhenReady } from '../insights/WhenReady';
+import { SyncLine } from '../sync/SyncLine';
 import { WearList } from './WearList';
 import { WornSummary } from './WornSummary';
 
@@ -21,6 +22,7 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
     <Screen
       testID="worn-screen"
       title={t(scope.isOwn ? 'menu.Worn' : 'history.worn.theirTitle')}
+      underTitle={<SyncLine />}
       scroll={false}
     >
       <WhenReady scope={scope}>

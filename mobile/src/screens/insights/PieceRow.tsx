@@ -1,8 +1,10 @@
 import { costPerWear, daysWorn, type WornPiece } from '@lookbook/core/insights/pieces';
 import { formatPrice } from '@lookbook/core/money';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Thumbnail } from '../../components/Photo';
+import { Text } from '../../components/Text';
 import { formatLastWorn } from '../../format/dates';
 import type { LookView } from '../../stores/lookbook';
 import { sizes, space } from '../../theme';
@@ -20,22 +22,38 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
   const { t } = useTranslation();
   const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
   const cost = priceCents == null ? null : costPerWear(priceCents, daysWorn(piece.looks));
-  const facts = [
+  const wears = t('common.wears', { count: piece.wearCount });
+  const aWear =
+    cost !== null && currency && t('insights.piece.aWear', { cost: formatPrice(cost, currency) });
+  const subtitle = [
     piece.archived ? t('look.archived') : t('common.looks', { count: piece.looks.length }),
     formatLastWorn(piece.lastWornAt, scope.today),
-    cost !== null && currency && t('insights.piece.aWear', { cost: formatPrice(cost, currency) }),
-  ];
+  ].join(' · ');
   return (
     <ListRow
       testID={`${testIDPrefix}-${piece.key}`}
       title={piece.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      value={t('common.wears', { count: piece.wearCount })}
+      subtitle={subtitle}
+      name={[piece.name, wears, subtitle, aWear].filter(Boolean).join(', ')}
       leading={<Thumbnail photo={piece.cover.photo} width={sizes.target} />}
-      trailing={null}
+      trailing={
+        <View style={styles.figures}>
+          <Text variant="smallStrong">{wears}</Text>
+          {!!aWear && (
+            <Text variant="caption" tone="muted">
+              {aWear}
+            </Text>
+          )}
+        </View>
+      }
       last={last}
       onPress={() => scope.openPiece(piece.name)}
-      style={{ paddingVertical: space.sm }}
+      style={styles.row}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm },
+  figures: { maxWidth: '40%', alignItems: 'flex-end', gap: space.xxs },
+});

@@ -1,4 +1,5 @@
 import { LIMITS } from '@lookbook/core/limits';
+import { withNamesAdded } from '@lookbook/core/looks/add-names';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -30,7 +31,7 @@ export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: P
   const add = async () => {
     const changes = chosen.map(look => ({
       lookId: look.id,
-      changes: { pieces: [...look.pieces, piece.name] },
+      changes: withNamesAdded(look, [], [piece.name]),
     }));
     if (!(await attempt(edits().editLooks(ownerId, changes)))) return;
     setSelectedIds(new Set());
