@@ -49,6 +49,10 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
     navigation.isFocused()
       ? openNotes()
       : navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' });
+  // Notes left unsaved open by themselves, and stay open when a pause in typing saves them.
+  useEffect(() => {
+    if (writing && !notesOpen) show(look.id, 'notes');
+  }, [writing, notesOpen, show, look.id]);
   const scroll = useRef<ScrollView>(null);
   const [notesTop, setNotesTop] = useState(0);
   useEffect(() => {

@@ -2,11 +2,13 @@ import { activeParts, withoutPart } from '@lookbook/core/looks/filter';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { changeFilter, clearFilter, type FilteredLooks } from '../../stores/filters';
+import { useLookbook } from '../../stores/lookbook';
 import { partLabel } from './filter-labels';
 
 /** The lookbook has Looks, but the grid shows none. It offers the shortest way back to some. */
 export function NoMatch({ shown: { ownerId, filter, bestToDrop } }: { shown: FilteredLooks }) {
   const { t } = useTranslation();
+  const { looks } = useLookbook(ownerId);
 
   if (activeParts(filter).length === 0) {
     return (
@@ -22,7 +24,10 @@ export function NoMatch({ shown: { ownerId, filter, bestToDrop } }: { shown: Fil
     );
   }
 
-  const way = bestToDrop && { count: bestToDrop.count, part: partLabel(filter, bestToDrop.part) };
+  const way = bestToDrop && {
+    count: bestToDrop.count,
+    part: partLabel(filter, bestToDrop.part, looks),
+  };
   return (
     <EmptyState
       testID="no-match"

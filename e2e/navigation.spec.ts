@@ -1,0 +1,54 @@
+import { expectGrid, tap } from './lookbook-steps';
+import { addLooks, expect, expectAccessible, test } from './support';
+
+test('Back and reload keep the place, and a link has home beneath it', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [look] = await addLooks(client, [{}]);
+  await openAs(client, `/looks/${look.id}`);
+  await tap(page, 'header-back');
+  await expectGrid(page, [look]);
+
+  await tap(page, 'nav-worn');
+  await expect(page).toHaveURL('/worn');
+  await page.reload();
+  await expect(page.getByTestId('nav-worn')).toHaveAttribute('aria-selected', 'true');
+  await tap(page, 'nav-lookbook', 'nav-worn', 'nav-my-stylist');
+  await page.goBack();
+  await expectGrid(page, [look]);
+});
+
+test('every entry of the menu opens its screen', async ({ page, client, openAs }) => {
+  await openAs(client);
+  await tap(page, 'header-menu');
+  await expect(page.getByTestId('menu-settings')).toBeVisible();
+  await expectAccessible(page);
+  for (const title of ['Calendar', 'Insights', 'Pieces', 'Before you buy', 'Threads', 'Settings']) {
+    await page.getByTestId('menu').getByRole('button', { name: title }).tap();
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await tap(page, 'header-back', 'header-menu');
+  }
+});
+
+test("an unknown address, or another role's, opens home", async ({
+  page,
+  client,
+  stylist,
+  openAs,
+}) => {
+  await openAs(client, '/no/such/place');
+  await expect(page.getByTestId('lookbook-empty')).toBeVisible();
+  await openAs(stylist, '/before-you-buy');
+  await expect(page.getByTestId('nav-clients')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a screen that fails offers a way back', async ({ page, client, faults, openAs }) => {
+  faults.allow(/dynamically imported module|ERR_FAILED/);
+  const [look] = await addLooks(client, [{}]);
+  await page.context().route('**/LookDetailScreen-*.js', route => route.abort());
+  await openAs(client, `/looks/${look.id}`);
+  await tap(page, 'crashed-restart');
+  await expectGrid(page, [look]);
+});
