@@ -92,7 +92,7 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
   );
 });
 
-const Disc = memo(function Disc({ glyph, on }: { glyph?: Glyph; on: boolean }) {
+export const Disc = memo(function Disc({ glyph, on }: { glyph?: Glyph; on: boolean }) {
   return (
     <View style={[styles.disc, on && styles.discOn, !glyph && styles.discEmpty]}>
       {glyph && <Icon glyph={glyph} tone={on ? 'inverse' : 'default'} small />}
@@ -142,3 +142,6 @@ const styles = StyleSheet.create({
   discOn: { backgroundColor: colors.control },
   discEmpty: { borderWidth: sizes.border, borderColor: colors.outline },
 });
+
+/** For tiles of photos that are not Looks yet. */
+export const tileStyles = styles;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, space } from '../theme';
@@ -17,6 +17,9 @@ const MOTION = {
   centre: { in: 'fadeIn', out: 'fadeOut', enter: motion.exit, exit: motion.quick },
 } as const;
 
+/** iOS is still dismissing the modal when the library calls it hidden. */
+const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
 /** The only importer of react-native-modal. Use Sheet or Dialog. */
 export function ModalLayer(props: ModalLayerProps) {
   const { width, height } = useWindowDimensions();
@@ -30,7 +33,7 @@ export function ModalLayer(props: ModalLayerProps) {
       isVisible={props.visible}
       onBackdropPress={props.onClose}
       onBackButtonPress={props.onClose}
-      onModalHide={props.onClosed}
+      {...{ [GONE_EVENT]: props.onClosed }}
       animationIn={moves.in}
       animationOut={moves.out}
       animationInTiming={enter}

@@ -39,6 +39,7 @@ export function FooterPill({ screens, current, onChoose }: Props) {
                 variant="captionStrong"
                 tone={tone}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={TIGHT_FONT_SCALE}
               >
                 {t(`menu.short.${name}`)}

@@ -26,6 +26,9 @@ export function openMenu() {
 }
 const closeMenu = () => useMenuOpen.setState(false);
 
+/** Read by the browser only. */
+const OUT_OF_TAB_ORDER = { inert: true };
+
 interface Props {
   user: User;
   state: NavigationState;
@@ -72,7 +75,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
       }
     >
       {open && <StatusBar barStyle="light-content" />}
-      <View style={[styles.page, open && styles.pushedAside]}>
+      <View {...(open && OUT_OF_TAB_ORDER)} style={[styles.page, open && styles.pushedAside]}>
         {children}
         {isMainScreen(user.role, current) && (
           <FooterPill screens={FOOTER[user.role]} current={current} onChoose={goTo} />

@@ -78,7 +78,7 @@ export const sizes = {
   button: 56,
   header: 68,
   footer: 72,
-  footerItem: 62,
+  footerItem: 64,
   floatingButton: 48,
   chip: 32,
   tileButton: 28,
