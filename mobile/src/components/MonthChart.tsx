@@ -36,16 +36,17 @@ export function MonthChart({ testID, months, onPress }: Props) {
       {months.map(({ month, count, inPeriod }) => {
         const height = Math.max(space.xxs, Math.round((TALLEST * count) / most));
         const opensLongYear = month.endsWith('-01') && months.length > 12;
+        const tick = opensLongYear ? month.slice(0, 4) : formatShortMonth(month);
         return (
           <Tappable
             key={month}
             testID={`${testID}-${month}`}
-            label={`${formatMonth(month)}: ${t('common.wears', { count })}`}
+            label={t('insights.rotation.bar', { tick, count, month: formatMonth(month) })}
             onPress={() => onPress(month)}
             style={styles.column}
           >
-            <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-              {formatNumber(count)}
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+              {tick}
             </Text>
             <Svg aria-hidden width={BAR_WIDTH} height={height}>
               <Rect
@@ -55,8 +56,8 @@ export function MonthChart({ testID, months, onPress }: Props) {
                 fill={inPeriod && count ? colors.control : colors.chip}
               />
             </Svg>
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-              {opensLongYear ? month.slice(0, 4) : formatShortMonth(month)}
+            <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+              {formatNumber(count)}
             </Text>
           </Tappable>
         );
@@ -71,8 +72,9 @@ const styles = StyleSheet.create({
   column: {
     minWidth: sizes.target + space.xs,
     flexGrow: 1,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+
     gap: space.xs,
   },
 });

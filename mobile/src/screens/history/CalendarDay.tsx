@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,9 +43,9 @@ export function CalendarDay({ date, today, entries, onPress }: Props) {
         {latest && <Photo photo={latest.look.photo} style={StyleSheet.absoluteFill} />}
         {!latest && onPress && <Icon glyph={Plus} tone="muted" small />}
         {entries.length > 1 && (
-          <Text variant="captionStrong" maxFontSizeMultiplier={1} style={styles.more}>
-            {`+${entries.length - 1}`}
-          </Text>
+          <View style={styles.more}>
+            <Icon glyph={Layers} small />
+          </View>
         )}
       </View>
     </>
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
     bottom: 0,
-    paddingHorizontal: space.xs,
+    padding: space.xxs,
     borderTopLeftRadius: radii.control,
     backgroundColor: colors.overPhoto,
   },

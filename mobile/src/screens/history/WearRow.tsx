@@ -8,7 +8,7 @@ import { dayOfMonth } from '../../components/MonthCalendar';
 import { Thumbnail } from '../../components/Photo';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { formatFullDate, formatWeekday } from '../../format/dates';
+import { formatFullDate, formatMonth, formatWeekday } from '../../format/dates';
 import { lookName } from '../../format/looks';
 import type { LookView } from '../../stores/lookbook';
 import { colors, sizes, space } from '../../theme';
@@ -27,21 +27,29 @@ interface Props extends Entry {
 export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
   const { t } = useTranslation();
   const names = { date: formatFullDate(wear.wornOn), name: lookName(look) };
-  const label = t('history.worn.entry', names);
-  const detail = look.pieces.join(', ') || look.notes;
+  const [weekday, day] = [formatWeekday(wear.wornOn), dayOfMonth(wear.wornOn)];
+  const detail = look.pieces.join(', ');
+  // Voice control needs a name that starts with the words on the row.
+  const label = [
+    `${weekday} ${day}`,
+    names.name,
+    detail,
+    wear.pending && t('look.pending'),
+    formatMonth(wear.wornOn),
+  ];
   return (
     <View style={[styles.row, style]}>
       <Tappable
         testID={`wear-row-${wear.id}`}
-        label={wear.pending ? `${label}. ${t('look.pending')}` : label}
+        label={label.filter(Boolean).join('. ')}
         onPress={() => onOpen(look)}
         style={styles.entry}
       >
         <View style={styles.date}>
-          <Text variant="heading">{dayOfMonth(wear.wornOn)}</Text>
           <Text variant="caption" tone="muted">
-            {formatWeekday(wear.wornOn)}
+            {weekday}
           </Text>
+          <Text variant="heading">{day}</Text>
         </View>
         <Thumbnail photo={look.photo} width={sizes.button} />
         <View style={styles.texts}>

@@ -27,7 +27,7 @@ export function WornSummary({ scope }: { scope: Scope }) {
       <View style={styles.tiles}>
         <Tappable
           testID="not-worn-count"
-          label={`${label}: ${t('common.looks', { count })}`}
+          label={`${formatNumber(count)} ${label}`}
           onPress={() => scope.openFigure({ figure: 'notWorn' })}
           style={[styles.tile, styles.wide]}
         >

@@ -34,7 +34,7 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
       testID={`${testIDPrefix}-${piece.key}`}
       title={piece.name}
       subtitle={subtitle}
-      name={[piece.name, wears, subtitle, aWear].filter(Boolean).join(', ')}
+      name={[piece.name, subtitle, wears, aWear].filter(Boolean).join(', ')}
       leading={<Thumbnail photo={piece.cover.photo} width={sizes.target} />}
       trailing={
         <View style={styles.figures}>

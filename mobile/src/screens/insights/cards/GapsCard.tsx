@@ -67,7 +67,7 @@ function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: bo
       <ListRow
         testID={`gap-${id}`}
         {...{ title, subtitle }}
-        name={`${main.label}. ${subtitle}`}
+        name={`${title}. ${subtitle}. ${main.label}`}
         icon={mayStyle ? Plus : undefined}
         trailing={side ? null : undefined}
         last
