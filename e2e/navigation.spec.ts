@@ -50,5 +50,6 @@ test('a screen that fails offers a way back', async ({ page, client, faults, ope
   await page.context().route('**/LookDetailScreen-*.js', route => route.abort());
   await openAs(client, `/looks/${look.id}`);
   await tap(page, 'crashed-restart');
+  await page.waitForURL('/');
   await expectGrid(page, [look]);
 });

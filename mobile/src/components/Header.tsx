@@ -8,6 +8,7 @@ import { sizes, space } from '../theme';
 import { IconButton } from './IconButton';
 import { MainScreenContext } from './main-screen';
 import { Text } from './Text';
+import { nameWithUnread, UnreadDot } from './UnreadDot';
 
 export interface HeaderProps {
   title: string;
@@ -26,7 +27,13 @@ export function Header({ title, subtitle, underTitle, left, right, onBack }: Hea
   const navigation = useNavigation();
   const main = use(MainScreenContext);
   const leave = main
-    ? { testID: 'header-menu', label: t('menu.open'), icon: Menu, onPress: main.openMenu }
+    ? {
+        testID: 'header-menu',
+        label: nameWithUnread(t('menu.open'), main.menuHasUnread),
+        icon: Menu,
+        onPress: main.openMenu,
+        children: main.menuHasUnread && <UnreadDot />,
+      }
     : {
         testID: 'header-back',
         label: t('common.back'),

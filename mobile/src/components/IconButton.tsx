@@ -3,7 +3,7 @@ import { colors, radii, shadows, sizes, type Tone } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
-interface Props extends Omit<TappableProps, 'children'> {
+interface Props extends TappableProps {
   icon: Glyph;
   /** `raised` is the header's white square, `primary` the dark floating button. */
   variant?: 'plain' | 'raised' | 'primary';
@@ -11,10 +11,19 @@ interface Props extends Omit<TappableProps, 'children'> {
   filled?: boolean;
 }
 
-export function IconButton({ icon, variant = 'plain', tone, filled, style, ...control }: Props) {
+export function IconButton({
+  icon,
+  variant = 'plain',
+  tone,
+  filled,
+  style,
+  children,
+  ...control
+}: Props) {
   return (
     <Tappable {...control} style={[styles.plain, styles[variant], style]}>
       <Icon glyph={icon} tone={variant === 'primary' ? 'inverse' : tone} filled={filled} />
+      {children}
     </Tappable>
   );
 }

@@ -19,5 +19,8 @@ export function submitWith<Values extends FieldValues, Output>(
       form.setError(place, { message: describeError(error) }, { shouldFocus: true });
     }
   });
-  return () => void (form.formState.isSubmitting || submit());
+  const { isSubmitting } = form.formState;
+  return () => {
+    if (!isSubmitting) void submit();
+  };
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { prefersReducedMotion } from '../components/animation';
 import { MainScreenContext } from '../components/main-screen';
+import { useHasUnreadThreads } from '../stores/unread-threads';
 import { colors } from '../theme';
 import { t } from '../translations';
 import { isMainScreen } from './destinations';
@@ -14,12 +15,13 @@ import type { AppParams } from './types';
 const Stack = createNativeStackNavigator<AppParams>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const documentTitle = { formatter: () => t('common.appName') };
-const mainScreen = { openMenu };
 
 /** Holds only the screens that this person may open. Remount it when the person changes. */
 export function AppNavigator({ user }: { user: User | null }) {
   const audience = user?.role ?? 'signedOut';
   const linking = useMemo(() => linkingFor(audience), [audience]);
+  const menuHasUnread = useHasUnreadThreads() && !isMainScreen(audience, 'Threads');
+  const mainScreen = useMemo(() => ({ openMenu, menuHasUnread }), [menuHasUnread]);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
       <Stack.Navigator

@@ -5,6 +5,8 @@ import { useGlide } from '../components/animation';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { nameWithUnread, UnreadDot } from '../components/UnreadDot';
+import { useHasUnreadThreads } from '../stores/unread-threads';
 import { colors, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '../theme';
 import { DESTINATION_ICONS, slugOf, type MainScreen } from './destinations';
 
@@ -17,6 +19,7 @@ interface Props {
 export function FooterPill({ screens, current, onChoose }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const unread = useHasUnreadThreads();
   const translateX = useGlide(screens.indexOf(current) * sizes.footerItem);
   return (
     <View style={[styles.footer, { bottom }]}>
@@ -24,11 +27,12 @@ export function FooterPill({ screens, current, onChoose }: Props) {
         <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
         {screens.map(name => {
           const tone = name === current ? 'default' : 'muted';
+          const marked = unread && name === 'Threads';
           return (
             <Tappable
               key={name}
               testID={`nav-${slugOf(name)}`}
-              label={t(`menu.${name}`)}
+              label={nameWithUnread(t(`menu.${name}`), marked)}
               role="tab"
               aria-selected={name === current}
               onPress={() => onChoose(name)}
@@ -44,6 +48,7 @@ export function FooterPill({ screens, current, onChoose }: Props) {
               >
                 {t(`menu.short.${name}`)}
               </Text>
+              {marked && <UnreadDot />}
             </Tappable>
           );
         })}

@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components/Icon';
 import { Tappable, type TappableProps } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { nameWithUnread, UnreadDot } from '../components/UnreadDot';
 import { useOverlay } from '../components/useOverlay';
 import { SignOutDialog } from '../screens/sync/SignOutDialog';
+import { useHasUnreadThreads } from '../stores/unread-threads';
 import { colors, radii, sizes, space } from '../theme';
 import { DESTINATION_ICONS, MENU, slugOf, type Destination } from './destinations';
 
@@ -20,6 +22,7 @@ interface Props {
 export function Menu({ user, current, onChoose }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const unread = useHasUnreadThreads();
   const signingOut = useOverlay();
   return (
     <ScrollView
@@ -42,6 +45,7 @@ export function Menu({ user, current, onChoose }: Props) {
             label={t(`menu.${name}`)}
             icon={DESTINATION_ICONS[name]}
             current={name === current}
+            unread={unread && name === 'Threads'}
             onPress={() => onChoose(name)}
           />
         ))}
@@ -60,14 +64,24 @@ export function Menu({ user, current, onChoose }: Props) {
 interface ItemProps extends TappableProps {
   icon: Glyph;
   current?: boolean;
+  unread?: boolean;
 }
 
-function Item({ icon, current, ...control }: ItemProps) {
+function Item({ icon, label, current, unread = false, ...control }: ItemProps) {
   const tone = current ? 'default' : 'inverse';
   return (
-    <Tappable {...control} style={[styles.item, current && styles.current]}>
+    <Tappable
+      {...control}
+      label={nameWithUnread(label, unread)}
+      style={[styles.item, current && styles.current]}
+    >
       <Icon glyph={icon} tone={tone} />
-      <Text tone={tone}>{control.label}</Text>
+      <Text tone={tone}>{label}</Text>
+      {unread && (
+        <View style={styles.mark}>
+          <UnreadDot />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -90,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radii.tile,
   },
+  mark: { width: space.lg, height: space.lg + space.xs },
   current: { backgroundColor: colors.page },
 });

@@ -81,6 +81,7 @@ export const sizes = {
   footerItem: 64,
   floatingButton: 48,
   chip: 32,
+  weatherChip: 128,
   tileButton: 28,
   icon: 24,
   iconSmall: 16,

@@ -1,19 +1,23 @@
 import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { lazyComponent } from '../../components/lazy-component';
 import { GRID_INSET } from '../../components/LookGrid';
 import { categoryLabel } from '../../format/looks';
-import type { FilteredLooks } from '../../stores/filters';
-import { grid, space } from '../../theme';
+import { changeFilter, type FilteredLooks } from '../../stores/filters';
+import { grid, sizes, space } from '../../theme';
 import { FilterChip } from './FilterChip';
+
+const WeatherShortcut = lazyComponent(
+  async () => (await import('../weather/WeatherShortcut')).WeatherShortcut,
+);
 
 interface Props {
   shown: FilteredLooks;
-  /** Opens the weather row. */
-  weatherShortcut?: ReactNode;
+  withWeatherShortcut: boolean;
 }
 
-export function ChipRows({ shown, weatherShortcut }: Props) {
+export function ChipRows({ shown, withWeatherShortcut }: Props) {
   return BUILT_IN_CATEGORIES.map(category => (
     <ScrollView
       key={category}
@@ -25,7 +29,9 @@ export function ChipRows({ shown, weatherShortcut }: Props) {
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {category === 'weather' && weatherShortcut}
+      {category === 'weather' && withWeatherShortcut && (
+        <WeatherSlot ownerId={shown.ownerId} selected={shown.filter.weather} />
+      )}
       {BUILT_IN_TAGS[category].map(tag => (
         <FilterChip key={tag} shown={shown} facet={category} choice={tag} />
       ))}
@@ -33,7 +39,23 @@ export function ChipRows({ shown, weatherShortcut }: Props) {
   ));
 }
 
+/** Holds the shortcut's place while its code loads, so that the chips beside it stay put. */
+const WeatherSlot = memo(function WeatherSlot(props: {
+  ownerId: string;
+  selected: readonly string[];
+}) {
+  return (
+    <View style={styles.slot}>
+      <WeatherShortcut
+        selected={props.selected}
+        onSelect={weather => changeFilter(props.ownerId, filter => ({ ...filter, weather }))}
+      />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   row: { marginHorizontal: -GRID_INSET },
+  slot: { minWidth: sizes.weatherChip },
   chips: { alignItems: 'center', gap: space.xs, paddingHorizontal: grid.margin },
 });

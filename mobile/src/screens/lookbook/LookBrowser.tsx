@@ -26,11 +26,10 @@ interface Props extends Partial<
   header?: ReactNode;
   /** For a lookbook without any Look. */
   empty?: ReactElement;
-  weatherShortcut?: ReactNode;
 }
 
 /** One person's lookbook: search, filters and the grid. It only reads unless given `onWear`. */
-export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles }: Props) {
+export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
@@ -74,7 +73,7 @@ export function LookBrowser({ ownerId, header, empty, weatherShortcut, ...tiles 
             {all.length > 0 && (
               <>
                 <Toolbar shown={shown} onOpenSheet={sheet.open} />
-                <ChipRows shown={shown} weatherShortcut={weatherShortcut} />
+                <ChipRows shown={shown} withWeatherShortcut={isOwn} />
                 <SheetFilters shown={shown} />
               </>
             )}

@@ -1,9 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { submitWith } from '../../components/form-errors';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,7 +13,6 @@ import { serverUrlFrom } from './server-url';
 export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { address: useAccount(state => state.serverUrl) } });
-  const { errors, isSubmitting } = form.formState;
   const refuse = (message: string) => form.setError('address', { message });
 
   const submit = submitWith(form, async values => {
@@ -33,11 +31,11 @@ export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
       testID="server"
       title={t('welcome.server.title')}
       footer={
-        <Button
-          testID="server-submit"
+        <FormFooter
+          testID="server"
           label={t('welcome.server.connect')}
-          busy={isSubmitting}
-          onPress={submit}
+          control={form.control}
+          onSubmit={submit}
         />
       }
     >
@@ -54,7 +52,6 @@ export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Notice testID="server-error" message={errors.root?.message} danger />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { submitWith } from '../../components/form-errors';
 import { EmailField, PasswordField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
 import { signIn } from '../../services/account-api';
@@ -17,7 +17,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { errors, isSubmitting } = form.formState;
   const submit = submitWith(form, async values => beginSession(await signIn(values)));
 
   return (
@@ -25,11 +24,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       testID="sign-in"
       title={t('welcome.signIn')}
       footer={
-        <Button
-          testID="sign-in-submit"
+        <FormFooter
+          testID="sign-in"
           label={t('welcome.signIn')}
-          busy={isSubmitting}
-          onPress={submit}
+          control={form.control}
+          onSubmit={submit}
         />
       }
     >
@@ -49,7 +48,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Notice testID="sign-in-error" message={errors.root?.message} danger />
       <Button
         testID="sign-in-forgot-password"
         label={t('welcome.forgotPassword')}

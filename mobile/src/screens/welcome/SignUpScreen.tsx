@@ -3,10 +3,9 @@ import { signUpSchema } from '@lookbook/core/api/accounts';
 import { LIMITS } from '@lookbook/core/limits';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { submitWith } from '../../components/form-errors';
 import { EmailField, FormField, PasswordField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import { signUp } from '../../services/account-api';
 import { beginSession } from '../../stores/account';
@@ -18,7 +17,6 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { role: 'client', inviteCode: '', displayName: '', email: '', password: '' },
   });
-  const { errors, isSubmitting } = form.formState;
   const submit = submitWith(form, async ({ inviteCode, ...values }) =>
     beginSession(await signUp(values.role === 'stylist' ? { ...values, inviteCode } : values)),
   );
@@ -28,15 +26,12 @@ export function SignUpScreen() {
       testID="sign-up"
       title={t('welcome.createAccount')}
       footer={
-        <>
-          <Notice testID="sign-up-error" message={errors.root?.message} danger />
-          <Button
-            testID="sign-up-submit"
-            label={t('welcome.createAccount')}
-            busy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          testID="sign-up"
+          label={t('welcome.createAccount')}
+          control={form.control}
+          onSubmit={submit}
+        />
       }
     >
       <RoleFields testID="sign-up" control={form.control} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { lazyComponent } from '../../components/lazy-component';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -9,6 +10,10 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAccount } from '../../stores/account';
 import { space } from '../../theme';
 import { WelcomeArt } from './WelcomeArt';
+
+const PlatformButtons = lazyComponent(
+  async () => (await import('../platform-sign-in/PlatformButtons')).PlatformButtons,
+);
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -43,6 +48,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           variant="outline"
           onPress={() => open('SignIn')}
         />
+        <PlatformButtons />
         {canChangeServer && (
           <Button
             testID="welcome-server"
