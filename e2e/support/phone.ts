@@ -13,7 +13,9 @@ export const PHONE = {
 /** Leaves in the browser what the sign-in screen would, so that the app opens signed in. */
 export async function storeSession(page: Page, serverUrl: string, { token, user }: SignedIn) {
   const blank = `${serverUrl}/blank`;
-  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body: '' }));
+  // Without an icon of its own, the browser would ask the server for one.
+  const body = '<link rel="icon" href="data:,">';
+  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body }));
   await page.goto(blank);
   await page.evaluate(
     secret => localStorage.setItem('lookbook.session', secret),
