@@ -41,7 +41,7 @@ export async function seedDemo(server: SampleServer) {
   const stylists = { stylist, otherStylist: await seedStylist(server, COLOURFUL_STYLIST) };
 
   await takeQuiz(client, TASTES.curious);
-  const underWay = { status: 'in_progress', daysAgo: 14, looks: 3 } as const;
+  const underWay = { status: 'in_progress', daysAgo: 21, looks: 3 } as const;
   await seedReactions(
     server,
     client,
