@@ -5,6 +5,7 @@ import {
   BUILT_IN_TAGS,
   tagsFromNames,
   tagsIn,
+  type BuiltInCategory,
 } from '@lookbook/core/looks/tags';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,29 +31,12 @@ export function TagPicker({ testID, ownerId, value, onChange }: PickerProps) {
   const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
   const known = useMemo(() => namesByUse(looks.flatMap(look => look.customTags)), [looks]);
-  const chosen = tagsFromNames(value.names);
-  const choose = (tag: string, on: boolean) =>
-    onChange({ ...value, names: on ? [...value.names, tag] : namesWithout(value.names, [tag]) });
-
   return (
     <View style={styles.picker}>
       {BUILT_IN_CATEGORIES.map(category => (
         <View key={category} role="group" aria-label={categoryLabel(category)}>
           <Text variant="smallStrong">{categoryLabel(category)}</Text>
-          <ChipGroup>
-            {BUILT_IN_TAGS[category].map(tag => {
-              const selected = tagsIn(chosen, category).includes(tag);
-              return (
-                <Chip
-                  key={tag}
-                  testID={`${testID}-${tag}`}
-                  label={tagLabel(tag)}
-                  selected={selected}
-                  onPress={() => choose(tag, !selected)}
-                />
-              );
-            })}
-          </ChipGroup>
+          <TagChips {...{ testID, category, value, onChange }} />
         </View>
       ))}
       <NamePicker
@@ -60,10 +44,30 @@ export function TagPicker({ testID, ownerId, value, onChange }: PickerProps) {
         testID={`${testID}-custom`}
         label={categoryLabel('custom')}
         placeholder={t('capture.names.tagPlaceholder')}
-        shown={chosen.customTags}
+        shown={tagsFromNames(value.names).customTags}
         schema={lookContentSchema.shape.customTags}
       />
     </View>
+  );
+}
+
+export function TagChips(props: PickerProps & { category: BuiltInCategory }) {
+  const { testID, category, value, onChange } = props;
+  const chosen = tagsIn(tagsFromNames(value.names), category);
+  const toggled = (tag: string) =>
+    chosen.includes(tag) ? namesWithout(value.names, [tag]) : [...value.names, tag];
+  return (
+    <ChipGroup>
+      {BUILT_IN_TAGS[category].map(tag => (
+        <Chip
+          key={tag}
+          testID={`${testID}-${tag}`}
+          label={tagLabel(tag)}
+          selected={chosen.includes(tag)}
+          onPress={() => onChange({ ...value, names: toggled(tag) })}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 

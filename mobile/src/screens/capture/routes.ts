@@ -19,4 +19,8 @@ export const captureRoutes: RouteTable<CaptureParams> = {
     path: 'look-form',
     screen: lazyComponent(async () => (await import('./form/LookFormScreen')).LookFormScreen),
   },
+  Import: {
+    path: 'import',
+    screen: lazyComponent(async () => (await import('./import/ImportScreen')).ImportScreen),
+  },
 };

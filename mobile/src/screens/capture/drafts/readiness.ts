@@ -2,10 +2,10 @@ import { lookContentSchema } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
 import { hasAnyTag } from '@lookbook/core/looks/tags';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
-import type { LookbookView } from '../../../stores/lookbook';
 import { t } from '../../../translations';
 import { fieldsOf, isUnusable, type Draft, type DraftLook } from './draft';
 import { contentOfFields, type LookFields } from './fields';
+import type { Target } from './useTarget';
 
 export type Lack = 'tag' | 'notes' | 'overLimit';
 
@@ -20,8 +20,9 @@ export function checkFields(fields: LookFields, byStylist: boolean) {
   return { lacks, overLimit };
 }
 
-function lookbookObstacle(lookbook: LookbookView, adding: number): string | undefined {
+function targetObstacle({ lookbook, mayWrite }: Target, adding: number): string | undefined {
   if (lookbook.status === 'ended') return t('capture.blocked.accessEnded');
+  if (!mayWrite) return t('capture.blocked.notStyling');
   if (adding > 0 && lookbook.looks.length + adding > LIMITS.looksPerAccount) {
     return t('capture.blocked.lookbookFull', { most: LIMITS.looksPerAccount });
   }
@@ -41,11 +42,12 @@ function fieldsObstacle(fields: LookFields, byStylist: boolean, needsPhoto: bool
 }
 
 /** Why the form's Save is disabled, if it is. */
-export function formObstacle(draft: Draft, lookbook: LookbookView, byStylist: boolean) {
+export function formObstacle(draft: Draft, target: Target) {
+  const { lookbook, byStylist } = target;
   const isNew = draft.type === 'new';
   const isGone = !isNew && lookbook.status === 'ready' && !lookbook.lookById.has(draft.id);
   return (
-    lookbookObstacle(lookbook, isNew ? 1 : 0) ??
+    targetObstacle(target, isNew ? 1 : 0) ??
     (isGone ? t('capture.blocked.deleted') : undefined) ??
     fieldsObstacle(draft.fields, byStylist, isNew && draft.looks.some(isUnusable)) ??
     (draft.looks.some(look => look.picked) ? t('capture.photo.preparing') : undefined)
@@ -55,16 +57,15 @@ export function formObstacle(draft: Draft, lookbook: LookbookView, byStylist: bo
 /** Why an import's Save is disabled, if it is, and the first photo that needs something. */
 export function importObstacle(
   draft: Draft,
-  lookbook: LookbookView,
-  byStylist: boolean,
+  target: Target,
 ): { message: string; look?: DraftLook } | undefined {
   const usable = draft.looks.filter(look => !isUnusable(look));
   const general = usable.length
-    ? lookbookObstacle(lookbook, usable.length)
+    ? targetObstacle(target, usable.length)
     : t('capture.blocked.noPhotos');
   if (general) return { message: general };
 
-  const checked = usable.map(look => ({ look, ...checkFields(fieldsOf(draft, look), byStylist) }));
+  const checked = usable.map(look => ({ look, ...checkFields(fieldsOf(draft, look), target.byStylist) }));
   for (const lack of ['overLimit', 'tag', 'notes'] as const) {
     const lacking = checked.filter(({ lacks }) => lacks.includes(lack));
     const [first] = lacking;

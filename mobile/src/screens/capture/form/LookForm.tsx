@@ -1,19 +1,17 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useOverlay } from '../../../components/useOverlay';
 import { formatDay } from '../../../format/dates';
-import { useLookbook, useOwner } from '../../../stores/lookbook';
 import { today, useToday } from '../../../stores/today';
-import { DiscardDialog } from '../drafts/DiscardDialog';
+import { DiscardButton } from '../drafts/DiscardButton';
 import { holdsWork, type Draft } from '../drafts/draft';
 import { formObstacle } from '../drafts/readiness';
 import { useDraftActions } from '../drafts/useOpenDraft';
+import { useTarget } from '../drafts/useTarget';
+import { DeleteLookButton } from './DeleteLookButton';
 import { DetailFields } from './DetailFields';
 import { PhotoPanel } from './PhotoPanel';
 import { SaveBar } from './SaveBar';
@@ -21,15 +19,13 @@ import { SaveBar } from './SaveBar';
 export function LookForm({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { fields, ownerId } = draft;
-  const { isOwn } = useOwner(ownerId);
-  const lookbook = useLookbook(ownerId);
+  const target = useTarget(ownerId);
   const { change, save, saving, discard } = useDraftActions(draft);
-  const discarding = useOverlay();
   const currentDate = useToday();
 
   const isEdit = draft.type === 'edit';
   const [wasResumed] = useState(() => isEdit && holdsWork(draft));
-  const edited = lookbook.lookById.get(draft.id);
+  const edited = target.lookbook.lookById.get(draft.id);
   const [look] = draft.looks;
   const confirmation = isEdit ? 'edited' : fields.wornOn ? 'addedAndWorn' : 'added';
 
@@ -37,23 +33,15 @@ export function LookForm({ draft }: { draft: Draft }) {
     <Screen
       testID="look-form"
       title={t(isEdit ? 'capture.form.editTitle' : 'capture.form.addTitle')}
+      subtitle={target.caption}
       right={
-        !isEdit &&
-        holdsWork(draft) && (
-          <IconButton
-            testID="look-form-discard"
-            label={t('capture.draft.discard')}
-            icon={Trash}
-            variant="raised"
-            onPress={discarding.open}
-          />
-        )
+        isEdit ? <DeleteLookButton draft={draft} /> : holdsWork(draft) && <DiscardButton testID="look-form-discard" onDiscard={discard} />
       }
       footer={
         <SaveBar
           testID="look-form"
           label={t('common.save')}
-          obstacle={formObstacle(draft, lookbook, !isOwn)}
+          obstacle={formObstacle(draft, target)}
           saving={saving}
           onSave={() => void save(t(`capture.form.${confirmation}`))}
         />
@@ -65,7 +53,7 @@ export function LookForm({ draft }: { draft: Draft }) {
           label={t('capture.draft.discard')}
           variant="outline"
           compact
-          onPress={discarding.open}
+          onPress={discard}
         />
       </Notice>
       {look && (
@@ -77,7 +65,7 @@ export function LookForm({ draft }: { draft: Draft }) {
           onKindChange={kind => change({ kind })}
         />
       )}
-      {isOwn && !isEdit && (
+      {!target.byStylist && !isEdit && (
         <SwitchRow
           testID="look-form-wearing"
           title={
@@ -91,7 +79,6 @@ export function LookForm({ draft }: { draft: Draft }) {
         />
       )}
       <DetailFields testID="look-form" ownerId={ownerId} fields={fields} onChange={change} />
-      <DiscardDialog overlay={discarding} onDiscard={discard} />
     </Screen>
   );
 }
