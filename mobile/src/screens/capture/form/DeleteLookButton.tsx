@@ -1,30 +1,25 @@
-import { clientHasAdopted } from '@lookbook/core/stylists/access';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { useOverlay } from '../../../components/useOverlay';
 import { useAppNavigation } from '../../../navigation/types';
+import type { LookView } from '../../../stores/lookbook';
 import { DeleteLooksDialog } from '../../look-detail/DeleteLooksDialog';
-import type { Draft } from '../drafts/draft';
+import { useLookRights } from '../../look-detail/useLookRights';
 import { useDraftStore } from '../drafts/useDrafts';
-import { useTarget } from '../drafts/useTarget';
 
-export function DeleteLookButton({ draft }: { draft: Draft }) {
+export function DeleteLookButton({ look }: { look: LookView }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
-  const { lookbook, byStylist, mayWrite } = useTarget(draft.ownerId);
   const deleting = useOverlay();
-  const [openedFromDetail] = useState(
-    () => navigation.getState().routes.at(-2)?.name === 'LookDetail',
-  );
-  const look = lookbook.lookById.get(draft.id);
-  if (!look || !mayWrite || (byStylist && clientHasAdopted(look))) return null;
+  if (!useLookRights(look).delete) return null;
 
   const finish = (outcome: 'deleted' | 'archived') => {
-    if (outcome === 'deleted') store.discard(draft.id);
-    navigation.pop(openedFromDetail ? 2 : 1);
+    if (outcome === 'deleted') store.discard(look.id);
+    // The detail screen beneath would have nothing left to show.
+    const beneath = navigation.getState().routes.slice(-2)[0];
+    navigation.pop(outcome === 'deleted' && beneath?.name === 'LookDetail' ? 2 : 1);
   };
   return (
     <>

@@ -35,7 +35,7 @@ export function LookForm({ draft }: { draft: Draft }) {
       title={t(isEdit ? 'capture.form.editTitle' : 'capture.form.addTitle')}
       subtitle={target.caption}
       right={
-        isEdit ? <DeleteLookButton draft={draft} /> : holdsWork(draft) && <DiscardButton testID="look-form-discard" onDiscard={discard} />
+        isEdit ? edited && <DeleteLookButton look={edited} /> : holdsWork(draft) && <DiscardButton testID="look-form-discard" onDiscard={discard} />
       }
       footer={
         <SaveBar
