@@ -65,7 +65,10 @@ export function importObstacle(
     : t('capture.blocked.noPhotos');
   if (general) return { message: general };
 
-  const checked = usable.map(look => ({ look, ...checkFields(fieldsOf(draft, look), target.byStylist) }));
+  const checked = usable.map(look => ({
+    look,
+    ...checkFields(fieldsOf(draft, look), target.byStylist),
+  }));
   for (const lack of ['overLimit', 'tag', 'notes'] as const) {
     const lacking = checked.filter(({ lacks }) => lacks.includes(lack));
     const [first] = lacking;

@@ -35,7 +35,9 @@ export function LookForm({ draft }: { draft: Draft }) {
       title={t(isEdit ? 'capture.form.editTitle' : 'capture.form.addTitle')}
       subtitle={target.caption}
       right={
-        isEdit ? edited && <DeleteLookButton look={edited} /> : holdsWork(draft) && <DiscardButton testID="look-form-discard" onDiscard={discard} />
+        isEdit
+          ? edited && <DeleteLookButton look={edited} />
+          : holdsWork(draft) && <DiscardButton testID="look-form-discard" onDiscard={discard} />
       }
       footer={
         <SaveBar

@@ -137,7 +137,9 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         ListFooterComponent={
           <View style={styles.block}>
             <PickNotice problem={problem} />
-            {room > 0 && <Button {...addButton} label={t('capture.import.addMore')} variant="text" />}
+            {room > 0 && (
+              <Button {...addButton} label={t('capture.import.addMore')} variant="text" />
+            )}
           </View>
         }
       />

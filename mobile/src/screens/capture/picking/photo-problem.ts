@@ -3,7 +3,10 @@ import { t } from '../../../translations';
 import type { DraftLook } from '../drafts/draft';
 
 /** Names the file that could not be used, and the cause. */
-export const describePhotoProblem = ({ problem, name }: Pick<DraftLook, 'problem' | 'name'>): string | undefined =>
+export const describePhotoProblem = ({
+  problem,
+  name,
+}: Pick<DraftLook, 'problem' | 'name'>): string | undefined =>
   problem &&
   t(`capture.photo.problem.${problem}`, {
     name: name || t('capture.photo.unnamed'),

@@ -1,0 +1,247 @@
+import sharp from 'sharp';
+import { canvas } from '../server/test/support/photos';
+import { book, takeStep } from '../server/test/support/services';
+import {
+  countTaps,
+  daysAgo,
+  expect,
+  expectAccessible,
+  idsOnScreen,
+  photoFile,
+  pickFiles,
+  test,
+} from './support';
+import { addFromLibrary, notAPhoto, savedLooks, tapAll } from './support/capture';
+import { asFile } from './support/test-cards';
+
+const photos = (count: number) =>
+  Promise.all(Array.from({ length: count }, (_, n) => photoFile(n)));
+
+test('imports 100 photos in 5 taps and in the order picked, while the app stays usable', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  test.slow();
+  // Each photo's width tells its place.
+  const picked = await Promise.all(
+    Array.from({ length: 102 }, (_, n) => asFile(`${102 - n}.jpg`, canvas(100 + n, 200).jpeg())),
+  );
+  let releaseUploads = () => {};
+  const uploadsMayGo = new Promise<void>(resolve => (releaseUploads = resolve));
+  await page.route('**/api/v1/images', route => uploadsMayGo.then(() => route.continue()));
+  await openAs(client);
+
+  const taps = await countTaps(page, async () => {
+    await addFromLibrary(page, picked);
+    await expect(page.getByTestId('toast')).toContainText(
+      '100 photos, so the last 2 were left out',
+    );
+    await tapAll(page, 'import-tag-casual');
+    await expect(page.getByTestId('import-save')).toHaveText('Save 100 Looks');
+    expect((await idsOnScreen(page, 'import-photo-')).length).toBeLessThan(30);
+    await tapAll(page, 'import-save');
+  });
+  const systemPicker = 1;
+  expect(taps + systemPicker).toBe(5);
+
+  await expect(page.getByTestId('toast')).toContainText('100 Looks added');
+  const [first] = await idsOnScreen(page);
+  await expect(page.getByTestId(`look-pending-${first}`)).toBeVisible();
+  await tapAll(page, `look-wear-${first}`, 'nav-worn');
+  await expect.poll(() => idsOnScreen(page, 'wear-row-')).toHaveLength(1);
+
+  releaseUploads();
+  const looks = await savedLooks(client, 100, 90_000);
+  const widthOf = async ({ imageKey }) =>
+    (await sharp((await client.get(`/images/${imageKey}`)).body).metadata()).width;
+  expect(await Promise.all(looks.map(widthOf))).toEqual(looks.map((_, n) => 100 + n));
+});
+
+test('shows progress, takes tags meanwhile, and goes on after Back', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  // Holds each photo on its way to the encoder until the test lets it through.
+  await page.addInitScript(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      Object.assign(window, { letThrough: () => post.apply(this, message as never) });
+    };
+  });
+  const prepareOne = async () => {
+    await page.waitForFunction('!!window.letThrough');
+    await page.evaluate('letThrough(); letThrough = null');
+  };
+  await openAs(client);
+  await addFromLibrary(page, await photos(2));
+  await prepareOne();
+  await expect(page.getByTestId('import-progress')).toHaveAccessibleName(
+    'Preparing photos: 1 of 2',
+  );
+  await tapAll(page, 'import-tag-work');
+  await expect(page.getByTestId('import-missing')).toHaveText(
+    'You can save once the photos are ready.',
+  );
+
+  await tapAll(page, 'header-back');
+  await prepareOne();
+  await tapAll(page, 'draft-continue', 'import-save');
+  await savedLooks(client, 2);
+});
+
+test('tags all together, adjusts single photos, and dates their wears', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await openAs(client);
+  await addFromLibrary(page, await photos(4));
+  await expect(page.getByTestId('import-missing')).toHaveText('4 photos need a tag.');
+  await tapAll(page, 'import-tag-work');
+  await expectAccessible(page);
+
+  await tapAll(page, 'import-photo-1', 'import-one-tag-work', 'import-one-tag-event');
+  await page.getByTestId('import-one-notes').fill('Its own');
+  await tapAll(page, 'import-one-next', 'import-one-kind-flatlay');
+  await page.getByTestId('import-one-pieces-input').fill('red scarf');
+  await tapAll(page, 'import-one-worn', 'import-worn-today');
+  await expect(page.getByTestId('import-worn')).toBeHidden();
+  await expectAccessible(page);
+  await tapAll(page, 'import-one-next', 'import-one-remove');
+  await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
+
+  expect(await countTaps(page, () => tapAll(page, 'import-date-3', 'import-worn-yesterday'))).toBe(
+    2,
+  );
+  await tapAll(page, 'import-all', 'import-all-tag-cold');
+  await page.getByTestId('import-all-tag-custom-input').fill('winter');
+  await page.getByTestId('import-all-notes').fill('For all');
+  await tapAll(page, 'import-all-done', 'import-save');
+
+  const shared = { kind: 'selfie', weatherTags: ['cold'], customTags: ['winter'], pieces: [] };
+  const usual = { ...shared, occasionTags: ['work'], notes: 'For all' };
+  await expect
+    .poll(() => savedLooks(client, 3))
+    .toMatchObject([
+      { ...shared, occasionTags: ['event'], notes: 'Its own', lastWornAt: null },
+      { ...usual, kind: 'flatlay', pieces: ['red scarf'], lastWornAt: daysAgo(0) },
+      { ...usual, lastWornAt: daysAgo(1) },
+    ]);
+});
+
+test('leads to the one photo that still needs a tag', async ({ page, client, openAs }) => {
+  await openAs(client);
+  await addFromLibrary(page, await photos(2));
+  await tapAll(page, 'import-photo-1', 'import-one-tag-sport', 'import-one-done');
+  await expect(page.getByTestId('import-missing')).toHaveText('1 photo needs a tag.');
+  await expect(page.getByTestId('import-save')).toBeDisabled();
+  await tapAll(page, 'import-show-lacking');
+  await expect(page.getByTestId('import-one-sheet')).toContainText('Photo 2 of 2');
+});
+
+test('a bad photo is named with its cause, stops nothing, and can be replaced', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [first, second, third] = await photos(3);
+  await openAs(client);
+  await addFromLibrary(page, [first, notAPhoto('a.jpg'), second, notAPhoto('b.jpg')]);
+  await expect(page.getByTestId('import-unusable')).toContainText("a.jpg isn't a picture");
+  await expect(page.getByTestId('import-unusable')).toContainText("b.jpg isn't a picture");
+  await expect(page.getByTestId('import-photo-2')).toContainText("Can't use");
+
+  await tapAll(page, 'import-tag-work', 'import-photo-4');
+  await pickFiles(page, 'import-one-library', [third]);
+  await tapAll(page, 'import-one-done');
+  await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
+  await tapAll(page, 'import-save');
+  await savedLooks(client, 3);
+});
+
+test('opened by its address, it asks for photos and takes more later', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await openAs(client, '/import?tags=travel');
+  await pickFiles(page, 'import-add', await photos(1));
+  await expect(page.getByTestId('import-save')).toHaveText('Save 1 Look');
+  await pickFiles(page, 'import-add', await photos(2));
+  await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
+  await tapAll(page, 'import-save');
+  await savedLooks(client, 3);
+});
+
+test.describe('a stylist', () => {
+  test("adds a client's Look through the same form, with notes and without a wear", async ({
+    page,
+    client,
+    stylist,
+    openAs,
+  }) => {
+    await book(client, stylist, 'in_progress');
+    await openAs(stylist, `/look-form?ownerId=${client.id}&tags=work,cold`);
+    await expect(page.getByTestId('look-form')).toContainText('For Sample Client');
+    await expect(page.getByTestId('look-form-wearing')).toBeHidden();
+    await page.getByTestId('look-form-notes').fill('  ');
+    await expect(page.getByTestId('look-form-missing')).toHaveText(
+      'Add a photo and styling notes to save.',
+    );
+    await pickFiles(page, 'look-form-library', await photos(1));
+    await page.getByTestId('look-form-notes').fill('Belt the coat.');
+    await tapAll(page, 'look-form-save');
+
+    expect(await savedLooks(client, 1)).toMatchObject([
+      {
+        authorId: stylist.id,
+        occasionTags: ['work'],
+        weatherTags: ['cold'],
+        notes: 'Belt the coat.',
+      },
+    ]);
+  });
+
+  test('imports Looks that each need notes', async ({ page, client, stylist, openAs }) => {
+    await book(client, stylist, 'in_progress');
+    await openAs(stylist, `/clients/${client.id}`);
+    await addFromLibrary(page, await photos(2), 'workspace-add-look');
+    await tapAll(page, 'import-tag-work');
+    await expect(page.getByTestId('import-missing')).toHaveText('2 photos need styling notes.');
+    await expect(page.getByTestId('import-date-1')).toBeHidden();
+
+    await tapAll(page, 'import-photo-1');
+    await expect(page.getByTestId('import-one-worn')).toBeHidden();
+    await page.getByTestId('import-one-notes').fill('First');
+    await tapAll(page, 'import-one-next');
+    await page.getByTestId('import-one-notes').fill('Second');
+    await tapAll(page, 'import-one-done', 'import-save');
+
+    expect(await savedLooks(client, 2)).toMatchObject([
+      { authorId: stylist.id, notes: 'First' },
+      { authorId: stylist.id, notes: 'Second' },
+    ]);
+  });
+
+  test('keeps the draft, with the reason, when the service ends first', async ({
+    page,
+    client,
+    stylist,
+    openAs,
+  }) => {
+    const service = await book(client, stylist, 'in_progress');
+    await openAs(stylist, `/clients/${client.id}`);
+    await addFromLibrary(page, undefined, 'workspace-add-look');
+    await tapAll(page, 'look-form-tag-work');
+    await page.getByTestId('look-form-notes').fill('Belt the coat.');
+    await expect(page.getByTestId('look-form-save')).toBeEnabled();
+
+    await takeStep(client, service.id, 'close');
+    await expect(page.getByTestId('look-form-missing')).toContainText(
+      'only while styling is in progress',
+    );
+    await expect(page.getByTestId('look-form-notes')).toHaveValue('Belt the coat.');
+  });
+});
