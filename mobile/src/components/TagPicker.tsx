@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { categoryLabel, tagLabel } from '../format/looks';
 import { useLookbook } from '../stores/lookbook';
 import { space } from '../theme';
-import { Chip, ChipGroup } from './Chip';
+import { Chip } from './Chip';
 import { NamePicker } from './NamePicker';
 import { Text } from './Text';
 
@@ -57,18 +57,24 @@ export function TagChips(props: PickerProps & { category: BuiltInCategory }) {
   const toggled = (tag: string) =>
     chosen.includes(tag) ? namesWithout(value.names, [tag]) : [...value.names, tag];
   return (
-    <ChipGroup>
+    <View style={styles.chips}>
       {BUILT_IN_TAGS[category].map(tag => (
-        <Chip
-          key={tag}
-          testID={`${testID}-${tag}`}
-          label={tagLabel(tag)}
-          selected={chosen.includes(tag)}
-          onPress={() => onChange({ ...value, names: toggled(tag) })}
-        />
+        <View key={tag} style={styles.cell}>
+          <Chip
+            testID={`${testID}-${tag}`}
+            label={tagLabel(tag)}
+            selected={chosen.includes(tag)}
+            onPress={() => onChange({ ...value, names: toggled(tag) })}
+          />
+        </View>
       ))}
-    </ChipGroup>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ picker: { gap: space.md } });
+const styles = StyleSheet.create({
+  picker: { gap: space.md },
+  // Even columns, so that no category ends in a lone chip. Large text widens a cell.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  cell: { minWidth: '33.3%', paddingHorizontal: space.xs },
+});

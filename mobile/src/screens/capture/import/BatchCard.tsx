@@ -17,7 +17,6 @@ import { KindControl } from '../form/KindControl';
 
 interface Props {
   draft: Draft;
-  byStylist: boolean;
   onChange: (changes: Partial<LookFields>) => void;
 }
 
@@ -29,15 +28,12 @@ function summarise({ kind, tags, pieces, notes }: LookFields): string {
 }
 
 /** What every photo of the import shares. The occasion takes one tap, and the rest is in a sheet. */
-export function BatchCard({ draft: { fields, ownerId }, byStylist, onChange }: Props) {
+export function BatchCard({ draft: { fields, ownerId }, onChange }: Props) {
   const { t } = useTranslation();
   const sheet = useOverlay();
   return (
     <Card style={styles.card}>
-      <Section
-        title={t('capture.import.forAll')}
-        subtitle={t(`capture.import.${byStylist ? 'forAllHintStylist' : 'forAllHint'}`)}
-      >
+      <Section title={t('capture.import.forAll')}>
         <TagChips
           testID="import-tag"
           category="occasion"
@@ -72,6 +68,6 @@ export function BatchCard({ draft: { fields, ownerId }, byStylist, onChange }: P
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.xs },
-  more: { borderTopWidth: sizes.border, borderTopColor: colors.chip },
+  card: { paddingTop: space.md, paddingBottom: 0 },
+  more: { paddingVertical: space.sm, borderTopWidth: sizes.border, borderTopColor: colors.chip },
 });

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { GRID_INSET } from '../../../components/LookGrid';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { useGridColumns } from '../../../components/useGridColumns';
 import { useOverlay } from '../../../components/useOverlay';
 import { grid, space } from '../../../theme';
@@ -21,7 +22,7 @@ import { SaveBar } from '../form/SaveBar';
 import { PickNotice } from '../picking/PickNotice';
 import { usePhotoPicking } from '../picking/usePhotoPicking';
 import { BatchCard } from './BatchCard';
-import { ImportStatus } from './ImportStatus';
+import { PreparingProgress, UnusablePhotos } from './ImportStatus';
 import { ImportTile } from './ImportTile';
 import { PhotoSheet } from './PhotoSheet';
 import { WornDateSheet } from './WornDateSheet';
@@ -90,24 +91,27 @@ export function ImportEditor({ draft }: { draft: Draft }) {
       right={<DiscardButton testID="import-discard" onDiscard={discard} />}
       scroll={false}
       footer={
-        <SaveBar
-          testID="import"
-          label={t('capture.import.save', { count })}
-          obstacle={obstacle?.message}
-          remedy={
-            lackingId && (
-              <Button
-                testID="import-show-lacking"
-                label={t('capture.import.show')}
-                variant="outline"
-                compact
-                onPress={() => adjust(lackingId)}
-              />
-            )
-          }
-          saving={saving}
-          onSave={() => void save(t('capture.import.saved', { count }))}
-        />
+        <>
+          <PreparingProgress looks={draft.looks} />
+          <SaveBar
+            testID="import"
+            label={t('capture.import.save', { count })}
+            obstacle={obstacle?.message}
+            remedy={
+              lackingId && (
+                <Button
+                  testID="import-show-lacking"
+                  label={t('capture.import.show')}
+                  variant="outline"
+                  compact
+                  onPress={() => adjust(lackingId)}
+                />
+              )
+            }
+            saving={saving}
+            onSave={() => void save(t('capture.import.saved', { count }))}
+          />
+        </>
       }
     >
       <FlashList
@@ -130,8 +134,11 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         )}
         ListHeaderComponent={
           <View style={styles.block}>
-            <BatchCard draft={draft} byStylist={target.byStylist} onChange={change} />
-            <ImportStatus looks={draft.looks} />
+            <BatchCard draft={draft} onChange={change} />
+            <UnusablePhotos looks={draft.looks} />
+            <Text variant="caption" tone="muted" centered>
+              {t(`capture.import.${target.byStylist ? 'stylistHint' : 'hint'}`)}
+            </Text>
           </View>
         }
         ListFooterComponent={
