@@ -58,9 +58,11 @@ export const fieldsOf = (draft: Draft, look: DraftLook): LookFields =>
 export const changesIn = ({ start, fields }: Draft) =>
   changedFields(contentOfFields(start), contentOfFields(fields));
 
-/** Whether dropping the draft would lose anything. */
+const LOST_TO_A_KILL = new Set<DraftLook['problem']>(['interrupted', 'missing']);
+
+/** Whether dropping the draft would lose anything, or hide that something was lost. */
 export const holdsWork = (draft: Draft): boolean =>
-  draft.looks.some(look => look.file || look.picked || look.problem === 'interrupted') ||
+  draft.looks.some(look => look.file || look.picked || LOST_TO_A_KILL.has(look.problem)) ||
   Object.keys(changesIn(draft)).length > 0;
 
 export const isUnusable = (look: DraftLook): boolean => !look.file && !look.picked;

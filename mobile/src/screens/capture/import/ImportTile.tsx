@@ -46,7 +46,7 @@ export const ImportTile = memo(function ImportTile(props: Props) {
     <View style={styles.cell}>
       <Tappable
         testID={`import-photo-${position}`}
-        label={[name, status.label, worn].filter(Boolean).join('. ')}
+        label={[name, worn, status.label].filter(Boolean).join('. ')}
         onPress={() => onAdjust(look.id)}
         style={tileStyles.tile}
       >
