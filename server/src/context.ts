@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './database/database';
 import type { Db } from './database/tables';
 import type { EventBus } from './events/bus';
 import type { BlobStore } from './media/blob-store';
@@ -6,6 +7,7 @@ import type { BlobStore } from './media/blob-store';
 /** Everything that the rules need from outside. Routes, jobs and commands all work through one. */
 export interface Context {
   db: Db;
+  database: Database;
   blobs: BlobStore;
   events: EventBus;
   now: () => Date;

@@ -1,4 +1,5 @@
 import { forgetExpiredResetCodes } from './accounts/passwords';
+import { forgetAbandonedBackups } from './backup/running';
 import type { Context } from './context';
 import { sweepImages, sweepIncoming } from './images/sweep';
 import { recordDeadlines } from './services/queries';
@@ -15,6 +16,7 @@ const JOBS = [
   forgetOldWrites,
   forgetExpiredInvites,
   forgetExpiredResetCodes,
+  forgetAbandonedBackups,
 ];
 
 export async function runJobs(context: Context): Promise<void> {

@@ -1,25 +1,34 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from './context';
-import { openDatabase } from './database/connection';
 import { migrate } from './database/migrate';
-import { localEventBus } from './events/bus';
-import { diskBlobStore } from './media/disk-blob-store';
+import type { EventBus } from './events/bus';
+import { openStorage, type StorageOptions } from './storage';
 
-export interface ContextOptions {
-  dataDir: string;
+export interface ContextOptions extends StorageOptions {
   now?: () => Date;
   log?: Context['log'];
 }
 
 export async function openContext(options: ContextOptions): Promise<Context> {
-  const { dataDir, now = () => new Date(), log = console } = options;
-  const incomingDir = join(dataDir, 'incoming');
+  const { now = () => new Date(), log = console } = options;
+  const incomingDir = join(options.dataDir, 'incoming');
   await mkdir(incomingDir, { recursive: true, mode: 0o700 });
-  const db = openDatabase(dataDir);
-  await migrate(db);
-  const blobs = await diskBlobStore(join(dataDir, 'images'));
-  return { db, blobs, events: localEventBus(), now, log, incomingDir, beforeAccountDeletion: [] };
+  const { database, blobs } = await openStorage(options);
+  const { db } = database;
+  let events: EventBus | undefined;
+  try {
+    events = await database.openEvents(log);
+    await database.changeSchema(migrate);
+    return { db, database, blobs, events, now, log, incomingDir, beforeAccountDeletion: [] };
+  } catch (error) {
+    await events?.close();
+    await db.destroy();
+    throw error;
+  }
 }
 
-export const closeContext = (context: Context): Promise<void> => context.db.destroy();
+export async function closeContext({ events, db }: Context): Promise<void> {
+  await events.close();
+  await db.destroy();
+}

@@ -3,9 +3,9 @@ import type { Context } from './context';
 import { buildApp, createFastify, type AppOptions, type FastifyOptions } from './http/app';
 import { scheduleJobs } from './jobs';
 import { closeContext, openContext } from './open-context';
+import type { StorageOptions } from './storage';
 
-export interface ServerOptions extends AppOptions, FastifyOptions {
-  dataDir: string;
+export interface ServerOptions extends AppOptions, FastifyOptions, StorageOptions {
   host?: string;
   /** 0 takes any free port. */
   port?: number;
@@ -36,9 +36,9 @@ async function shutDown(app: FastifyInstance): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { dataDir, now, host = '127.0.0.1', port = 0, jobs = true } = options;
+  const { host = '127.0.0.1', port = 0, jobs = true } = options;
   const app = createFastify(options);
-  const context = await openContext({ dataDir, now, log: app.log });
+  const context = await openContext({ ...options, log: app.log });
   app.addHook('onClose', () => closeContext(context));
   try {
     await buildApp(app, context, options);

@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { sql, type Migration } from 'kysely';
 import * as accounts from './migrations/01-accounts';
 import * as images from './migrations/02-images';
 import * as lookbooks from './migrations/03-lookbooks';
@@ -6,8 +6,10 @@ import * as stylists from './migrations/04-stylists';
 import * as chat from './migrations/05-chat';
 import * as forecasts from './migrations/06-forecasts';
 import * as platformIdentities from './migrations/07-platform-identities';
+import * as backups from './migrations/08-backups';
 import type { Db } from './tables';
 
+/** Only ever added to: old data and old backups are brought up to date by these very steps. */
 const MIGRATIONS: Record<string, Migration> = {
   '01-accounts': accounts,
   '02-images': images,
@@ -16,10 +18,36 @@ const MIGRATIONS: Record<string, Migration> = {
   '05-chat': chat,
   '06-forecasts': forecasts,
   '07-platform-identities': platformIdentities,
+  '08-backups': backups,
 };
 
-export async function migrate(db: Db): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error instanceof Error ? error : new Error('Migration failed', { cause: error });
+/** Each version of the schema is named after its last step. Oldest first. */
+export const SCHEMA_VERSIONS = Object.keys(MIGRATIONS);
+
+/** Kysely's own name, which its introspection leaves out. */
+export const MIGRATIONS_TABLE = 'kysely_migration';
+
+export const fromNewerVersion = (subject: string) =>
+  new Error(`${subject} comes from a newer version of Lookbook. Upgrade Lookbook to open it.`);
+
+/**
+ * Brings the schema up to a version, inside the caller's transaction. Kysely's Migrator insists on
+ * a transaction of its own, and a restore has to migrate, load and migrate again in one.
+ */
+export async function migrate(db: Db, version = SCHEMA_VERSIONS.at(-1)): Promise<void> {
+  const table = sql.table(MIGRATIONS_TABLE);
+  await sql`create table if not exists ${table} (name text primary key, timestamp text not null)`.execute(
+    db,
+  );
+  const { rows } = await sql<{ name: string }>`select name from ${table}`.execute(db);
+  const applied = rows.map(row => row.name);
+  if (applied.some(name => !SCHEMA_VERSIONS.includes(name))) throw fromNewerVersion('This data');
+
+  for (const [name, migration] of Object.entries(MIGRATIONS)) {
+    if (!applied.includes(name)) {
+      await migration.up(db);
+      await sql`insert into ${table} values (${name}, ${new Date().toISOString()})`.execute(db);
+    }
+    if (name === version) return;
+  }
 }

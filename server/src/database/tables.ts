@@ -24,6 +24,7 @@ export interface ServiceTerms {
 
 export interface Tables extends ForecastTables, PlatformSignInTables {
   installation: { epoch: string };
+  runningBackups: { id: string; expiresAt: string };
   users: {
     id: string;
     role: Role;
@@ -97,3 +98,30 @@ export interface Tables extends ForecastTables, PlatformSignInTables {
 }
 
 export type Db = Kysely<Tables>;
+
+/** The compiler sees to it that none is missing. */
+const PARENTS_FIRST: Record<keyof Tables, true> = {
+  installation: true,
+  runningBackups: true,
+  users: true,
+  sessions: true,
+  resetCodes: true,
+  platformIdentities: true,
+  images: true,
+  lookbooks: true,
+  lookbookWrites: true,
+  looks: true,
+  wears: true,
+  pieces: true,
+  tombstones: true,
+  invites: true,
+  stylistProfiles: true,
+  quizResponses: true,
+  services: true,
+  threads: true,
+  messages: true,
+  forecasts: true,
+};
+
+/** Every table, each after those that it refers to. */
+export const TABLE_NAMES = Object.keys(PARENTS_FIRST) as (keyof Tables)[];

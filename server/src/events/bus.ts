@@ -7,17 +7,23 @@ export type BusEvent =
   | { type: 'message_posted'; userIds: string[]; messageId: string }
   | { type: 'sessions_ended'; userIds: string[] };
 
+/** Stands in for whatever other instances published while this one could not hear them. */
+export const GAP = { type: 'gap' } as const;
+
+type Heard = BusEvent | typeof GAP;
+
 export interface EventBus {
   /** Reaches every subscriber, this instance's own included. */
   publish(event: BusEvent): Promise<void>;
   /** Returns how to unsubscribe. */
-  subscribe(listener: (event: BusEvent) => void): () => void;
+  subscribe(listener: (event: Heard) => void): () => void;
+  close(): Promise<void>;
 }
 
-export function localEventBus(): EventBus {
-  const emitter = new EventEmitter<{ event: [BusEvent] }>();
+export function localEventBus(): EventBus & { publish(event: Heard): Promise<void> } {
+  const emitter = new EventEmitter<{ event: [Heard] }>();
   return {
-    publish(event) {
+    publish(event: Heard) {
       emitter.emit('event', event);
       return Promise.resolve();
     },
@@ -25,5 +31,6 @@ export function localEventBus(): EventBus {
       emitter.on('event', listener);
       return () => emitter.off('event', listener);
     },
+    close: () => Promise.resolve(),
   };
 }

@@ -19,8 +19,17 @@ export interface AppOptions extends FeatureOptions {
   webRoot?: string;
 }
 
-/** The route's pattern and not the address, which can hold a position or a piece's name. */
+/** Nothing else of an error is logged: PostgreSQL's `detail`, for one, quotes a whole row. */
+function describeError(error: Error & { code?: unknown }) {
+  const { name, message, code, stack = '', cause } = error;
+  const causes: unknown[] = error instanceof AggregateError ? error.errors : [cause];
+  const stacks = causes.filter(each => each instanceof Error).map(each => each.stack);
+  return { type: name, message, code, stack: [stack, ...stacks].join('\ncaused by ') };
+}
+
 const serializers = {
+  err: describeError,
+  // The route's pattern and not the address, which can hold a position or a piece's name.
   req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
 };
 

@@ -3,6 +3,7 @@ import type { ImageSize } from '@lookbook/core/api/images';
 import { maySeeImage } from '../access';
 import { lockCaller } from '../accounts/lock';
 import type { Account } from '../accounts/sessions';
+import { isBackupRunning } from '../backup/running';
 import { reading, type Context } from '../context';
 import { transact } from '../database/transaction';
 import { notFound } from '../refusal';
@@ -46,8 +47,10 @@ export async function readImage(context: Context, account: Account, key: string,
   return bytes;
 }
 
-/** The row goes last, so that a job finishes what a crash interrupts. */
-export async function eraseImage({ db, blobs }: Context, key: string): Promise<void> {
+/** The row goes last, so that a job finishes what a crash interrupts or a backup holds up. */
+export async function eraseImage(context: Context, key: string): Promise<void> {
+  const { db, blobs } = context;
+  if (await isBackupRunning(context)) return;
   await Promise.all(IMAGE_SIZES.map(size => blobs.remove(blobName(key, size))));
   await db.deleteFrom('images').where('key', '=', key).execute();
 }

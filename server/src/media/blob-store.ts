@@ -1,6 +1,6 @@
 /** Where image bytes live. Names are made by the server and are safe in a path or a URL. */
 export interface BlobStore {
-  /** Resolves once the bytes would survive a power cut. */
+  /** Resolves once the bytes would survive a power cut. No reader ever sees a part of them. */
   put(name: string, bytes: Buffer): Promise<void>;
   get(name: string): Promise<Buffer | null>;
   /** Removing what is not there succeeds. */

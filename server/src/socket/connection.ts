@@ -5,7 +5,7 @@ import type { Account } from '../accounts/sessions';
 const MOST_WAITING_TASKS = 500;
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
-export const CLOSE_CODES = { signedOut: 4401, tooFast: 4429 };
+export const CLOSE_CODES = { reconnect: 1012, signedOut: 4401, tooFast: 4429 };
 
 /** One device's socket. Its work is done in order, so that events never overtake each other. */
 export class Connection {
@@ -44,6 +44,11 @@ export class Connection {
   signOut(): void {
     this.send({ type: 'signed_out' });
     this.socket.close(CLOSE_CODES.signedOut);
+  }
+
+  /** A device fetches what it has missed each time that it connects. */
+  askToReconnect(): void {
+    this.socket.close(CLOSE_CODES.reconnect);
   }
 
   /** Drops the socket if it did not answer the previous beat. */

@@ -10,6 +10,7 @@ const HEARTBEAT_MS = 30_000;
 /** Carries the bus's events to the signed-in sockets of this instance. */
 export function createHub(context: Context) {
   const connections = new Map<string, Set<Connection>>();
+  const everyConnection = () => [...connections.values()].flatMap(set => [...set]);
 
   async function checkSession(connection: Connection) {
     const { account } = connection;
@@ -33,6 +34,7 @@ export function createHub(context: Context) {
   }
 
   const unsubscribe = context.events.subscribe(event => {
+    if (event.type === 'gap') return everyConnection().forEach(each => each.askToReconnect());
     for (const connection of event.userIds.flatMap(id => [...(connections.get(id) ?? [])])) {
       connection.enqueue(() => deliver(connection, event));
     }
@@ -40,7 +42,7 @@ export function createHub(context: Context) {
 
   // The session is checked too, in case the news of its end was lost between instances.
   const heartbeat = setInterval(() => {
-    for (const connection of [...connections.values()].flatMap(set => [...set])) {
+    for (const connection of everyConnection()) {
       connection.beat();
       connection.enqueue(() => checkSession(connection));
     }

@@ -1,9 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { DAY_MS } from '@lookbook/core/dates';
 import { runJobs } from '../../src/jobs';
 import { startServer, type ServerOptions } from '../../src/start';
+import { createStorage } from './storage';
 
 const UNLIMITED = { failedSignInsPerMinute: 1e9, signUpsPerHour: 1e9, callsPerMinute: 1e9 };
 
@@ -25,9 +23,10 @@ export function createClock() {
   };
 }
 
-/** The real server on a free port, with a database file of its own and no rate limits. */
+/** The real server on a free port, with storage of its own and no rate limits. */
 export async function startTestServer(options: Partial<ServerOptions> = {}) {
-  const dataDir = options.dataDir ?? (await mkdtemp(join(tmpdir(), 'lookbook-test-')));
+  const ownStorage = options.dataDir ? undefined : await createStorage();
+  const { dataDir, databaseUrl, s3 } = (ownStorage ?? options) as ServerOptions;
   const clock = createClock();
   const server = await startServer({
     now: clock.now,
@@ -35,6 +34,8 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
     logger: { level: 'error' },
     ...options,
     dataDir,
+    databaseUrl,
+    s3,
     rates: { ...UNLIMITED, ...options.rates },
   });
   return {
@@ -45,7 +46,7 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
     /** A data folder that the caller supplied is left in place. */
     async close() {
       await server.close();
-      if (!options.dataDir) await rm(dataDir, { recursive: true, force: true });
+      await ownStorage?.remove();
     },
   };
 }

@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { InvalidArgumentError, type Command } from 'commander';
+import type { Context } from '../context';
+import { sqliteFile } from '../database/sqlite';
+import { closeContext, openContext } from '../open-context';
+import { readSettings, wholeNumber } from '../settings';
+
+export interface DataFlag {
+  data: string;
+}
+
+/** An empty value is usually a shell variable that was never set. */
+export function filledFlag(text: string): string {
+  if (!text.trim()) throw new InvalidArgumentError('It cannot be empty.');
+  return text;
+}
+
+export const wholeNumberFlag = (lowest: number, highest: number) => (text: string) => {
+  const { data, error } = wholeNumber(lowest, highest).safeParse(text);
+  if (error) throw new InvalidArgumentError(`It ${error.issues[0]?.message}.`);
+  return data;
+};
+
+export const addCommand = (parent: Command, usage: string, description: string): Command =>
+  parent
+    .command(usage)
+    .description(description)
+    .option('--data <folder>', 'where the data is kept', filledFlag, './data');
+
+export const settingsFor = ({ data }: DataFlag) => ({
+  ...readSettings(process.env),
+  dataDir: resolve(data),
+});
+
+export async function withData<Result>(
+  flags: DataFlag,
+  work: (context: Context) => Promise<Result>,
+) {
+  const context = await openContext(settingsFor(flags));
+  return work(context).finally(() => closeContext(context));
+}
+
+/** For commands that make no sense on new data, where a mistyped --data would go unnoticed. */
+export const withExistingData: typeof withData = (flags, work) => {
+  const { databaseUrl, dataDir } = settingsFor(flags);
+  if (databaseUrl || existsSync(sqliteFile(dataDir))) return withData(flags, work);
+  throw new Error(`There is no Lookbook data in ${dataDir}. Name its folder with --data.`);
+};
+
+/** Aborts when the operator asks the process to stop, so that it can tidy up first. */
+export function stopSignal(): AbortSignal {
+  const stop = new AbortController();
+  // Not `once`: under npm a Ctrl-C arrives twice, from the terminal and from npm.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => stop.abort(new Error('Stopped. Nothing was changed.')));
+  }
+  return stop.signal;
+}

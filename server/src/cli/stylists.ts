@@ -1,0 +1,79 @@
+import { priceAsTyped } from '@lookbook/core/money';
+import type { Command } from 'commander';
+import type { Context } from '../context';
+import { createInvite } from '../stylists/invites';
+import { changeTerms, listStylists, type ListedStylist } from '../stylists/terms';
+import { addCommand, withData, withExistingData, type DataFlag } from './command';
+import { readPrice, termsOptions, type TermsFlags } from './terms-flags';
+
+const HEADINGS = ['ID', 'EMAIL', 'PRICE', 'LOOKS', 'STATUS', 'NAME'];
+
+function cellsOf(stylist: ListedStylist): string[] {
+  const availability = stylist.available ? 'available' : 'unavailable';
+  return [
+    stylist.id,
+    stylist.email ?? '-',
+    `${priceAsTyped(stylist.priceCents)} ${stylist.currency}`,
+    String(stylist.looksPromised),
+    stylist.quizTakenAt ? availability : 'no quiz yet',
+    // A name is its owner's text, and must not steer the operator's terminal.
+    stylist.displayName.replace(/\p{Cc}/gu, '\uFFFD'),
+  ];
+}
+
+function printTable(stylists: ListedStylist[]): void {
+  const rows = [HEADINGS, ...stylists.map(cellsOf)];
+  const widths = HEADINGS.map((_, column) =>
+    Math.max(...rows.map(row => row[column]?.length ?? 0)),
+  );
+  for (const row of rows) {
+    console.log(
+      row
+        .map((cell, column) => cell.padEnd(widths[column] ?? 0))
+        .join('  ')
+        .trimEnd(),
+    );
+  }
+}
+
+async function findStylist({ db }: Context, emailOrId: string): Promise<ListedStylist> {
+  const wanted = emailOrId.trim().toLowerCase();
+  const stylist = (await listStylists(db)).find(({ id, email }) => [id, email].includes(wanted));
+  if (stylist) return stylist;
+  throw new Error(`No stylist has the email or id ${emailOrId}. See "lookbook stylists list".`);
+}
+
+async function invite(flags: DataFlag & TermsFlags): Promise<void> {
+  const terms = { ...readPrice(flags.price, flags.currency), looksPromised: flags.looks };
+  console.log(await withData(flags, context => createInvite(context, terms)));
+}
+
+async function setTerms(emailOrId: string, flags: DataFlag & Partial<TermsFlags>): Promise<void> {
+  const { price, currency, looks } = flags;
+  if (price === undefined && currency) throw new Error('--currency also needs --price.');
+  if (price === undefined && !looks) throw new Error('Give --price, --looks or both.');
+  await withExistingData(flags, async context => {
+    const stylist = await findStylist(context, emailOrId);
+    const newPrice = price === undefined ? {} : readPrice(price, currency ?? stylist.currency);
+    await changeTerms(context.db, stylist.id, { ...newPrice, looksPromised: looks });
+    printTable([await findStylist(context, stylist.id)]);
+  });
+}
+
+export function addStylistCommands(program: Command): void {
+  const inviteCommand = addCommand(program, 'invite', "print a stylist's single-use invite code");
+  for (const option of termsOptions()) inviteCommand.addOption(option.makeOptionMandatory());
+  inviteCommand.action(invite);
+
+  const stylists = program.command('stylists').description('list stylists, or change their terms');
+  addCommand(stylists, 'list', 'list every stylist with their price and Look count').action(
+    (flags: DataFlag) => withExistingData(flags, ({ db }) => listStylists(db).then(printTable)),
+  );
+  const setCommand = addCommand(
+    stylists,
+    'set <email-or-id>',
+    'change the price or Look count of later requests',
+  );
+  for (const option of termsOptions()) setCommand.addOption(option);
+  setCommand.action(setTerms);
+}

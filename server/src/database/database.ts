@@ -1,0 +1,24 @@
+import type { Context } from '../context';
+import type { EventBus } from '../events/bus';
+import type { Db } from './tables';
+
+export type Row = Record<string, string | number | null>;
+
+/** Every row of a table, as it was when the snapshot began. */
+export type Snapshot = (table: string) => AsyncIterable<Row> | Iterable<Row>;
+
+/** The little that SQLite and PostgreSQL do differently. Every other query is written once. */
+export interface Database {
+  db: Db;
+  /** Joins the other users of this database, and counts as one of them until the bus is closed. */
+  openEvents(log: Context['log']): Promise<EventBus>;
+  /** A transaction that no other change of the schema overlaps. */
+  changeSchema(work: (db: Db) => Promise<void>): Promise<void>;
+  /** A transaction that is refused while a server or another command uses the database. */
+  takeOver(work: (db: Db) => Promise<void>): Promise<void>;
+  /** Writers carry on meanwhile. */
+  readSnapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+}
+
+export const inUse = () =>
+  new Error('This data is in use. Stop every server and command that uses it, then try again.');

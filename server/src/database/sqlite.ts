@@ -1,0 +1,70 @@
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteDialect, type Driver } from 'kysely';
+import { localEventBus } from '../events/bus';
+import { inUse, type Database, type Row } from './database';
+import type { Tables } from './tables';
+
+/** A plain BEGIN fails beside a second process as soon as it tries to write. */
+class ImmediateSqliteDialect extends SqliteDialect {
+  override createDriver(): Driver {
+    const driver = super.createDriver();
+    driver.beginTransaction = async connection => {
+      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    };
+    return driver;
+  }
+}
+
+const WAIT_FOR_WRITER_MS = 10_000;
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'lookbook.sqlite');
+
+function connect(path: string): Sqlite.Database {
+  // SQLite gives its side files the mode of this one.
+  if (!existsSync(path)) closeSync(openSync(path, 'a', 0o600));
+  const connection = new Sqlite(path, { timeout: WAIT_FOR_WRITER_MS });
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+  return connection;
+}
+
+/** In WAL mode even an idle connection keeps a shared lock, which stands in the way of this one. */
+function lockOutOthers(connection: Sqlite.Database): void {
+  connection.prepare('select count(*) from sqlite_schema').get();
+  connection.pragma('busy_timeout = 0');
+  connection.pragma('locking_mode = EXCLUSIVE');
+  try {
+    connection.exec('begin exclusive; commit');
+  } catch (error) {
+    throw error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY' ? inUse() : error;
+  }
+}
+
+export function openSqlite(dataDir: string): Database {
+  const path = sqliteFile(dataDir);
+  const connection = connect(path);
+  const db = new Kysely<Tables>({ dialect: new ImmediateSqliteDialect({ database: connection }) });
+  return {
+    db,
+    openEvents: () => Promise.resolve(localEventBus()),
+    changeSchema: work => db.transaction().execute(work),
+    takeOver: work =>
+      db.connection().execute(sole => {
+        lockOutOthers(connection);
+        return sole.transaction().execute(work);
+      }),
+    async readSnapshot(work) {
+      const reader = new Sqlite(path, { readonly: true, timeout: WAIT_FOR_WRITER_MS });
+      try {
+        reader.exec('begin');
+        return await work(table => reader.prepare<[], Row>(`select * from "${table}"`).iterate());
+      } finally {
+        reader.close();
+      }
+    },
+  };
+}
