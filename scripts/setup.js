@@ -1,15 +1,17 @@
 // Plain JavaScript on Node's own modules: this runs before anything is installed.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+/** At its source's depth, so that the server's path to the browser build holds for both. */
+export const SERVER_BUILD = join(ROOT, 'server/dist/cli/main.js');
 export const WEB_BUILD = join(ROOT, 'mobile/dist/web');
 
 // `npm run -s` would otherwise pass its silence on to a failing install.
 const SHOW_ERRORS = '--loglevel=error';
-const NOT_WEB_SOURCE = /^(node_modules|dist|build|ios|android|test|\..*)$|\.(test\.|tsbuildinfo)/;
+const NOT_SOURCE = /^(node_modules|dist|build|ios|android|test|\..*)$|\.(test\.|tsbuildinfo)/;
 
 /** Runs a set-up step. All it prints goes to stderr, so a command's own output stays clean. */
 export function setUp(description, command, args) {
@@ -63,18 +65,26 @@ function lastChange(path) {
 const lastChangeWithin = folder =>
   Math.max(
     ...readdirSync(folder)
-      .filter(name => !NOT_WEB_SOURCE.test(name))
+      .filter(name => !NOT_SOURCE.test(name))
       .map(name => lastChange(join(folder, name))),
   );
 
-export function webBuildIsCurrent(folder) {
-  const page = statSync(join(folder, 'mobile/dist/web/index.html'), { throwIfNoEntry: false });
+function isCurrent(folder, workspace, output) {
+  const built = statSync(join(folder, workspace, output), { throwIfNoEntry: false });
   const sourcesChanged = Math.max(
-    lastChangeWithin(join(folder, 'mobile')),
+    lastChangeWithin(join(folder, workspace)),
     lastChange(join(folder, 'core/src')),
     lastChange(join(folder, 'package-lock.json')),
   );
-  return page !== undefined && page.mtimeMs >= sourcesChanged;
+  return built !== undefined && built.mtimeMs >= sourcesChanged;
+}
+
+export const webBuildIsCurrent = folder => isCurrent(folder, 'mobile', 'dist/web/index.html');
+
+export function ensureServerBuild() {
+  if (!isCurrent(ROOT, 'server', relative(join(ROOT, 'server'), SERVER_BUILD))) {
+    setUp('Building the server', process.execPath, ['scripts/package/build-server.js']);
+  }
 }
 
 export function ensureWebBuild() {
