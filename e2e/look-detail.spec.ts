@@ -114,11 +114,12 @@ test.describe('notes', () => {
     'going to the next Look': page => tap(page, 'look-next'),
   })) {
     test(`are edited in place and saved by ${how}`, async ({ page, client }) => {
-      const notes = '<b>Roll</b> the sleeves 👔\n“twice”';
-      await page.getByTestId('look-notes-field').fill(notes);
+      const added = '\n<b>Roll</b> the sleeves 👔 “twice”';
+      await expect(page.getByTestId('look-notes-field')).toBeFocused();
+      await page.keyboard.insertText(added);
       await leave(page);
       await expect(page.getByTestId('look-notes-field')).toBeHidden();
-      await expectOnServer(client, look, { notes });
+      await expectOnServer(client, look, { notes: `Old${added}` });
     });
   }
 

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   footer: { gap: space.sm, paddingVertical: space.md },
   floating: {
     position: 'absolute',
-    right: space.md,
+    right: space.sm,
     height: sizes.footer,
     justifyContent: 'center',
   },

@@ -78,7 +78,7 @@ export const sizes = {
   button: 56,
   header: 68,
   footer: 72,
-  footerItem: 64,
+  footerItem: 62,
   floatingButton: 48,
   chip: 32,
   weatherChip: 128,

@@ -1,8 +1,8 @@
 import { LIMITS } from '@lookbook/core/limits';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { AppState, StyleSheet, type LayoutChangeEvent, type TextInputProps } from 'react-native';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { Card, Section } from '../../components/Section';
@@ -55,6 +55,11 @@ function NotesField({ look }: { look: LookView }) {
   const { id, ownerId } = look;
   const typed = useNoteDrafts(drafts => drafts[id]?.text);
 
+  // Typing continues at the end of the notes; from then on the caret is the user's.
+  const end = (typed ?? look.notes).length;
+  const [caret, setCaret] = useState<TextInputProps['selection']>({ start: end, end });
+  useEffect(() => setCaret(undefined), []);
+
   useEffect(() => {
     const timer = setTimeout(() => void saveNotes({ id, ownerId }), PAUSE_MS);
     return () => clearTimeout(timer);
@@ -76,6 +81,7 @@ function NotesField({ look }: { look: LookView }) {
       placeholder={t('lookDetail.notes.placeholder')}
       multiline
       autoFocus
+      selection={caret}
       limit={LIMITS.notes}
       value={typed ?? look.notes}
       error={typed === undefined ? undefined : notesProblem(look, typed)}

@@ -13,8 +13,9 @@ import { colors, grid, radii, sizes, space } from '../../theme';
 import type { Neighbours } from './useNeighbours';
 import { usePagerGestures, type Step } from './usePagerGestures';
 
-/** The photo leaves the rest of a small screen to the details and the buttons. */
-const MAX_HEIGHT_SHARE = 0.56;
+/** On a short screen the photo leaves this much to the header, the last wear and the buttons. */
+const ROOM_FOR_THE_REST = 300;
+const MIN_HEIGHT = 200;
 
 interface Props extends Neighbours {
   look: LookView;
@@ -26,7 +27,10 @@ export function PhotoPager({ look, previous, next, index, onShow }: Props) {
   const window = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? Math.min(window.width, sizes.readable) - 2 * space.lg;
-  const height = Math.min(width / grid.tileRatio, window.height * MAX_HEIGHT_SHARE);
+  const height = Math.min(
+    width / grid.tileRatio,
+    Math.max(window.height - ROOM_FOR_THE_REST, MIN_HEIGHT),
+  );
   const [firstIndex] = useState(index);
   const page = index - firstIndex;
 
