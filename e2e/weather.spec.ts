@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { importForecasts } from '../server/src/forecast/import';
+import { fixedForecast } from '../server/src/forecast/sources';
+import type { TestServer } from '../server/test/support/server';
+import { addLooks, daysAgo, expect, expectAccessible, idsOnScreen, test } from './support';
+
+const LONDON = { latitude: 51.50735, longitude: -0.12776 };
+
+const importToday = (server: TestServer, tempMax: number, conditions: string) => {
+  const forecast = { date: daysAgo(0), lat: 51.5, lon: -0.1, tempMax, tempMin: 2, conditions };
+  return importForecasts(server.context, JSON.stringify([forecast]));
+};
+
+const checkedWeather = (page: Page) =>
+  page
+    .getByRole('group', { name: 'Weather' })
+    .getByTestId(/^filter-chip-/)
+    .and(page.getByRole('checkbox', { checked: true }));
+
+test.describe('with location granted', () => {
+  test.use({ geolocation: LONDON, permissions: ['geolocation'] });
+
+  test('acceptance check 7: a forecast maximum of 9 °C selects "cool"', async ({
+    page,
+    server,
+    client,
+    openAs,
+  }) => {
+    await importToday(server, 9, 'Cloudy');
+    const [, cool] = await addLooks(client, [{ tags: ['hot'] }, { tags: ['cool'] }]);
+    const asked = page.waitForRequest(/\/forecast/);
+    await openAs(client);
+    expect(new URL((await asked).url()).search).toBe(`?lat=51.5&lon=-0.1&date=${daysAgo(0)}`);
+
+    await page.getByTestId('filter-chip-hot').click();
+    await page.getByRole('checkbox', { name: "Today's weather, 9 °C" }).click();
+    await expect(checkedWeather(page)).toHaveText([/Cool/]);
+    await expect.poll(() => idsOnScreen(page)).toEqual([cool!.id]);
+    await expectAccessible(page);
+
+    await page.getByTestId('weather-shortcut').click();
+    await expect(checkedWeather(page)).toHaveCount(0);
+  });
+
+  test('rain adds "rainy", and the band stays Celsius in US units', async ({
+    page,
+    server,
+    client,
+    openAs,
+  }) => {
+    await importToday(server, 26.5, 'Showers');
+    await addLooks(client, [{}]);
+    await client.patch('/me', { units: 'us' });
+    await openAs(client);
+    await page.getByRole('checkbox', { name: "Today's weather, 80 °F" }).click();
+    await expect(checkedWeather(page)).toHaveText([/Hot/, /Rainy/]);
+  });
+
+  test('a hint takes its place without a forecast or a connection', async ({
+    page,
+    context,
+    server,
+    client,
+    openAs,
+  }) => {
+    await addLooks(client, [{ tags: ['cool'] }]);
+    await openAs(client);
+    const hint = page.getByTestId('weather-hint');
+    await expect(hint).toHaveText('No forecast');
+    const tile = page.getByTestId(/^look-tile-/);
+    const place = await tile.boundingBox();
+
+    await importToday(server, 9, 'Cloudy');
+    await hint.click();
+    await expect(page.getByTestId('weather-shortcut')).toBeVisible();
+    expect(await tile.boundingBox()).toEqual(place);
+
+    await context.setOffline(true);
+    await expect(hint).toHaveText('No forecast offline');
+    await expect(page.getByTestId('weather-shortcut')).toBeHidden();
+    await page.getByTestId('filter-chip-cool').click();
+    await expect(checkedWeather(page)).toHaveText([/Cool/]);
+    await context.setOffline(false);
+    await expect(page.getByTestId('weather-shortcut')).toBeVisible();
+  });
+
+  test('the switch in Settings stops the position being read', async ({ page, client, openAs }) => {
+    await addLooks(client, [{}]);
+    await openAs(client, '/settings');
+    await expect(page.getByTestId('settings-location')).toBeChecked();
+    await page.getByTestId('settings-location').click();
+    await expect(page.getByTestId('settings-location')).not.toBeChecked();
+    await page.goto('/');
+    await expect(page.getByTestId('weather-hint')).toHaveText('Use location');
+  });
+});
+
+test.describe('before permission is given', () => {
+  test.use({ geolocation: LONDON, serverOptions: { forecasts: fixedForecast() } });
+
+  test('only a tap asks, and made-up weather is labelled', async ({
+    page,
+    context,
+    client,
+    openAs,
+  }) => {
+    await addLooks(client, [{}]);
+    await openAs(client);
+    const hint = page.getByTestId('weather-hint');
+    await expect(hint).toHaveText('Use location');
+    await context.grantPermissions(['geolocation']);
+    await hint.click();
+    await expect(page.getByTestId('weather-shortcut')).toHaveAccessibleName('Sample weather, 9 °C');
+  });
+
+  test('a refusal hides the shortcut and says how to allow it', async ({
+    page,
+    context,
+    client,
+    openAs,
+  }) => {
+    await addLooks(client, [{}]);
+    await context.grantPermissions([]);
+    await openAs(client);
+    await expect(page.getByTestId('weather-hint')).toHaveText('Location off');
+    await page.getByTestId('weather-hint').click();
+    await expect(page.getByTestId('toast')).toContainText('Allow location');
+    await expect(page.getByTestId('weather-shortcut')).toBeHidden();
+  });
+});

@@ -1,0 +1,99 @@
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { importForecasts } from '../src/forecast/import';
+import { fixedForecast } from '../src/forecast/sources';
+import { signUp, type Person } from './support/caller';
+import { startTestServer } from './support/server';
+import { useServer } from './support/use-server';
+
+const server = useServer();
+let client: Person;
+beforeAll(async () => void (client = await signUp(server)));
+
+const row = (date: string, changes = {}) => ({
+  ...{ date, lat: 51.5, lon: -0.1, tempMax: 9, tempMin: 2, conditions: 'Cloudy' },
+  ...changes,
+});
+const load = (...rows: unknown[]) => importForecasts(server.context, JSON.stringify(rows));
+const ask = (date: string, lat = 51.5, lon = -0.1, person = client) =>
+  person.get(`/forecast?lat=${lat}&lon=${lon}&date=${date}`);
+
+test('the nearest forecast within 50 km answers, for its own date only', async () => {
+  await load(row('2030-01-01'), row('2030-01-01', { lat: 51.8, tempMax: 7.5, conditions: 'Rain' }));
+  const nearest = { date: '2030-01-01', tempMax: 7.5, tempMin: 2, conditions: 'Rain' };
+  expect((await ask('2030-01-01', 51.7)).body).toEqual(nearest);
+  expect((await ask('2030-01-01', 51.6)).body.tempMax).toBe(9);
+  // 49 km and 51 km to the south, then 48 km and 55 km to the east.
+  expect((await ask('2030-01-01', 51.06)).status).toBe(200);
+  expect((await ask('2030-01-01', 51.04)).status).toBe(404);
+  expect((await ask('2030-01-01', 51.5, 0.6)).status).toBe(200);
+  expect((await ask('2030-01-01', 51.5, 0.7)).status).toBe(404);
+  expect((await ask('2030-01-02')).status).toBe(404);
+});
+
+test('a forecast reaches across the date line and the pole', async () => {
+  await load(row('2030-02-01', { lat: -16.8, lon: 179.9 }), row('2030-02-01', { lat: 89.9 }));
+  expect((await ask('2030-02-01', -16.8, -179.9)).status).toBe(200);
+  expect((await ask('2030-02-01', 89.9, 179)).status).toBe(200);
+});
+
+test('a later row for a date and place replaces the earlier, in one file or the next', async () => {
+  expect(await load(row('2030-03-01'), row('2030-03-01', { tempMax: 15 }))).toBe(1);
+  expect((await ask('2030-03-01')).body.tempMax).toBe(15);
+  await load(row('2030-03-01', { tempMax: 21, tempMin: 11, conditions: 'Sunny' }));
+  expect((await ask('2030-03-01')).body).toMatchObject({
+    tempMax: 21,
+    tempMin: 11,
+    conditions: 'Sunny',
+  });
+});
+
+test('a file may start with a byte order mark, be empty, or be large', async () => {
+  expect(
+    await importForecasts(server.context, `\uFEFF${JSON.stringify([row('2030-04-01')])}`),
+  ).toBe(1);
+  expect(await load()).toBe(0);
+  const grid = Array.from({ length: 6000 }, (_, index) => row('2030-04-02', { lon: index / 50 }));
+  expect(await load(...grid)).toBe(6000);
+  expect((await ask('2030-04-02', 51.5, 120)).status).toBe(200);
+});
+
+describe('a bad file is refused whole', () => {
+  test.each([
+    [{ date: '2030-02-30' }, 'Row 2, date: A date must exist'],
+    [{ lat: 91 }, 'Row 2, lat: A latitude must be a number from -90 to 90.'],
+    [{ lon: '12' }, 'Row 2, lon: A longitude must be a number'],
+    [{ tempMax: undefined }, 'Row 2, tempMax: A temperature in °C must be a number'],
+    [{ tempMax: 72 }, 'Row 2, tempMax: A temperature in °C must be a number from -95 to 60.'],
+    [{ tempMin: 10 }, 'Row 2, tempMin: The minimum cannot be above the maximum.'],
+    [{ conditions: null }, 'Row 2, conditions: The conditions must be text.'],
+  ])('for a row with %j', async (fault, message) => {
+    await expect(load(row('2030-05-01'), row('2030-05-02', fault))).rejects.toThrow(message);
+    expect((await ask('2030-05-01')).status).toBe(404);
+  });
+
+  test.each([
+    ['date,lat,lon', 'The file is not valid JSON'],
+    ['{}', 'The file must hold a JSON array'],
+    ['[null]', 'Row 1 must be an object'],
+  ])('when it is %s', async (text, message) => {
+    await expect(importForecasts(server.context, text)).rejects.toThrow(message);
+  });
+});
+
+test.each(['lat=&lon=0', 'lat=north&lon=0', 'lat=0&lon=181', 'lat=0'])(
+  'the position %s is refused',
+  async position => {
+    expect((await client.get(`/forecast?${position}&date=2030-01-01`)).status).toBe(400);
+  },
+);
+
+test('the stand-in says that it is a sample, and no position reaches the log', async () => {
+  let log = '';
+  const logger = { level: 'trace', stream: { write: (line: string) => void (log += line) } };
+  const demo = await startTestServer({ forecasts: fixedForecast(), logger });
+  onTestFinished(() => demo.close());
+  const { body } = await ask('2030-06-01', -48.8, -123.4, await signUp(demo));
+  expect(body).toMatchObject({ date: '2030-06-01', tempMax: 9, sample: true });
+  expect(log).toContain('/forecast');
+  expect(log).not.toMatch(/-48\.8|-123\.4/);
+});
