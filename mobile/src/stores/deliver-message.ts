@@ -1,5 +1,7 @@
 import type { Message, NewMessage } from '@lookbook/core/api/threads';
+import { UnreachableError } from '../services/api-error';
 import { postMessage } from '../services/threads-api';
+import { useReplicaState } from './replica-state';
 import { onServerEvent } from './server-events';
 import { session } from './session';
 
@@ -7,7 +9,10 @@ const ACKNOWLEDGEMENT_WAIT_MS = 5000;
 
 /** Resolves with null when the socket is down, stays silent or refuses. */
 function sendOverSocket(lookId: string, message: NewMessage): Promise<Message | null> {
-  if (!session().socket.send({ type: 'send_message', lookId, message })) {
+  const { socket } = session();
+  // A socket that has died unnoticed could deliver the message long after it showed as not sent.
+  const isOffline = useReplicaState.getState().failure instanceof UnreachableError;
+  if (isOffline || !socket.send({ type: 'send_message', lookId, message })) {
     return Promise.resolve(null);
   }
   return new Promise(resolve => {
@@ -16,7 +21,8 @@ function sendOverSocket(lookId: string, message: NewMessage): Promise<Message | 
       stopListening();
       resolve(acknowledged);
     };
-    const deadline = setTimeout(() => finish(null), ACKNOWLEDGEMENT_WAIT_MS);
+    // Silence means a dead socket, and dropping it announces `disconnected`.
+    const deadline = setTimeout(() => socket.reconnect(), ACKNOWLEDGEMENT_WAIT_MS);
     const stopListening = onServerEvent(event => {
       if (event.type === 'disconnected') finish(null);
       if (event.type === 'refused' && event.about === message.id) finish(null);
