@@ -87,7 +87,7 @@ test("acceptance check 11: the stylist's thread shows the Look and the client's 
   await expect(bubble(page, 'Which shoes')).toContainText('Sent');
 
   const row = studio.getByTestId(/^thread-row-/);
-  await expect(row).toHaveAccessibleName(/^Unread, Sample Client, Which shoes/);
+  await expect(row).toHaveAccessibleName(/^Sample Client, Which shoes.*, Unread$/);
   await expectAccessible(studio);
   await row.click();
   await expect(bubble(studio, 'Which shoes <b>go</b> with this?')).toBeVisible();
@@ -104,7 +104,7 @@ test("acceptance check 11: the stylist's thread shows the Look and the client's 
     expect.arrayContaining(['message_acknowledged', 'message_received']),
   );
   await studio.getByTestId('thread').getByTestId('header-back').click();
-  await expect(row).toHaveAccessibleName(/^Sample Client, You: The brown loafers/);
+  await expect(row).toHaveAccessibleName(/^Sample Client, You: The brown loafers, [^,]+$/);
 });
 
 test("a stylist opens a thread from a client's Look, and its mark clears once it is read", async ({

@@ -10,9 +10,10 @@ module.exports = async function startServer() {
     execArgv: ['--import', 'tsx'],
   });
   process.env.LOOKBOOK_TEST_FOLDER = folder;
-  process.env.LOOKBOOK_TEST_SERVER = await new Promise((resolve, reject) => {
+  const addresses = await new Promise((resolve, reject) => {
     server.once('message', resolve);
     server.once('exit', code => reject(new Error(`The server exited with code ${code}.`)));
   });
+  Object.assign(process.env, addresses);
   globalThis.lookbookServer = server;
 };

@@ -20,6 +20,19 @@ export async function startIdentityProvider() {
       .setProtectedHeader({ alg: 'RS256', kid: 'current' })
       .sign(key);
 
+  const proofs = {
+    apple: async (sub: string, claims = {}, nonce = 'a nonce') => ({
+      provider: 'apple',
+      identityToken: await sign({ ...APPLE, sub, nonce: hashSecret(nonce), ...claims }),
+      nonce,
+      authorizationCode: `code-of-${sub}`,
+    }),
+    google: async (sub: string, claims = {}, key?: typeof signing.privateKey) => ({
+      provider: 'google',
+      identityToken: await sign({ ...GOOGLE, sub, ...claims }, key),
+    }),
+  };
+
   /** The form of a call that only the app's own key may make. */
   async function authorised(body: unknown) {
     const form = Object.fromEntries(new URLSearchParams(body as string));
@@ -47,10 +60,17 @@ export async function startIdentityProvider() {
     state.revoked.push((await authorised(body)).token!);
     return '';
   });
+  // For a test in another process, which plays the phone's sign-in sheet.
+  app.post<{
+    Body: { provider: keyof typeof proofs; sub: string; claims?: object; nonce?: string };
+  }>('/proofs', ({ body: { provider, sub, claims, nonce } }) =>
+    provider === 'apple' ? proofs.apple(sub, claims, nonce) : proofs.google(sub, claims),
+  );
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   const privateKeyPem = await exportPKCS8(appKey.privateKey);
 
   return {
+    origin,
     state,
     /** For the server's options. */
     settings: {
@@ -61,16 +81,7 @@ export async function startIdentityProvider() {
         keysUrl: `${origin}/auth/keys`,
       },
     },
-    apple: async (sub: string, claims = {}, nonce = 'a nonce') => ({
-      provider: 'apple',
-      identityToken: await sign({ ...APPLE, sub, nonce: hashSecret(nonce), ...claims }),
-      nonce,
-      authorizationCode: `code-of-${sub}`,
-    }),
-    google: async (sub: string, claims = {}, key?: typeof signing.privateKey) => ({
-      provider: 'google',
-      identityToken: await sign({ ...GOOGLE, sub, ...claims }, key),
-    }),
+    ...proofs,
     close: () => app.close(),
   };
 }

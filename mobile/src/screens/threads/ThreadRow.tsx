@@ -45,7 +45,7 @@ export function ThreadRow({ thread, today, hasUnsent, onPress }: Props) {
         testID={`thread-row-${id}`}
         title={title}
         subtitle={subtitle}
-        name={[...marks, title, subtitle, when].filter(Boolean).join(', ')}
+        name={[title, subtitle, when, ...marks].filter(Boolean).join(', ')}
         leading={<LookThumbnail photo={photo} />}
         trailing={
           <View style={styles.marks}>
