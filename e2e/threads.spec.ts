@@ -237,6 +237,7 @@ test('a long thread opens at its end with few rows mounted, and follows new ones
   await page.getByTestId('composer-text').fill('x'.repeat(4001));
   await expect(page.getByTestId('composer-error')).toContainText('at most 4000 characters');
   await expect(page.getByTestId('composer-send')).toBeDisabled();
+  await expect(bubble(page, 'One more')).toBeInViewport();
 });
 
 test('a thread outlives its Look', async ({ page, client, stylist, subject, openAs }) => {

@@ -46,6 +46,5 @@ function config({ path }) {
 export default {
   fs,
   config,
-  ios: { presentOptionsMenu: jest.fn(async () => undefined) },
   MediaCollection: { copyToMediaStore: jest.fn(async () => 'content://media/downloads/1') },
 };

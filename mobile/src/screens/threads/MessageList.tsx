@@ -2,7 +2,7 @@ import type { Message } from '@lookbook/core/api/threads';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { readableColumn } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -41,11 +41,20 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   const viewer = useOverlay();
   const [opened, setOpened] = useState<PhotoRef>();
 
-  // One's own new message comes into view from anywhere in the thread.
-  const lastUnsentId = unsent.at(-1)?.id;
+  // One's own new message comes into view from anywhere in the thread, and so does its Retry.
+  const lastUnsent = unsent.at(-1);
   useEffect(() => {
-    if (lastUnsentId) list.current?.scrollToEnd();
-  }, [lastUnsentId]);
+    if (lastUnsent) list.current?.scrollToEnd();
+  }, [lastUnsent]);
+
+  // The keyboard and a growing draft take room from the bottom, where the latest messages are.
+  const height = useRef(0);
+  function keepBottomInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const lost = height.current - layout.height;
+    height.current = layout.height;
+    if (lost <= 0 || layout.height === 0 || !list.current) return;
+    list.current.scrollToOffset({ offset: list.current.getAbsoluteLastScrollOffset() + lost });
+  }
 
   function renderSent({ id, senderId, text, imageKey, sentAt }: Message, before: Row | undefined) {
     const date = dateOf(sentAt);
@@ -75,7 +84,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   }
 
   return (
-    <>
+    <View style={styles.list} onLayout={keepBottomInView}>
       <FlashList
         ref={list}
         testID="thread-messages"
@@ -98,8 +107,11 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
       <Sheet {...viewer.props} testID="thread-photo" title={t('threads.photo')} scroll={false}>
         {opened && <MessagePhoto photo={opened} whole />}
       </Sheet>
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingTop: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  day: { paddingTop: space.lg, paddingBottom: space.sm },
+});
