@@ -36,6 +36,8 @@ export default defineConfig(
   },
   {
     files: ['mobile/**'],
+    // The sync tests have no React, and `useServer` there is a Vitest helper.
+    ignores: ['mobile/test/sync/**'],
     plugins: { 'react-hooks': reactHooks },
     languageOptions: { globals: { ...globals.jest, __DEV__: 'readonly' } },
     rules: {
