@@ -63,11 +63,11 @@ describe('a socket', () => {
     const { server, client, device } = await connected();
     const [serverSide] = server.app.websocketServer.clients;
     device.socket.pause();
-    const nudge = { type: 'lookbook_changed', ownerId: 'x'.repeat(100_000) } as const;
-    for (let sent = 0; sent < 1000 && serverSide.readyState === serverSide.OPEN; sent++) {
+    const nudge = { type: 'lookbook_changed', ownerId: 'x'.repeat(7000) } as const;
+    for (let sent = 0; sent < 10_000 && serverSide.readyState === serverSide.OPEN; sent++) {
       await server.context.events.publish({ type: 'nudge', userIds: [client.id], nudge });
       await new Promise(setImmediate);
-      expect(serverSide.bufferedAmount).toBeLessThan(1_300_000);
+      expect(serverSide.bufferedAmount).toBeLessThan(1_100_000);
     }
     device.socket.resume();
     expect(await device.closed).toBe(DROPPED);

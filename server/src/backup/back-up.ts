@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { stat } from 'node:fs/promises';
+import { access, constants, stat } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import type { Context } from '../context';
 import type { Row, Snapshot } from '../database/database';
 import { TABLE_NAMES } from '../database/tables';
@@ -55,6 +56,7 @@ async function* entriesOf(
 }
 
 async function requireReplaceable(path: string): Promise<void> {
+  await access(dirname(path), constants.W_OK);
   const existing = await stat(path).catch(() => null);
   if (!existing || (existing.isFile() && (existing.size === 0 || (await readHeader(path))))) return;
   throw new Error(`${path} exists and is not a Lookbook backup. Name another file.`);
@@ -67,7 +69,7 @@ export async function backUp(context: Context, path: string, signal?: AbortSigna
   await asRunningBackup(context, () =>
     context.database.readSnapshot(async snapshot => {
       const entries = entriesOf(context, snapshot, report, signal);
-      // Nothing is read until the file is open, so a folder that is missing costs nothing.
+      // Reading starts once the file is open, and must have stopped before the snapshot closes.
       async function* content() {
         yield* encodeBackup(entries, context.now());
       }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { Context } from '../context';
@@ -44,7 +44,8 @@ export async function withData<Result>(
 /** For commands that make no sense on new data, where a mistyped --data would go unnoticed. */
 export const withExistingData: typeof withData = (flags, work) => {
   const { databaseUrl, dataDir } = settingsFor(flags);
-  if (databaseUrl || existsSync(sqliteFile(dataDir))) return withData(flags, work);
+  const exists = databaseUrl || statSync(sqliteFile(dataDir), { throwIfNoEntry: false });
+  if (exists) return withData(flags, work);
   throw new Error(`There is no Lookbook data in ${dataDir}. Name its folder with --data.`);
 };
 

@@ -24,6 +24,8 @@ export function explain(error: unknown): string {
       return `${path} needs a folder where there is a file.`;
     case 'EISDIR':
       return 'That is a folder. Name a file.';
+    case 'ERR_ENCODING_INVALID_ENCODED_DATA':
+      return 'That file is not UTF-8. Save it as UTF-8 and try again.';
     case 'ENOSPC':
     case 'SQLITE_FULL':
       return 'The disk is full.';

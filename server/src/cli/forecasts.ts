@@ -15,7 +15,7 @@ export function addForecastCommands(program: Command): void {
   addCommand(forecast, 'import <file>', 'store forecasts, replacing any for the same day and place')
     .addHelpText('after', FILE_HELP)
     .action(async (file: string, flags: DataFlag) => {
-      const text = await readFile(file, 'utf8');
+      const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
       const count = await withData(flags, context => importForecasts(context, text));
       console.log(`Forecasts imported: ${count}`);
     });

@@ -7,7 +7,7 @@ import type { Db, Tables } from './tables';
 /** Advisory locks. The numbers mean nothing, but every version must use the same ones. */
 const LOCKS = { schema: 0x4c4b01, inUse: 0x4c4b02 };
 const ROWS_A_FETCH = 500;
-const WAIT_FOR_CONNECTION_MS = 10_000;
+const WAIT_FOR_CONNECTION_MS = 20_000;
 
 async function* rowsOf(db: Db, table: string): AsyncIterable<Row> {
   await sql`declare reader no scroll cursor for select * from ${sql.table(table)}`.execute(db);

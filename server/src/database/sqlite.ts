@@ -21,11 +21,26 @@ const WAIT_FOR_WRITER_MS = 10_000;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'lookbook.sqlite');
 
+const isBusy = (error: unknown) =>
+  error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+
+/** When two processes switch a new file together, SQLite fails one without waiting. */
+function switchToWal(connection: Sqlite.Database): void {
+  const deadline = Date.now() + WAIT_FOR_WRITER_MS;
+  for (;;) {
+    try {
+      return void connection.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!isBusy(error) || Date.now() >= deadline) throw error;
+    }
+  }
+}
+
 function connect(path: string): Sqlite.Database {
   // SQLite gives its side files the mode of this one.
   if (!existsSync(path)) closeSync(openSync(path, 'a', 0o600));
   const connection = new Sqlite(path, { timeout: WAIT_FOR_WRITER_MS });
-  connection.pragma('journal_mode = WAL');
+  switchToWal(connection);
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
@@ -40,7 +55,7 @@ function lockOutOthers(connection: Sqlite.Database): void {
   try {
     connection.exec('begin exclusive; commit');
   } catch (error) {
-    throw error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY' ? inUse() : error;
+    throw isBusy(error) ? inUse() : error;
   }
 }
 

@@ -71,6 +71,13 @@ describe('beside a running server', () => {
 });
 
 describe('the command line', () => {
+  it.each(['latin1', 'utf16le'] as const)('does not misread forecasts in %s', async encoding => {
+    const { dataDir, run } = await newInstallation({ atScale: false });
+    const file = join(dataDir, 'forecasts.json');
+    await writeFile(file, JSON.stringify([{ ...FORECAST, conditions: 'grêle' }]), encoding);
+    expect((await run(['forecast', 'import', file])).stderr).toContain('not UTF-8');
+  });
+
   it.each([
     'serve',
     'invite',

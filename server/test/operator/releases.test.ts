@@ -1,0 +1,48 @@
+// Each folder in releases/ holds what that release made of `fillEveryTable`: a backup and a data
+// folder. Add one with each release, and never change one.
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { sqliteFile } from '../../src/database/sqlite';
+import { caller, succeeded } from '../support/caller';
+import { newInstallation } from '../support/command';
+import { AWKWARD_NOTES, FORECAST } from '../support/contents';
+
+const RELEASES = join(import.meta.dirname, 'releases');
+
+describe.each(readdirSync(RELEASES))('what release %s wrote', release => {
+  const kept = name => join(RELEASES, release, name);
+
+  async function expectWhole(server) {
+    const credentials = JSON.parse(readFileSync(kept('client.json'), 'utf8'));
+    const { token } = succeeded(await caller(server).post('/auth/sign-in', credentials));
+    const read = async path => succeeded(await caller(server, token).get(path));
+    const { looks, wears, pieces } = await read('/sync');
+    expect(looks).toMatchObject([{ notes: AWKWARD_NOTES, pieces: ['scarf'], wearCount: 1 }]);
+    expect(wears).toMatchObject([{ wornOn: '2024-02-29' }]);
+    expect(pieces).toMatchObject([{ priceCents: 2_000_000_000, currency: 'EUR' }]);
+    expect((await read('/services')).services).toMatchObject([{ status: 'in_progress' }]);
+    expect((await read('/threads')).threads).toMatchObject([{ lastMessage: { text: '007' } }]);
+    const forecast = await read(`/forecast?lat=51.5&lon=-0.1&date=${FORECAST.date}`);
+    expect(forecast.tempMax).toBe(FORECAST.tempMax);
+    for (const size of ['full', 'thumb']) {
+      const photo = await read(`/images/${looks[0].imageKey}?size=${size}`);
+      expect(await sharp(photo).metadata()).toMatchObject({ width: 60, height: 80 });
+    }
+  }
+
+  it('opens as a backup', async () => {
+    const lookbook = await newInstallation();
+    expect((await lookbook.run(['restore', kept('lookbook.backup')])).status).toBe(0);
+    await expectWhole(await lookbook.open());
+  });
+
+  it('opens as a data folder', async () => {
+    const { dataDir, open } = await newInstallation({ atScale: false });
+    cpSync(kept('images'), join(dataDir, 'images'), { recursive: true });
+    writeFileSync(sqliteFile(dataDir), gunzipSync(readFileSync(kept('lookbook.sqlite.gz'))));
+    await expectWhole(await open());
+  });
+});
