@@ -38,7 +38,7 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
   return (
     <Tappable
       testID={`client-row-${clientId}`}
-      label={[displayName, status, need, progress, activity].filter(Boolean).join('. ')}
+      label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
       onPress={() => onPress(clientId)}
       style={styles.row}
     >

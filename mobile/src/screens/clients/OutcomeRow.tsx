@@ -36,7 +36,7 @@ export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
       testID={`my-look-${look.id}`}
       title={title}
       subtitle={`${wears}\n${added}`}
-      name={[title, label, wears, added].join('. ')}
+      name={[title, wears, added, label].join('. ')}
       leading={<Thumbnail photo={look.photo} width={sizes.button} />}
       trailing={
         <View style={styles.standing}>
