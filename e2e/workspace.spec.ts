@@ -33,8 +33,8 @@ test('the brief says what a client wears, loves and leaves, and a gap leads to a
   await expect.poll(() => idsOnScreen(page, 'most-worn-')).toEqual([coat.id, jeans.id]);
   await expect(page.getByTestId('brief-loved')).toHaveText('2Loved');
   await expect(page.getByTestId('brief-lovedUnworn')).toHaveText(/^1\D/);
-  await expect(page.getByTestId('brief-said')).toContainText('Casual, Evening');
-  await expect(page.getByTestId('brief-worn')).toContainText('Work 80%, Casual 20%');
+  await expect(page.getByTestId('brief-said')).toHaveAccessibleName(/Casual, Evening/);
+  await expect(page.getByTestId('brief-worn')).toHaveAccessibleName(/Work 80%, Casual 20%/);
   await expect(page.getByTestId('brief-findings')).toContainText('Evening, but it is 0%');
   await expect(page.getByTestId('brief-pieces')).toContainText('Camel coat8×');
   await expect(page.getByTestId('brief-pieces')).toBeInViewport({ ratio: 1 });

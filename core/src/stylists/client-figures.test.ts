@@ -60,13 +60,16 @@ describe('how a stylist’s Looks fared', () => {
     expect(worn).toEqual(['slow', 'staple']);
     expect(loved).toEqual(['admired', 'staple']);
     expect(ignored).toEqual(['put away', 'day 14']);
-    expect(fared.usualDaysToFirstWear).toBe(6);
   });
 
-  test('a wear dated before the Look was added is no negative wait, and no wear claims none', () => {
-    const waitOf = fields => outcomesFor('me', [mine('one', fields)], TODAY).usualDaysToFirstWear;
-    expect(waitOf({ added: 2, worn: [5] })).toBe(0);
-    expect(waitOf({ added: 2 })).toBeNull();
+  test.each([
+    [[1, 9], null],
+    [[1, 30, 2], 2],
+    [[1, 2, 5, 30], 4],
+    [[-3, -2, 4], 0],
+  ])('first wears after %j days make the usual wait %s', (waits, usual) => {
+    const looks = waits.map(wait => mine(`${wait}`, { added: 50, worn: [50 - wait] }));
+    expect(outcomesFor('me', looks, TODAY).usualDaysToFirstWear).toBe(usual);
   });
 });
 
@@ -110,7 +113,11 @@ describe('what a client says beside what they wear', () => {
     const result = compare({ occasions: ['work', 'evening'], moods: ['confident'] }, looks);
     expect(result.overstated).toEqual({ tag: 'evening', percent: 5 });
     expect(result.unmentioned).toEqual({ tag: 'casual', percent: 35 });
-    expect(result.categories[1]).toEqual({ category: 'mood', said: ['confident'], worn: [] });
+    expect(result.said).toEqual(['work', 'evening', 'confident']);
+    expect(result.worn).toEqual([
+      { tag: 'work', percent: 60 },
+      { tag: 'casual', percent: 35 },
+    ]);
   });
 
   test('a tag that no Look has is worn least of all', () => {

@@ -6,6 +6,9 @@ import { clientHasAdopted } from './access';
 /** How long a stylist's Look may wait, neither worn nor loved, before it counts as ignored. */
 export const DAYS_UNTIL_IGNORED = 14;
 
+/** With fewer worn Looks there is no "usually" to speak of. */
+const WORN_FOR_A_HABIT = 3;
+
 export type Verdict = 'adopted' | 'fresh' | 'ignored';
 
 export interface LookOutcome<L> {
@@ -54,11 +57,12 @@ export function outcomesFor<L extends WornLook>(
     .filter(look => look.authorId === stylistId)
     .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
     .map(look => outcomeOf(look, today));
+  const waits = outcomes.flatMap(outcome => outcome.daysToFirstWear ?? []);
   return {
     all: outcomes,
     worn: outcomes.filter(({ look }) => look.wearCount > 0),
     loved: outcomes.filter(({ look }) => look.favourite),
     ignored: outcomes.filter(({ verdict }) => verdict === 'ignored'),
-    usualDaysToFirstWear: median(outcomes.flatMap(each => each.daysToFirstWear ?? [])),
+    usualDaysToFirstWear: waits.length < WORN_FOR_A_HABIT ? null : median(waits),
   };
 }

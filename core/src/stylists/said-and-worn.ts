@@ -7,7 +7,7 @@ import { statedTags } from './quiz';
 const ASKED = ['occasion', 'mood'] as const;
 const RARELY_PERCENT = 10;
 const OFTEN_PERCENT = 25;
-const WORN_SHOWN = 3;
+const WORN_SHOWN = 2;
 
 export interface WornTag {
   tag: string;
@@ -16,7 +16,10 @@ export interface WornTag {
 }
 
 export interface SaidAndWorn {
-  categories: { category: (typeof ASKED)[number]; said: readonly string[]; worn: WornTag[] }[];
+  /** The occasions and moods of their quiz answers. */
+  said: string[];
+  /** Their most worn occasions, then their most worn moods. */
+  worn: WornTag[];
   /** The least worn of the tags that they named and rarely wear. */
   overstated: WornTag | null;
   /** The most worn of the tags that they left out and often wear. */
@@ -27,7 +30,6 @@ export interface SaidAndWorn {
 export function compareSaidAndWorn(answers: QuizAnswers | null, style: RealStyle): SaidAndWorn {
   const stated = statedTags(answers ?? {});
   const categories = ASKED.map(category => ({
-    category,
     said: tagsIn(stated, category),
     worn: style.shares[category]
       .filter(share => style.enough && share.wearCount > 0)
@@ -48,7 +50,8 @@ export function compareSaidAndWorn(answers: QuizAnswers | null, style: RealStyle
     .sort((a, b) => b.percent - a.percent);
 
   return {
-    categories: categories.map(each => ({ ...each, worn: each.worn.slice(0, WORN_SHOWN) })),
+    said: categories.flatMap(each => each.said),
+    worn: categories.flatMap(each => each.worn.slice(0, WORN_SHOWN)),
     overstated,
     unmentioned,
   };

@@ -19,7 +19,7 @@ import { StylistAvatar } from '../stylist/StylistIntro';
 
 const describeFailure = (error: Error, name = '') =>
   error instanceof PhotoError
-    ? describePhotoProblem({ id: '', own: {}, problem: error.problem, name })
+    ? describePhotoProblem({ problem: error.problem, name })
     : describeError(error);
 
 export function ProfilePhoto({ profile }: { profile: StylistProfile }) {

@@ -2,8 +2,10 @@ import type { QuizAnswers } from '@lookbook/core/api/stylists';
 import { realStyle } from '@lookbook/core/insights/style';
 import { compareSaidAndWorn, type WornTag } from '@lookbook/core/stylists/said-and-worn';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Tappable } from '../../../components/Tappable';
@@ -12,10 +14,14 @@ import { useOverlay } from '../../../components/useOverlay';
 import { tagLabel } from '../../../format/looks';
 import { useAppNavigation } from '../../../navigation/types';
 import { colors, grid, radii, sizes, space } from '../../../theme';
+import { t as translate } from '../../../translations';
 import { useFigure, type Scope } from '../../insights/scope';
 import { QuizAnswerList } from '../QuizAnswerList';
 
-const inWords = ({ tag, percent }: WornTag) => ({ tag: tagLabel(tag), percent });
+const inWords = ({ tag, percent }: WornTag) => ({
+  tag: tagLabel(tag),
+  share: translate('insights.percent', { value: percent }),
+});
 
 /** The occasions and moods of the quiz, beside those that the client really wears. */
 export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAnswers | null }) {
@@ -23,13 +29,7 @@ export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAns
   const navigation = useAppNavigation();
   const allAnswers = useOverlay();
   const style = useFigure(scope, realStyle);
-  const { categories, overstated, unmentioned } = compareSaidAndWorn(answers, style);
-
-  const said = categories.map(each => each.said.map(tagLabel).join(', ')).filter(Boolean);
-  const worn = categories
-    .map(each => each.worn.map(share => t('clients.brief.share', inWords(share))).join(', '))
-    .filter(Boolean);
-  const noneWorn = t(style.enough ? 'clients.brief.untagged' : 'clients.brief.tooFewWears');
+  const { said, worn, overstated, unmentioned } = compareSaidAndWorn(answers, style);
   const findings = [
     overstated && t('clients.brief.overstated', inWords(overstated)),
     unmentioned && t('clients.brief.unmentioned', inWords(unmentioned)),
@@ -41,15 +41,27 @@ export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAns
         <Side
           testID="brief-said"
           title={t('clients.brief.said')}
-          lines={said.length > 0 ? said : [t('clients.request.noAnswers')]}
+          spoken={said.map(tagLabel)}
+          hint={t('clients.request.noAnswers')}
           onPress={allAnswers.open}
-        />
+        >
+          <View style={styles.tags}>
+            {said.map(tag => (
+              <Badge key={tag} label={tagLabel(tag)} />
+            ))}
+          </View>
+        </Side>
         <Side
           testID="brief-worn"
           title={t('clients.brief.worn')}
-          lines={worn.length > 0 ? worn : [noneWorn]}
+          spoken={worn.map(inWords).map(({ tag, share }) => `${tag} ${share}`)}
+          hint={t(style.enough ? 'clients.brief.untagged' : 'clients.brief.tooFewWears')}
           onPress={() => navigation.navigate('Insights', scope.owner)}
-        />
+        >
+          {worn.map(each => (
+            <ShareBar key={each.tag} worn={each} />
+          ))}
+        </Side>
       </View>
       {findings.length > 0 && (
         <Text testID="brief-findings" variant="small" tone="muted">
@@ -66,28 +78,42 @@ export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAns
 interface SideProps {
   testID: string;
   title: string;
-  lines: string[];
+  /** What the children show, in words. With none, the hint takes their place. */
+  spoken: string[];
+  hint: string;
   onPress: () => void;
+  children: ReactNode;
 }
 
-function Side({ testID, title, lines, onPress }: SideProps) {
+function Side({ testID, title, spoken, hint, onPress, children }: SideProps) {
+  const label = `${title}: ${spoken.join(', ') || hint}`;
   return (
-    <Tappable
-      testID={testID}
-      label={[title, ...lines].join('. ')}
-      onPress={onPress}
-      style={styles.side}
-    >
-      <View style={styles.title}>
+    <Tappable testID={testID} label={label} onPress={onPress} style={styles.side}>
+      <View style={styles.line}>
         <Text variant="heading">{title}</Text>
         <Icon glyph={ChevronRight} tone="muted" small />
       </View>
-      {lines.map(line => (
-        <Text key={line} variant="small">
-          {line}
+      {spoken.length > 0 ? (
+        children
+      ) : (
+        <Text variant="small" tone="muted">
+          {hint}
         </Text>
-      ))}
+      )}
     </Tappable>
+  );
+}
+
+function ShareBar({ worn }: { worn: WornTag }) {
+  const { tag, share } = inWords(worn);
+  return (
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${worn.percent}%` }]} />
+      <View style={[styles.line, styles.onTrack]}>
+        <Text variant="captionStrong">{tag}</Text>
+        <Text variant="caption">{share}</Text>
+      </View>
+    </View>
   );
 }
 
@@ -97,11 +123,15 @@ const styles = StyleSheet.create({
   side: {
     flex: 1,
     gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    padding: space.md,
+    paddingTop: space.sm,
     borderRadius: radii.tile,
     borderWidth: sizes.border,
     borderColor: colors.chip,
   },
-  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  track: { borderRadius: radii.full, backgroundColor: colors.surface, overflow: 'hidden' },
+  fill: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.chip },
+  onTrack: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

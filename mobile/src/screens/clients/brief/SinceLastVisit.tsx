@@ -16,6 +16,7 @@ import type { LastVisit } from './useLastVisit';
 
 const KINDS = ['worn', 'added', 'loved'] as const;
 const PLACES = 5;
+const ROW_STARTS = [0, 1, 2, 3].map(row => row * PLACES);
 
 /** What the client has done since the stylist last looked. It keeps up while the screen is open. */
 export function SinceLastVisit({ scope, lastVisit }: { scope: Scope; lastVisit: LastVisit }) {
@@ -56,12 +57,15 @@ export function SinceLastVisit({ scope, lastVisit }: { scope: Scope; lastVisit: 
       <Sheet {...sheet.props} testID="changes-sheet" title={since}>
         {groups.map(({ kind, looks, summary }) => (
           <Section key={kind} title={summary}>
-            <LookStrip
-              testIDPrefix={`changes-${kind}`}
-              items={looks.slice(0, PLACES).map(look => ({ look }))}
-              places={PLACES}
-              onPress={look => sheet.closeThen(() => scope.openLook(look))}
-            />
+            {ROW_STARTS.filter(start => start < looks.length).map(start => (
+              <LookStrip
+                key={start}
+                testIDPrefix={`changes-${kind}`}
+                items={looks.slice(start, start + PLACES).map(look => ({ look }))}
+                places={PLACES}
+                onPress={look => sheet.closeThen(() => scope.openLook(look))}
+              />
+            ))}
           </Section>
         ))}
       </Sheet>
