@@ -54,7 +54,7 @@ export function Workspace({ client, view, onChangeView }: Props) {
           icon={count > 0 ? MessageCircleMore : MessageCircle}
           tone={count > 0 ? 'danger' : 'default'}
           variant="raised"
-          onPress={() => navigation.navigate('Threads')}
+          onPress={() => navigation.navigate('ClientThreads', { ownerId })}
         />
       }
       footer={<ServiceBar client={client} />}
