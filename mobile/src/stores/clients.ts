@@ -8,9 +8,14 @@ import { sendable } from '../sync/writes';
 import { useUser } from './account';
 import { readSavedClient, readSavedClients, writeNote } from './client-notes';
 import { keepOnlyClients, openClientLookbook } from './lookbook';
-import { useOnlineData } from './queries';
+import { queryClient, useOnlineData } from './queries';
 import { useReplicaState } from './replica-state';
 import { session } from './session';
+
+/** The quiz answers are undefined while only the client's row of the list is at hand. */
+export type KnownClient = ClientSummary & Partial<Client>;
+
+const CLIENTS = ['services', 'clients'] as const;
 
 export const serviceAllows = (service: StylingService | undefined, needed: AccessLevel): boolean =>
   !!service && allows(accessLevel(service, new Date()), needed);
@@ -19,15 +24,20 @@ export const serviceAllows = (service: StylingService | undefined, needed: Acces
 const isReadable = (client: ClientSummary | null | undefined): boolean =>
   !!client && client.service.status !== 'requested';
 
+let listings = 0;
+
 async function fetchAndPruneClients(): Promise<ClientSummary[]> {
+  const listing = ++listings;
   const clients = await fetchClients();
-  await keepOnlyClients(clients.filter(isReadable).map(client => client.clientId));
+  const readableIds = clients.filter(isReadable).map(client => client.clientId);
+  // An answer that was overtaken may not know of a client who has been accepted since.
+  if (listing === listings) await keepOnlyClients(readableIds);
   return clients;
 }
 
 /** The stylist's clients. While the server cannot be asked, `saved` has those on this device. */
 export function useClients() {
-  const query = useOnlineData(['services', 'clients'], fetchAndPruneClients);
+  const query = useOnlineData(CLIENTS, fetchAndPruneClients);
   const [saved, setSaved] = useState<Client[]>();
   const failed = query.isError;
   useEffect(() => {
@@ -35,6 +45,17 @@ export function useClients() {
   }, [failed]);
   return { query, saved: query.data ? undefined : saved };
 }
+
+/** Starts reading a client's saved lookbook at the tap, while their workspace is being drawn. */
+export function prepareWorkspace(client: ClientSummary): void {
+  const status = useReplicaState.getState().lookbooks[client.clientId]?.status ?? 'ended';
+  if (status === 'ended' && isReadable(client)) void openClientLookbook(client.clientId);
+}
+
+const listedClient = (ownerId: string) =>
+  queryClient
+    .getQueryData<ClientSummary[]>(CLIENTS)
+    ?.find(client => client.clientId === ownerId && isReadable(client));
 
 /** Null stands for a 404, so that the answer also pushes the client out of the query cache. */
 async function fetchAndFollowAccess(ownerId: string): Promise<Client | null> {
@@ -75,7 +96,10 @@ export function useClient(givenOwnerId: string | undefined) {
     if (fetched && lookbookStatus === 'ready') writeNote(ownerId, 'client', fetched);
   }, [ownerId, fetched, lookbookStatus]);
 
-  const known = fetched === undefined && saved?.clientId === ownerId ? saved : fetched;
+  const noted = saved?.clientId === ownerId ? saved : undefined;
+  const listed = listedClient(ownerId);
+  const remembered: KnownClient | undefined = listed ? { ...noted, ...listed } : noted;
+  const known = fetched === undefined ? remembered : fetched;
   const hasLapsed = lookbookStatus === 'ended' && isReadable(known);
   const client = hasLapsed ? null : known;
   return {

@@ -1,4 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 
 export const serverUrl = process.env.LOOKBOOK_TEST_SERVER;
 export const PASSWORD = 'a sample password';
@@ -23,4 +25,16 @@ export async function createClient() {
   const email = newEmail();
   const details = { email, password: PASSWORD, displayName: 'Sample Client', role: 'client' };
   return { email, ...(await call(null, 'POST', '/auth/sign-up', details)) };
+}
+
+/** Invited by the operator's command, as every stylist is. A service promises one Look. */
+export async function createStylist() {
+  const command = join(__dirname, '../../../server/src/cli/main.ts');
+  const data = join(process.env.LOOKBOOK_TEST_FOLDER, 'data');
+  const terms = ['--price', '150', '--currency', 'USD', '--looks', '1'];
+  const args = ['--import', 'tsx', command, 'invite', '--data', data, ...terms];
+  const inviteCode = execFileSync(process.execPath, args, { encoding: 'utf8' }).trim();
+  const email = newEmail();
+  const details = { email, password: PASSWORD, displayName: 'Sample Stylist', role: 'stylist' };
+  return { email, ...(await call(null, 'POST', '/auth/sign-up', { ...details, inviteCode })) };
 }

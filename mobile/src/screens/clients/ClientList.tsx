@@ -16,6 +16,7 @@ import { Icon } from '../../components/Icon';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/types';
+import { prepareWorkspace } from '../../stores/clients';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
 import { ClientRow } from './ClientRow';
@@ -52,7 +53,10 @@ export function ClientList({ clients, notice }: Props) {
   const [search, setSearch] = useState('');
   const rows = useMemo(() => toRows(clients, search), [clients, search]);
   const open = useCallback(
-    (ownerId: string) => navigation.navigate('Workspace', { ownerId }),
+    (client: ClientSummary) => {
+      prepareWorkspace(client);
+      navigation.navigate('Workspace', { ownerId: client.clientId });
+    },
     [navigation],
   );
 

@@ -22,7 +22,7 @@ const BADGES: Partial<Record<ServiceStatus, BadgeVariant>> = {
 interface Props {
   client: ClientSummary;
   today: CalendarDate;
-  onPress: (clientId: string) => void;
+  onPress: (client: ClientSummary) => void;
 }
 
 export const ClientRow = memo(function ClientRow({ client, today, onPress }: Props) {
@@ -39,7 +39,7 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
     <Tappable
       testID={`client-row-${clientId}`}
       label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
-      onPress={() => onPress(clientId)}
+      onPress={() => onPress(client)}
       style={styles.row}
     >
       <Avatar name={displayName} />

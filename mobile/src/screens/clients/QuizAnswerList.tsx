@@ -8,8 +8,9 @@ import { questionWording } from '../../format/quiz';
 import { colors, sizes, space } from '../../theme';
 import { Swatches } from '../stylist/Swatches';
 
-export function QuizAnswerList({ answers }: { answers: QuizAnswers | null }) {
+export function QuizAnswerList({ answers }: { answers?: QuizAnswers | null }) {
   const { t } = useTranslation();
+  if (answers === undefined) return null;
   if (!answers) return <Text tone="muted">{t('clients.request.noAnswers')}</Text>;
   return (
     <View testID="quiz-answers">

@@ -1,4 +1,3 @@
-import type { Client } from '@lookbook/core/api/services';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -6,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Card, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { formatTerms, statusLabel } from '../../format/services';
+import type { KnownClient } from '../../stores/clients';
 import { space } from '../../theme';
 import { EndServiceButton } from '../stylist/EndServiceButton';
 import { needLabel } from './need-label';
@@ -13,7 +13,7 @@ import { QuizAnswerList } from './QuizAnswerList';
 import { StepButton } from './StepButton';
 
 /** A client who has only asked so far: their name and quiz answers are all there is to see. */
-export function RequestView({ client }: { client: Client }) {
+export function RequestView({ client }: { client: KnownClient }) {
   const { t } = useTranslation();
   const { displayName: name, service } = client;
   const answer = { serviceId: service.id, style: styles.answer };

@@ -1,4 +1,3 @@
-import type { Client } from '@lookbook/core/api/services';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,10 @@ import { IconButton } from '../../components/IconButton';
 import { readableColumn, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppNavigation } from '../../navigation/types';
+import type { KnownClient } from '../../stores/clients';
 import { useLookbook } from '../../stores/lookbook';
 import { space } from '../../theme';
+import { DraftOffers } from '../capture/DraftOffers';
 import { FirstSync } from '../lookbook/FirstSync';
 import { LookBrowser } from '../lookbook/LookBrowser';
 import { SyncLine } from '../sync/SyncLine';
@@ -21,7 +22,7 @@ export const WORKSPACE_VIEWS = ['brief', 'lookbook', 'mine'] as const;
 type WorkspaceView = (typeof WORKSPACE_VIEWS)[number];
 
 interface Props {
-  client: Client;
+  client: KnownClient;
   view: WorkspaceView;
   onChangeView: (view: WorkspaceView) => void;
 }
@@ -70,10 +71,11 @@ export function Workspace({ client, view, onChangeView }: Props) {
           value={view}
           onChange={onChangeView}
         />
+        {view === 'mine' && <DraftOffers ownerId={ownerId} most={1} />}
       </View>
       {content()}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ views: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ views: { gap: space.sm, paddingBottom: space.sm } });

@@ -1,4 +1,3 @@
-import type { Client } from '@lookbook/core/api/services';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { readableColumn } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useAppNavigation } from '../../../navigation/types';
+import type { KnownClient } from '../../../stores/clients';
 import { space } from '../../../theme';
 import { GapsCard } from '../../insights/cards/GapsCard';
 import { MostWornCard } from '../../insights/cards/MostWornCard';
@@ -28,7 +28,7 @@ const LINKS = [
 ] as const;
 
 /** What a client wears, loves and leaves unworn, at a glance. Every figure opens its Looks. */
-export function Brief({ client, lastVisit }: { client: Client; lastVisit?: LastVisit }) {
+export function Brief({ client, lastVisit }: { client: KnownClient; lastVisit?: LastVisit }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { clientId: ownerId, quizAnswers } = client;

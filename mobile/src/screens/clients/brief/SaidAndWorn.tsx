@@ -24,12 +24,12 @@ const inWords = ({ tag, percent }: WornTag) => ({
 });
 
 /** The occasions and moods of the quiz, beside those that the client really wears. */
-export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAnswers | null }) {
+export function SaidAndWorn({ scope, answers }: { scope: Scope; answers?: QuizAnswers | null }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allAnswers = useOverlay();
   const style = useFigure(scope, realStyle);
-  const { said, worn, overstated, unmentioned } = compareSaidAndWorn(answers, style);
+  const { said, worn, overstated, unmentioned } = compareSaidAndWorn(answers ?? null, style);
   const findings = [
     overstated && t('clients.brief.overstated', inWords(overstated)),
     unmentioned && t('clients.brief.unmentioned', inWords(unmentioned)),
@@ -42,7 +42,7 @@ export function SaidAndWorn({ scope, answers }: { scope: Scope; answers: QuizAns
           testID="brief-said"
           title={t('clients.brief.said')}
           spoken={said.map(tagLabel)}
-          hint={t('clients.request.noAnswers')}
+          hint={t(answers === null ? 'clients.request.noAnswers' : 'common.loading')}
           onPress={allAnswers.open}
         >
           <View style={styles.tags}>
