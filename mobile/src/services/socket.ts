@@ -6,7 +6,7 @@ const QUIET_BEFORE_PING_MS = 25_000;
 const ANSWER_TIMEOUT_MS = 10_000;
 
 /** `ready` follows every (re)connection: whatever was missed must then be fetched over HTTP. */
-export type SocketEvent = ServerEvent | { type: 'disconnected' };
+export type SocketEvent = ServerEvent | { type: 'disconnected' } | { type: 'unavailable' };
 
 /** A WebSocket that authenticates, notices a silent death, and reconnects until it is closed. */
 export class LiveSocket {
@@ -66,6 +66,7 @@ export class LiveSocket {
   private retryLater(): void {
     this.drop();
     this.after(backoffDelay(++this.failures), () => this.reconnect());
+    this.onEvent({ type: 'unavailable' });
   }
 
   private drop(): void {

@@ -27,10 +27,15 @@ export function session(): Session {
   return running.session;
 }
 
+/**
+ * A sync before `ready` would have to be repeated, as changes are announced only from then on.
+ * Where sockets cannot get through, each failed attempt stands in for a nudge.
+ */
+const SYNC_EVERYTHING_ON: SocketEvent['type'][] = ['ready', 'unavailable', 'services_changed'];
+
 function syncOn(event: SocketEvent, replica: Replica): void {
   if (event.type === 'lookbook_changed') void replica.sync([event.ownerId]);
-  // Changes may have been missed before `ready`, and a service's end also ends access.
-  if (event.type === 'ready' || event.type === 'services_changed') void replica.sync();
+  if (SYNC_EVERYTHING_ON.includes(event.type)) void replica.sync();
 }
 
 export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
@@ -44,7 +49,7 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   });
   const resume = () => {
     socket.reconnect();
-    void replica.sync();
+    if (replica.hasUrgentWork) void replica.sync();
   };
 
   let wasOnline = true;

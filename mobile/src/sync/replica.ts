@@ -86,6 +86,13 @@ export class Replica {
     return this.local.copyOf(this.options.user.id)?.progress?.epoch;
   }
 
+  /** Something waits to be sent, or a lookbook has never been fetched whole. */
+  get hasUrgentWork(): boolean {
+    const { local } = this;
+    const unfetched = local.openOwnerIds.some(id => !local.copyOf(id)?.progress?.complete);
+    return unfetched || sendable(local.queue.writes).length > 0;
+  }
+
   /** Shows a client's saved lookbook, and starts to bring it up to date. */
   async openClient(ownerId: string): Promise<void> {
     await this.clients.dropExpired();

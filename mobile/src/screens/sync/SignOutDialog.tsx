@@ -5,10 +5,13 @@ import { useAfterClose, type OverlayState } from '../../components/useOverlay';
 import { signOut } from '../../stores/account';
 import { useSyncStatus } from '../../stores/sync-status';
 import { useUnsentMessages } from '../../stores/unsent-messages';
+import { holdsWork } from '../capture/drafts/draft';
+import { useDrafts } from '../capture/drafts/useDrafts';
 
 export function SignOutDialog({ visible, onClose }: OverlayState) {
   const { t } = useTranslation();
-  const unsent = useSyncStatus().unsent + useUnsentMessages().length;
+  const drafts = useDrafts().drafts.filter(holdsWork);
+  const unsent = useSyncStatus().unsent + useUnsentMessages().length + drafts.length;
   const { closeThen, onClosed } = useAfterClose(onClose);
   const wording = unsent
     ? {
