@@ -1,5 +1,12 @@
-import { addLooks, daysAgo, expect, expectAccessible, photoFile, test } from './support';
-import { addFromLibrary, draftHolds, savedLooks, storedDrafts, tapAll } from './support/capture';
+import { addLooks, daysAgo, expect, expectAccessible, test } from './support';
+import {
+  addFromLibrary,
+  draftHolds,
+  photoFiles,
+  savedLooks,
+  storedDrafts,
+  tapAll,
+} from './support/capture';
 
 async function beginLook(page, notes = 'With the tan belt') {
   await addFromLibrary(page);
@@ -111,7 +118,7 @@ test('"I\'m wearing this today" keeps its day when the draft is saved the next m
   client,
   openAs,
 }) => {
-  await page.clock.setFixedTime(`${daysAgo(2)}T23:59:00Z`);
+  await page.clock.setSystemTime(`${daysAgo(2)}T22:00:00Z`);
   await openAs(client);
   await addFromLibrary(page);
   await tapAll(page, 'look-form-tag-evening', 'look-form-wearing');
@@ -119,7 +126,7 @@ test('"I\'m wearing this today" keeps its day when the draft is saved the next m
   await draftHolds(page, '"file"');
   await draftHolds(page, daysAgo(2));
 
-  await page.clock.setFixedTime(`${daysAgo(1)}T08:00:00Z`);
+  await page.clock.setSystemTime(`${daysAgo(1)}T08:00:00Z`);
   await page.reload();
   await expect(page.getByTestId('look-form-wearing')).toContainText('I wore this on');
   await tapAll(page, 'look-form-save');
@@ -132,7 +139,7 @@ test('an import survives a kill with its order, shared tags and adjustments', as
   openAs,
 }) => {
   await openAs(client);
-  await addFromLibrary(page, await Promise.all([0, 1, 2].map(photoFile)));
+  await addFromLibrary(page, await photoFiles(3));
   await tapAll(page, 'import-tag-travel');
   await expect(page.getByTestId('import-save')).toBeEnabled();
   await tapAll(page, 'import-photo-2', 'import-one-tag-rainy');
@@ -156,10 +163,7 @@ test('signing out takes drafts and their photos off the device', async ({
 }) => {
   await openAs(client);
   await beginLook(page);
-  await tapAll(page, 'header-back', 'header-menu', 'menu-sign-out');
-  const confirm = page.getByTestId('sign-out-confirm');
-  await expect(page.getByTestId('welcome-sign-in').or(confirm)).toBeVisible();
-  if (await confirm.isVisible()) await confirm.click();
+  await tapAll(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
   await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
   await expect.poll(() => storedDrafts(page, 'rows')).toEqual([]);
 });

@@ -9,6 +9,9 @@ export const notAPhoto = (name = 'receipt.jpg'): PhotoFile => ({
   buffer: Buffer.from('These bytes are no picture.'),
 });
 
+export const photoFiles = (count: number) =>
+  Promise.all(Array.from({ length: count }, (_, index) => photoFile(index)));
+
 export async function tapAll(page: Page, ...testIds: string[]) {
   for (const testId of testIds) await page.getByTestId(testId).click();
 }

@@ -53,9 +53,9 @@ test.each([
     phone.picker.fail(code, 'It is busy');
     await press(`add-look-${source}`);
     expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(screen.queryByTestId('draft-continue')).toBeNull();
+    expect(screen.queryByTestId('draft-continue')).not.toBeOnTheScreen();
     if (linksToSettings) await press('pick-open-settings');
-    else expect(screen.queryByTestId('pick-open-settings')).toBeNull();
+    else expect(screen.queryByTestId('pick-open-settings')).not.toBeOnTheScreen();
     expect(Linking.openSettings).toHaveBeenCalledTimes(Number(linksToSettings));
 
     phone.picker.choose(await drawPhoto());
@@ -77,25 +77,25 @@ test('a cancelled library, or a cancelled capture on Android, says nothing', asy
   await press('add-look-library');
   await waitFor(() => expect(launchImageLibrary).toHaveBeenCalled());
   await press('lookbook-add-first');
-  expect(screen.queryByTestId('pick-problem')).toBeNull();
+  expect(screen.queryByTestId('pick-problem')).not.toBeOnTheScreen();
 
   jest.replaceProperty(Platform, 'OS', 'android');
   await press('add-look-selfie');
   await waitFor(() => expect(launchCamera).toHaveBeenCalled());
   await press('lookbook-add-first');
-  expect(screen.queryByTestId('pick-problem')).toBeNull();
-  expect(screen.queryByTestId('draft-continue')).toBeNull();
+  expect(screen.queryByTestId('pick-problem')).not.toBeOnTheScreen();
+  expect(screen.queryByTestId('draft-continue')).not.toBeOnTheScreen();
 });
 
 test('the picker opens only once the sheet has gone', async () => {
   let sheetAtLaunch;
   launchCamera.mockImplementationOnce(async () => {
-    sheetAtLaunch = screen.queryByTestId('add-look-sheet');
+    sheetAtLaunch = !!screen.queryByTestId('add-look-sheet');
     return { didCancel: true };
   });
   await press('add-look-selfie');
   await screen.findByTestId('pick-problem');
-  expect(sheetAtLaunch).toBeNull();
+  expect(sheetAtLaunch).toBe(false);
 });
 
 test('a denied retake keeps the photo and what was typed', async () => {

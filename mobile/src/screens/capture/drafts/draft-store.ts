@@ -36,10 +36,10 @@ export class DraftStore {
   constructor(
     storage: KeyValueStorage,
     readonly folder: PhotoFolder,
-    wasSaved: (draft: Draft) => boolean,
+    isObsolete: (draft: Draft) => boolean,
   ) {
     this.storage = new DraftStorage(storage);
-    this.stored = this.load(wasSaved);
+    this.stored = this.load(isObsolete);
   }
 
   private get drafts(): readonly Draft[] {
@@ -59,11 +59,12 @@ export class DraftStore {
   }
 
   updateLook(lookId: string, change: (look: DraftLook, draft: Draft) => Partial<DraftLook>): void {
-    const holder = this.drafts.find(draft => draft.looks.some(look => look.id === lookId));
-    if (!holder) return;
-    this.update(holder.id, draft => ({
+    const changed = (draft: Draft) => ({
+      ...draft,
       looks: draft.looks.map(old => (old.id === lookId ? { ...old, ...change(old, draft) } : old)),
-    }));
+    });
+    const holdsLook = (draft: Draft) => draft.looks.some(look => look.id === lookId);
+    this.publish(this.drafts.map(draft => (holdsLook(draft) ? changed(draft) : draft)));
   }
 
   discard(id: string): void {
@@ -73,15 +74,16 @@ export class DraftStore {
   /** Nothing is written after this, so that signing out leaves nothing behind. */
   close(): void {
     this.closed = true;
+    for (const { picked } of looksIn(this.drafts)) if (picked) releasePhoto(picked);
   }
 
-  private async load(wasSaved: (draft: Draft) => boolean): Promise<void> {
+  private async load(isObsolete: (draft: Draft) => boolean): Promise<void> {
     let found: Draft[] = [];
     try {
       const [drafts, files] = await Promise.all([this.storage.read(), this.folder.list()]);
       found = drafts
         .map(draft => ({ ...draft, looks: draft.looks.map(afterRestart) }))
-        .filter(draft => holdsWork(draft) && !wasSaved(draft))
+        .filter(draft => holdsWork(draft) && !isObsolete(draft))
         .sort((a, b) => b.startedAt - a.startedAt);
       this.files = new Set(files);
       this.readable = true;
@@ -132,9 +134,8 @@ export class DraftStore {
       if (outcome.file && this.closed) await this.folder.remove(outcome.file).catch(() => {});
       if (outcome.file) this.files.add(outcome.file);
       const done = { ...outcome, picked: undefined };
-      // Publishing also sweeps the new file, if its photo has been replaced or removed meanwhile.
+      // If the photo has been replaced or removed meanwhile, the write that follows sweeps its file.
       this.updateLook(look.id, current => (current.picked === picked ? done : {}));
-      this.publish(this.drafts);
     }
     this.preparing = false;
   }

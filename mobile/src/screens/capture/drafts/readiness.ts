@@ -65,10 +65,15 @@ export function importObstacle(
     : t('capture.blocked.noPhotos');
   if (general) return { message: general };
 
-  const checked = usable.map(look => ({
-    look,
-    ...checkFields(fieldsOf(draft, look), target.byStylist),
-  }));
+  // This runs on every keystroke, and most photos have nothing of their own to check.
+  const ofBatch = checkFields(draft.fields, target.byStylist);
+  const checked = usable.map(look => {
+    const isAdjusted = Object.keys(look.own).length > 0;
+    return {
+      look,
+      ...(isAdjusted ? checkFields(fieldsOf(draft, look), target.byStylist) : ofBatch),
+    };
+  });
   for (const lack of ['overLimit', 'tag', 'notes'] as const) {
     const lacking = checked.filter(({ lacks }) => lacks.includes(lack));
     const [first] = lacking;

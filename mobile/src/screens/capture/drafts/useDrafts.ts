@@ -9,17 +9,23 @@ import { DraftStore } from './draft-store';
 
 let open: { space: AccountSpace; store: DraftStore } | undefined;
 
+const lookbookOf = ({ ownerId }: Draft) => useReplicaState.getState().lookbooks[ownerId];
+
 /** The app can be killed between queueing a draft's Looks and dropping the draft. */
-function wasSaved({ ownerId, looks }: Draft): boolean {
-  const lookbook = useReplicaState.getState().lookbooks[ownerId];
-  return looks.some(look => lookbook?.lookById.has(look.id));
-}
+const wasSaved = (draft: Draft) =>
+  draft.looks.some(({ id }) => lookbookOf(draft)?.lookById.has(id));
+
+/** An edit holds a copy of the client's Look, which must go when the stylist's access does. */
+const outlivedAccess = (draft: Draft) =>
+  draft.type === 'edit' && lookbookOf(draft)?.status === 'ended';
+
+const isObsolete = (draft: Draft) => wasSaved(draft) || outlivedAccess(draft);
 
 function currentStore(): DraftStore {
   const { space } = session();
   if (open?.space !== space) {
     open?.store.close();
-    open = { space, store: new DraftStore(space.drafts, space.draftPhotos, wasSaved) };
+    open = { space, store: new DraftStore(space.drafts, space.draftPhotos, isObsolete) };
   }
   return open.store;
 }
@@ -28,6 +34,11 @@ useAccount.subscribe(({ status }) => {
   if (status === 'signedIn') return;
   open?.store.close();
   open = undefined;
+});
+
+useReplicaState.subscribe(() => {
+  const outlived = open?.store.state.getState().drafts.filter(outlivedAccess) ?? [];
+  for (const { id } of outlived) open?.store.discard(id);
 });
 
 /** The signed-in account's drafts. They are read from the device at first use. */

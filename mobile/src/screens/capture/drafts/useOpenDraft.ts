@@ -68,8 +68,8 @@ export function useDraftActions(draft: Draft) {
     },
     save: async (confirmation: string) => {
       setSaving(true);
-      await attempt(saveDraft(store, draft));
-      if (store.find(draft.id)) return setSaving(false);
+      const queued = (await attempt(saveDraft(store, draft))) && !store.find(draft.id);
+      if (!queued) return setSaving(false);
       leave();
       showToast(confirmation);
     },
