@@ -1,4 +1,3 @@
-import { DAY_MS } from '@lookbook/core/dates';
 import { addLooks, book, expect, pickFiles, takeStep, test } from './support';
 import {
   addFromLibrary,
@@ -92,7 +91,7 @@ test("a stylist loses an unsaved edit of a client's Look from the device when ac
   await draftHolds(page, 'cosy');
 
   await takeStep(client, service.id, 'close');
-  server.clock.advance(31 * DAY_MS);
+  server.clock.advance({ days: 31 });
   await page.reload();
   await expect(
     page.getByTestId('look-form-gone').or(page.getByText('no longer have access to this')),
