@@ -98,6 +98,15 @@ test('the picker opens only once the sheet has gone', async () => {
   expect(sheetAtLaunch).toBe(false);
 });
 
+test('says that photos are on their way until the library has handed them over', async () => {
+  let answer;
+  launchImageLibrary.mockImplementationOnce(() => new Promise(resolve => (answer = resolve)));
+  await press('add-look-library');
+  expect(await screen.findByText('Getting your photos…')).toBeOnTheScreen();
+  await act(async () => answer({ didCancel: true }));
+  expect(screen.queryByText('Getting your photos…')).not.toBeOnTheScreen();
+});
+
 test('a denied retake keeps the photo and what was typed', async () => {
   phone.picker.choose(await drawPhoto());
   await press('add-look-library');

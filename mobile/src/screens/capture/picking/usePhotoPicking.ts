@@ -6,6 +6,7 @@ import { pickPhotos } from '../../../device/photo-picker';
 import type { PhotoSource, PickedPhoto, PickOutcome } from '../../../device/types';
 import { t } from '../../../translations';
 import { useDraftStore } from '../drafts/useDrafts';
+import { withFetchingNotice } from './fetching-notice';
 
 /** A browser opens its file input only within the tap, so there nothing may be awaited first. */
 export const PICKER_NEEDS_TAP = Platform.OS === 'web';
@@ -50,7 +51,9 @@ export function usePhotoPicking() {
     setProblem(undefined);
     // Android may end the app while the picker is in front.
     if (!PICKER_NEEDS_TAP) await store.stored;
-    const outcome = await pickPhotos({ source, limit }).finally(() => (isOpen.current = false));
+    const picking = pickPhotos({ source, limit }).finally(() => (isOpen.current = false));
+    const mayTakeLong = source === 'library' && limit > 1 && !PICKER_NEEDS_TAP;
+    const outcome = await (mayTakeLong ? withFetchingNotice(picking) : picking);
     setProblem(problemOf(outcome, source));
     if (outcome.status !== 'picked') return [];
     if (outcome.leftOut && limit > 1) {
