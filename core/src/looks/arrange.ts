@@ -14,9 +14,11 @@ export function arrangeLooks<L extends WornLook>(
   const compare = compareLooks[order];
   const placeOf = (look: L) => held.get(look.id) ?? look;
 
-  const arranged = looks.filter(look => !held.has(look.id));
+  const arranged: L[] = [];
+  const staying: L[] = [];
+  for (const look of looks) (held.has(look.id) ? staying : arranged).push(look);
   if (order !== 'leastRecentlyWorn') arranged.sort(compare);
-  for (const look of looks.filter(({ id }) => held.has(id))) {
+  for (const look of staying) {
     const place = placeOf(look);
     const next = arranged.findIndex(other => compare(place, placeOf(other)) < 0);
     arranged.splice(next < 0 ? arranged.length : next, 0, look);

@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { arrangeLooks } from './arrange';
-import {
-  activeParts,
-  FACETS,
-  filterLooks,
-  NO_FILTER,
-  withChoiceToggled,
-  withoutPart,
-  YES,
-} from './filter';
+import { FACETS, YES } from './facets';
+import { activeParts, filterLooks, NO_FILTER, withChoiceToggled, withoutPart } from './filter';
 import { compareLooks, LOOK_ORDERS } from './order';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from './tags';
 

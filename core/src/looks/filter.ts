@@ -1,14 +1,6 @@
 import type { WornLook } from '../wears/worn-look';
-import { foldName } from '../text';
+import { bitsOf, choicesOf, FACETS, FIXED_FACETS, placeOf, type Facet } from './facets';
 import { hasWords, searchWords } from './search';
-import { TAG_CATEGORIES } from './tags';
-
-/** What Looks are chosen by. Choices combine as OR within a facet and AND across facets. */
-export const FACETS = [...TAG_CATEGORIES, 'kind', 'favourite', 'byStylist'] as const;
-export type Facet = (typeof FACETS)[number];
-
-/** The only choice of the `favourite` and `byStylist` facets. */
-export const YES = 'yes';
 
 /** Custom tags are given folded. */
 export interface LookFilter extends Record<Facet, readonly string[]> {
@@ -49,26 +41,6 @@ export const withoutPart = (filter: LookFilter, part: FilterPart): LookFilter =>
   [part]: NO_FILTER[part],
 });
 
-const [IS, IS_NOT] = [[YES], []];
-const valuesByLook = new WeakMap<WornLook, Record<Facet, readonly string[]>>();
-
-function facetValues(look: WornLook) {
-  let values = valuesByLook.get(look);
-  if (!values) {
-    values = {
-      occasion: look.occasionTags,
-      weather: look.weatherTags,
-      mood: look.moodTags,
-      custom: look.customTags.map(foldName),
-      kind: [look.kind],
-      favourite: look.favourite ? IS : IS_NOT,
-      byStylist: look.authorId === look.ownerId ? IS_NOT : IS,
-    };
-    valuesByLook.set(look, values);
-  }
-  return values;
-}
-
 export interface Filtered<L> {
   /** In the order given. */
   looks: L[];
@@ -88,44 +60,65 @@ export function filterLooks<L extends WornLook>(
   all: readonly L[],
   filter: LookFilter,
 ): Filtered<L> {
-  const narrowed = FACETS.filter(facet => filter[facet].length > 0);
-  const open = FACETS.filter(facet => filter[facet].length === 0);
+  const { custom: wantedTags, archived } = filter;
   const words = searchWords(filter.search);
+  const narrowed = FIXED_FACETS.filter(facet => filter[facet].length > 0).map(facet => ({
+    facet,
+    wanted: bitsOf(facet, filter[facet]),
+    whole: bitsOf(facet),
+  }));
+  const openBits = ~narrowed.reduce((bits, { whole }) => bits | whole, 0);
 
   const looks: L[] = [];
   const keptOutOnlyBy = new Map<FilterPart, number>();
-  const tallies = Object.fromEntries(FACETS.map(facet => [facet, new Map()])) as Record<
-    Facet,
-    Map<string, number>
-  >;
+  const tallyByPlace = new Array<number>(32).fill(0);
+  const tallyByTag = new Map<string, number>();
 
   for (const look of all) {
-    const values = facetValues(look);
-    const failedFacets = narrowed.filter(
-      facet => !values[facet].some(value => filter[facet].includes(value)),
-    );
-    const failed: FilterPart[] = [...failedFacets];
-    if (look.archived !== filter.archived) failed.push('archived');
+    const { bits, custom } = choicesOf(look);
+    const failed: FilterPart[] = [];
+    let counted = openBits;
+    for (const { facet, wanted, whole } of narrowed) {
+      if (bits & wanted) continue;
+      failed.push(facet);
+      counted = whole;
+    }
+    const failedFixedFacet = failed.length > 0;
+    if (wantedTags.length > 0 && !custom.some(tag => wantedTags.includes(tag)))
+      failed.push('custom');
+    if (look.archived !== archived) failed.push('archived');
     if (failed.length < 2 && !hasWords(look, words)) failed.push('search');
     if (failed.length > 1) continue;
 
-    if (failed[0]) increment(keptOutOnlyBy, failed[0]);
+    const part = failed[0];
+    if (part) increment(keptOutOnlyBy, part);
     else looks.push(look);
-    for (const facet of failed[0] ? failedFacets : open) {
-      for (const value of values[facet]) increment(tallies[facet], value);
+    if (!part || failedFixedFacet) countBits(bits & counted, tallyByPlace);
+    if (part ? part === 'custom' : wantedTags.length === 0) {
+      for (const tag of custom) increment(tallyByTag, tag);
     }
   }
 
+  const tallyOf = (facet: Facet, choice: string) =>
+    (facet === 'custom' ? tallyByTag.get(choice) : tallyByPlace[placeOf(facet, choice)]) ?? 0;
   const countOf = (part: FilterPart) => keptOutOnlyBy.get(part) ?? 0;
   const [best] = activeParts(filter).sort((a, b) => countOf(b) - countOf(a));
   return {
     looks,
     countWith: (facet, choice) =>
-      (tallies[facet].get(choice) ?? 0) + (narrowed.includes(facet) ? looks.length : 0),
+      tallyOf(facet, choice) + (filter[facet].length > 0 ? looks.length : 0),
     archivedCount: filter.archived ? looks.length : countOf('archived'),
     bestToDrop:
       looks.length === 0 && best && countOf(best) > 0 ? { part: best, count: countOf(best) } : null,
   };
+}
+
+function countBits(bits: number, tally: number[]) {
+  for (let left = bits; left !== 0;) {
+    const place = 31 - Math.clz32(left);
+    tally[place] = (tally[place] ?? 0) + 1;
+    left ^= 1 << place;
+  }
 }
 
 function increment<Key>(counts: Map<Key, number>, key: Key) {

@@ -25,6 +25,8 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
 }
 
 const keyOf = (look: LookView) => look.id;
+/** Every tile beyond the screen is drawn again on each filter tap, so there are few of them. */
+const DRAW_AHEAD = 200;
 const STAY_AT_OFFSET = { disabled: true };
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
@@ -48,6 +50,7 @@ export function LookGrid(props: LookGridProps) {
       {...list}
       data={looks}
       numColumns={useGridColumns()}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={keyOf}
       renderItem={renderItem}
       ListHeaderComponent={header}

@@ -1,11 +1,12 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PhotoRef } from '../stores/lookbook';
 import { usePhotoUri } from '../stores/photos';
 import { colors, grid, radii } from '../theme';
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 
 interface Props {
   photo: PhotoRef;
@@ -30,7 +31,7 @@ export const Photo = memo(function Photo(props: Props) {
       style={[styles.frame, style]}
     >
       {uri === null && <Icon glyph={ImageOff} tone="muted" />}
-      {!!uri && <Layer uri={uri} fit={fit} />}
+      {!!uri && <Picture uri={uri} fit={fit} />}
       {size !== 'thumb' && <FullLayer photo={photo} size={size} fit={fit} />}
     </View>
   );
@@ -38,12 +39,8 @@ export const Photo = memo(function Photo(props: Props) {
 
 function FullLayer({ photo, size, fit }: Required<Pick<Props, 'photo' | 'size' | 'fit'>>) {
   const uri = usePhotoUri(photo, size);
-  return uri ? <Layer uri={uri} fit={fit} /> : null;
+  return uri ? <Picture uri={uri} fit={fit} /> : null;
 }
-
-const Layer = ({ uri, fit }: { uri: string; fit: Props['fit'] }) => (
-  <Image source={{ uri }} resizeMode={fit} fadeDuration={0} style={StyleSheet.absoluteFill} />
-);
 
 /** A small 3:4 photo for a row or a strip. */
 export function Thumbnail({ width, ...props }: Omit<Props, 'style' | 'size'> & { width: number }) {

@@ -1,5 +1,8 @@
 import { useEffect, useState, type ComponentType } from 'react';
 
+/** The wait for a minor part of the first screen, whose code would hold up the photos. */
+export const AFTER_FIRST_PHOTOS_MS = 700;
+
 const notYetLoaded: (() => Promise<unknown>)[] = [];
 
 /**
@@ -7,7 +10,10 @@ const notYetLoaded: (() => Promise<unknown>)[] = [];
  * Unlike `React.lazy` it never suspends: React holds a Suspense fallback for 300 ms, even when
  * the code has already arrived.
  */
-export function lazyComponent<Props extends object>(load: () => Promise<ComponentType<Props>>) {
+export function lazyComponent<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  waitMs = 0,
+) {
   let loaded: ComponentType<Props> | undefined;
   const fetchCode = async () => (loaded ??= await load());
   notYetLoaded.push(fetchCode);
@@ -20,10 +26,14 @@ export function lazyComponent<Props extends object>(load: () => Promise<Componen
 
     useEffect(() => {
       if (Component) return;
-      fetchCode().then(
-        arrived => setState({ Component: arrived }),
-        (cause: unknown) => setState({ error: cause }),
-      );
+      const show = () =>
+        fetchCode().then(
+          arrived => setState({ Component: arrived }),
+          (cause: unknown) => setState({ error: cause }),
+        );
+      if (waitMs === 0) return void show();
+      const timer = setTimeout(show, waitMs);
+      return () => clearTimeout(timer);
     }, [Component]);
 
     if (error) throw error;

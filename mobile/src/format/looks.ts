@@ -1,18 +1,21 @@
 import {
   allTags,
   BUILT_IN_TAGS,
-  type BuiltInTag,
   type LookKind,
   type LookTags,
   type TagCategory,
 } from '@lookbook/core/looks/tags';
 import { t } from '../translations';
 
-const BUILT_IN = new Set<string>(Object.values(BUILT_IN_TAGS).flat());
-const isBuiltIn = (tag: string): tag is BuiltInTag => BUILT_IN.has(tag);
+// Looked up once, since every tile names all its tags.
+const TAG_LABELS = new Map<string, string>(
+  Object.values(BUILT_IN_TAGS)
+    .flat()
+    .map(tag => [tag, t(`tags.${tag}`)]),
+);
 
 /** A built-in tag's translation, or a custom tag as it was typed. */
-export const tagLabel = (tag: string): string => (isBuiltIn(tag) ? t(`tags.${tag}`) : tag);
+export const tagLabel = (tag: string): string => TAG_LABELS.get(tag) ?? tag;
 
 export const categoryLabel = (category: TagCategory): string => t(`categories.${category}`);
 

@@ -1,7 +1,7 @@
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
 import { filterLooks, NO_FILTER, type LookFilter } from '@lookbook/core/looks/filter';
 import type { LookOrder } from '@lookbook/core/looks/order';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { useAccount } from './account';
 import { useLookbook, type LookbookView, type LookView } from './lookbook';
@@ -48,13 +48,21 @@ export const useBrowsingOf = (ownerId: string) => useBrowsing(state => state[own
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string) {
-  const { looks } = useLookbook(ownerId);
+  // Deferred, so that a wear's toast paints before the grid is worked out again.
+  const { looks, status } = useDeferredValue(useLookbook(ownerId));
   const { filter, order, releases } = useBrowsingOf(ownerId);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
   return useMemo(
-    () => ({ ownerId, filter, order, ...filterLooks(arranged, filter) }),
-    [ownerId, arranged, filter, order],
+    () => ({
+      ownerId,
+      status,
+      filter,
+      order,
+      total: arranged.length,
+      ...filterLooks(arranged, filter),
+    }),
+    [ownerId, status, arranged, filter, order],
   );
 }
 

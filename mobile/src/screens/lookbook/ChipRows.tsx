@@ -1,15 +1,16 @@
 import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { lazyComponent } from '../../components/lazy-component';
+import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../../components/lazy-component';
 import { GRID_INSET } from '../../components/LookGrid';
 import { categoryLabel } from '../../format/looks';
 import { changeFilter, type FilteredLooks } from '../../stores/filters';
-import { grid, sizes, space } from '../../theme';
+import { colors, grid, radii, sizes, space } from '../../theme';
 import { FilterChip } from './FilterChip';
 
 const WeatherShortcut = lazyComponent(
   async () => (await import('../weather/WeatherShortcut')).WeatherShortcut,
+  AFTER_FIRST_PHOTOS_MS,
 );
 
 interface Props {
@@ -46,6 +47,7 @@ const WeatherSlot = memo(function WeatherSlot(props: {
 }) {
   return (
     <View style={styles.slot}>
+      <View style={styles.outline} />{' '}
       <WeatherShortcut
         selected={props.selected}
         onSelect={weather => changeFilter(props.ownerId, filter => ({ ...filter, weather }))}
@@ -56,6 +58,13 @@ const WeatherSlot = memo(function WeatherSlot(props: {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -GRID_INSET },
-  slot: { minWidth: sizes.weatherChip },
+  slot: { minWidth: sizes.weatherChip, minHeight: sizes.target, justifyContent: 'center' },
+  outline: {
+    position: 'absolute',
+    width: '100%',
+    height: sizes.chip,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   chips: { alignItems: 'center', gap: space.xs, paddingHorizontal: grid.margin },
 });

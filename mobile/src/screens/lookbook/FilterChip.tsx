@@ -1,4 +1,5 @@
-import { withChoiceToggled, YES, type Facet } from '@lookbook/core/looks/filter';
+import { YES, type Facet } from '@lookbook/core/looks/facets';
+import { withChoiceToggled } from '@lookbook/core/looks/filter';
 import { memo } from 'react';
 import { Chip } from '../../components/Chip';
 import { formatNumber } from '../../format/numbers';

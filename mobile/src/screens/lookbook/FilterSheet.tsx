@@ -1,4 +1,5 @@
-import { activeParts, YES } from '@lookbook/core/looks/filter';
+import { YES } from '@lookbook/core/looks/facets';
+import { activeParts } from '@lookbook/core/looks/filter';
 import { namesByUse } from '@lookbook/core/looks/names';
 import { LOOK_ORDERS } from '@lookbook/core/looks/order';
 import { LOOK_KINDS } from '@lookbook/core/looks/tags';

@@ -7,7 +7,7 @@ import { LookGrid, type LookGridProps } from '../../components/LookGrid';
 import { useOverlay } from '../../components/useOverlay';
 import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
-import { useLookbook, useOwner, type LookView } from '../../stores/lookbook';
+import { useOwner, type LookView } from '../../stores/lookbook';
 import { syncNow } from '../../stores/lookbook-actions';
 import { space } from '../../theme';
 import { ChipRows } from './ChipRows';
@@ -33,7 +33,6 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
-  const { looks: all, status } = useLookbook(ownerId);
   const shown = useFilteredLooks(ownerId);
   const sheet = useOverlay();
   const [refreshing, setRefreshing] = useState(false);
@@ -56,7 +55,7 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
       message={t('lookbook.empty.clientMessage')}
     />
   );
-  const withoutLooks = status === 'loading' ? <FirstSync shape="tiles" /> : nothingYet;
+  const withoutLooks = shown.status === 'loading' ? <FirstSync shape="tiles" /> : nothingYet;
 
   return (
     <>
@@ -70,7 +69,7 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
         header={
           <View style={styles.header}>
             {header}
-            {all.length > 0 && (
+            {shown.total > 0 && (
               <>
                 <Toolbar shown={shown} onOpenSheet={sheet.open} />
                 <ChipRows shown={shown} withWeatherShortcut={isOwn} />
@@ -79,7 +78,7 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
             )}
           </View>
         }
-        empty={all.length > 0 ? <NoMatch shown={shown} /> : withoutLooks}
+        empty={shown.total > 0 ? <NoMatch shown={shown} /> : withoutLooks}
       />
       <FilterSheet {...sheet.props} shown={shown} />
     </>

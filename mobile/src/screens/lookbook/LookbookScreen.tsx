@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { lazyComponent, lazyOverlay } from '../../components/lazy-component';
+import { AFTER_FIRST_PHOTOS_MS, lazyComponent, lazyOverlay } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,7 +26,10 @@ import { useSelection } from './useSelection';
 const AddLookSheet = lazyOverlay(
   async () => (await import('../capture/AddLookSheet')).AddLookSheet,
 );
-const DraftOffers = lazyComponent(async () => (await import('../capture/DraftOffers')).DraftOffers);
+const DraftOffers = lazyComponent(
+  async () => (await import('../capture/DraftOffers')).DraftOffers,
+  AFTER_FIRST_PHOTOS_MS,
+);
 const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).SelectionBar);
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {

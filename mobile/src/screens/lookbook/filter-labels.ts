@@ -1,4 +1,5 @@
-import type { Facet, FilterPart, LookFilter } from '@lookbook/core/looks/filter';
+import type { Facet } from '@lookbook/core/looks/facets';
+import type { FilterPart, LookFilter } from '@lookbook/core/looks/filter';
 import type { LookKind, LookTags } from '@lookbook/core/looks/tags';
 import { foldName } from '@lookbook/core/text';
 import { kindLabel, tagLabel } from '../../format/looks';

@@ -1,5 +1,6 @@
 import type { StylingService } from '@lookbook/core/api/services';
-import { NO_FILTER, YES } from '@lookbook/core/looks/filter';
+import { YES } from '@lookbook/core/looks/facets';
+import { NO_FILTER } from '@lookbook/core/looks/filter';
 import { compareLooks } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

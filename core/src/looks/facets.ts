@@ -1,0 +1,61 @@
+import { foldName } from '../text';
+import type { WornLook } from '../wears/worn-look';
+import { BUILT_IN_TAGS, LOOK_KINDS, TAG_CATEGORIES } from './tags';
+
+/** What Looks are chosen by. Choices combine as OR within a facet and AND across facets. */
+export const FACETS = [...TAG_CATEGORIES, 'kind', 'favourite', 'byStylist'] as const;
+export type Facet = (typeof FACETS)[number];
+
+/** The only choice of the `favourite` and `byStylist` facets. */
+export const YES = 'yes';
+
+/** Every facet but custom tags has a fixed list of choices, and together they fit in 31 bits. */
+export type FixedFacet = Exclude<Facet, 'custom'>;
+
+const CHOICES: Record<FixedFacet, readonly string[]> = {
+  ...BUILT_IN_TAGS,
+  kind: LOOK_KINDS,
+  favourite: [YES],
+  byStylist: [YES],
+};
+
+export const FIXED_FACETS = Object.keys(CHOICES) as FixedFacet[];
+
+let placesTaken = 0;
+const FIRST_PLACE = Object.fromEntries(
+  FIXED_FACETS.map(facet => {
+    const first = placesTaken;
+    placesTaken += CHOICES[facet].length;
+    return [facet, first];
+  }),
+) as Record<FixedFacet, number>;
+
+/** Which bit stands for this choice. */
+export const placeOf = (facet: FixedFacet, choice: string): number =>
+  FIRST_PLACE[facet] + CHOICES[facet].indexOf(choice);
+
+/** These choices, or all that the facet has, as bits. */
+export function bitsOf(facet: FixedFacet, choices = CHOICES[facet]): number {
+  let bits = 0;
+  for (const choice of choices) bits |= 1 << placeOf(facet, choice);
+  return bits;
+}
+
+const known = new WeakMap<WornLook, { bits: number; custom: string[] }>();
+
+/** The choices that a Look answers to, worked out once. Custom tags come folded. */
+export function choicesOf(look: WornLook) {
+  let choices = known.get(look);
+  if (!choices) {
+    const bits =
+      bitsOf('occasion', look.occasionTags) |
+      bitsOf('weather', look.weatherTags) |
+      bitsOf('mood', look.moodTags) |
+      bitsOf('kind', [look.kind]) |
+      (look.favourite ? bitsOf('favourite') : 0) |
+      (look.authorId === look.ownerId ? 0 : bitsOf('byStylist'));
+    choices = { bits, custom: look.customTags.map(foldName) };
+    known.set(look, choices);
+  }
+  return choices;
+}

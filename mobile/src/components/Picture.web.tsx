@@ -1,0 +1,14 @@
+import type { PictureProps } from './Picture';
+
+// Without pointer events, a long press selects the tile and does not open the browser's menu.
+const FILL = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  pointerEvents: 'none',
+} as const;
+
+/** react-native-web's Image loads each photo twice and renders three times; a grid feels that. */
+export const Picture = ({ uri, fit }: PictureProps) => (
+  <img src={uri} alt="" decoding="async" style={{ ...FILL, objectFit: fit }} />
+);
