@@ -149,6 +149,13 @@ test('a long history mounts few rows, keeps its month at the top and reaches its
   await expect
     .poll(async () => (await headingTops()).some(y => Math.abs(y - top) <= 40))
     .toBe(true);
+
+  // A list that another screen covers must stay virtualised, and keep its place.
+  await page.getByTestId(`wear-row-${wears[259].id}`).click();
+  await page.getByTestId('look-last-worn').waitFor();
+  await page.goBack();
+  await expect(page.getByTestId(`wear-row-${wears[259].id}`)).toBeInViewport();
+  expect(await page.getByTestId(/^wear-row-/).count()).toBeLessThan(60);
 });
 
 test.describe('the calendar', () => {

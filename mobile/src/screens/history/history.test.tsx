@@ -14,6 +14,7 @@ const daysOnServer = async ({ token }) =>
 async function clientWhoWore(...days) {
   const client = await createClient();
   const { token } = client;
+  // The global FormData is the phone's, which Node's fetch cannot send.
   const form = await new Response('file=', {
     headers: { 'content-type': 'application/x-www-form-urlencoded' },
   }).formData();
