@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Look } from '@lookbook/core/api/looks';
 import type { CalendarDate } from '@lookbook/core/dates';
 import { succeeded, type Person } from '../server/test/support/caller';
 import type { TestServer } from '../server/test/support/server';
@@ -20,18 +21,18 @@ export async function onDay<Result>(
   return work().finally(() => clock.advance({ ms: -ms }));
 }
 
-/** Adds an outfit with its picture, and answers with the Look's id. */
-export async function addOutfit(author: Person, outfit: Outfit, fields = {}): Promise<string> {
+export async function addOutfit(author: Person, outfit: Outfit, fields = {}): Promise<Look> {
   const { imageKey } = succeeded(await author.upload(await photoOf(outfit)));
   const look = { id: randomUUID(), imageKey, kind: 'flatlay', ...outfit, ...fields };
-  return succeeded(await author.post('/looks', look)).id;
+  return succeeded(await author.post('/looks', look));
 }
 
 export async function seedLookbook(server: SampleServer, client: Person, looks: SampleLook[]) {
   const added = await Promise.all(
     looks.map(async ({ outfit, favourite, archived, addedOn, wornOn }, index) => {
       const createdAt = new Date(Date.parse(`${addedOn}T07:00:00Z`) + index * 1000).toISOString();
-      return { id: await addOutfit(client, outfit, { favourite, archived, createdAt }), wornOn };
+      const { id } = await addOutfit(client, outfit, { favourite, archived, createdAt });
+      return { id, wornOn };
     }),
   );
 

@@ -70,12 +70,11 @@ export async function seedService(
   const service = await onDay(server, dayBefore(server, daysAgo), () =>
     book(client, stylist, ends ? 'in_progress' : status),
   );
-  const lookIds = [];
+  const lookIds: string[] = [];
   for (const outfit of STYLIST_OUTFITS.slice(0, ends ? service.looksPromised : looks)) {
     const day = dayBefore(server, daysAgo - 1 - lookIds.length);
-    lookIds.push(
-      await onDay(server, day, () => addOutfit(stylist, outfit, { ownerId: client.id })),
-    );
+    const look = await onDay(server, day, () => addOutfit(stylist, outfit, { ownerId: client.id }));
+    lookIds.push(look.id);
   }
   await onDay(server, dayBefore(server, daysAgo - 1 - lookIds.length), async () => {
     if (ends) await takeStep(stylist, service.id, 'deliver');

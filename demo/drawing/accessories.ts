@@ -1,8 +1,6 @@
 import { button, cloth, strap, type Cloth } from './cloth';
-import { GOLD } from './colour';
+import { GOLD, TAN } from './colour';
 import { bothSides, dot, line, oval, repeat, shape, symmetric, type Svg } from './svg';
-
-const TAN = '#9a6238';
 
 export const tote = (leather: Cloth): Svg =>
   strap('M-34 84C-36 -4 42 -4 40 84', leather.colour, 6) +

@@ -1,8 +1,7 @@
 import { button, cloth, type Cloth } from './cloth';
-import { GOLD } from './colour';
+import { COPPER_THREAD, GOLD, TAN } from './colour';
 import { bothSides, line, repeat, symmetric, type Svg } from './svg';
 
-const COPPER_THREAD = '#d2a263';
 const WAISTBAND = symmetric('M0 6Q42 6 78 0L81 22Q42 29 0 29');
 const HIP_FOLDS = 'M-10 150Q-40 136 -72 144M10 152Q42 142 70 152';
 
@@ -59,7 +58,7 @@ export const shorts = (fabric: Cloth): Svg =>
   }) +
   bothSides(fabric.layer('M12 224L121 206L125 230L16 248Z')) +
   waistband(fabric) +
-  belt('#9a6238') +
+  belt(TAN) +
   beltLoops(fabric);
 
 /** Folds that fan out from a waist at `top` to a hem at `bottom`. */

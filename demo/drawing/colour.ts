@@ -1,4 +1,6 @@
 export const GOLD = '#c9a45c';
+export const TAN = '#9a6238';
+export const COPPER_THREAD = '#d2a263';
 
 const channels = (hex: string) => [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16));
 

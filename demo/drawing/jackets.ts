@@ -1,11 +1,10 @@
 import { button, cloth, type Cloth } from './cloth';
 import { longSleeves } from './sleeves';
-import { darker, GOLD } from './colour';
+import { darker, COPPER_THREAD, GOLD } from './colour';
 import { bothSides, group, line, repeat, symmetric, type Svg } from './svg';
 import { shirtCollar } from './tops';
 
 const HORN = '#4a3526';
-const COPPER_THREAD = '#d2a263';
 
 const sleeves = (fabric: Cloth) => longSleeves(fabric, outline => fabric.panel(outline));
 

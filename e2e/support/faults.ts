@@ -4,6 +4,8 @@ import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 function isOrdinaryNetworkEvent(message: ConsoleMessage): boolean {
   const text = message.text();
   if (/^WebSocket connection to .* failed|net::ERR_INTERNET_DISCONNECTED/.test(text)) return true;
+  // Going offline while the service worker is being fetched.
+  if (text === 'An unknown error occurred when fetching the script.') return true;
   const failedCall = /^Failed to load resource: (net::|.* status of 4\d\d)/;
   return failedCall.test(text) && message.location().url.includes('/api/v1/');
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Look, NewLook } from '@lookbook/core/api/looks';
 import type { WearEntry } from '@lookbook/core/api/wears';
 import { addDays, type CalendarDate } from '@lookbook/core/dates';
@@ -6,10 +5,11 @@ import { tagsFromNames } from '@lookbook/core/looks/tags';
 import type { Page } from '@playwright/test';
 import { CLIENT_OUTFITS, type Outfit } from '../../demo/outfits';
 import { photoOf } from '../../demo/photos';
-import { succeeded, type Person } from '../../server/test/support/caller';
+import { addOutfit } from '../../demo/seed-lookbook';
+import type { Person } from '../../server/test/support/caller';
 
 const OUTFITS = CLIENT_OUTFITS.staple;
-const photoNumber = (index: number) => photoOf(OUTFITS[index % OUTFITS.length] as Outfit);
+const outfitNumber = (index: number) => OUTFITS[index % OUTFITS.length] as Outfit;
 
 /** The test browser's calendar is in UTC. */
 export const daysAgo = (days: number): CalendarDate =>
@@ -25,15 +25,8 @@ interface LookPlan extends Partial<NewLook> {
 export async function addLooks(author: Person, plans: LookPlan[]) {
   const looks: (Look & { wears: WearEntry[] })[] = [];
   for (const { tags = ['work'], wornOn = [], ...fields } of plans) {
-    const { imageKey } = succeeded(await author.upload(await photoNumber(looks.length)));
-    const draft = {
-      id: randomUUID(),
-      imageKey,
-      kind: 'flatlay',
-      ...tagsFromNames(tags),
-      ...fields,
-    };
-    const look: Look = succeeded(await author.post('/looks', draft));
+    const content = { pieces: [], notes: '', ...tagsFromNames(tags), ...fields };
+    const look = await addOutfit(author, outfitNumber(looks.length), content);
     const wears: WearEntry[] = [];
     for (const day of wornOn) wears.push(await author.logWear(look.id, day));
     looks.push({ ...look, wears });
@@ -50,7 +43,7 @@ export interface PhotoFile {
 export const photoFile = async (index = 0): Promise<PhotoFile> => ({
   name: `look-${index}.jpg`,
   mimeType: 'image/jpeg',
-  buffer: await photoNumber(index),
+  buffer: await photoOf(outfitNumber(index)),
 });
 
 /** Taps the control that opens the system's picker, and picks these files in it. */
