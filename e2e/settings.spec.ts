@@ -57,6 +57,7 @@ test('without a connection each change says so, and nothing is changed or lost',
   await openAs(client, '/settings');
   await page.getByTestId('settings-name').click();
   await page.getByTestId('name-dialog-name').fill('Sample Name');
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
   await page.getByTestId('name-dialog-confirm').click();
   await expect(page.getByTestId('name-dialog-error')).toContainText("can't be reached");

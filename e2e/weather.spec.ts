@@ -75,6 +75,7 @@ test.describe('with location granted', () => {
     await expect(page.getByTestId('weather-shortcut')).toBeVisible();
     expect(await tile.boundingBox()).toEqual(place);
 
+    await page.evaluate(() => navigator.serviceWorker.ready);
     await context.setOffline(true);
     await expect(hint).toHaveText('No forecast offline');
     await expect(page.getByTestId('weather-shortcut')).toBeHidden();
