@@ -274,3 +274,19 @@ test('a closed service leaves its thread read-only, and the next stylist starts 
   await write(page, 'A second opinion?');
   await expect(page.getByTestId(/^message-/)).toHaveText([/A second opinion\?Sent/]);
 });
+
+test('an open thread empties when its client deletes their account', async ({
+  page,
+  client,
+  stylist,
+  subject,
+  openAs,
+}) => {
+  await say(client, subject.lookId, 'A private remark');
+  await openAs(stylist, '/threads');
+  await page.getByTestId(/^thread-row-/).click();
+  await expect(bubble(page, 'A private remark')).toBeVisible();
+  await client.delete('/me');
+  await expect(page.getByTestId('thread-read-only')).toContainText('This service has closed');
+  await expect(page.getByTestId(/^(message-|thread-look)/)).toHaveCount(0);
+});

@@ -34,15 +34,19 @@ export function useDiscussion(params: Params) {
     each => each.stylistId === user.linkedStylistId,
   )?.stylist;
 
+  // A stylist's access ends with the service's last days, or when the client deletes their account.
+  const isOutOfReach =
+    lookbook.status === 'ended' || (!!params.threadId && !!threads.data && !thread);
+
   function whyReadOnly(): ReadOnlyReason | undefined {
     if (thread) return thread.readOnly ? (thread.lookImageKey ? 'closed' : 'removed') : undefined;
-    if (lookbook.status === 'ended') return 'closed';
+    if (isOutOfReach) return 'closed';
     if (user.role === 'client' && !user.linkedStylistId) return 'noService';
     if (client && !serviceAllows(client.service, 'discuss')) return 'closed';
     return photo === null ? 'removed' : undefined;
   }
 
-  const isKnown = threads.data !== undefined && lookbook.status !== 'loading';
+  const isKnown = threads.data !== undefined && lookbook.status === 'ready' && !isOutOfReach;
   /** Null once the Look is removed; undefined until that is known. */
   const photo = thread ? lookPhotoOf(thread) : (look?.photo ?? (isKnown ? null : undefined));
   const partnerName = thread ? thread.partnerName : (client ?? stylist)?.displayName;
