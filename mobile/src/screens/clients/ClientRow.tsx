@@ -36,14 +36,17 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
   });
 
   return (
-    <Tappable
-      testID={`client-row-${clientId}`}
-      label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
-      onPress={() => onPress(client)}
-      style={styles.row}
-    >
-      <Avatar name={displayName} />
-      <View style={styles.texts}>
+    <View style={styles.row}>
+      {/* Beneath the control, so that its initial is no part of the label that people can speak. */}
+      <View style={styles.avatar}>
+        <Avatar name={displayName} />
+      </View>
+      <Tappable
+        testID={`client-row-${clientId}`}
+        label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
+        onPress={() => onPress(client)}
+        style={styles.texts}
+      >
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.grow}>
             {displayName}
@@ -68,20 +71,18 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
             {progress}
           </Text>
         </View>
-      </View>
-    </Tappable>
+      </Tappable>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingVertical: space.md,
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.divider,
   },
-  texts: { flex: 1, gap: space.xxs },
+  avatar: { position: 'absolute', top: space.md },
+  texts: { gap: space.xxs, paddingVertical: space.md, paddingLeft: sizes.avatar + space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
   bar: { paddingVertical: space.xs },

@@ -71,7 +71,7 @@ export function Workspace({ client, view, onChangeView }: Props) {
           value={view}
           onChange={onChangeView}
         />
-        {view === 'mine' && <DraftOffers ownerId={ownerId} most={1} />}
+        <DraftOffers ownerId={ownerId} most={1} />
       </View>
       {content()}
     </Screen>
