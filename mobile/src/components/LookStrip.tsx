@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   place: { paddingHorizontal: grid.gap / 2 },
   tile: { aspectRatio: grid.tileRatio, justifyContent: 'flex-end', paddingBottom: space.xs },
   photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
-  badge: { alignSelf: 'center' },
+  badge: { alignSelf: 'center', paddingHorizontal: space.sm - space.xxs },
 });
