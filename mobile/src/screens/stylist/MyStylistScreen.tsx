@@ -1,21 +1,41 @@
 import { isActive } from '@lookbook/core/stylists/service-steps';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { OnlineData } from '../../components/OnlineData';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/types';
 import { useMatches, useServices } from '../../stores/styling';
 import { CurrentService } from './CurrentService';
 import { EarlierServices } from './EarlierServices';
 import { Invitation } from './Invitation';
 
-export function MyStylistScreen() {
+export function MyStylistScreen({ navigation }: ScreenProps<'MyStylist'>) {
   const { t } = useTranslation();
   const query = useServices();
   const matches = useMatches();
+  const mayHaveThreads = query.data?.some(
+    ({ status }) => status !== 'requested' && status !== 'declined',
+  );
 
   return (
-    <Screen testID="my-stylist" title={t('stylist.title')}>
+    <Screen
+      testID="my-stylist"
+      title={t('stylist.title')}
+      right={
+        mayHaveThreads && (
+          <IconButton
+            testID="my-stylist-threads"
+            label={t('stylist.service.threads')}
+            icon={MessageCircle}
+            variant="raised"
+            onPress={() => navigation.navigate('Threads')}
+          />
+        )
+      }
+    >
       <OnlineData query={query}>
         {services => {
           const [latest] = services;
