@@ -44,13 +44,15 @@ export const clearFilter = (ownerId: string) => update(ownerId, { filter: NO_FIL
 
 export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId, { order });
 
-export const useBrowsingOf = (ownerId: string) => useBrowsing(state => state[ownerId] ?? UNTOUCHED);
+/** Null while it is not needed, so that a tap on a chip does not render the caller. */
+export const useFilter = (ownerId: string, needed: boolean) =>
+  useBrowsing(state => (needed ? (state[ownerId] ?? UNTOUCHED).filter : null));
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string) {
   // Deferred, so that a wear's toast paints before the grid is worked out again.
   const { looks, status } = useDeferredValue(useLookbook(ownerId));
-  const { filter, order, releases } = useBrowsingOf(ownerId);
+  const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
   return useMemo(

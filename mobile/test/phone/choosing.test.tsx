@@ -7,9 +7,13 @@ import { press, renderApp, type } from '../support/render-app';
 import { call, createClient, serverUrl } from '../support/server';
 
 async function addLook({ token }, fields) {
-  const body = new FormData();
-  body.append('file', new Blob([await drawPhoto()]), 'look.jpg');
-  const headers = { authorization: `Bearer ${token}` };
+  // The global FormData is React Native's here, which Node's fetch cannot send.
+  const part = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+  const body = Buffer.concat([Buffer.from(part), await drawPhoto(), Buffer.from('\r\n--edge--')]);
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+  };
   const upload = await fetch(`${serverUrl}/api/v1/images`, { method: 'POST', headers, body });
   const { imageKey } = await upload.json();
   return call(token, 'POST', '/looks', { id: randomUUID(), imageKey, kind: 'selfie', ...fields });

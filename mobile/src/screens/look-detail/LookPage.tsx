@@ -60,6 +60,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   }, [writing, notesTop]);
 
   const edit = () => navigation.navigate('LookForm', { lookId: look.id, ...owner });
+  const discuss = () => navigation.navigate('Thread', { lookId: look.id, ...owner });
   const footer = () => {
     if (writing) {
       const finish = async () => (await saveNotes(look)) && show(look.id);
@@ -67,13 +68,36 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
     }
     if (rights.own) {
       return (
-        <WearPanel key={look.id} look={look} today={today} onAddNote={addNote} onEdit={edit} />
+        <WearPanel
+          key={look.id}
+          look={look}
+          today={today}
+          onAddNote={addNote}
+          onEdit={edit}
+          onDiscuss={rights.discuss ? discuss : undefined}
+        />
       );
     }
+    if (!rights.discuss) return null;
     return (
-      rights.edit && (
-        <Button testID="look-edit" label={t('common.edit')} icon={SquarePen} onPress={edit} />
-      )
+      <>
+        <Button
+          testID="look-discuss"
+          label={t('lookDetail.discussWithClient')}
+          icon={MessageCircle}
+          onPress={discuss}
+        />
+        {rights.edit && (
+          <Button
+            testID="look-edit"
+            label={t('common.edit')}
+            icon={SquarePen}
+            variant="text"
+            compact
+            onPress={edit}
+          />
+        )}
+      </>
     );
   };
 
@@ -121,15 +145,6 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
         onEdit={rights.edit ? openNotes : undefined}
         onLayout={event => setNotesTop(event.nativeEvent.layout.y)}
       />
-      {rights.discuss && (
-        <Button
-          testID="look-discuss"
-          label={t(rights.own ? 'lookDetail.discuss' : 'lookDetail.discussWithClient')}
-          icon={MessageCircle}
-          variant="outline"
-          onPress={() => navigation.navigate('Thread', { lookId: look.id, ...owner })}
-        />
-      )}
       {look.pieces.length > 0 && (
         <Section title={t('lookDetail.pieces')}>
           <ChipGroup>

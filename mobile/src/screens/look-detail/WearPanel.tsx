@@ -2,10 +2,12 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { PastDateSheet } from '../../components/PastDateSheet';
 import { useOverlay } from '../../components/useOverlay';
 import type { LookView } from '../../stores/lookbook';
@@ -17,14 +19,17 @@ interface Props {
   today: CalendarDate;
   onAddNote: () => void;
   onEdit: () => void;
+  /** Given when a stylist is linked. */
+  onDiscuss?: () => void;
 }
 
 /** The owner's pinned buttons. */
-export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
+export function WearPanel({ look, today, onAddNote, onEdit, onDiscuss }: Props) {
   const { t } = useTranslation();
   const earlier = useOverlay();
   const worn = look.wears.map(wear => wear.wornOn);
   const log = (date: CalendarDate) => void logWear(look, date, onAddNote);
+  const edit = { testID: 'look-edit', label: t('common.edit'), icon: SquarePen, onPress: onEdit };
 
   return (
     <>
@@ -43,14 +48,21 @@ export function WearPanel({ look, today, onAddNote, onEdit }: Props) {
           compact
           onPress={earlier.open}
         />
-        <Button
-          testID="look-edit"
-          label={t('common.edit')}
-          icon={SquarePen}
-          variant="text"
-          compact
-          onPress={onEdit}
-        />
+        {onDiscuss ? (
+          <>
+            <Button
+              testID="look-discuss"
+              label={t('lookDetail.discuss')}
+              icon={MessageCircle}
+              variant="text"
+              compact
+              onPress={onDiscuss}
+            />
+            <IconButton {...edit} />
+          </>
+        ) : (
+          <Button {...edit} variant="text" compact />
+        )}
       </View>
       <PastDateSheet
         {...earlier.props}

@@ -1,4 +1,4 @@
-import { filterLooks } from '@lookbook/core/looks/filter';
+import { filterLooks, type LookFilter } from '@lookbook/core/looks/filter';
 import { useFocusEffect } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -14,7 +14,7 @@ import { AFTER_FIRST_PHOTOS_MS, lazyComponent, lazyOverlay } from '../../compone
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
-import { holdInPlace, releaseHeld, useBrowsingOf } from '../../stores/filters';
+import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
 import { useLookbook, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
 import { space } from '../../theme';
@@ -36,8 +36,8 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
   const lookbook = useLookbook();
   const { ownerId } = lookbook;
-  const { filter } = useBrowsingOf(ownerId);
   const { ids: selectedIds, select, toggle, stop } = useSelection();
+  const selectionFilter = useFilter(ownerId, selectedIds !== undefined);
   const adding = useOverlay();
 
   useFocusEffect(
@@ -57,7 +57,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     [navigation],
   );
 
-  const selectingFrame = (ids: ReadonlySet<string>) => {
+  const selectingFrame = (ids: ReadonlySet<string>, filter: LookFilter) => {
     // Only what the grid shows is acted on, so a filter cannot hide a Look that then gets deleted.
     const shown = filterLooks(lookbook.looks, filter).looks;
     const chosen = shown.filter(look => ids.has(look.id));
@@ -114,7 +114,9 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     <Screen
       testID="lookbook"
       scroll={false}
-      {...(selectedIds ? selectingFrame(selectedIds) : browsingFrame())}
+      {...(selectedIds && selectionFilter
+        ? selectingFrame(selectedIds, selectionFilter)
+        : browsingFrame())}
     >
       <LookBrowser
         ownerId={ownerId}

@@ -17,14 +17,12 @@ export const TodayStrip = memo(function TodayStrip({ ownerId }: { ownerId: strin
   const { isOwn } = useOwner(ownerId);
   const { looks } = useLookbook(ownerId);
   const today = useToday();
-  const worn = useMemo(
-    () =>
-      looks.filter(
-        ({ lastWornAt, wears }) =>
-          lastWornAt && lastWornAt >= today && wears.some(wear => wear.wornOn === today),
-      ),
-    [looks, today],
-  );
+  const worn = useMemo(() => {
+    // The most recently worn come last.
+    let first = looks.length;
+    while ((looks[first - 1]?.lastWornAt ?? '') >= today) first--;
+    return looks.slice(first).filter(look => look.wears.some(wear => wear.wornOn === today));
+  }, [looks, today]);
 
   return (
     <View testID="today-strip" style={styles.strip}>
