@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.xl,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxl,
   },
   icon: {
     marginBottom: space.sm,

@@ -58,16 +58,12 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
         style={styles.tile}
       >
         <Photo photo={look.photo} style={styles.photo} />
-        {(look.favourite || !!look.authorName) && (
-          <View style={styles.marks}>
-            {!!look.authorName && <Badge label={look.authorName} />}
-            {look.favourite && (
-              <View style={styles.heart}>
-                <Icon glyph={Heart} tone="danger" small filled />
-              </View>
-            )}
+        {look.favourite && (
+          <View style={styles.heart}>
+            <Icon glyph={Heart} tone="danger" small filled />
           </View>
         )}
+        {!!look.authorName && <Badge label={look.authorName} style={styles.badge} />}
         {look.syncState !== 'saved' && <SyncBadge look={look} style={styles.badge} />}
         <Badge label={badge} variant={props.badge ? 'overPhoto' : status} style={styles.badge} />
         {selecting && (
@@ -108,15 +104,14 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
-  marks: {
+  heart: {
     position: 'absolute',
     top: space.sm,
     left: space.sm,
-    right: sizes.target,
-    alignItems: 'flex-start',
-    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.overPhoto,
   },
-  heart: { padding: space.xs, borderRadius: radii.full, backgroundColor: colors.overPhoto },
   badge: {
     alignSelf: 'center',
     paddingVertical: space.xxs,

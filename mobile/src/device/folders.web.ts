@@ -22,11 +22,6 @@ function createFolder(folderName: string): PhotoFolder {
     urls.delete(name);
   }
 
-  async function write(name: string, blob: Blob): Promise<void> {
-    await set(name, blob, store);
-    forget(name);
-  }
-
   async function openUrl(name: string): Promise<string | null> {
     try {
       const blob = await get<Blob>(name, store);
@@ -43,14 +38,18 @@ function createFolder(folderName: string): PhotoFolder {
     async keep(name, sourceUri) {
       const blob = heldBlob(sourceUri);
       if (!blob) throw new Error('The photo is no longer there.');
-      await write(name, blob);
+      // First, because an address asked for during the write already gets the new photo.
+      forget(name);
+      await set(name, blob, store);
     },
     async download(name, { url, headers }) {
       const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
       // A second copy in the HTTP cache would outlive sign-out.
       const answer = await fetch(url, { headers, signal, cache: 'no-store' });
       assertImageAnswer(answer.status, answer.headers.get('content-type'));
-      await write(name, await answer.blob());
+      await set(name, await answer.blob(), store);
+      // A name always downloads the same photo, so an address that is on show stays valid.
+      if (!(await urls.get(name))) urls.delete(name);
     },
     uri(name) {
       const url = urls.get(name) ?? openUrl(name);

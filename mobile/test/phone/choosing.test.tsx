@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { LookGrid } from '../../src/components/LookGrid';
 import { phone } from '../native/phone';
 import { drawPhoto } from '../support/photos';
 import { press, renderApp, type } from '../support/render-app';
 import { call, createClient, serverUrl } from '../support/server';
+
+// A toast can be gone before a busy machine looks for it, but it is also read out.
+const expectToast = message =>
+  waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(message),
+  );
+
+beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
 
 async function addLook({ token }, fields) {
   // The global FormData is React Native's here, which Node's fetch cannot send.
@@ -39,16 +48,16 @@ test('a chip filters the grid, and a wear is logged once', async () => {
   expect(screen.queryByTestId(`look-tile-${casual.id}`)).not.toBeOnTheScreen();
 
   await press(`look-wear-${work.id}`);
-  await screen.findByText('Logged for today');
+  await expectToast('Logged for today');
   await press(`look-wear-${work.id}`);
-  await screen.findByText('Already logged today');
+  await expectToast('Already logged today');
   await expectOnServer(work, { wearCount: 1 });
 });
 
 test('pulling to refresh lets a worn tile move to its place', async () => {
   const { work } = await openLookbook();
   await press(`look-wear-${work.id}`);
-  await screen.findByText('Logged for today');
+  await expectToast('Logged for today');
   const grid = () => screen.UNSAFE_getByType(LookGrid).props;
   expect(grid().looks[0].id).toBe(work.id);
   await act(async () => grid().onRefresh());

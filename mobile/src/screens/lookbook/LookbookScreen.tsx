@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
 import { useLookbook, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { logWear } from '../look-detail/look-actions';
 import { SyncLine } from '../sync/SyncLine';
 import { LookBrowser } from './LookBrowser';
@@ -126,17 +126,19 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         onLongPress={toggle}
         onWear={wear}
         empty={
-          <EmptyState
-            testID="lookbook-empty"
-            icon={Camera}
-            title={t('lookbook.empty.title')}
-            message={t('lookbook.empty.message')}
-            action={{
-              testID: 'lookbook-add-first',
-              label: t('lookbook.empty.action'),
-              onPress: adding.open,
-            }}
-          />
+          <View style={styles.empty}>
+            <EmptyState
+              testID="lookbook-empty"
+              icon={Camera}
+              title={t('lookbook.empty.title')}
+              message={t('lookbook.empty.message')}
+              action={{
+                testID: 'lookbook-add-first',
+                label: t('lookbook.empty.action'),
+                onPress: adding.open,
+              }}
+            />
+          </View>
         }
       />
       <AddLookSheet {...adding.props} />
@@ -144,4 +146,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   );
 }
 
-const styles = StyleSheet.create({ drafts: { margin: space.xxs, marginBottom: space.sm } });
+const styles = StyleSheet.create({
+  empty: { paddingTop: 2 * sizes.header },
+  drafts: { margin: space.xxs, marginBottom: space.sm },
+});
