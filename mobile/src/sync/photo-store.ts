@@ -67,7 +67,6 @@ export class PhotoStore {
     const missing = photos.filter(photo => !saved.has(fileName(photo))).reverse();
     const work = async () => {
       for (let photo; this.prefetching.get(ownerId) === run && (photo = missing.pop());) {
-        if (await this.folders.thumbnails.has(fileName(photo))) continue;
         // One failure ends one worker: a single bad image stops nothing, and being offline does.
         await this.download(photo, 'thumb');
       }
@@ -104,7 +103,10 @@ export class PhotoStore {
     const name = fileName(photo);
     const start = async () => {
       try {
-        await this.folderFor(size).download(name, this.request(path));
+        const folder = this.folderFor(size);
+        // It may have arrived since the caller looked.
+        if (await folder.has(name)) return;
+        await folder.download(name, this.request(path));
         if (this.closed || this.forgotten.has(photo.ownerId)) await this.removeFile(name);
       } finally {
         this.downloads.delete(path);
