@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { canvas } from '../server/test/support/photos';
 import {
+  addLooks,
   countTaps,
   daysAgo,
   expect,
@@ -168,4 +169,22 @@ test('opened by its address, it asks for photos and takes more later', async ({
   await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
   await tapAll(page, 'import-save');
   await savedLooks(client, 3);
+});
+
+test('a grid of one Look takes a whole import at once, on a slow phone too', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await addLooks(client, [{}]);
+  await openAs(client);
+  await addFromLibrary(page, await photoFiles(18));
+  await tapAll(page, 'import-tag-work');
+  await expect(page.getByTestId('import-save')).toBeEnabled();
+  // Slow enough that the first upload ends while the grid is being drawn.
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await tapAll(page, 'import-save');
+  await savedLooks(client, 19, 60_000);
+  await expect(page.getByTestId('filter-summary')).toHaveText('19 Looks');
 });

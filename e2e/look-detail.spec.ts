@@ -193,3 +193,10 @@ test('a stylist changes only their own Looks, and only while styling', async ({
   await expect.poll(offered).toEqual([]);
   await expect(page.getByTestId('look-notes')).toHaveText('Tuck it in');
 });
+
+test('a long address in the notes wraps inside the page', async ({ page, client, openAs }) => {
+  const [look] = await addLooks(client, [{ notes: `https://example.com/${'a'.repeat(120)}` }]);
+  await openAs(client, `/looks/${look.id}`);
+  const notes = await page.getByTestId('look-notes').boundingBox();
+  expect(notes.x + notes.width).toBeLessThan(page.viewportSize().width);
+});

@@ -1,4 +1,4 @@
-import { expectGrid, tap } from './lookbook-steps';
+import { expectGrid, tap, tile } from './lookbook-steps';
 import { addLooks, expect, expectAccessible, test } from './support';
 
 test('Back and reload keep the place, and a link has home beneath it', async ({
@@ -52,4 +52,31 @@ test('a screen that fails offers a way back', async ({ page, client, faults, ope
   await tap(page, 'crashed-restart');
   await page.waitForURL('/');
   await expectGrid(page, [look]);
+});
+
+test('Back and reload keep the filters, the search, the order and the scroll position', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const plans = [...Array(24).fill({ notes: 'Linen' }), {}, { tags: ['sport'], notes: 'Linen' }];
+  const [oldest] = await addLooks(client, plans);
+  await openAs(client);
+  await tap(page, 'filter-chip-work', 'lookbook-search-open');
+  await page.getByTestId('lookbook-search').fill('linen');
+  await tap(page, 'filter-summary', 'order-newest', 'filter-sheet-show');
+  await expect(page.getByTestId('filter-sheet')).toBeHidden();
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 5000);
+  await expect(tile(page, oldest)).toBeInViewport({ ratio: 1 });
+
+  await tile(page, oldest).tap();
+  await expect(page.getByTestId('look-detail')).toContainText('24 of 24');
+  await page.goBack();
+  await expect(tile(page, oldest)).toBeInViewport({ ratio: 1 });
+
+  await page.reload();
+  await expect(tile(page, oldest)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('lookbook-search')).toHaveValue('linen');
+  await expect(page.getByTestId('filter-summary')).toHaveText('24 Looks');
 });

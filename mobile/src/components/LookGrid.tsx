@@ -21,6 +21,7 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
   badgeOf?: (look: LookView) => string | undefined;
   onRefresh?: () => void;
   refreshing?: boolean;
+  onLoad?: () => void;
   ref?: Ref<FlashListRef<LookView>>;
 }
 

@@ -11,7 +11,7 @@ export function Text({ variant = 'body', tone = 'default', centered, style, ...r
   return (
     <NativeText
       {...rest}
-      style={[variants[variant], inks[tone], centered && styles.centered, style]}
+      style={[styles.text, variants[variant], inks[tone], centered && styles.centered, style]}
     />
   );
 }
@@ -20,4 +20,8 @@ const variants = StyleSheet.create(typography);
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, { color }])),
 );
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // In a browser's row, a long word would otherwise widen its text past the screen.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});

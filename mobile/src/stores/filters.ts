@@ -1,10 +1,12 @@
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
 import { filterLooks, NO_FILTER, type LookFilter } from '@lookbook/core/looks/filter';
 import type { LookOrder } from '@lookbook/core/looks/order';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { create } from 'zustand';
+import { keepForReload, takeKept } from '../device/reload';
 import { useAccount } from './account';
 import { useLookbook, type LookbookView, type LookView } from './lookbook';
+import { useValueAfterPaint } from './useValueAfterPaint';
 
 interface Browsing {
   filter: LookFilter;
@@ -15,7 +17,10 @@ interface Browsing {
 
 export const USUAL_ORDER: LookOrder = 'leastRecentlyWorn';
 const UNTOUCHED: Browsing = { filter: NO_FILTER, order: USUAL_ORDER, releases: 0 };
-const useBrowsing = create<Record<string, Browsing>>(() => ({}));
+// A reload may bring a release whose filter has other parts.
+const KEPT_AS = `browsing.${Object.keys(NO_FILTER).join()}`;
+const useBrowsing = create<Record<string, Browsing>>(() => takeKept(KEPT_AS) ?? {});
+keepForReload(KEPT_AS, useBrowsing.getState);
 const browsingOf = (ownerId: string) => useBrowsing.getState()[ownerId] ?? UNTOUCHED;
 
 /** Looks as they were before a wear from their tile. Holding moves nothing, so it renders nothing. */
@@ -50,8 +55,8 @@ export const useFilter = (ownerId: string, needed: boolean) =>
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string) {
-  // Deferred, so that a wear's toast paints before the grid is worked out again.
-  const { looks, status } = useDeferredValue(useLookbook(ownerId));
+  // A wear's toast paints before the grid is worked out again.
+  const { looks, status } = useValueAfterPaint(useLookbook(ownerId));
   const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
@@ -77,7 +82,7 @@ export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {
 }
 
 useAccount.subscribe(({ status }) => {
-  if (status === 'signedIn') return;
+  if (status !== 'signedOut') return;
   held.clear();
   useBrowsing.setState({}, true);
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
+import { useKeptScroll } from '../../components/useKeptScroll';
 import { useOverlay } from '../../components/useOverlay';
 import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
@@ -35,6 +36,7 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
   const { isOwn } = useOwner(ownerId);
   const shown = useFilteredLooks(ownerId);
   const sheet = useOverlay();
+  const scroll = useKeptScroll<LookView>(`lookbook.${ownerId}`);
   const [refreshing, setRefreshing] = useState(false);
 
   const openLook = useCallback(
@@ -61,6 +63,7 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
     <>
       <LookGrid
         {...tiles}
+        {...scroll}
         testID="lookbook-grid"
         looks={shown.looks}
         onPress={tiles.onPress ?? openLook}

@@ -120,7 +120,6 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     >
       <LookBrowser
         ownerId={ownerId}
-        header={<DraftOffers most={1} style={styles.drafts} />}
         selectedIds={selectedIds}
         onPress={selectedIds && toggle}
         onLongPress={toggle}
@@ -141,6 +140,8 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
           </View>
         }
       />
+      {/* It loads late, so it lies where its arrival moves no tile. */}
+      {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
       <AddLookSheet {...adding.props} />
     </Screen>
   );
@@ -148,5 +149,5 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
 
 const styles = StyleSheet.create({
   empty: { paddingTop: 2 * sizes.header },
-  drafts: { margin: space.xxs, marginBottom: space.sm },
+  drafts: { marginHorizontal: space.md, marginTop: space.sm },
 });
