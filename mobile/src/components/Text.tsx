@@ -21,7 +21,7 @@ const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, { color }])),
 );
 const styles = StyleSheet.create({
-  // In a browser's row, a long word would otherwise widen its text past the screen.
-  text: { minWidth: 0 },
+  // In a browser, a long word would otherwise widen its text past the screen.
+  text: { minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });
