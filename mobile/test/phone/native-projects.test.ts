@@ -1,5 +1,5 @@
 // The native projects cannot be compiled here, so this checks what a compiler would trip on first.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const at = (...parts) => path.join(__dirname, '../..', ...parts);
@@ -28,6 +28,21 @@ test('the Xcode project refers only to objects and files that exist', () => {
   expect(new Set(captures(project, /\b([0-9A-F]{24})\b/g))).toEqual(new Set(defined));
   const files = captures(project, /= (Lookbook\/[^;]+);/g);
   expect(files.filter(file => !existsSync(at('ios', file)))).toEqual([]);
+});
+
+test('the scene delegate that iOS is told to start is compiled into the app', () => {
+  const [name] = captures(read('ios/Lookbook/Info.plist'), /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+  expect(read(`ios/Lookbook/${name}.swift`)).toMatch(`class ${name}: UIResponder, UIWindowScene`);
+  expect(read(XCODE_PROJECT)).toContain(`/* ${name}.swift in Sources */,`);
+});
+
+test('the Podfile mends only pods that are installed', () => {
+  const pods = captures(read('ios/Podfile'), /^ {2}'([\w-]+)' => %w/gm);
+  const podspecs = Object.keys(JSON.parse(read('package.json')).dependencies)
+    .map(name => at('../node_modules', name))
+    .flatMap(folder => readdirSync(folder));
+  expect(pods).not.toEqual([]);
+  expect(pods.filter(pod => !podspecs.includes(`${pod}.podspec`))).toEqual([]);
 });
 
 test('both platforms bundle the same four weights of Inter', () => {
