@@ -1,11 +1,11 @@
 import { TurboModuleRegistry } from 'react-native';
 
-type Firebase = typeof import('@react-native-firebase/crashlytics');
+type Firebase = typeof import('./crashlytics');
 
 /** A build without Firebase's config files has no native module, and its library must not load. */
 function withCrashlytics(use: (firebase: Firebase) => unknown): void {
   if (!TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) return;
-  import('@react-native-firebase/crashlytics')
+  import('./crashlytics')
     .then(use)
     .catch((error: unknown) => console.warn('Crashlytics failed', error));
 }
