@@ -9,4 +9,9 @@ export const appleAuth = {
   }),
 };
 
+export const AppleButton = Object.assign(() => null, {
+  Style: { BLACK: 'Black' },
+  Type: { SIGN_IN: 'SignIn' },
+});
+
 export default appleAuth;

@@ -11,4 +11,6 @@ export const GoogleSignin = {
   signOut: jest.fn(async () => null),
 };
 
+export const GoogleSigninButton = Object.assign(() => null, { Size: { Wide: 1 } });
+
 export const isErrorWithCode = error => error instanceof Error && 'code' in error;

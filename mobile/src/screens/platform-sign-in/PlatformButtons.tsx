@@ -1,14 +1,17 @@
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Tappable } from '../../components/Tappable';
 import { showErrorToast } from '../../components/toast';
 import { watchForeground } from '../../device/connectivity';
+import { ProviderArtwork } from '../../device/ProviderArtwork';
 import { hasSignInProviders, signInOffers, type SignInOffer } from '../../device/sign-in-providers';
 import { useAppNavigation } from '../../navigation/types';
 import { ApiError } from '../../services/api-error';
 import { fetchProviders, signInWithPlatform } from '../../services/platform-sign-in-api';
 import { beginSession, useAccount } from '../../stores/account';
+import { colors, radii } from '../../theme';
 import { useNewcomer } from './newcomer';
 
 function useOffers(): SignInOffer[] {
@@ -55,13 +58,23 @@ export function PlatformButtons() {
   }
 
   return useOffers().map(offer => (
-    <Button
+    <Tappable
       key={offer.provider}
       testID={`welcome-${offer.provider}`}
       label={t(`platformSignIn.${offer.provider}`)}
-      variant="outline"
-      busy={busyWith === offer.provider}
+      aria-busy={busyWith === offer.provider}
       onPress={() => start(offer)}
-    />
+    >
+      <ProviderArtwork provider={offer.provider} cornerRadius={radii.button} />
+      {busyWith === offer.provider && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors.text}
+          style={[StyleSheet.absoluteFill, styles.veil]}
+        />
+      )}
+    </Tappable>
   ));
 }
+
+const styles = StyleSheet.create({ veil: { backgroundColor: colors.overPhoto } });

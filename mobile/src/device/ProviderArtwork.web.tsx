@@ -1,0 +1,2 @@
+// The browser build offers no provider.
+export const ProviderArtwork = () => null;
