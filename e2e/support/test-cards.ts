@@ -49,17 +49,22 @@ export const asFile = async (name: string, image: Sharp): Promise<PhotoFile> => 
   buffer: await image.toBuffer(),
 });
 
-/** The largest difference, in any channel, between the middle of each quarter and its colour. */
-export async function colourError(image: Buffer, expected = QUARTERS): Promise<number> {
+/** The colour in the middle of each quarter. */
+export async function quarterColours(image: Buffer): Promise<Colour[]> {
   const { data, info } = await sharp(image)
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const differences = expected.flatMap((colour, at) => {
+  return QUARTERS.map((_colour, at) => {
     const x = Math.floor(info.width * (at % 2 ? 0.75 : 0.25));
     const y = Math.floor(info.height * (at < 2 ? 0.25 : 0.75));
     const start = (y * info.width + x) * info.channels;
-    return colour.map((value, channel) => Math.abs(value - data.readUInt8(start + channel)));
+    return [data.readUInt8(start), data.readUInt8(start + 1), data.readUInt8(start + 2)];
   });
-  return Math.max(...differences);
+}
+
+/** The largest difference, in any channel, between each quarter and its colour. */
+export async function colourError(image: Buffer, expected = QUARTERS): Promise<number> {
+  const found = (await quarterColours(image)).flat();
+  return Math.max(...expected.flat().map((level, at) => Math.abs(level - (found[at] ?? NaN))));
 }

@@ -1,11 +1,16 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { heldBlob, holdBlob } from './blob-urls.web';
-import type { EncodeAnswer, EncodeRequest } from './jpeg-encoder.worker';
+import type { CmykRequest } from './cmyk-decoder.worker';
+import CmykWorker from './cmyk-decoder.worker?worker';
+import type { EncodeRequest } from './jpeg-encoder.worker';
 // Inlined, so that a photo can be added without a connection.
 import EncoderWorker from './jpeg-encoder.worker?worker&inline';
 import { PhotoError } from './photo-error';
-import { isDisplayP3 } from './photo-headers.web';
+import { isDisplayP3, readCmykHeader } from './photo-headers.web';
 import type { EncodedPhoto, PickedPhoto } from './types';
+import { askWorker, WorkerError } from './worker-calls.web';
+
+type Picture = Omit<EncodeRequest, 'quality'>;
 
 const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)$/;
 
@@ -21,7 +26,7 @@ function countPixels(uri: string): Promise<number | null> {
   });
 }
 
-async function decodeHeic(file: Blob): Promise<Omit<EncodeRequest, 'quality'>> {
+async function decodeHeic(file: Blob): Promise<Picture> {
   if (!HEIC_SIGNATURE.test(await file.slice(4, 12).text())) throw new PhotoError('unreadable');
   const { heicTo } = await import('heic-to/csp').catch((error: unknown) => {
     throw new PhotoError('needsConnection', error);
@@ -32,18 +37,31 @@ async function decodeHeic(file: Blob): Promise<Omit<EncodeRequest, 'quality'>> {
   };
 }
 
-/** `preparePhoto` sends one photo at a time, so the next answer is this request's. */
-function encodeInWorker(request: EncodeRequest): Promise<Blob> {
-  const encoder = (worker ??= new EncoderWorker());
-  return new Promise((resolve, reject) => {
-    encoder.onmessage = ({ data }: MessageEvent<EncodeAnswer>) =>
-      'jpeg' in data ? resolve(data.jpeg) : reject(new Error(data.failure));
-    encoder.onerror = event => {
-      worker = undefined;
-      reject(new Error(event.message));
-    };
-    encoder.postMessage(request, request.source instanceof Blob ? [] : [request.source]);
-  });
+/** Any file but a CMYK JPEG is left to the browser. */
+async function decodeIfCmyk(file: Blob): Promise<Picture> {
+  const header = await readCmykHeader(file);
+  if (!header) return { source: file };
+  const decoder = new CmykWorker();
+  try {
+    const request: CmykRequest = { file, profile: header.profile };
+    return { source: await askWorker(decoder, request), orientation: header.orientation };
+  } catch (error) {
+    throw error instanceof WorkerError ? new PhotoError('needsConnection', error) : error;
+  } finally {
+    decoder.terminate();
+  }
+}
+
+/** `preparePhoto` sends one photo at a time, so they can share a worker. */
+async function encodeInWorker(request: EncodeRequest): Promise<Blob> {
+  const { source } = request;
+  worker ??= new EncoderWorker();
+  try {
+    return await askWorker(worker, request, source instanceof Blob ? [] : [source]);
+  } catch (error) {
+    if (error instanceof WorkerError) worker = undefined;
+    throw error;
+  }
 }
 
 export async function encodeJpeg({ uri }: PickedPhoto, quality: number): Promise<EncodedPhoto> {
@@ -51,7 +69,7 @@ export async function encodeJpeg({ uri }: PickedPhoto, quality: number): Promise
   if (!file) throw new PhotoError('missing');
   const pixels = await countPixels(uri);
   if (pixels !== null && pixels > LIMITS.uploadPixels) throw new PhotoError('tooLarge');
-  const picture = pixels === null ? await decodeHeic(file) : { source: file };
+  const picture = await (pixels === null ? decodeHeic(file) : decodeIfCmyk(file));
   const jpeg = await encodeInWorker({ ...picture, quality });
   return { uri: holdBlob(jpeg), bytes: jpeg.size };
 }

@@ -1,16 +1,17 @@
 // Runs beside the page in the browser build, so that a large photo never stalls it.
 import { fittedSize } from './photo-fit';
 import { takeWebpOrientation } from './photo-headers.web';
+import { answerRequests } from './worker-calls.web';
 
 export interface EncodeRequest {
   /** A file that the browser can decode, or the pixels of one that it cannot. */
   source: Blob | ImageBitmap;
   /** The pixels are Display P3 although they are labelled sRGB. */
   displayP3?: boolean;
+  /** The EXIF orientation that the pixels still need. */
+  orientation?: number;
   quality: number;
 }
-
-export type EncodeAnswer = { jpeg: Blob } | { failure: string };
 
 /** The turn about the centre that undoes each EXIF orientation. From 5 on, the sides swap. */
 const UPRIGHT: Record<number, [number, number, number, number]> = {
@@ -23,11 +24,11 @@ const UPRIGHT: Record<number, [number, number, number, number]> = {
   8: [0, -1, 1, 0],
 };
 
-async function decode(source: Blob | ImageBitmap): Promise<[ImageBitmap, number]> {
-  if (!(source instanceof Blob)) return [source, 1];
-  const [file, orientation] = await takeWebpOrientation(source);
+async function decode({ source, orientation = 1 }: EncodeRequest): Promise<[ImageBitmap, number]> {
+  if (!(source instanceof Blob)) return [source, orientation];
+  const [file, ofWebp] = await takeWebpOrientation(source);
   // This applies the orientation and the colour profile of a JPEG or PNG.
-  return [await createImageBitmap(file), orientation];
+  return [await createImageBitmap(file), ofWebp];
 }
 
 function drawOnWhite(photo: ImageBitmap, orientation: number): OffscreenCanvasRenderingContext2D {
@@ -51,8 +52,9 @@ function convertFromP3(context: OffscreenCanvasRenderingContext2D): void {
   context.putImageData(new ImageData(data, width, height, { colorSpace: 'display-p3' }), 0, 0);
 }
 
-async function encode({ source, displayP3, quality }: EncodeRequest): Promise<Blob> {
-  const [photo, orientation] = await decode(source);
+async function encode(request: EncodeRequest): Promise<Blob> {
+  const { displayP3, quality } = request;
+  const [photo, orientation] = await decode(request);
   try {
     const context = drawOnWhite(photo, orientation);
     if (displayP3) convertFromP3(context);
@@ -62,10 +64,4 @@ async function encode({ source, displayP3, quality }: EncodeRequest): Promise<Bl
   }
 }
 
-self.onmessage = async ({ data }: MessageEvent<EncodeRequest>) => {
-  const answer: EncodeAnswer = await encode(data).then(
-    jpeg => ({ jpeg }),
-    (error: unknown) => ({ failure: String(error) }),
-  );
-  self.postMessage(answer);
-};
+answerRequests(encode);

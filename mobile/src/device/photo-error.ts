@@ -5,7 +5,7 @@ export type PhotoProblem =
   | 'tooLarge'
   /** The picked file went away before it was read. */
   | 'missing'
-  /** A HEIC photo in a browser that could not fetch the decoder. */
+  /** A HEIC or CMYK photo in a browser that could not fetch the decoder. */
   | 'needsConnection';
 
 export class PhotoError extends Error {

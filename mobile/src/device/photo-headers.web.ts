@@ -1,4 +1,4 @@
-// The two facts about a photo that browsers and the HEIC decoder leave unread.
+// The facts about a photo that browsers and the HEIC decoder leave unread.
 
 const ORIENTATION_TAG = 0x0112;
 const HEIC_HEADER_BYTES = 64 * 1024;
@@ -13,7 +13,7 @@ export async function isDisplayP3(heic: Blob): Promise<boolean> {
   return DISPLAY_P3.some(mark => header.includes(mark));
 }
 
-function exifOrientation(exif: ArrayBuffer): number {
+function readOrientation(exif: ArrayBuffer): number {
   const tiff = new DataView(exif, asText(exif.slice(0, 4)) === 'Exif' ? 6 : 0);
   const littleEndian = tiff.getUint8(0) === 0x49;
   const directory = tiff.getUint32(4, littleEndian);
@@ -24,6 +24,15 @@ function exifOrientation(exif: ArrayBuffer): number {
     }
   }
   return 1;
+}
+
+function exifOrientation(exif: ArrayBuffer): number {
+  try {
+    return readOrientation(exif);
+  } catch {
+    // Damaged metadata is no reason to refuse the picture.
+    return 1;
+  }
 }
 
 /**
@@ -38,14 +47,48 @@ export async function takeWebpOrientation(file: Blob): Promise<[Blob, number]> {
     if (asText(bytes.slice(at, at + 4)) === 'EXIF') {
       // Decoders skip a chunk whose name they do not know.
       const without = new Blob([file.slice(0, at), 'SKIP', file.slice(at + 4)]);
-      try {
-        return [without, exifOrientation(bytes.slice(at + 8, at + 8 + length))];
-      } catch {
-        // Damaged metadata is no reason to refuse the picture.
-        return [without, 1];
-      }
+      return [without, exifOrientation(bytes.slice(at + 8, at + 8 + length))];
     }
     at += 8 + length + (length % 2);
   }
   return [file, 1];
+}
+
+const START_OF_IMAGE = 0xffd8;
+const START_OF_SCAN = 0xffda;
+/** Baseline, extended and progressive. The sixth byte of each counts the channels. */
+const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
+const EXIF_LABEL = 'Exif\0';
+/** Two bytes that number the parts follow it. */
+const PROFILE_LABEL = 'ICC_PROFILE\0';
+
+/** What precedes a JPEG's pixels. Any other file has no segments. */
+function* jpegSegments(bytes: ArrayBuffer): Generator<{ marker: number; body: ArrayBuffer }> {
+  const view = new DataView(bytes);
+  if (bytes.byteLength < 2 || view.getUint16(0) !== START_OF_IMAGE) return;
+  for (let at = 2; at + 4 <= bytes.byteLength && view.getUint16(at) !== START_OF_SCAN;) {
+    const end = at + 2 + view.getUint16(at + 2);
+    yield { marker: view.getUint16(at), body: bytes.slice(at + 4, end) };
+    at = end;
+  }
+}
+
+export interface CmykHeader {
+  orientation: number;
+  /** The ICC profile, which is empty where the file has none. */
+  profile: Blob;
+}
+
+/** Null unless the file is a JPEG in four inks. */
+export async function readCmykHeader(file: Blob): Promise<CmykHeader | null> {
+  const segments = [...jpegSegments(await file.arrayBuffer())];
+  const frame = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
+  if (!frame || new Uint8Array(frame.body)[5] !== 4) return null;
+  const labelled = (label: string) =>
+    segments.map(({ body }) => body).filter(body => asText(body.slice(0, label.length)) === label);
+  const [exif] = labelled(EXIF_LABEL);
+  return {
+    orientation: exif ? exifOrientation(exif) : 1,
+    profile: new Blob(labelled(PROFILE_LABEL).map(part => part.slice(PROFILE_LABEL.length + 2))),
+  };
 }

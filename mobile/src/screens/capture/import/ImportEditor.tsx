@@ -120,6 +120,7 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         numColumns={columns}
         keyExtractor={keyOf}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (
           <ImportTile
