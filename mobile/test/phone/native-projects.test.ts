@@ -39,6 +39,7 @@ test('the scene delegate that iOS is told to start is compiled into the app', ()
 test('the Podfile mends only pods that are installed', () => {
   const pods = captures(read('ios/Podfile'), /^ {2}'([\w-]+)' => %w/gm);
   const podspecs = Object.keys(JSON.parse(read('package.json')).dependencies)
+    .filter(name => name.includes('react-native'))
     .map(name => at('../node_modules', name))
     .flatMap(folder => readdirSync(folder));
   expect(pods).not.toEqual([]);
