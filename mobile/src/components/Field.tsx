@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { formatNumber } from '../format/numbers';
 import { colors, radii, sizes, space, typography } from '../theme';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 export interface FieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   testID: string;
@@ -31,6 +32,7 @@ export function Field({
 }: FieldProps) {
   const [focused, setFocused] = useState(false);
   const message = error ?? hint;
+  useSpoken(error);
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="smallStrong">{label}</Text>}
@@ -39,6 +41,8 @@ export function Field({
         <TextInput
           {...input}
           aria-label={label}
+          // It grows with its text. iOS keeps the caret above the keyboard only if the page scrolls.
+          scrollEnabled={!input.multiline}
           placeholderTextColor={colors.textMuted}
           onFocus={event => {
             setFocused(true);
@@ -57,6 +61,7 @@ export function Field({
           <Text
             testID={error ? `${input.testID}-error` : undefined}
             role={error ? 'alert' : undefined}
+            aria-live={error ? 'polite' : undefined}
             variant="caption"
             tone={error ? 'danger' : 'muted'}
             style={styles.message}

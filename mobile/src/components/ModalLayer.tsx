@@ -33,6 +33,9 @@ export function ModalLayer(props: ModalLayerProps) {
       isVisible={props.visible}
       onBackdropPress={props.onClose}
       onBackButtonPress={props.onClose}
+      onAccessibilityEscape={props.onClose}
+      // Keeps VoiceOver off the scrim, which has no name.
+      accessibilityViewIsModal
       {...{ [GONE_EVENT]: props.onClosed }}
       animationIn={moves.in}
       animationOut={moves.out}

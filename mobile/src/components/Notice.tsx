@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../theme';
 import { Card } from './Section';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 interface Props {
   testID: string;
@@ -14,6 +15,7 @@ interface Props {
 
 /** A message in the flow of a page, such as a form's refusal. */
 export function Notice({ testID, message, danger, children }: Props) {
+  useSpoken(message);
   if (!message) return null;
   return (
     <Card testID={testID} style={[styles.notice, danger && styles.danger]}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, motion, radii, sizes, space } from '../theme';
 import { Tappable } from './Tappable';
@@ -39,26 +39,29 @@ const animation = { type: 'timing', duration: motion.quick } as const;
 export function ToastHost() {
   const bottom = useToastClearance();
   return (
-    <View style={[styles.host, { bottom }]}>
-      <Toast
-        config={config}
-        type="message"
-        position="bottom"
-        bottomOffset={space.sm}
-        visibilityTime={motion.toast}
-        animationConfig={animation}
-        swipeable={false}
-      />
-    </View>
+    // The library avoids the keyboard on iOS only.
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={[styles.host, { marginBottom: bottom }]}>
+        <Toast
+          config={config}
+          type="message"
+          position="bottom"
+          bottomOffset={space.sm}
+          visibilityTime={motion.toast}
+          animationConfig={animation}
+          swipeable={false}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   host: {
-    position: 'absolute',
-    top: 0,
-    left: space.md,
-    right: space.md,
+    flex: 1,
+    marginHorizontal: space.md,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },

@@ -28,6 +28,9 @@ export function AppNavigator({ user }: { user: User | null }) {
         initialRouteName={HOME[audience]}
         screenOptions={({ route }) => ({
           headerShown: false,
+          gestureEnabled: !isMainScreen(audience, route.name),
+          // iOS 26 goes back at a swipe from anywhere, which would take the photo pager's swipe.
+          fullScreenGestureEnabled: false,
           animation:
             isMainScreen(audience, route.name) || prefersReducedMotion() ? 'none' : 'default',
         })}
