@@ -1,6 +1,7 @@
 import type { QuizAnswers } from '@lookbook/core/api/stylists';
 import { chosenOptions } from '@lookbook/core/stylists/quiz';
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -10,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { describeError } from '../../format/errors';
 import type { ScreenProps } from '../../navigation/types';
 import { useUser } from '../../stores/account';
@@ -86,6 +88,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
         </>
       }
     >
+      {step > 0 && <AndroidBack onPress={() => moveBy(-1)} />}
       <View style={styles.progress}>
         <Text testID="quiz-count" aria-live="polite" variant="caption" tone="muted">
           {count}
@@ -95,6 +98,12 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
       <Question key={question.id} question={question} chosen={chosen} onChange={choose} />
     </Screen>
   );
+}
+
+/** Android's Back goes to the question before, as the header's does. */
+function AndroidBack({ onPress }: { onPress: () => void }) {
+  useAndroidBack(useIsFocused() ? onPress : undefined);
+  return null;
 }
 
 const styles = StyleSheet.create({ progress: { gap: space.sm } });
