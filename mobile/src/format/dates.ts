@@ -1,4 +1,5 @@
-import { daysBetween, localDate, type CalendarDate } from '@lookbook/core/dates';
+import { daysBetween, type CalendarDate } from '@lookbook/core/dates';
+import { deviceDate } from '../device/calendar';
 import { t } from '../translations';
 
 /** A calendar date has no zone, so it is read and written as UTC and never shifts. */
@@ -29,7 +30,7 @@ export const formatMonth = calendarFormat({ month: 'long', year: 'numeric' });
 export const formatShortMonth = calendarFormat({ month: 'short' });
 
 /** The device's date at an ISO 8601 time. */
-export const dateOf = (time: string): CalendarDate => localDate(new Date(time));
+export const dateOf = (time: string): CalendarDate => deviceDate(new Date(time));
 
 /** "9:41 AM", in the zone that the device is in now. */
 export const formatTime = (time: string): string =>

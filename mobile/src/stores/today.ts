@@ -1,11 +1,12 @@
-import { localDate, type CalendarDate } from '@lookbook/core/dates';
+import type { CalendarDate } from '@lookbook/core/dates';
 import { useSyncExternalStore } from 'react';
+import { deviceDate } from '../device/calendar';
 import { watchForeground } from '../device/connectivity';
 
 const MINUTE_MS = 60_000;
 
 /** The device's calendar date at this moment. Use it at the tap, when logging a wear. */
-export const today = (): CalendarDate => localDate(new Date());
+export const today = (): CalendarDate => deviceDate(new Date());
 
 // Checking on every minute catches midnight, and also a change of time zone or of the clock.
 function watchDate(onChange: () => void): () => void {
