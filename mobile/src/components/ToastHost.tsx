@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.md },
-  actions: { flexDirection: 'row', flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1 },
   action: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.sm },
 });

@@ -44,7 +44,8 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   const width = Math.min(sizes.drawer, useWindowDimensions().width - sizes.header);
   const current = state.routes[state.index]?.name ?? '';
 
-  useProblemToasts(useCallback(() => dispatch(CommonActions.navigate('SyncStatus')), [dispatch]));
+  const review = useCallback(() => dispatch(CommonActions.navigate('SyncStatus')), [dispatch]);
+  useProblemToasts(current === 'SyncStatus' ? undefined : review);
   useEffect(() => closeMenu, [current]);
   useAndroidBack(open ? closeMenu : undefined);
 

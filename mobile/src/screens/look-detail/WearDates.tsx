@@ -81,7 +81,7 @@ function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => 
     <ListRow
       testID={`look-worn-${wornOn}`}
       title={`${formatWeekday(wornOn)}, ${date}`}
-      value={pending ? undefined : formatAgo(wornOn, props.today)}
+      subtitle={formatAgo(wornOn, props.today)}
       style={styles.row}
       trailing={
         <>
@@ -102,6 +102,6 @@ function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => 
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingVertical: space.xs },
+  row: { gap: space.xs, paddingVertical: space.sm },
   pending: { alignSelf: 'center' },
 });

@@ -128,6 +128,6 @@ function CustomTags({ shown }: Props) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
 });

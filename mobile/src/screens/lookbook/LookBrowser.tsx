@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +11,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
 import { useOwner, type LookView } from '../../stores/lookbook';
 import { syncNow } from '../../stores/lookbook-actions';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { ChipRows } from './ChipRows';
 import { FirstSync } from './FirstSync';
 import { NoMatch } from './NoMatch';
@@ -23,14 +24,12 @@ interface Props extends Partial<
   Pick<LookGridProps, 'onPress' | 'onLongPress' | 'onWear' | 'selectedIds'>
 > {
   ownerId: string;
-  /** Above the filters; it scrolls away with them. */
-  header?: ReactNode;
   /** For a lookbook without any Look. */
   empty?: ReactElement;
 }
 
 /** One person's lookbook: search, filters and the grid. It only reads unless given `onWear`. */
-export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
+export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
@@ -53,11 +52,17 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
   const nothingYet = empty ?? (
     <EmptyState
       testID="lookbook-empty"
+      icon={LayoutGrid}
       title={t('lookbook.empty.clientTitle')}
       message={t('lookbook.empty.clientMessage')}
     />
   );
-  const withoutLooks = shown.status === 'loading' ? <FirstSync shape="tiles" /> : nothingYet;
+  const withoutLooks =
+    shown.status === 'loading' ? (
+      <FirstSync shape="tiles" />
+    ) : (
+      <View style={styles.empty}>{nothingYet}</View>
+    );
 
   return (
     <>
@@ -70,16 +75,13 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
         onRefresh={refresh}
         refreshing={refreshing}
         header={
-          <View style={styles.header}>
-            {header}
-            {shown.total > 0 && (
-              <>
-                <Toolbar shown={shown} onOpenSheet={sheet.open} />
-                <ChipRows shown={shown} withWeatherShortcut={isOwn} />
-                <SheetFilters shown={shown} />
-              </>
-            )}
-          </View>
+          shown.total > 0 ? (
+            <View style={styles.header}>
+              <Toolbar shown={shown} onOpenSheet={sheet.open} />
+              <ChipRows shown={shown} withWeatherShortcut={isOwn} />
+              <SheetFilters shown={shown} />
+            </View>
+          ) : undefined
         }
         empty={shown.total > 0 ? <NoMatch shown={shown} /> : withoutLooks}
       />
@@ -90,4 +92,5 @@ export function LookBrowser({ ownerId, header, empty, ...tiles }: Props) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.xs },
+  empty: { paddingTop: 2 * sizes.header },
 });

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
 import { useLookbook, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
-import { sizes, space } from '../../theme';
+import { space } from '../../theme';
 import { logWear } from '../look-detail/look-actions';
 import { SyncLine } from '../sync/SyncLine';
 import { LookBrowser } from './LookBrowser';
@@ -125,19 +125,17 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         onLongPress={toggle}
         onWear={wear}
         empty={
-          <View style={styles.empty}>
-            <EmptyState
-              testID="lookbook-empty"
-              icon={Camera}
-              title={t('lookbook.empty.title')}
-              message={t('lookbook.empty.message')}
-              action={{
-                testID: 'lookbook-add-first',
-                label: t('lookbook.empty.action'),
-                onPress: adding.open,
-              }}
-            />
-          </View>
+          <EmptyState
+            testID="lookbook-empty"
+            icon={Camera}
+            title={t('lookbook.empty.title')}
+            message={t('lookbook.empty.message')}
+            action={{
+              testID: 'lookbook-add-first',
+              label: t('lookbook.empty.action'),
+              onPress: adding.open,
+            }}
+          />
         }
       />
       {/* It loads late, so it lies where its arrival moves no tile. */}
@@ -148,6 +146,5 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingTop: 2 * sizes.header },
   drafts: { marginHorizontal: space.md, marginTop: space.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Thumbnail } from '../../components/Photo';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Card } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { attempt } from '../../components/toast';
 import { lookName } from '../../format/looks';
@@ -57,9 +58,12 @@ export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
       ) : (
         <>
           {problem && !!notes && (
-            <Text variant="small" selectable>
-              {notes}
-            </Text>
+            <Card>
+              <Text variant="captionStrong" tone="muted">
+                {t('sync.notes.mine')}
+              </Text>
+              <Text selectable>{notes}</Text>
+            </Card>
           )}
           {(problem ?? photoOf(write)) && <Actions write={write} onDiscard={onDiscard} />}
         </>

@@ -6,12 +6,12 @@ import { describeProblem } from './describe-write';
 
 const parked = (writes: readonly QueuedWrite[]) => writes.filter(write => write.problem);
 
-/** Tells the user, on whichever screen they are, when a change could not be saved. */
-export function useProblemToasts(review: () => void): void {
+/** Tells the user when a change could not be saved. The Sync screen needs no `review`, nor a toast. */
+export function useProblemToasts(review: (() => void) | undefined): void {
   useEffect(
     () =>
       useReplicaState.subscribe(({ writes }, before) => {
-        if (writes === before.writes) return;
+        if (!review || writes === before.writes) return;
         const known = new Set(parked(before.writes).map(write => write.id));
         const problem = parked(writes).find(write => !known.has(write.id))?.problem;
         if (!problem) return;

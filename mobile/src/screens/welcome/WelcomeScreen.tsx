@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { canChangeServer } from '../../device/server-address';
 import type { ScreenProps } from '../../navigation/types';
 import { useAccount } from '../../stores/account';
-import { space } from '../../theme';
+import { space, TIGHT_FONT_SCALE } from '../../theme';
 import { WelcomeArt } from './WelcomeArt';
 
 const PlatformButtons = lazyComponent(
@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       </Text>
       <WelcomeArt />
       <View style={styles.group}>
-        <Text role="heading" variant="hero" centered>
+        <Text role="heading" variant="hero" maxFontSizeMultiplier={TIGHT_FONT_SCALE} centered>
           {t('welcome.headline')}
         </Text>
         <Text tone="muted" centered>
