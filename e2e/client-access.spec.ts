@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@lookbook/core/dates';
 import {
   addLooks,
@@ -12,6 +13,7 @@ import {
   takeStep,
   test,
 } from './support';
+import { draftHolds, storedDrafts } from './support/capture';
 
 /** How many records and photos of that client the browser has stored, in any database. */
 const storedOf = (page, clientId) =>
@@ -97,6 +99,41 @@ test('the client list alone takes a former client off the device', async ({
   await client.delete('/me');
   await expect(page.getByTestId('clients-empty')).toBeVisible();
   expect(await storedOf(page, client.id)).toEqual(NOTHING);
+});
+
+test('photos seen only in threads leave the device with the client', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist } = await pair(server, 'in_progress');
+  const [look] = await addLooks(client, [{}]);
+  await client.post(`/looks/${look.id}/messages`, { id: randomUUID(), text: 'Too much?' });
+  await openAs(stylist, '/threads');
+  await expect.poll(async () => (await storedOf(page, client.id)).photos).toBe(1);
+
+  await client.delete('/me');
+  await page.goto('/');
+  await expect(page.getByTestId('clients-empty')).toBeVisible();
+  expect(await storedOf(page, client.id)).toEqual(NOTHING);
+});
+
+test('an unsaved edit leaves with the client although no form is opened again', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist } = await pair(server, 'in_progress');
+  const [look] = await addLooks(stylist, [{ ownerId: client.id, notes: 'Belt the coat.' }]);
+  await openAs(stylist, `/look-form?ownerId=${client.id}&lookId=${look.id}`);
+  await page.getByTestId('look-form-tag-cosy').click();
+  await draftHolds(page, 'cosy');
+  await page.goto('/settings');
+
+  await client.delete('/me');
+  await page.goto('/');
+  await expect(page.getByTestId('clients-empty')).toBeVisible();
+  expect((await storedDrafts(page, 'rows')).join()).not.toContain('Belt');
 });
 
 for (const { status, closedDaysAgo, lastsDays } of [

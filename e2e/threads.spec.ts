@@ -164,6 +164,8 @@ test('a failed message and a draft outlast a restart, and Retry sends it once', 
   await openAs(client, subject.path);
   await pickFiles(page, 'composer-library', [await photoFile()]);
   await expect(page.getByTestId('composer-photo')).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId('composer-photo')).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
   await write(page, 'With this scarf?');

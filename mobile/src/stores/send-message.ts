@@ -1,6 +1,3 @@
-import { PhotoError } from '../device/photo-error';
-import { api } from '../services/http';
-import { uploadImage } from '../services/images';
 import { deliverMessage } from './deliver-message';
 import { syncNow } from './lookbook-actions';
 import { refetchAll } from './queries';
@@ -8,6 +5,7 @@ import { useReplicaState } from './replica-state';
 import { session, type Session } from './session';
 import { showMessage } from './threads';
 import { dropMessage, setProgress, type UnsentMessage } from './unsent-messages';
+import { uploadStoredPhoto } from './upload-photo';
 
 let previous = Promise.resolve();
 
@@ -16,18 +14,12 @@ const isWaitingLook = (lookId: string) =>
     lookbook => lookbook.lookById.get(lookId)?.syncState === 'pending',
   );
 
-async function uploadPhoto({ space }: Session, messageId: string): Promise<string> {
-  const form = await space.messagePhotos.uploadForm(messageId);
-  if (!form) throw new PhotoError('missing');
-  return uploadImage(api(), form);
-}
-
 async function send(sender: Session, { id, lookId, text, hasPhoto }: UnsentMessage) {
   // A thread needs its Look, which may have been added a moment ago.
   if (isWaitingLook(lookId)) await syncNow();
   // A message that waited its turn must never go out in the name of whoever signed in next.
   if (session() !== sender) return;
-  const imageKey = hasPhoto ? await uploadPhoto(sender, id) : null;
+  const imageKey = hasPhoto ? await uploadStoredPhoto(sender.space.messagePhotos, id) : null;
   showMessage(await deliverMessage(lookId, { id, text, imageKey }));
   // A first message opens the thread, and stays on show as unsent until the screen knows of it.
   await refetchAll('threads');

@@ -1,8 +1,9 @@
-import type { Message } from '@lookbook/core/api/threads';
+import type { Message, Thread } from '@lookbook/core/api/threads';
 import { mergeMessages } from '@lookbook/core/threads/merge-messages';
 import { useEffect } from 'react';
 import { fetchMessages, fetchThreads } from '../services/threads-api';
 import { queryClient, useOnlineData } from './queries';
+import { useReplicaState } from './replica-state';
 import { onServerEvent } from './server-events';
 import { session } from './session';
 
@@ -19,7 +20,34 @@ const conversationKey = (threadId: string) => ['threads', 'messages', threadId] 
 const conversationOf = (threadId: string) =>
   queryClient.getQueryData<Conversation>(conversationKey(threadId));
 
-export const useThreads = () => useOnlineData(['threads', 'list'], fetchThreads);
+const THREADS = ['threads', 'list'] as const;
+
+async function fetchAndTrackThreads(): Promise<Thread[]> {
+  const threads = await fetchThreads();
+  await session().replica.clients.track(threads.map(thread => thread.clientId));
+  return threads;
+}
+
+export const useThreads = () => useOnlineData(THREADS, fetchAndTrackThreads);
+
+/** Offline, no answer from the server would push a former client's threads out of memory. */
+function forgetThreadsWith(clientId: string): void {
+  const threads = queryClient.getQueryData<Thread[]>(THREADS);
+  const gone = threads?.filter(thread => thread.clientId === clientId) ?? [];
+  if (gone.length === 0) return;
+  queryClient.setQueryData(
+    THREADS,
+    threads?.filter(thread => thread.clientId !== clientId),
+  );
+  for (const { id } of gone) queryClient.removeQueries({ queryKey: conversationKey(id) });
+}
+
+useReplicaState.subscribe(({ lookbooks }, before) => {
+  for (const [ownerId, lookbook] of Object.entries(lookbooks)) {
+    const hasJustEnded = lookbook.status === 'ended' && lookbook !== before.lookbooks[ownerId];
+    if (hasJustEnded) forgetThreadsWith(ownerId);
+  }
+});
 
 async function catchUp(threadId: string): Promise<Conversation> {
   const since = conversationOf(threadId)?.wholeUpTo;

@@ -1,5 +1,5 @@
 import { compareText } from '@lookbook/core/text';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { newId } from '../device/ids';
 import type { PreparedPhoto } from '../device/types';
@@ -51,14 +51,31 @@ export function useUnsentMessages(): readonly UnsentMessage[] {
   return useMessages();
 }
 
-export const unsentPhotoUri = async (id: string): Promise<string | null> =>
-  session().space.messagePhotos.uri(id);
+/** The photo of an unsent message or of an attachment, by its id. */
+export function useUnsentPhoto(id: string | null | undefined): PreparedPhoto | undefined {
+  const [found, setFound] = useState<{ id: string; uri: string }>();
+  useEffect(() => {
+    if (!id) return;
+    session()
+      .space.messagePhotos.uri(id)
+      .then(
+        uri => uri && setFound({ id, uri }),
+        () => undefined,
+      );
+  }, [id]);
+  return found?.id === id ? found : undefined;
+}
+
+export const storeUnsentPhoto = (id: string, photo: PreparedPhoto) =>
+  session().space.messagePhotos.keep(id, photo.uri).catch(asStorageError);
+
+export const dropUnsentPhoto = (id: string) => session().space.messagePhotos.remove(id);
 
 export async function storeMessage(lookId: string, text: string, photo?: PreparedPhoto) {
   const { space } = session();
   const id = newId();
   const message = { id, lookId, text, hasPhoto: !!photo, writtenAt: new Date().toISOString() };
-  if (photo) await space.messagePhotos.keep(id, photo.uri).catch(asStorageError);
+  if (photo) await storeUnsentPhoto(id, photo);
   await writeAll(space.unsentMessages, { [id]: JSON.stringify(message) });
   change(messages => [...messages, { ...message, sending: true }]);
   return message;

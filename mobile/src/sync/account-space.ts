@@ -1,5 +1,6 @@
 import type { KeyValueStorage, PhotoFolder, SyncDevice } from '../device/types';
 import type { PhotoFolders } from './photo-store';
+import { removeAll } from './stored-format';
 
 const openOnce = <Place>(open: (name: string) => Place) => {
   const opened = new Map<string, Place>();
@@ -9,6 +10,9 @@ const openOnce = <Place>(open: (name: string) => Place) => {
     return place;
   };
 };
+
+/** Names its lookbook, so that the draft can go with it without being read. */
+export const editDraftKey = (ownerId: string, lookId = '') => `draft.edit.${ownerId}.${lookId}`;
 
 /** Every place where the device keeps something for one user of one server. */
 export class AccountSpace {
@@ -77,7 +81,16 @@ export class AccountSpace {
     await Promise.all([this.copyOf(ownerId).clear(), this.clientNotes(ownerId).clear()]);
   }
 
-  /** Removes what the server can supply again. */
+  /** An unsaved edit holds a copy of the Look that it started from. */
+  async clearEditDraftsOf(ownerId: string): Promise<void> {
+    const keys = await this.drafts.getAllKeys();
+    await removeAll(
+      this.drafts,
+      keys.filter(key => key.startsWith(editDraftKey(ownerId))),
+    );
+  }
+
+  /** Removes what the server can supply again. Deadlines stay, for the edits that do. */
   async clearCopies(): Promise<void> {
     const { thumbnails, recent } = this.photoFolders;
     const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
@@ -85,12 +98,11 @@ export class AccountSpace {
       ...ownerIds.map(ownerId => this.clearRecordsOf(ownerId)),
       ...[thumbnails, recent, this.preferences].map(place => place.clear()),
     ]);
-    await this.clientDeadlines.clear();
   }
 
   async clearAll(): Promise<void> {
     await this.clearCopies();
-    const stores = [this.queue, this.drafts, this.unsentMessages];
+    const stores = [this.queue, this.drafts, this.unsentMessages, this.clientDeadlines];
     const folders = [this.photoFolders.outbox, this.draftPhotos, this.messagePhotos];
     await Promise.all([...stores, ...folders].map(place => place.clear()));
   }

@@ -16,11 +16,23 @@ export class ClientCopies {
   /** After a sync. The client could close the service this moment, which caps the deadline. */
   async renew(ownerId: string, accessEndsAt: string | null): Promise<void> {
     if (ownerId === this.local.user.id) return;
-    const cap = daysAfter(this.device.now().toISOString(), DAYS_READABLE_AFTER_CLOSE);
+    const cap = this.latestDeadline;
     const deadline = accessEndsAt && accessEndsAt < cap ? accessEndsAt : cap;
     await this.local.change(() =>
       this.deadlines.setMany({ [ownerId]: deadline }).catch(asStorageError),
     );
+  }
+
+  /** Threads bring a client's photos to the device even if their lookbook is never opened. */
+  track(ownerIds: readonly string[]): Promise<void> {
+    return this.local.change(async () => {
+      const tracked = new Set(await this.deadlines.getAllKeys());
+      const added = ownerIds.filter(id => id !== this.local.user.id && !tracked.has(id));
+      for (const ownerId of new Set(added)) {
+        await this.deadlines.setMany({ [ownerId]: this.latestDeadline }).catch(asStorageError);
+        this.local.photos.admit(ownerId);
+      }
+    });
   }
 
   drop(ownerId: string): Promise<void> {
@@ -43,6 +55,10 @@ export class ClientCopies {
     for (const ownerId of await this.deadlines.getAllKeys()) {
       if (!readableOwnerIds.includes(ownerId)) await this.drop(ownerId);
     }
+  }
+
+  private get latestDeadline(): string {
+    return daysAfter(this.device.now().toISOString(), DAYS_READABLE_AFTER_CLOSE);
   }
 
   private get deadlines() {

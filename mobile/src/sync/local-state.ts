@@ -5,7 +5,7 @@ import type { PhotoStore } from './photo-store';
 import { Projection } from './projection';
 import { SavedCopy, type RecordChanges, type SyncProgress } from './saved-copy';
 import type { WriteQueue } from './write-queue';
-import { photoOf, type QueuedWrite } from './writes';
+import { changesToSentLooks, photoOf, type QueuedWrite } from './writes';
 
 export interface LocalSnapshot {
   lookbooks: Readonly<Record<string, LookbookView>>;
@@ -66,11 +66,16 @@ export class LocalState {
     this.photos.admit(copy.ownerId);
   }
 
-  /** Takes a client's records and photos off the device. */
+  /** Takes a client's records and photos off the device. Looks that were never sent stay. */
   async dropCopy(ownerId: string): Promise<void> {
     this.projections.delete(ownerId);
     this.show(emptyView(ownerId, 'ended'));
-    await Promise.all([this.space.clearRecordsOf(ownerId), this.photos.forget(ownerId)]);
+    await Promise.all([
+      this.space.clearRecordsOf(ownerId),
+      this.space.clearEditDraftsOf(ownerId),
+      this.photos.forget(ownerId),
+      this.dropWrites(changesToSentLooks(this.queue.writes, ownerId)),
+    ]);
   }
 
   /** Records what the server said. A copy that is not open learns it from its next sync. */

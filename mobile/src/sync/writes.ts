@@ -58,6 +58,12 @@ export function sendable(writes: readonly QueuedWrite[]): QueuedWrite[] {
   return writes.filter(write => !write.problem && !parkedLooks.has(lookIdOf(write)));
 }
 
+/** The writes to that lookbook, other than those that make up a Look which the server lacks. */
+export function changesToSentLooks(writes: readonly QueuedWrite[], ownerId: string): QueuedWrite[] {
+  const unsent = new Set(writes.filter(write => write.type === 'addLook').map(lookIdOf));
+  return writes.filter(write => write.ownerId === ownerId && !unsent.has(lookIdOf(write)));
+}
+
 /** Notes travel in a write of their own, so that a clash over them holds up nothing else. */
 export function editWrites(
   edit: Omit<Extract<Write, { type: 'editLook' }>, 'type' | 'editId'>,

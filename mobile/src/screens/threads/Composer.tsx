@@ -20,7 +20,7 @@ import { useAttachment } from './useAttachment';
 export function Composer({ lookId }: { lookId: string }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useUnsentForm<string>(`message.${lookId}`);
-  const { photo, preparing, problem, pick, clear } = useAttachment();
+  const { photo, preparing, problem, pick, clear } = useAttachment(lookId);
   const [storing, setStoring] = useState(false);
 
   const text = draft?.trim() ?? '';

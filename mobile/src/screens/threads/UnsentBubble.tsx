@@ -1,29 +1,24 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/toast';
 import { describeError } from '../../format/errors';
 import { sendMessage } from '../../stores/send-message';
-import { dropMessage, unsentPhotoUri, type UnsentMessage } from '../../stores/unsent-messages';
+import { dropMessage, useUnsentPhoto, type UnsentMessage } from '../../stores/unsent-messages';
 import { space } from '../../theme';
 import { Bubble } from './Bubble';
 
 export function UnsentBubble({ message, canSend }: { message: UnsentMessage; canSend: boolean }) {
   const { t } = useTranslation();
   const { id, text, hasPhoto, sending, failure } = message;
-  const [uri, setUri] = useState<string | null>(null);
-  useEffect(() => {
-    if (hasPhoto) unsentPhotoUri(id).then(setUri, () => undefined);
-  }, [id, hasPhoto]);
+  const photo = useUnsentPhoto(hasPhoto ? id : null);
 
   const notSent = failure
     ? t('threads.notSentBecause', { reason: describeError(failure) })
     : t('threads.notSent');
   return (
     <Bubble
-      {...{ id, text }}
-      photo={uri ? { uri } : undefined}
+      {...{ id, text, photo }}
       isOwn
       note={sending ? t('threads.sending') : notSent}
       failed={!sending}

@@ -1,17 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { newId } from '../../device/ids';
 import { PhotoError, preparePhoto, releasePhoto } from '../../device/prepare-photo';
-import type { PhotoSource, PreparedPhoto } from '../../device/types';
+import type { PhotoSource } from '../../device/types';
+import { useUnsentForm } from '../../stores/unsent-form';
+import { dropUnsentPhoto, storeUnsentPhoto, useUnsentPhoto } from '../../stores/unsent-messages';
 import { describePhotoProblem } from '../capture/picking/photo-problem';
 import { usePhotoPicking } from '../capture/picking/usePhotoPicking';
 
-/** The photo that waits in the composer, or why the one picked could not be used. */
-export function useAttachment() {
+/** The photo that waits in the composer, kept like its text, or why the one picked could not be used. */
+export function useAttachment(lookId: string) {
   const picking = usePhotoPicking();
-  const [photo, setPhoto] = useState<PreparedPhoto>();
+  const [photoId, setPhotoId] = useUnsentForm<string>(`attachment.${lookId}`);
+  const photo = useUnsentPhoto(photoId);
   const [preparing, setPreparing] = useState(false);
   const [unusable, setUnusable] = useState<string>();
 
-  useEffect(() => photo && (() => releasePhoto(photo)), [photo]);
+  function replaceWith(id: string | null) {
+    setPhotoId(id);
+    // A file that stays behind goes at sign-out.
+    if (photoId) dropUnsentPhoto(photoId).catch(() => undefined);
+  }
 
   async function pick(source: PhotoSource) {
     setUnusable(undefined);
@@ -19,9 +27,12 @@ export function useAttachment() {
     if (!picked) return;
     setPreparing(true);
     try {
-      setPhoto(await preparePhoto(picked));
+      const id = newId();
+      const prepared = await preparePhoto(picked);
+      await storeUnsentPhoto(id, prepared).finally(() => releasePhoto(prepared));
+      replaceWith(id);
     } catch (error) {
-      const problem = error instanceof PhotoError ? error.problem : 'unreadable';
+      const problem = error instanceof PhotoError ? error.problem : 'storage';
       setUnusable(describePhotoProblem({ problem, name: picked.name }));
     } finally {
       setPreparing(false);
@@ -29,7 +40,7 @@ export function useAttachment() {
   }
 
   function clear() {
-    setPhoto(undefined);
+    replaceWith(null);
     setUnusable(undefined);
     picking.dismissProblem();
   }

@@ -1,11 +1,14 @@
 import { LIMITS } from '@lookbook/core/limits';
 import type { KeyValueStorage } from '../../../device/types';
+import { editDraftKey } from '../../../sync/account-space';
 import { readAll, removeAll, writeAll } from '../../../sync/stored-format';
 import type { Draft, DraftLook } from './draft';
 
 type StoredDraft = Omit<Draft, 'looks'> & { lookIds: string[] };
 
 const DRAFT_PREFIX = 'draft.';
+const draftKey = ({ id, type, ownerId }: Omit<Draft, 'looks'>) =>
+  type === 'edit' ? editDraftKey(ownerId, id) : DRAFT_PREFIX + id;
 const lookKey = (id: string) => `look.${id}`;
 
 /** Far past any limit, yet small enough that a pasted book cannot make a row unreadable. */
@@ -47,7 +50,7 @@ export class DraftStorage {
     const rows: Record<string, string> = {};
     for (const { looks, ...draft } of drafts) {
       for (const look of looks) rows[lookKey(look.id)] = serialise(look);
-      rows[DRAFT_PREFIX + draft.id] = serialise({ ...draft, lookIds: looks.map(({ id }) => id) });
+      rows[draftKey(draft)] = serialise({ ...draft, lookIds: looks.map(({ id }) => id) });
     }
     const changed = Object.entries(rows).filter(([key, row]) => row !== this.rows[key]);
     const gone = Object.keys(this.rows).filter(key => !(key in rows));
