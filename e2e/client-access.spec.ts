@@ -136,6 +136,23 @@ test('an unsaved edit leaves with the client although no form is opened again', 
   expect((await storedDrafts(page, 'rows')).join()).not.toContain('Belt');
 });
 
+test('an unfinished new Look outlasts access, and the client list offers it with the reason', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist } = await pair(server, 'in_progress');
+  await openAs(stylist, `/look-form?ownerId=${client.id}`);
+  await page.getByTestId('look-form-notes').fill('Belt the coat.');
+  await draftHolds(page, 'Belt');
+
+  await client.delete('/me');
+  await page.goto('/');
+  await page.getByTestId('draft-continue').click();
+  await expect(page.getByTestId('look-form-notes')).toHaveValue('Belt the coat.');
+  await expect(page.getByTestId('look-form-missing')).toContainText('no longer have access');
+});
+
 for (const { status, closedDaysAgo, lastsDays } of [
   { status: 'closed', closedDaysAgo: 20, lastsDays: 10 },
   { status: 'in_progress', closedDaysAgo: 0, lastsDays: 30 },
@@ -157,6 +174,7 @@ for (const { status, closedDaysAgo, lastsDays } of [
 
     await reopenAfter(lastsDays - 0.1);
     await expect(page.getByTestId('clients-offline')).toBeVisible();
+    await expect(page.getByTestId('sync-line')).toHaveText('Offline');
     await page.getByTestId(`client-row-${client.id}`).click();
     await expect(page.getByTestId('brief-loved')).toContainText('1');
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, space } from '../theme';
+import { colors, radii, shadows, space, TIGHT_FONT_SCALE } from '../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -27,7 +27,12 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
             onPress={() => props.onChange(value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text variant="smallStrong" tone={chosen ? 'default' : 'muted'} centered>
+            <Text
+              variant="smallStrong"
+              tone={chosen ? 'default' : 'muted'}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              centered
+            >
               {label}
             </Text>
           </Tappable>

@@ -38,12 +38,18 @@ declare module 'i18next' {
   }
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** An Arabic or Hebrew name would otherwise turn the sentence around it right to left. */
+const isolate = (value: string) =>
+  RIGHT_TO_LEFT.test(value) ? `\u200E\u2068${value}\u2069` : value;
+
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React renders text as text, and HTML escaping would show up in people's names.
-  interpolation: { escapeValue: false },
+  // In place of HTML escaping: React renders text as text.
+  interpolation: { escape: isolate },
 });
 
 /** For code outside components; components call `useTranslation`. */

@@ -32,6 +32,22 @@ test("a client's records and photos leave on the first 404", async () => {
   expect(phone.disk.dump()).not.toMatch(new RegExp(`Private notes|${client.id}`));
 });
 
+test("an unsent edit leaves with the client, and the stylist's unsent new Look stays", async () => {
+  const { client, stylist, phone } = await workspaceOnPhone('in_progress');
+  const sent = await stylist.addLook({ ownerId: client.id, notes: 'Private advice' });
+  await phone.sync();
+  const edit = { lookId: sent.id, changes: { notes: 'Changed' }, baseNotes: sent.notes };
+  const lookId = await whileOffline(phone, async () => {
+    await phone.replica.editor.editLooks(client.id, [edit]);
+    const added = await phone.addLook({ notes: 'Belt it' }, client.id);
+    succeeded(await client.delete('/me'));
+    return added;
+  });
+  await phone.sync();
+  expect(phone.writes).toMatchObject([{ type: 'addLook', lookId, problem: { kind: 'refused' } }]);
+  expect(phone.disk.dump()).not.toContain('Private');
+});
+
 test('offline, they stay for 30 days after the last sync and no longer', async () => {
   const { client, phone } = await workspaceOnPhone('accepted');
   await startOfflineAfter(phone, 29);

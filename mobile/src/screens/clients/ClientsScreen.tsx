@@ -14,6 +14,7 @@ import { useClients } from '../../stores/clients';
 import { useProfile } from '../../stores/styling';
 import { SyncLine } from '../sync/SyncLine';
 import { ClientList } from './ClientList';
+import { FormerClientDrafts } from './FormerClientDrafts';
 import { QuizReminder } from './QuizReminder';
 
 export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
@@ -68,9 +69,10 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
     <Screen
       testID="clients"
       title={t('clients.list.title')}
-      underTitle={<SyncLine />}
+      underTitle={<SyncLine screenFailure={query.error} />}
       scroll={false}
     >
+      {query.data && <FormerClientDrafts clients={query.data} />}
       {saved?.length ? (
         <ClientList clients={saved} notice={offline} />
       ) : (

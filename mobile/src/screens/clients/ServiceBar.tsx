@@ -26,6 +26,7 @@ export function ServiceBar({ client }: { client: KnownClient }) {
   const adding = useOverlay();
   // Delivery ends the right to write, which would strand whatever is still on its way.
   const waiting = useWaitingWrites(clientId);
+  const mayDeliver = looksStillOwed(service) === 0 && waiting === 0;
   const progress = formatProgress(service);
   const remark =
     waiting > 0 ? t('clients.service.sending', { count: waiting }) : endingLabel(service);
@@ -49,13 +50,13 @@ export function ServiceBar({ client }: { client: KnownClient }) {
       </View>
       {status === 'accepted' && <StepButton serviceId={serviceId} step="start" compact />}
       {status === 'in_progress' && (
-        <>
+        <View style={styles.actions}>
           <StepButton
             serviceId={serviceId}
             step="deliver"
-            variant="outline"
+            variant={mayDeliver ? 'primary' : 'outline'}
             compact
-            disabled={looksStillOwed(service) > 0 || waiting > 0}
+            disabled={!mayDeliver}
           />
           <IconButton
             testID="workspace-add-look"
@@ -64,7 +65,7 @@ export function ServiceBar({ client }: { client: KnownClient }) {
             variant="primary"
             onPress={adding.open}
           />
-        </>
+        </View>
       )}
       {status === 'delivered' && (
         <EndServiceButton
@@ -80,7 +81,17 @@ export function ServiceBar({ client }: { client: KnownClient }) {
   );
 }
 
+/** With less room than this, as under large text, the buttons move to a line of their own. */
+const STANDING_WIDTH = 88;
+
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  standing: { flex: 1, gap: space.xxs, paddingRight: space.xs },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  standing: { flexGrow: 1, flexBasis: STANDING_WIDTH, gap: space.xxs, paddingRight: space.xs },
 });

@@ -80,24 +80,12 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
     }
     if (!rights.discuss) return null;
     return (
-      <>
-        <Button
-          testID="look-discuss"
-          label={t('lookDetail.discussWithClient')}
-          icon={MessageCircle}
-          onPress={discuss}
-        />
-        {rights.edit && (
-          <Button
-            testID="look-edit"
-            label={t('common.edit')}
-            icon={SquarePen}
-            variant="text"
-            compact
-            onPress={edit}
-          />
-        )}
-      </>
+      <Button
+        testID="look-discuss"
+        label={t('lookDetail.discussWithClient')}
+        icon={MessageCircle}
+        onPress={discuss}
+      />
     );
   };
 
@@ -109,7 +97,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
         count > 1 ? t('lookDetail.position', { position: index + 1, count }) : t('lookDetail.title')
       }
       right={
-        rights.own && (
+        rights.own ? (
           <IconButton
             testID="look-favourite"
             label={t('look.favourite')}
@@ -121,6 +109,16 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
             filled={look.favourite}
             onPress={() => toggleFavourite(look)}
           />
+        ) : (
+          rights.edit && (
+            <IconButton
+              testID="look-edit"
+              label={t('common.edit')}
+              icon={SquarePen}
+              variant="raised"
+              onPress={edit}
+            />
+          )
         )
       }
       scrollRef={scroll}

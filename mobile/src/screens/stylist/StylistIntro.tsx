@@ -32,11 +32,13 @@ export function StylistIntro({ stylist, subtitle, badge }: Props) {
           <Text role="heading" variant="heading" numberOfLines={2}>
             {stylist.displayName}
           </Text>
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
+          <View style={styles.terms}>
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+            {badge}
+          </View>
         </View>
-        {badge}
       </View>
       {!!stylist.bio && <Text variant="small">{stylist.bio}</Text>}
       {stylist.specialties.length > 0 && (
@@ -54,5 +56,12 @@ const styles = StyleSheet.create({
   intro: { gap: space.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   names: { flex: 1 },
+  terms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
   specialties: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

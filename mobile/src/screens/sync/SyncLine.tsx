@@ -36,12 +36,18 @@ function useHasLasted(condition: boolean): boolean {
   return lasted;
 }
 
+interface Props {
+  /** Why the screen's own data did not load, which syncing may have had no call to notice. */
+  screenFailure?: unknown;
+}
+
 /** Lies under a header's title, so that a change of state moves nothing on the page. */
-export function SyncLine() {
+export function SyncLine({ screenFailure }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
-  const text = describe(status, useHasLasted(status.waiting > 0));
+  const failure = status.failure ?? screenFailure;
+  const text = describe({ ...status, failure }, useHasLasted(status.waiting > 0));
   const urgent = status.needAttention > 0 || status.failure instanceof StorageError;
   return (
     <Tappable

@@ -32,7 +32,13 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
       thread={thread}
       today={today}
       hasUnsent={failed.some(message => message.lookId === thread.lookId)}
-      onPress={() => navigation.navigate('Thread', { lookId: thread.lookId, threadId: thread.id })}
+      onPress={() =>
+        navigation.navigate('Thread', {
+          lookId: thread.lookId,
+          threadId: thread.id,
+          ownerId: thread.clientId,
+        })
+      }
     />
   );
 
