@@ -150,6 +150,20 @@ test('a client withdraws a request and closes a service, each after a question',
   await expect(page.getByTestId('my-stylist')).toContainText('Can read your lookbook until');
 });
 
+test('declining a request returns the stylist to the client list', async ({
+  page,
+  client,
+  stylist,
+  openAs,
+}) => {
+  await book(client, stylist, 'requested');
+  await openAs(stylist, `/clients/${client.id}`);
+  await page.getByTestId('service-decline').click();
+  await page.getByTestId('end-service-confirm').click();
+  await expect(page.getByTestId('toast')).toHaveText('Request declined');
+  await expect(page.getByTestId('clients-empty')).toBeVisible();
+});
+
 test('a new stylist is told to take the quiz, and the profile is what clients then see', async ({
   page,
   client,

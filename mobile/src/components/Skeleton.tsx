@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, grid, radii, sizes, space } from '../theme';
+import { readableColumn } from './Screen';
 import { useGridColumns } from './useGridColumns';
 
 const ROWS = [0, 1, 2, 3];
 
-/** Stands in for content that is on its way: list rows, or a grid of tiles. */
-export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'tiles' }) {
+/** Stands in for content on its way. `list` is rows with the margins that such a screen lacks. */
+export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'list' | 'tiles' }) {
   const { t } = useTranslation();
   const tiles = Array.from({ length: useGridColumns() }, (_, column) => (
     <View key={column} style={[styles.block, styles.tile]} />
@@ -17,7 +18,7 @@ export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'tiles' }) {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={styles[shape]}
+      style={shape === 'list' ? [readableColumn, styles.rows] : styles[shape]}
     >
       {ROWS.map(row => (
         <View key={row} style={shape === 'tiles' ? styles.tileRow : [styles.block, styles.row]}>

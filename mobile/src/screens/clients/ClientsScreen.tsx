@@ -2,12 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { OnlineData } from '../../components/OnlineData';
-import { readableColumn, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { useClients } from '../../stores/clients';
@@ -59,12 +58,6 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
     />
   );
 
-  const loading = (
-    <View style={readableColumn}>
-      <Skeleton />
-    </View>
-  );
-
   return (
     <Screen
       testID="clients"
@@ -76,7 +69,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
       {saved?.length ? (
         <ClientList clients={saved} notice={offline} />
       ) : (
-        <OnlineData query={query} loading={loading}>
+        <OnlineData query={query} loading={<Skeleton shape="list" />}>
           {clients =>
             clients.length === 0 ? (
               empty

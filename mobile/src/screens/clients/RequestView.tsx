@@ -4,7 +4,9 @@ import { Badge } from '../../components/Badge';
 import { Screen } from '../../components/Screen';
 import { Card, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
 import { formatTerms, statusLabel } from '../../format/services';
+import { useAppNavigation } from '../../navigation/types';
 import type { KnownClient } from '../../stores/clients';
 import { space } from '../../theme';
 import { EndServiceButton } from '../stylist/EndServiceButton';
@@ -15,8 +17,13 @@ import { StepButton } from './StepButton';
 /** A client who has only asked so far: their name and quiz answers are all there is to see. */
 export function RequestView({ client }: { client: KnownClient }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { displayName: name, service } = client;
   const answer = { serviceId: service.id, style: styles.answer };
+  const leave = () => {
+    if (navigation.isFocused()) navigation.popTo('Clients');
+    showToast(t('clients.service.done.decline'));
+  };
   return (
     <Screen
       testID="workspace-request"
@@ -24,7 +31,13 @@ export function RequestView({ client }: { client: KnownClient }) {
       subtitle={statusLabel(service.status)}
       footer={
         <View style={styles.answers}>
-          <EndServiceButton {...answer} ending="decline" name={name} variant="outline" />
+          <EndServiceButton
+            {...answer}
+            ending="decline"
+            name={name}
+            variant="outline"
+            onEnded={leave}
+          />
           <StepButton {...answer} step="accept" />
         </View>
       }

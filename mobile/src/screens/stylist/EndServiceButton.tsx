@@ -18,17 +18,19 @@ interface Props extends Pick<ButtonProps, 'variant' | 'compact' | 'style'> {
   ending: keyof typeof STEP_OF;
   /** The other side's name. */
   name: string;
+  onEnded?: () => void;
 }
 
 /** A step that cannot be taken back, so it asks first. */
-export function EndServiceButton({ serviceId, ending, name, ...button }: Props) {
+export function EndServiceButton({ serviceId, ending, name, onEnded, ...button }: Props) {
   const { t } = useTranslation();
   const dialog = useOverlay();
   const action = useServiceStep(serviceId);
   const step = STEP_OF[ending];
 
   // The step takes this button off the screen, so its dialog has to be gone by then.
-  const confirm = () => dialog.closeThen(() => void attempt(action.mutateAsync(step)));
+  const confirm = () =>
+    dialog.closeThen(() => void attempt(action.mutateAsync(step).then(onEnded)));
 
   return (
     <>

@@ -6,8 +6,10 @@ import { Notice } from '../../components/Notice';
 import { OnlineData } from '../../components/OnlineData';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { nameWithUnread, UnreadDot } from '../../components/UnreadDot';
 import type { ScreenProps } from '../../navigation/types';
 import { useMatches, useServices } from '../../stores/styling';
+import { useHasUnreadThreads } from '../../stores/unread-threads';
 import { CurrentService } from './CurrentService';
 import { EarlierServices } from './EarlierServices';
 import { Invitation } from './Invitation';
@@ -16,6 +18,7 @@ export function MyStylistScreen({ navigation }: ScreenProps<'MyStylist'>) {
   const { t } = useTranslation();
   const query = useServices();
   const matches = useMatches();
+  const hasUnread = useHasUnreadThreads();
   const mayHaveThreads = query.data?.some(
     ({ status }) => status !== 'requested' && status !== 'declined',
   );
@@ -28,11 +31,13 @@ export function MyStylistScreen({ navigation }: ScreenProps<'MyStylist'>) {
         mayHaveThreads && (
           <IconButton
             testID="my-stylist-threads"
-            label={t('stylist.service.threads')}
+            label={nameWithUnread(t('stylist.service.threads'), hasUnread)}
             icon={MessageCircle}
             variant="raised"
             onPress={() => navigation.navigate('Threads')}
-          />
+          >
+            {hasUnread && <UnreadDot />}
+          </IconButton>
         )
       }
     >

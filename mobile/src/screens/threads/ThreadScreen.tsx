@@ -91,7 +91,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
       {hasRows && (
         <MessageList {...{ messages, unsent }} ownerId={subject.ownerId} canSend={!readOnly} />
       )}
-      {!hasRows && !isLoaded && !error && <Skeleton />}
+      {!hasRows && !isLoaded && !error && <Skeleton shape="list" />}
       {!hasRows && isLoaded && !readOnly && (
         <EmptyState
           testID="thread-empty"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { OnlineData } from '../../components/OnlineData';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { HOME } from '../../navigation/routes';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { useUser } from '../../stores/account';
@@ -44,7 +45,7 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
 
   return (
     <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
-      <OnlineData query={{ ...query, data }}>
+      <OnlineData query={{ ...query, data }} loading={<Skeleton shape="list" />}>
         {threads =>
           threads.length > 0 ? (
             <FlashList
