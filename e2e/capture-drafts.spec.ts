@@ -1,3 +1,4 @@
+import { expectOnServer } from './lookbook-steps';
 import { addLooks, daysAgo, expect, expectAccessible, test } from './support';
 import {
   addFromLibrary,
@@ -166,4 +167,28 @@ test('signing out takes drafts and their photos off the device', async ({
   await tapAll(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
   await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
   await expect.poll(() => storedDrafts(page, 'rows')).toEqual([]);
+});
+
+test('an edit left for later takes in what has changed since, and undoes none of it', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [look] = await addLooks(client, [{ notes: 'Plain', pieces: ['blazer'] }]);
+  await openAs(client, `/looks/${look.id}`);
+  await tapAll(page, 'look-edit', 'look-form-tag-evening');
+  await page.getByTestId('look-form-pieces-input').fill('loafers');
+  await page.getByTestId('look-form').getByTestId('header-back').click();
+
+  const since = { notes: 'Newer', pieces: ['navy blazer'], occasionTags: ['work', 'travel'] };
+  await client.patch(`/looks/${look.id}`, since);
+  await expect(page.getByTestId('look-notes')).toHaveText('Newer');
+  await tapAll(page, 'look-edit');
+  await expect(page.getByTestId('look-form-notes')).toHaveValue('Newer');
+  await tapAll(page, 'look-form-save');
+  await expectOnServer(client, look, {
+    notes: 'Newer',
+    pieces: ['navy blazer', 'loafers'],
+    occasionTags: ['work', 'evening', 'travel'],
+  });
 });

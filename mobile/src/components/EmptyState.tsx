@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.tile,
   },
-  action: { marginTop: space.lg, paddingHorizontal: space.xl },
+  action: { maxWidth: '100%', marginTop: space.lg, paddingHorizontal: space.xl },
 });

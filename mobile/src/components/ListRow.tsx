@@ -43,7 +43,12 @@ export function ListRow({
     <>
       {icon ? <Icon glyph={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} tone={tone} numberOfLines={2}>
+        <Text
+          variant={subtitle ? 'bodyStrong' : 'body'}
+          tone={tone}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {!!subtitle && (
@@ -86,5 +91,7 @@ const styles = StyleSheet.create({
   },
   divided: { borderBottomWidth: sizes.border, borderBottomColor: colors.divider },
   texts: { flex: 1 },
+  // A name written from right to left still lines up with the other rows.
+  title: { textAlign: 'left' },
   value: { maxWidth: '50%' },
 });

@@ -26,7 +26,11 @@ export function LookDetailScreen({ route, navigation }: ScreenProps<'LookDetail'
     );
   }
   return (
-    <Screen testID="look-detail" title={t('lookDetail.title')}>
+    <Screen
+      testID="look-detail"
+      title={t('lookDetail.title')}
+      scroll={lookbook.status !== 'loading'}
+    >
       {lookbook.status === 'loading' ? (
         <FirstSync shape="rows" />
       ) : (

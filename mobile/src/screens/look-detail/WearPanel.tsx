@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PastDateSheet } from '../../components/PastDateSheet';
@@ -13,6 +13,9 @@ import { useOverlay } from '../../components/useOverlay';
 import type { LookView } from '../../stores/lookbook';
 import { today as todayNow } from '../../stores/today';
 import { logWear } from './look-actions';
+
+/** The narrowest screen on which the quiet buttons share one line with their full labels. */
+const ROOMY = 384;
 
 interface Props {
   look: LookView;
@@ -27,6 +30,7 @@ interface Props {
 export function WearPanel({ look, today, onAddNote, onEdit, onDiscuss }: Props) {
   const { t } = useTranslation();
   const earlier = useOverlay();
+  const { width, fontScale } = useWindowDimensions();
   const worn = look.wears.map(wear => wear.wornOn);
   const log = (date: CalendarDate) => void logWear(look, date, onAddNote);
   const edit = { testID: 'look-edit', label: t('common.edit'), icon: SquarePen, onPress: onEdit };
@@ -52,7 +56,9 @@ export function WearPanel({ look, today, onAddNote, onEdit, onDiscuss }: Props) 
           <>
             <Button
               testID="look-discuss"
-              label={t('lookDetail.discuss')}
+              label={t(
+                width / fontScale < ROOMY ? 'lookDetail.discussShort' : 'lookDetail.discuss',
+              )}
               icon={MessageCircle}
               variant="text"
               compact

@@ -2,7 +2,13 @@ import { changedFields } from '@lookbook/core/looks/changes';
 import { newId } from '../../../device/ids';
 import type { PhotoProblem } from '../../../device/photo-error';
 import type { PickedPhoto } from '../../../device/types';
-import { adjustedFields, contentOfFields, type Adjustments, type LookFields } from './fields';
+import {
+  adjust,
+  adjustedFields,
+  contentOfFields,
+  type Adjustments,
+  type LookFields,
+} from './fields';
 
 export type DraftPhotoProblem = PhotoProblem | 'storage' | 'interrupted';
 
@@ -57,6 +63,21 @@ export const fieldsOf = (draft: Draft, look: DraftLook): LookFields =>
 /** What the user has changed, and nothing else, so that edits from elsewhere survive. */
 export const changesIn = ({ start, fields }: Draft) =>
   changedFields(contentOfFields(start), contentOfFields(fields));
+
+/** An edit left for later, laid over what the Look has become since. */
+export function caughtUp(draft: Draft, now: LookFields): Pick<Draft, 'start' | 'fields'> {
+  const { start, fields } = draft;
+  const { kind, notes } = changesIn(draft);
+  const own = adjust(
+    start,
+    {},
+    { tags: fields.tags, pieces: fields.pieces, ...(kind && { kind }) },
+  );
+  const merged = adjustedFields(now, own);
+  if (notes === undefined) return { start: now, fields: merged };
+  // Typed notes keep the text that they started from, so that a clash is still noticed.
+  return { start: { ...now, notes: start.notes }, fields: { ...merged, notes: fields.notes } };
+}
 
 const LOST_TO_A_KILL = new Set<DraftLook['problem']>(['interrupted', 'missing']);
 

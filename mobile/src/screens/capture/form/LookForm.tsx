@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -7,8 +7,10 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { formatDay } from '../../../format/dates';
 import { today, useToday } from '../../../stores/today';
 import { DiscardButton } from '../drafts/DiscardButton';
-import { holdsWork, type Draft } from '../drafts/draft';
+import { caughtUp, holdsWork, type Draft } from '../drafts/draft';
+import { fieldsOfLook } from '../drafts/fields';
 import { formObstacle } from '../drafts/readiness';
+import { useDraftStore } from '../drafts/useDrafts';
 import { useDraftActions } from '../drafts/useOpenDraft';
 import { useTarget } from '../drafts/useTarget';
 import { DeleteLookButton } from './DeleteLookButton';
@@ -26,6 +28,12 @@ export function LookForm({ draft }: { draft: Draft }) {
   const isEdit = draft.type === 'edit';
   const [wasResumed] = useState(() => isEdit && holdsWork(draft));
   const edited = target.lookbook.lookById.get(draft.id);
+  const store = useDraftStore();
+  const [resumedOn] = useState(wasResumed ? edited : undefined);
+  useEffect(() => {
+    if (resumedOn) store.update(resumedOn.id, kept => caughtUp(kept, fieldsOfLook(resumedOn)));
+  }, [store, resumedOn]);
+
   const [look] = draft.looks;
   const confirmation = isEdit ? 'edited' : fields.wornOn ? 'addedAndWorn' : 'added';
 
