@@ -1,5 +1,5 @@
 import type { WornLook } from '../wears/worn-look';
-import { compareLooks, type LookOrder } from './order';
+import { compareLooks, mergeInOrder, type LookOrder } from './order';
 
 /**
  * Puts Looks that come least recently worn first into `order`. A Look in `held` stays where its
@@ -18,10 +18,5 @@ export function arrangeLooks<L extends WornLook>(
   const staying: L[] = [];
   for (const look of looks) (held.has(look.id) ? staying : arranged).push(look);
   if (order !== 'leastRecentlyWorn') arranged.sort(compare);
-  for (const look of staying) {
-    const place = placeOf(look);
-    const next = arranged.findIndex(other => compare(place, placeOf(other)) < 0);
-    arranged.splice(next < 0 ? arranged.length : next, 0, look);
-  }
-  return arranged;
+  return mergeInOrder(arranged, staying, (a, b) => compare(placeOf(a), placeOf(b)));
 }

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { compareLooks } from './order';
+import { compareLooks, mergeInOrder } from './order';
 
 const look = (id, added, lastWornAt, wearCount) => ({
   id,
@@ -23,4 +24,16 @@ test.each([
   ['newest', ['never-new', 'never-old', 'tie-b', 'tie-a', 'tie-older', 'recent']],
 ])('the order %s', (order, ids) => {
   expect([...LOOKS].sort(compareLooks[order]).map(({ id }) => id)).toEqual(ids);
+});
+
+test('merging into an ordered list equals sorting the whole', () => {
+  const ascending = (a, b) => a - b;
+  const numbers = fc.array(fc.nat(20));
+  fc.assert(
+    fc.property(numbers, numbers, (first, added) => {
+      const whole = [...first, ...added].sort(ascending);
+      expect(mergeInOrder([...first].sort(ascending), added, ascending)).toEqual(whole);
+    }),
+    { seed: 1 },
+  );
 });

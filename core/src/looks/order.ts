@@ -17,3 +17,25 @@ export const compareLooks: Record<LookOrder, (a: Orderable, b: Orderable) => num
   fewestWears: (a, b) => a.wearCount - b.wearCount || leastRecentlyWorn(a, b),
   newest: (a, b) => oldestFirst(b, a),
 };
+
+/** Adds items to a list that is in order already, with far fewer comparisons than a sort. */
+export function mergeInOrder<Item>(
+  ordered: readonly Item[],
+  added: readonly Item[],
+  compare: (a: Item, b: Item) => number,
+): Item[] {
+  const merged: Item[] = [];
+  let taken = 0;
+  for (const item of [...added].sort(compare)) {
+    let low = taken;
+    let high = ordered.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (compare(item, ordered[middle] as Item) < 0) high = middle;
+      else low = middle + 1;
+    }
+    while (taken < low) merged.push(ordered[taken++] as Item);
+    merged.push(item);
+  }
+  return merged.concat(ordered.slice(taken));
+}

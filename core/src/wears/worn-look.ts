@@ -12,13 +12,14 @@ export const newestWearFirst = (a: WearEntry, b: WearEntry): number =>
   compareText(b.createdAt, a.createdAt) ||
   compareText(b.id, a.id);
 
+const latestDayFirst = (a: WearEntry, b: WearEntry) => compareText(b.wornOn, a.wornOn);
+
+const startsItsDay = (wear: WearEntry, index: number, wears: readonly WearEntry[]) =>
+  index === 0 || wear.wornOn !== wears[index - 1]?.wornOn;
+
 /** One Look's history. Of two entries on one day, the one given first stands. */
 export function wearHistory<Wear extends WearEntry>(entries: readonly Wear[]) {
-  const wears = entries.filter(firstOfEachDay()).sort((a, b) => compareText(b.wornOn, a.wornOn));
+  const wears =
+    entries.length < 2 ? entries : entries.slice().sort(latestDayFirst).filter(startsItsDay);
   return { wears, wearCount: wears.length, lastWornAt: wears[0]?.wornOn ?? null };
-}
-
-function firstOfEachDay() {
-  const days = new Set<string>();
-  return ({ wornOn }: WearEntry) => !days.has(wornOn) && days.add(wornOn);
 }

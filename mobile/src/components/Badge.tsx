@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, space, TIGHT_FONT_SCALE, type Tone } from '../theme';
 import { Icon, type Glyph } from './Icon';
@@ -21,7 +22,8 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, variant = 'neutral', icon, testID, style }: Props) {
+export const Badge = memo(function Badge(props: Props) {
+  const { label, variant = 'neutral', icon, testID, style } = props;
   return (
     <View testID={testID} style={[styles.badge, styles[variant], style]}>
       {icon && <Icon glyph={icon} tone={TONES[variant]} small />}
@@ -36,7 +38,7 @@ export function Badge({ label, variant = 'neutral', icon, testID, style }: Props
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -4,6 +4,8 @@ import { sizes, tones, type Tone } from '../theme';
 
 export type Glyph = LucideIcon;
 
+const KEEP_SIZE = { flexShrink: 0 };
+
 interface Props {
   glyph: Glyph;
   tone?: Tone;
@@ -20,6 +22,7 @@ export const Icon = memo(function Icon({ glyph: Shape, tone = 'default', small, 
       strokeWidth={sizes.iconStroke}
       color={tones[tone]}
       fill={filled ? tones[tone] : 'none'}
+      style={KEEP_SIZE}
     />
   );
 });

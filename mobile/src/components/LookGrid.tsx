@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LookView } from '../stores/lookbook';
+import { useReadyThumbnails } from '../stores/photos';
 import { useToday } from '../stores/today';
 import { grid, space } from '../theme';
 import { LookTile, type LookTileProps } from './LookTile';
@@ -26,8 +27,9 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
 }
 
 const keyOf = (look: LookView) => look.id;
-/** Every tile beyond the screen is drawn again on each filter tap, so there are few of them. */
+/** None at the very top, where the screen opens and filters are tapped: each tile there is a wait. */
 const DRAW_AHEAD = 200;
+const ALL_IN_ONE_PASS = { initialDrawBatchSize: 8 };
 const STAY_AT_OFFSET = { disabled: true };
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
@@ -35,6 +37,9 @@ export function LookGrid(props: LookGridProps) {
   const { looks, header, empty, onPress, onLongPress, onWear, selectedIds, badgeOf, ...list } =
     props;
   const today = useToday();
+  const columns = useGridColumns();
+  const [scrolled, setScrolled] = useState(false);
+  useReadyThumbnails(looks);
   const renderItem = useCallback(
     ({ item: look }: { item: LookView }) => (
       <LookTile
@@ -50,8 +55,11 @@ export function LookGrid(props: LookGridProps) {
     <FlashList
       {...list}
       data={looks}
-      numColumns={useGridColumns()}
-      drawDistance={DRAW_AHEAD}
+      numColumns={columns}
+      drawDistance={scrolled ? DRAW_AHEAD : 0}
+      onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+      maxItemsInRecyclePool={columns}
+      overrideProps={ALL_IN_ONE_PASS}
       keyExtractor={keyOf}
       renderItem={renderItem}
       ListHeaderComponent={header}

@@ -40,10 +40,10 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
   const name = lookName(look);
   const description = [
     name,
-    badge,
     look.favourite && t('look.favourite'),
     look.authorName && t('look.styledBy', { name: look.authorName }),
     look.syncState !== 'saved' && t(`look.${look.syncState}`),
+    badge,
   ];
 
   return (

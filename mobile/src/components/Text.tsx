@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { tones, typography, type Tone } from '../theme';
 
@@ -7,14 +8,15 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'default', centered, style, ...rest }: TextProps) {
+export const Text = memo(function Text(props: TextProps) {
+  const { variant = 'body', tone = 'default', centered, style, ...rest } = props;
   return (
     <NativeText
       {...rest}
       style={[styles.text, variants[variant], inks[tone], centered && styles.centered, style]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(typography);
 const inks = StyleSheet.create(

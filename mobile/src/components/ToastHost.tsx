@@ -34,7 +34,8 @@ function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastActio
 }
 
 const config: ToastConfig = { message: params => params.isVisible && <Message {...params} /> };
-const animation = { type: 'timing', duration: motion.quick } as const;
+/** A toast answers a tap, so it appears at once. */
+const animation = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
   const bottom = useToastClearance();

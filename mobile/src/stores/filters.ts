@@ -5,8 +5,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { keepForReload, takeKept } from '../device/reload';
 import { useAccount } from './account';
-import { useLookbook, type LookbookView, type LookView } from './lookbook';
-import { useValueAfterPaint } from './useValueAfterPaint';
+import { useLookbookAfterPaint, type LookbookView, type LookView } from './lookbook';
 
 interface Browsing {
   filter: LookFilter;
@@ -55,8 +54,7 @@ export const useFilter = (ownerId: string, needed: boolean) =>
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string) {
-  // A wear's toast paints before the grid is worked out again.
-  const { looks, status } = useValueAfterPaint(useLookbook(ownerId));
+  const { looks, status } = useLookbookAfterPaint(ownerId);
   const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);

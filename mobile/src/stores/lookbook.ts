@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { emptyView, type LookbookView, type LookView } from '../sync/lookbook-view';
 import { useUser } from './account';
 import { useReplicaState } from './replica-state';
@@ -29,10 +29,37 @@ export const keepOnlyClients = (readableOwnerIds: readonly string[]): Promise<vo
   session().replica.clients.keepOnly(readableOwnerIds);
 
 /** From memory, never waiting for the network. Without an id it is the user's own lookbook. */
-export function useLookbook(givenOwnerId?: string): LookbookView {
+export const useLookbook = (givenOwnerId?: string): LookbookView =>
+  useWatchedLookbook(useReplicaState.subscribe, givenOwnerId);
+
+/**
+ * Renders a change one frame late, so that the toast which confirms it is painted first.
+ * Not `useDeferredValue`: FlashList changes its own state as it renders, so after a render that
+ * React abandons it asks for items that its data does not have.
+ */
+export const useLookbookAfterPaint = (givenOwnerId?: string): LookbookView =>
+  useWatchedLookbook(watchAfterPaint, givenOwnerId);
+
+/** Shared, so that all who wait for it render together. */
+let nextPaint: Promise<void> | undefined;
+
+const watchAfterPaint = (onChange: () => void) =>
+  useReplicaState.subscribe(() => {
+    nextPaint ??= new Promise<void>(done => requestAnimationFrame(() => setTimeout(done))).then(
+      () => {
+        nextPaint = undefined;
+      },
+    );
+    void nextPaint.then(onChange);
+  });
+
+function useWatchedLookbook(watch: (onChange: () => void) => () => void, givenOwnerId?: string) {
   const { ownerId } = useOwner(givenOwnerId);
   const loading = useMemo(() => emptyView(ownerId, 'loading'), [ownerId]);
-  return useReplicaState(state => state.lookbooks[ownerId] ?? loading);
+  return useSyncExternalStore(
+    watch,
+    () => useReplicaState.getState().lookbooks[ownerId] ?? loading,
+  );
 }
 
 export function useLook(lookId: string | undefined, givenOwnerId?: string): LookView | undefined {

@@ -1,16 +1,33 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import { useEffect, useState } from 'react';
-import type { PhotoRef } from '../sync/lookbook-view';
-import { session } from './session';
+import { storedPhotosOf, type LookView, type PhotoRef } from '../sync/lookbook-view';
+import { session, sessionIfAny } from './session';
 import { useIsOffline } from './sync-status';
 
 const photoKey = (photo: PhotoRef) =>
   'uri' in photo ? photo.uri : 'file' in photo ? photo.file : photo.imageKey;
 
+/** Enough for the first screenful under any usual filter, and for the first few flicks. */
+const READY_THUMBNAILS = 120;
+const IDLE_AFTER_MS = 1000;
+
+/** Finds the addresses of a list's first thumbnails ahead of time, so that they show at once. */
+export function useReadyThumbnails(looks: readonly LookView[]): void {
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      void sessionIfAny()?.replica.photos.findThumbnails(
+        storedPhotosOf(looks.slice(0, READY_THUMBNAILS)),
+      );
+    }, IDLE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [looks]);
+}
+
 /** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */
 export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | undefined {
   const key = `${size} ${photoKey(photo)}`;
   const [found, setFound] = useState<{ key: string; uri: string | null }>();
+  const known = size === 'thumb' ? sessionIfAny()?.replica.photos.knownThumbnail(photo) : undefined;
   // A download that failed is tried again when the server is back.
   const offline = useIsOffline();
 
@@ -19,7 +36,7 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
     const find = async () => session().replica.photos.uri(photo, size);
     void find()
       .catch(() => null)
-      .then(uri => wanted && setFound({ key, uri }));
+      .then(uri => wanted && uri !== known && setFound({ key, uri }));
     return () => {
       wanted = false;
     };
@@ -27,5 +44,5 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
   }, [key, offline]);
 
   // A recycled tile must not show the photo of the Look that it held before.
-  return found?.key === key ? found.uri : undefined;
+  return known ?? (found?.key === key ? found.uri : undefined);
 }

@@ -22,6 +22,9 @@ export interface Session {
 
 let running: { session: Session; stopWatching: (() => void)[] } | null = null;
 
+/** For screens on their way out, which still render after sign-out. */
+export const sessionIfAny = (): Session | undefined => running?.session;
+
 export function session(): Session {
   if (!running) throw new Error('Nobody is signed in.');
   return running.session;

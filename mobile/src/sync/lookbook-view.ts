@@ -39,3 +39,6 @@ export const emptyView = (ownerId: string, status: LookbookView['status']): Look
   lookById: new Map(),
   prices: new Map(),
 });
+
+export const storedPhotosOf = (looks: readonly LookView[]): StoredPhoto[] =>
+  looks.map(look => look.photo).filter(photo => 'imageKey' in photo);

@@ -4,6 +4,7 @@ import { imagePath } from '../services/images';
 import type { PhotoRef, StoredPhoto } from './lookbook-view';
 
 const RECENT_FILES = 200;
+const KNOWN_THUMBNAILS = 300;
 const PARALLEL_PREFETCHES = 3;
 
 export interface PhotoFolders {
@@ -22,7 +23,11 @@ const belongsTo = (ownerId: string, name: string) => name.startsWith(`${ownerId}
 export class PhotoStore {
   private readonly downloads = new Map<string, Promise<void>>();
   private readonly prefetching = new Map<string, symbol>();
+  /** Photos whose thumbnails an earlier prefetch found on the device. */
+  private readonly prefetched = new Set<string>();
   private readonly forgotten = new Set<string>();
+  /** Least recently shown first. */
+  private readonly thumbnailUris = new Map<string, string>();
   private recentNames?: Promise<Set<string>>;
   private closed = false;
 
@@ -35,13 +40,24 @@ export class PhotoStore {
   async uri(photo: PhotoRef, size: ImageSize): Promise<string | null> {
     if ('uri' in photo) return photo.uri;
     if ('file' in photo) return this.folders.outbox.uri(photo.file);
-    const folder = this.folderFor(size);
     const name = fileName(photo);
-    const saved = await folder.uri(name);
+    const find = () =>
+      size === 'thumb' ? this.findThumbnail(name) : this.folders.recent.uri(name);
+    const saved = await find();
     if (!saved) await this.download(photo, size).catch(() => {});
-    const uri = saved ?? (await folder.uri(name));
+    const uri = saved ?? (await find());
     if (uri && size === 'full') await this.markRecent(name);
     return uri ?? this.savedUri(photo);
+  }
+
+  /** The address of a thumbnail that was found lately, without waiting for the device. */
+  knownThumbnail(photo: PhotoRef): string | undefined {
+    return 'imageKey' in photo ? this.thumbnailUris.get(fileName(photo)) : undefined;
+  }
+
+  /** Makes those thumbnails known that are on the device. */
+  async findThumbnails(photos: readonly StoredPhoto[]): Promise<void> {
+    await Promise.allSettled(photos.map(photo => this.findThumbnail(fileName(photo))));
   }
 
   /** The best copy that is on the device already. */
@@ -61,10 +77,16 @@ export class PhotoStore {
 
   /** Downloads the missing thumbnails of a lookbook, in order, until a later call takes over. */
   async prefetch(ownerId: string, photos: readonly StoredPhoto[]): Promise<void> {
+    const unchecked = photos.filter(photo => !this.prefetched.has(photo.imageKey));
+    if (unchecked.length === 0) return;
     const run = Symbol();
     this.prefetching.set(ownerId, run);
     const saved = new Set(await this.folders.thumbnails.list());
-    const missing = photos.filter(photo => !saved.has(fileName(photo))).reverse();
+    const missing: StoredPhoto[] = [];
+    for (const photo of unchecked.reverse()) {
+      if (saved.has(fileName(photo))) this.prefetched.add(photo.imageKey);
+      else missing.push(photo);
+    }
     const work = async () => {
       for (let photo; this.prefetching.get(ownerId) === run && (photo = missing.pop());) {
         // One failure ends one worker: a single bad image stops nothing, and being offline does.
@@ -117,6 +139,16 @@ export class PhotoStore {
     return download;
   }
 
+  private async findThumbnail(name: string): Promise<string | null> {
+    const uri = await this.folders.thumbnails.uri(name);
+    const known = this.thumbnailUris;
+    known.delete(name);
+    if (uri) known.set(name, uri);
+    const [oldest] = known.keys();
+    if (oldest && known.size > KNOWN_THUMBNAILS) known.delete(oldest);
+    return uri;
+  }
+
   private async markRecent(name: string): Promise<void> {
     this.recentNames ??= this.folders.recent.list().then(names => new Set(names));
     const names = await this.recentNames;
@@ -130,6 +162,8 @@ export class PhotoStore {
 
   private async removeFile(name: string): Promise<void> {
     await Promise.all([this.folders.thumbnails.remove(name), this.folders.recent.remove(name)]);
+    this.thumbnailUris.delete(name);
+    this.prefetched.clear();
   }
 
   private folderFor(size: ImageSize): PhotoFolder {

@@ -1,5 +1,5 @@
-import { compareLooks } from '@lookbook/core/looks/order';
-import { lookAfter, pricesAfter, type Author, type LookSources } from './apply-writes';
+import { compareLooks, mergeInOrder } from '@lookbook/core/looks/order';
+import { lookAfter, pricesAfter, type Author } from './apply-writes';
 import { emptyView, type LookbookView, type LookView } from './lookbook-view';
 import type { SavedCopy } from './saved-copy';
 import type { SavedLook } from './table-layouts';
@@ -13,7 +13,8 @@ const sameItems = <Item>(a: readonly Item[], b: readonly Item[]) =>
 /** Keeps one lookbook's view current, and works out again only the Looks that changed. */
 export class Projection {
   view: LookbookView;
-  private known = new Map<string, LookSources & { look: LookView | null }>();
+  /** The writes that the view includes. */
+  private applied?: { writesByLook: Map<string, QueuedWrite[]>; renames: QueuedWrite[] };
   private priceSources: readonly unknown[] = NONE;
 
   constructor(
@@ -52,34 +53,36 @@ export class Projection {
 
   /** Null when no Look changed. */
   private updateLooks(writesByLook: Map<string, QueuedWrite[]>, renames: QueuedWrite[]) {
-    const known: typeof this.known = new Map();
-    const lookById = new Map<string, LookView>();
-    const changed: LookView[] = [];
+    const { copy, applied, view } = this;
+    const stale = copy.takeTouchedLookIds();
+    const everyLook = !applied || !sameItems(applied.renames, renames);
+    for (const id of [...writesByLook.keys(), ...(applied?.writesByLook.keys() ?? NONE)]) {
+      const [before = NONE, now = NONE] = [applied?.writesByLook.get(id), writesByLook.get(id)];
+      if (everyLook || !sameItems(before, now)) stale.add(id);
+    }
+    this.applied = { writesByLook, renames };
+    if (!everyLook && stale.size === 0) return null;
 
-    const visit = (id: string, saved?: SavedLook) => {
-      const wears = this.copy.wearsByLook.get(id) ?? NONE;
+    const lookById = new Map(everyLook ? NONE : view.lookById);
+    const changed: LookView[] = [];
+    const workOut = (id: string, saved: SavedLook | undefined) => {
+      const wears = copy.wearsByLook.get(id) ?? NONE;
       const own = writesByLook.get(id);
       const writes = own ? [...own, ...renames].sort((a, b) => a.position - b.position) : renames;
-      let entry = this.known.get(id);
-      if (
-        !entry ||
-        entry.saved !== saved ||
-        entry.wears !== wears ||
-        !sameItems(entry.writes, writes)
-      ) {
-        entry = { saved, wears, writes, look: null };
-        entry.look = lookAfter(entry, this.author);
-        if (entry.look) changed.push(entry.look);
-      }
-      known.set(id, entry);
-      if (entry.look) lookById.set(id, entry.look);
+      const look = lookAfter({ saved, wears, writes }, this.author);
+      if (!look) return void lookById.delete(id);
+      lookById.set(id, look);
+      changed.push(look);
     };
-    for (const saved of this.copy.looks) visit(saved.id, saved);
-    for (const id of writesByLook.keys()) if (!known.has(id)) visit(id);
-    this.known = known;
+    if (everyLook) {
+      for (const saved of copy.looks) {
+        stale.delete(saved.id);
+        workOut(saved.id, saved);
+      }
+    }
+    for (const id of stale) workOut(id, everyLook ? undefined : copy.look(id));
 
-    if (!changed.length && lookById.size === this.view.looks.length) return null;
-    const unchanged = this.view.looks.filter(look => lookById.get(look.id) === look);
-    return { lookById, looks: unchanged.concat(changed).sort(compareLooks.leastRecentlyWorn) };
+    const unchanged = everyLook ? NONE : view.looks.filter(look => !stale.has(look.id));
+    return { lookById, looks: mergeInOrder(unchanged, changed, compareLooks.leastRecentlyWorn) };
   }
 }

@@ -6,6 +6,7 @@ import type { AccountSpace } from './account-space';
 import { ClientCopies } from './client-copies';
 import { Editor } from './editor';
 import { LocalState, type LocalSnapshot } from './local-state';
+import { storedPhotosOf } from './lookbook-view';
 import { PhotoStore } from './photo-store';
 import { Puller } from './puller';
 import { SavedCopy } from './saved-copy';
@@ -13,6 +14,8 @@ import { Sender } from './sender';
 import { SyncLoop } from './sync-loop';
 import { WriteQueue } from './write-queue';
 import { photoOf, sendable } from './writes';
+
+const SCREENFUL = 15;
 
 export interface ReplicaState extends LocalSnapshot {
   /** Why the last attempt to sync failed, or null if it did not. */
@@ -75,6 +78,9 @@ export class Replica {
     const replica = new Replica(options, queue);
     if (!ownCopy) await replica.clients.dropExpired();
     await replica.local.change(async () => ownCopy && replica.local.addCopy(ownCopy));
+    // The grid's first tiles are then drawn once, with their photos.
+    const firstLooks = replica.local.viewOf(user.id)?.looks.slice(0, SCREENFUL) ?? [];
+    await replica.photos.findThumbnails(storedPhotosOf(firstLooks));
     for (const ownerId of replica.local.openOwnerIds) replica.stale.add(ownerId);
     options.onChange({ unreadableWrites: queue.unreadableCount });
     if (!queue.unreadableCount) replica.sweepOutbox(queue).catch(() => {});
@@ -139,8 +145,7 @@ export class Replica {
 
   private prefetchThumbnails(): void {
     for (const ownerId of this.pulled) {
-      const looks = this.local.viewOf(ownerId)?.looks ?? [];
-      const photos = looks.flatMap(({ photo }) => ('imageKey' in photo ? photo : []));
+      const photos = storedPhotosOf(this.local.viewOf(ownerId)?.looks ?? []);
       this.photos.prefetch(ownerId, photos).catch(() => {});
     }
     this.pulled.clear();

@@ -24,6 +24,7 @@ export class SavedCopy {
   progress: SyncProgress | null;
   /** A Look's list is replaced when it changes and never altered, so views can compare them. */
   readonly wearsByLook = new Map<string, WearEntry[]>();
+  private touchedLookIds = new Set<string>();
   private readonly lookTable;
   private readonly wearTable;
   private readonly priceTable;
@@ -71,6 +72,13 @@ export class SavedCopy {
     return this.lookTable.get(id);
   }
 
+  /** The Looks whose record or wears have changed since the last call. */
+  takeTouchedLookIds(): Set<string> {
+    const ids = this.touchedLookIds;
+    this.touchedLookIds = new Set();
+    return ids;
+  }
+
   /** The records and the cursor are saved together, so the cursor never runs ahead of them. */
   async apply(changes: RecordChanges, progress = this.progress): Promise<void> {
     const { looks = [], wears = [], pieces = [], deletedLookIds = [] } = changes;
@@ -92,7 +100,9 @@ export class SavedCopy {
 
     for (const change of staged) change.commit();
     this.progress = progress;
+    for (const id of [...looks.map(LOOKS.keyOf), ...deletedLookIds]) this.touchedLookIds.add(id);
     for (const wear of [...wears, ...removedWears]) {
+      this.touchedLookIds.add(wear.lookId);
       const others = this.wearsByLook.get(wear.lookId)?.filter(({ id }) => id !== wear.id) ?? [];
       this.wearsByLook.set(wear.lookId, removedWearIds.has(wear.id) ? others : [...others, wear]);
     }

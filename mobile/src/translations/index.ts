@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatNumber } from '../format/numbers';
 import capture from './en/capture.json';
 import clients from './en/clients.json';
 import history from './en/history.json';
@@ -51,6 +52,8 @@ void i18next.use(initReactI18next).init({
   // In place of HTML escaping: React renders text as text.
   interpolation: { escape: isolate },
 });
+
+i18next.services.formatter?.add('number', formatNumber);
 
 /** For code outside components; components call `useTranslation`. */
 export const { t } = i18next;

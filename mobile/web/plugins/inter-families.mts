@@ -7,6 +7,7 @@ const FAMILY_BY_WEIGHT: Record<string, string> = {
   600: 'Inter-SemiBold',
   700: 'Inter-Bold',
 };
+const ON_FIRST_SCREEN = /inter-latin-[456]00-.*\.woff2$/;
 const WOFF_FALLBACK = /, url\([^)]+\.woff\) format\('woff'\)/g;
 
 /** Names each weight of Inter as the phone does, so that one theme serves all platforms. */
@@ -20,6 +21,18 @@ export function interFamilies(): Plugin {
         const family = FAMILY_BY_WEIGHT[path.basename(file, '.css')];
         return css.replaceAll("'Inter'", `'${family}'`).replace(WOFF_FALLBACK, '');
       },
+    },
+    // Otherwise the first screen is laid out twice: in a fallback font, and again in Inter.
+    transformIndexHtml: {
+      order: 'post',
+      handler: (_html, { bundle = {} }) =>
+        Object.keys(bundle)
+          .filter(name => ON_FIRST_SCREEN.test(name))
+          .map(name => ({
+            tag: 'link',
+            injectTo: 'head',
+            attrs: { rel: 'preload', as: 'font', href: `/${name}`, crossorigin: true },
+          })),
     },
   };
 }

@@ -15,7 +15,7 @@ import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
 import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
-import { useLookbook, type LookView } from '../../stores/lookbook';
+import { useLookbookAfterPaint, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
 import { space } from '../../theme';
 import { logWear } from '../look-detail/look-actions';
@@ -34,7 +34,7 @@ const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();
-  const lookbook = useLookbook();
+  const lookbook = useLookbookAfterPaint();
   const { ownerId } = lookbook;
   const { ids: selectedIds, select, toggle, stop } = useSelection();
   const selectionFilter = useFilter(ownerId, selectedIds !== undefined);

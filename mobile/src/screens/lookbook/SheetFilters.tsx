@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { changeFilter, changeOrder, USUAL_ORDER, type FilteredLooks } from '../../stores/filters';
-import { useLookbook } from '../../stores/lookbook';
+import { useLookbookAfterPaint } from '../../stores/lookbook';
 import { partLabel } from './filter-labels';
 
 const SHOWN_ELSEWHERE: readonly FilterPart[] = [...BUILT_IN_CATEGORIES, 'search'];
@@ -12,7 +12,7 @@ const SHOWN_ELSEWHERE: readonly FilterPart[] = [...BUILT_IN_CATEGORIES, 'search'
 /** What was switched on in the sheet, so that no filter works unseen. */
 export function SheetFilters({ shown: { ownerId, filter, order } }: { shown: FilteredLooks }) {
   const { t } = useTranslation();
-  const { looks } = useLookbook(ownerId);
+  const { looks } = useLookbookAfterPaint(ownerId);
   const parts = activeParts(filter).filter(part => !SHOWN_ELSEWHERE.includes(part));
   return (
     <ChipGroup>

@@ -6,7 +6,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { lookName } from '../../format/looks';
 import { useAppNavigation } from '../../navigation/types';
-import { useLookbook, useOwner } from '../../stores/lookbook';
+import { useLookbookAfterPaint, useOwner } from '../../stores/lookbook';
 import { useToday } from '../../stores/today';
 import { sizes, space } from '../../theme';
 
@@ -15,7 +15,7 @@ export const TodayStrip = memo(function TodayStrip({ ownerId }: { ownerId: strin
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
-  const { looks } = useLookbook(ownerId);
+  const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
   const worn = useMemo(() => {
     // The most recently worn come last.

@@ -1,7 +1,6 @@
 import { lazyComponent } from '../../components/lazy-component';
 import { canChangeServer } from '../../device/server-address';
 import type { RouteTable } from '../../navigation/route-table';
-import { WelcomeScreen } from './WelcomeScreen';
 
 export type WelcomeParams = {
   Welcome: undefined;
@@ -11,7 +10,11 @@ export type WelcomeParams = {
 };
 
 export const welcomeRoutes: RouteTable<WelcomeParams> = {
-  Welcome: { path: '', audience: 'signedOut', screen: WelcomeScreen },
+  Welcome: {
+    path: '',
+    audience: 'signedOut',
+    screen: lazyComponent(async () => (await import('./WelcomeScreen')).WelcomeScreen),
+  },
   SignIn: {
     path: 'sign-in',
     audience: 'signedOut',

@@ -1,0 +1,2 @@
+/** A browser has no hardware Back button. */
+export const BackHandler = { addEventListener: () => ({ remove() {} }) };
