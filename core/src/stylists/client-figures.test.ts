@@ -8,6 +8,7 @@ import { compareSaidAndWorn } from './said-and-worn';
 import { changesSince, visitTo } from './visits';
 
 const TODAY = '2027-03-31';
+const dateOf = time => time.slice(0, 10);
 const ago = days => addDays(TODAY, -days);
 const noon = days => new Date(`${ago(days)}T12:00:00`).toISOString();
 const ids = looks => looks.map(each => each.id);
@@ -40,6 +41,7 @@ describe('how a stylist’s Looks fared', () => {
       mine('put away', { added: 1, archived: true }),
     ],
     TODAY,
+    dateOf,
   );
 
   test('each has a verdict and the days to its first wear, newest first', () => {
@@ -69,7 +71,7 @@ describe('how a stylist’s Looks fared', () => {
     [[-3, -2, 4], 0],
   ])('first wears after %j days make the usual wait %s', (waits, usual) => {
     const looks = waits.map(wait => mine(`${wait}`, { added: 50, worn: [50 - wait] }));
-    expect(outcomesFor('me', looks, TODAY).usualDaysToFirstWear).toBe(usual);
+    expect(outcomesFor('me', looks, TODAY, dateOf).usualDaysToFirstWear).toBe(usual);
   });
 });
 

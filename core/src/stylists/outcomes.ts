@@ -1,4 +1,4 @@
-import { daysBetween, localDate, type CalendarDate } from '../dates';
+import { daysBetween, type CalendarDate } from '../dates';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { clientHasAdopted } from './access';
@@ -29,8 +29,11 @@ export interface Outcomes<L> {
   usualDaysToFirstWear: number | null;
 }
 
-function outcomeOf<L extends WornLook>(look: L, today: CalendarDate): LookOutcome<L> {
-  const addedOn = localDate(new Date(look.createdAt));
+function outcomeOf<L extends WornLook>(
+  look: L,
+  addedOn: CalendarDate,
+  today: CalendarDate,
+): LookOutcome<L> {
   const firstWear = look.wears[look.wears.length - 1];
   const passedOver = look.archived || daysBetween(addedOn, today) >= DAYS_UNTIL_IGNORED;
   return {
@@ -52,11 +55,12 @@ export function outcomesFor<L extends WornLook>(
   stylistId: string,
   looks: readonly L[],
   today: CalendarDate,
+  dateOf: (time: string) => CalendarDate,
 ): Outcomes<L> {
   const outcomes = looks
     .filter(look => look.authorId === stylistId)
     .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
-    .map(look => outcomeOf(look, today));
+    .map(look => outcomeOf(look, dateOf(look.createdAt), today));
   const waits = outcomes.flatMap(outcome => outcome.daysToFirstWear ?? []);
   return {
     all: outcomes,

@@ -13,6 +13,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { dateOf } from '../../format/dates';
 import { formatNumber } from '../../format/numbers';
 import { useUser } from '../../stores/account';
 import type { LookbookView, LookView } from '../../stores/lookbook';
@@ -33,7 +34,10 @@ export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
   const stylistId = useUser().id;
   const today = useToday();
   const [shown, setShown] = useState<Shown>('all');
-  const fared = useMemo(() => outcomesFor(stylistId, looks, today), [stylistId, looks, today]);
+  const fared = useMemo(
+    () => outcomesFor(stylistId, looks, today, dateOf),
+    [stylistId, looks, today],
+  );
 
   if (fared.all.length === 0) {
     return (
