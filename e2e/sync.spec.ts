@@ -80,6 +80,7 @@ test('acceptance check 8: a Look added offline is pending, then reaches a second
   await expect(pending).toBeVisible();
   await expect(line(page)).toHaveText('Offline · 1 change waiting');
   await expect(tiles(second)).toHaveCount(1);
+  await expectAccessible(page);
 
   await page.context().setOffline(false);
   await expect(pending).toBeHidden();
