@@ -22,5 +22,5 @@ body {
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -1,8 +1,7 @@
 import type { MonthOfWears } from '@lookbook/core/insights/rotation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatMonth, formatShortMonth } from '../format/dates';
 import { formatNumber } from '../format/numbers';
 import { colors, sizes, space, TIGHT_FONT_SCALE } from '../theme';
@@ -10,7 +9,6 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const TALLEST = 2 * sizes.target;
-const BAR_WIDTH = space.xl;
 
 interface Props {
   /** Each bar gets `<testID>-<month>`. */
@@ -48,14 +46,7 @@ export function MonthChart({ testID, months, onPress }: Props) {
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
               {tick}
             </Text>
-            <Svg aria-hidden width={BAR_WIDTH} height={height}>
-              <Rect
-                width={BAR_WIDTH}
-                height={height}
-                rx={space.xs}
-                fill={inPeriod && count ? colors.control : colors.chip}
-              />
-            </Svg>
+            <View style={[styles.bar, inPeriod && count > 0 && styles.inPeriod, { height }]} />
             <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
               {formatNumber(count)}
             </Text>
@@ -74,7 +65,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'column-reverse',
     alignItems: 'center',
-
     gap: space.xs,
   },
+  bar: { width: space.xl, borderRadius: space.xs, backgroundColor: colors.chip },
+  inPeriod: { backgroundColor: colors.control },
 });

@@ -36,7 +36,7 @@ export function writeNote<Name extends keyof Notes>(
 }
 
 /** Those whose deadline has passed are erased first. */
-async function savedOwnerIds(): Promise<string[]> {
+export async function savedOwnerIds(): Promise<string[]> {
   try {
     const { replica, space } = session();
     await replica.clients.dropExpired();

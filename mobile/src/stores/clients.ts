@@ -1,12 +1,13 @@
 import type { Client, ClientSummary, StylingService } from '@lookbook/core/api/services';
 import { accessLevel, allows, type AccessLevel } from '@lookbook/core/stylists/access';
+import { neediestFirst } from '@lookbook/core/stylists/client-order';
 import { serviceAt } from '@lookbook/core/stylists/service-steps';
 import { useEffect, useState } from 'react';
 import { isNotFound } from '../services/api-error';
 import { fetchClient, fetchClients } from '../services/stylist-api';
 import { sendable } from '../sync/writes';
 import { useUser } from './account';
-import { readSavedClient, readSavedClients, writeNote } from './client-notes';
+import { readSavedClient, readSavedClients, savedOwnerIds, writeNote } from './client-notes';
 import { keepOnlyClients, openClientLookbook } from './lookbook';
 import { queryClient, useOnlineData } from './queries';
 import { useReplicaState } from './replica-state';
@@ -14,6 +15,9 @@ import { session } from './session';
 
 /** The quiz answers are undefined while only the client's row of the list is at hand. */
 export type KnownClient = ClientSummary & Partial<Client>;
+
+/** Each open lookbook takes memory and is kept in sync. */
+const PREPARED_AHEAD = 3;
 
 const CLIENTS = ['services', 'clients'] as const;
 
@@ -46,10 +50,17 @@ export function useClients() {
   return { query, saved: query.data ? undefined : saved };
 }
 
-/** Starts reading a client's saved lookbook at the tap, while their workspace is being drawn. */
-export function prepareWorkspace(client: ClientSummary): void {
+/** Reads a client's saved lookbook into memory, without waiting for their workspace to ask. */
+export async function prepareWorkspace(client: ClientSummary): Promise<void> {
   const status = useReplicaState.getState().lookbooks[client.clientId]?.status ?? 'ended';
-  if (status === 'ended' && isReadable(client)) void openClientLookbook(client.clientId);
+  if (status === 'ended' && isReadable(client)) await openClientLookbook(client.clientId);
+}
+
+/** Does that for the first few of these clients whose lookbooks this device already has. */
+export async function prepareLikelyWorkspaces(clients: readonly ClientSummary[]): Promise<void> {
+  const saved = new Set(await savedOwnerIds());
+  const likely = clients.filter(client => saved.has(client.clientId)).sort(neediestFirst);
+  for (const client of likely.slice(0, PREPARED_AHEAD)) await prepareWorkspace(client);
 }
 
 const listedClient = (ownerId: string) =>

@@ -16,7 +16,7 @@ import { Icon } from '../../components/Icon';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/types';
-import { prepareWorkspace } from '../../stores/clients';
+import { prepareLikelyWorkspaces, prepareWorkspace } from '../../stores/clients';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
 import { ClientRow } from './ClientRow';
@@ -54,20 +54,23 @@ export function ClientList({ clients, notice }: Props) {
   const rows = useMemo(() => toRows(clients, search), [clients, search]);
   const open = useCallback(
     (client: ClientSummary) => {
-      prepareWorkspace(client);
+      void prepareWorkspace(client);
       navigation.navigate('Workspace', { ownerId: client.clientId });
     },
     [navigation],
   );
 
-  const renderRow = ({ item: row }: { item: Row }) =>
-    isHeading(row) ? (
-      <Text role="heading" variant="smallStrong" tone="muted" style={styles.heading}>
-        {t(`clients.list.${row}`)}
-      </Text>
-    ) : (
-      <ClientRow client={row} today={today} onPress={open} />
-    );
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) =>
+      isHeading(row) ? (
+        <Text role="heading" variant="smallStrong" tone="muted" style={styles.heading}>
+          {t(`clients.list.${row}`)}
+        </Text>
+      ) : (
+        <ClientRow client={row} today={today} onPress={open} />
+      ),
+    [t, today, open],
+  );
 
   return (
     <FlashList
@@ -76,6 +79,7 @@ export function ClientList({ clients, notice }: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
+      onLoad={() => void prepareLikelyWorkspaces(clients)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={readableColumn}

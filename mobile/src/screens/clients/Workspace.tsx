@@ -39,7 +39,7 @@ export function Workspace({ client, view, onChangeView }: Props) {
     if (view === 'lookbook') return <LookBrowser ownerId={ownerId} />;
     if (lookbook.status !== 'ready') return <FirstSync shape="rows" />;
     if (view === 'mine') return <MyLooks lookbook={lookbook} />;
-    return <Brief client={client} lastVisit={lastVisit} />;
+    return <Brief ownerId={ownerId} quizAnswers={client.quizAnswers} lastVisit={lastVisit} />;
   };
 
   return (

@@ -15,7 +15,10 @@ import { SwipeToRemove } from './SwipeToRemove';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
-const FIRST_ROWS = 200;
+const FIRST_ROWS = 80;
+const DRAW_AHEAD = 160;
+/** Left alone, the list draws and measures its first screenful two rows at a time. */
+const IN_ONE_PASS = { initialDrawBatchSize: 16 };
 const DOUBLE_TAP_MS = 300;
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -99,6 +102,8 @@ export function WearList({ testID, scope: { openLook }, looks, removable, header
       ListEmptyComponent={empty}
       onEndReached={mayHaveMore ? () => setLimit(limit * 4) : undefined}
       onEndReachedThreshold={4}
+      drawDistance={DRAW_AHEAD}
+      overrideProps={IN_ONE_PASS}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
     />
   );

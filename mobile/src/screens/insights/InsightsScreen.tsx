@@ -7,6 +7,7 @@ import { readableColumn, Screen } from '../../components/Screen';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
+import { BelowTheFold } from './BelowTheFold';
 import { BestLooksCard, ForgottenCard } from './cards/FavouriteCards';
 import { GapsCard } from './cards/GapsCard';
 import { PiecesCard } from './cards/PiecesCard';
@@ -15,7 +16,6 @@ import { StyleCard } from './cards/StyleCard';
 import { PeriodControl } from './PeriodControl';
 import { oneOf } from './routes';
 import { useScope, type Scope } from './scope';
-import { useAfterPaint } from './useAfterPaint';
 import { WhenReady } from './WhenReady';
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
@@ -42,28 +42,25 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
 const Cards = memo(function Cards({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const painted = useAfterPaint();
   return (
     <ScrollView testID="insights-cards" contentContainerStyle={[readableColumn, styles.cards]}>
       <RotationCard scope={scope} />
       <BestLooksCard scope={scope} />
-      {painted && (
-        <>
-          <StyleCard scope={scope} />
-          <ForgottenCard scope={scope} />
-          <PiecesCard scope={scope} />
-          <GapsCard scope={scope} />
-          {scope.isOwn && (
-            <Button
-              testID="insights-before-you-buy"
-              label={t('menu.BeforeYouBuy')}
-              variant="outline"
-              icon={DESTINATION_ICONS.BeforeYouBuy}
-              onPress={() => navigation.navigate('BeforeYouBuy')}
-            />
-          )}
-        </>
-      )}
+      <BelowTheFold>
+        <StyleCard scope={scope} />
+        <ForgottenCard scope={scope} />
+        <PiecesCard scope={scope} />
+        <GapsCard scope={scope} />
+        {scope.isOwn && (
+          <Button
+            testID="insights-before-you-buy"
+            label={t('menu.BeforeYouBuy')}
+            variant="outline"
+            icon={DESTINATION_ICONS.BeforeYouBuy}
+            onPress={() => navigation.navigate('BeforeYouBuy')}
+          />
+        )}
+      </BelowTheFold>
     </ScrollView>
   );
 });

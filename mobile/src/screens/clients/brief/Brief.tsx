@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
@@ -10,10 +11,10 @@ import { Section } from '../../../components/Section';
 import { useAppNavigation } from '../../../navigation/types';
 import type { KnownClient } from '../../../stores/clients';
 import { space } from '../../../theme';
+import { BelowTheFold } from '../../insights/BelowTheFold';
 import { GapsCard } from '../../insights/cards/GapsCard';
 import { MostWornCard } from '../../insights/cards/MostWornCard';
 import { useScope } from '../../insights/scope';
-import { useAfterPaint } from '../../insights/useAfterPaint';
 import { QuizAnswerList } from '../QuizAnswerList';
 import { LovedAndUnworn } from './LovedAndUnworn';
 import { SaidAndWorn } from './SaidAndWorn';
@@ -27,13 +28,17 @@ const LINKS = [
   { route: 'Insights', name: 'insights', icon: ChartNoAxesColumn },
 ] as const;
 
+interface Props {
+  ownerId: string;
+  quizAnswers: KnownClient['quizAnswers'];
+  lastVisit?: LastVisit;
+}
+
 /** What a client wears, loves and leaves unworn, at a glance. Every figure opens its Looks. */
-export function Brief({ client, lastVisit }: { client: KnownClient; lastVisit?: LastVisit }) {
+export const Brief = memo(function Brief({ ownerId, quizAnswers, lastVisit }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { clientId: ownerId, quizAnswers } = client;
   const scope = useScope(ownerId);
-  const painted = useAfterPaint();
 
   if (scope.looks.length === 0) {
     return (
@@ -54,27 +59,25 @@ export function Brief({ client, lastVisit }: { client: KnownClient; lastVisit?: 
         <LovedAndUnworn scope={scope} />
       </View>
       <SaidAndWorn scope={scope} answers={quizAnswers} />
-      {painted && (
-        <>
-          <TopPieces scope={scope} />
-          <GapsCard scope={scope} />
-          <View>
-            {LINKS.map(({ route, name, icon }) => (
-              <ListRow
-                key={route}
-                testID={`workspace-${name}`}
-                icon={icon}
-                title={t(`clients.brief.${name}`)}
-                last={route === 'Insights'}
-                onPress={() => navigation.navigate(route, { ownerId })}
-              />
-            ))}
-          </View>
-        </>
-      )}
+      <BelowTheFold>
+        <TopPieces scope={scope} />
+        <GapsCard scope={scope} />
+        <View>
+          {LINKS.map(({ route, name, icon }) => (
+            <ListRow
+              key={route}
+              testID={`workspace-${name}`}
+              icon={icon}
+              title={t(`clients.brief.${name}`)}
+              last={route === 'Insights'}
+              onPress={() => navigation.navigate(route, { ownerId })}
+            />
+          ))}
+        </View>
+      </BelowTheFold>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingBottom: space.lg },

@@ -1,11 +1,11 @@
 import { lovedButUnworn, lovedLooks, notWorn } from '@lookbook/core/insights/rankings';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../format/numbers';
 import type { Scope } from '../../insights/scope';
 import { Stat, StatRow } from '../../insights/Stat';
 
-export function LovedAndUnworn({ scope }: { scope: Scope }) {
+export const LovedAndUnworn = memo(function LovedAndUnworn({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { looks, period, today } = scope;
   const counts = useMemo(
@@ -31,4 +31,4 @@ export function LovedAndUnworn({ scope }: { scope: Scope }) {
       ))}
     </StatRow>
   );
-}
+});

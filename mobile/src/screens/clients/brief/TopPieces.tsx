@@ -1,4 +1,5 @@
 import { mostAndLeastWorn, wornPieces } from '@lookbook/core/insights/pieces';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -9,7 +10,7 @@ import { useFigure, type Scope } from '../../insights/scope';
 const SHOWN = 6;
 
 /** Shows nothing for a client who names no pieces. */
-export function TopPieces({ scope }: { scope: Scope }) {
+export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { most } = mostAndLeastWorn(useFigure(scope, wornPieces), SHOWN);
   if (most.length === 0) return null;
@@ -35,7 +36,7 @@ export function TopPieces({ scope }: { scope: Scope }) {
       </ScrollView>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: 0 },

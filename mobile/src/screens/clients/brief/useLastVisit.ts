@@ -1,5 +1,5 @@
 import { visitTo, type Visit } from '@lookbook/core/stylists/visits';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { readNote, writeNote } from '../../../stores/client-notes';
 import type { LookbookView } from '../../../stores/lookbook';
 
@@ -25,5 +25,5 @@ export function useLastVisit({ ownerId, status, looks }: LookbookView): LastVisi
   }, [ownerId, stored, looks, status]);
 
   const seen = stored ?? opening;
-  return seen && { seen, isFirst: !stored };
+  return useMemo(() => seen && { seen, isFirst: !stored }, [seen, stored]);
 }

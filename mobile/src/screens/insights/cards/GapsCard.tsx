@@ -2,6 +2,7 @@ import { findGaps, type Gap } from '@lookbook/core/insights/gaps';
 import { ENOUGH_WEARS } from '@lookbook/core/insights/period';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -15,7 +16,7 @@ import { InsightCard } from './InsightCard';
 
 const SHOWN = 3;
 
-export function GapsCard({ scope }: { scope: Scope }) {
+export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
   const { gaps, enough, paired, wearCount } = useFigure(scope, findGaps);
@@ -36,7 +37,7 @@ export function GapsCard({ scope }: { scope: Scope }) {
       ))}
     </InsightCard>
   );
-}
+});
 
 /** For a stylist at work the row starts a Look and its button shows the Looks; otherwise the reverse. */
 function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: boolean }) {

@@ -1,5 +1,5 @@
 import { MOST_WORN_SHOWN, mostWorn, type CountedLook } from '@lookbook/core/insights/rankings';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LookStrip, type StripItem } from '../../../components/LookStrip';
 import type { LookView } from '../../../stores/lookbook';
@@ -13,7 +13,7 @@ export const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem
   detail: translate('common.wears', { count }),
 });
 
-export function MostWornCard({ scope }: { scope: Scope }) {
+export const MostWornCard = memo(function MostWornCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { looks, period, today } = scope;
   const top = useMemo(
@@ -36,4 +36,4 @@ export function MostWornCard({ scope }: { scope: Scope }) {
       />
     </InsightCard>
   );
-}
+});
