@@ -9,7 +9,7 @@ import { colors, motion, sizes, space } from '../../theme';
 
 const FAR_ENOUGH = 2 * sizes.target;
 /** How far a finger moves before it counts as a swipe or a scroll. */
-const SLOP = 12;
+const SLOP = 10;
 const MOMENTUM_SECONDS = 0.05;
 const GLIDE = { duration: motion.exit };
 

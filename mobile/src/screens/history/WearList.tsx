@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useKeptScroll } from '../../components/useKeptScroll';
+import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
 import { formatMonth } from '../../format/dates';
 import type { LookView } from '../../stores/lookbook';
 import { colors, space } from '../../theme';
@@ -15,10 +17,7 @@ import { SwipeToRemove } from './SwipeToRemove';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
-const FIRST_ROWS = 80;
-const DRAW_AHEAD = 160;
-/** Left alone, the list draws and measures its first screenful two rows at a time. */
-const IN_ONE_PASS = { initialDrawBatchSize: 16 };
+const FIRST_ROWS = 200;
 const DOUBLE_TAP_MS = 300;
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -58,7 +57,10 @@ interface Props {
 }
 
 /** Wears, newest first, under months that stick to the top. */
-export function WearList({ testID, scope: { openLook }, looks, removable, header, empty }: Props) {
+export function WearList({ testID, scope, looks, removable, header, empty }: Props) {
+  const { ownerId, openLook } = scope;
+  const quickFirstDraw = useQuickFirstDraw();
+  const keptScroll = useKeptScroll<Row>(`${testID}.${ownerId}`);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const { rows, monthIndices, mayHaveMore } = useMemo(() => rowsOf(looks, limit), [looks, limit]);
 
@@ -92,6 +94,8 @@ export function WearList({ testID, scope: { openLook }, looks, removable, header
 
   return (
     <FlashList
+      {...quickFirstDraw}
+      {...keptScroll}
       testID={testID}
       data={rows}
       keyExtractor={keyOf}
@@ -102,8 +106,6 @@ export function WearList({ testID, scope: { openLook }, looks, removable, header
       ListEmptyComponent={empty}
       onEndReached={mayHaveMore ? () => setLimit(limit * 4) : undefined}
       onEndReachedThreshold={4}
-      drawDistance={DRAW_AHEAD}
-      overrideProps={IN_ONE_PASS}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
     />
   );

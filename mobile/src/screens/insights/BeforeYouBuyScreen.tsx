@@ -1,6 +1,6 @@
 import { ownedAlike, type OwnedAlike } from '@lookbook/core/insights/owned-alike';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { formatAgo } from '../../format/dates';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import type { ScreenProps } from '../../navigation/types';
+import { useValueAfterPaint } from '../../stores/useValueAfterPaint';
 import type { LookView } from '../../stores/lookbook';
 import { space } from '../../theme';
 import { PieceRow } from './PieceRow';
@@ -27,7 +28,7 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
   const { t } = useTranslation();
   const scope = useScope(undefined, 'all');
   const [typed, setTyped] = useState(String(route.params?.query ?? ''));
-  const query = useDeferredValue(typed.trim());
+  const query = useValueAfterPaint(typed.trim());
   const found = useMemo(() => ownedAlike(scope.looks, query), [scope.looks, query]);
   const state = query ? 'nothing' : 'start';
 

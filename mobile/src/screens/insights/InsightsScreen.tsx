@@ -1,11 +1,12 @@
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { readableColumn, Screen } from '../../components/Screen';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { useValueAfterPaint } from '../../stores/useValueAfterPaint';
 import { space } from '../../theme';
 import { BelowTheFold } from './BelowTheFold';
 import { BestLooksCard, ForgottenCard } from './cards/FavouriteCards';
@@ -22,7 +23,7 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
   const { t } = useTranslation();
   const period = oneOf(PERIODS, route.params?.period, RECENT);
   // The cards follow a moment later, so they never delay a tap here or on a screen above.
-  const scope = useDeferredValue(useScope(route.params?.ownerId, period));
+  const scope = useValueAfterPaint(useScope(route.params?.ownerId, period));
   return (
     <Screen testID="insights-screen" title={t('menu.Insights')} scroll={false}>
       <WhenReady scope={scope}>

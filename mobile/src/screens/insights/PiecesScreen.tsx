@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { readableColumn, Screen } from '../../components/Screen';
+import { useKeptScroll } from '../../components/useKeptScroll';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import type { ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
@@ -23,6 +24,7 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
   const ranked = useFigure(scope, wornPieces);
   const pieces = useMemo(() => [...ranked].sort(comparePieces[order]), [ranked, order]);
 
+  const keptScroll = useKeptScroll<(typeof pieces)[number]>(`pieces.${scope.ownerId}`);
   return (
     <Screen testID="pieces-screen" title={t('menu.Pieces')} scroll={false}>
       <WhenReady scope={scope}>
@@ -48,6 +50,7 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
               </ChipGroup>
             </View>
             <FlashList
+              {...keptScroll}
               key={`${scope.period} ${order}`}
               testID="pieces-list"
               data={pieces}

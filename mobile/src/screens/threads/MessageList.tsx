@@ -7,6 +7,7 @@ import { readableColumn } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useOverlay } from '../../components/useOverlay';
+import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
 import { dateOf, formatDate, formatTime } from '../../format/dates';
 import { useUser } from '../../stores/account';
 import type { PhotoRef } from '../../stores/lookbook';
@@ -38,6 +39,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   const today = useToday();
   const list = useRef<FlashListRef<Row>>(null);
   const rows = useMemo((): Row[] => [...messages, ...unsent], [messages, unsent]);
+  const quickFirstDraw = useQuickFirstDraw();
   const viewer = useOverlay();
   const [opened, setOpened] = useState<PhotoRef>();
 
@@ -86,6 +88,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   return (
     <View style={styles.list} onLayout={keepBottomInView}>
       <FlashList
+        {...quickFirstDraw}
         ref={list}
         testID="thread-messages"
         tabIndex={0}

@@ -2,7 +2,7 @@ import type { QuizAnswers } from '@lookbook/core/api/stylists';
 import { realStyle } from '@lookbook/core/insights/style';
 import { compareSaidAndWorn, type WornTag } from '@lookbook/core/stylists/said-and-worn';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -24,7 +24,13 @@ const inWords = ({ tag, percent }: WornTag) => ({
 });
 
 /** The occasions and moods of the quiz, beside those that the client really wears. */
-export function SaidAndWorn({ scope, answers }: { scope: Scope; answers?: QuizAnswers | null }) {
+export const SaidAndWorn = memo(function SaidAndWorn({
+  scope,
+  answers,
+}: {
+  scope: Scope;
+  answers?: QuizAnswers | null;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allAnswers = useOverlay();
@@ -73,7 +79,7 @@ export function SaidAndWorn({ scope, answers }: { scope: Scope; answers?: QuizAn
       </Sheet>
     </View>
   );
-}
+});
 
 interface SideProps {
   testID: string;
