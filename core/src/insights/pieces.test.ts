@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { ownedAlike } from './owned-alike';
-import { costPerWear, mostAndLeastWorn, piecesOf, wornPieces } from './pieces';
+import { costPerWear, mostAndLeastWorn, mostWornPieces, piecesOf, wornPieces } from './pieces';
 import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 
 const names = pieces => pieces.map(piece => piece.name);
@@ -20,6 +20,11 @@ describe('pieces', () => {
       'silk dress 0',
       'heels 0',
     ]);
+  });
+
+  test('the most worn are found without the Looks that the period did not see', () => {
+    const counts = pieces => pieces.map(piece => [piece.key, piece.wearCount]);
+    expect(counts(mostWornPieces(HISTORY, '90d', TODAY))).toEqual(counts(ranked.slice(0, 6)));
   });
 
   test("spellings fold into one piece, shown in the oldest Look's", () => {

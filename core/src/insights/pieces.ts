@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { compareText, foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { periodStart, type Period } from './period';
+import { periodStart, wornSince, type Period } from './period';
 
 export interface OwnedPiece<L> {
   /** The folded name, by which prices are kept too. */
@@ -68,6 +68,7 @@ function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
 export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): number {
   const days = new Set<CalendarDate>();
   for (const look of looks) {
+    if (!wornSince(look, start)) continue;
     for (const { wornOn } of look.wears) {
       if (wornOn < start) break;
       days.add(wornOn);
@@ -105,6 +106,17 @@ export function wornPieces<L extends WornLook>(
   return [...piecesOf(looks).values()]
     .map(piece => withWears(piece, start))
     .sort(comparePieces.mostWorn);
+}
+
+/** The head of `wornPieces`, read from only the Looks that were worn in the period. */
+export function mostWornPieces(
+  looks: readonly WornLook[],
+  period: Period,
+  today: CalendarDate,
+): Pick<WornPiece<unknown>, 'key' | 'name' | 'wearCount'>[] {
+  const start = periodStart(period, today);
+  const worn = looks.filter(look => wornSince(look, start));
+  return wornPieces(worn, period, today);
 }
 
 /** The two ends of `wornPieces`. A piece is least worn only if all the most worn outdo it. */

@@ -2,7 +2,6 @@ import type { CalendarDate } from '../dates';
 import {
   BUILT_IN_CATEGORIES,
   BUILT_IN_TAGS,
-  TAG_FIELD,
   type BuiltInCategory,
   type BuiltInTag,
 } from '../looks/tags';
@@ -32,30 +31,41 @@ export interface RealStyle {
   standout: TagShare | null;
 }
 
+function tallyTags(looks: readonly WornLook[], start: CalendarDate) {
+  const everyTag = Object.values(BUILT_IN_TAGS).flat();
+  const tallies = new Map(everyTag.map(tag => [tag, { wearCount: 0, lookCount: 0 }]));
+  const add = (tags: readonly BuiltInTag[], wears: number, owned: number) => {
+    for (let index = 0; index < tags.length; index++) {
+      const tally = tallies.get(tags[index]!);
+      if (!tally) continue;
+      tally.wearCount += wears;
+      tally.lookCount += owned;
+    }
+  };
+
+  let [wearCount, lookCount] = [0, 0];
+  for (const look of looks) {
+    const wears = countWearsSince(look, start);
+    const owned = look.archived ? 0 : 1;
+    wearCount += wears;
+    lookCount += owned;
+    add(look.occasionTags, wears, owned);
+    add(look.weatherTags, wears, owned);
+    add(look.moodTags, wears, owned);
+  }
+  return { wearCount, lookCount, tallies };
+}
+
 export function realStyle(
   looks: readonly WornLook[],
   period: Period,
   today: CalendarDate,
 ): RealStyle {
-  const start = periodStart(period, today);
-  const wears = looks.map(look => countWearsSince(look, start));
-  const wearCount = wears.reduce((sum, count) => sum + count, 0);
-  const lookCount = looks.reduce((sum, look) => sum + Number(!look.archived), 0);
+  const { wearCount, lookCount, tallies } = tallyTags(looks, periodStart(period, today));
 
-  const sharesIn = (category: BuiltInCategory): TagShare[] => {
-    const tallies = new Map(
-      BUILT_IN_TAGS[category].map(tag => [tag, { category, tag, wearCount: 0, lookCount: 0 }]),
-    );
-    const field = TAG_FIELD[category];
-    looks.forEach((look, index) => {
-      for (const tag of look[field]) {
-        const tally = tallies.get(tag);
-        if (!tally) continue;
-        tally.wearCount += wears[index]!;
-        tally.lookCount += Number(!look.archived);
-      }
-    });
-    return [...tallies.values()]
+  const sharesIn = (category: BuiltInCategory): TagShare[] =>
+    BUILT_IN_TAGS[category]
+      .map(tag => ({ category, tag, ...tallies.get(tag)! }))
       .filter(tally => tally.wearCount || tally.lookCount)
       .sort((a, b) => b.wearCount - a.wearCount || b.lookCount - a.lookCount)
       .map(tally => ({
@@ -63,7 +73,6 @@ export function realStyle(
         wearShare: shareOf(tally.wearCount, wearCount),
         lookShare: shareOf(tally.lookCount, lookCount),
       }));
-  };
 
   const shares = {
     occasion: sharesIn('occasion'),

@@ -1,3 +1,4 @@
+import type { WearEntry } from '../api/wears';
 import type { WornLook } from '../wears/worn-look';
 
 /**
@@ -43,8 +44,10 @@ export function changesSince<L extends WornLook>(
 ): ChangesSinceVisit<L> {
   const lovedThen = new Set(visit.loved);
   const changes: ChangesSinceVisit<L> = { wearCount: 0, worn: [], added: [], loved: [] };
+  const countIfNew = (count: number, wear: WearEntry) =>
+    wear.createdAt > visit.newestWear ? count + 1 : count;
   for (const look of looks) {
-    const newWears = look.wears.filter(wear => wear.createdAt > visit.newestWear).length;
+    const newWears = look.wears.reduce(countIfNew, 0);
     changes.wearCount += newWears;
     if (newWears > 0) changes.worn.push(look);
     if (isClientsOwn(look) && look.createdAt > visit.newestLook) changes.added.push(look);

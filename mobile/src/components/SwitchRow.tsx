@@ -1,6 +1,6 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, motion, radii, shadows, sizes, space } from '../theme';
-import { useGlide } from './animation';
+import { Glide } from './Glide';
 import { ListRow } from './ListRow';
 
 const TRAVEL = 20;
@@ -17,7 +17,6 @@ interface Props {
 
 /** The whole row is the switch, so that its target is more than the track. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
-  const translateX = useGlide(value ? TRAVEL : 0, motion.quick);
   return (
     <ListRow
       {...row}
@@ -26,7 +25,7 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.on]}>
-          <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
+          <Glide x={value ? TRAVEL : 0} duration={motion.quick} style={styles.knob} />
         </View>
       }
     />

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { motion } from '../theme';
 
@@ -18,11 +17,4 @@ export function animateTo(value: Animated.Value, toValue: number, duration: numb
     easing: Easing.out(Easing.cubic),
     useNativeDriver: motion.useNativeDriver,
   }).start();
-}
-
-/** A value that starts at `target` and glides whenever it changes. */
-export function useGlide(target: number, duration: number = motion.exit) {
-  const [value] = useState(() => new Animated.Value(target));
-  useEffect(() => animateTo(value, target, duration), [value, target, duration]);
-  return value;
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGlide } from '../components/animation';
+import { Glide } from '../components/Glide';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { nameWithUnread, UnreadDot } from '../components/UnreadDot';
 import { useHasUnreadThreads } from '../stores/unread-threads';
-import { colors, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '../theme';
+import { colors, motion, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '../theme';
 import { DESTINATION_ICONS, slugOf, type MainScreen } from './destinations';
 
 interface Props {
@@ -20,11 +20,14 @@ export function FooterPill({ screens, current, onChoose }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
-  const translateX = useGlide(screens.indexOf(current) * sizes.footerItem);
   return (
     <View style={[styles.footer, { bottom }]}>
       <View role="tablist" style={styles.pill}>
-        <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+        <Glide
+          x={screens.indexOf(current) * sizes.footerItem}
+          duration={motion.exit}
+          style={styles.thumb}
+        />
         {screens.map(name => {
           const tone = name === current ? 'default' : 'muted';
           const marked = unread && name === 'Threads';

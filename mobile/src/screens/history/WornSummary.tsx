@@ -61,14 +61,15 @@ const styles = StyleSheet.create({
   summary: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
   tiles: { flexDirection: 'row', gap: grid.gap },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     paddingTop: space.sm,
     paddingBottom: space.md,
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
-  wide: { flex: 2 },
+  wide: { flexGrow: 2, flexBasis: 0 },
   icon: { height: typography.title.lineHeight, justifyContent: 'center' },
 });

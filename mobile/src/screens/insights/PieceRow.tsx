@@ -21,7 +21,9 @@ interface Props {
 export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
   const { t } = useTranslation();
   const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
-  const cost = priceCents == null ? null : costPerWear(priceCents, daysWorn(piece.looks));
+  // The cost covers all time, so beside a period's "0 wears" it would read as a mistake.
+  const hasCost = priceCents != null && piece.wearCount > 0;
+  const cost = hasCost ? costPerWear(priceCents, daysWorn(piece.looks)) : null;
   const wears = t('common.wears', { count: piece.wearCount });
   const aWear =
     cost !== null && currency && t('insights.piece.aWear', { cost: formatPrice(cost, currency) });

@@ -1,4 +1,4 @@
-import { mostAndLeastWorn, wornPieces } from '@lookbook/core/insights/pieces';
+import { mostWornPieces } from '@lookbook/core/insights/pieces';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ const SHOWN = 6;
 /** Shows nothing for a client who names no pieces. */
 export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const { most } = mostAndLeastWorn(useFigure(scope, wornPieces), SHOWN);
+  const most = useFigure(scope, mostWornPieces).slice(0, SHOWN);
   if (most.length === 0) return null;
 
   return (
