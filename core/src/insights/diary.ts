@@ -1,6 +1,7 @@
 import { monthOf, type CalendarDate } from '../dates';
 import { compareText } from '../text';
 import { newestWearFirst, type WornLook } from '../wears/worn-look';
+import { wornSince } from './period';
 
 export interface DiaryEntry<L extends WornLook> {
   look: L;
@@ -20,9 +21,12 @@ export class Diary<L extends WornLook> {
   readonly wearsByMonth = new Map<string, number>();
   private readonly looksByDay = new Map<CalendarDate, L[]>();
 
-  constructor(looks: readonly L[]) {
+  /** It leaves out what lies before `start`, a day or a month, and never reads that far. */
+  constructor(looks: readonly L[], start = '') {
     for (const look of looks) {
+      if (!wornSince(look, start)) continue;
       for (const { wornOn } of look.wears) {
+        if (wornOn < start) break;
         const thatDay = this.looksByDay.get(wornOn);
         if (thatDay) thatDay.push(look);
         else this.looksByDay.set(wornOn, [look]);
@@ -52,9 +56,16 @@ export class Diary<L extends WornLook> {
   }
 }
 
+/**
+ * The latest whole months that hold at least `count` wears, or all there are. `looks` come least
+ * recently worn first, as a lookbook has them, so its last `count` show how far back to read.
+ */
+export const latestDiary = <L extends WornLook>(looks: readonly L[], count: number): Diary<L> =>
+  new Diary(looks, monthOf(looks[looks.length - count]?.lastWornAt ?? ''));
+
 const diaries = new WeakMap<object, unknown>();
 
-/** Made once for each state of a lookbook, and shared by the history, calendar and chart. */
+/** Made once for each state of a lookbook, and shared by the calendar and its sheet. */
 export function diaryOf<L extends WornLook>(looks: readonly L[]): Diary<L> {
   if (!diaries.has(looks)) diaries.set(looks, new Diary(looks));
   return diaries.get(looks) as Diary<L>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { diaryOf } from './diary';
+import { diaryOf, latestDiary } from './diary';
 import { findGaps } from './gaps';
 import { FIGURES, looksBehind } from './looks-behind';
 import { addMonths, weeksOf } from './months';
@@ -155,6 +155,18 @@ test('the diary lists wears newest first, and the later logged first within a da
   expect(latest.map(({ wear }) => wear.id)).toEqual(['suit-0', 'retired-5', 'knit-10', 'suit-10']);
   expect(diaryOf(HISTORY).latest(3)).toEqual(latest.slice(0, 3));
   expect(diaryOf(HISTORY).latest(100)).toHaveLength(16);
+});
+
+test('the latest diary has the same first wears and month counts as the whole one', () => {
+  const whole = diaryOf(HISTORY);
+  for (const count of days(20, 1)) {
+    const latest = latestDiary(HISTORY, count);
+    expect(latest.latest(count)).toEqual(whole.latest(count));
+    for (const [month, wears] of latest.wearsByMonth) {
+      expect(wears).toBe(whole.wearsByMonth.get(month));
+    }
+  }
+  expect([...latestDiary(HISTORY, 2).wearsByMonth.keys()]).toEqual(['2026-06']);
 });
 
 test('a month is laid out in whole weeks from either first weekday', () => {

@@ -1,6 +1,6 @@
 import { daysBetween, monthOf, type CalendarDate } from '../dates';
 import type { WornLook } from '../wears/worn-look';
-import { diaryOf, type MonthCount } from './diary';
+import { Diary, type MonthCount } from './diary';
 import { addMonths } from './months';
 import { countWearsSince, periodStart, shareOf, type Period } from './period';
 
@@ -73,9 +73,12 @@ export function wearsPerMonth(
   period: Period,
   today: CalendarDate,
 ): MonthOfWears[] {
-  const { days, wearsByMonth } = diaryOf(looks);
   const periodMonth = monthOf(periodStart(period, today));
-  const firstWearMonth = monthOf(days[days.length - 1] ?? today);
+  const fewestFrom = addMonths(monthOf(today), 1 - FEWEST_MONTHS);
+  const from = periodMonth < fewestFrom ? periodMonth : fewestFrom;
+  const { days, wearsByMonth } = new Diary(looks, from);
+  const wornEarlier = looks.some(look => countWearsSince(look, from) < look.wears.length);
+  const firstWearMonth = wornEarlier ? from : monthOf(days[days.length - 1] ?? today);
   const months: MonthOfWears[] = [];
   let month = monthOf(days[0] && days[0] > today ? days[0] : today);
   while (

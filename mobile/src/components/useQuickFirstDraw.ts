@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DRAW_AHEAD = 250;
 /** Time for the first screenful to be painted with its photos. */
-const SETTLED_MS = 500;
+const SETTLED_MS = 800;
 /** Left alone, the list draws and measures its first screenful two rows at a time. */
 const IN_ONE_PASS = { initialDrawBatchSize: 16 };
 

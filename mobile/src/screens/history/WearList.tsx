@@ -1,10 +1,11 @@
 import { monthOf } from '@lookbook/core/dates';
-import { diaryOf, type MonthCount } from '@lookbook/core/insights/diary';
+import { latestDiary, type MonthCount } from '@lookbook/core/insights/diary';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn } from '../../components/Screen';
+import { SteadyCell } from '../../components/SteadyCell';
 import { Text } from '../../components/Text';
 import { useKeptScroll } from '../../components/useKeptScroll';
 import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
@@ -17,7 +18,7 @@ import { SwipeToRemove } from './SwipeToRemove';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
-const FIRST_ROWS = 200;
+const FIRST_ROWS = 100;
 const DOUBLE_TAP_MS = 300;
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -30,7 +31,7 @@ const typeOf = (row: Row) => (isMonth(row) ? 'month' : 'wear');
 const remove = ({ wear }: Entry) => removeWear(wear.lookId, wear.wornOn);
 
 function rowsOf(looks: readonly LookView[], limit: number) {
-  const diary = diaryOf(looks);
+  const diary = latestDiary(looks, limit);
   const entries = diary.latest(limit);
   const rows: Row[] = [];
   const monthIndices: number[] = [];
@@ -49,7 +50,7 @@ function rowsOf(looks: readonly LookView[], limit: number) {
 interface Props {
   testID: string;
   scope: Scope;
-  /** The Looks whose wears are listed. */
+  /** The Looks whose wears are listed, least recently worn first. */
   looks: readonly LookView[];
   removable?: boolean;
   header: ReactElement;
@@ -101,6 +102,7 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
+      CellRendererComponent={SteadyCell}
       stickyHeaderIndices={monthIndices}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,4 +1,3 @@
-import { diaryOf } from '@lookbook/core/insights/diary';
 import { notWorn } from '@lookbook/core/insights/rankings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +22,7 @@ export function WornSummary({ scope }: { scope: Scope }) {
   const label = t('history.worn.notWorn');
   return (
     <View style={[readableColumn, styles.summary]}>
-      {diaryOf(scope.looks).days.length > 0 && <MostWornCard scope={scope} />}
+      {scope.looks.some(look => look.wearCount > 0) && <MostWornCard scope={scope} />}
       <View style={styles.tiles}>
         <Tappable
           testID="not-worn-count"

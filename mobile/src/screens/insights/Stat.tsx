@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { colors, grid, radii, space } from '../../theme';
+import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '../../theme';
 
 interface Props {
   testID: string;
@@ -16,7 +16,7 @@ export function Stat({ testID, value, label, onPress }: Props) {
   return (
     <Tappable testID={testID} label={`${value} ${label}`} onPress={onPress} style={styles.stat}>
       <Text variant="title">{value}</Text>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {label}
       </Text>
     </Tappable>

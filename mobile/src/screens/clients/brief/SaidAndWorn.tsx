@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { useOverlay } from '../../../components/useOverlay';
 import { tagLabel } from '../../../format/looks';
 import { useAppNavigation } from '../../../navigation/types';
-import { colors, grid, radii, sizes, space } from '../../../theme';
+import { colors, grid, radii, sizes, space, TIGHT_FONT_SCALE } from '../../../theme';
 import { t as translate } from '../../../translations';
 import { useFigure, type Scope } from '../../insights/scope';
 import { QuizAnswerList } from '../QuizAnswerList';
@@ -116,8 +116,12 @@ function ShareBar({ worn }: { worn: WornTag }) {
     <View style={styles.track}>
       <View style={[styles.fill, { width: `${worn.percent}%` }]} />
       <View style={[styles.line, styles.onTrack]}>
-        <Text variant="captionStrong">{tag}</Text>
-        <Text variant="caption">{share}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+          {tag}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+          {share}
+        </Text>
       </View>
     </View>
   );
