@@ -39,12 +39,14 @@ const fullSize = (path: string, quality: number) =>
     .resize(LIMITS.photoEdge, LIMITS.photoEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
-    .jpeg({ quality });
+    // Tuned Huffman tables would save 2% of the bytes and double the time.
+    .jpeg({ quality, optimiseCoding: false });
 
-const thumbnail = (full: Buffer, { scale, quality }: (typeof THUMB_ATTEMPTS)[number]) =>
-  sharp(full)
-    .resize(THUMB.width * scale, THUMB.height * scale, { fit: 'outside', withoutEnlargement: true })
-    .webp({ quality, effort: 2 });
+const toThumbSize = (photo: Sharp, scale = 1) =>
+  photo.resize(THUMB.width * scale, THUMB.height * scale, {
+    fit: 'outside',
+    withoutEnlargement: true,
+  });
 
 async function firstWithin<Attempt>(
   maxBytes: number,
@@ -58,10 +60,18 @@ async function firstWithin<Attempt>(
   throw unusableImage('That photo could not be made small enough.');
 }
 
+/** The photo is decoded once, however many attempts its thumbnail takes. */
+async function thumbnailOf(full: Buffer): Promise<Buffer> {
+  const { data, info } = await toThumbSize(sharp(full)).raw().toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  return firstWithin(THUMB.bytes, THUMB_ATTEMPTS, ({ scale, quality }) =>
+    toThumbSize(sharp(data, { raw }), scale).webp({ quality, effort: 2 }),
+  );
+}
+
 async function encodeSizes(path: string) {
   const full = await firstWithin(LIMITS.photoBytes, FULL_QUALITIES, each => fullSize(path, each));
-  const thumb = await firstWithin(THUMB.bytes, THUMB_ATTEMPTS, each => thumbnail(full, each));
-  return { full, thumb };
+  return { full, thumb: await thumbnailOf(full) };
 }
 
 /** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
