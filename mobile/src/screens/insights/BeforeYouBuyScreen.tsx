@@ -13,12 +13,12 @@ import { Text } from '../../components/Text';
 import { formatAgo } from '../../format/dates';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import type { ScreenProps } from '../../navigation/types';
-import { useValueAfterPaint } from '../../stores/useValueAfterPaint';
 import type { LookView } from '../../stores/lookbook';
 import { space } from '../../theme';
 import { PieceRow } from './PieceRow';
 import { LooksBelow } from './LooksBelow';
 import { useScope, type Scope } from './scope';
+import { useValueAfterPaint } from './useValueAfterPaint';
 import { WhenReady } from './WhenReady';
 
 const PIECES_AT_FIRST = 3;

@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { readableColumn, Screen } from '../../components/Screen';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
-import { useValueAfterPaint } from '../../stores/useValueAfterPaint';
 import { space } from '../../theme';
 import { BelowTheFold } from './BelowTheFold';
 import { BestLooksCard, ForgottenCard } from './cards/FavouriteCards';
@@ -17,6 +16,7 @@ import { StyleCard } from './cards/StyleCard';
 import { PeriodControl } from './PeriodControl';
 import { oneOf } from './routes';
 import { useScope, type Scope } from './scope';
+import { useValueAfterPaint } from './useValueAfterPaint';
 import { WhenReady } from './WhenReady';
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
