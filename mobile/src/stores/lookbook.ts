@@ -33,25 +33,28 @@ export const useLookbook = (givenOwnerId?: string): LookbookView =>
   useWatchedLookbook(useReplicaState.subscribe, givenOwnerId);
 
 /**
- * Renders a change one frame late, so that the toast which confirms it is painted first.
+ * Renders a change a moment late, so that the toast which confirms it is painted first.
  * Not `useDeferredValue`: FlashList changes its own state as it renders, so after a render that
  * React abandons it asks for items that its data does not have.
  */
 export const useLookbookAfterPaint = (givenOwnerId?: string): LookbookView =>
   useWatchedLookbook(watchAfterPaint, givenOwnerId);
 
+const nextFrame = () => new Promise(done => requestAnimationFrame(done));
+
 /** Shared, so that all who wait for it render together. */
 let nextPaint: Promise<void> | undefined;
 
+async function untilPainted(): Promise<void> {
+  // What the change leads to is rendered in a task of its own, which can miss the first frame.
+  await nextFrame();
+  await nextFrame();
+  await new Promise<void>(done => setTimeout(done));
+  nextPaint = undefined;
+}
+
 const watchAfterPaint = (onChange: () => void) =>
-  useReplicaState.subscribe(() => {
-    nextPaint ??= new Promise<void>(done => requestAnimationFrame(() => setTimeout(done))).then(
-      () => {
-        nextPaint = undefined;
-      },
-    );
-    void nextPaint.then(onChange);
-  });
+  useReplicaState.subscribe(() => void (nextPaint ??= untilPainted()).then(onChange));
 
 function useWatchedLookbook(watch: (onChange: () => void) => () => void, givenOwnerId?: string) {
   const { ownerId } = useOwner(givenOwnerId);

@@ -1,6 +1,7 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import { useEffect, useState } from 'react';
-import { storedPhotosOf, type LookView, type PhotoRef } from '../sync/lookbook-view';
+import type { LookView, PhotoRef } from '../sync/lookbook-view';
+import { readyThumbnails } from './ready-thumbnails';
 import { session, sessionIfAny } from './session';
 import { useIsOffline } from './sync-status';
 
@@ -11,13 +12,12 @@ const photoKey = (photo: PhotoRef) =>
 const READY_THUMBNAILS = 120;
 const IDLE_AFTER_MS = 1000;
 
-/** Finds the addresses of a list's first thumbnails ahead of time, so that they show at once. */
+/** Readies a list's first thumbnails ahead of time, so that they show at once. */
 export function useReadyThumbnails(looks: readonly LookView[]): void {
   useEffect(() => {
     const timer = setTimeout(() => {
-      void sessionIfAny()?.replica.photos.findThumbnails(
-        storedPhotosOf(looks.slice(0, READY_THUMBNAILS)),
-      );
+      const photos = sessionIfAny()?.replica.photos;
+      if (photos) void readyThumbnails(photos, looks.slice(0, READY_THUMBNAILS));
     }, IDLE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [looks]);

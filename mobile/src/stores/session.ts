@@ -8,6 +8,7 @@ import { activateConnection, apiUrl, connect, type Credentials } from '../servic
 import { LiveSocket, type SocketEvent } from '../services/socket';
 import { AccountSpace } from '../sync/account-space';
 import { Replica } from '../sync/replica';
+import { readyThumbnails, SCREENFUL } from './ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from './replica-state';
 import { announceServerEvent } from './server-events';
 
@@ -46,6 +47,8 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   const space = new AccountSpace(device, serverUrl, user.id);
   const onChange = useReplicaState.setState;
   const replica = await Replica.open({ user, device, space, connection, onChange });
+  const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
+  await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
   const socket = new LiveSocket(serverUrl, credentials.token, event => {
     syncOn(event, replica);
     announceServerEvent(event);

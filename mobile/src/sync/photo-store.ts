@@ -55,9 +55,10 @@ export class PhotoStore {
     return 'imageKey' in photo ? this.thumbnailUris.get(fileName(photo)) : undefined;
   }
 
-  /** Makes those thumbnails known that are on the device. */
-  async findThumbnails(photos: readonly StoredPhoto[]): Promise<void> {
-    await Promise.allSettled(photos.map(photo => this.findThumbnail(fileName(photo))));
+  /** The addresses of those thumbnails that are on the device, which are then known. */
+  async findThumbnails(photos: readonly StoredPhoto[]): Promise<string[]> {
+    const find = (photo: StoredPhoto) => this.findThumbnail(fileName(photo)).catch(() => null);
+    return (await Promise.all(photos.map(find))).filter(uri => uri !== null);
   }
 
   /** The best copy that is on the device already. */

@@ -15,8 +15,6 @@ import { SyncLoop } from './sync-loop';
 import { WriteQueue } from './write-queue';
 import { photoOf, sendable } from './writes';
 
-const SCREENFUL = 15;
-
 export interface ReplicaState extends LocalSnapshot {
   /** Why the last attempt to sync failed, or null if it did not. */
   failure: unknown;
@@ -78,9 +76,6 @@ export class Replica {
     const replica = new Replica(options, queue);
     if (!ownCopy) await replica.clients.dropExpired();
     await replica.local.change(async () => ownCopy && replica.local.addCopy(ownCopy));
-    // The grid's first tiles are then drawn once, with their photos.
-    const firstLooks = replica.local.viewOf(user.id)?.looks.slice(0, SCREENFUL) ?? [];
-    await replica.photos.findThumbnails(storedPhotosOf(firstLooks));
     for (const ownerId of replica.local.openOwnerIds) replica.stale.add(ownerId);
     options.onChange({ unreadableWrites: queue.unreadableCount });
     if (!queue.unreadableCount) replica.sweepOutbox(queue).catch(() => {});
