@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
-import { lazyComponent } from '../components/lazy-component';
+import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../components/lazy-component';
 import { hideToast } from '../components/toast';
 import { useAndroidBack } from '../components/useAndroidBack';
 import { useProblemToasts } from '../screens/sync/useProblemToasts';
@@ -18,6 +18,10 @@ import { FOOTER, isMainScreen, type Destination } from './destinations';
 import { FooterPill } from './FooterPill';
 
 const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
+const ReadyPhotos = lazyComponent(
+  async () => (await import('../screens/history/ReadyPhotos')).ReadyPhotos,
+  AFTER_FIRST_PHOTOS_MS,
+);
 
 const useMenuOpen = create(() => false);
 export function openMenu() {
@@ -82,6 +86,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
           <FooterPill screens={FOOTER[user.role]} current={current} onChoose={goTo} />
         )}
       </View>
+      {user.role === 'client' && <ReadyPhotos ownerId={user.id} />}
     </Drawer>
   );
 }

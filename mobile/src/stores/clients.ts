@@ -56,11 +56,17 @@ export async function prepareWorkspace(client: ClientSummary): Promise<void> {
   if (status === 'ended' && isReadable(client)) await openClientLookbook(client.clientId);
 }
 
-/** Does that for the first few of these clients whose lookbooks this device already has. */
-export async function prepareLikelyWorkspaces(clients: readonly ClientSummary[]): Promise<void> {
+/** Does that for the first few clients whose lookbooks this device has, and gives their ids. */
+export async function prepareLikelyWorkspaces(
+  clients: readonly ClientSummary[],
+): Promise<string[]> {
   const saved = new Set(await savedOwnerIds());
-  const likely = clients.filter(client => saved.has(client.clientId)).sort(neediestFirst);
-  for (const client of likely.slice(0, PREPARED_AHEAD)) await prepareWorkspace(client);
+  const likely = clients
+    .filter(client => saved.has(client.clientId) && isReadable(client))
+    .sort(neediestFirst)
+    .slice(0, PREPARED_AHEAD);
+  for (const client of likely) await prepareWorkspace(client);
+  return likely.map(client => client.clientId);
 }
 
 const listedClient = (ownerId: string) =>

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { prepareLikelyWorkspaces, prepareWorkspace } from '../../stores/clients';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
+import { ReadyPhotos } from '../history/ReadyPhotos';
 import { ClientRow } from './ClientRow';
 
 /** A shorter list is quicker to read than to search. */
@@ -51,6 +52,7 @@ export function ClientList({ clients, notice }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   const [search, setSearch] = useState('');
+  const [preparedIds, setPreparedIds] = useState<string[]>([]);
   const rows = useMemo(() => toRows(clients, search), [clients, search]);
   const open = useCallback(
     (client: ClientSummary) => {
@@ -79,13 +81,16 @@ export function ClientList({ clients, notice }: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
-      onLoad={() => void prepareLikelyWorkspaces(clients)}
+      onLoad={() => void prepareLikelyWorkspaces(clients).then(setPreparedIds)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={readableColumn}
       ListHeaderComponent={
         <View style={styles.header}>
           {notice}
+          {preparedIds.map(ownerId => (
+            <ReadyPhotos key={ownerId} ownerId={ownerId} />
+          ))}
           {(clients.length >= SEARCH_FROM || search !== '') && (
             <Field
               testID="client-search"

@@ -1,0 +1,25 @@
+import { latestDiary } from '@lookbook/core/insights/diary';
+import { RECENT } from '@lookbook/core/insights/period';
+import { MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
+import { useMemo } from 'react';
+import { useLookbookAfterPaint } from '../../stores/lookbook';
+import { useReadyThumbnails } from '../../stores/photos';
+import { useToday } from '../../stores/today';
+
+const ROWS_IN_VIEW = 8;
+
+/** Draws nothing. It readies the photos that a lookbook's history and brief open with. */
+export function ReadyPhotos({ ownerId }: { ownerId: string }) {
+  const { looks } = useLookbookAfterPaint(ownerId);
+  const today = useToday();
+  const firstShown = useMemo(
+    () =>
+      [
+        ...mostWorn(looks, RECENT, today, MOST_WORN_SHOWN),
+        ...latestDiary(looks, ROWS_IN_VIEW).latest(ROWS_IN_VIEW),
+      ].map(({ look }) => look),
+    [looks, today],
+  );
+  useReadyThumbnails(firstShown);
+  return null;
+}
