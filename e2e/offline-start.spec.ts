@@ -21,3 +21,25 @@ test('a reload without a connection shows the lookbook with its photos', async (
   await page.getByTestId(`look-tile-${look.id}`).click();
   await expect(page.getByTestId('look-wear-today')).toBeVisible();
 });
+
+test('code that has not arrived when the connection goes is waited for, without a crash', async ({
+  page,
+  client,
+  openAs,
+  faults,
+}) => {
+  faults.allow(/\/assets\//);
+  const [look] = await addLooks(client, [{ tags: ['work'] }]);
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  await page.route(/\/assets\/(LookDetailScreen|WeatherShortcut)/, route => route.abort());
+  const minorPartFailed = page.waitForEvent('requestfailed', call => /Weather/.test(call.url()));
+  await openAs(client);
+  await minorPartFailed;
+  await page.context().setOffline(true);
+  await page.getByTestId(`look-tile-${look.id}`).click();
+  await expect(page.getByTestId('toast')).toContainText("can't be reached");
+
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('look-wear-today')).toBeVisible();
+});

@@ -11,7 +11,7 @@ AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
 /** Late enough not to compete with the first screen. */
-const KEEP_APP_AFTER_MS = 3000;
+const KEEP_APP_AFTER_MS = 1000;
 
 // Browsers offer service workers only over HTTPS and on localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {

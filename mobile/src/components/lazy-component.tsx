@@ -1,14 +1,21 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { UnreachableError } from '../services/api-error';
+import { backoffDelay } from '../services/backoff';
+import { isOffline } from '../stores/sync-status';
+import { showErrorToast } from './toast';
 
 /** The wait for a minor part of the first screen, whose code would hold up the photos. */
 export const AFTER_FIRST_PHOTOS_MS = 700;
+
+/** With the server in reach, code that keeps failing is broken or from an older release. */
+const ATTEMPTS_WHILE_ONLINE = 3;
 
 const notYetLoaded: (() => Promise<unknown>)[] = [];
 
 /**
  * A component whose code loads when it is first shown, or earlier through `preloadComponents`.
  * Unlike `React.lazy` it never suspends: React holds a Suspense fallback for 300 ms, even when
- * the code has already arrived.
+ * the code has already arrived. In a browser that has lost its connection, it waits for it.
  */
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
@@ -19,22 +26,27 @@ export function lazyComponent<Props extends object>(
   notYetLoaded.push(fetchCode);
 
   return function Lazy(props: Props) {
-    const [{ Component, error }, setState] = useState<{
+    const [{ Component, failures = 0, error }, setState] = useState<{
       Component?: ComponentType<Props>;
+      failures?: number;
       error?: unknown;
     }>({ Component: loaded });
 
     useEffect(() => {
       if (Component) return;
+      const userIsWaiting = waitMs === 0;
+      if (failures === 1 && userIsWaiting) showErrorToast(new UnreachableError());
+      const givesUp = () => userIsWaiting && failures + 1 >= ATTEMPTS_WHILE_ONLINE && !isOffline();
       const show = () =>
         fetchCode().then(
           arrived => setState({ Component: arrived }),
-          (cause: unknown) => setState({ error: cause }),
+          (cause: unknown) => setState({ failures: failures + 1, error: givesUp() && cause }),
         );
-      if (waitMs === 0) return void show();
-      const timer = setTimeout(show, waitMs);
+      const delay = failures ? backoffDelay(failures) : waitMs;
+      if (delay === 0) return void show();
+      const timer = setTimeout(show, delay);
       return () => clearTimeout(timer);
-    }, [Component]);
+    }, [Component, failures]);
 
     if (error) throw error;
     return Component ? <Component {...props} /> : null;

@@ -3,8 +3,10 @@ import { UnreachableError } from '../services/api-error';
 import { sendable } from '../sync/writes';
 import { useReplicaState } from './replica-state';
 
-export const useIsOffline = (): boolean =>
-  useReplicaState(state => state.failure instanceof UnreachableError);
+export const isOffline = (state = useReplicaState.getState()): boolean =>
+  state.failure instanceof UnreachableError;
+
+export const useIsOffline = (): boolean => useReplicaState(isOffline);
 
 export const useSyncStatus = () =>
   useReplicaState(
