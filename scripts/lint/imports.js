@@ -55,7 +55,13 @@ const forbid = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
-const anywhereInTheApp = [workspace('server'), iconIndex];
+const deferredValue = {
+  regex: '^react$',
+  importNames: ['useDeferredValue', 'useTransition'],
+  message: 'FlashList crashes after a render that React abandons. Use useValueAfterPaint.',
+};
+
+const anywhereInTheApp = [workspace('server'), iconIndex, deferredValue];
 
 const appLayerRules = APP_LAYERS.slice(1).flatMap((folders, index) =>
   folders.map(folder =>

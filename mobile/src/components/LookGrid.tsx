@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LookView } from '../stores/lookbook';
 import { useReadyThumbnails } from '../stores/photos';
 import { useToday } from '../stores/today';
 import { grid, space } from '../theme';
+import { List } from './List';
 import { LookTile, type LookTileProps } from './LookTile';
 import { useGridColumns } from './useGridColumns';
 
@@ -30,7 +31,6 @@ const keyOf = (look: LookView) => look.id;
 /** None at the very top, where the screen opens and filters are tapped: each tile there is a wait. */
 const DRAW_AHEAD = 200;
 const ALL_IN_ONE_PASS = { initialDrawBatchSize: 8 };
-const STAY_AT_OFFSET = { disabled: true };
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
 export function LookGrid(props: LookGridProps) {
@@ -52,7 +52,7 @@ export function LookGrid(props: LookGridProps) {
     [today, onPress, onLongPress, onWear, selectedIds, badgeOf],
   );
   return (
-    <FlashList
+    <List
       {...list}
       data={looks}
       numColumns={columns}
@@ -64,7 +64,6 @@ export function LookGrid(props: LookGridProps) {
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -6,13 +6,13 @@ import {
   neediestFirst,
   type ClientGroup,
 } from '@lookbook/core/stylists/client-order';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/types';
@@ -75,7 +75,7 @@ export function ClientList({ clients, notice }: Props) {
   );
 
   return (
-    <FlashList
+    <List
       testID="client-list"
       data={rows}
       keyExtractor={keyOf}
@@ -83,7 +83,6 @@ export function ClientList({ clients, notice }: Props) {
       renderItem={renderRow}
       onLoad={() => void prepareLikelyWorkspaces(clients).then(setPreparedIds)}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={readableColumn}
       ListHeaderComponent={
         <View style={styles.header}>

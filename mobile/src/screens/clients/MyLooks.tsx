@@ -4,13 +4,13 @@ import {
   type LookOutcome,
   type Outcomes,
 } from '@lookbook/core/stylists/outcomes';
-import { FlashList } from '@shopify/flash-list';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { readableColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { dateOf } from '../../format/dates';
@@ -50,12 +50,11 @@ export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
     );
   }
   return (
-    <FlashList
+    <List
       testID="my-looks"
       data={fared[shown]}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={readableColumn}
       ListHeaderComponent={<Summary fared={fared} shown={shown} onShow={setShown} />}
       ListFooterComponent={

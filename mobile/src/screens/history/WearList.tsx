@@ -1,11 +1,11 @@
 import { monthOf } from '@lookbook/core/dates';
 import { latestDiary, type MonthCount } from '@lookbook/core/insights/diary';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { List } from '../../components/List';
 import { readableColumn } from '../../components/Screen';
-import { SteadyCell } from '../../components/SteadyCell';
+import { SteadyCell } from '../../components/ListCells';
 import { Text } from '../../components/Text';
 import { useKeptScroll } from '../../components/useKeptScroll';
 import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
@@ -20,7 +20,6 @@ import { keyOfEntry, WearRow, type Entry } from './WearRow';
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
 const FIRST_ROWS = 100;
 const DOUBLE_TAP_MS = 300;
-const STAY_AT_OFFSET = { disabled: true };
 
 type Row = MonthCount | Entry;
 
@@ -94,7 +93,7 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
   );
 
   return (
-    <FlashList
+    <List
       {...quickFirstDraw}
       {...keptScroll}
       testID={testID}
@@ -108,7 +107,6 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
       ListEmptyComponent={empty}
       onEndReached={mayHaveMore ? () => setLimit(limit * 4) : undefined}
       onEndReachedThreshold={4}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
     />
   );
 }

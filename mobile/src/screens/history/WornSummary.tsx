@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
-  wide: { flexGrow: 2, flexBasis: 0 },
+  wide: { flexGrow: 2 },
   icon: { height: typography.title.lineHeight, justifyContent: 'center' },
 });

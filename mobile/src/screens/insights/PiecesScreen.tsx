@@ -1,11 +1,11 @@
 import { PERIODS } from '@lookbook/core/insights/period';
 import { comparePieces, PIECE_ORDERS, wornPieces } from '@lookbook/core/insights/pieces';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { readableColumn, Screen } from '../../components/Screen';
 import { useKeptScroll } from '../../components/useKeptScroll';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
@@ -49,7 +49,7 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
                 ))}
               </ChipGroup>
             </View>
-            <FlashList
+            <List
               {...keptScroll}
               key={`${scope.period} ${order}`}
               testID="pieces-list"

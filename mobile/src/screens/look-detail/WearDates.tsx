@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { readableColumn } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -61,7 +61,7 @@ export function WearDates({ look, today, canRemove }: Props) {
         title={t('lookDetail.wear.dates')}
         scroll={false}
       >
-        <FlashList
+        <List
           data={look.wears}
           keyExtractor={wear => wear.wornOn}
           renderItem={({ item }) => (

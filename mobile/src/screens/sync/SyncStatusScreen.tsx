@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { readableColumn, Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -51,7 +51,7 @@ export function SyncStatusScreen() {
 
   return (
     <Screen testID="sync-status" title={t('sync.title')} scroll={false}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={row => row.id}
         getItemType={row => ('writes' in row ? 'group' : 'write')}
@@ -64,7 +64,6 @@ export function SyncStatusScreen() {
             )}
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={Troubles}
         ListEmptyComponent={
           <EmptyState

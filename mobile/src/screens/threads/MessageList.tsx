@@ -1,8 +1,9 @@
 import type { Message } from '@lookbook/core/api/threads';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { List } from '../../components/List';
 import { readableColumn } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -87,7 +88,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
 
   return (
     <View style={styles.list} onLayout={keepBottomInView}>
-      <FlashList
+      <List
         {...quickFirstDraw}
         ref={list}
         testID="thread-messages"

@@ -1,8 +1,8 @@
 import type { Thread } from '@lookbook/core/api/threads';
-import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { OnlineData } from '../../components/OnlineData';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -16,7 +16,6 @@ import { ThreadRow } from './ThreadRow';
 
 const keyOf = (thread: Thread) => thread.id;
 /** A thread that moves to the top must come into view, and not slip in above it. */
-const STAY_AT_OFFSET = { disabled: true };
 
 export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThreads'>, 'route'>) {
   const { t } = useTranslation();
@@ -48,12 +47,7 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
       <OnlineData query={{ ...query, data }} loading={<Skeleton shape="list" />}>
         {threads =>
           threads.length > 0 ? (
-            <FlashList
-              data={threads}
-              keyExtractor={keyOf}
-              renderItem={renderItem}
-              maintainVisibleContentPosition={STAY_AT_OFFSET}
-            />
+            <List data={threads} keyExtractor={keyOf} renderItem={renderItem} />
           ) : (
             <EmptyState
               testID="threads-empty"

@@ -1,11 +1,11 @@
 import { LIMITS } from '@lookbook/core/limits';
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import { GRID_INSET } from '../../../components/LookGrid';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -28,7 +28,6 @@ import { PhotoSheet } from './PhotoSheet';
 import { WornDateSheet } from './WornDateSheet';
 
 const keyOf = (look: DraftLook) => look.id;
-const STAY_AT_OFFSET = { disabled: true };
 
 export function ImportEditor({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
@@ -114,12 +113,11 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         </>
       }
     >
-      <FlashList
+      <List
         testID="import-grid"
         data={draft.looks}
         numColumns={columns}
         keyExtractor={keyOf}
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (

@@ -1,0 +1,16 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { Cell } from './ListCells';
+
+const STAY_AT_OFFSET = { disabled: true };
+
+/** Every long list. Rows that arrive above push the others down, unless the caller says otherwise. */
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      {...props}
+    />
+  );
+}
