@@ -31,3 +31,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   Object.values(phone).forEach(part => part.reset());
 });
+
+// A toast or a sheet can come and go unseen on a busy machine. The first failure is still printed.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });

@@ -38,8 +38,10 @@ test('a wear is removed without a swipe, and Undo logs it again', async () => {
   await press('nav-worn');
 
   await press(`wear-remove-${wearIds[0]}`);
-  await waitFor(async () => expect(await daysOnServer(client)).toEqual([daysAgo(4)]));
-  expect(screen.queryByTestId(`wear-row-${wearIds[0]}`)).not.toBeOnTheScreen();
+  await waitFor(async () => {
+    expect(await daysOnServer(client)).toEqual([daysAgo(4)]);
+    expect(screen.queryByTestId(`wear-row-${wearIds[0]}`)).not.toBeOnTheScreen();
+  });
 
   await press('toast-undo');
   await waitFor(async () => expect(await daysOnServer(client)).toEqual([daysAgo(1), daysAgo(4)]));
