@@ -33,6 +33,15 @@ export function FormField<Values extends FieldValues, Output>({
   );
 }
 
+export function NameField<Values extends FieldValues, Output>(
+  props: Omit<Props<Values, Output>, 'label'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <FormField label={t('welcome.name')} autoComplete="name" autoCapitalize="words" {...props} />
+  );
+}
+
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<Props<Values, Output>, 'label'>,
 ) {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { submitWith } from '../../components/form-errors';
-import { FormField } from '../../components/FormField';
+import { NameField } from '../../components/FormField';
 import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
@@ -57,13 +57,10 @@ export function PickRoleScreen({ navigation }: ScreenProps<'PickRole'>) {
       }
     >
       <RoleFields testID="pick-role" control={form.control} />
-      <FormField
+      <NameField
         testID="pick-role-name"
         control={form.control}
         name="displayName"
-        label={t('welcome.name')}
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />

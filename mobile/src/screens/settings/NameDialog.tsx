@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { submitWith } from '../../components/form-errors';
-import { FormField } from '../../components/FormField';
+import { NameField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import type { OverlayState } from '../../components/useOverlay';
 import { changeAccount } from '../../services/settings-api';
@@ -30,14 +30,11 @@ export function NameDialog(overlay: OverlayState) {
       onConfirm={save}
       onClosed={() => form.reset({ displayName })}
     >
-      <FormField
+      <NameField
         testID="name-dialog-name"
         control={form.control}
         name="displayName"
-        label={t('welcome.name')}
         hideLabel
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={save}
       />

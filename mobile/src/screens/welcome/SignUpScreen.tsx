@@ -4,7 +4,7 @@ import { LIMITS } from '@lookbook/core/limits';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { submitWith } from '../../components/form-errors';
-import { EmailField, FormField, PasswordField } from '../../components/FormField';
+import { EmailField, NameField, PasswordField } from '../../components/FormField';
 import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import { signUp } from '../../services/account-api';
@@ -35,13 +35,10 @@ export function SignUpScreen() {
       }
     >
       <RoleFields testID="sign-up" control={form.control} />
-      <FormField
+      <NameField
         testID="sign-up-name"
         control={form.control}
         name="displayName"
-        label={t('welcome.name')}
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
       />
