@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { swipeReach } from '../../components/swipe-reach';
 import { Text } from '../../components/Text';
 import { colors, motion, sizes, space } from '../../theme';
 
@@ -51,7 +52,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: Props) {
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
-      if (!canceled && translationX + velocityX * MOMENTUM_SECONDS < -FAR_ENOUGH) {
+      if (!canceled && swipeReach(translationX, velocityX, MOMENTUM_SECONDS) < -FAR_ENOUGH) {
         offset.set(withTiming(-sizes.readable, GLIDE));
         scheduleOnRN(remove);
       } else {

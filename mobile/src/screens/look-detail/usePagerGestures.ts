@@ -7,6 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { swipeReach } from '../../components/swipe-reach';
 import { motion } from '../../theme';
 
 const MAX_ZOOM = 5;
@@ -115,7 +116,7 @@ export function usePagerGestures({ width, height, page, hasPrevious, hasNext, on
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
-      const reach = (translationX + velocityX * MOMENTUM_SECONDS) / width;
+      const reach = swipeReach(translationX, velocityX, MOMENTUM_SECONDS) / width;
       const turns =
         !canceled && Math.abs(reach) > TURN_SHARE && (reach > 0 ? hasPrevious : hasNext);
       if (turns) scheduleOnRN(onStep, reach > 0 ? -1 : 1);
