@@ -67,8 +67,7 @@ test('a swipe goes to the neighbours in the filtered order, which a wear does no
   await tap(page, 'filter-chip-work', `look-tile-${a.id}`);
   await swipe(page.getByTestId('look-photo'), -200);
   await expectShowing(page, c);
-  // Chromium takes a touch straight after a flick as stopping it, and not as a tap.
-  await page.getByTestId('look-wear-today').click();
+  await tap(page, 'look-wear-today');
   await expect(page.getByTestId('look-last-worn')).toHaveText('Worn today');
   await expect(page.getByRole('heading', { name: '2 of 3' })).toBeVisible();
   await tap(page, 'look-next');

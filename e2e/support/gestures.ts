@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_MS = 900;
+const REST_MS = 200;
 
 /** How many times a finger came down on the page while the work ran. */
 export async function countTaps(page: Page, work: () => Promise<unknown>): Promise<number> {
@@ -30,6 +32,8 @@ export async function swipe(target: Locator, distance: number): Promise<void> {
       touchPoints,
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+  await sleep(REST_MS);
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await touch.detach();
 }
