@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, space } from '../theme';
 import { prefersReducedMotion } from './animation';
+import { useDismissOnBack } from './useDismissOnBack';
 import type { OverlayState } from './useOverlay';
 
 export interface ModalLayerProps extends OverlayState {
@@ -24,6 +25,7 @@ const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 export function ModalLayer(props: ModalLayerProps) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  useDismissOnBack(props.visible ? props.onClose : undefined);
   const moves = MOTION[props.placement];
   // The library takes a duration of 0 to mean its default.
   const [enter, exit] = prefersReducedMotion() ? [1, 1] : [moves.enter, moves.exit];

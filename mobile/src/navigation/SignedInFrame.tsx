@@ -11,7 +11,7 @@ import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
 import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../components/lazy-component';
 import { hideToast } from '../components/toast';
-import { useAndroidBack } from '../components/useAndroidBack';
+import { useDismissOnBack } from '../components/useDismissOnBack';
 import { useProblemToasts } from '../screens/sync/useProblemToasts';
 import { colors, radii, sizes } from '../theme';
 import { FOOTER, isMainScreen, type Destination } from './destinations';
@@ -51,7 +51,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   const review = useCallback(() => dispatch(CommonActions.navigate('SyncStatus')), [dispatch]);
   useProblemToasts(current === 'SyncStatus' ? undefined : review);
   useEffect(() => closeMenu, [current]);
-  useAndroidBack(open ? closeMenu : undefined);
+  useDismissOnBack(open ? closeMenu : undefined);
 
   // Home stays mounted beneath the other main screens, so it keeps its place and Back leads to it.
   const goTo = (name: Destination) => {

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useAndroidBack } from '../../components/useAndroidBack';
+import { useDismissOnBack } from '../../components/useDismissOnBack';
 import type { LookView } from '../../stores/lookbook';
 
 /** `ids` is undefined outside selection mode. */
@@ -19,7 +19,7 @@ export function useSelection() {
       }),
     [],
   );
-  useAndroidBack(ids && stop);
+  useDismissOnBack(ids && stop);
   return { ids, select, toggle, stop };
 }
 
