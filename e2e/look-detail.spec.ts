@@ -199,3 +199,16 @@ test('a long address in the notes wraps inside the page', async ({ page, client,
   const notes = await page.getByTestId('look-notes').boundingBox();
   expect(notes.x + notes.width).toBeLessThan(page.viewportSize().width);
 });
+
+test('the notes field grows with its text', async ({ page, client, openAs }) => {
+  const [look] = await addLooks(client, [{}]);
+  await openAs(client, `/looks/${look.id}?focus=notes`);
+  const field = page.getByRole('textbox');
+  await field.fill('Roll the sleeves.\n'.repeat(12) + 'unbroken'.repeat(20));
+  const hidden = await field.evaluate(box => [
+    box.scrollHeight - box.clientHeight,
+    box.scrollWidth - box.clientWidth,
+  ]);
+  expect(hidden).toEqual([0, 0]);
+  await expect(field).toBeInViewport();
+});

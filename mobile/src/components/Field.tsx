@@ -1,6 +1,13 @@
 import { characterCount } from '@lookbook/core/text';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { formatNumber } from '../format/numbers';
 import { colors, radii, sizes, space, typography } from '../theme';
 import { Text } from './Text';
@@ -19,6 +26,9 @@ export interface FieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> 
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
+
+/** For a multi-line input. A phone's grows by itself. */
+export const GROW_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 export function Field({
   label,
@@ -115,6 +125,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.multilineField,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
+    ...GROW_WITH_TEXT,
   },
   below: { flexDirection: 'row', gap: space.sm },
   message: { flex: 1 },

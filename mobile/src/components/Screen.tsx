@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../theme';
 import { Header, type HeaderProps } from './Header';
 import { MainScreenContext } from './main-screen';
+import { PageScroll } from './PageScroll';
 import { useToastClearance } from './toast';
 
 interface Props extends Partial<HeaderProps> {
@@ -41,13 +42,13 @@ export function Screen(props: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <Header title={title} {...header} />}
         {scroll ? (
-          <ScrollView
+          <PageScroll
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[readableColumn, styles.content]}
           >
             {children}
-          </ScrollView>
+          </PageScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -41,7 +41,11 @@ export function Sheet(props: Props) {
           }
         />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -63,7 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
-  heading: { padding: space.sm, paddingLeft: space.lg },
+  heading: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 });

@@ -42,7 +42,7 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
         <View style={styles.figures}>
           <Text variant="smallStrong">{wears}</Text>
           {!!aWear && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" style={styles.cost}>
               {aWear}
             </Text>
           )}
@@ -58,4 +58,5 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },
   figures: { maxWidth: '40%', alignItems: 'flex-end', gap: space.xxs },
+  cost: { textAlign: 'right' },
 });

@@ -5,7 +5,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View, type TextStyle } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { GROW_WITH_TEXT } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Thumbnail } from '../../components/Photo';
@@ -98,9 +99,6 @@ export function Composer({ lookId }: { lookId: string }) {
     </>
   );
 }
-
-// A phone's field grows by itself.
-const GROW_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 const styles = StyleSheet.create({
   attachment: { flexDirection: 'row', alignItems: 'flex-start' },
