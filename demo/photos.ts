@@ -12,7 +12,7 @@ import { pieceNamed } from './wardrobe';
 const CACHE = fileURLToPath(new URL('build', import.meta.url));
 
 /** Rendering is most of the demo's start-up, so each picture is rendered once and kept. */
-export async function jpegOf(picture: Svg): Promise<Buffer> {
+async function jpegOf(picture: Svg): Promise<Buffer> {
   const file = join(CACHE, `${idOf(picture)}.jpg`);
   if (!existsSync(file)) {
     const unfinished = join(CACHE, randomUUID());

@@ -60,7 +60,7 @@ const SIGNS_AROUND_AMOUNT = /^((?:[^\d.,]+\.?)?)\s*([.,]?\d(?:[\d.,' ]*\d)?)(?:[
 /** Threes, or India's twos before the last three, with one mark throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
-export const hasMinorUnit = (currency: string): boolean => !WHOLE_CURRENCIES.includes(currency);
+const hasMinorUnit = (currency: string): boolean => !WHOLE_CURRENCIES.includes(currency);
 
 const refuse = (problem: PriceProblem) => ({ ok: false, problem }) as const;
 

@@ -22,6 +22,7 @@ import {
 import type { Account } from './accounts/sessions';
 import type { Scope } from './context';
 import type { Tables } from './database/tables';
+import { ownerOfLook } from './looks/queries';
 import { forbidden, notFound } from './refusal';
 import { findServices, linkedService, PARTY_COLUMN } from './services/queries';
 
@@ -169,12 +170,8 @@ export async function maySeeImage(scope: Scope, account: Account, image: Tables[
     case 'profile':
       return true;
     case 'look': {
-      const look = await scope.db
-        .selectFrom('looks')
-        .select('ownerId')
-        .where('id', '=', image.holderId)
-        .executeTakeFirst();
-      return look !== undefined && (await findViewer(scope, account, look.ownerId)) !== undefined;
+      const ownerId = image.holderId && (await ownerOfLook(scope.db, image.holderId));
+      return !!ownerId && (await findViewer(scope, account, ownerId)) !== undefined;
     }
     case 'message': {
       const thread = await scope.db

@@ -1,23 +1,18 @@
-import { forgetExpiredResetCodes } from './accounts/passwords';
-import { forgetAbandonedBackups } from './backup/running';
 import type { Context } from './context';
 import { sweepImages, sweepIncoming } from './images/sweep';
-import { recordDeadlines } from './services/queries';
-import { forgetExpiredInvites } from './stylists/invites';
+import { recordDeadlines } from './services/deadlines';
 import { forgetOldWrites } from './sync/lookbook-write';
 
 const INTERVAL_MS = 10 * 60_000;
 
+async function forgetExpired({ db, now }: Context): Promise<void> {
+  for (const table of ['invites', 'resetCodes', 'runningBackups'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
+  }
+}
+
 /** Each may run twice, or on two instances at once, with the same result. */
-const JOBS = [
-  recordDeadlines,
-  sweepImages,
-  sweepIncoming,
-  forgetOldWrites,
-  forgetExpiredInvites,
-  forgetExpiredResetCodes,
-  forgetAbandonedBackups,
-];
+const JOBS = [recordDeadlines, sweepImages, sweepIncoming, forgetOldWrites, forgetExpired];
 
 export async function runJobs(context: Context): Promise<void> {
   const failures: unknown[] = [];

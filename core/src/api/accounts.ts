@@ -5,10 +5,10 @@ import { idField, requiredNameField, textField, timeField } from './fields';
 
 export const roleField = z.enum(['client', 'stylist']);
 export const unitsField = z.enum(['metric', 'us']);
-export const displayNameField = requiredNameField('Your name', LIMITS.displayName);
-export const inviteCodeField = textField('The invite code', 100).trim();
+const displayNameField = requiredNameField('Your name', LIMITS.displayName);
+const inviteCodeField = textField('The invite code', 100).trim();
 
-export const emailField = textField('An email address', 254)
+const emailField = textField('An email address', 254)
   .trim()
   .toLowerCase()
   .regex(z.regexes.unicodeEmail, 'Enter an email address such as name@example.com.');
@@ -18,7 +18,7 @@ const givenPasswordField = textField('A password', LIMITS.passwordMax).min(
   'Enter your password.',
 );
 
-export const newPasswordField = textField('A password', LIMITS.passwordMax).refine(
+const newPasswordField = textField('A password', LIMITS.passwordMax).refine(
   password => characterCount(password) >= LIMITS.passwordMin,
   `A password needs at least ${LIMITS.passwordMin} characters.`,
 );

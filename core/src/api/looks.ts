@@ -10,7 +10,7 @@ const builtInTagField = <Category extends BuiltInCategory>(category: Category) =
     error: `The ${category} tags are ${BUILT_IN_TAGS[category].join(', ')}.`,
   });
 
-export const customTagField = nameField('A tag', LIMITS.customTagLength);
+const customTagField = nameField('A tag', LIMITS.customTagLength);
 export const pieceNameField = nameField("A piece's name", LIMITS.pieceNameLength);
 export const notesField = textField('Notes', LIMITS.notes);
 
@@ -87,5 +87,4 @@ export type LookContent = z.infer<typeof lookContentSchema>;
 export type Look = z.infer<typeof lookSchema>;
 export type NewLook = z.infer<typeof newLookSchema>;
 export type LookChanges = z.infer<typeof lookChangesSchema>;
-export type LooksQuery = z.infer<typeof looksQuery>;
 export type LooksPage = z.infer<typeof looksPageSchema>;

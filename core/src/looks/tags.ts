@@ -23,7 +23,7 @@ export interface LookTags {
   customTags: string[];
 }
 
-export const TAG_FIELD = {
+const TAG_FIELD = {
   occasion: 'occasionTags',
   weather: 'weatherTags',
   mood: 'moodTags',

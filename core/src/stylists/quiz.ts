@@ -2,7 +2,7 @@ import type { QuizAnswers } from '../api/stylists';
 import { tagsFromNames, type LookTags } from '../looks/tags';
 import { QUIZ_QUESTIONS, TASTE_AXES, type QuizQuestion } from './quiz-questions';
 
-export const MATCHES_SHOWN = 3;
+const MATCHES_SHOWN = 3;
 
 export const chosenOptions = (question: QuizQuestion, answers: QuizAnswers) =>
   question.options.filter(option => answers[question.id]?.includes(option.id));

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { looksStillOwed, serviceAt, stepsOpenTo } from './service-steps';
+import { looksStillOwed, SERVICE_STEPS, serviceAt, STEP_RULES } from './service-steps';
+
+const stepsOpenTo = (role, status) =>
+  SERVICE_STEPS.filter(step => STEP_RULES[step][role].includes(status));
 
 const requested = {
   status: 'requested',

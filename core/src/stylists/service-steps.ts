@@ -9,8 +9,8 @@ export const SERVICE_STEPS = ['accept', 'decline', 'start', 'deliver', 'close'] 
 export type ServiceStatus = (typeof SERVICE_STATUSES)[number];
 export type ServiceStep = (typeof SERVICE_STEPS)[number];
 
-export const DAYS_TO_ANSWER = 7;
-export const DAYS_UNTIL_CLOSED = 30;
+const DAYS_TO_ANSWER = 7;
+const DAYS_UNTIL_CLOSED = 30;
 export const DAYS_READABLE_AFTER_CLOSE = 30;
 
 /** For each step: where it leads, and the statuses from which each side may take it. */
@@ -32,9 +32,6 @@ export type ServiceTimeline = Pick<
 
 export const isActive = (status: ServiceStatus): boolean =>
   (ACTIVE_STATUSES as readonly ServiceStatus[]).includes(status);
-
-export const stepsOpenTo = (role: Role, status: ServiceStatus): ServiceStep[] =>
-  SERVICE_STEPS.filter(step => STEP_RULES[step][role].includes(status));
 
 export const looksStillOwed = (
   service: Pick<StylingService, 'looksPromised' | 'looksDelivered'>,

@@ -103,7 +103,3 @@ export async function resetPassword(context: Context, reset: ResetPassword): Pro
     return replacePassword(write, user.id, passwordHash);
   });
 }
-
-export async function forgetExpiredResetCodes({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('resetCodes').where('expiresAt', '<=', now().toISOString()).execute();
-}

@@ -21,7 +21,3 @@ export async function isBackupRunning({ db, now }: Context): Promise<boolean> {
   const running = db.selectFrom('runningBackups').where('expiresAt', '>', now().toISOString());
   return (await running.select('id').executeTakeFirst()) !== undefined;
 }
-
-export async function forgetAbandonedBackups({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('runningBackups').where('expiresAt', '<=', now().toISOString()).execute();
-}

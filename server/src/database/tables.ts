@@ -1,10 +1,10 @@
 import type { Role, Units } from '@lookbook/core/api/accounts';
+import type { PlaceForecast } from '@lookbook/core/api/forecast';
+import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import type { StylingService } from '@lookbook/core/api/services';
 import type { Message } from '@lookbook/core/api/threads';
 import type { WearEntry } from '@lookbook/core/api/wears';
 import type { Kysely } from 'kysely';
-import type { ForecastTables } from '../forecast/tables';
-import type { PlatformSignInTables } from '../platform-sign-in/tables';
 
 /** SQLite binds no booleans. */
 type Flag = 0 | 1;
@@ -22,7 +22,7 @@ export interface ServiceTerms {
   looksPromised: number;
 }
 
-export interface Tables extends ForecastTables, PlatformSignInTables {
+export interface Tables {
   installation: { epoch: string };
   runningBackups: { id: string; expiresAt: string };
   users: {
@@ -36,6 +36,14 @@ export interface Tables extends ForecastTables, PlatformSignInTables {
   };
   sessions: { tokenHash: string; userId: string; createdAt: string };
   resetCodes: { userId: string; codeHash: string; expiresAt: string };
+  platformIdentities: {
+    provider: Provider;
+    /** The token's `sub`. */
+    subject: string;
+    userId: string;
+    /** Apple's, kept only to be revoked when the account is deleted. */
+    refreshToken: string | null;
+  };
   images: {
     key: string;
     uploaderId: string | null;
@@ -95,6 +103,7 @@ export interface Tables extends ForecastTables, PlatformSignInTables {
     stylistReadAt: string;
   };
   messages: Message;
+  forecasts: PlaceForecast & { fetchedAt: string };
 }
 
 export type Db = Kysely<Tables>;

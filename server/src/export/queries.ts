@@ -9,6 +9,8 @@ import type { Scope } from '../context';
 import { selectLooks, toLook } from '../looks/queries';
 import { PIECE_COLUMNS } from '../pieces/queries';
 import { PARTY_COLUMN, servicesOf } from '../services/queries';
+import { findProfiles } from '../stylists/profiles';
+import { findQuizResponse } from '../stylists/quiz';
 import { listWears } from '../wears/queries';
 
 /**
@@ -86,17 +88,7 @@ export async function* allMessages(scope: Scope, account: Account): AsyncGenerat
 
 export async function accountRecord(scope: Scope, { id }: Account) {
   const { db } = scope;
-  const profile = await db
-    .selectFrom('stylistProfiles')
-    .selectAll()
-    .where('userId', '=', id)
-    .executeTakeFirst();
-  const quiz = await db
-    .selectFrom('quizResponses')
-    .selectAll()
-    .where('userId', '=', id)
-    .executeTakeFirst();
-  const fromJson = (text: string): unknown => JSON.parse(text);
+  const [stylistProfile = null] = await findProfiles(db, [id]);
   return {
     user: await getUser(scope, id),
     platformIdentities: await db
@@ -104,11 +96,7 @@ export async function accountRecord(scope: Scope, { id }: Account) {
       .select(['provider', 'subject'])
       .where('userId', '=', id)
       .execute(),
-    stylistProfile: profile
-      ? { ...profile, specialties: fromJson(profile.specialties), available: !!profile.available }
-      : null,
-    quizResponse: quiz
-      ? { ...quiz, answers: fromJson(quiz.answers), vector: fromJson(quiz.vector) }
-      : null,
+    stylistProfile,
+    quizResponse: (await findQuizResponse(db, id)) ?? null,
   };
 }

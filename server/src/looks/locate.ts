@@ -6,16 +6,12 @@ import { transact } from '../database/transaction';
 import { notFound } from '../refusal';
 import { withLookbook, type LookbookWrite } from '../sync/lookbook-write';
 import { deleted, lookbooksThatDeleted } from '../sync/tombstones';
-import { findLook } from './queries';
+import { findLook, ownerOfLook } from './queries';
 
 /** The lookbook, among those that the caller may see, which holds this Look or once held it. */
 async function findOwnerId(scope: Scope, account: Account, lookId: string) {
-  const look = await scope.db
-    .selectFrom('looks')
-    .select('ownerId')
-    .where('id', '=', lookId)
-    .executeTakeFirst();
-  if (look && (await findViewer(scope, account, look.ownerId))) return look.ownerId;
+  const holderId = await ownerOfLook(scope.db, lookId);
+  if (holderId && (await findViewer(scope, account, holderId))) return holderId;
   for (const ownerId of await lookbooksThatDeleted(scope.db, 'look', lookId)) {
     if (await findViewer(scope, account, ownerId)) return ownerId;
   }

@@ -38,6 +38,15 @@ export async function findLook(db: Db, ownerId: string, id: string): Promise<Loo
   return row && toLook(row);
 }
 
+export async function ownerOfLook(db: Db, id: string): Promise<string | undefined> {
+  const look = await db
+    .selectFrom('looks')
+    .select('ownerId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return look?.ownerId;
+}
+
 export async function countLooks(db: Db, ownerId: string): Promise<number> {
   const { count } = await db
     .selectFrom('looks')

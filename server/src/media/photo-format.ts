@@ -1,10 +1,9 @@
 import { open } from 'node:fs/promises';
+import { isHeic } from '@lookbook/core/photos';
 import { Refusal } from '../refusal';
 
-/* eslint-disable no-control-regex */
+// eslint-disable-next-line no-control-regex
 const ACCEPTED = /^(\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP)/s;
-/* eslint-enable no-control-regex */
-const HEIC = /^.{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/s;
 const SIGNATURE_BYTES = 12;
 
 export const unusableImage = (message: string) => new Refusal(415, 'unusable_image', message);
@@ -18,6 +17,6 @@ export async function requireAcceptedFormat(path: string): Promise<void> {
   const signature = buffer.toString('latin1', 0, bytesRead);
   if (ACCEPTED.test(signature)) return;
   if (bytesRead === 0) throw unusableImage('That file is empty.');
-  if (HEIC.test(signature)) throw unusableImage('That photo is HEIC. Send it as JPEG instead.');
+  if (isHeic(signature)) throw unusableImage('That photo is HEIC. Send it as JPEG instead.');
   throw unusableImage('That file is not a JPEG, PNG or WebP photo.');
 }

@@ -1,12 +1,12 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import { LIMITS } from '@lookbook/core/limits';
+import { JPEG_QUALITIES } from '@lookbook/core/photos';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { tooLarge } from '../refusal';
 import { requireAcceptedFormat, unusableImage } from './photo-format';
 
 const THUMB = { width: 360, height: 480, bytes: 30_000 };
-const FULL_QUALITIES = [85, 70, 50, 30];
 const THUMB_ATTEMPTS = [
   { scale: 1, quality: 72 },
   { scale: 1, quality: 45 },
@@ -70,7 +70,7 @@ async function thumbnailOf(full: Buffer): Promise<Buffer> {
 }
 
 async function encodeSizes(path: string) {
-  const full = await firstWithin(LIMITS.photoBytes, FULL_QUALITIES, each => fullSize(path, each));
+  const full = await firstWithin(LIMITS.photoBytes, JPEG_QUALITIES, each => fullSize(path, each));
   return { full, thumb: await thumbnailOf(full) };
 }
 

@@ -1,9 +1,8 @@
 import type { Role } from '@lookbook/core/api/accounts';
 import type { StylingService } from '@lookbook/core/api/services';
 import { isActive, serviceAt } from '@lookbook/core/stylists/service-steps';
-import { lockUser } from '../accounts/lock';
-import type { Context, Scope } from '../context';
-import { nudge, transact, type Write } from '../database/transaction';
+import type { Scope } from '../context';
+import { nudge, type Write } from '../database/transaction';
 
 export const SERVICE_COLUMNS = [
   'services.id',
@@ -86,22 +85,4 @@ export async function recountDelivered(write: Write, serviceId: string | null): 
     .returning(['clientId', 'stylistId'])
     .executeTakeFirst();
   if (service) nudge(write, [service.clientId, service.stylistId], { type: 'services_changed' });
-}
-
-export async function recordDeadlines(context: Context): Promise<void> {
-  const waiting = await context.db
-    .selectFrom('services')
-    .select(SERVICE_COLUMNS)
-    .where('status', 'in', ['requested', 'delivered'])
-    .execute();
-  const due = waiting.filter(service => !isActive(serviceAt(service, context.now()).status));
-  for (const { id, clientId } of due) {
-    await transact(context, async write => {
-      await lockUser(write, clientId);
-      const [service] = await findServices(write, { id });
-      if (!service || isActive(service.status)) return;
-      await saveProgress(write, service);
-      announceService(write, service);
-    });
-  }
 }

@@ -5,7 +5,7 @@ import type { Account } from '../accounts/sessions';
 const MOST_WAITING_TASKS = 500;
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
-export const CLOSE_CODES = { reconnect: 1012, signedOut: 4401, tooFast: 4429 };
+const CLOSE_CODES = { reconnect: 1012, signedOut: 4401, tooFast: 4429 };
 
 /** One device's socket. Its work is done in order, so that events never overtake each other. */
 export class Connection {

@@ -32,7 +32,3 @@ export async function redeemInvite(write: Write, userId: string, code?: string |
     .values({ ...terms, userId, bio: '', specialties: '[]', photoKey: null, available: 1 })
     .execute();
 }
-
-export async function forgetExpiredInvites({ db, now }: Context): Promise<void> {
-  await db.deleteFrom('invites').where('expiresAt', '<=', now().toISOString()).execute();
-}

@@ -1,0 +1,6 @@
+/** In percent, tried in order until a photo is within `LIMITS.photoBytes`. */
+export const JPEG_QUALITIES = [85, 70, 50, 30];
+
+/** Takes a file's first twelve bytes, one character each. */
+export const isHeic = (signature: string): boolean =>
+  /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)/.test(signature.slice(4));
