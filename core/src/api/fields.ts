@@ -40,6 +40,10 @@ export const priceCentsField = z
   .min(0, 'A price cannot be negative.')
   .max(LIMITS.priceCents, `A price can be at most ${LIMITS.priceCents / 100}.`);
 
+/** The first thing wrong with the value, fit to show beside its field. */
+export const faultIn = (schema: z.ZodType, value: unknown): string | undefined =>
+  schema.safeParse(value).error?.issues[0]?.message;
+
 export const idParams = z.object({ id: idField });
 
 /** Which lookbook a call is about: the caller's own, unless a stylist names a client. */

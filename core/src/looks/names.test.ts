@@ -9,6 +9,7 @@ describe('enteredNames', () => {
     ['beach,sun , ,', ['gym', 'beach', 'sun']],
     ['one\r\ntwo', ['gym', 'one', 'two']],
     ['海、夏，旅', ['gym', '海', '夏', '旅']],
+    ['beach; sun', ['gym', 'beach', 'sun']],
     ['GYM', ['gym']],
     ['cafe\u0301, caf\u00e9', ['gym', 'café']],
     [' \u00a0', ['gym']],

@@ -9,8 +9,8 @@ export interface NameEntry {
 
 export const nameEntry = (names: readonly string[] = []): NameEntry => ({ names, typed: '' });
 
-/** People list names with commas, in whichever script they type. */
-export const splitNames = (text: string): string[] => text.split(/[,\n，、،]/);
+/** People list names with commas or semicolons, in whichever script they type. */
+export const splitNames = (text: string): string[] => text.split(/[,;\n，、،]/);
 
 /** Everything that the user has given, including what they typed last and did not confirm. */
 export const enteredNames = ({ names, typed }: NameEntry): string[] =>

@@ -1,11 +1,15 @@
 import type { Look } from '../api/looks';
 import type { WearEntry } from '../api/wears';
+import type { CalendarDate } from '../dates';
 import { compareText } from '../text';
 
 /** A Look with its whole history, newest first and one entry a day. Insights start from these. */
 export interface WornLook<Wear extends WearEntry = WearEntry> extends Omit<Look, 'imageKey'> {
   wears: readonly Wear[];
 }
+
+export const isWornOn = (look: Pick<WornLook, 'wears'>, day: CalendarDate): boolean =>
+  look.wears.some(wear => wear.wornOn === day);
 
 export const newestWearFirst = (a: WearEntry, b: WearEntry): number =>
   compareText(b.wornOn, a.wornOn) ||

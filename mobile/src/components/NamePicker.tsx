@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import {
   enteredNames,
   nameEntry,
@@ -39,7 +40,7 @@ interface Props {
 export function NamePicker(props: Props) {
   const { testID, label, value, onChange, known, schema, shown = value.names } = props;
   const { t } = useTranslation();
-  const error = schema.safeParse(enteredNames(value)).error?.issues[0]?.message;
+  const error = faultIn(schema, enteredNames(value));
   const typed = tidyName(value.typed);
   const suggestions = suggestNames(known, value, MOST_SUGGESTIONS);
   const addTyped = () => !error && onChange(nameEntry(enteredNames(value)));

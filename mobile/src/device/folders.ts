@@ -1,8 +1,8 @@
 import BlobUtil from 'react-native-blob-util';
 import { downloadFile } from './download-file';
+import { assertDownloaded, PHOTO_TIMEOUT_MS } from './downloads';
 import { toFilePath, toFileUri } from './file-uris';
 import { newId } from './ids';
-import { assertImageAnswer, DOWNLOAD_TIMEOUT_MS } from './photo-download';
 import type { DownloadRequest, PhotoFolder } from './types';
 
 const { fs } = BlobUtil;
@@ -19,8 +19,8 @@ async function ensureDirectory(path: string): Promise<void> {
 }
 
 async function downloadTo(path: string, request: DownloadRequest): Promise<void> {
-  const { status, contentType } = await downloadFile(path, request, DOWNLOAD_TIMEOUT_MS);
-  assertImageAnswer(status, contentType);
+  const { status, contentType } = await downloadFile(path, request, PHOTO_TIMEOUT_MS);
+  assertDownloaded('image/', status, contentType);
 }
 
 export function openFolder(folderName: string): PhotoFolder {

@@ -1,6 +1,6 @@
 import { clear, createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
 import { heldBlob, holdBlob, releaseBlob } from './blob-urls.web';
-import { assertImageAnswer, DOWNLOAD_TIMEOUT_MS } from './photo-download';
+import { assertDownloaded, PHOTO_TIMEOUT_MS } from './downloads';
 import type { PhotoFolder } from './types';
 
 /** Many screenfuls, so that only a photo long out of sight loses its address. */
@@ -43,10 +43,10 @@ function createFolder(folderName: string): PhotoFolder {
       await set(name, blob, store);
     },
     async download(name, { url, headers }) {
-      const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+      const signal = AbortSignal.timeout(PHOTO_TIMEOUT_MS);
       // A second copy in the HTTP cache would outlive sign-out.
       const answer = await fetch(url, { headers, signal, cache: 'no-store' });
-      assertImageAnswer(answer.status, answer.headers.get('content-type'));
+      assertDownloaded('image/', answer.status, answer.headers.get('content-type'));
       await set(name, await answer.blob(), store);
       // A name always downloads the same photo, so an address that is on show stays valid.
       if (!(await urls.get(name))) urls.delete(name);

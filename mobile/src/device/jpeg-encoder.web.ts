@@ -1,4 +1,5 @@
 import { LIMITS } from '@lookbook/core/limits';
+import { isHeic } from '@lookbook/core/photos';
 import { heldBlob, holdBlob } from './blob-urls.web';
 import type { CmykRequest } from './cmyk-decoder.worker';
 import CmykWorker from './cmyk-decoder.worker?worker';
@@ -6,13 +7,11 @@ import type { EncodeRequest } from './jpeg-encoder.worker';
 // Inlined, so that a photo can be added without a connection.
 import EncoderWorker from './jpeg-encoder.worker?worker&inline';
 import { PhotoError } from './photo-error';
-import { isDisplayP3, readCmykHeader } from './photo-headers.web';
+import { asText, isDisplayP3, readCmykHeader } from './photo-headers.web';
 import type { EncodedPhoto, PickedPhoto } from './types';
 import { askWorker, WorkerError } from './worker-calls.web';
 
 type Picture = Omit<EncodeRequest, 'quality'>;
-
-const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)$/;
 
 let worker: Worker | undefined;
 
@@ -27,7 +26,7 @@ function countPixels(uri: string): Promise<number | null> {
 }
 
 async function decodeHeic(file: Blob): Promise<Picture> {
-  if (!HEIC_SIGNATURE.test(await file.slice(4, 12).text())) throw new PhotoError('unreadable');
+  if (!isHeic(asText(await file.slice(0, 12).arrayBuffer()))) throw new PhotoError('unreadable');
   const { heicTo } = await import('heic-to/csp').catch((error: unknown) => {
     throw new PhotoError('needsConnection', error);
   });

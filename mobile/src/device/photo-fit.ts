@@ -1,9 +1,6 @@
 import { LIMITS } from '@lookbook/core/limits';
 import type { PhotoSize } from './types';
 
-/** Tried in order until the file is within `LIMITS.photoBytes`. The first nearly always is. */
-export const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3];
-
 /** The size within `LIMITS.photoEdge` that keeps the shape. Small photos are not enlarged. */
 export function fittedSize({ width, height }: PhotoSize): PhotoSize {
   const scale = Math.min(1, LIMITS.photoEdge / Math.max(width, height));

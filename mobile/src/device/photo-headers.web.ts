@@ -5,7 +5,7 @@ const HEIC_HEADER_BYTES = 64 * 1024;
 /** An `nclx` box with primaries 12, or an ICC profile named "Display P3" in ASCII or UTF-16. */
 const DISPLAY_P3 = ['colrnclx\0\x0c', 'Display P3', [...'Display P3'].join('\0')];
 
-const asText = (bytes: ArrayBuffer) => new TextDecoder('latin1').decode(bytes);
+export const asText = (bytes: ArrayBuffer) => new TextDecoder('latin1').decode(bytes);
 
 /** iPhones record in Display P3, which looks dull when taken for sRGB. */
 export async function isDisplayP3(heic: Blob): Promise<boolean> {

@@ -6,7 +6,8 @@ import sharp from 'sharp';
 import { phone } from '../../test/native/phone';
 import { drawPhoto, expectTemporaryFiles } from '../../test/support/photos';
 import { pickPhotos } from './photo-picker';
-import { preparePhoto, releasePhoto } from './prepare-photo';
+import { preparePhoto } from './prepare-photo';
+import { releasePhoto } from './temporary-photos';
 
 async function pick(...photos) {
   phone.picker.choose(...photos);

@@ -1,17 +1,14 @@
 import { LIMITS } from '@lookbook/core/limits';
+import { JPEG_QUALITIES } from '@lookbook/core/photos';
 import { encodeJpeg } from './jpeg-encoder';
 import { PhotoError } from './photo-error';
-import { JPEG_QUALITIES } from './photo-fit';
 import { photoExists, releasePhoto } from './temporary-photos';
-import type { PickedPhoto, PreparedPhoto } from './types';
-
-export { PhotoError, type PhotoProblem } from './photo-error';
-export { releasePhoto };
+import type { PhotoFolder, PickedPhoto, PreparedPhoto } from './types';
 
 async function encodeWithinLimit(picked: PickedPhoto): Promise<PreparedPhoto> {
   if (!(await photoExists(picked))) throw new PhotoError('missing');
-  for (const quality of JPEG_QUALITIES) {
-    const { uri, bytes } = await encodeJpeg(picked, quality).catch((error: unknown) => {
+  for (const percent of JPEG_QUALITIES) {
+    const { uri, bytes } = await encodeJpeg(picked, percent / 100).catch((error: unknown) => {
       throw error instanceof PhotoError ? error : new PhotoError('unreadable', error);
     });
     if (bytes <= LIMITS.photoBytes) return { uri };
@@ -33,4 +30,10 @@ export function preparePhoto(picked: PickedPhoto): Promise<PreparedPhoto> {
     .finally(() => releasePhoto(picked));
   previous = prepared.catch(() => undefined);
   return prepared;
+}
+
+/** A failure that is no `PhotoError` comes from the device's storage. */
+export async function keepPickedPhoto(folder: PhotoFolder, name: string, picked: PickedPhoto) {
+  const prepared = await preparePhoto(picked);
+  await folder.keep(name, prepared.uri).finally(() => releasePhoto(prepared));
 }

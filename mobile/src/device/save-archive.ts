@@ -1,9 +1,9 @@
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { assertArchiveAnswer, ZIP_TYPE, type ArchiveOutcome } from './archive-download';
 import { downloadFile } from './download-file';
+import { assertDownloaded, ZIP_TYPE } from './downloads';
 import { toFileUri } from './file-uris';
-import type { DownloadRequest } from './types';
+import type { ArchiveOutcome, DownloadRequest } from './types';
 
 /** The largest lookbook is several gigabytes. */
 const TIMEOUT_MS = 2 * 3_600_000;
@@ -24,7 +24,7 @@ export async function saveArchive(name: string, request: DownloadRequest): Promi
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   try {
     const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS);
-    assertArchiveAnswer(status, contentType);
+    assertDownloaded(ZIP_TYPE, status, contentType);
     return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
   } finally {
     // The OS sweeps the cache too, so a failure here costs nothing.

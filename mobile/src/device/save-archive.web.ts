@@ -1,6 +1,6 @@
-import { assertArchiveAnswer, type ArchiveOutcome } from './archive-download';
 import { holdBlob, releaseBlob } from './blob-urls.web';
-import type { DownloadRequest } from './types';
+import { assertDownloaded, ZIP_TYPE } from './downloads';
+import type { ArchiveOutcome, DownloadRequest } from './types';
 
 // A plain link cannot carry the bearer header. The browser keeps a large blob on disk.
 export async function saveArchive(
@@ -8,7 +8,7 @@ export async function saveArchive(
   { url, headers }: DownloadRequest,
 ): Promise<ArchiveOutcome> {
   const answer = await fetch(url, { headers, cache: 'no-store' });
-  assertArchiveAnswer(answer.status, answer.headers.get('content-type'));
+  assertDownloaded(ZIP_TYPE, answer.status, answer.headers.get('content-type'));
   const link = document.createElement('a');
   link.href = holdBlob(await answer.blob());
   link.download = name;

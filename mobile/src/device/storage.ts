@@ -5,3 +5,6 @@ import type { KeyValueStorage } from './types';
 export function openStorage(name: string): KeyValueStorage {
   return createAsyncStorage(name);
 }
+
+/** What belongs to the device and not to an account, and so outlasts a sign-out. */
+export const deviceSettings = () => openStorage('settings');

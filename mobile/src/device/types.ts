@@ -12,6 +12,9 @@ export interface DownloadRequest {
   headers: Record<string, string>;
 }
 
+/** Where an archive went. `cancelled`: the user closed the share sheet. */
+export type ArchiveOutcome = 'downloaded' | 'shared' | 'cancelled';
+
 /** A private folder of photos that the OS does not purge. A file appears whole or not at all. */
 export interface PhotoFolder {
   list(): Promise<string[]>;

@@ -4,7 +4,7 @@ import { setCrashUser } from '../device/crash-reports';
 import { clearSecret, readSecret, writeSecret } from '../device/keychain';
 import { canChangeServer, defaultServerUrl } from '../device/server-address';
 import { claimInstance } from '../device/single-instance';
-import { openStorage } from '../device/storage';
+import { deviceSettings } from '../device/storage';
 import { fetchUser, revokeToken } from '../services/account-api';
 import { activateConnection, connect } from '../services/http';
 import { onServerEvent } from './server-events';
@@ -25,7 +25,6 @@ interface Secret extends SignedIn {
 }
 
 const SERVER_URL_KEY = 'serverUrl';
-const deviceSettings = () => openStorage('settings');
 
 export const useAccount = create<AccountState>(() => ({
   status: 'loading',

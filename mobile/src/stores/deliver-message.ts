@@ -1,9 +1,8 @@
 import type { Message, NewMessage } from '@lookbook/core/api/threads';
-import { UnreachableError } from '../services/api-error';
 import { postMessage } from '../services/threads-api';
-import { useReplicaState } from './replica-state';
 import { onServerEvent } from './server-events';
 import { session } from './session';
+import { isOffline } from './sync-status';
 
 const ACKNOWLEDGEMENT_WAIT_MS = 5000;
 
@@ -11,8 +10,7 @@ const ACKNOWLEDGEMENT_WAIT_MS = 5000;
 function sendOverSocket(lookId: string, message: NewMessage): Promise<Message | null> {
   const { socket } = session();
   // A socket that has died unnoticed could deliver the message long after it showed as not sent.
-  const isOffline = useReplicaState.getState().failure instanceof UnreachableError;
-  if (isOffline || !socket.send({ type: 'send_message', lookId, message })) {
+  if (isOffline() || !socket.send({ type: 'send_message', lookId, message })) {
     return Promise.resolve(null);
   }
   return new Promise(resolve => {

@@ -1,14 +1,12 @@
 import { create } from 'zustand';
 import { askAndLocate, locateSilently } from '../device/location';
 import type { LocationOutcome } from '../device/location-outcome';
-import { openStorage } from '../device/storage';
+import { deviceSettings } from '../device/storage';
 
 /** `off` is the app's own switch, which holds whatever the system allows. */
 export type LocationState = LocationOutcome | { status: 'checking' } | { status: 'off' };
 
 const SWITCHED_OFF = 'locationOff';
-// Like the system's permission, the switch belongs to the device and outlasts a sign-out.
-const deviceSettings = () => openStorage('settings');
 
 export const useLocation = create<LocationState>(() => ({ status: 'checking' }));
 

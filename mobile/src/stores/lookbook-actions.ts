@@ -1,7 +1,7 @@
 import type { Editor } from '../sync/editor';
 import { session } from './session';
 
-export type { LookDraft, LookEdit } from '../sync/editor';
+export type { LookDraft } from '../sync/editor';
 
 /**
  * Every change to a lookbook, online or not: `edits().logWear(lookId, today)`. A call resolves once

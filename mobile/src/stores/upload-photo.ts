@@ -1,6 +1,6 @@
 import { newId } from '../device/ids';
-import { preparePhoto, releasePhoto } from '../device/prepare-photo';
 import { PhotoError } from '../device/photo-error';
+import { keepPickedPhoto } from '../device/prepare-photo';
 import type { PhotoFolder, PickedPhoto } from '../device/types';
 import { api } from '../services/http';
 import { uploadImage } from '../services/images';
@@ -16,12 +16,10 @@ export async function uploadStoredPhoto(folder: PhotoFolder, file: string): Prom
 export async function uploadPickedPhoto(picked: PickedPhoto): Promise<string> {
   const { outbox } = session().space.photoFolders;
   const file = `${newId()}.jpg`;
-  const prepared = await preparePhoto(picked);
   try {
-    await outbox.keep(file, prepared.uri);
+    await keepPickedPhoto(outbox, file, picked);
     return await uploadStoredPhoto(outbox, file);
   } finally {
-    releasePhoto(prepared);
     await outbox.remove(file);
   }
 }

@@ -2,6 +2,7 @@ import type { LookContent } from '@lookbook/core/api/looks';
 import type { Piece } from '@lookbook/core/api/pieces';
 import type { CalendarDate } from '@lookbook/core/dates';
 import { changedFields, contentOf, withChanges } from '@lookbook/core/looks/changes';
+import { isWornOn } from '@lookbook/core/wears/worn-look';
 import type { SyncDevice } from '../device/types';
 import { wearsAfter } from './apply-writes';
 import type { LocalState } from './local-state';
@@ -98,11 +99,10 @@ export class Editor {
 
   async logWear(lookId: string, wornOn: CalendarDate): Promise<'logged' | 'alreadyLogged'> {
     const { id: ownerId } = this.local.user;
-    const queued = await this.enqueue(ownerId, () =>
-      this.look(ownerId, lookId)?.wears.some(wear => wear.wornOn === wornOn)
-        ? []
-        : [this.wear(lookId, wornOn)],
-    );
+    const queued = await this.enqueue(ownerId, () => {
+      const look = this.look(ownerId, lookId);
+      return look && isWornOn(look, wornOn) ? [] : [this.wear(lookId, wornOn)];
+    });
     return queued.length ? 'logged' : 'alreadyLogged';
   }
 

@@ -40,7 +40,7 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',

@@ -1,4 +1,5 @@
 import { profileChangesSchema, type StylistProfile } from '@lookbook/core/api/stylists';
+import { splitNames } from '@lookbook/core/looks/names';
 import { distinctNames } from '@lookbook/core/text';
 import { showToast } from '../../components/toast';
 import { useChangeProfile } from '../../stores/styling';
@@ -9,8 +10,6 @@ interface Typed {
   bio: string;
   specialties: string;
 }
-
-const SEPARATORS = /[,;،、，]/;
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
@@ -23,7 +22,7 @@ export function useProfileForm(profile: StylistProfile | undefined) {
   };
   const { data: changes, error: faults } = profileChangesSchema.safeParse({
     bio: typed.bio,
-    specialties: distinctNames(typed.specialties.split(SEPARATORS)),
+    specialties: distinctNames(splitNames(typed.specialties)),
   });
 
   const onSuccess = () => {

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { allTags } from '@lookbook/core/looks/tags';
+import { isWornOn } from '@lookbook/core/wears/worn-look';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -18,7 +19,7 @@ export function LookFacts({ look, today }: { look: LookView; today: CalendarDate
 
   const lastWorn = () => {
     if (!look.lastWornAt) return t('look.neverWorn');
-    if (look.wears.some(wear => wear.wornOn === today)) return t('lookDetail.wornToday');
+    if (isWornOn(look, today)) return t('lookDetail.wornToday');
     const when = formatAgo(look.lastWornAt, today);
     return t('lookDetail.lastWorn', { when: look.lastWornAt < today ? when.toLowerCase() : when });
   };

@@ -158,7 +158,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
         </Section>
       )}
       <WearDates look={look} today={today} canRemove={rights.own} />
-      {rights.delete && <MoreActions look={look} rights={rights} />}
+      {rights.delete && <MoreActions look={look} isOwn={rights.own} />}
     </Screen>
   );
 }

@@ -9,15 +9,14 @@ import { useAppNavigation } from '../../navigation/types';
 import type { LookView } from '../../stores/lookbook';
 import { DeleteLooksDialog } from './DeleteLooksDialog';
 import { setArchived } from './look-actions';
-import type { LookRights } from './useLookRights';
 
-export function MoreActions({ look, rights }: { look: LookView; rights: LookRights }) {
+export function MoreActions({ look, isOwn }: { look: LookView; isOwn: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   return (
     <View>
-      {rights.own && (
+      {isOwn && (
         <ListRow
           testID={look.archived ? 'look-restore' : 'look-archive'}
           title={t(look.archived ? 'lookDetail.archive.restore' : 'lookDetail.archive.action')}
@@ -27,16 +26,14 @@ export function MoreActions({ look, rights }: { look: LookView; rights: LookRigh
           onPress={() => setArchived([look], !look.archived)}
         />
       )}
-      {rights.delete && (
-        <ListRow
-          testID="look-delete"
-          title={t('lookDetail.delete.action')}
-          icon={Trash}
-          danger
-          last
-          onPress={deleting.open}
-        />
-      )}
+      <ListRow
+        testID="look-delete"
+        title={t('lookDetail.delete.action')}
+        icon={Trash}
+        danger
+        last
+        onPress={deleting.open}
+      />
       <DeleteLooksDialog {...deleting.props} looks={[look]} onDone={() => navigation.goBack()} />
     </View>
   );

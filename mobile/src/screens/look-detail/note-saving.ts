@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import { notesField } from '@lookbook/core/api/looks';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import { attempt, showToast } from '../../components/toast';
@@ -17,7 +18,7 @@ export const typeNotes = (look: LookView, text: string) =>
 export function notesProblem(look: NotedLook, text: string): string | undefined {
   const byStylist = look.ownerId !== useAccount.getState().user?.id;
   if (byStylist && lacksStylistNotes(text)) return t('lookDetail.notes.neededFromStylist');
-  return notesField.safeParse(text).error?.issues[0]?.message;
+  return faultIn(notesField, text);
 }
 
 /** Resolves with whether nothing is left unsaved. */

@@ -3,7 +3,7 @@ import { useUser } from '../../stores/account';
 import { serviceAllows, useClientService } from '../../stores/clients';
 import type { LookView } from '../../stores/lookbook';
 
-export interface LookRights {
+interface LookRights {
   /** Wears, favourite and archive are the owner's alone. */
   own: boolean;
   edit: boolean;

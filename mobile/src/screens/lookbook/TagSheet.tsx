@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import { lookContentSchema } from '@lookbook/core/api/looks';
 import { withNamesAdded } from '@lookbook/core/looks/add-names';
 import { enteredNames, nameEntry } from '@lookbook/core/looks/names';
@@ -37,11 +38,9 @@ export function TagSheet({ looks, onDone, visible, onClose }: Props) {
       lookId: look.id,
       changes: withNamesAdded(look, tags, pieces),
     }));
-    const issues = planned.flatMap(
-      ({ changes }) => namesSchema.safeParse(changes).error?.issues[0] ?? [],
-    );
-    const reason = issues[0]?.message;
-    setRefusal(reason && t('lookbook.select.refused', { count: issues.length, reason }));
+    const faults = planned.flatMap(({ changes }) => faultIn(namesSchema, changes) ?? []);
+    const [reason] = faults;
+    setRefusal(reason && t('lookbook.select.refused', { count: faults.length, reason }));
     if (reason) return;
     closeThen(async () => {
       if (!(await attempt(edits().editLooks(ownerId, planned)))) return;

@@ -1,3 +1,4 @@
+import { isWornOn } from '@lookbook/core/wears/worn-look';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ export const TodayStrip = memo(function TodayStrip({ ownerId }: { ownerId: strin
     // The most recently worn come last.
     let first = looks.length;
     while ((looks[first - 1]?.lastWornAt ?? '') >= today) first--;
-    return looks.slice(first).filter(look => look.wears.some(wear => wear.wornOn === today));
+    return looks.slice(first).filter(look => isWornOn(look, today));
   }, [looks, today]);
 
   return (

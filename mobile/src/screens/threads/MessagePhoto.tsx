@@ -1,6 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
 import type { PhotoRef } from '../../stores/lookbook';
 import { usePhotoUri } from '../../stores/photos';
 import { colors, grid, radii } from '../../theme';
@@ -13,13 +14,7 @@ export function MessagePhoto({ photo, whole }: { photo: PhotoRef; whole?: boolea
   return (
     <View style={[styles.frame, whole ? styles.whole : styles.inBubble]}>
       {uri === null && <Icon glyph={ImageOff} tone="muted" />}
-      {!!uri && (
-        <Image
-          source={{ uri }}
-          resizeMode={whole ? 'contain' : 'cover'}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!uri && <Picture uri={uri} fit={whole ? 'contain' : 'cover'} />}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { newId } from '../../device/ids';
-import { PhotoError, preparePhoto, releasePhoto } from '../../device/prepare-photo';
+import { PhotoError } from '../../device/photo-error';
+import { keepPickedPhoto } from '../../device/prepare-photo';
 import type { PhotoSource } from '../../device/types';
+import { session } from '../../stores/session';
 import { useUnsentForm } from '../../stores/unsent-form';
-import { dropUnsentPhoto, storeUnsentPhoto, useUnsentPhoto } from '../../stores/unsent-messages';
+import { dropUnsentPhoto, useUnsentPhoto } from '../../stores/unsent-messages';
 import { describePhotoProblem } from '../capture/picking/photo-problem';
 import { usePhotoPicking } from '../capture/picking/usePhotoPicking';
 
@@ -28,8 +30,7 @@ export function useAttachment(lookId: string) {
     setPreparing(true);
     try {
       const id = newId();
-      const prepared = await preparePhoto(picked);
-      await storeUnsentPhoto(id, prepared).finally(() => releasePhoto(prepared));
+      await keepPickedPhoto(session().space.messagePhotos, id, picked);
       replaceWith(id);
     } catch (error) {
       const problem = error instanceof PhotoError ? error.problem : 'storage';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { assertImageAnswer } from '../../../src/device/photo-download';
+import { assertDownloaded } from '../../../src/device/downloads';
 
 const LARGEST_VALUE_BYTES = 500_000;
 
@@ -78,7 +78,7 @@ export class Disk {
       download: async (name, request) => {
         const answer = await download(request);
         const bytes = Buffer.from(await answer.arrayBuffer());
-        assertImageAnswer(answer.status, answer.headers.get('content-type'));
+        assertDownloaded('image/', answer.status, answer.headers.get('content-type'));
         life.check();
         files.set(name, bytes);
       },

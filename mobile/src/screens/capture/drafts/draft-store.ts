@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 import { newId } from '../../../device/ids';
-import { PhotoError, preparePhoto, releasePhoto } from '../../../device/prepare-photo';
+import { PhotoError } from '../../../device/photo-error';
+import { keepPickedPhoto } from '../../../device/prepare-photo';
+import { releasePhoto } from '../../../device/temporary-photos';
 import type { KeyValueStorage, PhotoFolder, PickedPhoto } from '../../../device/types';
 import { holdsWork, type Draft, type DraftLook } from './draft';
 import { DraftStorage } from './draft-storage';
@@ -142,9 +144,8 @@ export class DraftStore {
 
   private async prepare(picked: PickedPhoto): Promise<Pick<DraftLook, 'file' | 'problem'>> {
     try {
-      const prepared = await preparePhoto(picked);
       const file = `${newId()}.jpg`;
-      await this.folder.keep(file, prepared.uri).finally(() => releasePhoto(prepared));
+      await keepPickedPhoto(this.folder, file, picked);
       return { file };
     } catch (error) {
       return { problem: error instanceof PhotoError ? error.problem : 'storage' };

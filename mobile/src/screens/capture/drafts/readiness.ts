@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import { lookContentSchema } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
 import { hasAnyTag } from '@lookbook/core/looks/tags';
@@ -12,7 +13,7 @@ export type Lack = 'tag' | 'notes' | 'overLimit';
 /** What keeps these fields from being saved, with the wording of a limit that they pass. */
 export function checkFields(fields: LookFields, byStylist: boolean) {
   const content = contentOfFields(fields);
-  const overLimit = lookContentSchema.safeParse(content).error?.issues[0]?.message;
+  const overLimit = faultIn(lookContentSchema, content);
   const lacks: Lack[] = [];
   if (!hasAnyTag(content)) lacks.push('tag');
   if (byStylist && lacksStylistNotes(content.notes)) lacks.push('notes');

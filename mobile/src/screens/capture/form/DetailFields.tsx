@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import { notesField } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export function DetailFields({ testID, ownerId, fields, onChange }: Props) {
         label={t('capture.form.notes')}
         placeholder={t(`capture.form.${isOwn ? 'notesPlaceholder' : 'stylistNotesPlaceholder'}`)}
         hint={isOwn ? undefined : t('capture.form.stylistNotesHint')}
-        error={notesField.safeParse(fields.notes).error?.issues[0]?.message}
+        error={faultIn(notesField, fields.notes)}
         limit={LIMITS.notes}
         multiline
         value={fields.notes}

@@ -6,7 +6,7 @@ import {
   type TagShare,
 } from '@lookbook/core/insights/style';
 import { BUILT_IN_CATEGORIES, type BuiltInCategory } from '@lookbook/core/looks/tags';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
@@ -24,8 +24,8 @@ const inWords = (share: TagShare) => ({
   looks: percent(share.lookShare),
 });
 
-/** Opens on the category with the largest difference. `children` follow the card, filled or not. */
-export function StyleCard({ scope, children }: { scope: Scope; children?: ReactNode }) {
+/** Opens on the category with the largest difference. */
+export function StyleCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
   const style = useFigure(scope, realStyle);
@@ -43,43 +43,40 @@ export function StyleCard({ scope, children }: { scope: Scope; children?: ReactN
   };
 
   return (
-    <>
-      <InsightCard
-        testID="style-card"
-        title={t('insights.style.title', { context })}
-        hint={
-          !style.enough &&
-          t('insights.style.hint', { count: ENOUGH_WEARS - style.wearCount, context })
-        }
-      >
-        <ChipGroup>
-          {BUILT_IN_CATEGORIES.map(name => (
-            <Chip
-              key={name}
-              testID={`style-category-${name}`}
-              label={categoryLabel(name)}
-              role="radio"
-              selected={name === category}
-              onPress={() => setChosen(name)}
-            />
-          ))}
-        </ChipGroup>
-        <Text testID="style-sentence">{sentence()}</Text>
-        <View>
-          {shares.map(share => (
-            <ShareRow
-              key={share.tag}
-              {...{ share, longest }}
-              onPress={() => scope.openFigure({ figure: 'tagged', tags: share.tag })}
-            />
-          ))}
-        </View>
-        {shares.length > 0 && (
-          <ShareLegend labels={[t('insights.style.ofWears'), t('insights.style.ofLooks')]} />
-        )}
-      </InsightCard>
-      {children}
-    </>
+    <InsightCard
+      testID="style-card"
+      title={t('insights.style.title', { context })}
+      hint={
+        !style.enough &&
+        t('insights.style.hint', { count: ENOUGH_WEARS - style.wearCount, context })
+      }
+    >
+      <ChipGroup>
+        {BUILT_IN_CATEGORIES.map(name => (
+          <Chip
+            key={name}
+            testID={`style-category-${name}`}
+            label={categoryLabel(name)}
+            role="radio"
+            selected={name === category}
+            onPress={() => setChosen(name)}
+          />
+        ))}
+      </ChipGroup>
+      <Text testID="style-sentence">{sentence()}</Text>
+      <View>
+        {shares.map(share => (
+          <ShareRow
+            key={share.tag}
+            {...{ share, longest }}
+            onPress={() => scope.openFigure({ figure: 'tagged', tags: share.tag })}
+          />
+        ))}
+      </View>
+      {shares.length > 0 && (
+        <ShareLegend labels={[t('insights.style.ofWears'), t('insights.style.ofLooks')]} />
+      )}
+    </InsightCard>
   );
 }
 
