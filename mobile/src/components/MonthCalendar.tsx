@@ -57,7 +57,7 @@ export function MonthCalendar({ testID, month, lastMonth, onMonthChange, renderD
         <Text
           testID={`${testID}-month`}
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="heading"
           centered
           style={styles.cell}

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver read a message when it appears. `aria-live` does that everywhere but on iOS. */
+/** Has a phone say a message as it appears. `aria-live` on a `Text` works only in a browser. */
 export function useSpoken(message: string | null | undefined) {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

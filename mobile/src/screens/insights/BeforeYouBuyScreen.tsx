@@ -80,7 +80,7 @@ function Verdict({ scope, found }: { scope: Scope; found: OwnedAlike<LookView> }
     : t('look.neverWorn');
   return (
     <Card testID="buy-verdict" style={styles.verdict}>
-      <Text role="status" aria-live="polite" variant="heading">
+      <Text role="status" accessibilityLiveRegion="polite" variant="heading">
         {t(`insights.buy.verdict.${closest}`, { count: found[closest].length })}
       </Text>
       {closest !== 'looks' && (

@@ -90,7 +90,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
     >
       {step > 0 && <AndroidBack onPress={() => moveBy(-1)} />}
       <View style={styles.progress}>
-        <Text testID="quiz-count" aria-live="polite" variant="caption" tone="muted">
+        <Text testID="quiz-count" accessibilityLiveRegion="polite" variant="caption" tone="muted">
           {count}
         </Text>
         <ProgressBar label={count} value={step + 1} max={TOTAL} segmented />

@@ -33,7 +33,7 @@ export function SaveBar({ testID, label, obstacle, remedy, saving, onSave }: Pro
           <Text
             testID={`${testID}-missing`}
             role="status"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="small"
             tone="muted"
             centered
