@@ -118,7 +118,7 @@ test('photos seen only in threads leave the device with the client', async ({
   expect(await storedOf(page, client.id)).toEqual(NOTHING);
 });
 
-test('an unsaved edit leaves with the client although no form is opened again', async ({
+test('an unsaved edit leaves with the client, and the stylist is told', async ({
   page,
   server,
   openAs,
@@ -134,6 +134,12 @@ test('an unsaved edit leaves with the client although no form is opened again', 
   await page.goto('/');
   await expect(page.getByTestId('clients-empty')).toBeVisible();
   expect((await storedDrafts(page, 'rows')).join()).not.toContain('Belt');
+
+  await expect(page.getByTestId('sync-line')).toHaveText('1 change needs you');
+  await page.getByTestId('sync-line').click();
+  await expect(page.getByTestId(/^sync-write-/)).toContainText("you hadn't saved was erased");
+  await page.getByTestId(/^sync-dismiss-/).click();
+  await expect(page.getByTestId('sync-empty')).toBeVisible();
 });
 
 test('an unfinished new Look outlasts access, and the client list offers it with the reason', async ({

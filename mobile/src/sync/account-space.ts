@@ -81,12 +81,19 @@ export class AccountSpace {
     await Promise.all([this.copyOf(ownerId).clear(), this.clientNotes(ownerId).clear()]);
   }
 
+  /** The ids of that lookbook's Looks that have an unsaved edit. */
+  async looksBeingEdited(ownerId: string): Promise<string[]> {
+    const prefix = editDraftKey(ownerId);
+    const keys = await this.drafts.getAllKeys();
+    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+  }
+
   /** An unsaved edit holds a copy of the Look that it started from. */
   async clearEditDraftsOf(ownerId: string): Promise<void> {
-    const keys = await this.drafts.getAllKeys();
+    const lookIds = await this.looksBeingEdited(ownerId);
     await removeAll(
       this.drafts,
-      keys.filter(key => key.startsWith(editDraftKey(ownerId))),
+      lookIds.map(lookId => editDraftKey(ownerId, lookId)),
     );
   }
 

@@ -2,6 +2,14 @@ import { DAYS_READABLE_AFTER_CLOSE, daysAfter } from '@lookbook/core/stylists/se
 import type { SyncDevice } from '../device/types';
 import type { LocalState } from './local-state';
 import { asStorageError } from './stored-format';
+import { changesToSentLooks, type QueuedWrite } from './writes';
+
+/** The notes that an edit started from are the client's record. Without them, Retry asks first. */
+const setAside = (write: QueuedWrite): QueuedWrite => ({
+  ...write,
+  ...('baseNotes' in write && { baseNotes: '' }),
+  problem: { kind: 'clientGone' },
+});
 
 /**
  * The client lookbooks on a stylist's device. Each has a deadline, so that it leaves even if the
@@ -35,9 +43,18 @@ export class ClientCopies {
     });
   }
 
+  /** What the stylist had not sent is parked with the reason, so that none of it goes unnoticed. */
   drop(ownerId: string): Promise<void> {
+    const { queue, space } = this.local;
     return this.local.change(async () => {
+      const editedIds = await space.looksBeingEdited(ownerId);
       await this.local.dropCopy(ownerId);
+      await queue.put([
+        ...changesToSentLooks(queue.writes, ownerId)
+          .filter(write => write.problem?.kind !== 'draftErased')
+          .map(setAside),
+        ...editedIds.map((lookId, index) => this.erasedDraft(ownerId, lookId, index)),
+      ]);
       await this.deadlines.removeMany([ownerId]);
     });
   }
@@ -55,6 +72,14 @@ export class ClientCopies {
     for (const ownerId of await this.deadlines.getAllKeys()) {
       if (!readableOwnerIds.includes(ownerId)) await this.drop(ownerId);
     }
+  }
+
+  /** An edit that changes nothing, parked to say that the unsaved one is gone. */
+  private erasedDraft(ownerId: string, lookId: string, index: number): QueuedWrite {
+    const id = this.device.newId();
+    const position = this.local.queue.nextPosition + index;
+    const problem = { kind: 'draftErased' } as const;
+    return { type: 'editLook', id, editId: id, position, ownerId, lookId, changes: {}, problem };
   }
 
   private get latestDeadline(): string {

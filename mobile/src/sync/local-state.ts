@@ -5,7 +5,7 @@ import type { PhotoStore } from './photo-store';
 import { Projection } from './projection';
 import { SavedCopy, type RecordChanges, type SyncProgress } from './saved-copy';
 import type { WriteQueue } from './write-queue';
-import { changesToSentLooks, photoOf, type QueuedWrite } from './writes';
+import { photoOf, type QueuedWrite } from './writes';
 
 export interface LocalSnapshot {
   lookbooks: Readonly<Record<string, LookbookView>>;
@@ -66,7 +66,7 @@ export class LocalState {
     this.photos.admit(copy.ownerId);
   }
 
-  /** Takes a client's records and photos off the device. Looks that were never sent stay. */
+  /** Takes a client's records and photos off the device. What the stylist has not sent stays. */
   async dropCopy(ownerId: string): Promise<void> {
     this.projections.delete(ownerId);
     this.show(emptyView(ownerId, 'ended'));
@@ -74,7 +74,6 @@ export class LocalState {
       this.space.clearRecordsOf(ownerId),
       this.space.clearEditDraftsOf(ownerId),
       this.photos.forget(ownerId),
-      this.dropWrites(changesToSentLooks(this.queue.writes, ownerId)),
     ]);
   }
 

@@ -29,6 +29,8 @@ export type Problem =
   | { kind: 'refused'; message: string }
   | { kind: 'notesChanged'; theirNotes: string }
   | { kind: 'lookDeleted' }
+  | { kind: 'clientGone' }
+  | { kind: 'draftErased' }
   | { kind: 'photoMissing' }
   | { kind: 'photoTooLarge' }
   | { kind: 'recovered' };

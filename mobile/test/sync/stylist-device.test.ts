@@ -32,7 +32,7 @@ test("a client's records and photos leave on the first 404", async () => {
   expect(phone.disk.dump()).not.toMatch(new RegExp(`Private notes|${client.id}`));
 });
 
-test("an unsent edit leaves with the client, and the stylist's unsent new Look stays", async () => {
+test("the stylist's unsent edit and new Look stay when the client leaves, without the old notes", async () => {
   const { client, stylist, phone } = await workspaceOnPhone('in_progress');
   const sent = await stylist.addLook({ ownerId: client.id, notes: 'Private advice' });
   await phone.sync();
@@ -44,8 +44,37 @@ test("an unsent edit leaves with the client, and the stylist's unsent new Look s
     return added;
   });
   await phone.sync();
-  expect(phone.writes).toMatchObject([{ type: 'addLook', lookId, problem: { kind: 'refused' } }]);
+  expect(phone.writes).toMatchObject([
+    { type: 'editLook', changes: { notes: 'Changed' }, problem: { kind: 'clientGone' } },
+    { type: 'addLook', lookId, problem: { kind: 'refused' } },
+  ]);
   expect(phone.disk.dump()).not.toContain('Private');
+});
+
+test('an edit outlasts 30 days offline, and Retry overwrites no notes unasked', async () => {
+  const { client, stylist, phone } = await workspaceOnPhone('in_progress');
+  const sent = await stylist.addLook({ ownerId: client.id, notes: 'Private advice' });
+  await phone.sync();
+  const { editor } = phone.replica;
+  phone.network.offline = true;
+  await editor.editLooks(client.id, [
+    { lookId: sent.id, changes: { moodTags: ['cosy'], notes: 'Changed' } },
+  ]);
+  await startOfflineAfter(phone, 30);
+  expect(phone.writes.map(write => write.problem.kind)).toEqual(['clientGone', 'clientGone']);
+  expect(phone.disk.dump()).not.toContain('Private');
+
+  phone.network.offline = false;
+  await phone.replica.editor.retry(phone.writes.map(write => write.id));
+  await phone.sync();
+  expect(phone.writes).toMatchObject([{ problem: { theirNotes: 'Private advice' } }]);
+  await phone.replica.editor.chooseNotes(phone.writes[0].id, 'Changed');
+  await phone.sync();
+  const { looks } = succeeded(await client.get('/looks'));
+  expect(looks.find(look => look.id === sent.id)).toMatchObject({
+    moodTags: ['cosy'],
+    notes: 'Changed',
+  });
 });
 
 test('offline, they stay for 30 days after the last sync and no longer', async () => {

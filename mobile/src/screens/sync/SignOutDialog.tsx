@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { attempt } from '../../components/toast';
 import { useAfterClose, type OverlayState } from '../../components/useOverlay';
-import { signOut } from '../../stores/account';
+import { signOut, useUser } from '../../stores/account';
 import { useSyncStatus } from '../../stores/sync-status';
 import { useUnsentMessages } from '../../stores/unsent-messages';
 import { holdsWork } from '../capture/drafts/draft';
@@ -10,6 +10,7 @@ import { useDrafts } from '../capture/drafts/useDrafts';
 
 export function SignOutDialog({ visible, onClose }: OverlayState) {
   const { t } = useTranslation();
+  const { role } = useUser();
   const drafts = useDrafts().drafts.filter(holdsWork);
   const unsent = useSyncStatus().unsent + useUnsentMessages().length + drafts.length;
   const { closeThen, onClosed } = useAfterClose(onClose);
@@ -22,7 +23,7 @@ export function SignOutDialog({ visible, onClose }: OverlayState) {
       }
     : {
         title: t('sync.signOut.title'),
-        message: t('sync.signOut.message'),
+        message: t(`sync.signOut.message.${role}`),
         confirmLabel: t('sync.signOut.action'),
       };
   return (

@@ -85,7 +85,7 @@ function Actions({ write: { id, problem }, onDiscard }: Props) {
   const retry = () => void attempt(edits().retry([id]).then(syncNow));
   return (
     <View style={styles.actions}>
-      {problem?.kind === 'lookDeleted' ? (
+      {problem?.kind === 'lookDeleted' || problem?.kind === 'draftErased' ? (
         button('dismiss', t('sync.dismiss'), () => void attempt(edits().discard(id)))
       ) : (
         <>
