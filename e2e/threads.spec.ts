@@ -292,3 +292,27 @@ test('an open thread empties when its client deletes their account', async ({
   await expect(page.getByTestId('thread-read-only')).toContainText('This service has closed');
   await expect(page.getByTestId(/^(message-|thread-look)/)).toHaveCount(0);
 });
+
+test('an unsent message stays in sight without a thread, also once its client has gone', async ({
+  page,
+  client,
+  stylist,
+  subject,
+  openAs,
+}) => {
+  const socket = await tapSocket(page);
+  await socket.cut();
+  await page.route('**/messages', route => route.abort());
+  await openAs(stylist, `${subject.path}?ownerId=${client.id}`);
+  await write(page, 'Belt the coat.');
+  await expect(bubble(page, 'Belt the coat.')).toContainText('Not sent');
+  await page.goto('/threads');
+  await expect(page.getByTestId('stranded-messages')).toContainText('Belt the coat.');
+
+  await client.delete('/me');
+  await page.reload();
+  await expect(page.getByTestId('stranded-messages')).toContainText('Belt the coat.');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByTestId('threads-empty')).toBeVisible();
+});

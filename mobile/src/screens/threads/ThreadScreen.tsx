@@ -1,8 +1,9 @@
 import type { Message, Thread } from '@lookbook/core/api/threads';
 import { useIsFocused } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -14,6 +15,7 @@ import { markRead } from '../../services/threads-api';
 import { refetchAll } from '../../stores/queries';
 import { useConversation } from '../../stores/threads';
 import { dropMessage, useUnsentMessages } from '../../stores/unsent-messages';
+import { space } from '../../theme';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { PinnedLook } from './PinnedLook';
@@ -76,7 +78,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
         )
       }
     >
-      <View style={readableColumn}>
+      <View style={[readableColumn, styles.pinned]}>
         <PinnedLook {...subject} lookId={params.lookId} />
         <Notice testID="thread-load-failed" message={error && describeError(error)}>
           <Button
@@ -95,6 +97,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
       {!hasRows && isLoaded && !readOnly && (
         <EmptyState
           testID="thread-empty"
+          icon={MessageCircle}
           title={t('threads.start.title')}
           message={t('threads.start.message')}
         />
@@ -102,3 +105,5 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ pinned: { gap: space.sm } });

@@ -12,10 +12,10 @@ import { useUser } from '../../stores/account';
 import { useThreads } from '../../stores/threads';
 import { useToday } from '../../stores/today';
 import { useUnsentMessages } from '../../stores/unsent-messages';
+import { StrandedMessages } from './StrandedMessages';
 import { ThreadRow } from './ThreadRow';
 
 const keyOf = (thread: Thread) => thread.id;
-/** A thread that moves to the top must come into view, and not slip in above it. */
 
 export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThreads'>, 'route'>) {
   const { t } = useTranslation();
@@ -25,7 +25,11 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
   const query = useThreads();
   const data = query.data?.filter(thread => !ownerId || thread.clientId === ownerId);
   const today = useToday();
-  const failed = useUnsentMessages().filter(message => !message.sending);
+  const unsent = useUnsentMessages();
+  const failed = unsent.filter(message => !message.sending);
+  const stranded = ownerId
+    ? []
+    : unsent.filter(({ lookId }) => !data?.some(thread => thread.lookId === lookId));
 
   const renderItem = ({ item: thread }: { item: Thread }) => (
     <ThreadRow
@@ -46,8 +50,13 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
     <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
       <OnlineData query={{ ...query, data }} loading={<Skeleton shape="list" />}>
         {threads =>
-          threads.length > 0 ? (
-            <List data={threads} keyExtractor={keyOf} renderItem={renderItem} />
+          threads.length + stranded.length > 0 ? (
+            <List
+              data={threads}
+              keyExtractor={keyOf}
+              renderItem={renderItem}
+              ListHeaderComponent={<StrandedMessages messages={stranded} />}
+            />
           ) : (
             <EmptyState
               testID="threads-empty"
@@ -56,8 +65,11 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
               message={t(`threads.empty.${role}`)}
               action={{
                 testID: 'threads-empty-action',
-                label: t(`threads.empty.action.${role}`),
-                onPress: () => (ownerId ? navigation.goBack() : navigation.popTo(HOME[role])),
+                label: t(ownerId ? 'threads.empty.inWorkspace' : `threads.empty.action.${role}`),
+                onPress: () =>
+                  ownerId
+                    ? navigation.popTo('Workspace', { ownerId, view: 'lookbook' })
+                    : navigation.popTo(HOME[role]),
               }}
             />
           )
