@@ -29,11 +29,29 @@ test("a stylist adds a client's Look through the same form, with notes and witho
   expect(await savedLooks(client, 1)).toMatchObject([
     {
       authorId: stylist.id,
+      kind: 'flatlay',
       occasionTags: ['work'],
       weatherTags: ['cold'],
       notes: 'Belt the coat.',
     },
   ]);
+});
+
+test("a stylist's photo is not taken for a selfie, whatever the client adds", async ({
+  page,
+  client,
+  stylist,
+  openAs,
+}) => {
+  await book(client, stylist, 'in_progress');
+  await addLooks(client, [{ kind: 'selfie' }]);
+  await openAs(stylist, `/clients/${client.id}`);
+  await expect(page.getByTestId('brief-loved')).toBeVisible();
+  await page.getByTestId('workspace-add-look').click();
+  await expect(page.getByTestId('add-look-flatlay')).toBeVisible();
+  await expect(page.getByTestId('add-look-selfie')).toHaveCount(0);
+  await pickFiles(page, 'add-look-library', await photoFiles(1));
+  await expect(page.getByTestId('look-form-kind-flatlay')).toBeChecked();
 });
 
 test('a stylist imports Looks that each need notes', async ({ page, client, stylist, openAs }) => {

@@ -11,6 +11,7 @@ import { useAfterClose } from '../../components/useOverlay';
 import { newId } from '../../device/ids';
 import type { PhotoSource } from '../../device/types';
 import { useAppNavigation } from '../../navigation/types';
+import { useUser } from '../../stores/account';
 import { useLookbook } from '../../stores/lookbook';
 import { DraftOffers } from './DraftOffers';
 import { draftLook, newDraft, type DraftLook } from './drafts/draft';
@@ -38,7 +39,12 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
+  const userId = useUser().id;
   const lookbook = useLookbook(ownerId);
+  // The front camera would show the stylist, not the client.
+  const sources = SOURCES.filter(
+    ({ source }) => source !== 'selfie' || lookbook.ownerId === userId,
+  );
   const { pick, pickFor, problem, dismissProblem } = usePhotoPicking();
   const close = () => {
     dismissProblem();
@@ -50,7 +56,7 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
     const id = newId();
     const isImport = looks.length > 1;
     const about = { id, type: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
-    store.add(newDraft(about, startingFields(lookbook, tags, kind), looks));
+    store.add(newDraft(about, startingFields(lookbook, userId, tags, kind), looks));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
       drop: () => store.discard(id),
@@ -88,7 +94,7 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
     >
       <PickNotice problem={problem} />
       <View>
-        {SOURCES.map(({ source, icon }) => (
+        {sources.map(({ source, icon }) => (
           <ListRow
             key={source}
             testID={`add-look-${source}`}

@@ -89,11 +89,18 @@ export const adjust = (
   ...(pieces && { pieces: nameChanges(shared.pieces, pieces, own.pieces) }),
 });
 
-/** A library photo is taken to be of the kind that was added last. */
-export function startingFields(lookbook: LookbookView, tags = '', kind?: LookKind): LookFields {
-  const newest = lookbook.looks.reduce<LookView | undefined>(
+/** A library photo is taken to be of the kind that the same person added last. */
+export function startingFields(
+  lookbook: LookbookView,
+  authorId: string,
+  tags = '',
+  kind?: LookKind,
+): LookFields {
+  const theirs = lookbook.looks.filter(look => look.authorId === authorId);
+  const newest = theirs.reduce<LookView | undefined>(
     (latest, look) => (latest && latest.createdAt > look.createdAt ? latest : look),
     undefined,
   );
-  return blankFields(kind ?? newest?.kind ?? 'selfie', distinctNames(splitNames(tags)));
+  const usual = authorId === lookbook.ownerId ? 'selfie' : 'flatlay';
+  return blankFields(kind ?? newest?.kind ?? usual, distinctNames(splitNames(tags)));
 }

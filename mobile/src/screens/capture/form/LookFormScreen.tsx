@@ -3,6 +3,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
 import type { ScreenProps } from '../../../navigation/types';
+import { useUser } from '../../../stores/account';
 import { useLookbook } from '../../../stores/lookbook';
 import { draftLook, newDraft } from '../drafts/draft';
 import { fieldsOfLook, startingFields } from '../drafts/fields';
@@ -12,11 +13,12 @@ import { LookForm } from './LookForm';
 export function LookFormScreen({ route }: ScreenProps<'LookForm'>) {
   const { t } = useTranslation();
   const { lookId, draftId, tags } = route.params ?? {};
+  const userId = useUser().id;
   const lookbook = useLookbook(route.params?.ownerId);
   const { ownerId } = lookbook;
   const look = lookId ? lookbook.lookById.get(lookId) : undefined;
   const draft = useOpenDraft(lookId ?? draftId, id => {
-    const fields = lookId ? look && fieldsOfLook(look) : startingFields(lookbook, tags);
+    const fields = lookId ? look && fieldsOfLook(look) : startingFields(lookbook, userId, tags);
     const type = lookId ? 'edit' : 'new';
     return fields && newDraft({ id, type, ownerId }, fields, [draftLook()]);
   });
