@@ -156,6 +156,8 @@ test('the export downloads as one ZIP', async ({ page, client, openAs }) => {
 test('a stylist signs out from Settings', async ({ page, stylist, openAs }) => {
   await openAs(stylist, '/settings');
   await page.getByTestId('settings-sign-out').click();
+  await expect(page.getByTestId('sign-out')).toContainText("Your clients' lookbooks");
+  await expect(page.getByTestId('settings-location')).toHaveCount(0);
   await page.getByTestId('sign-out-confirm').click();
   await expect(page.getByTestId('welcome-sign-in')).toBeVisible();
   expect((await stylist.get('/me')).status).toBe(401);

@@ -86,6 +86,11 @@ test('acceptance check 10: Mark delivered waits for the fifth Look, and the clie
   await page.getByTestId('look-form-save').click();
   await expect(page.getByTestId('service-deliver')).toBeEnabled();
   await page.getByTestId('service-deliver').click();
+  await page.getByTestId('deliver-cancel').click();
+  await expect(page.getByTestId('deliver')).toBeHidden();
+  await expect(page.getByTestId('service-status')).toHaveText('In progress');
+  await page.getByTestId('service-deliver').click();
+  await page.getByTestId('deliver-confirm').click();
   await expect(page.getByTestId('service-status')).toHaveText('Delivered');
 
   await expect(clientPage.getByTestId('service-status')).toHaveText('Delivered');
@@ -174,6 +179,7 @@ test('a new stylist is told to take the quiz, and the profile is what clients th
   await page.getByTestId('profile-bio').fill('I dress <b>busy</b> people & friends.');
   await page.getByTestId('profile-specialties').fill('Workwear,  colour ,workwear,');
   await page.getByTestId('quiz-reminder').getByTestId('stylist-take-quiz').click();
+  await expect(page.getByTestId('quiz')).toContainText('as your ideal client would');
   await answerQuiz(page);
   await page.getByTestId('quiz-submit').click();
   await expect(page.getByTestId('profile-quiz')).toBeVisible();

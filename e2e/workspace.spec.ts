@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { quizAnswers } from '../server/test/support/services';
 import {
   addLooks,
@@ -112,6 +113,54 @@ test('My Looks shows which were worn, how soon, and which were loved or ignored'
   await expectAccessible(page);
   await page.getByTestId('my-looks-ignored').click();
   await expect.poll(() => idsOnScreen(page, 'my-look-')).toEqual([ignored.id]);
+});
+
+test('on a small phone My Looks cuts no date, and empty tabs sit in the same place', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist, addStylistLook } = await pair(server, 'in_progress');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAs(stylist, `/clients/${client.id}?view=mine`);
+  const place = await page.getByTestId('my-looks-empty').boundingBox();
+  await page.getByTestId('workspace-view-lookbook').click();
+  await expect.poll(() => page.getByTestId('lookbook-empty').boundingBox()).toEqual(place);
+
+  const look = await addStylistLook();
+  await client.logWear(look.id, daysAgo(0));
+  await client.patch(`/looks/${look.id}`, { favourite: true });
+  await page.getByTestId('workspace-view-mine').click();
+  const row = page.getByTestId(`my-look-${look.id}`);
+  await expect(row).toContainText('Loved');
+  const date = row.getByText(/Added /);
+  expect(await date.evaluate(text => text.scrollHeight - text.clientHeight)).toBe(0);
+});
+
+test('Back and a reload keep the workspace tab and the thread', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist, addStylistLook } = await pair(server, 'in_progress');
+  const look = await addStylistLook();
+  await client.post(`/looks/${look.id}/messages`, { id: randomUUID(), text: 'Too much?' });
+  await openAs(stylist);
+  await page.getByTestId(`client-row-${client.id}`).click();
+  await page.getByTestId('workspace-view-mine').click();
+  await page.reload();
+  await expect(page.getByTestId(`my-look-${look.id}`)).toBeVisible();
+  await expect(page.getByTestId('workspace-threads').getByTestId('unread-threads')).toBeVisible();
+
+  await page.getByTestId('workspace-threads').click();
+  await page.getByTestId(/^thread-row-/).click();
+  await expect(page.getByTestId(/^message-/)).toContainText('Too much?');
+  await page.reload();
+  await expect(page.getByTestId(/^message-/)).toContainText('Too much?');
+  await page.goBack();
+  await expect(page.getByTestId(/^thread-row-/)).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId(`my-look-${look.id}`)).toBeVisible();
 });
 
 test('the client list puts those who wait first, and downloads no lookbook', async ({

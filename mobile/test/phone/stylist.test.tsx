@@ -53,6 +53,7 @@ test('a stylist takes a service from request to close, with a Look made offline'
   phone.network.setOnline(true);
   await expectText('service-progress', '1 of 1 Look');
   await press('service-deliver');
+  await press('deliver-confirm');
   await press('service-close');
   await press('end-service-confirm');
   await expectText('service-progress', /Read-only until/);

@@ -3,14 +3,15 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
 import { Thumbnail } from '../../components/Photo';
 import { SyncBadge } from '../../components/SyncBadge';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
 import { formatDate } from '../../format/dates';
 import { lookName } from '../../format/looks';
 import { useAppNavigation } from '../../navigation/types';
 import type { LookView } from '../../stores/lookbook';
-import { sizes } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 
 export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
   const { t } = useTranslation();
@@ -32,14 +33,18 @@ export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
     look.syncState === 'saved' ? t(`clients.mine.${standing}`) : t(`look.${look.syncState}`);
 
   return (
-    <ListRow
+    <Tappable
       testID={`my-look-${look.id}`}
-      title={title}
-      subtitle={`${wears}\n${added}`}
-      name={[title, wears, added, label].join('. ')}
-      leading={<Thumbnail photo={look.photo} width={sizes.button} />}
-      trailing={
-        <View style={styles.standing}>
+      label={[title, label, wears, added].join('. ')}
+      onPress={() => navigation.navigate('LookDetail', { lookId: look.id, ownerId: look.ownerId })}
+      style={styles.row}
+    >
+      <Thumbnail photo={look.photo} width={sizes.button} />
+      <View style={styles.texts}>
+        <View style={styles.heading}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
           {isSent ? (
             <Badge
               label={label}
@@ -50,9 +55,12 @@ export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
             <SyncBadge look={look} />
           )}
         </View>
-      }
-      onPress={() => navigation.navigate('LookDetail', { lookId: look.id, ownerId: look.ownerId })}
-    />
+        <Text variant="small">{wears}</Text>
+        <Text variant="caption" tone="muted">
+          {added}
+        </Text>
+      </View>
+    </Tappable>
   );
 }
 
@@ -63,4 +71,16 @@ const VARIANTS = {
   ignored: 'danger',
 } as const;
 
-const styles = StyleSheet.create({ standing: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.divider,
+  },
+  texts: { flex: 1, gap: space.xxs },
+  heading: { flexDirection: 'row', gap: space.sm },
+  title: { flex: 1 },
+});

@@ -40,7 +40,7 @@ export function ProfilePhoto({ profile }: { profile: StylistProfile }) {
     <View style={styles.block}>
       <View style={styles.identity}>
         <StylistAvatar stylist={profile} large />
-        <Text variant="title" centered>
+        <Text variant="title" centered style={styles.name}>
           {profile.displayName}
         </Text>
         <Text variant="small" tone="muted" centered>
@@ -80,5 +80,6 @@ export function ProfilePhoto({ profile }: { profile: StylistProfile }) {
 const styles = StyleSheet.create({
   block: { gap: space.md },
   identity: { alignItems: 'center', gap: space.xs },
+  name: { marginTop: space.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

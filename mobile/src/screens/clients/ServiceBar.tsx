@@ -62,7 +62,7 @@ export function ServiceBar({ client }: { client: KnownClient }) {
             testID="workspace-add-look"
             label={t('clients.service.addLook')}
             icon={Plus}
-            variant="primary"
+            variant={mayDeliver ? 'raised' : 'primary'}
             onPress={adding.open}
           />
         </View>

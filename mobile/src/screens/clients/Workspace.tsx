@@ -1,10 +1,12 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { readableColumn, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { UnreadDot } from '../../components/UnreadDot';
 import { useAppNavigation } from '../../navigation/types';
 import type { KnownClient } from '../../stores/clients';
 import { useLookbook } from '../../stores/lookbook';
@@ -35,8 +37,18 @@ export function Workspace({ client, view, onChangeView }: Props) {
   const lookbook = useLookbook(ownerId);
   const lastVisit = useLastVisit(lookbook);
 
+  const noLooks = (
+    <EmptyState
+      testID="lookbook-empty"
+      icon={LayoutGrid}
+      title={t('lookbook.empty.clientTitle')}
+      message={t('lookbook.empty.clientMessage')}
+    />
+  );
+
   const content = () => {
-    if (view === 'lookbook') return <LookBrowser ownerId={ownerId} />;
+    const isEmpty = lookbook.status === 'ready' && lookbook.looks.length === 0;
+    if (view === 'lookbook') return isEmpty ? noLooks : <LookBrowser ownerId={ownerId} />;
     if (lookbook.status !== 'ready') return <FirstSync shape="rows" />;
     if (view === 'mine') return <MyLooks lookbook={lookbook} />;
     return <Brief ownerId={ownerId} quizAnswers={client.quizAnswers} lastVisit={lastVisit} />;
@@ -52,11 +64,12 @@ export function Workspace({ client, view, onChangeView }: Props) {
         <IconButton
           testID="workspace-threads"
           label={t(`clients.workspace.${count > 0 ? 'threadsUnread' : 'threads'}`, { count })}
-          icon={count > 0 ? MessageCircleMore : MessageCircle}
-          tone={count > 0 ? 'danger' : 'default'}
+          icon={MessageCircle}
           variant="raised"
           onPress={() => navigation.navigate('ClientThreads', { ownerId })}
-        />
+        >
+          {count > 0 && <UnreadDot />}
+        </IconButton>
       }
       footer={<ServiceBar client={client} />}
     >

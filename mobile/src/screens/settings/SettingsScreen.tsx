@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={renaming.open}
         />
         <UnitsRow />
-        <LocationRow />
+        {user.role === 'client' && <LocationRow />}
       </View>
       <View>
         {user.hasPassword && (

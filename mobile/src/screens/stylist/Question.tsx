@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { questionWording } from '../../format/quiz';
+import { useUser } from '../../stores/account';
 import { colors, radii, sizes, space } from '../../theme';
 import { Swatches } from './Swatches';
 
@@ -17,6 +18,7 @@ interface Props {
 
 export function Question({ question, chosen, onChange }: Props) {
   const { t } = useTranslation();
+  const isStylist = useUser().role === 'stylist';
   const { multiple } = question;
   const { text, options, details } = questionWording(question.id);
 
@@ -33,6 +35,7 @@ export function Question({ question, chosen, onChange }: Props) {
         </Text>
         <Text tone="muted">
           {t(multiple ? 'stylist.quiz.chooseSeveral' : 'stylist.quiz.chooseOne')}
+          {isStylist && ` ${t('stylist.quiz.forStylists')}`}
         </Text>
       </View>
       <View role={multiple ? 'group' : 'radiogroup'} aria-label={text} style={styles.options}>
