@@ -7,6 +7,12 @@ const colourLiteral = {
   message: 'Colours come from the theme.',
 };
 
+const strayText = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
+  message: 'On the phone, text must be inside a Text.',
+};
+
 const clockReading = {
   selector:
     "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
@@ -48,6 +54,6 @@ export const portabilityRules = [
   {
     files: ['mobile/src/{screens,components,navigation}/**', 'mobile/src/App.tsx'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', colourLiteral] },
+    rules: { 'no-restricted-syntax': ['error', colourLiteral, strayText] },
   },
 ];

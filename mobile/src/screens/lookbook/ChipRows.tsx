@@ -47,7 +47,7 @@ const WeatherSlot = memo(function WeatherSlot(props: {
 }) {
   return (
     <View style={styles.slot}>
-      <View style={styles.outline} />{' '}
+      <View style={styles.outline} />
       <WeatherShortcut
         selected={props.selected}
         onSelect={weather => changeFilter(props.ownerId, filter => ({ ...filter, weather }))}
