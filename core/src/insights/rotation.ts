@@ -1,10 +1,11 @@
 import { daysBetween, monthOf, type CalendarDate } from '../dates';
+import { median } from '../median';
 import type { WornLook } from '../wears/worn-look';
 import { Diary, type MonthCount } from './diary';
 import { addMonths } from './months';
 import { countWearsSince, periodStart, shareOf, type Period } from './period';
 
-export const ENOUGH_REPEATS = 3;
+const ENOUGH_REPEATS = 3;
 const FEWEST_MONTHS = 6;
 const MOST_MONTHS = 60;
 
@@ -55,11 +56,6 @@ function parsedOnce(today: CalendarDate) {
     if (days === undefined) known.set(date, (days = daysBetween(date, today)));
     return days;
   };
-}
-
-function median(values: number[]): number {
-  const sorted = new Int32Array(values).sort();
-  return Math.round((sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2);
 }
 
 export interface MonthOfWears extends MonthCount {

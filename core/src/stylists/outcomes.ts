@@ -1,4 +1,5 @@
 import { daysBetween, type CalendarDate } from '../dates';
+import { median } from '../median';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { clientHasAdopted } from './access';
@@ -42,12 +43,6 @@ function outcomeOf<L extends WornLook>(
     verdict: clientHasAdopted(look) ? 'adopted' : passedOver ? 'ignored' : 'fresh',
     daysToFirstWear: firstWear ? Math.max(0, daysBetween(addedOn, firstWear.wornOn)) : null,
   };
-}
-
-function median(values: number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
-  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
-  return low === undefined || high === undefined ? null : Math.ceil((low + high) / 2);
 }
 
 /** How the Looks that one stylist made for a client have fared, over all their services. */
