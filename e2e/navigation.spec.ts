@@ -1,5 +1,5 @@
 import { expectGrid, tap, tile } from './lookbook-steps';
-import { addLooks, expect, expectAccessible, test } from './support';
+import { addLooks, daysAgo, expect, expectAccessible, test } from './support';
 
 test('Back and reload keep the place, and a link has home beneath it', async ({
   page,
@@ -79,4 +79,30 @@ test('Back and reload keep the filters, the search, the order and the scroll pos
   await expect(tile(page, oldest)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('lookbook-search')).toHaveValue('linen');
   await expect(page.getByTestId('filter-summary')).toHaveText('24 Looks');
+});
+
+test('a page keeps its scroll position through Back and reload', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const notes = 'Roll the sleeves.\n'.repeat(40);
+  const [look] = await addLooks(client, [{ notes, pieces: ['blazer'], wornOn: [daysAgo(1)] }]);
+  await openAs(client);
+  await tile(page, look).tap();
+  const piece = page.getByTestId('look-piece-blazer');
+  await piece.tap();
+  await expect(page.getByTestId('piece-name')).toBeVisible();
+  await page.goBack();
+  await expect(piece).toBeInViewport();
+
+  const place = await piece.boundingBox();
+  await page.reload();
+  await expect.poll(() => piece.boundingBox()).toEqual(place);
+
+  await page.goto('/insights');
+  const lastButton = page.getByTestId('insights-before-you-buy');
+  await lastButton.scrollIntoViewIfNeeded();
+  await page.reload();
+  await expect(lastButton).toBeInViewport();
 });

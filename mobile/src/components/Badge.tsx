@@ -30,7 +30,7 @@ export const Badge = memo(function Badge(props: Props) {
       <Text
         variant="captionStrong"
         tone={TONES[variant]}
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         style={styles.label}
       >
@@ -49,9 +49,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderRadius: radii.full,
+    borderRadius: radii.tile,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
   neutral: { backgroundColor: colors.chip },
   highlight: { backgroundColor: colors.highlight },
   overPhoto: { backgroundColor: colors.overPhoto },

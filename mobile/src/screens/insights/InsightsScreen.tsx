@@ -1,8 +1,9 @@
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { PageScroll } from '../../components/PageScroll';
 import { readableColumn, Screen } from '../../components/Screen';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
@@ -44,7 +45,7 @@ const Cards = memo(function Cards({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ScrollView testID="insights-cards" contentContainerStyle={[readableColumn, styles.cards]}>
+    <PageScroll testID="insights-cards" contentContainerStyle={[readableColumn, styles.cards]}>
       <RotationCard scope={scope} />
       <BestLooksCard scope={scope} />
       <BelowTheFold>
@@ -62,7 +63,7 @@ const Cards = memo(function Cards({ scope }: { scope: Scope }) {
           />
         )}
       </BelowTheFold>
-    </ScrollView>
+    </PageScroll>
   );
 });
 

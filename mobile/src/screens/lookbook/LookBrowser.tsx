@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
 import { useOwner, type LookView } from '../../stores/lookbook';
 import { syncNow } from '../../stores/lookbook-actions';
-import { sizes, space } from '../../theme';
+import { space } from '../../theme';
 import { ChipRows } from './ChipRows';
 import { FirstSync } from './FirstSync';
 import { NoMatch } from './NoMatch';
@@ -58,11 +58,7 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
     />
   );
   const withoutLooks =
-    shown.status === 'loading' ? (
-      <FirstSync shape="tiles" />
-    ) : (
-      <View style={styles.empty}>{nothingYet}</View>
-    );
+    shown.status === 'loading' ? <FirstSync shape="tiles" /> : <MidScreen>{nothingYet}</MidScreen>;
 
   return (
     <>
@@ -90,7 +86,15 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
   );
 }
 
+/** The header and half of an empty state. */
+const ABOVE_MIDDLE = 280;
+
+/** A list gives its empty state no height to be centred in. */
+function MidScreen({ children }: { children: ReactElement }) {
+  const { height } = useWindowDimensions();
+  return <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE) }}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   header: { paddingBottom: space.xs },
-  empty: { paddingTop: 2 * sizes.header },
 });
