@@ -14,7 +14,8 @@ export function useUnsentForm<Values>(name: string) {
       .space.preferences.getMany([key])
       .then((stored): Values | null => JSON.parse(stored[key] ?? 'null'))
       .catch(() => null)
-      .then(setValues);
+      // On a slow device, typing can begin before the read ends.
+      .then(stored => setValues(typed => (typed === undefined ? stored : typed)));
   }, [key]);
 
   const change = (next: Values | null) => {

@@ -23,6 +23,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         testID="profile-specialties"
         label={t('clients.profile.specialties')}
         placeholder={t('clients.profile.specialtiesPlaceholder')}
+        multiline
         hint={t('clients.profile.specialtiesHint', { count: LIMITS.specialties })}
       />
     </>
