@@ -3,6 +3,7 @@ import '@fontsource/inter/500.css';
 import '@fontsource/inter/600.css';
 import '@fontsource/inter/700.css';
 import './web/page.css';
+import './web/primitives/primitives.css';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';

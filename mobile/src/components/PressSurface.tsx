@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -11,11 +11,15 @@ import { animateTo, prefersReducedMotion } from './animation';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface PressSurfaceProps extends Omit<
+export interface PressSurfaceProps extends Pick<
   PressableProps,
-  'style' | 'onPressIn' | 'onPressOut'
+  'testID' | 'role' | `aria-${'label' | 'checked' | 'selected' | 'busy'}`
 > {
+  onPress: () => void;
+  onLongPress?: () => void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 /** Shows that it is being pressed. Use Tappable. */

@@ -1,22 +1,50 @@
-import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useRef, type PointerEvent } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { styled } from '../../web/primitives/styled';
 import { motion, opacities } from '../theme';
-import { prefersReducedMotion } from './animation';
 import type { PressSurfaceProps } from './PressSurface';
 
-/** A CSS transition, because in the browser Animated renders every frame through React. */
-export function PressSurface({ style, ...rest }: PressSurfaceProps) {
-  const feedback = prefersReducedMotion() ? styles.dimmed : styles.sunk;
+const LONG_PRESS_MS = 500;
+
+/** The browser's own button, which needs no script to show a press or to answer the keyboard. */
+export function PressSurface(props: PressSurfaceProps) {
+  const { testID, style, role, onPress, onLongPress, ...attributes } = props;
+  const hold = useRef<{ timer?: ReturnType<typeof setTimeout>; wasLong?: boolean }>({});
+  const letGo = () => clearTimeout(hold.current.timer);
+  const longPressEvents = onLongPress && {
+    onPointerDown({ button }: PointerEvent) {
+      letGo();
+      if (button !== 0) return;
+      const becomeLong = () => {
+        hold.current.wasLong = true;
+        onLongPress();
+      };
+      hold.current = { timer: setTimeout(becomeLong, LONG_PRESS_MS) };
+    },
+    onPointerUp: letGo,
+    // This also follows when the touch turns into a scroll.
+    onPointerLeave: letGo,
+  };
   return (
-    <Pressable {...rest} style={({ pressed }) => [styles.surface, style, pressed && feedback]} />
+    <button
+      {...attributes}
+      {...longPressEvents}
+      {...styled('view pressable', [styles.feedback, style])}
+      type="button"
+      role={role}
+      data-testid={testID}
+      onClick={({ detail: clicks }) => {
+        // A key's click has no count, and is never the end of a long press.
+        if (!hold.current.wasLong || clicks === 0) onPress();
+      }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  surface: {
-    userSelect: 'none',
-    transitionProperty: 'transform',
-    transitionDuration: `${motion.quick}ms`,
+  feedback: {
+    '--press-duration': `${motion.quick}ms`,
+    '--press-scale': `${motion.pressScale}`,
+    '--press-opacity': `${opacities.pressed}`,
   } as ViewStyle,
-  sunk: { transform: [{ scale: motion.pressScale }] },
-  dimmed: { opacity: opacities.pressed },
 });

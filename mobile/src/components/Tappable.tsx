@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { opacities, sizes } from '../theme';
 import { PressSurface, type PressSurfaceProps } from './PressSurface';
@@ -7,7 +6,6 @@ export interface TappableProps extends PressSurfaceProps {
   testID: string;
   /** The accessible name. It includes any text that the control shows. */
   label: string;
-  children?: ReactNode;
 }
 
 /** The base of every control. Give its state as `aria-checked` and the like; never nest two. */

@@ -1,4 +1,4 @@
-// Vite's own kinds of import, and the parts that we use of two libraries without types.
+// Vite's own kinds of import, and the parts that we use of libraries without types.
 
 declare module '*?worker' {
   const FetchedWorker: new () => Worker;
@@ -35,4 +35,9 @@ declare module 'jscolorengine' {
     create(from: Profile, to: '*srgb', intent: number): void;
     array(pixels: Uint8ClampedArray, hasAlpha: boolean, wantsAlpha: boolean): ImageData['data'];
   }
+}
+
+declare module 'react-native-web' {
+  export { Text, View } from 'react-native';
+  export function StyleSheet(styles: unknown[]): [string, import('react').CSSProperties | null];
 }

@@ -1,6 +1,5 @@
 import type { User } from '@lookbook/core/api/accounts';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { prefersReducedMotion } from '../components/animation';
 import { MainScreenContext } from '../components/main-screen';
@@ -10,9 +9,8 @@ import { t } from '../translations';
 import { isMainScreen } from './destinations';
 import { HOME, linkingFor, routesFor } from './routes';
 import { openMenu, SignedInFrame } from './SignedInFrame';
-import type { AppParams } from './types';
+import { Stack } from './Stack';
 
-const Stack = createNativeStackNavigator<AppParams>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const documentTitle = { formatter: () => t('common.appName') };
 

@@ -1,16 +1,35 @@
 import path from 'node:path';
 import type { Plugin } from 'vite';
 
-/** Imports inside libraries that would put code which never runs ahead of the first screen. */
+const inLibrary = (name: string) => `/node_modules/${name}/`;
+
+/** Imports that would put needless code or work ahead of the first screen. */
 const SUBSTITUTES = [
-  { library: 'lucide-react-native', imports: /^react-native-svg$/, use: 'svg-elements' },
+  { from: '/mobile/src/', imports: /\/react-native-web$/, use: 'primitives/index' },
+  {
+    from: inLibrary('lucide-react-native'),
+    imports: /\/createLucideIcon\.mjs$/,
+    use: 'substitutes/lucide-icon',
+  },
   // `Animated` brings both of React Native's lists with it, and the app has FlashList.
-  { library: 'react-native-web', imports: /\/Animated(Flat|Section)List$/, use: 'absent' },
+  {
+    from: inLibrary('react-native-web'),
+    imports: /\/Animated(Flat|Section)List$/,
+    use: 'substitutes/absent',
+  },
   // Calls go through XMLHttpRequest, as on the phone.
-  { library: 'axios', imports: /^\.\/fetch\.js$/, use: 'fetch-adapter' },
+  { from: inLibrary('axios'), imports: /^\.\/fetch\.js$/, use: 'substitutes/fetch-adapter' },
   // These two take `react-native` as a whole, so that none of it could be left out.
-  { library: 'react-native-drawer-layout', imports: /\/InteractionManager(\.js)?$/, use: 'absent' },
-  { library: 'react-native-modal', imports: /\/back-handler(\.js)?$/, use: 'back-handler' },
+  {
+    from: inLibrary('react-native-drawer-layout'),
+    imports: /\/InteractionManager(\.js)?$/,
+    use: 'substitutes/absent',
+  },
+  {
+    from: inLibrary('react-native-modal'),
+    imports: /\/back-handler(\.js)?$/,
+    use: 'substitutes/back-handler',
+  },
 ];
 
 export function substitutes(): Plugin {
@@ -21,10 +40,9 @@ export function substitutes(): Plugin {
       filter: { id: SUBSTITUTES.map(({ imports }) => imports) },
       handler(source, importer) {
         const found = SUBSTITUTES.find(
-          ({ library, imports }) =>
-            imports.test(source) && importer?.includes(`/node_modules/${library}/`),
+          ({ from, imports }) => imports.test(source) && importer?.includes(from),
         );
-        return found && path.join(import.meta.dirname, `../substitutes/${found.use}.ts`);
+        return found && path.join(import.meta.dirname, `../${found.use}.ts`);
       },
     },
   };
