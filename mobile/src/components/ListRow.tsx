@@ -6,7 +6,8 @@ import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface Props extends Omit<TappableProps, 'label' | 'children'> {
+interface Props extends Omit<TappableProps, 'label' | 'children' | 'onPress'> {
+  onPress?: () => void;
   title: string;
   subtitle?: string;
   /** Quiet text at the end of the row. */
@@ -34,11 +35,12 @@ export function ListRow({
   danger,
   last,
   style,
+  onPress,
   ...control
 }: Props) {
   const tone = danger ? 'danger' : 'default';
   const rowStyle = [styles.row, !last && styles.divided, style];
-  const chevron = control.onPress && !danger && <Icon glyph={ChevronRight} tone="muted" small />;
+  const chevron = onPress && !danger && <Icon glyph={ChevronRight} tone="muted" small />;
   const content = (
     <>
       {icon ? <Icon glyph={icon} tone={tone} /> : leading}
@@ -66,7 +68,7 @@ export function ListRow({
     </>
   );
 
-  if (!control.onPress) {
+  if (!onPress) {
     return (
       <View testID={control.testID} style={rowStyle}>
         {content}
@@ -75,7 +77,7 @@ export function ListRow({
   }
   const label = name ?? [title, subtitle, value].filter(Boolean).join(', ');
   return (
-    <Tappable {...control} label={label} style={rowStyle}>
+    <Tappable {...control} label={label} onPress={onPress} style={rowStyle}>
       {content}
     </Tappable>
   );

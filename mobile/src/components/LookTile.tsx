@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import { isWornOn } from '@lookbook/core/wears/worn-look';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
@@ -34,7 +35,7 @@ export interface LookTileProps {
 export const LookTile = memo(function LookTile(props: LookTileProps) {
   const { look, today, onPress, onLongPress, onWear, selected } = props;
   const selecting = selected !== undefined;
-  const wornToday = look.wears.some(wear => wear.wornOn === today);
+  const wornToday = isWornOn(look, today);
   const badge = props.badge ?? formatLastWorn(wornToday ? today : look.lastWornAt, today);
   const status = wornToday ? 'strong' : look.lastWornAt ? 'overPhoto' : 'highlight';
   const name = lookName(look);

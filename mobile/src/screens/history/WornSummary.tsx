@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: grid.gap },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     paddingHorizontal: space.sm,
     paddingTop: space.sm,
@@ -69,6 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
-  wide: { flexGrow: 2 },
+  wide: { flexGrow: 2, flexShrink: 1 },
   icon: { height: typography.title.lineHeight, justifyContent: 'center' },
 });

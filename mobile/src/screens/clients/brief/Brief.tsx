@@ -3,9 +3,10 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { PageScroll } from '../../../components/PageScroll';
 import { readableColumn } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useAppNavigation } from '../../../navigation/types';
@@ -42,17 +43,17 @@ export const Brief = memo(function Brief({ ownerId, quizAnswers, lastVisit }: Pr
 
   if (scope.looks.length === 0) {
     return (
-      <ScrollView testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
+      <PageScroll testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
         <Notice testID="brief-empty" message={t('clients.brief.empty')} />
         <Section title={t('clients.request.answers')}>
           <QuizAnswerList answers={quizAnswers} />
         </Section>
-      </ScrollView>
+      </PageScroll>
     );
   }
 
   return (
-    <ScrollView testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
+    <PageScroll testID="brief" contentContainerStyle={[readableColumn, styles.content]}>
       {lastVisit && <SinceLastVisit scope={scope} lastVisit={lastVisit} />}
       <View style={styles.figures}>
         <MostWornCard scope={scope} />
@@ -75,7 +76,7 @@ export const Brief = memo(function Brief({ ownerId, quizAnswers, lastVisit }: Pr
           ))}
         </View>
       </BelowTheFold>
-    </ScrollView>
+    </PageScroll>
   );
 });
 
