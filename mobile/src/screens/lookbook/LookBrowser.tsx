@@ -1,8 +1,5 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
 import { useKeptScroll } from '../../components/useKeptScroll';
@@ -30,7 +27,6 @@ interface Props extends Partial<
 
 /** One person's lookbook: search, filters and the grid. It only reads unless given `onWear`. */
 export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
   const shown = useFilteredLooks(ownerId);
@@ -49,16 +45,12 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
     void syncNow().finally(() => setRefreshing(false));
   }, [ownerId]);
 
-  const nothingYet = empty ?? (
-    <EmptyState
-      testID="lookbook-empty"
-      icon={LayoutGrid}
-      title={t('lookbook.empty.clientTitle')}
-      message={t('lookbook.empty.clientMessage')}
-    />
-  );
   const withoutLooks =
-    shown.status === 'loading' ? <FirstSync shape="tiles" /> : <MidScreen>{nothingYet}</MidScreen>;
+    shown.status === 'loading' ? (
+      <FirstSync shape="tiles" />
+    ) : (
+      empty && <MidScreen>{empty}</MidScreen>
+    );
 
   return (
     <>
