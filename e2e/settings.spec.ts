@@ -38,6 +38,7 @@ test('acceptance check 12: after deletion the old sign-in fails and images are g
 
   await page.getByTestId('settings-delete-account').click();
   await page.getByTestId('delete-account-confirm').click();
+  await expect(page.getByTestId('welcome-deleted')).toBeVisible();
   await signIn(page, client.email, client.password);
   await expect(page.getByTestId('sign-in-error')).toContainText('not right');
   await expect(otherDevice.getByTestId('welcome-sign-in')).toBeVisible();

@@ -10,13 +10,15 @@ import { activateConnection, connect } from '../services/http';
 import { onServerEvent } from './server-events';
 import { closeSession, openSession, type Session } from './session';
 
+type Ending = 'expired' | 'deleted';
+
 interface AccountState {
   status: 'loading' | 'openElsewhere' | 'storageFailed' | 'signedOut' | 'signedIn';
   /** Stays set after sign-out, so that screens on their way out can still render. */
   user: User | null;
   serverUrl: string;
-  /** The server ended the last sign-in. Whatever was waiting is kept for the same user. */
-  expired: boolean;
+  /** Why the sign-in ended, unless the user signed out. */
+  ending?: Ending;
 }
 
 /** What the keychain holds. */
@@ -30,7 +32,6 @@ export const useAccount = create<AccountState>(() => ({
   status: 'loading',
   user: null,
   serverUrl: defaultServerUrl,
-  expired: false,
 }));
 
 let secret: Secret | null = null;
@@ -92,11 +93,11 @@ export async function signOut(): Promise<void> {
 }
 
 /** For a call that ends the sign-in for good, such as deleting the account. */
-export async function endSessionWith(call: () => Promise<unknown>): Promise<void> {
+export async function endSessionWith(call: () => Promise<unknown>, ending?: Ending): Promise<void> {
   expectingRejection = true;
   try {
     await call();
-    await leave(({ space }) => space.clearAll());
+    await leave(({ space }) => space.clearAll(), ending);
   } finally {
     expectingRejection = false;
   }
@@ -108,7 +109,7 @@ async function enter(next: Secret): Promise<void> {
   await openSession(next.serverUrl, next.user, { token: () => secret?.token ?? '', onRejected });
   setCrashUser(next.user.id);
   const { user, serverUrl } = next;
-  useAccount.setState({ status: 'signedIn', user, serverUrl, expired: false });
+  useAccount.setState({ status: 'signedIn', user, serverUrl, ending: undefined });
 }
 
 async function remember(changes: Partial<SignedIn>): Promise<void> {
@@ -126,14 +127,14 @@ function onRejected(token: string, serverEpoch?: string): void {
     // A server that went back to an older copy forgets sign-ins, and may need what is saved here.
     const serverWentBack = replica.epoch && serverEpoch && replica.epoch !== serverEpoch;
     if (!serverWentBack) await space.clearCopies();
-  }, true).catch(() => useAccount.setState({ status: 'storageFailed' }));
+  }, 'expired').catch(() => useAccount.setState({ status: 'storageFailed' }));
 }
 
-function leave(erase: (ended: Session) => Promise<void>, expired = false): Promise<void> {
+function leave(erase: (ended: Session) => Promise<void>, ending?: Ending): Promise<void> {
   secret = null;
   setCrashUser(null);
   const closing = closeSession();
-  showSignedOut(useAccount.getState().serverUrl, expired);
+  showSignedOut(useAccount.getState().serverUrl, ending);
   const left = closing.then(async ended => {
     // The token goes last: if the app is killed first, its next 401 repeats the clean-up.
     try {
@@ -146,9 +147,9 @@ function leave(erase: (ended: Session) => Promise<void>, expired = false): Promi
   return left;
 }
 
-function showSignedOut(serverUrl: string, expired = false): void {
+function showSignedOut(serverUrl: string, ending?: Ending): void {
   activateConnection(connect(serverUrl));
-  useAccount.setState({ status: 'signedOut', serverUrl, expired });
+  useAccount.setState({ status: 'signedOut', serverUrl, ending });
 }
 
 onServerEvent(({ type }) => {

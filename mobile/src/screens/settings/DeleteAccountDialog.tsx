@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/toast';
 import type { OverlayState } from '../../components/useOverlay';
 import { describeError } from '../../format/errors';
 import { deleteAccount } from '../../services/settings-api';
@@ -11,10 +10,7 @@ import { useOnlineAction } from '../../stores/queries';
 export function DeleteAccountDialog(overlay: OverlayState) {
   const { t } = useTranslation();
   const { role } = useUser();
-  const deletion = useOnlineAction({
-    mutationFn: () => endSessionWith(deleteAccount),
-    onSuccess: () => showToast(t('settings.delete.done')),
-  });
+  const deletion = useOnlineAction({ mutationFn: () => endSessionWith(deleteAccount, 'deleted') });
   return (
     <Dialog
       {...overlay}

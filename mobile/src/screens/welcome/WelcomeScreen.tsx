@@ -17,7 +17,7 @@ const PlatformButtons = lazyComponent(
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
-  const { serverUrl, expired } = useAccount();
+  const { serverUrl, ending } = useAccount();
   const open = (next: 'SignIn' | 'SignUp') =>
     serverUrl ? navigation.navigate(next) : navigation.navigate('Server', { next });
 
@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           {t('welcome.pitch')}
         </Text>
       </View>
-      <Notice testID="welcome-expired" message={expired ? t('welcome.expired') : null} />
+      {ending && <Notice testID={`welcome-${ending}`} message={t(`welcome.${ending}`)} />}
       <View style={styles.group}>
         <Button
           testID="welcome-sign-up"
