@@ -17,6 +17,10 @@ export const latestDateOnEarth = (moment: Date): CalendarDate =>
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   utcDate(Date.parse(date) + days * DAY_MS);
 
+/** A time in ISO 8601, as times are stored. */
+export const daysAfter = (time: Date | string, days: number): string =>
+  new Date(new Date(time).getTime() + days * DAY_MS).toISOString();
+
 export const daysBetween = (earlier: CalendarDate, later: CalendarDate): number =>
   (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 

@@ -1,8 +1,8 @@
 import type { Look } from '../api/looks';
 import type { StylingService } from '../api/services';
+import { daysAfter } from '../dates';
 import {
   DAYS_READABLE_AFTER_CLOSE,
-  daysAfter,
   serviceAt,
   serviceDeadline,
   type ServiceStatus,

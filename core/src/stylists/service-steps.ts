@@ -1,6 +1,6 @@
 import type { Role } from '../api/accounts';
 import type { StylingService } from '../api/services';
-import { DAY_MS } from '../dates';
+import { daysAfter } from '../dates';
 
 export const ACTIVE_STATUSES = ['requested', 'accepted', 'in_progress', 'delivered'] as const;
 export const SERVICE_STATUSES = [...ACTIVE_STATUSES, 'closed', 'declined'] as const;
@@ -36,9 +36,6 @@ export const isActive = (status: ServiceStatus): boolean =>
 export const looksStillOwed = (
   service: Pick<StylingService, 'looksPromised' | 'looksDelivered'>,
 ): number => Math.max(0, service.looksPromised - service.looksDelivered);
-
-export const daysAfter = (time: string, days: number): string =>
-  new Date(Date.parse(time) + days * DAY_MS).toISOString();
 
 /** When the service ends by itself: an unanswered request lapses, a delivered one closes. */
 export function serviceDeadline(service: ServiceTimeline): string | null {

@@ -1,12 +1,13 @@
 import { compareText } from '@lookbook/core/text';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { newId } from '../device/ids';
 import type { PreparedPhoto } from '../device/types';
 import type { AccountSpace } from '../sync/account-space';
 import { asStorageError, readAll, removeAll, writeAll } from '../sync/stored-format';
 import { useAccount } from './account';
-import { session } from './session';
+import { useFolderPhoto } from './folder-photo';
+import { session, sessionIfAny } from './session';
 
 /** A message is stored on the device from the tap on Send until the server has it. */
 export interface UnsentMessage {
@@ -52,22 +53,8 @@ export function useUnsentMessages(): readonly UnsentMessage[] {
 }
 
 /** The photo of an unsent message or of an attachment, by its id. */
-export function useUnsentPhoto(id: string | null | undefined): PreparedPhoto | undefined {
-  const [found, setFound] = useState<{ id: string; uri: string }>();
-  useEffect(() => {
-    if (!id) return;
-    session()
-      .space.messagePhotos.uri(id)
-      .then(
-        uri => uri && setFound({ id, uri }),
-        () => undefined,
-      );
-  }, [id]);
-  return found?.id === id ? found : undefined;
-}
-
-export const storeUnsentPhoto = (id: string, photo: PreparedPhoto) =>
-  session().space.messagePhotos.keep(id, photo.uri).catch(asStorageError);
+export const useUnsentPhoto = (id: string | null | undefined) =>
+  useFolderPhoto(sessionIfAny()?.space.messagePhotos, id);
 
 export const dropUnsentPhoto = (id: string) => session().space.messagePhotos.remove(id);
 
@@ -75,7 +62,7 @@ export async function storeMessage(lookId: string, text: string, photo?: Prepare
   const { space } = session();
   const id = newId();
   const message = { id, lookId, text, hasPhoto: !!photo, writtenAt: new Date().toISOString() };
-  if (photo) await storeUnsentPhoto(id, photo);
+  if (photo) await space.messagePhotos.keep(id, photo.uri).catch(asStorageError);
   await writeAll(space.unsentMessages, { [id]: JSON.stringify(message) });
   change(messages => [...messages, { ...message, sending: true }]);
   return message;

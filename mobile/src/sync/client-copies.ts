@@ -1,4 +1,5 @@
-import { DAYS_READABLE_AFTER_CLOSE, daysAfter } from '@lookbook/core/stylists/service-steps';
+import { daysAfter } from '@lookbook/core/dates';
+import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps';
 import type { SyncDevice } from '../device/types';
 import type { LocalState } from './local-state';
 import { asStorageError } from './stored-format';
@@ -83,7 +84,7 @@ export class ClientCopies {
   }
 
   private get latestDeadline(): string {
-    return daysAfter(this.device.now().toISOString(), DAYS_READABLE_AFTER_CLOSE);
+    return daysAfter(this.device.now(), DAYS_READABLE_AFTER_CLOSE);
   }
 
   private get deadlines() {

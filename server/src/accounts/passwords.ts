@@ -5,13 +5,13 @@ import type {
   SignIn,
   SignUp,
 } from '@lookbook/core/api/accounts';
+import { daysAfter } from '@lookbook/core/dates';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { transact, type Write } from '../database/transaction';
 import { invalid, notFound, Refusal } from '../refusal';
 import { hashCode, newCode } from '../secrets';
-import { daysFrom } from '../time';
 import { lockCaller, lockUser } from './lock';
 import { endSessions, startSession } from './sessions';
 import { createUser, findUserBy } from './users';
@@ -76,7 +76,7 @@ export async function issueResetCode(context: Context, email: string): Promise<s
   const user = await findUserBy(context.db, 'email', email.trim().toLowerCase());
   if (!user) throw notFound('account');
   const code = newCode();
-  const issued = { codeHash: hashCode(code), expiresAt: daysFrom(context.now(), RESET_CODE_DAYS) };
+  const issued = { codeHash: hashCode(code), expiresAt: daysAfter(context.now(), RESET_CODE_DAYS) };
   await context.db
     .insertInto('resetCodes')
     .values({ userId: user.id, ...issued })

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
-import { daysFrom } from '../time';
 
 /** After this a backup counts as killed, so that deleted photos are still erased within a day. */
 const LONGEST_BACKUP_DAYS = 0.75;
@@ -8,7 +8,7 @@ const LONGEST_BACKUP_DAYS = 0.75;
 /** Keeps the files of deleted images in place meanwhile: a snapshot may still refer to them. */
 export async function asRunningBackup<Result>({ db, now }: Context, work: () => Promise<Result>) {
   const id = randomUUID();
-  const expiresAt = daysFrom(now(), LONGEST_BACKUP_DAYS);
+  const expiresAt = daysAfter(now(), LONGEST_BACKUP_DAYS);
   await db.insertInto('runningBackups').values({ id, expiresAt }).execute();
   try {
     return await work();

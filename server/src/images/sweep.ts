@@ -1,7 +1,7 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
-import { daysFrom } from '../time';
 import { DISCARDED } from './attachments';
 import { eraseImage } from './store';
 
@@ -14,7 +14,7 @@ export async function sweepImages(context: Context): Promise<void> {
     .updateTable('images')
     .set(DISCARDED)
     .where('state', '=', 'uploaded')
-    .where('createdAt', '<=', daysFrom(context.now(), -DAYS_TO_ATTACH))
+    .where('createdAt', '<=', daysAfter(context.now(), -DAYS_TO_ATTACH))
     .execute();
   const discarded = await context.db
     .selectFrom('images')

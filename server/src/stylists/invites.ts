@@ -1,9 +1,9 @@
+import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 import type { ServiceTerms } from '../database/tables';
 import type { Write } from '../database/transaction';
 import { invalid } from '../refusal';
 import { hashCode, newCode } from '../secrets';
-import { daysFrom } from '../time';
 
 const INVITE_DAYS = 14;
 
@@ -12,7 +12,7 @@ export async function createInvite({ db, now }: Context, terms: ServiceTerms): P
   const code = newCode();
   await db
     .insertInto('invites')
-    .values({ ...terms, codeHash: hashCode(code), expiresAt: daysFrom(now(), INVITE_DAYS) })
+    .values({ ...terms, codeHash: hashCode(code), expiresAt: daysAfter(now(), INVITE_DAYS) })
     .execute();
   return code;
 }

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { daysAfter } from '@lookbook/core/dates';
 import { viewerIdsOf } from '../access';
 import { lockUser } from '../accounts/lock';
 import type { Context } from '../context';
 import { nudge, transact, type Write } from '../database/transaction';
 import { notFound } from '../refusal';
-import { daysFrom } from '../time';
 
 const DAYS_WRITES_REMEMBERED = 90;
 
@@ -74,6 +74,6 @@ export const writeLookbook = <Result>(
 export async function forgetOldWrites({ db, now }: Context): Promise<void> {
   await db
     .deleteFrom('lookbookWrites')
-    .where('writtenAt', '<', daysFrom(now(), -DAYS_WRITES_REMEMBERED))
+    .where('writtenAt', '<', daysAfter(now(), -DAYS_WRITES_REMEMBERED))
     .execute();
 }

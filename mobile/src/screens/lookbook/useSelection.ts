@@ -22,5 +22,3 @@ export function useSelection() {
   useDismissOnBack(ids && stop);
   return { ids, select, toggle, stop };
 }
-
-export type Selection = ReturnType<typeof useSelection>;

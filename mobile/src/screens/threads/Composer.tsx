@@ -1,3 +1,4 @@
+import { faultIn } from '@lookbook/core/api/fields';
 import { newMessageSchema } from '@lookbook/core/api/threads';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
@@ -25,7 +26,7 @@ export function Composer({ lookId }: { lookId: string }) {
   const [storing, setStoring] = useState(false);
 
   const text = draft?.trim() ?? '';
-  const refusal = newMessageSchema.shape.text.safeParse(text).error?.issues[0]?.message;
+  const refusal = faultIn(newMessageSchema.shape.text, text);
   const canSend = (!!text || !!photo) && !refusal && !preparing && !storing;
 
   // The field empties at the tap, so that the next message can be typed at once.

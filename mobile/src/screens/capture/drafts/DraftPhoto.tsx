@@ -1,9 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
+import { useFolderPhoto } from '../../../stores/folder-photo';
 import type { PhotoRef } from '../../../stores/lookbook';
 import { colors, grid, radii } from '../../../theme';
 import type { DraftLook } from './draft';
@@ -20,26 +20,8 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function useDraftFile(file?: string): PhotoRef | undefined {
-  const { folder } = useDraftStore();
-  const [found, setFound] = useState<{ file: string; uri: string }>();
-  useEffect(() => {
-    if (!file) return;
-    let wanted = true;
-    folder.uri(file).then(
-      uri => wanted && uri && setFound({ file, uri }),
-      () => {},
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [folder, file]);
-  // A recycled tile must not show the photo that it held before.
-  return found && found.file === file ? { uri: found.uri } : undefined;
-}
-
 export function DraftPhoto({ look, saved, style, ...image }: Props) {
-  const prepared = useDraftFile(look.file);
+  const prepared = useFolderPhoto(useDraftStore().folder, look.file);
   const photo = look.file ? prepared : saved;
   return (
     <View style={[styles.frame, style]}>
