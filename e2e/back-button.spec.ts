@@ -1,5 +1,4 @@
-import { addLooks, expect, longPress, test } from './support';
-import { tap, tile } from './lookbook-steps';
+import { addLooks, expect, longPress, tap, test, tile } from './support';
 
 /** How many steps of Back lie behind the page. */
 const stepsBehind = page => page.evaluate(() => navigation.currentEntry.index);

@@ -1,18 +1,16 @@
-import { expectOnServer } from './lookbook-steps';
-import { addLooks, daysAgo, expect, expectAccessible, test } from './support';
+import { addLooks, daysAgo, expect, expectAccessible, expectOnServer, tap, test } from './support';
 import {
   addFromLibrary,
   draftHolds,
   photoFiles,
   savedLooks,
   storedDrafts,
-  tapAll,
 } from './support/capture';
 
 async function beginLook(page, notes = 'With the tan belt') {
   await addFromLibrary(page);
   await expect(page.getByTestId('look-form-photo')).toBeVisible();
-  await tapAll(page, 'look-form-tag-work');
+  await tap(page, 'look-form-tag-work');
   await page.getByTestId('look-form-pieces-input').fill('tan be');
   await page.getByTestId('look-form-notes').fill(notes);
   await draftHolds(page, notes);
@@ -32,19 +30,15 @@ test("a draft survives Back, the browser's Back, a reload and a kill", async ({
 }) => {
   await openAs(client);
   await beginLook(page);
-  for (const leave of [
-    () => tapAll(page, 'header-back'),
-    () => page.goBack(),
-    () => page.goto('/'),
-  ]) {
+  for (const leave of [() => tap(page, 'header-back'), () => page.goBack(), () => page.goto('/')]) {
     await leave();
-    await tapAll(page, 'draft-continue');
+    await tap(page, 'draft-continue');
     await expectLookAsBegun(page);
   }
   await page.reload();
   await expectLookAsBegun(page);
 
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
   expect(await savedLooks(client, 1)).toMatchObject([{ pieces: ['tan be'] }]);
   await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
 });
@@ -59,11 +53,11 @@ test('discarding asks first, and leaves nothing on the device', async ({
   await page.goto('/');
   await expect(page.getByTestId('draft-continue')).toContainText('Unfinished Look');
   await expectAccessible(page);
-  await tapAll(page, 'draft-discard', 'draft-discard-dialog-cancel');
+  await tap(page, 'draft-discard', 'draft-discard-dialog-cancel');
   await expect(page.getByTestId('draft-discard-dialog')).toBeHidden();
   expect(await storedDrafts(page, 'photos')).toHaveLength(1);
 
-  await tapAll(page, 'draft-discard', 'draft-discard-dialog-confirm');
+  await tap(page, 'draft-discard', 'draft-discard-dialog-confirm');
   await expect(page.getByTestId('draft-continue')).toBeHidden();
   await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
   expect((await storedDrafts(page, 'rows')).join()).not.toContain('belt');
@@ -76,9 +70,9 @@ test('beginning another Look keeps the first draft, and the add sheet offers bot
 }) => {
   await openAs(client);
   await beginLook(page);
-  await tapAll(page, 'header-back');
+  await tap(page, 'header-back');
   await beginLook(page, 'The second');
-  await tapAll(page, 'header-back', 'lookbook-add');
+  await tap(page, 'header-back', 'lookbook-add');
   const offers = page.getByTestId('add-look-sheet').getByTestId('draft-continue');
   await expect(offers).toHaveCount(2);
   await offers.last().click();
@@ -89,7 +83,7 @@ test('a form that was only looked at leaves no draft', async ({ page, client, op
   const [look] = await addLooks(client, [{}]);
   await openAs(client, '/look-form?tags=work,cold');
   await expect(page.getByTestId('look-form-tag-cold')).toBeChecked();
-  await tapAll(page, 'header-back', `look-tile-${look.id}`, 'look-edit');
+  await tap(page, 'header-back', `look-tile-${look.id}`, 'look-edit');
   await draftHolds(page, look.id);
   await page.goto('/');
   await expect.poll(async () => (await storedDrafts(page, 'rows')).join()).not.toContain(look.id);
@@ -106,11 +100,11 @@ test('unsaved changes to a Look come back, marked as such, until discarded', asy
   await page.getByTestId('look-form-notes').fill('Half a thought');
   await draftHolds(page, 'Half a thought');
   await page.goto(`/looks/${look.id}`);
-  await tapAll(page, 'look-edit');
+  await tap(page, 'look-edit');
   await expect(page.getByTestId('look-form-resumed')).toBeVisible();
   await expect(page.getByTestId('look-form-notes')).toHaveValue('Half a thought');
 
-  await tapAll(page, 'look-form-discard', 'look-edit');
+  await tap(page, 'look-form-discard', 'look-edit');
   await expect(page.getByTestId('look-form-notes')).toHaveValue('Saved');
 });
 
@@ -122,7 +116,7 @@ test('"I\'m wearing this today" keeps its day when the draft is saved the next m
   await page.clock.setSystemTime(`${daysAgo(2)}T22:00:00Z`);
   await openAs(client);
   await addFromLibrary(page);
-  await tapAll(page, 'look-form-tag-evening', 'look-form-wearing');
+  await tap(page, 'look-form-tag-evening', 'look-form-wearing');
   await expect(page.getByTestId('look-form-save')).toBeEnabled();
   await draftHolds(page, '"file"');
   await draftHolds(page, daysAgo(2));
@@ -130,7 +124,7 @@ test('"I\'m wearing this today" keeps its day when the draft is saved the next m
   await page.clock.setSystemTime(`${daysAgo(1)}T08:00:00Z`);
   await page.reload();
   await expect(page.getByTestId('look-form-wearing')).toContainText('I wore this on');
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
   await expect.poll(() => savedLooks(client, 1)).toMatchObject([{ lastWornAt: daysAgo(2) }]);
 });
 
@@ -141,14 +135,14 @@ test('an import survives a kill with its order, shared tags and adjustments', as
 }) => {
   await openAs(client);
   await addFromLibrary(page, await photoFiles(3));
-  await tapAll(page, 'import-tag-travel');
+  await tap(page, 'import-tag-travel');
   await expect(page.getByTestId('import-save')).toBeEnabled();
-  await tapAll(page, 'import-photo-2', 'import-one-tag-rainy');
+  await tap(page, 'import-photo-2', 'import-one-tag-rainy');
   await draftHolds(page, 'rainy');
 
   await page.goto('/');
   await expect(page.getByTestId('draft-continue')).toContainText('3 photos');
-  await tapAll(page, 'draft-continue', 'import-save');
+  await tap(page, 'draft-continue', 'import-save');
   const looks = await savedLooks(client, 3);
   expect(looks.map(look => [...look.occasionTags, ...look.weatherTags].join())).toEqual([
     'travel',
@@ -164,7 +158,7 @@ test('signing out takes drafts and their photos off the device', async ({
 }) => {
   await openAs(client);
   await beginLook(page);
-  await tapAll(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
+  await tap(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
   await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
   await expect.poll(() => storedDrafts(page, 'rows')).toEqual([]);
 });
@@ -176,16 +170,16 @@ test('an edit left for later takes in what has changed since, and undoes none of
 }) => {
   const [look] = await addLooks(client, [{ notes: 'Plain', pieces: ['blazer'] }]);
   await openAs(client, `/looks/${look.id}`);
-  await tapAll(page, 'look-edit', 'look-form-tag-evening');
+  await tap(page, 'look-edit', 'look-form-tag-evening');
   await page.getByTestId('look-form-pieces-input').fill('loafers');
   await page.getByTestId('look-form').getByTestId('header-back').click();
 
   const since = { notes: 'Newer', pieces: ['navy blazer'], occasionTags: ['work', 'travel'] };
   await client.patch(`/looks/${look.id}`, since);
   await expect(page.getByTestId('look-notes')).toHaveText('Newer');
-  await tapAll(page, 'look-edit');
+  await tap(page, 'look-edit');
   await expect(page.getByTestId('look-form-notes')).toHaveValue('Newer');
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
   await expectOnServer(client, look, {
     notes: 'Newer',
     pieces: ['navy blazer', 'loafers'],

@@ -8,9 +8,10 @@ import {
   expectAccessible,
   idsOnScreen,
   pickFiles,
+  tap,
   test,
 } from './support';
-import { addFromLibrary, notAPhoto, photoFiles, savedLooks, tapAll } from './support/capture';
+import { addFromLibrary, notAPhoto, photoFiles, savedLooks } from './support/capture';
 import { asFile } from './support/test-cards';
 
 test('imports 100 photos in 5 taps and in the order picked, while the app stays usable', async ({
@@ -33,10 +34,10 @@ test('imports 100 photos in 5 taps and in the order picked, while the app stays 
     await expect(page.getByTestId('toast')).toContainText(
       '100 photos, so the last 2 were left out',
     );
-    await tapAll(page, 'import-tag-casual');
+    await tap(page, 'import-tag-casual');
     await expect(page.getByTestId('import-save')).toHaveText('Save 100 Looks');
     expect((await idsOnScreen(page, 'import-photo-')).length).toBeLessThan(50);
-    await tapAll(page, 'import-save');
+    await tap(page, 'import-save');
   });
   const systemPicker = 1;
   expect(taps + systemPicker).toBe(5);
@@ -44,7 +45,7 @@ test('imports 100 photos in 5 taps and in the order picked, while the app stays 
   await expect(page.getByTestId('toast')).toContainText('100 Looks added');
   const [first] = await idsOnScreen(page);
   await expect(page.getByTestId(`look-pending-${first}`)).toBeVisible();
-  await tapAll(page, `look-wear-${first}`, 'nav-worn');
+  await tap(page, `look-wear-${first}`, 'nav-worn');
   await expect.poll(() => idsOnScreen(page, 'wear-row-')).toHaveLength(1);
 
   releaseUploads();
@@ -76,14 +77,14 @@ test('shows progress, takes tags meanwhile, and goes on after Back', async ({
   await expect(page.getByTestId('import-progress')).toHaveAccessibleName(
     'Preparing photos: 1 of 2',
   );
-  await tapAll(page, 'import-tag-work');
+  await tap(page, 'import-tag-work');
   await expect(page.getByTestId('import-missing')).toHaveText(
     'You can save once the photos are ready.',
   );
 
-  await tapAll(page, 'header-back');
+  await tap(page, 'header-back');
   await prepareOne();
-  await tapAll(page, 'draft-continue', 'import-save');
+  await tap(page, 'draft-continue', 'import-save');
   await savedLooks(client, 2);
 });
 
@@ -95,26 +96,24 @@ test('tags all together, adjusts single photos, and dates their wears', async ({
   await openAs(client);
   await addFromLibrary(page, await photoFiles(4));
   await expect(page.getByTestId('import-missing')).toHaveText('4 photos need a tag.');
-  await tapAll(page, 'import-tag-work');
+  await tap(page, 'import-tag-work');
   await expectAccessible(page);
 
-  await tapAll(page, 'import-photo-1', 'import-one-tag-work', 'import-one-tag-event');
+  await tap(page, 'import-photo-1', 'import-one-tag-work', 'import-one-tag-event');
   await page.getByTestId('import-one-notes').fill('Its own');
-  await tapAll(page, 'import-one-next', 'import-one-kind-flatlay');
+  await tap(page, 'import-one-next', 'import-one-kind-flatlay');
   await page.getByTestId('import-one-pieces-input').fill('red scarf');
-  await tapAll(page, 'import-one-worn', 'import-worn-today');
+  await tap(page, 'import-one-worn', 'import-worn-today');
   await expect(page.getByTestId('import-worn')).toBeHidden();
   await expectAccessible(page);
-  await tapAll(page, 'import-one-next', 'import-one-remove');
+  await tap(page, 'import-one-next', 'import-one-remove');
   await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
 
-  expect(await countTaps(page, () => tapAll(page, 'import-date-3', 'import-worn-yesterday'))).toBe(
-    2,
-  );
-  await tapAll(page, 'import-all', 'import-all-tag-cold');
+  expect(await countTaps(page, () => tap(page, 'import-date-3', 'import-worn-yesterday'))).toBe(2);
+  await tap(page, 'import-all', 'import-all-tag-cold');
   await page.getByTestId('import-all-tag-custom-input').fill('winter');
   await page.getByTestId('import-all-notes').fill('For all');
-  await tapAll(page, 'import-all-done', 'import-save');
+  await tap(page, 'import-all-done', 'import-save');
 
   const shared = { kind: 'selfie', weatherTags: ['cold'], customTags: ['winter'], pieces: [] };
   const usual = { ...shared, occasionTags: ['work'], notes: 'For all' };
@@ -130,10 +129,10 @@ test('tags all together, adjusts single photos, and dates their wears', async ({
 test('leads to the one photo that still needs a tag', async ({ page, client, openAs }) => {
   await openAs(client);
   await addFromLibrary(page, await photoFiles(2));
-  await tapAll(page, 'import-photo-1', 'import-one-tag-sport', 'import-one-done');
+  await tap(page, 'import-photo-1', 'import-one-tag-sport', 'import-one-done');
   await expect(page.getByTestId('import-missing')).toHaveText('1 photo needs a tag.');
   await expect(page.getByTestId('import-save')).toBeDisabled();
-  await tapAll(page, 'import-show-lacking');
+  await tap(page, 'import-show-lacking');
   await expect(page.getByTestId('import-one-sheet')).toContainText('Photo 2 of 2');
 });
 
@@ -149,11 +148,11 @@ test('a bad photo is named with its cause, stops nothing, and can be replaced', 
   await expect(page.getByTestId('import-unusable')).toContainText("b.jpg isn't a picture");
   await expect(page.getByTestId('import-photo-2')).toContainText("Can't use");
 
-  await tapAll(page, 'import-tag-work', 'import-photo-4');
+  await tap(page, 'import-tag-work', 'import-photo-4');
   await pickFiles(page, 'import-one-library', [third]);
-  await tapAll(page, 'import-one-done');
+  await tap(page, 'import-one-done');
   await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
-  await tapAll(page, 'import-save');
+  await tap(page, 'import-save');
   await savedLooks(client, 3);
 });
 
@@ -167,7 +166,7 @@ test('opened by its address, it asks for photos and takes more later', async ({
   await expect(page.getByTestId('import-save')).toHaveText('Save 1 Look');
   await pickFiles(page, 'import-add', await photoFiles(2));
   await expect(page.getByTestId('import-save')).toHaveText('Save 3 Looks');
-  await tapAll(page, 'import-save');
+  await tap(page, 'import-save');
   await savedLooks(client, 3);
 });
 
@@ -179,12 +178,12 @@ test('a grid of one Look takes a whole import at once, on a slow phone too', asy
   await addLooks(client, [{}]);
   await openAs(client);
   await addFromLibrary(page, await photoFiles(18));
-  await tapAll(page, 'import-tag-work');
+  await tap(page, 'import-tag-work');
   await expect(page.getByTestId('import-save')).toBeEnabled();
   // Slow enough that the first upload ends while the grid is being drawn.
   const browser = await page.context().newCDPSession(page);
   await browser.send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await tapAll(page, 'import-save');
+  await tap(page, 'import-save');
   await savedLooks(client, 19, 60_000);
   await expect(page.getByTestId('filter-summary')).toHaveText('19 Looks');
 });

@@ -1,7 +1,7 @@
 import { createCipheriv } from 'node:crypto';
 import sharp from 'sharp';
-import { expect, test } from './support';
-import { addFromLibrary, notAPhoto, savedLooks, tapAll } from './support/capture';
+import { expect, tap, test } from './support';
+import { addFromLibrary, notAPhoto, savedLooks } from './support/capture';
 import {
   asFile,
   colourError,
@@ -33,7 +33,7 @@ async function importAll(page, client, files) {
     };
   });
   await addFromLibrary(page, files);
-  await tapAll(page, 'import-tag-work', 'import-save');
+  await tap(page, 'import-tag-work', 'import-save');
   const looks = await savedLooks(client, files.length, 60_000);
   expect(uploads).toHaveLength(files.length);
   return Promise.all(
@@ -221,7 +221,7 @@ test('the HEIC decoder is fetched only for a HEIC file', async ({ page, faults }
   await expect(page.getByTestId('import-unusable')).toBeVisible();
   expect(decoders).toEqual([]);
 
-  await tapAll(page, 'header-back');
+  await tap(page, 'header-back');
   const headerOnly = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
   await addFromLibrary(page, [
     { name: 'damaged.heic', mimeType: 'image/heic', buffer: headerOnly },

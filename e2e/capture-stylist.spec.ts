@@ -1,11 +1,10 @@
-import { addLooks, book, expect, pickFiles, takeStep, test } from './support';
+import { addLooks, book, expect, pickFiles, takeStep, tap, test } from './support';
 import {
   addFromLibrary,
   draftHolds,
   photoFiles,
   savedLooks,
   storedDrafts,
-  tapAll,
 } from './support/capture';
 
 test("a stylist adds a client's Look through the same form, with notes and without a wear", async ({
@@ -24,7 +23,7 @@ test("a stylist adds a client's Look through the same form, with notes and witho
   );
   await pickFiles(page, 'look-form-library', await photoFiles(1));
   await page.getByTestId('look-form-notes').fill('Belt the coat.');
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
 
   expect(await savedLooks(client, 1)).toMatchObject([
     {
@@ -58,16 +57,16 @@ test('a stylist imports Looks that each need notes', async ({ page, client, styl
   await book(client, stylist, 'in_progress');
   await openAs(stylist, `/clients/${client.id}`);
   await addFromLibrary(page, await photoFiles(2), 'workspace-add-look');
-  await tapAll(page, 'import-tag-work');
+  await tap(page, 'import-tag-work');
   await expect(page.getByTestId('import-missing')).toHaveText('2 photos need styling notes.');
   await expect(page.getByTestId('import-date-1')).toBeHidden();
 
-  await tapAll(page, 'import-photo-1');
+  await tap(page, 'import-photo-1');
   await expect(page.getByTestId('import-one-worn')).toBeHidden();
   await page.getByTestId('import-one-notes').fill('First');
-  await tapAll(page, 'import-one-next');
+  await tap(page, 'import-one-next');
   await page.getByTestId('import-one-notes').fill('Second');
-  await tapAll(page, 'import-one-done', 'import-save');
+  await tap(page, 'import-one-done', 'import-save');
 
   expect(await savedLooks(client, 2)).toMatchObject([
     { authorId: stylist.id, notes: 'First' },
@@ -84,7 +83,7 @@ test('a stylist keeps the draft, with the reason, when the service ends first', 
   const service = await book(client, stylist, 'in_progress');
   await openAs(stylist, `/clients/${client.id}`);
   await addFromLibrary(page, undefined, 'workspace-add-look');
-  await tapAll(page, 'look-form-tag-work');
+  await tap(page, 'look-form-tag-work');
   await page.getByTestId('look-form-notes').fill('Belt the coat.');
   await expect(page.getByTestId('look-form-save')).toBeEnabled();
 
@@ -105,7 +104,7 @@ test("a stylist loses an unsaved edit of a client's Look from the device when ac
   const service = await book(client, stylist, 'in_progress');
   const [look] = await addLooks(stylist, [{ ownerId: client.id, notes: 'Belt the coat.' }]);
   await openAs(stylist, `/look-form?ownerId=${client.id}&lookId=${look.id}`);
-  await tapAll(page, 'look-form-tag-cosy');
+  await tap(page, 'look-form-tag-cosy');
   await draftHolds(page, 'cosy');
 
   await takeStep(client, service.id, 'close');

@@ -6,9 +6,10 @@ import {
   expectAccessible,
   photoFile,
   pickFiles,
+  tap,
   test,
 } from './support';
-import { addFromLibrary, notAPhoto, savedLooks, tapAll } from './support/capture';
+import { addFromLibrary, notAPhoto, savedLooks } from './support/capture';
 
 test('acceptance check 1: a first Look tagged "work" appears as "Never worn", in 5 taps', async ({
   page,
@@ -20,7 +21,7 @@ test('acceptance check 1: a first Look tagged "work" appears as "Never worn", in
 
   const taps = await countTaps(page, async () => {
     await addFromLibrary(page, undefined, 'lookbook-add-first');
-    await tapAll(page, 'look-form-tag-work', 'look-form-save');
+    await tap(page, 'look-form-tag-work', 'look-form-save');
   });
 
   const systemPicker = 1;
@@ -48,9 +49,9 @@ test('acceptance check 2: Save stays disabled with no tag, and says what is miss
   await expect(save).toBeDisabled();
   await expectAccessible(page);
 
-  await tapAll(page, 'look-form-tag-cosy');
+  await tap(page, 'look-form-tag-cosy');
   await expect(save).toBeEnabled();
-  await tapAll(page, 'look-form-tag-cosy');
+  await tap(page, 'look-form-tag-cosy');
   await expect(save).toBeDisabled();
 });
 
@@ -64,12 +65,12 @@ for (const [kind, camera] of [
     openAs,
   }) => {
     const shoot = async (testId: string, photo: number) => {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapAll(page, testId)]);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, testId)]);
       expect(await chooser.element().getAttribute('capture')).toBe(camera);
       await chooser.setFiles([await photoFile(photo)]);
     };
     await openAs(client);
-    await tapAll(page, 'lookbook-add');
+    await tap(page, 'lookbook-add');
     await expectAccessible(page);
     await shoot(`add-look-${kind}`, 0);
     await expect(page.getByTestId(`look-form-kind-${kind}`)).toBeChecked();
@@ -78,7 +79,7 @@ for (const [kind, camera] of [
 
     await shoot('look-form-camera', 1);
     await expect(shown).not.toHaveAttribute('src', first);
-    await tapAll(page, 'look-form-tag-work', 'look-form-save');
+    await tap(page, 'look-form-tag-work', 'look-form-save');
     expect(await savedLooks(client, 1)).toMatchObject([{ kind }]);
   });
 }
@@ -90,7 +91,7 @@ test('saves every field, text that was not yet added as a chip, and a wear for t
 }) => {
   await openAs(client);
   await addFromLibrary(page);
-  await tapAll(page, 'look-form-kind-flatlay', 'look-form-wearing', 'look-form-tag-cool');
+  await tap(page, 'look-form-kind-flatlay', 'look-form-wearing', 'look-form-tag-cool');
   const custom = page.getByTestId('look-form-tag-custom-input');
   await custom.fill('  Paris   trip, WORK');
   await custom.press('Enter');
@@ -100,7 +101,7 @@ test('saves every field, text that was not yet added as a chip, and a wear for t
   await page.getByTestId('look-form-pieces-input').fill('black blazer');
   await page.getByTestId('look-form-notes').fill('Roll the sleeves 👍\nTwice.');
   await expect(page.getByTestId('look-form-notes-counter')).toHaveText('25 / 2,000');
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
 
   await expect
     .poll(() => savedLooks(client, 1))
@@ -128,7 +129,7 @@ test("completes tags and pieces from the lookbook's own, ignoring case and accen
   await page.getByTestId('look-form-tag-custom-input').fill('CAFE');
   await expect(page.getByTestId('look-form-tag-custom-suggestion-gym')).toBeHidden();
   await page.getByTestId('look-form-pieces-input').fill('blaz');
-  await tapAll(
+  await tap(
     page,
     'look-form-tag-custom-suggestion-Café day',
     'look-form-pieces-suggestion-Black blazer',
@@ -136,7 +137,7 @@ test("completes tags and pieces from the lookbook's own, ignoring case and accen
     'look-form-pieces-chosen-white shirt',
   );
   await expectAccessible(page);
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
 
   const [, added] = await savedLooks(client, 2);
   expect(added).toMatchObject({ customTags: ['Café day'], pieces: ['Black blazer'] });
@@ -146,7 +147,7 @@ test('names the limit that text passes, and keeps the text', async ({ page, clie
   const list = (count: number) => Array.from({ length: count }, (_, n) => `name ${n}`).join(', ');
   await openAs(client);
   await addFromLibrary(page);
-  await tapAll(page, 'look-form-tag-work');
+  await tap(page, 'look-form-tag-work');
   for (const [field, tooMuch, most, message] of [
     ['tag-custom-input', 'x'.repeat(31), '👗'.repeat(30), 'A tag can have at most 30 characters.'],
     ['tag-custom-input', list(11), list(10), 'A Look can have at most 10 custom tags.'],
@@ -168,7 +169,7 @@ test('names the limit that text passes, and keeps the text', async ({ page, clie
     await input.fill(most);
     await expect(page.getByTestId('look-form-save')).toBeEnabled();
   }
-  await tapAll(page, 'look-form-save');
+  await tap(page, 'look-form-save');
   const [look] = await savedLooks(client, 1);
   expect([look.customTags.length, look.pieces.length]).toEqual([10, 12]);
 });
@@ -186,7 +187,7 @@ test('a replacement that cannot be used is named, and the earlier photo stays', 
     "receipt.jpg isn't a picture, or is damaged.",
   );
   await expect(page.getByTestId('look-form-photo')).toBeVisible();
-  await tapAll(page, 'look-form-tag-work', 'look-form-save');
+  await tap(page, 'look-form-tag-work', 'look-form-save');
   await savedLooks(client, 1);
 });
 
@@ -196,13 +197,13 @@ test.describe('editing', () => {
       { tags: ['work', 'gym'], pieces: ['belt'], notes: 'Old', favourite: true },
     ]);
     await openAs(client, `/looks/${look.id}`);
-    await tapAll(page, 'look-edit');
+    await tap(page, 'look-edit');
     await expect(page.getByTestId('look-form-wearing')).toBeHidden();
     await pickFiles(page, 'look-form-library', [await photoFile(3)]);
-    await tapAll(page, 'look-form-kind-selfie', 'look-form-tag-work', 'look-form-tag-evening');
-    await tapAll(page, 'look-form-tag-custom-chosen-gym', 'look-form-pieces-chosen-belt');
+    await tap(page, 'look-form-kind-selfie', 'look-form-tag-work', 'look-form-tag-evening');
+    await tap(page, 'look-form-tag-custom-chosen-gym', 'look-form-pieces-chosen-belt');
     await page.getByTestId('look-form-notes').fill('New');
-    await tapAll(page, 'look-form-save');
+    await tap(page, 'look-form-save');
 
     await expect(page.getByTestId('look-notes')).toContainText('New');
     await expect
@@ -227,13 +228,13 @@ test.describe('editing', () => {
   }) => {
     const [look] = await addLooks(client, [{ notes: 'Old' }]);
     await openAs(client, `/look-form?lookId=${look.id}`);
-    await tapAll(page, 'look-form-tag-cosy');
+    await tap(page, 'look-form-tag-cosy');
     const elsewhere = { notes: 'From the tablet', weatherTags: ['cold'], favourite: true };
     await Promise.all([
       page.waitForResponse(/\/sync/),
       client.patch(`/looks/${look.id}`, elsewhere),
     ]);
-    await tapAll(page, 'look-form-save');
+    await tap(page, 'look-form-save');
 
     await expect
       .poll(() => savedLooks(client, 1))
@@ -254,7 +255,7 @@ test.describe('editing', () => {
     ]);
     const [answer] = await Promise.all([
       page.waitForResponse(response => response.request().method() === 'PATCH'),
-      tapAll(page, 'look-form-save'),
+      tap(page, 'look-form-save'),
     ]);
 
     expect(answer.request().postDataJSON()).toMatchObject({ notes: 'Mine', baseNotes: 'Old' });
@@ -277,19 +278,13 @@ test.describe('editing', () => {
   test('Delete asks first, then returns to the Lookbook', async ({ page, client, openAs }) => {
     const [look] = await addLooks(client, [{ wornOn: [daysAgo(2)] }]);
     await openAs(client);
-    await tapAll(
-      page,
-      `look-tile-${look.id}`,
-      'look-edit',
-      'look-form-tag-cosy',
-      'look-form-delete',
-    );
+    await tap(page, `look-tile-${look.id}`, 'look-edit', 'look-form-tag-cosy', 'look-form-delete');
     await expect(page.getByTestId('delete-dialog')).toContainText('1 wear');
-    await tapAll(page, 'delete-dialog-cancel');
+    await tap(page, 'delete-dialog-cancel');
     await expect(page.getByTestId('delete-dialog')).toBeHidden();
     await savedLooks(client, 1);
 
-    await tapAll(page, 'look-form-delete', 'delete-dialog-confirm');
+    await tap(page, 'look-form-delete', 'delete-dialog-confirm');
     await expect(page.getByTestId('lookbook-empty')).toBeVisible();
     await expect(page.getByTestId('draft-continue')).toBeHidden();
     await savedLooks(client, 0);

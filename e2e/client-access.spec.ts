@@ -9,29 +9,12 @@ import {
   pair,
   photoFile,
   pickFiles,
+  storedOf,
   takeQuiz,
   takeStep,
   test,
 } from './support';
 import { draftHolds, storedDrafts } from './support/capture';
-
-/** How many records and photos of that client the browser has stored, in any database. */
-const storedOf = (page, clientId) =>
-  page.evaluate(async id => {
-    const done = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const found = { records: 0, photos: 0 };
-    for (const { name } of await indexedDB.databases()) {
-      const database = await done(indexedDB.open(name));
-      for (const store of database.objectStoreNames) {
-        const keys = await done(database.transaction(store).objectStore(store).getAllKeys());
-        const count = keys.filter(key => `${name} ${key}`.includes(id)).length;
-        found[name.startsWith('photos.') ? 'photos' : 'records'] += count;
-      }
-      database.close();
-    }
-    return found;
-  }, clientId);
 
 const NOTHING = { records: 0, photos: 0 };
 

@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 import { book, takeStep } from '../server/test/support/services';
-import { expectGrid, expectOnServer, expectWornDays, tap, tile } from './lookbook-steps';
-import { addLooks, daysAgo, expect, expectAccessible, swipe, test } from './support';
+import {
+  addLooks,
+  daysAgo,
+  expect,
+  expectAccessible,
+  expectGrid,
+  expectOnServer,
+  expectWornDays,
+  swipe,
+  tap,
+  test,
+  tile,
+} from './support';
 
 const expectShowing = (page: Page, look: { id: string }) =>
   expect(page).toHaveURL(new RegExp(`/looks/${look.id}`));

@@ -1,6 +1,17 @@
 import { book } from '../server/test/support/services';
-import { expectGrid, expectOnServer, tap, tile } from './lookbook-steps';
-import { addLooks, countTaps, daysAgo, expect, expectAccessible, longPress, test } from './support';
+import {
+  addLooks,
+  countTaps,
+  daysAgo,
+  expect,
+  expectAccessible,
+  expectGrid,
+  expectOnServer,
+  longPress,
+  tap,
+  test,
+  tile,
+} from './support';
 
 const WARDROBE = [
   { tags: ['work', 'confident', 'Paris'], notes: 'Roll the sleeves' },

@@ -1,5 +1,13 @@
-import { expectGrid, tap, tile } from './lookbook-steps';
-import { addLooks, daysAgo, expect, expectAccessible, test } from './support';
+import {
+  addLooks,
+  daysAgo,
+  expect,
+  expectAccessible,
+  expectGrid,
+  tap,
+  test,
+  tile,
+} from './support';
 
 test('Back and reload keep the place, and a link has home beneath it', async ({
   page,

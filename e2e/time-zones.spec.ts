@@ -1,5 +1,4 @@
-import { expectWornDays, tap, tile } from './lookbook-steps';
-import { addLooks, expect, test } from './support';
+import { addLooks, expect, expectWornDays, tap, test, tile } from './support';
 
 const ZONES = [
   { timezoneId: 'Pacific/Pago_Pago', offset: '-11:00' },

@@ -1,13 +1,16 @@
-import { expectGrid, expectWornDays, tap, tile } from './lookbook-steps';
 import {
   addLooks,
   countTaps,
   daysAgo,
   expect,
+  expectGrid,
+  expectWornDays,
   idsOnScreen,
   photoFile,
   pickFiles,
+  tap,
   test,
+  tile,
 } from './support';
 
 test('acceptance check 3: never worn first, then the 1st, the 5th and the 10th', async ({

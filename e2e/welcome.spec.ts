@@ -1,6 +1,5 @@
 import { PASSWORD } from '../server/test/support/caller';
-import { expectGrid, tap } from './lookbook-steps';
-import { addLooks, expect, expectAccessible, test } from './support';
+import { addLooks, expect, expectAccessible, expectGrid, tap, test } from './support';
 
 async function fill(page, fields: Record<string, string>) {
   for (const [testId, text] of Object.entries(fields)) await page.getByTestId(testId).fill(text);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { quizAnswers } from '../server/test/support/services';
 import {
   addLooks,
   book,
@@ -8,6 +7,7 @@ import {
   expectAccessible,
   idsOnScreen,
   pair,
+  quizAnswers,
   signUp,
   takeQuiz,
   test,

@@ -12,10 +12,6 @@ export const notAPhoto = (name = 'receipt.jpg'): PhotoFile => ({
 export const photoFiles = (count: number) =>
   Promise.all(Array.from({ length: count }, (_, index) => photoFile(index)));
 
-export async function tapAll(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await page.getByTestId(testId).click();
-}
-
 /** From the Lookbook to the form, or with several photos to Import. */
 export async function addFromLibrary(page: Page, files?: PhotoFile[], button = 'lookbook-add') {
   await page.getByTestId(button).click();

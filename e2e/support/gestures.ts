@@ -15,6 +15,10 @@ export async function countTaps(page: Page, work: () => Promise<unknown>): Promi
   return counter.evaluate(tally => tally.taps);
 }
 
+export async function tap(page: Page, ...testIds: string[]) {
+  for (const testId of testIds) await page.getByTestId(testId).tap();
+}
+
 export const longPress = (target: Locator) => target.click({ delay: LONG_PRESS_MS });
 
 /** Drags a finger sideways through the middle of the target; a negative distance is leftwards. */

@@ -4,5 +4,7 @@ export { caller, signUp, signUpStylist, succeeded } from '../../server/test/supp
 export { book, pair, quizAnswers, takeQuiz, takeStep } from '../../server/test/support/services';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
-export { countTaps, idsOnScreen, longPress, swipe } from './gestures';
+export { countTaps, idsOnScreen, longPress, swipe, tap } from './gestures';
+export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
+export { storedOf } from './storage';

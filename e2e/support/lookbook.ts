@@ -1,12 +1,9 @@
-import type { Page } from '@playwright/test';
-import type { Person } from '../server/test/support/caller';
-import { expect, idsOnScreen } from './support';
+import type { WearEntry } from '@lookbook/core/api/wears';
+import { expect, type Page } from '@playwright/test';
+import type { Person } from '../../server/test/support/caller';
+import { idsOnScreen } from './gestures';
 
 type WithId = { id: string };
-
-export async function tap(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await page.getByTestId(testId).tap();
-}
 
 export const tile = (page: Page, look: WithId) => page.getByTestId(`look-tile-${look.id}`);
 
@@ -16,7 +13,7 @@ export const expectGrid = (page: Page, looks: WithId[]) =>
 /** The server's wears, newest first. */
 export const expectWornDays = (client: Person, days: string[]) =>
   expect
-    .poll(async () => (await client.get('/wears')).body.wears.map(wear => wear.wornOn))
+    .poll(async () => (await client.get('/wears')).body.wears.map((wear: WearEntry) => wear.wornOn))
     .toEqual(days);
 
 export const expectOnServer = (client: Person, look: WithId, fields: Record<string, unknown>) =>
