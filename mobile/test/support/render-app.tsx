@@ -1,10 +1,19 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { preloadComponents } from '../../src/components/lazy-component';
 import { signOut, useAccount } from '../../src/stores/account';
+import { motion } from '../../src/theme';
 import { PASSWORD } from './server';
 
-// A screen is compiled when it first opens.
+const TEN_MINUTES = 600_000;
+
 configure({ asyncUtilTimeout: 30_000 });
+
+// Compiling the screens blocks the thread, and on a cold cache would use up the wait that it fell in.
+beforeAll(preloadComponents, TEN_MINUTES);
+
+// However long a step takes, its toast is still there to be read or pressed.
+Object.assign(motion, { toast: TEN_MINUTES });
 
 // A real server answers when it does, so updates cannot all happen inside `act`.
 beforeEach(() => {

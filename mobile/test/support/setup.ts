@@ -32,5 +32,5 @@ beforeEach(() => {
   Object.values(phone).forEach(part => part.reset());
 });
 
-// A toast or a sheet can come and go unseen on a busy machine. The first failure is still printed.
+// The first failure is still printed.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
