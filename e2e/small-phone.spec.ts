@@ -1,4 +1,5 @@
 import { addLooks, daysAgo, expect, test } from './support';
+import { addFromLibrary } from './support/capture';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -26,4 +27,13 @@ test('the largest price stays on one line', async ({ page, client, openAs }) => 
   const oneLine = await page.getByTestId('piece-name').boundingBox();
   await expect(price).toBeInViewport({ ratio: 1 });
   expect((await price.boundingBox()).height).toBe(oneLine.height);
+});
+
+test('no toast covers the offer to continue a draft', async ({ page, client, openAs }) => {
+  await openAs(client);
+  await addFromLibrary(page);
+  await expect(page.getByTestId('look-form-photo')).toBeVisible();
+  await page.getByTestId('header-back').tap();
+  await expect(page.getByTestId('draft-continue')).toBeVisible();
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });

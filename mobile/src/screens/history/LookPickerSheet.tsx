@@ -3,10 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ColumnGrid } from '../../components/ColumnGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
-import { LookGrid } from '../../components/LookGrid';
 import { Sheet } from '../../components/Sheet';
 import type { OverlayState } from '../../components/useOverlay';
 import type { LookView } from '../../stores/lookbook';
@@ -57,7 +57,7 @@ function SearchableLooks({ testID, looks, ...tiles }: Choices) {
           onChangeText={setSearch}
         />
       </View>
-      <LookGrid
+      <ColumnGrid
         {...tiles}
         testID={`${testID}-grid`}
         looks={found}

@@ -5,8 +5,8 @@ import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ColumnGrid } from '../../components/ColumnGrid';
 import { EmptyState } from '../../components/EmptyState';
-import { LookGrid } from '../../components/LookGrid';
 import { readableColumn, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatMonth } from '../../format/dates';
@@ -83,7 +83,7 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
             />
           </View>
         )}
-        <LookGrid
+        <ColumnGrid
           key={group?.name}
           testID="figure-grid"
           looks={group?.looks ?? []}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GRID_INSET, LookGrid } from '../../components/LookGrid';
+import { ColumnGrid } from '../../components/ColumnGrid';
+import { GRID_INSET } from '../../components/LookGrid';
 import { readableColumn } from '../../components/Screen';
 import type { LookView } from '../../stores/lookbook';
 import { space } from '../../theme';
@@ -20,7 +21,7 @@ export function LooksBelow({ testID, scope, looks, children }: Props) {
       <PageTop>{children}</PageTop>
     </View>
   );
-  return <LookGrid {...{ testID, looks, header }} onPress={scope.openLook} />;
+  return <ColumnGrid {...{ testID, looks, header }} onPress={scope.openLook} />;
 }
 
 export const PageTop = ({ children }: { children: ReactNode }) => (

@@ -25,6 +25,11 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
   const pieces = useMemo(() => [...ranked].sort(comparePieces[order]), [ranked, order]);
 
   const keptScroll = useKeptScroll<(typeof pieces)[number]>(`pieces.${scope.ownerId}`);
+  const chooseLook = {
+    testID: 'pieces-choose-look',
+    label: t('history.worn.openLookbook'),
+    onPress: () => navigation.popTo('Lookbook'),
+  };
   return (
     <Screen testID="pieces-screen" title={t('menu.Pieces')} scroll={false}>
       <WhenReady scope={scope}>
@@ -69,6 +74,7 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
             icon={DESTINATION_ICONS.Pieces}
             title={t('insights.pieces.emptyTitle')}
             message={t('insights.pieces.hint', { context: scope.voice })}
+            action={scope.isOwn ? chooseLook : undefined}
           />
         )}
       </WhenReady>

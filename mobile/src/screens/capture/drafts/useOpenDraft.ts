@@ -41,9 +41,11 @@ export function useOpenDraft(
       navigation.addListener('beforeRemove', () => {
         const left = store.find(id);
         if (!left || !holdsWork(left)) return store.discard(id);
+        // The lookbook offers the draft at once, just where a toast would lie.
+        if (navigation.getState().routes.at(-2)?.name === 'Lookbook') return;
         const onPress = () => store.discard(id);
         const discard = { testID: 'draft-toast-discard', label: t('common.discard'), onPress };
-        // The lookbook offers a new Look's draft at once, and asks before its photos are lost.
+        // A new Look's draft goes only after a question, since its photos are lost with it.
         showToast(t('capture.draft.kept'), ...(left.type === 'edit' ? [discard] : []));
       }),
     [navigation, store, id],
