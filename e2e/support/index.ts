@@ -7,4 +7,5 @@ export { test } from './fixtures';
 export { countTaps, idsOnScreen, longPress, swipe, tap } from './gestures';
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
+export { signIn } from './phone';
 export { storedOf } from './storage';
