@@ -6,6 +6,7 @@ import { useReadyThumbnails } from '../stores/photos';
 import { useToday } from '../stores/today';
 import { grid, space } from '../theme';
 import { List } from './List';
+import { SteadyCell } from './ListCells';
 import { LookTile, type LookTileProps } from './LookTile';
 import { useGridColumns } from './useGridColumns';
 
@@ -62,6 +63,7 @@ export function LookGrid(props: LookGridProps) {
       overrideProps={ALL_IN_ONE_PASS}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      CellRendererComponent={SteadyCell}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { Look, LookChanges, NewLook } from '@lookbook/core/api/looks';
+import type { Look, LookChanges, LooksPage, NewLook } from '@lookbook/core/api/looks';
 import type { PieceChanges } from '@lookbook/core/api/pieces';
 import type { SyncPage } from '@lookbook/core/api/sync';
 import type { LoggedWear, NewWear } from '@lookbook/core/api/wears';
@@ -9,6 +9,7 @@ import { uploadImage } from './images';
 export const lookbookApi = (http: AxiosInstance) => ({
   sync: (ownerId: string, cursor?: string) =>
     http.get<SyncPage>('/sync', { params: { ownerId, cursor } }).then(dataOf),
+  firstLooks: (limit: number) => http.get<LooksPage>('/looks', { params: { limit } }).then(dataOf),
   uploadImage: (form: FormData, onProgress: (fraction: number) => void) =>
     uploadImage(http, form, onProgress),
   addLook: (look: NewLook) => http.post<Look>('/looks', look).then(dataOf),

@@ -1,11 +1,20 @@
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
-import { filterLooks, NO_FILTER, type LookFilter } from '@lookbook/core/looks/filter';
+import type { Facet } from '@lookbook/core/looks/facets';
+import {
+  activeParts,
+  filterLooks,
+  NO_FILTER,
+  type Filtered,
+  type LookFilter,
+} from '@lookbook/core/looks/filter';
 import type { LookOrder } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { keepForReload, takeKept } from '../device/reload';
 import { useAccount } from './account';
+import { useGlimpse, type Glimpse } from './glimpse';
 import { useLookbookAfterPaint, type LookbookView, type LookView } from './lookbook';
+import { useReplicaState } from './replica-state';
 
 interface Browsing {
   filter: LookFilter;
@@ -52,26 +61,49 @@ export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId
 export const useFilter = (ownerId: string, needed: boolean) =>
   useBrowsing(state => (needed ? (state[ownerId] ?? UNTOUCHED).filter : null));
 
-/** A lookbook as its grid shows it, with the counts for the chips. */
-export function useFilteredLooks(ownerId: string) {
-  const { looks, status } = useLookbookAfterPaint(ownerId);
-  const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
-  const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
-  return useMemo(
-    () => ({
-      ownerId,
-      status,
-      filter,
-      order,
-      total: arranged.length,
-      ...filterLooks(arranged, filter),
-    }),
-    [ownerId, status, arranged, filter, order],
-  );
+export interface FilteredLooks extends Omit<Filtered<LookView>, 'countWith'> {
+  ownerId: string;
+  status: LookbookView['status'];
+  filter: LookFilter;
+  order: LookOrder;
+  hasLooks: boolean;
+  /** Counts are undefined while too little of the lookbook has arrived to tell. */
+  count?: number;
+  countWith: (facet: Facet, choice: string) => number | undefined;
 }
 
-export type FilteredLooks = ReturnType<typeof useFilteredLooks>;
+/** A glimpse holds the top of the usual view, and says nothing about any other. */
+function fromGlimpse(glimpse: Glimpse, filter: LookFilter, order: LookOrder) {
+  const isUsual = order === USUAL_ORDER && activeParts(filter).length === 0;
+  const { looks = [], counts }: Partial<Glimpse> = isUsual ? glimpse : {};
+  const countWith = (facet: Facet, choice: string) =>
+    facet === 'custom' ? undefined : counts?.byTag[choice];
+  return { ...filterLooks([], filter), looks, hasLooks: true, count: counts?.all, countWith };
+}
+
+function fromLookbook(all: readonly LookView[], filter: LookFilter) {
+  const filtered = filterLooks(all, filter);
+  return { ...filtered, hasLooks: all.length > 0, count: filtered.looks.length };
+}
+
+/** A lookbook as its grid shows it, with the counts for the chips. */
+export function useFilteredLooks(ownerId: string): FilteredLooks {
+  const { looks, status } = useLookbookAfterPaint(ownerId);
+  const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
+  // After a failure the wait may be long, and what has arrived can at least be worked with.
+  const hasFailed = useReplicaState(state => status === 'loading' && !!state.failure);
+  const glimpse = useGlimpse(state => (status === 'loading' && !hasFailed ? state : null));
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
+  const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
+  const source = glimpse ?? arranged;
+  return useMemo(
+    () => ({
+      ...{ ownerId, status, filter, order },
+      ...('looks' in source ? fromGlimpse(source, filter, order) : fromLookbook(source, filter)),
+    }),
+    [ownerId, status, source, filter, order],
+  );
+}
 
 /** The grid's Looks at this moment. */
 export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { emptyView, type LookbookView, type LookView } from '../sync/lookbook-view';
 import { useUser } from './account';
+import { afterPaint } from './after-paint';
 import { useReplicaState } from './replica-state';
 import { session } from './session';
 
@@ -40,21 +41,8 @@ export const useLookbook = (givenOwnerId?: string): LookbookView =>
 export const useLookbookAfterPaint = (givenOwnerId?: string): LookbookView =>
   useWatchedLookbook(watchAfterPaint, givenOwnerId);
 
-const nextFrame = () => new Promise(done => requestAnimationFrame(done));
-
-/** Shared, so that all who wait for it render together. */
-let nextPaint: Promise<void> | undefined;
-
-async function untilPainted(): Promise<void> {
-  // What the change leads to is rendered in a task of its own, which can miss the first frame.
-  await nextFrame();
-  await nextFrame();
-  await new Promise<void>(done => setTimeout(done));
-  nextPaint = undefined;
-}
-
 const watchAfterPaint = (onChange: () => void) =>
-  useReplicaState.subscribe(() => void (nextPaint ??= untilPainted()).then(onChange));
+  useReplicaState.subscribe(() => void afterPaint().then(onChange));
 
 function useWatchedLookbook(watch: (onChange: () => void) => () => void, givenOwnerId?: string) {
   const { ownerId } = useOwner(givenOwnerId);

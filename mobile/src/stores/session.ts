@@ -8,6 +8,8 @@ import { activateConnection, apiUrl, connect, type Credentials } from '../servic
 import { LiveSocket, type SocketEvent } from '../services/socket';
 import { AccountSpace } from '../sync/account-space';
 import { Replica } from '../sync/replica';
+import { afterPaint } from './after-paint';
+import { keepGlimpse, showSavedGlimpse, showServerGlimpse } from './glimpse';
 import { readyThumbnails, SCREENFUL } from './ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from './replica-state';
 import { announceServerEvent } from './server-events';
@@ -42,13 +44,21 @@ function syncOn(event: SocketEvent, replica: Replica): void {
   if (SYNC_EVERYTHING_ON.includes(event.type)) void replica.sync();
 }
 
+/** Resolves once there is a screenful to show. `whole` resolves once all of the lookbook is read. */
 export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
   const connection = connect(serverUrl, credentials);
   const space = new AccountSpace(device, serverUrl, user.id);
   const onChange = useReplicaState.setState;
-  const replica = await Replica.open({ user, device, space, connection, onChange });
-  const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
+  const ownLookbook = () => useReplicaState.getState().lookbooks[user.id];
+  const [replica, glimpse] = await Promise.all([
+    Replica.open({ user, device, space, connection, onChange }),
+    showSavedGlimpse(space.preferences),
+  ]);
+  if (!glimpse) await replica.readOwnCopy();
+  const looks = glimpse?.looks ?? ownLookbook()?.looks ?? [];
   await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
+  const whole = glimpse ? replica.readOwnCopy(afterPaint()) : Promise.resolve();
+
   const socket = new LiveSocket(serverUrl, credentials.token, event => {
     syncOn(event, replica);
     announceServerEvent(event);
@@ -60,6 +70,7 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
 
   let wasOnline = true;
   const stopWatching = [
+    keepGlimpse(space.preferences, user.id),
     watchForeground(resume),
     watchConnectivity(apiUrl(serverUrl, '/health'), online => {
       if (online && !wasOnline) resume();
@@ -70,7 +81,8 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   ];
   activateConnection(connection);
   running = { session: { replica, socket, space }, stopWatching };
-  resume();
+  if (ownLookbook()?.status === 'loading') void showServerGlimpse();
+  return { whole: whole.then(resume) };
 }
 
 /** Resolves with the session that ran, once it has stopped sending and storing. */

@@ -57,13 +57,10 @@ export class LocalState {
   }
 
   async openCopy(ownerId: string): Promise<void> {
-    if (!this.copyOf(ownerId))
-      this.addCopy(await SavedCopy.open(this.space.copyOf(ownerId), ownerId));
-  }
-
-  addCopy(copy: SavedCopy): void {
-    this.projections.set(copy.ownerId, new Projection(copy, this.user));
-    this.photos.admit(copy.ownerId);
+    if (this.copyOf(ownerId)) return;
+    const copy = await SavedCopy.open(this.space.copyOf(ownerId), ownerId);
+    this.projections.set(ownerId, new Projection(copy, this.user));
+    this.photos.admit(ownerId);
   }
 
   /** Takes a client's records and photos off the device. What the stylist has not sent stays. */

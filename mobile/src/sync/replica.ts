@@ -9,7 +9,6 @@ import { LocalState, type LocalSnapshot } from './local-state';
 import { storedPhotosOf } from './lookbook-view';
 import { PhotoStore } from './photo-store';
 import { Puller } from './puller';
-import { SavedCopy } from './saved-copy';
 import { Sender } from './sender';
 import { SyncLoop } from './sync-loop';
 import { WriteQueue } from './write-queue';
@@ -44,6 +43,7 @@ export class Replica {
   private readonly loop: SyncLoop;
   private readonly stale = new Set<string>();
   private readonly pulled = new Set<string>();
+  private ownCopyRead = Promise.resolve();
 
   private constructor(
     private readonly options: ReplicaOptions,
@@ -66,20 +66,25 @@ export class Replica {
     });
   }
 
-  /** Reads what the device has, without the network. Call `sync` next. */
+  /** Reads the queue, without the network. Call `readOwnCopy` next, and then `sync`. */
   static async open(options: ReplicaOptions): Promise<Replica> {
-    const { user, space } = options;
-    const [queue, ownCopy] = await Promise.all([
-      WriteQueue.open(space.queue),
-      user.role === 'client' && SavedCopy.open(space.copyOf(user.id), user.id),
-    ]);
+    const queue = await WriteQueue.open(options.space.queue);
     const replica = new Replica(options, queue);
-    if (!ownCopy) await replica.clients.dropExpired();
-    await replica.local.change(async () => ownCopy && replica.local.addCopy(ownCopy));
-    for (const ownerId of replica.local.openOwnerIds) replica.stale.add(ownerId);
-    options.onChange({ unreadableWrites: queue.unreadableCount });
+    if (options.user.role === 'stylist') await replica.clients.dropExpired();
+    options.onChange({ writes: queue.writes, unreadableWrites: queue.unreadableCount });
     if (!queue.unreadableCount) replica.sweepOutbox(queue).catch(() => {});
     return replica;
+  }
+
+  /** Starts when `after` resolves. From this call on, edits and syncs wait for it. */
+  readOwnCopy(after?: Promise<void>): Promise<void> {
+    const { role, id } = this.options.user;
+    if (role === 'stylist') return this.ownCopyRead;
+    this.stale.add(id);
+    return (this.ownCopyRead = this.local.change(async () => {
+      await after;
+      await this.local.openCopy(id);
+    }));
   }
 
   /** The server's data epoch as of the last sync of the user's own lookbook. */
@@ -115,6 +120,7 @@ export class Replica {
   }
 
   private async pass(): Promise<void> {
+    await this.ownCopyRead;
     try {
       // Pulling comes first, to notice a server that went back before anything is sent to it.
       await this.pullStale();

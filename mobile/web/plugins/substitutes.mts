@@ -11,11 +11,10 @@ const SUBSTITUTES = [
     imports: /\/createLucideIcon\.mjs$/,
     use: 'substitutes/lucide-icon',
   },
-  // `Animated` brings both of React Native's lists with it, and the app has FlashList.
   {
     from: inLibrary('react-native-web'),
-    imports: /\/Animated(Flat|Section)List$/,
-    use: 'substitutes/absent',
+    imports: /\/(Animated)?(Flat|Section)List$/,
+    use: 'substitutes/unused-list',
   },
   // Calls go through XMLHttpRequest, as on the phone.
   { from: inLibrary('axios'), imports: /^\.\/fetch\.js$/, use: 'substitutes/fetch-adapter' },
@@ -23,7 +22,7 @@ const SUBSTITUTES = [
   {
     from: inLibrary('react-native-drawer-layout'),
     imports: /\/InteractionManager(\.js)?$/,
-    use: 'substitutes/absent',
+    use: 'substitutes/interaction-manager',
   },
   {
     from: inLibrary('react-native-modal'),

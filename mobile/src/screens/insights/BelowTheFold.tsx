@@ -1,14 +1,9 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { afterPaint } from '../../stores/after-paint';
 
 /** Draws its children after the first frame, in slices that let photos and taps through. */
 export function BelowTheFold({ children }: { children: ReactNode }) {
   const [shown, setShown] = useState(false);
-  useEffect(() => {
-    // The first callback comes just before this frame is drawn, and the second after it.
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => startTransition(() => setShown(true)));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  useEffect(() => void afterPaint().then(() => startTransition(() => setShown(true))), []);
   return shown ? children : null;
 }

@@ -26,7 +26,7 @@ export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }
 }
 
 const CountedChip = memo(function CountedChip(
-  props: Choice & { ownerId: string; selected: boolean; count: number },
+  props: Choice & { ownerId: string; selected: boolean; count?: number },
 ) {
   const { ownerId, facet, choice, label = choiceLabel(facet, choice), selected, count } = props;
   const isSwitch = facet !== 'custom' && choice === YES;
@@ -34,7 +34,7 @@ const CountedChip = memo(function CountedChip(
     <Chip
       testID={`filter-chip-${isSwitch ? facet : choice}`}
       label={label}
-      detail={formatNumber(count)}
+      detail={count === undefined ? undefined : formatNumber(count)}
       selected={selected}
       quiet={count === 0}
       onPress={() => changeFilter(ownerId, filter => withChoiceToggled(filter, facet, choice))}

@@ -44,7 +44,11 @@ export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
           />
           <Button
             testID="filter-sheet-show"
-            label={t('lookbook.filters.show', { count: shown.looks.length })}
+            label={
+              shown.count === undefined
+                ? t('common.done')
+                : t('lookbook.filters.show', { count: shown.count })
+            }
             onPress={overlay.onClose}
             style={styles.button}
           />

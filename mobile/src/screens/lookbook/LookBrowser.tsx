@@ -31,7 +31,7 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
   const { isOwn } = useOwner(ownerId);
   const shown = useFilteredLooks(ownerId);
   const sheet = useOverlay();
-  const scroll = useKeptScroll<LookView>(`lookbook.${ownerId}`);
+  const scroll = useKeptScroll<LookView>(`lookbook.${ownerId}`, shown.status === 'ready');
   const [refreshing, setRefreshing] = useState(false);
 
   const openLook = useCallback(
@@ -45,12 +45,10 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
     void syncNow().finally(() => setRefreshing(false));
   }, [ownerId]);
 
-  const withoutLooks =
-    shown.status === 'loading' ? (
-      <FirstSync shape="tiles" />
-    ) : (
-      empty && <MidScreen>{empty}</MidScreen>
-    );
+  const withoutTiles = () => {
+    if (shown.status === 'loading') return <FirstSync shape="tiles" />;
+    return shown.hasLooks ? <NoMatch shown={shown} /> : empty && <MidScreen>{empty}</MidScreen>;
+  };
 
   return (
     <>
@@ -63,7 +61,7 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
         onRefresh={refresh}
         refreshing={refreshing}
         header={
-          shown.total > 0 ? (
+          shown.hasLooks ? (
             <View style={styles.header}>
               <Toolbar shown={shown} onOpenSheet={sheet.open} />
               <ChipRows shown={shown} withWeatherShortcut={isOwn} />
@@ -71,7 +69,7 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
             </View>
           ) : undefined
         }
-        empty={shown.total > 0 ? <NoMatch shown={shown} /> : withoutLooks}
+        empty={withoutTiles()}
       />
       <FilterSheet {...sheet.props} shown={shown} />
     </>

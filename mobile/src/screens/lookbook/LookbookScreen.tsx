@@ -86,11 +86,11 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     };
   };
 
-  const hasLooks = lookbook.looks.length > 0;
+  const canSelect = lookbook.status === 'ready' && lookbook.looks.length > 0;
   const browsingFrame = () => ({
     title: t('menu.Lookbook'),
     underTitle: <SyncLine />,
-    right: hasLooks && (
+    right: canSelect && (
       <IconButton
         testID="selection-start"
         label={t('lookbook.select.start')}

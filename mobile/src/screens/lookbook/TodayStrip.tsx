@@ -16,7 +16,7 @@ export const TodayStrip = memo(function TodayStrip({ ownerId }: { ownerId: strin
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
-  const { looks } = useLookbookAfterPaint(ownerId);
+  const { looks, status } = useLookbookAfterPaint(ownerId);
   const today = useToday();
   const worn = useMemo(() => {
     // The most recently worn come last.
@@ -33,7 +33,7 @@ export const TodayStrip = memo(function TodayStrip({ ownerId }: { ownerId: strin
         </Text>
         {worn.length === 0 && (
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {t('lookbook.today.nothing')}
+            {t(status === 'ready' ? 'lookbook.today.nothing' : 'common.loading')}
           </Text>
         )}
       </View>

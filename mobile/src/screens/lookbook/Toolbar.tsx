@@ -19,11 +19,11 @@ interface Props {
 }
 
 /** What is logged today, search, and the chip that opens the other filters. */
-export function Toolbar({ shown: { ownerId, filter, looks }, onOpenSheet }: Props) {
+export function Toolbar({ shown: { ownerId, filter, count }, onOpenSheet }: Props) {
   const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
   const searching = searchOpened || filter.search !== '';
-  const summary = t('common.looks', { count: looks.length });
+  const summary = count === undefined ? t('common.loading') : t('common.looks', { count });
 
   return (
     <View style={styles.toolbar}>

@@ -56,6 +56,7 @@ export class Phone {
       space: this.space,
       onChange: change => life.dead || Object.assign(this.state, change),
     });
+    await this.replica.readOwnCopy();
     return this;
   }
 

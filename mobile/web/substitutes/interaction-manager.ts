@@ -1,2 +1,1 @@
-export default undefined;
 export const InteractionManager = undefined;
