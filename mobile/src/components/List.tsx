@@ -1,19 +1,34 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useEffect, useState, type Ref } from 'react';
 import { motion } from '../theme';
 import { Cell } from './ListCells';
 
 const STAY_AT_OFFSET = { disabled: true };
 const STICKY_HEADERS = { useNativeDriver: motion.useNativeDriver };
+/** Left alone, the list draws and measures its first screenful two rows at a time. */
+const IN_ONE_PASS = { initialDrawBatchSize: 16 };
+
+const DRAW_AHEAD = 250;
+/** At 0 the list still draws as far ahead as its header is tall. It never draws less than it shows. */
+const IN_VIEW_ONLY = -1000;
+/** Time for the first screenful to be painted with its photos. */
+const OPENING_MS = 800;
 
 /** Every long list. Rows that arrive above push the others down, unless the caller says otherwise. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const [isOpening, setOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpening(false), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <FlashList
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       stickyHeaderConfig={STICKY_HEADERS}
+      overrideProps={IN_ONE_PASS}
       {...props}
+      drawDistance={isOpening ? IN_VIEW_ONLY : (props.drawDistance ?? DRAW_AHEAD)}
     />
   );
 }

@@ -31,7 +31,6 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
 const keyOf = (look: LookView) => look.id;
 /** None at the very top, where the screen opens and filters are tapped: each tile there is a wait. */
 const DRAW_AHEAD = 200;
-const ALL_IN_ONE_PASS = { initialDrawBatchSize: 8 };
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
 export function LookGrid(props: LookGridProps) {
@@ -60,7 +59,6 @@ export function LookGrid(props: LookGridProps) {
       drawDistance={scrolled ? DRAW_AHEAD : 0}
       onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
       maxItemsInRecyclePool={columns}
-      overrideProps={ALL_IN_ONE_PASS}
       keyExtractor={keyOf}
       renderItem={renderItem}
       CellRendererComponent={SteadyCell}

@@ -119,6 +119,20 @@ describe("the server's data goes back to an older copy", () => {
     expect(recovered(phone)).toHaveLength(4);
   });
 
+  test('a sync and a wear that come before the saved copy is read wait for it', async () => {
+    const { phone, lookId } = await afterTheServerWentBack();
+    let release;
+    phone.kill();
+    await phone.start({ readCopyAfter: new Promise(done => (release = done)) });
+    const [syncing, logging] = [phone.sync(), phone.editor.logWear(lookId, '2026-03-03')];
+    setTimeout(release, 100);
+    expect(await logging).toBe('alreadyLogged');
+    await syncing;
+    await synced(phone);
+    expect(recovered(phone)).toHaveLength(4);
+    expect(phone.problems.filter(({ kind }) => kind !== 'recovered')).toEqual([]);
+  });
+
   test('discarding the offers leaves nothing behind', async () => {
     const { phone } = await afterTheServerWentBack();
     await synced(phone);

@@ -8,7 +8,6 @@ import { readableColumn } from '../../components/Screen';
 import { SteadyCell } from '../../components/ListCells';
 import { Text } from '../../components/Text';
 import { useKeptScroll } from '../../components/useKeptScroll';
-import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
 import { formatMonth } from '../../format/dates';
 import type { LookView } from '../../stores/lookbook';
 import { colors, space } from '../../theme';
@@ -59,7 +58,6 @@ interface Props {
 /** Wears, newest first, under months that stick to the top. */
 export function WearList({ testID, scope, looks, removable, header, empty }: Props) {
   const { ownerId, openLook } = scope;
-  const quickFirstDraw = useQuickFirstDraw();
   const keptScroll = useKeptScroll<Row>(`${testID}.${ownerId}`);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const { rows, monthIndices, mayHaveMore } = useMemo(() => rowsOf(looks, limit), [looks, limit]);
@@ -94,7 +92,6 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
 
   return (
     <List
-      {...quickFirstDraw}
       {...keptScroll}
       testID={testID}
       data={rows}

@@ -8,7 +8,6 @@ import { readableColumn } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useOverlay } from '../../components/useOverlay';
-import { useQuickFirstDraw } from '../../components/useQuickFirstDraw';
 import { dateOf, formatDate, formatTime } from '../../format/dates';
 import { useUser } from '../../stores/account';
 import type { PhotoRef } from '../../stores/lookbook';
@@ -40,7 +39,6 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   const today = useToday();
   const list = useRef<FlashListRef<Row>>(null);
   const rows = useMemo((): Row[] => [...messages, ...unsent], [messages, unsent]);
-  const quickFirstDraw = useQuickFirstDraw();
   const viewer = useOverlay();
   const [opened, setOpened] = useState<PhotoRef>();
 
@@ -89,7 +87,6 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   return (
     <View style={styles.list} onLayout={keepBottomInView}>
       <List
-        {...quickFirstDraw}
         ref={list}
         testID="thread-messages"
         tabIndex={0}

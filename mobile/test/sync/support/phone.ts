@@ -35,7 +35,7 @@ export class Phone {
   }
 
   /** Opens the app from what the disk holds. Nothing is sent until `sync` or an edit. */
-  async start() {
+  async start({ readCopyAfter } = {}) {
     const life = { dead: false };
     life.check = () => {
       if (life.dead) throw new Error('The app was killed');
@@ -56,7 +56,8 @@ export class Phone {
       space: this.space,
       onChange: change => life.dead || Object.assign(this.state, change),
     });
-    await this.replica.readOwnCopy();
+    const read = this.replica.readOwnCopy(readCopyAfter);
+    if (!readCopyAfter) await read;
     return this;
   }
 
