@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
-import { expectOnServer, tap, tile } from './lookbook-steps';
-import { addLooks, daysAgo, expect, idsOnScreen, storedValues, test } from './support';
+import {
+  addLooks,
+  daysAgo,
+  expect,
+  expectOnServer,
+  idsOnScreen,
+  storedIn,
+  tap,
+  test,
+  tile,
+} from './support';
 
 /** The three oldest were worn, so an order that has not seen the wears is told apart. */
 const FORTY = [...Array(3).fill({ wornOn: [daysAgo(2)] }), ...Array(37).fill({ tags: ['casual'] })];
@@ -12,7 +21,7 @@ const expectTop = (page: Page, looks: { id: string }[]) =>
 
 const glimpseStartsWith = (page: Page, look: { id: string }) =>
   expect
-    .poll(async () => (await storedValues(page, 'preferences')).join())
+    .poll(async () => (await storedIn(page, 'preferences')).join())
     .toMatch(new RegExp(`"looks":\\[\\{"id":"${look.id}"`));
 
 /** The app reads its saved copy only after a paint, and this page paints only when told. */
@@ -83,8 +92,8 @@ test('a reload far below the top keeps the place', async ({ page, client, openAs
 
 test('signing out leaves no glimpse for the next person', async ({ page, client, openAs }) => {
   const looks = await addLooks(client, FORTY);
-  await openAs(client, '/settings');
+  await openAs(client);
   await glimpseStartsWith(page, looks[3]);
-  await tap(page, 'settings-sign-out', 'sign-out-dialog-confirm');
-  await expect.poll(() => storedValues(page, 'preferences')).toEqual([]);
+  await tap(page, 'header-menu', 'menu-sign-out', 'sign-out-confirm');
+  await expect.poll(() => storedIn(page, 'preferences')).toEqual([]);
 });

@@ -114,3 +114,12 @@ test('a page keeps its scroll position through Back and reload', async ({
   await page.reload();
   await expect(lastButton).toBeInViewport();
 });
+
+test('opening the menu leaves the screen beneath it as it is', async ({ page, client, openAs }) => {
+  const [look] = await addLooks(client, [{}]);
+  await openAs(client);
+  const drawn = await tile(page, look).elementHandle();
+  await tap(page, 'header-menu');
+  await expect(page.getByTestId('menu-sign-out')).toBeVisible();
+  expect(await drawn.evaluate(element => element.isConnected)).toBe(true);
+});

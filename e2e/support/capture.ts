@@ -2,6 +2,7 @@ import type { Look } from '@lookbook/core/api/looks';
 import { expect, type Page } from '@playwright/test';
 import { succeeded, type Person } from '../../server/test/support/caller';
 import { photoFile, pickFiles, type PhotoFile } from './looks';
+import { storedIn } from './storage';
 
 export const notAPhoto = (name = 'receipt.jpg'): PhotoFile => ({
   name,
@@ -25,24 +26,8 @@ export async function savedLooks(owner: Person, count: number, timeout?: number)
   return (await list()).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
-/** Everything in one of the device's draft stores: the rows as text, or the photos' names. */
-export const storedDrafts = (page: Page, store: 'rows' | 'photos'): Promise<string[]> =>
-  page.evaluate(async photos => {
-    const settled = <Result>(request: IDBRequest<Result>) =>
-      new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
-    const name = (await indexedDB.databases()).find(
-      ({ name = '' }) => name.endsWith('.drafts') && name.startsWith('photos.') === photos,
-    )?.name;
-    if (!name) return [];
-    const database = await settled(indexedDB.open(name));
-    const table = database.objectStoreNames[0] ?? '';
-    const contents = database.transaction(table).objectStore(table);
-    const found = await settled<unknown[]>(
-      (photos ? contents.getAllKeys() : contents.getAll()) as IDBRequest,
-    );
-    database.close();
-    return found.map(String);
-  }, store === 'photos');
+export const storedDrafts = (page: Page, store: 'rows' | 'photos') =>
+  storedIn(page, 'drafts', store);
 
 /** A kill comes later than the few milliseconds that a write takes; a test has to wait for them. */
 export const draftHolds = (page: Page, text: string) =>

@@ -8,4 +8,4 @@ export { countTaps, idsOnScreen, longPress, swipe, tap } from './gestures';
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
 export { signIn } from './phone';
-export { storedOf } from './storage';
+export { storedIn, storedOf } from './storage';

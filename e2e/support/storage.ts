@@ -17,3 +17,25 @@ export const storedOf = (page: Page, userId: string) =>
     }
     return found;
   }, userId);
+
+/** Everything in one of the account's places on the device: rows as text, or photos by name. */
+export const storedIn = (page: Page, place: string, store: 'rows' | 'photos' = 'rows') =>
+  page.evaluate(
+    async ({ ending, photos }) => {
+      const settled = <Result>(request: IDBRequest<Result>) =>
+        new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
+      const name = (await indexedDB.databases()).find(
+        ({ name = '' }) => name.endsWith(ending) && name.startsWith('photos.') === photos,
+      )?.name;
+      if (!name) return [];
+      const database = await settled(indexedDB.open(name));
+      const table = database.objectStoreNames[0] ?? '';
+      const contents = database.transaction(table).objectStore(table);
+      const found = await settled<unknown[]>(
+        (photos ? contents.getAllKeys() : contents.getAll()) as IDBRequest,
+      );
+      database.close();
+      return found.map(String);
+    },
+    { ending: `.${place}`, photos: store === 'photos' },
+  );

@@ -20,7 +20,9 @@ export const periodStart = (period: Period, today: CalendarDate): CalendarDate =
   period === 'all' ? '' : windowStart(today, DAYS[period]);
 
 /** Wears are newest first, so this reads no further than the period reaches. */
-export function countWearsSince({ wears }: WornLook, start: CalendarDate): number {
+export function countWearsSince(look: WornLook, start: CalendarDate): number {
+  if (!wornSince(look, start)) return 0;
+  const { wears } = look;
   let count = 0;
   while (count < wears.length && wears[count]!.wornOn >= start) count++;
   return count;

@@ -1,7 +1,7 @@
 import type { Client } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
 import { useReplicaState } from './replica-state';
-import { session } from './session';
+import { session, sessionIfAny } from './session';
 
 /** What a stylist's device remembers of a client. It is erased with that client's lookbook. */
 interface Notes {
@@ -29,8 +29,8 @@ export function writeNote<Name extends keyof Notes>(
 ) {
   // Written at any other time, a note would have no deadline and could outstay the access.
   if (useReplicaState.getState().lookbooks[ownerId]?.status !== 'ready') return;
-  session()
-    .space.clientNotes(ownerId)
+  sessionIfAny()
+    ?.space.clientNotes(ownerId)
     .setMany({ [name]: JSON.stringify(note) })
     .catch(() => {});
 }

@@ -2,14 +2,12 @@ import type { ViewProps } from 'react-native';
 import { View as FullView } from 'react-native-web';
 import { styled } from './styled';
 
-const PLAIN_PROPS = new Set(['style', 'children', 'testID']);
+/** Props that mean the same to a `div`. */
+const ATTRIBUTE = /^(children$|aria-|role$|inert$)/;
 
-/** A bare `div`, unless a prop asks for more. Give a view the same props in every render. */
+/** A bare `div`, unless the view has a ref, a handler or a prop that only React Native knows. */
 export function View(props: ViewProps) {
-  for (const name in props) if (!PLAIN_PROPS.has(name)) return <FullView {...props} />;
-  return (
-    <div data-testid={props.testID} {...styled('view', props.style)}>
-      {props.children}
-    </div>
-  );
+  const { style, testID, accessible: _onlyOnPhones, ...attributes } = props;
+  for (const name in attributes) if (!ATTRIBUTE.test(name)) return <FullView {...props} />;
+  return <div {...(attributes as object)} data-testid={testID} {...styled('view', style)} />;
 }

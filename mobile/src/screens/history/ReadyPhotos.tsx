@@ -1,14 +1,15 @@
 import { latestDiary } from '@lookbook/core/insights/diary';
 import { RECENT } from '@lookbook/core/insights/period';
-import { MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
+import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
 import { useMemo } from 'react';
 import { useLookbookAfterPaint } from '../../stores/lookbook';
 import { useReadyThumbnails } from '../../stores/photos';
 import { useToday } from '../../stores/today';
+import { grid } from '../../theme';
 
 const ROWS_IN_VIEW = 8;
 
-/** Draws nothing. It readies the photos that a lookbook's history and brief open with. */
+/** Draws nothing. It readies the photos that a lookbook's history, insights and brief open with. */
 export function ReadyPhotos({ ownerId }: { ownerId: string }) {
   const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
@@ -16,6 +17,7 @@ export function ReadyPhotos({ ownerId }: { ownerId: string }) {
     () =>
       [
         ...mostWorn(looks, RECENT, today, MOST_WORN_SHOWN),
+        ...bestLooks(looks, RECENT, today, grid.minColumns),
         ...latestDiary(looks, ROWS_IN_VIEW).latest(ROWS_IN_VIEW),
       ].map(({ look }) => look),
     [looks, today],

@@ -1,5 +1,6 @@
 import { visitTo, type Visit } from '@lookbook/core/stylists/visits';
 import { useEffect, useMemo, useState } from 'react';
+import { afterPaint } from '../../../stores/after-paint';
 import { readNote, writeNote } from '../../../stores/client-notes';
 import type { LookbookView } from '../../../stores/lookbook';
 
@@ -21,7 +22,8 @@ export function useLastVisit({ ownerId, status, looks }: LookbookView): LastVisi
   if (stored === null && !opening && status === 'ready') setOpening(visitTo(looks, new Date()));
 
   useEffect(() => {
-    if (stored !== undefined) writeNote(ownerId, 'visit', visitTo(looks, new Date()));
+    if (stored === undefined) return;
+    void afterPaint().then(() => writeNote(ownerId, 'visit', visitTo(looks, new Date())));
   }, [ownerId, stored, looks, status]);
 
   const seen = stored ?? opening;
