@@ -104,9 +104,11 @@ test('a page keeps its scroll position through Back and reload', async ({
   await page.goBack();
   await expect(piece).toBeInViewport();
 
-  const place = await piece.boundingBox();
+  // Its middle stays put while it springs back from the press.
+  const middle = () => piece.boundingBox().then(({ y, height }) => y + height / 2);
+  const place = await middle();
   await page.reload();
-  await expect.poll(() => piece.boundingBox()).toEqual(place);
+  await expect.poll(middle).toBeCloseTo(place, 0);
 
   await page.goto('/insights');
   const lastButton = page.getByTestId('insights-before-you-buy');
