@@ -14,8 +14,14 @@ const IN_VIEW_ONLY = -1000;
 /** Time for the first screenful to be painted with its photos. */
 const OPENING_MS = 800;
 
+interface Props<Item> extends Omit<FlashListProps<Item>, 'drawDistance'> {
+  /** False draws no row ahead of those in view, as while the list opens. */
+  drawAhead?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
 /** Every long list. Rows that arrive above push the others down, unless the caller says otherwise. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function List<Item>({ drawAhead = true, ...props }: Props<Item>) {
   const [isOpening, setOpening] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setOpening(false), OPENING_MS);
@@ -28,7 +34,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
       stickyHeaderConfig={STICKY_HEADERS}
       overrideProps={IN_ONE_PASS}
       {...props}
-      drawDistance={isOpening ? IN_VIEW_ONLY : (props.drawDistance ?? DRAW_AHEAD)}
+      drawDistance={drawAhead && !isOpening ? DRAW_AHEAD : IN_VIEW_ONLY}
     />
   );
 }

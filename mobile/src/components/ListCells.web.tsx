@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { styled } from '../../web/primitives/styled';
 
 type Props = ViewProps & { ref?: Ref<View> };
 
@@ -15,5 +16,9 @@ export function Cell({ ref, style, children, onLayout }: Props) {
 
 /** Spares rows whose size changes only with their data that second measuring. */
 export function SteadyCell({ ref, style, children }: Props) {
-  return <View {...{ ref, style, children }} />;
+  return (
+    <div ref={ref as Ref<HTMLDivElement>} {...styled('view', style)}>
+      {children}
+    </div>
+  );
 }

@@ -29,8 +29,6 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
 }
 
 const keyOf = (look: LookView) => look.id;
-/** None at the very top, where the screen opens and filters are tapped: each tile there is a wait. */
-const DRAW_AHEAD = 200;
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
 export function LookGrid(props: LookGridProps) {
@@ -56,7 +54,8 @@ export function LookGrid(props: LookGridProps) {
       {...list}
       data={looks}
       numColumns={columns}
-      drawDistance={scrolled ? DRAW_AHEAD : 0}
+      // Filters are tapped at the very top, where each tile out of view would add to the wait.
+      drawAhead={scrolled}
       onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
       maxItemsInRecyclePool={columns}
       keyExtractor={keyOf}

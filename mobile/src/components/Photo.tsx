@@ -6,7 +6,7 @@ import type { PhotoRef } from '../stores/lookbook';
 import { usePhotoUri } from '../stores/photos';
 import { colors, grid, radii } from '../theme';
 import { Icon } from './Icon';
-import { Picture } from './Picture';
+import { Picture, PICTURE_FRAME } from './Picture';
 
 interface Props {
   photo: PhotoRef;
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.tile,
-    overflow: 'hidden',
+    ...PICTURE_FRAME,
   },
   thumbnail: { aspectRatio: grid.tileRatio, borderRadius: radii.control },
 });

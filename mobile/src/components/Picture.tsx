@@ -9,3 +9,6 @@ export interface PictureProps {
 export const Picture = ({ uri, fit }: PictureProps) => (
   <Image source={{ uri }} resizeMode={fit} fadeDuration={0} style={StyleSheet.absoluteFill} />
 );
+
+/** What its parent needs for the picture to follow its rounded corners. */
+export const PICTURE_FRAME = { overflow: 'hidden' } as const;

@@ -5,6 +5,7 @@ const FILL = {
   position: 'absolute',
   width: '100%',
   height: '100%',
+  borderRadius: 'inherit',
   pointerEvents: 'none',
 } as const;
 
@@ -12,3 +13,6 @@ const FILL = {
 export const Picture = ({ uri, fit }: PictureProps) => (
   <img src={uri} alt="" decoding="async" style={{ ...FILL, objectFit: fit }} />
 );
+
+/** The picture rounds its own corners, which is cheaper to paint than a frame that clips it. */
+export const PICTURE_FRAME = {};

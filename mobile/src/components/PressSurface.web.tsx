@@ -43,7 +43,6 @@ export function PressSurface(props: PressSurfaceProps) {
 
 const styles = StyleSheet.create({
   feedback: {
-    '--press-duration': `${motion.quick}ms`,
     '--press-scale': `${motion.pressScale}`,
     '--press-opacity': `${opacities.pressed}`,
   } as ViewStyle,

@@ -61,6 +61,9 @@ export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId
 export const useFilter = (ownerId: string, needed: boolean) =>
   useBrowsing(state => (needed ? (state[ownerId] ?? UNTOUCHED).filter : null));
 
+export const useIsChosen = (ownerId: string, facet: Facet, choice: string): boolean =>
+  useBrowsing(state => (state[ownerId] ?? UNTOUCHED).filter[facet].includes(choice));
+
 export interface FilteredLooks extends Omit<Filtered<LookView>, 'countWith'> {
   ownerId: string;
   status: LookbookView['status'];

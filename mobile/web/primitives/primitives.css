@@ -24,7 +24,7 @@
 }
 
 :where(.one-line) {
-  overflow: hidden;
+  overflow: clip;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
@@ -43,13 +43,13 @@
   touch-action: manipulation;
   user-select: none;
   -webkit-user-select: none;
-  transition: scale var(--press-duration);
 }
 
 .pressable:disabled {
   cursor: default;
 }
 
+/* Without a transition, which would rebuild the page's layers while the tap is being answered. */
 .pressable:enabled:active {
   scale: var(--press-scale);
 }

@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { readableColumn, Screen } from '../../components/Screen';
 import { Card, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { formatAgo } from '../../format/dates';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,7 +19,6 @@ import { space } from '../../theme';
 import { PieceRow } from './PieceRow';
 import { LooksBelow } from './LooksBelow';
 import { useScope, type Scope } from './scope';
-import { useValueAfterPaint } from './useValueAfterPaint';
 import { WhenReady } from './WhenReady';
 
 const PIECES_AT_FIRST = 3;

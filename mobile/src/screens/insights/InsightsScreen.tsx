@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PageScroll } from '../../components/PageScroll';
 import { readableColumn, Screen } from '../../components/Screen';
+import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { DESTINATION_ICONS } from '../../navigation/destinations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
@@ -17,7 +18,6 @@ import { StyleCard } from './cards/StyleCard';
 import { PeriodControl } from './PeriodControl';
 import { oneOf } from './routes';
 import { useScope, type Scope } from './scope';
-import { useValueAfterPaint } from './useValueAfterPaint';
 import { WhenReady } from './WhenReady';
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {

@@ -3,7 +3,7 @@ import { withChoiceToggled } from '@lookbook/core/looks/filter';
 import { memo } from 'react';
 import { Chip } from '../../components/Chip';
 import { formatNumber } from '../../format/numbers';
-import { changeFilter, type FilteredLooks } from '../../stores/filters';
+import { changeFilter, useIsChosen, type FilteredLooks } from '../../stores/filters';
 import { choiceLabel } from './filter-labels';
 
 interface Choice {
@@ -19,16 +19,14 @@ export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }
     <CountedChip
       {...rest}
       ownerId={shown.ownerId}
-      selected={shown.filter[rest.facet].includes(rest.choice)}
       count={shown.countWith(rest.facet, rest.choice)}
     />
   );
 }
 
-const CountedChip = memo(function CountedChip(
-  props: Choice & { ownerId: string; selected: boolean; count?: number },
-) {
-  const { ownerId, facet, choice, label = choiceLabel(facet, choice), selected, count } = props;
+const CountedChip = memo(function CountedChip(props: Choice & { ownerId: string; count?: number }) {
+  const { ownerId, facet, choice, label = choiceLabel(facet, choice), count } = props;
+  const selected = useIsChosen(ownerId, facet, choice);
   const isSwitch = facet !== 'custom' && choice === YES;
   return (
     <Chip
