@@ -18,8 +18,8 @@ import { FOOTER, isMainScreen, type Destination } from './destinations';
 import { FooterPill } from './FooterPill';
 
 const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
-const ReadyPhotos = lazyComponent(
-  async () => (await import('../screens/history/ReadyPhotos')).ReadyPhotos,
+const ReadyHistory = lazyComponent(
+  async () => (await import('../screens/history/ReadyHistory')).ReadyHistory,
   AFTER_FIRST_PHOTOS_MS,
 );
 
@@ -86,7 +86,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
           <FooterPill screens={FOOTER[user.role]} current={current} onChoose={goTo} />
         )}
       </View>
-      {user.role === 'client' && <ReadyPhotos ownerId={user.id} />}
+      {user.role === 'client' && <ReadyHistory ownerId={user.id} />}
     </Drawer>
   );
 }

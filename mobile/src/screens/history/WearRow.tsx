@@ -1,6 +1,5 @@
 import type { DiaryEntry } from '@lookbook/core/insights/diary';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +11,7 @@ import { formatFullDate, formatMonth, formatWeekday } from '../../format/dates';
 import { lookName } from '../../format/looks';
 import type { LookView } from '../../stores/lookbook';
 import { colors, sizes, space } from '../../theme';
+import { t } from '../../translations';
 
 export type Entry = DiaryEntry<LookView>;
 
@@ -25,7 +25,6 @@ interface Props extends Entry {
 }
 
 export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
-  const { t } = useTranslation();
   const names = { date: formatFullDate(wear.wornOn), name: lookName(look) };
   const [weekday, day] = [formatWeekday(wear.wornOn), dayOfMonth(wear.wornOn)];
   const detail = look.pieces.join(', ');

@@ -1,7 +1,8 @@
 import { latestDiary } from '@lookbook/core/insights/diary';
 import { RECENT } from '@lookbook/core/insights/period';
 import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { readyDateFormats } from '../../format/dates';
 import { useLookbookAfterPaint } from '../../stores/lookbook';
 import { useReadyThumbnails } from '../../stores/photos';
 import { useToday } from '../../stores/today';
@@ -9,8 +10,8 @@ import { grid } from '../../theme';
 
 const ROWS_IN_VIEW = 8;
 
-/** Draws nothing. It readies the photos that a lookbook's history, insights and brief open with. */
-export function ReadyPhotos({ ownerId }: { ownerId: string }) {
+/** Draws nothing. It readies what a lookbook's history, insights and brief open with. */
+export function ReadyHistory({ ownerId }: { ownerId: string }) {
   const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
   const firstShown = useMemo(
@@ -23,5 +24,6 @@ export function ReadyPhotos({ ownerId }: { ownerId: string }) {
     [looks, today],
   );
   useReadyThumbnails(firstShown);
+  useEffect(() => readyDateFormats(today), [today]);
   return null;
 }
