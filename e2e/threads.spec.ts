@@ -266,8 +266,11 @@ test('a closed service leaves its thread read-only, and the next stylist starts 
 }) => {
   await say(stylist, subject.lookId, 'Old advice');
   await openAs(client, subject.path);
-  await expect(page.getByTestId('composer-text')).toBeVisible();
+  await page.getByTestId('composer-text').fill('One more thing');
   await takeStep(client, subject.serviceId, 'close');
+  await expect(page.getByTestId('composer-left')).toContainText('One more thing');
+  await page.getByTestId('composer-left-discard').click();
+  await expect(page.getByTestId('composer-left')).toBeHidden();
   await expect(page.getByTestId('thread-read-only')).toContainText('This service has closed');
   await expect(bubble(page, 'Old advice')).toBeVisible();
 

@@ -13,15 +13,14 @@ import { Notice } from '../../components/Notice';
 import { Thumbnail } from '../../components/Photo';
 import { attempt } from '../../components/toast';
 import { sendMessage } from '../../stores/send-message';
-import { useUnsentForm } from '../../stores/unsent-form';
 import { storeMessage } from '../../stores/unsent-messages';
 import { colors, radii, sizes, space, typography } from '../../theme';
 import { PickNotice } from '../capture/picking/PickNotice';
-import { useAttachment } from './useAttachment';
+import { useAttachment, useMessageText } from './message-draft';
 
 export function Composer({ lookId }: { lookId: string }) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useUnsentForm<string>(`message.${lookId}`);
+  const [draft, setDraft] = useMessageText(lookId);
   const { photo, preparing, problem, pick, clear } = useAttachment(lookId);
   const [storing, setStoring] = useState(false);
 

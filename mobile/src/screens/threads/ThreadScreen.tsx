@@ -17,6 +17,7 @@ import { useConversation } from '../../stores/threads';
 import { dropMessage, useUnsentMessages } from '../../stores/unsent-messages';
 import { space } from '../../theme';
 import { Composer } from './Composer';
+import { LeftInComposer } from './LeftInComposer';
 import { MessageList } from './MessageList';
 import { PinnedLook } from './PinnedLook';
 import { useDiscussion } from './useDiscussion';
@@ -72,7 +73,10 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
       scroll={false}
       footer={
         readOnly ? (
-          <Notice testID="thread-read-only" message={t(`threads.readOnly.${readOnly}`)} />
+          <>
+            <LeftInComposer key={params.lookId} lookId={params.lookId} />
+            <Notice testID="thread-read-only" message={t(`threads.readOnly.${readOnly}`)} />
+          </>
         ) : (
           <Composer key={params.lookId} lookId={params.lookId} />
         )

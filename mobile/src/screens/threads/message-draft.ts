@@ -9,6 +9,8 @@ import { dropUnsentPhoto, useUnsentPhoto } from '../../stores/unsent-messages';
 import { describePhotoProblem } from '../capture/picking/photo-problem';
 import { usePhotoPicking } from '../capture/picking/usePhotoPicking';
 
+export const useMessageText = (lookId: string) => useUnsentForm<string>(`message.${lookId}`);
+
 /** The photo that waits in the composer, kept like its text, or why the one picked could not be used. */
 export function useAttachment(lookId: string) {
   const picking = usePhotoPicking();
