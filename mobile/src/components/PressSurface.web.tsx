@@ -36,6 +36,7 @@ export function PressSurface(props: PressSurfaceProps) {
       onClick={({ detail: clicks }) => {
         // A key's click has no count, and is never the end of a long press.
         if (!hold.current.wasLong || clicks === 0) onPress();
+        hold.current.wasLong = false;
       }}
     />
   );
