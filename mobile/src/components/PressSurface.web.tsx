@@ -1,4 +1,4 @@
-import { useRef, type PointerEvent } from 'react';
+import { useRef, type MouseEvent, type PointerEvent } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { styled } from '../../web/primitives/styled';
 import { motion, opacities } from '../theme';
@@ -21,6 +21,7 @@ export function PressSurface(props: PressSurfaceProps) {
       };
       hold.current = { timer: setTimeout(becomeLong, LONG_PRESS_MS) };
     },
+    onContextMenu: (event: MouseEvent) => hold.current.wasLong && event.preventDefault(),
     onPointerUp: letGo,
     // This also follows when the touch turns into a scroll.
     onPointerLeave: letGo,

@@ -3,20 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { lazyOverlay } from '../../components/lazy-component';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useOverlay } from '../../components/useOverlay';
 import { formatProgress, statusLabel } from '../../format/services';
 import { useWaitingWrites, type KnownClient } from '../../stores/clients';
 import { space } from '../../theme';
+import { AddLookSheet } from '../capture/lazy-add-look-sheet';
 import { EndServiceButton } from '../stylist/EndServiceButton';
 import { endingLabel } from './need-label';
 import { StepButton } from './StepButton';
-
-const AddLookSheet = lazyOverlay(
-  async () => (await import('../capture/AddLookSheet')).AddLookSheet,
-);
 
 /** Where the service stands, and the step that the stylist can take next. */
 export function ServiceBar({ client }: { client: KnownClient }) {

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { AFTER_FIRST_PHOTOS_MS, lazyComponent, lazyOverlay } from '../../components/lazy-component';
+import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,14 +18,12 @@ import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
 import { useLookbookAfterPaint, type LookView } from '../../stores/lookbook';
 import { today } from '../../stores/today';
 import { space } from '../../theme';
+import { AddLookSheet } from '../capture/lazy-add-look-sheet';
 import { logWear } from '../look-detail/look-actions';
 import { SyncLine } from '../sync/SyncLine';
 import { LookBrowser } from './LookBrowser';
 import { useSelection } from './useSelection';
 
-const AddLookSheet = lazyOverlay(
-  async () => (await import('../capture/AddLookSheet')).AddLookSheet,
-);
 const DraftOffers = lazyComponent(
   async () => (await import('../capture/DraftOffers')).DraftOffers,
   AFTER_FIRST_PHOTOS_MS,

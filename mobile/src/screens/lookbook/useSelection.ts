@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useDismissOnBack } from '../../components/useDismissOnBack';
 import type { LookView } from '../../stores/lookbook';
+import { toggled } from './toggled';
 
 /** `ids` is undefined outside selection mode. */
 export function useSelection() {
@@ -10,15 +11,7 @@ export function useSelection() {
     [],
   );
   const stop = useCallback(() => setIds(undefined), []);
-  const toggle = useCallback(
-    ({ id }: LookView) =>
-      setIds(before => {
-        const after = new Set(before);
-        if (!after.delete(id)) after.add(id);
-        return after;
-      }),
-    [],
-  );
+  const toggle = useCallback(({ id }: LookView) => setIds(before => toggled(before, id)), []);
   useDismissOnBack(ids && stop);
   return { ids, select, toggle, stop };
 }

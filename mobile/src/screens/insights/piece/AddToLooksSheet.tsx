@@ -7,6 +7,7 @@ import { attempt, showToast } from '../../../components/toast';
 import type { LookView } from '../../../stores/lookbook';
 import { edits } from '../../../stores/lookbook-actions';
 import { LookPickerSheet } from '../../history/LookPickerSheet';
+import { toggled } from '../../lookbook/toggled';
 import type { PieceSheetProps } from './sheet-props';
 
 export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: PieceSheetProps) {
@@ -21,11 +22,7 @@ export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: P
   const chosen = choices.filter(look => selectedIds.has(look.id));
 
   const toggle = useCallback(
-    ({ id }: LookView) =>
-      setSelectedIds(before => {
-        const after = new Set(before);
-        return after.delete(id) ? after : after.add(id);
-      }),
+    ({ id }: LookView) => setSelectedIds(before => toggled(before, id)),
     [],
   );
   const add = async () => {
