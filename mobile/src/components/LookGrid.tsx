@@ -37,7 +37,7 @@ export function LookGrid(props: LookGridProps) {
   const today = useToday();
   const columns = useGridColumns();
   const [scrolled, setScrolled] = useState(false);
-  useReadyThumbnails(looks);
+  useReadyThumbnails(useCallback(() => looks, [looks]));
   const renderItem = useCallback(
     ({ item: look }: { item: LookView }) => (
       <LookTile

@@ -65,10 +65,10 @@ export function showSavedGlimpse(storage: KeyValueStorage): Promise<Glimpse | nu
 }
 
 /** For a first sync, during which the device cannot know the order until every wear is there. */
-export const showServerGlimpse = (): Promise<unknown> =>
+export const showServerGlimpse = (): Promise<Glimpse | null> =>
   lookbookApi(api())
     .firstLooks(LOOKS_SHOWN)
-    .then(({ looks, nextCursor }) => nextCursor && show({ looks }))
+    .then(({ looks, nextCursor }) => (nextCursor ? show({ looks }) : null))
     .catch(() => null);
 
 /** Saves a glimpse for the next start after each change, until the result is called. */

@@ -12,15 +12,15 @@ const photoKey = (photo: PhotoRef) =>
 const READY_THUMBNAILS = 120;
 const IDLE_AFTER_MS = 1000;
 
-/** Readies a list's first thumbnails ahead of time, so that they show at once. */
-export function useReadyThumbnails(looks: readonly LookView[]): void {
+/** Readies a list's first thumbnails, so that they show at once. It asks for the list when idle. */
+export function useReadyThumbnails(list: () => readonly LookView[]): void {
   useEffect(() => {
     const timer = setTimeout(() => {
       const photos = sessionIfAny()?.replica.photos;
-      if (photos) void readyThumbnails(photos, looks.slice(0, READY_THUMBNAILS));
+      if (photos) void readyThumbnails(photos, list().slice(0, READY_THUMBNAILS));
     }, IDLE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [looks]);
+  }, [list]);
 }
 
 /** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */

@@ -81,8 +81,17 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   ];
   activateConnection(connection);
   running = { session: { replica, socket, space }, stopWatching };
-  if (ownLookbook()?.status === 'loading') void showServerGlimpse();
-  return { whole: whole.then(resume) };
+  const isFirstSync = ownLookbook()?.status === 'loading';
+  return { whole: (isFirstSync ? showTopFirst(replica) : whole).then(resume) };
+}
+
+/** A first sync would keep the device too busy to draw the top of the grid, so that goes first. */
+async function showTopFirst({ photos }: Replica): Promise<void> {
+  const top = (await showServerGlimpse())?.looks.slice(0, SCREENFUL);
+  if (!top) return;
+  await Promise.allSettled(top.map(look => photos.uri(look.photo, 'thumb')));
+  await readyThumbnails(photos, top);
+  await afterPaint();
 }
 
 /** Resolves with the session that ran, once it has stopped sending and storing. */

@@ -1,29 +1,31 @@
 import { latestDiary } from '@lookbook/core/insights/diary';
 import { RECENT } from '@lookbook/core/insights/period';
-import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
-import { useEffect, useMemo } from 'react';
+import { rotation, wearsPerMonth } from '@lookbook/core/insights/rotation';
+import { useCallback } from 'react';
 import { readyDateFormats } from '../../format/dates';
 import { useLookbookAfterPaint } from '../../stores/lookbook';
 import { useReadyThumbnails } from '../../stores/photos';
 import { useToday } from '../../stores/today';
-import { grid } from '../../theme';
+import { figureOf, topBestLooks, topMostWorn } from '../insights/figures';
 
 const ROWS_IN_VIEW = 8;
 
-/** Draws nothing. It readies what a lookbook's history, insights and brief open with. */
+/** Draws nothing. When idle, it readies what a lookbook's history, insights and brief open with. */
 export function ReadyHistory({ ownerId }: { ownerId: string }) {
   const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
-  const firstShown = useMemo(
-    () =>
-      [
-        ...mostWorn(looks, RECENT, today, MOST_WORN_SHOWN),
-        ...bestLooks(looks, RECENT, today, grid.minColumns),
+  useReadyThumbnails(
+    useCallback(() => {
+      const lately = { looks, period: RECENT, today } as const;
+      readyDateFormats(today);
+      figureOf(lately, rotation);
+      figureOf(lately, wearsPerMonth);
+      return [
+        ...figureOf(lately, topMostWorn),
+        ...figureOf(lately, topBestLooks),
         ...latestDiary(looks, ROWS_IN_VIEW).latest(ROWS_IN_VIEW),
-      ].map(({ look }) => look),
-    [looks, today],
+      ].map(({ look }) => look);
+    }, [looks, today]),
   );
-  useReadyThumbnails(firstShown);
-  useEffect(() => readyDateFormats(today), [today]);
   return null;
 }

@@ -10,7 +10,8 @@ import { DESTINATION_ICONS, slugOf } from '../../navigation/destinations';
 import { useAppNavigation } from '../../navigation/types';
 import { colors, grid, radii, space, typography } from '../../theme';
 import { MostWornCard } from '../insights/cards/MostWornCard';
-import { useFigure, type Scope } from '../insights/scope';
+import { figureOf } from '../insights/figures';
+import type { Scope } from '../insights/scope';
 
 const FURTHER = ['Calendar', 'Insights'] as const;
 
@@ -18,7 +19,7 @@ const FURTHER = ['Calendar', 'Insights'] as const;
 export function WornSummary({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = useFigure(scope, notWorn).length;
+  const count = figureOf(scope, notWorn).length;
   const label = t('history.worn.notWorn');
   return (
     <View style={[readableColumn, styles.summary]}>

@@ -14,14 +14,15 @@ import { space } from '../../theme';
 import { PeriodControl } from './PeriodControl';
 import { PieceRow } from './PieceRow';
 import { oneOf } from './routes';
-import { useFigure, useScope } from './scope';
+import { figureOf } from './figures';
+import { useScope } from './scope';
 import { WhenReady } from './WhenReady';
 
 export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
   const { t } = useTranslation();
   const scope = useScope(params?.ownerId, oneOf(PERIODS, params?.period, 'all'));
   const order = oneOf(PIECE_ORDERS, params?.order, 'mostWorn');
-  const ranked = useFigure(scope, wornPieces);
+  const ranked = figureOf(scope, wornPieces);
   const pieces = useMemo(() => [...ranked].sort(comparePieces[order]), [ranked, order]);
 
   const keptScroll = useKeptScroll<(typeof pieces)[number]>(`pieces.${scope.ownerId}`);

@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@lookbook/core/dates';
 import type { Figure } from '@lookbook/core/insights/looks-behind';
 import { RECENT, type Period } from '@lookbook/core/insights/period';
 import { useMemo } from 'react';
@@ -37,9 +36,3 @@ export function useScope(givenOwnerId: string | undefined, period: Period = RECE
     [links, ownerId, isOwn, looks, prices, status, today, period],
   );
 }
-
-type FigureOf<Result> = (looks: readonly LookView[], period: Period, today: CalendarDate) => Result;
-
-/** Works a figure out again only when the Looks, the period or the date change. */
-export const useFigure = <Result>({ looks, period, today }: Scope, figure: FigureOf<Result>) =>
-  useMemo(() => figure(looks, period, today), [figure, looks, period, today]);

@@ -15,7 +15,8 @@ import { tagLabel } from '../../../format/looks';
 import { useAppNavigation } from '../../../navigation/types';
 import { colors, grid, radii, sizes, space, TIGHT_FONT_SCALE } from '../../../theme';
 import { t as translate } from '../../../translations';
-import { useFigure, type Scope } from '../../insights/scope';
+import { figureOf } from '../../insights/figures';
+import type { Scope } from '../../insights/scope';
 import { QuizAnswerList } from '../QuizAnswerList';
 
 const inWords = ({ tag, percent }: WornTag) => ({
@@ -34,7 +35,7 @@ export const SaidAndWorn = memo(function SaidAndWorn({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allAnswers = useOverlay();
-  const style = useFigure(scope, realStyle);
+  const style = figureOf(scope, realStyle);
   const { said, worn, overstated, unmentioned } = compareSaidAndWorn(answers ?? null, style);
   const findings = [
     overstated && t('clients.brief.overstated', inWords(overstated)),

@@ -5,14 +5,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Section } from '../../../components/Section';
 import { space } from '../../../theme';
-import { useFigure, type Scope } from '../../insights/scope';
+import { figureOf } from '../../insights/figures';
+import type { Scope } from '../../insights/scope';
 
 const SHOWN = 6;
 
 /** Shows nothing for a client who names no pieces. */
 export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const most = useFigure(scope, mostWornPieces).slice(0, SHOWN);
+  const most = figureOf(scope, mostWornPieces).slice(0, SHOWN);
   if (most.length === 0) return null;
 
   return (

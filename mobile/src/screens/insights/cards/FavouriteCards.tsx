@@ -1,19 +1,17 @@
-import { bestLooks, forgottenFavourites } from '@lookbook/core/insights/rankings';
+import { forgottenFavourites } from '@lookbook/core/insights/rankings';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LookStrip } from '../../../components/LookStrip';
 import { formatLastWorn } from '../../../format/dates';
-import { grid } from '../../../theme';
+import { figureOf, STRIP_PLACES, topBestLooks } from '../figures';
 import type { Scope } from '../scope';
 import { InsightCard } from './InsightCard';
 import { withWearCount } from './MostWornCard';
 
-const SHOWN = grid.minColumns;
-
 export function BestLooksCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const { looks, period, today, voice: context } = scope;
-  const best = useMemo(() => bestLooks(looks, period, today, SHOWN), [looks, period, today]);
+  const { voice: context } = scope;
+  const best = figureOf(scope, topBestLooks);
   return (
     <InsightCard
       testID="best-card"
@@ -25,7 +23,7 @@ export function BestLooksCard({ scope }: { scope: Scope }) {
       <LookStrip
         testIDPrefix="best-look"
         items={best.map(withWearCount)}
-        places={SHOWN}
+        places={STRIP_PLACES}
         onPress={scope.openLook}
       />
     </InsightCard>
@@ -47,9 +45,9 @@ export function ForgottenCard({ scope }: { scope: Scope }) {
       <LookStrip
         testIDPrefix="forgotten-look"
         items={forgotten
-          .slice(0, SHOWN)
+          .slice(0, STRIP_PLACES)
           .map(look => ({ look, badge: formatLastWorn(look.lastWornAt, today) }))}
-        places={SHOWN}
+        places={STRIP_PLACES}
         onPress={scope.openLook}
       />
     </InsightCard>

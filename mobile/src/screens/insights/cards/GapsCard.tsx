@@ -11,7 +11,8 @@ import { tagLabel } from '../../../format/looks';
 import { useAppNavigation } from '../../../navigation/types';
 import { useMayStyle } from '../../../stores/clients';
 import { colors, radii, space } from '../../../theme';
-import { useFigure, type Scope } from '../scope';
+import { figureOf } from '../figures';
+import type { Scope } from '../scope';
 import { InsightCard } from './InsightCard';
 
 const SHOWN = 3;
@@ -19,7 +20,7 @@ const SHOWN = 3;
 export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
-  const { gaps, enough, paired, wearCount } = useFigure(scope, findGaps);
+  const { gaps, enough, paired, wearCount } = figureOf(scope, findGaps);
   const mayStyle = useMayStyle(scope.ownerId);
   const hint = enough
     ? t(paired ? 'insights.gaps.none' : 'insights.gaps.unpaired', { context })

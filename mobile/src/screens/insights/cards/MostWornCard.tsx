@@ -1,9 +1,10 @@
-import { MOST_WORN_SHOWN, mostWorn, type CountedLook } from '@lookbook/core/insights/rankings';
-import { memo, useMemo } from 'react';
+import { MOST_WORN_SHOWN, type CountedLook } from '@lookbook/core/insights/rankings';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LookStrip, type StripItem } from '../../../components/LookStrip';
 import type { LookView } from '../../../stores/lookbook';
 import { t as translate } from '../../../translations';
+import { figureOf, topMostWorn } from '../figures';
 import type { Scope } from '../scope';
 import { InsightCard } from './InsightCard';
 
@@ -15,11 +16,8 @@ export const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem
 
 export const MostWornCard = memo(function MostWornCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const { looks, period, today } = scope;
-  const top = useMemo(
-    () => mostWorn(looks, period, today, MOST_WORN_SHOWN),
-    [looks, period, today],
-  );
+  const { period } = scope;
+  const top = figureOf(scope, topMostWorn);
   return (
     <InsightCard
       testID="top-looks-card"

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../navigation/types';
 import { PieceRow } from '../PieceRow';
-import { useFigure, type Scope } from '../scope';
+import { figureOf } from '../figures';
+import type { Scope } from '../scope';
 import { InsightCard } from './InsightCard';
 
 const SHOWN = 3;
@@ -13,7 +14,7 @@ export function PiecesCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { period, voice: context } = scope;
-  const pieces = useFigure(scope, wornPieces);
+  const pieces = figureOf(scope, wornPieces);
   const { most, least } = mostAndLeastWorn(pieces, SHOWN);
   const ends = [
     { order: 'mostWorn', id: 'top-piece', shown: most },

@@ -5,18 +5,19 @@ import { StyleSheet } from 'react-native';
 import { MonthChart } from '../../../components/MonthChart';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
-import { useFigure, type Scope } from '../scope';
+import { figureOf } from '../figures';
+import type { Scope } from '../scope';
 import { Stat, StatRow } from '../Stat';
 import { InsightCard } from './InsightCard';
 
 export function RotationCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { period, voice: context, openFigure } = scope;
-  const { wearCount, lookCount, wornLookCount, shareWorn, usualGapDays } = useFigure(
+  const { wearCount, lookCount, wornLookCount, shareWorn, usualGapDays } = figureOf(
     scope,
     rotation,
   );
-  const months = useFigure(scope, wearsPerMonth);
+  const months = figureOf(scope, wearsPerMonth);
   const when = t(`insights.period.within.${period}`);
 
   return (

@@ -15,7 +15,8 @@ import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { categoryLabel, tagLabel } from '../../../format/looks';
 import { sizes, space, TIGHT_FONT_SCALE } from '../../../theme';
-import { useFigure, type Scope } from '../scope';
+import { figureOf } from '../figures';
+import type { Scope } from '../scope';
 import { InsightCard } from './InsightCard';
 
 const inWords = (share: TagShare) => ({
@@ -28,7 +29,7 @@ const inWords = (share: TagShare) => ({
 export function StyleCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
-  const style = useFigure(scope, realStyle);
+  const style = figureOf(scope, realStyle);
   const [chosen, setChosen] = useState<BuiltInCategory>();
   const category = chosen ?? style.standout?.category ?? 'occasion';
   const shares = style.shares[category];
