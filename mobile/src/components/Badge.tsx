@@ -30,6 +30,7 @@ export const Badge = memo(function Badge(props: Props) {
       <Text
         variant="captionStrong"
         tone={TONES[variant]}
+        centered
         numberOfLines={2}
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         style={styles.label}
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.tile,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
   neutral: { backgroundColor: colors.chip },
   highlight: { backgroundColor: colors.highlight },
   overPhoto: { backgroundColor: colors.overPhoto },

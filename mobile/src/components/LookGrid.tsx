@@ -2,13 +2,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LookView } from '../stores/lookbook';
-import { useReadyThumbnails } from '../stores/photos';
+import { readyFirstThumbnails } from '../stores/photos';
 import { useToday } from '../stores/today';
 import { grid, space } from '../theme';
 import { List } from './List';
 import { SteadyCell } from './ListCells';
 import { LookTile, type LookTileProps } from './LookTile';
 import { useGridColumns } from './useGridColumns';
+import { useWhenIdle } from './useWhenIdle';
 
 /** How far the grid sets its tiles, header and empty state in from the screen's edges. */
 export const GRID_INSET = grid.margin - grid.gap / 2;
@@ -37,7 +38,7 @@ export function LookGrid(props: LookGridProps) {
   const today = useToday();
   const columns = useGridColumns();
   const [scrolled, setScrolled] = useState(false);
-  useReadyThumbnails(useCallback(() => looks, [looks]));
+  useWhenIdle(useCallback(() => readyFirstThumbnails(looks), [looks]));
   const renderItem = useCallback(
     ({ item: look }: { item: LookView }) => (
       <LookTile

@@ -29,7 +29,7 @@ const UNTOUCHED: Browsing = { filter: NO_FILTER, order: USUAL_ORDER, releases: 0
 const KEPT_AS = `browsing.${Object.keys(NO_FILTER).join()}`;
 const useBrowsing = create<Record<string, Browsing>>(() => takeKept(KEPT_AS) ?? {});
 keepForReload(KEPT_AS, useBrowsing.getState);
-const browsingOf = (ownerId: string) => useBrowsing.getState()[ownerId] ?? UNTOUCHED;
+const browsingOf = (ownerId: string, state = useBrowsing.getState()) => state[ownerId] ?? UNTOUCHED;
 
 /** Looks as they were before a wear from their tile. Holding moves nothing, so it renders nothing. */
 const held = new Map<string, LookView>();
@@ -59,10 +59,10 @@ export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId
 
 /** Null while it is not needed, so that a tap on a chip does not render the caller. */
 export const useFilter = (ownerId: string, needed: boolean) =>
-  useBrowsing(state => (needed ? (state[ownerId] ?? UNTOUCHED).filter : null));
+  useBrowsing(state => (needed ? browsingOf(ownerId, state).filter : null));
 
 export const useIsChosen = (ownerId: string, facet: Facet, choice: string): boolean =>
-  useBrowsing(state => (state[ownerId] ?? UNTOUCHED).filter[facet].includes(choice));
+  useBrowsing(state => browsingOf(ownerId, state).filter[facet].includes(choice));
 
 export interface FilteredLooks extends Omit<Filtered<LookView>, 'countWith'> {
   ownerId: string;
@@ -92,7 +92,7 @@ function fromLookbook(all: readonly LookView[], filter: LookFilter) {
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string): FilteredLooks {
   const { looks, status } = useLookbookAfterPaint(ownerId);
-  const { filter, order, releases } = useBrowsing(state => state[ownerId] ?? UNTOUCHED);
+  const { filter, order, releases } = useBrowsing(state => browsingOf(ownerId, state));
   // After a failure the wait may be long, and what has arrived can at least be worked with.
   const hasFailed = useReplicaState(state => status === 'loading' && !!state.failure);
   const glimpse = useGlimpse(state => (status === 'loading' && !hasFailed ? state : null));

@@ -10,17 +10,11 @@ const photoKey = (photo: PhotoRef) =>
 
 /** Enough for the first screenful under any usual filter, and for the first few flicks. */
 const READY_THUMBNAILS = 120;
-const IDLE_AFTER_MS = 1000;
 
-/** Readies a list's first thumbnails, so that they show at once. It asks for the list when idle. */
-export function useReadyThumbnails(list: () => readonly LookView[]): void {
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const photos = sessionIfAny()?.replica.photos;
-      if (photos) void readyThumbnails(photos, list().slice(0, READY_THUMBNAILS));
-    }, IDLE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [list]);
+/** Readies a list's first thumbnails ahead of time, so that they show at once. */
+export function readyFirstThumbnails(looks: readonly LookView[]): void {
+  const photos = sessionIfAny()?.replica.photos;
+  if (photos) void readyThumbnails(photos, looks.slice(0, READY_THUMBNAILS));
 }
 
 /** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */

@@ -2,9 +2,10 @@ import { latestDiary } from '@lookbook/core/insights/diary';
 import { RECENT } from '@lookbook/core/insights/period';
 import { rotation, wearsPerMonth } from '@lookbook/core/insights/rotation';
 import { useCallback } from 'react';
+import { useWhenIdle } from '../../components/useWhenIdle';
 import { readyDateFormats } from '../../format/dates';
 import { useLookbookAfterPaint } from '../../stores/lookbook';
-import { useReadyThumbnails } from '../../stores/photos';
+import { readyFirstThumbnails } from '../../stores/photos';
 import { useToday } from '../../stores/today';
 import { figureOf, topBestLooks, topMostWorn } from '../insights/figures';
 
@@ -14,17 +15,18 @@ const ROWS_IN_VIEW = 8;
 export function ReadyHistory({ ownerId }: { ownerId: string }) {
   const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
-  useReadyThumbnails(
+  useWhenIdle(
     useCallback(() => {
       const lately = { looks, period: RECENT, today } as const;
       readyDateFormats(today);
       figureOf(lately, rotation);
       figureOf(lately, wearsPerMonth);
-      return [
+      const firstShown = [
         ...figureOf(lately, topMostWorn),
         ...figureOf(lately, topBestLooks),
         ...latestDiary(looks, ROWS_IN_VIEW).latest(ROWS_IN_VIEW),
-      ].map(({ look }) => look);
+      ];
+      readyFirstThumbnails(firstShown.map(({ look }) => look));
     }, [looks, today]),
   );
   return null;

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Picture } from '../../components/Picture';
+import { Picture, PICTURE_FRAME } from '../../components/Picture';
 import type { PhotoRef } from '../../stores/lookbook';
 import { usePhotoUri } from '../../stores/photos';
 import { colors, grid, radii } from '../../theme';
@@ -20,7 +20,7 @@ export function MessagePhoto({ photo, whole }: { photo: PhotoRef; whole?: boolea
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', ...PICTURE_FRAME },
   whole: { flex: 1 },
   inBubble: {
     width: BUBBLE_PHOTO_WIDTH,
