@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { arrangeLooks } from './arrange';
 import { FACETS, YES } from './facets';
 import { activeParts, filterLooks, NO_FILTER, withChoiceToggled, withoutPart } from './filter';
+import { countChoices } from './filter-counts';
 import { compareLooks, LOOK_ORDERS } from './order';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from './tags';
 
@@ -22,7 +23,7 @@ const look = (id, tags = [], fields = {}) => ({
   ...fields,
 });
 const ids = looks => looks.map(({ id }) => id).join('');
-const shown = (looks, filter) => ids(filterLooks(looks, { ...NO_FILTER, ...filter }).looks);
+const shown = (looks, filter) => ids(filterLooks(looks, { ...NO_FILTER, ...filter }));
 const SEEDED = { seed: 3, numRuns: 200 };
 
 describe('filterLooks', () => {
@@ -46,8 +47,8 @@ describe('filterLooks', () => {
 
   test('with no match it names the filter whose removal brings most back', () => {
     const filter = { ...NO_FILTER, occasion: ['casual'], mood: ['playful'] };
-    expect(filterLooks(looks, filter).bestToDrop).toEqual({ part: 'mood', count: 1 });
-    expect(filterLooks(looks, { ...filter, weather: ['hot'] }).bestToDrop).toBeNull();
+    expect(countChoices(looks, filter).bestToDrop).toEqual({ part: 'mood', count: 1 });
+    expect(countChoices(looks, { ...filter, weather: ['hot'] }).bestToDrop).toBeNull();
   });
 
   const CHOICES = {
@@ -91,8 +92,9 @@ describe('filterLooks', () => {
   test('every count equals what the tap would leave', () => {
     fc.assert(
       fc.property(anyLooks, anyFilter, (all, filter) => {
-        const result = filterLooks(all, filter);
-        expect(ids(result.looks)).toBe(ids(plainly(all, filter)));
+        const matches = filterLooks(all, filter);
+        const result = countChoices(all, filter);
+        expect(ids(matches)).toBe(ids(plainly(all, filter)));
         expect(result.archivedCount).toBe(plainly(all, { ...filter, archived: true }).length);
         for (const facet of FACETS) {
           for (const choice of CHOICES[facet]) {
@@ -105,9 +107,7 @@ describe('filterLooks', () => {
         const without = activeParts(filter).map(
           part => plainly(all, withoutPart(filter, part)).length,
         );
-        expect(result.bestToDrop?.count ?? 0).toBe(
-          result.looks.length ? 0 : Math.max(0, ...without),
-        );
+        expect(result.bestToDrop?.count ?? 0).toBe(matches.length ? 0 : Math.max(0, ...without));
       }),
       SEEDED,
     );

@@ -32,6 +32,8 @@ export interface LookTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const FAVOURITE = t('look.favourite');
+
 export const LookTile = memo(function LookTile(props: LookTileProps) {
   const { look, today, onPress, onLongPress, onWear, selected } = props;
   const selecting = selected !== undefined;
@@ -41,7 +43,7 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
   const name = lookName(look);
   const description = [
     name,
-    look.favourite && t('look.favourite'),
+    look.favourite && FAVOURITE,
     look.authorName && t('look.styledBy', { name: look.authorName }),
     look.syncState !== 'saved' && t(`look.${look.syncState}`),
     badge,

@@ -54,5 +54,7 @@ export function formatAgo(date: CalendarDate, today: CalendarDate): string {
   return t('when.yearsAgo', { count: Math.floor(days / 365) });
 }
 
+const NEVER_WORN = t('look.neverWorn');
+
 export const formatLastWorn = (lastWornAt: CalendarDate | null, today: CalendarDate): string =>
-  lastWornAt ? formatAgo(lastWornAt, today) : t('look.neverWorn');
+  lastWornAt ? formatAgo(lastWornAt, today) : NEVER_WORN;

@@ -1,12 +1,7 @@
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
 import type { Facet } from '@lookbook/core/looks/facets';
-import {
-  activeParts,
-  filterLooks,
-  NO_FILTER,
-  type Filtered,
-  type LookFilter,
-} from '@lookbook/core/looks/filter';
+import { activeParts, filterLooks, NO_FILTER, type LookFilter } from '@lookbook/core/looks/filter';
+import { countChoices, type FilterCounts } from '@lookbook/core/looks/filter-counts';
 import type { LookOrder } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -64,15 +59,24 @@ export const useFilter = (ownerId: string, needed: boolean) =>
 export const useIsChosen = (ownerId: string, facet: Facet, choice: string): boolean =>
   useBrowsing(state => browsingOf(ownerId, state).filter[facet].includes(choice));
 
-export interface FilteredLooks extends Omit<Filtered<LookView>, 'countWith'> {
+export const useSearchText = (ownerId: string): string =>
+  useBrowsing(state => browsingOf(ownerId, state).filter.search);
+
+interface Counts extends Omit<FilterCounts, 'countWith'> {
+  countWith: (facet: Facet, choice: string) => number | undefined;
+}
+
+export interface FilteredLooks {
   ownerId: string;
+  looks: readonly LookView[];
   status: LookbookView['status'];
   filter: LookFilter;
   order: LookOrder;
   hasLooks: boolean;
   /** Counts are undefined while too little of the lookbook has arrived to tell. */
   count?: number;
-  countWith: (facet: Facet, choice: string) => number | undefined;
+  /** Worked out at the first call, which the tiles do not wait for. */
+  counts: () => Counts;
 }
 
 /** A glimpse holds the top of the usual view, and says nothing about any other. */
@@ -81,12 +85,15 @@ function fromGlimpse(glimpse: Glimpse, filter: LookFilter, order: LookOrder) {
   const { looks = [], counts }: Partial<Glimpse> = isUsual ? glimpse : {};
   const countWith = (facet: Facet, choice: string) =>
     facet === 'custom' ? undefined : counts?.byTag[choice];
-  return { ...filterLooks([], filter), looks, hasLooks: true, count: counts?.all, countWith };
+  const known = { ...countChoices([], filter), countWith };
+  return { looks, hasLooks: true, count: counts?.all, counts: () => known };
 }
 
 function fromLookbook(all: readonly LookView[], filter: LookFilter) {
-  const filtered = filterLooks(all, filter);
-  return { ...filtered, hasLooks: all.length > 0, count: filtered.looks.length };
+  const looks = filterLooks(all, filter);
+  let known: FilterCounts | undefined;
+  const counts = () => (known ??= countChoices(all, filter));
+  return { looks, hasLooks: all.length > 0, count: looks.length, counts };
 }
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
@@ -111,7 +118,7 @@ export function useFilteredLooks(ownerId: string): FilteredLooks {
 /** The grid's Looks at this moment. */
 export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {
   const { filter, order } = browsingOf(ownerId);
-  return filterLooks(arrangeLooks(looks, order, held), filter).looks;
+  return filterLooks(arrangeLooks(looks, order, held), filter);
 }
 
 useAccount.subscribe(({ status }) => {

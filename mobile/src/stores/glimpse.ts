@@ -1,5 +1,6 @@
 import type { Look } from '@lookbook/core/api/looks';
 import { filterLooks, NO_FILTER } from '@lookbook/core/looks/filter';
+import { countChoices } from '@lookbook/core/looks/filter-counts';
 import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
 import { create } from 'zustand';
 import type { KeyValueStorage } from '../device/types';
@@ -41,13 +42,14 @@ function show({ looks, counts }: SavedGlimpse): Glimpse {
 
 /** Null for a lookbook that is read as quickly as a glimpse of it, or whose top is not yet sent. */
 function glimpseOf(lookbook: LookbookView): SavedGlimpse | null {
-  const { looks, countWith } = filterLooks(lookbook.looks, NO_FILTER);
+  const looks = filterLooks(lookbook.looks, NO_FILTER);
   const top = looks
     .slice(0, LOOKS_SHOWN)
     .flatMap(({ photo, wears, syncState, ...look }) =>
       syncState === 'saved' && 'imageKey' in photo ? { ...look, imageKey: photo.imageKey } : [],
     );
   if (looks.length <= LOOKS_SHOWN || top.length < LOOKS_SHOWN) return null;
+  const { countWith } = countChoices(looks, NO_FILTER);
   const tagCounts = BUILT_IN_CATEGORIES.flatMap(category =>
     BUILT_IN_TAGS[category].map(tag => [tag, countWith(category, tag)]),
   );

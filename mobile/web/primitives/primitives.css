@@ -50,12 +50,12 @@
 }
 
 /* Without a transition, which would rebuild the page's layers while the tap is being answered. */
-.pressable:enabled:active {
+.pressable:enabled:is([data-pressed], :focus-visible:active) {
   scale: var(--press-scale);
 }
 
 @media (prefers-reduced-motion) {
-  .pressable:enabled:active {
+  .pressable:enabled:is([data-pressed], :focus-visible:active) {
     scale: none;
     opacity: var(--press-opacity);
   }

@@ -13,7 +13,8 @@ import type { LookView } from '../../stores/lookbook';
 import { colors, space } from '../../theme';
 import type { Scope } from '../insights/scope';
 import { removeWear } from '../look-detail/look-actions';
-import { SwipeToRemove } from './SwipeToRemove';
+import { SwipeArea } from './SwipeArea';
+import { SwipeRow } from './SwipeRow';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
@@ -75,7 +76,7 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
       if (isMonth(row)) return <MonthHeading {...row} />;
       if (!removable) return <WearRow {...row} onOpen={openLook} style={readableColumn} />;
       return (
-        <SwipeToRemove itemKey={keyOfEntry(row)} onRemove={() => remove(row)}>
+        <SwipeRow itemKey={keyOfEntry(row)} onRemove={() => remove(row)}>
           {wasSwiped => (
             <WearRow
               {...row}
@@ -84,13 +85,13 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
               style={readableColumn}
             />
           )}
-        </SwipeToRemove>
+        </SwipeRow>
       );
     },
     [removable, openLook, isFirstTap],
   );
 
-  return (
+  const list = (
     <List
       {...keptScroll}
       testID={testID}
@@ -106,6 +107,7 @@ export function WearList({ testID, scope, looks, removable, header, empty }: Pro
       onEndReachedThreshold={4}
     />
   );
+  return removable ? <SwipeArea>{list}</SwipeArea> : list;
 }
 
 function MonthHeading({ month, count }: MonthCount) {

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../../components/lazy-component';
 import { GRID_INSET } from '../../components/LookGrid';
-import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { categoryLabel } from '../../format/looks';
 import { changeFilter, type FilteredLooks } from '../../stores/filters';
 import { colors, grid, radii, sizes, space } from '../../theme';
@@ -19,12 +18,7 @@ interface Props {
   withWeatherShortcut: boolean;
 }
 
-/** A tapped chip changes at once. The counts wait until the grid has been painted. */
 export function ChipRows({ shown, withWeatherShortcut }: Props) {
-  return <Rows shown={useValueAfterPaint(shown)} withWeatherShortcut={withWeatherShortcut} />;
-}
-
-const Rows = memo(function Rows({ shown, withWeatherShortcut }: Props) {
   return BUILT_IN_CATEGORIES.map(category => (
     <ScrollView
       key={category}
@@ -44,7 +38,7 @@ const Rows = memo(function Rows({ shown, withWeatherShortcut }: Props) {
       ))}
     </ScrollView>
   ));
-});
+}
 
 /** Holds the shortcut's place while its code loads, so that the chips beside it stay put. */
 const WeatherSlot = memo(function WeatherSlot(props: {

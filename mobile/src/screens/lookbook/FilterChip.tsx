@@ -19,7 +19,7 @@ export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }
     <CountedChip
       {...rest}
       ownerId={shown.ownerId}
-      count={shown.countWith(rest.facet, rest.choice)}
+      count={shown.counts().countWith(rest.facet, rest.choice)}
     />
   );
 }

@@ -77,7 +77,8 @@ export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
 
 function ShowOnly({ shown }: Props) {
   const { t } = useTranslation();
-  const { ownerId, filter, archivedCount } = shown;
+  const { ownerId, filter } = shown;
+  const { archivedCount } = shown.counts();
   const hasStylistLooks = useLookbook(ownerId).looks.some(look => look.authorId !== ownerId);
   return (
     <Section title={t('lookbook.filters.only')}>

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
 import { useKeptScroll } from '../../components/useKeptScroll';
@@ -8,12 +8,9 @@ import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
 import { useOwner, type LookView } from '../../stores/lookbook';
 import { syncNow } from '../../stores/lookbook-actions';
-import { space } from '../../theme';
-import { ChipRows } from './ChipRows';
+import { FilterBar } from './FilterBar';
 import { FirstSync } from './FirstSync';
 import { NoMatch } from './NoMatch';
-import { SheetFilters } from './SheetFilters';
-import { Toolbar } from './Toolbar';
 
 const FilterSheet = lazyOverlay(async () => (await import('./FilterSheet')).FilterSheet);
 
@@ -61,13 +58,7 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
         onRefresh={refresh}
         refreshing={refreshing}
         header={
-          shown.hasLooks ? (
-            <View style={styles.header}>
-              <Toolbar shown={shown} onOpenSheet={sheet.open} />
-              <ChipRows shown={shown} withWeatherShortcut={isOwn} />
-              <SheetFilters shown={shown} />
-            </View>
-          ) : undefined
+          shown.hasLooks ? <FilterBar {...{ shown, isOwn }} onOpenSheet={sheet.open} /> : undefined
         }
         empty={withoutTiles()}
       />
@@ -84,7 +75,3 @@ function MidScreen({ children }: { children: ReactElement }) {
   const { height } = useWindowDimensions();
   return <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE) }}>{children}</View>;
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: space.xs },
-});

@@ -57,7 +57,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
 
   const selectingFrame = (ids: ReadonlySet<string>, filter: LookFilter) => {
     // Only what the grid shows is acted on, so a filter cannot hide a Look that then gets deleted.
-    const shown = filterLooks(lookbook.looks, filter).looks;
+    const shown = filterLooks(lookbook.looks, filter);
     const chosen = shown.filter(look => ids.has(look.id));
     const allChosen = chosen.length > 0 && chosen.length === shown.length;
     return {

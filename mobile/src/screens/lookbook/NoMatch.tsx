@@ -6,7 +6,7 @@ import { useLookbook } from '../../stores/lookbook';
 import { partLabel } from './filter-labels';
 
 /** The lookbook has Looks, but the grid shows none. It offers the shortest way back to some. */
-export function NoMatch({ shown: { ownerId, filter, bestToDrop } }: { shown: FilteredLooks }) {
+export function NoMatch({ shown: { ownerId, filter, counts } }: { shown: FilteredLooks }) {
   const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
 
@@ -24,6 +24,7 @@ export function NoMatch({ shown: { ownerId, filter, bestToDrop } }: { shown: Fil
     );
   }
 
+  const { bestToDrop } = counts();
   const way = bestToDrop && {
     count: bestToDrop.count,
     part: partLabel(filter, bestToDrop.part, looks),

@@ -9,7 +9,7 @@ import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { changeFilter, clearFilter, type FilteredLooks } from '../../stores/filters';
+import { changeFilter, clearFilter, useSearchText, type FilteredLooks } from '../../stores/filters';
 import { space } from '../../theme';
 import { TodayStrip } from './TodayStrip';
 
@@ -22,7 +22,8 @@ interface Props {
 export function Toolbar({ shown: { ownerId, filter, count }, onOpenSheet }: Props) {
   const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
-  const searching = searchOpened || filter.search !== '';
+  const searchText = useSearchText(ownerId);
+  const searching = searchOpened || searchText !== '';
   const summary = count === undefined ? t('common.loading') : t('common.looks', { count });
 
   return (
@@ -67,7 +68,7 @@ export function Toolbar({ shown: { ownerId, filter, count }, onOpenSheet }: Prop
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          value={filter.search}
+          value={searchText}
           onChangeText={search => changeFilter(ownerId, current => ({ ...current, search }))}
           leading={<Icon glyph={Search} tone="muted" small />}
           trailing={

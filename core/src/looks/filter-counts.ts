@@ -1,0 +1,67 @@
+import type { WornLook } from '../wears/worn-look';
+import { bitsOf, choicesOf, FIXED_FACETS, placeOf, type Facet } from './facets';
+import {
+  activeParts,
+  obstacleUnder,
+  type FilterPart,
+  type LookFilter,
+  type Obstacle,
+} from './filter';
+
+export interface FilterCounts {
+  /** How many Looks there would be with this choice on. */
+  countWith: (facet: Facet, choice: string) => number;
+  /** How many Looks there would be with `archived` on. */
+  archivedCount: number;
+  /** With no match: the one part whose removal brings most Looks back, if any does. */
+  bestToDrop: { part: FilterPart; count: number } | null;
+}
+
+/**
+ * Counts for every chip in one pass. A Look matters to a count only when it fails no part of the
+ * filter, or fails just the part that the chip would change.
+ */
+export function countChoices(all: readonly WornLook[], filter: LookFilter): FilterCounts {
+  const obstacleOf = obstacleUnder(filter);
+  const countedBits = new Map<Obstacle, number>();
+  for (const facet of FIXED_FACETS) {
+    const obstacle = filter[facet].length > 0 ? facet : null;
+    increase(countedBits, obstacle, bitsOf(facet));
+  }
+  const tagsCountWhen: Obstacle = filter.custom.length > 0 ? 'custom' : null;
+
+  const tallyByObstacle = new Map<Obstacle, number>();
+  const tallyByPlace = new Array<number>(32).fill(0);
+  const tallyByTag = new Map<string, number>();
+  for (const look of all) {
+    const obstacle = obstacleOf(look);
+    const { bits, custom } = choicesOf(look);
+    increase(tallyByObstacle, obstacle);
+    countBits(bits & (countedBits.get(obstacle) ?? 0), tallyByPlace);
+    if (obstacle === tagsCountWhen) for (const tag of custom) increase(tallyByTag, tag);
+  }
+
+  const tallyOf = (facet: Facet, choice: string) =>
+    (facet === 'custom' ? tallyByTag.get(choice) : tallyByPlace[placeOf(facet, choice)]) ?? 0;
+  const countOf = (obstacle: Obstacle) => tallyByObstacle.get(obstacle) ?? 0;
+  const matches = countOf(null);
+  const [best] = activeParts(filter).sort((a, b) => countOf(b) - countOf(a));
+  return {
+    countWith: (facet, choice) => tallyOf(facet, choice) + (filter[facet].length > 0 ? matches : 0),
+    archivedCount: filter.archived ? matches : countOf('archived'),
+    bestToDrop:
+      matches === 0 && best && countOf(best) > 0 ? { part: best, count: countOf(best) } : null,
+  };
+}
+
+function countBits(bits: number, tally: number[]) {
+  for (let left = bits; left !== 0;) {
+    const place = 31 - Math.clz32(left);
+    tally[place] = (tally[place] ?? 0) + 1;
+    left ^= 1 << place;
+  }
+}
+
+function increase<Key>(counts: Map<Key, number>, key: Key, by = 1) {
+  counts.set(key, (counts.get(key) ?? 0) + by);
+}
