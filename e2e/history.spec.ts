@@ -55,6 +55,24 @@ test('a short swipe or one to the right removes nothing, and a mouse can swipe t
   await expect(page).toHaveURL(/\/worn$/);
 });
 
+test('a swipe removes only the row that it starts on, one row after another', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [{ wears }] = await addLooks(client, [{ wornOn: [1, 2, 3].map(daysAgo) }]);
+  const [first, second, third] = wears.map(wear => wear.id);
+  await openAs(client, '/worn');
+  await swipe(page.getByTestId(`wear-row-${third}`), -30);
+  await swipe(page.getByTestId('not-worn-count'), -160);
+  await swipe(page.getByTestId(`wear-row-${second}`), -200);
+  await expect.poll(() => rows(page)).toEqual([first, third]);
+  await swipe(page.getByTestId(`wear-row-${first}`), -200);
+
+  await expect.poll(() => daysOnServer(client)).toEqual([daysAgo(3)]);
+  await expect(page.getByTestId('swiped-row')).toBeHidden();
+});
+
 test('a wear is removed without a swipe, once for a double tap, and Undo brings it back', async ({
   page,
   client,

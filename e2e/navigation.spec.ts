@@ -113,6 +113,7 @@ test('a page keeps its scroll position through Back and reload', async ({
   await page.goto('/insights');
   const lastButton = page.getByTestId('insights-before-you-buy');
   await lastButton.scrollIntoViewIfNeeded();
+  await expect(lastButton).toBeInViewport();
   await page.reload();
   await expect(lastButton).toBeInViewport();
 });

@@ -58,6 +58,7 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: 'dist/web',
       assetsInlineLimit: 0,
+      cssCodeSplit: false,
       reportCompressedSize: false,
       // The HEIC decoder, which loads only when a HEIC photo is picked.
       chunkSizeWarningLimit: 3200,

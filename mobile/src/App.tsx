@@ -5,8 +5,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { EmptyState } from './components/EmptyState';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { GestureRoot } from './components/GestureRoot';
-import { preloadComponents } from './components/lazy-component';
-import { ToastHost } from './components/ToastHost';
+import { lazyComponent, preloadComponents } from './components/lazy-component';
+import { useValueAfterPaint } from './components/useValueAfterPaint';
 import { reportCrash } from './device/crash-reports';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
@@ -17,7 +17,11 @@ import './translations';
 /** Leaves the first screen time to draw its photos before other code competes with it. */
 const PRELOAD_AFTER_MS = 2000;
 
+/** Any wait above zero keeps a failure to load from being reported, which would take a toast. */
+const ToastHost = lazyComponent(async () => (await import('./components/ToastHost')).ToastHost, 1);
+
 export function App() {
+  const hasPainted = useValueAfterPaint(useAccount(state => state.status !== 'loading'));
   useEffect(() => {
     void restoreAccount();
     const timer = setTimeout(preloadComponents, PRELOAD_AFTER_MS);
@@ -31,7 +35,7 @@ export function App() {
         <ErrorBoundary onError={reportCrash} fallback={reset => <Crashed reset={reset} />}>
           <Account />
         </ErrorBoundary>
-        <ToastHost />
+        {hasPainted && <ToastHost />}
       </SafeAreaProvider>
     </GestureRoot>
   );

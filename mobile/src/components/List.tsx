@@ -15,13 +15,11 @@ const IN_VIEW_ONLY = -1000;
 const OPENING_MS = 800;
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'drawDistance'> {
-  /** False draws no row ahead of those in view, as while the list opens. */
-  drawAhead?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** Every long list. Rows that arrive above push the others down, unless the caller says otherwise. */
-export function List<Item>({ drawAhead = true, ...props }: Props<Item>) {
+/** A long list of rows of any height. Rows that arrive above push the others down, unless the caller says otherwise. */
+export function List<Item>(props: Props<Item>) {
   const [isOpening, setOpening] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setOpening(false), OPENING_MS);
@@ -34,7 +32,7 @@ export function List<Item>({ drawAhead = true, ...props }: Props<Item>) {
       stickyHeaderConfig={STICKY_HEADERS}
       overrideProps={IN_ONE_PASS}
       {...props}
-      drawDistance={drawAhead && !isOpening ? DRAW_AHEAD : IN_VIEW_ONLY}
+      drawDistance={isOpening ? IN_VIEW_ONLY : DRAW_AHEAD}
     />
   );
 }

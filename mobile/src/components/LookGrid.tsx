@@ -1,14 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
 import type { LookView } from '../stores/lookbook';
 import { readyFirstThumbnails } from '../stores/photos';
 import { useToday } from '../stores/today';
 import { grid, space } from '../theme';
-import { List } from './List';
-import { SteadyCell } from './ListCells';
+import { EvenRows } from './EvenRows';
 import { LookTile, type LookTileProps } from './LookTile';
-import { useGridColumns } from './useGridColumns';
+import { useGridColumns, useGridWidth } from './useGridColumns';
 import { useWhenIdle } from './useWhenIdle';
 
 /** How far the grid sets its tiles, header and empty state in from the screen's edges. */
@@ -25,45 +23,51 @@ export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPr
   badgeOf?: (look: LookView) => string | undefined;
   onRefresh?: () => void;
   refreshing?: boolean;
-  onLoad?: () => void;
-  ref?: Ref<FlashListRef<LookView>>;
 }
-
-const keyOf = (look: LookView) => look.id;
 
 /** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
 export function LookGrid(props: LookGridProps) {
-  const { looks, header, empty, onPress, onLongPress, onWear, selectedIds, badgeOf, ...list } =
-    props;
+  const {
+    looks,
+    onPress,
+    onLongPress,
+    onWear,
+    selectedIds,
+    badgeOf,
+    refreshing,
+    onRefresh,
+    ...rest
+  } = props;
   const today = useToday();
   const columns = useGridColumns();
-  const [scrolled, setScrolled] = useState(false);
+  const [rowWidth, setRowWidth] = useState(useGridWidth() - 2 * GRID_INSET);
   useWhenIdle(useCallback(() => readyFirstThumbnails(looks), [looks]));
-  const renderItem = useCallback(
-    ({ item: look }: { item: LookView }) => (
-      <LookTile
-        {...{ look, today, onPress, onLongPress, onWear }}
-        selected={selectedIds?.has(look.id)}
-        badge={badgeOf?.(look)}
-        style={styles.cell}
-      />
-    ),
-    [today, onPress, onLongPress, onWear, selectedIds, badgeOf],
-  );
+
+  const tileWidth = rowWidth / columns - grid.gap;
+  const cell = useMemo(() => [styles.cell, { width: tileWidth }], [tileWidth]);
+  const renderRow = (row: number) =>
+    looks
+      .slice(row * columns, (row + 1) * columns)
+      .map((look, column) => (
+        <LookTile
+          key={column}
+          {...{ look, today, onPress, onLongPress, onWear }}
+          selected={selectedIds?.has(look.id)}
+          badge={badgeOf?.(look)}
+          style={cell}
+        />
+      ));
+
   return (
-    <List
-      {...list}
-      data={looks}
-      numColumns={columns}
-      // Filters are tapped at the very top, where each tile out of view would add to the wait.
-      drawAhead={scrolled}
-      onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
-      maxItemsInRecyclePool={columns}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      CellRendererComponent={SteadyCell}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+    <EvenRows
+      {...rest}
+      count={Math.ceil(looks.length / columns)}
+      rowHeight={tileWidth / grid.tileRatio + grid.gap}
+      renderRow={renderRow}
+      onRowWidth={setRowWidth}
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={!!refreshing} onRefresh={onRefresh} />
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -15,20 +15,30 @@ function scrollOnceReachable(page: HTMLElement, offset: number) {
   for (const content of page.children) growth.observe(content);
 }
 
-export function PageScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView | null> }) {
+type Props = ScrollViewProps & { ref?: Ref<ScrollView | null> };
+
+export function PageScroll({ ref, refreshControl: _onlyOnPhones, ...props }: Props) {
   const scroll = useRef<ScrollView>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroll.current, []);
 
   const route = useRoute();
   // The address gives the params back as text, in an order of its own.
   const params = Object.entries(route.params ?? {}).filter(([, value]) => value !== undefined);
-  const name = `scroll.${route.name}.${params.sort().join()}`;
+  const name = `scroll.${route.name}.${params.sort().join()}.${props.testID}`;
 
   useEffect(() => {
     const page = scroll.current?.getScrollableNode() as HTMLElement;
     const offset = takeKept<number>(name);
     if (offset) scrollOnceReachable(page, offset);
-    return keepForReload(name, () => page.scrollTop);
+    // Reading it as the page is left would have the browser style all of that page again.
+    let reached = 0;
+    const follow = () => (reached = page.scrollTop);
+    page.addEventListener('scroll', follow);
+    const stopKeeping = keepForReload(name, () => reached);
+    return () => {
+      page.removeEventListener('scroll', follow);
+      stopKeeping();
+    };
   }, [name]);
 
   // A page without controls could otherwise not be scrolled from the keyboard.

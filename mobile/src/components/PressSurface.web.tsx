@@ -46,8 +46,7 @@ export function PressSurface(props: PressSurfaceProps) {
       // This also follows when the touch turns into a scroll.
       onPointerLeave={letGo}
       onContextMenu={event => hold.current.wasLong && event.preventDefault()}
-      onClick={({ detail: clicks, currentTarget }) => {
-        markPressed(currentTarget, false);
+      onClick={({ detail: clicks }) => {
         // A key's click has no count, and is never the end of a long press.
         if (!hold.current.wasLong || clicks === 0) onPress();
         hold.current.wasLong = false;

@@ -1,9 +1,16 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, motion, radii, sizes, space } from '../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useToastClearance, type ToastAction } from './toast';
+import {
+  hideToast,
+  useToastClearance,
+  useWantedToast,
+  type ToastAction,
+  type WantedToast,
+} from './toast';
 
 function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastAction[] }>) {
   return (
@@ -37,8 +44,21 @@ const config: ToastConfig = { message: params => params.isVisible && <Message {.
 /** A toast answers a tap, so it appears at once. */
 const animation = { type: 'timing', duration: 0 } as const;
 
+function present(toast: WantedToast | null) {
+  if (!toast) return Toast.hide();
+  Toast.show({ text1: toast.message, autoHide: !toast.lasts, props: { actions: toast.actions } });
+}
+
 export function ToastHost() {
   const bottom = useToastClearance();
+  useEffect(() => {
+    present(useWantedToast.getState());
+    const stopFollowing = useWantedToast.subscribe(present);
+    return () => {
+      stopFollowing();
+      hideToast();
+    };
+  }, []);
   return (
     // The library avoids the keyboard on iOS only.
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>

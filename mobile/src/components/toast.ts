@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { describeError } from '../format/errors';
 
@@ -9,13 +8,26 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+export interface WantedToast {
+  message: string;
+  actions: ToastAction[];
+  lasts?: boolean;
+}
+
+/** The last toast asked for, which the host shows once it is there. Null hides it. */
+export const useWantedToast = create<WantedToast | null>(() => null);
+
 /** Shows for four seconds. Beneath a sheet or dialog it cannot be seen, so close that first. */
 export function showToast(message: string, ...actions: ToastAction[]) {
-  Toast.show({ text1: message, props: { actions } });
+  useWantedToast.setState({ message, actions }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const hideToast = () => Toast.hide();
+/** Shows until it is hidden or replaced. */
+export const showLastingToast = (message: string) =>
+  useWantedToast.setState({ message, actions: [], lasts: true }, true);
+
+export const hideToast = () => useWantedToast.setState(null, true);
 
 /** The height of what the focused screen pins to its bottom edge. Toasts stay above it. */
 export const useToastClearance = create(() => 0);

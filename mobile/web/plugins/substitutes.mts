@@ -18,6 +18,12 @@ const SUBSTITUTES = [
   },
   // Calls go through XMLHttpRequest, as on the phone.
   { from: inLibrary('axios'), imports: /^\.\/fetch\.js$/, use: 'substitutes/fetch-adapter' },
+  // This one uses `require`, which would have all of react-native-web run at the start.
+  {
+    from: inLibrary('react-native-gesture-handler'),
+    imports: /\/reanimatedWrapper(\.js)?$/,
+    use: 'substitutes/reanimated-wrapper',
+  },
   // These two take `react-native` as a whole, so that none of it could be left out.
   {
     from: inLibrary('react-native-drawer-layout'),

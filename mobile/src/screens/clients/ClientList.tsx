@@ -19,7 +19,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { prepareLikelyWorkspaces, prepareWorkspace } from '../../stores/clients';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
-import { ReadyHistory } from '../history/ReadyHistory';
+import { ReadyBrief } from './brief/ReadyBrief';
 import { ClientRow } from './ClientRow';
 
 /** A shorter list is quicker to read than to search. */
@@ -88,7 +88,7 @@ export function ClientList({ clients, notice }: Props) {
         <View style={styles.header}>
           {notice}
           {preparedIds.map(ownerId => (
-            <ReadyHistory key={ownerId} ownerId={ownerId} />
+            <ReadyBrief key={ownerId} ownerId={ownerId} />
           ))}
           {(clients.length >= SEARCH_FROM || search !== '') && (
             <Field

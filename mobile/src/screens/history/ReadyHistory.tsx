@@ -1,5 +1,6 @@
 import { latestDiary } from '@lookbook/core/insights/diary';
 import { RECENT } from '@lookbook/core/insights/period';
+import { notWorn } from '@lookbook/core/insights/rankings';
 import { rotation, wearsPerMonth } from '@lookbook/core/insights/rotation';
 import { useCallback } from 'react';
 import { useWhenIdle } from '../../components/useWhenIdle';
@@ -11,7 +12,7 @@ import { figureOf, topBestLooks, topMostWorn } from '../insights/figures';
 
 const ROWS_IN_VIEW = 8;
 
-/** Draws nothing. When idle, it readies what a lookbook's history, insights and brief open with. */
+/** Draws nothing. When idle, it readies what a lookbook's history and insights open with. */
 export function ReadyHistory({ ownerId }: { ownerId: string }) {
   const { looks } = useLookbookAfterPaint(ownerId);
   const today = useToday();
@@ -19,6 +20,7 @@ export function ReadyHistory({ ownerId }: { ownerId: string }) {
     useCallback(() => {
       const lately = { looks, period: RECENT, today } as const;
       readyDateFormats(today);
+      figureOf(lately, notWorn);
       figureOf(lately, rotation);
       figureOf(lately, wearsPerMonth);
       const firstShown = [

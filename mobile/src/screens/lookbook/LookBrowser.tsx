@@ -2,7 +2,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { lazyOverlay } from '../../components/lazy-component';
 import { LookGrid, type LookGridProps } from '../../components/LookGrid';
-import { useKeptScroll } from '../../components/useKeptScroll';
 import { useOverlay } from '../../components/useOverlay';
 import { useAppNavigation } from '../../navigation/types';
 import { releaseHeld, useFilteredLooks } from '../../stores/filters';
@@ -28,7 +27,6 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
   const { isOwn } = useOwner(ownerId);
   const shown = useFilteredLooks(ownerId);
   const sheet = useOverlay();
-  const scroll = useKeptScroll<LookView>(`lookbook.${ownerId}`, shown.status === 'ready');
   const [refreshing, setRefreshing] = useState(false);
 
   const openLook = useCallback(
@@ -51,7 +49,6 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
     <>
       <LookGrid
         {...tiles}
-        {...scroll}
         testID="lookbook-grid"
         looks={shown.looks}
         onPress={tiles.onPress ?? openLook}

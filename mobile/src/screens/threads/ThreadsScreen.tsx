@@ -23,13 +23,13 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
   const ownerId = route.params?.ownerId;
   const { role } = useUser();
   const query = useThreads();
-  const data = query.data?.filter(thread => !ownerId || thread.clientId === ownerId);
+  const threads = query.data?.filter(thread => !ownerId || thread.clientId === ownerId) ?? [];
   const today = useToday();
   const unsent = useUnsentMessages();
   const failed = unsent.filter(message => !message.sending);
   const stranded = ownerId
     ? []
-    : unsent.filter(({ lookId }) => !data?.some(thread => thread.lookId === lookId));
+    : unsent.filter(({ lookId }) => !threads.some(thread => thread.lookId === lookId));
 
   const renderItem = ({ item: thread }: { item: Thread }) => (
     <ThreadRow
@@ -48,8 +48,8 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
 
   return (
     <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
-      <OnlineData query={{ ...query, data }} loading={<Skeleton shape="list" />}>
-        {threads =>
+      <OnlineData query={query} loading={<Skeleton shape="list" />}>
+        {() =>
           threads.length + stranded.length > 0 ? (
             <List
               data={threads}

@@ -1,5 +1,4 @@
-import Toast from 'react-native-toast-message';
-import { hideToast } from '../../../components/toast';
+import { hideToast, showLastingToast } from '../../../components/toast';
 import { t } from '../../../translations';
 
 /**
@@ -7,6 +6,6 @@ import { t } from '../../../translations';
  * cloud takes a while. This notice waits beneath the picker, and shows for just that time.
  */
 export function withFetchingNotice<Result>(picking: Promise<Result>): Promise<Result> {
-  Toast.show({ text1: t('capture.picker.fetching'), autoHide: false, props: { actions: [] } });
+  showLastingToast(t('capture.picker.fetching'));
   return picking.finally(hideToast);
 }

@@ -1,26 +1,25 @@
+import type { CalendarDate } from '@lookbook/core/dates';
+import type { Period } from '@lookbook/core/insights/period';
 import { lovedButUnworn, lovedLooks, notWorn } from '@lookbook/core/insights/rankings';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../format/numbers';
+import { figureOf } from '../../insights/figures';
 import type { Scope } from '../../insights/scope';
 import { Stat, StatRow } from '../../insights/Stat';
 
+export const lovedAndUnworn = (looks: Scope['looks'], period: Period, today: CalendarDate) =>
+  [
+    ['loved', lovedLooks(looks).length],
+    ['lovedUnworn', lovedButUnworn(looks, today).length],
+    ['notWorn', notWorn(looks, period, today).length],
+  ] as const;
+
 export const LovedAndUnworn = memo(function LovedAndUnworn({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const { looks, period, today } = scope;
-  const counts = useMemo(
-    () =>
-      [
-        ['loved', lovedLooks(looks).length],
-        ['lovedUnworn', lovedButUnworn(looks, today).length],
-        ['notWorn', notWorn(looks, period, today).length],
-      ] as const,
-    [looks, period, today],
-  );
-
   return (
     <StatRow>
-      {counts.map(([figure, count]) => (
+      {figureOf(scope, lovedAndUnworn).map(([figure, count]) => (
         <Stat
           key={figure}
           testID={`brief-${figure}`}
