@@ -17,6 +17,9 @@ const { outputFiles } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // Node keeps the whole text in memory. Names stay, for readable stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
   // The package installs only those with native code.
   external: [...Object.keys(manifest.dependencies), 'pg-native'],
   banner: { js: BANNER },

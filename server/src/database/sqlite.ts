@@ -1,7 +1,8 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, type Driver } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, type Driver, type SqliteDatabase } from 'kysely';
+import { Lru } from 'toad-cache';
 import { localEventBus } from '../events/bus';
 import { inUse, type Database, type Row } from './database';
 import type { Tables } from './tables';
@@ -18,6 +19,7 @@ class ImmediateSqliteDialect extends SqliteDialect {
 }
 
 const WAIT_FOR_WRITER_MS = 10_000;
+const STATEMENTS_KEPT = 200;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'lookbook.sqlite');
 
@@ -59,10 +61,24 @@ function lockOutOthers(connection: Sqlite.Database): void {
   }
 }
 
+/** Kysely compiles every query anew, and each holds native memory until a full collection. */
+function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Lru<Sqlite.Statement>(STATEMENTS_KEPT);
+  return {
+    close: () => connection.close(),
+    prepare(sql) {
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 export function openSqlite(dataDir: string): Database {
   const path = sqliteFile(dataDir);
   const connection = connect(path);
-  const db = new Kysely<Tables>({ dialect: new ImmediateSqliteDialect({ database: connection }) });
+  const dialect = new ImmediateSqliteDialect({ database: reusingStatements(connection) });
+  const db = new Kysely<Tables>({ dialect });
   return {
     db,
     openEvents: () => Promise.resolve(localEventBus()),
