@@ -54,7 +54,9 @@ export function obstacleUnder(filter: LookFilter): (look: WornLook) => Obstacle 
 
   return look => {
     let found: Obstacle = look.archived === archived ? null : 'archived';
-    for (const { facet, wanted } of narrowed) {
+    // Without a JIT, an iterator for each of thousands of Looks costs more than the test itself.
+    for (let at = 0; at < narrowed.length; at++) {
+      const { facet, wanted } = narrowed[at]!;
       if (!(choicesOf(look).bits & wanted)) found = found ? 'several' : facet;
     }
     if (wantedTags.length > 0 && !choicesOf(look).custom.some(tag => wantedTags.includes(tag))) {

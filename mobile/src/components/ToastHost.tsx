@@ -1,16 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, motion, radii, sizes, space } from '../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import {
-  hideToast,
-  useToastClearance,
-  useWantedToast,
-  type ToastAction,
-  type WantedToast,
-} from './toast';
+import { hideToast, useToastClearance, useWantedToast, type ToastAction } from './toast';
 
 function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastAction[] }>) {
   return (
@@ -44,21 +38,15 @@ const config: ToastConfig = { message: params => params.isVisible && <Message {.
 /** A toast answers a tap, so it appears at once. */
 const animation = { type: 'timing', duration: 0 } as const;
 
-function present(toast: WantedToast | null) {
-  if (!toast) return Toast.hide();
-  Toast.show({ text1: toast.message, autoHide: !toast.lasts, props: { actions: toast.actions } });
-}
-
 export function ToastHost() {
   const bottom = useToastClearance();
-  useEffect(() => {
-    present(useWantedToast.getState());
-    const stopFollowing = useWantedToast.subscribe(present);
-    return () => {
-      stopFollowing();
-      hideToast();
-    };
-  }, []);
+  const toast = useWantedToast();
+  // From a layout effect the library draws it in the very next frame.
+  useLayoutEffect(() => {
+    if (!toast) return Toast.hide();
+    Toast.show({ text1: toast.message, autoHide: !toast.lasts, props: { actions: toast.actions } });
+  }, [toast]);
+  useEffect(() => hideToast, []);
   return (
     // The library avoids the keyboard on iOS only.
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>

@@ -8,7 +8,7 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-export interface WantedToast {
+interface WantedToast {
   message: string;
   actions: ToastAction[];
   lasts?: boolean;

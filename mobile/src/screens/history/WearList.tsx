@@ -18,7 +18,7 @@ import { SwipeRow } from './SwipeRow';
 import { keyOfEntry, WearRow, type Entry } from './WearRow';
 
 /** The list lays out every row that it is given, so it gets more only as the end comes near. */
-const FIRST_ROWS = 100;
+const FIRST_ROWS = 50;
 const DOUBLE_TAP_MS = 300;
 
 type Row = MonthCount | Entry;
