@@ -97,3 +97,25 @@ test('signing out leaves no glimpse for the next person', async ({ page, client,
   await tap(page, 'header-menu', 'menu-sign-out', 'sign-out-confirm');
   await expect.poll(() => storedIn(page, 'preferences')).toEqual([]);
 });
+
+test('the grid reaches its last Look with few tiles, and Tab follows what the eye sees', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const looks = await addLooks(client, FORTY);
+  const inTabOrder = () =>
+    page
+      .locator('[data-testid^="look-tile-"]')
+      .evaluateAll(tiles => tiles.map(each => each.dataset.testid.replace('look-tile-', '')));
+  await openAs(client);
+  await expect(page.getByTestId('filter-summary')).toHaveText('40 Looks');
+
+  await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 9000));
+  await expect(tile(page, looks[2])).toBeInViewport({ ratio: 1 });
+  await expect(tile(page, looks[3])).toHaveCount(0);
+  expect(await inTabOrder()).toEqual(await idsOnScreen(page));
+
+  await tap(page, 'filter-chip-work');
+  await expect.poll(inTabOrder).toEqual(looks.slice(0, 3).map(look => look.id));
+});

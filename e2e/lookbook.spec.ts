@@ -207,3 +207,24 @@ test('a first sync that fails says so, and recovers', async ({ page, client, ope
   await page.context().unrouteAll();
   await expectGrid(page, looks);
 });
+
+test('a control shows a press while it is held, and not after a press that slid off', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await addLooks(client, WARDROBE);
+  await openAs(client);
+  const chip = page.getByTestId('filter-chip-work');
+  const look = () =>
+    chip.evaluate(button => getComputedStyle(button).scale + getComputedStyle(button).opacity);
+  await chip.hover();
+  const atRest = await look();
+
+  await page.mouse.down();
+  await expect.poll(look).not.toBe(atRest);
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await expect.poll(look).toBe(atRest);
+  await expect(chip).not.toBeChecked();
+});
