@@ -85,23 +85,29 @@ describe('a stored photo', () => {
     ['16-bit PNG', picture => picture.toColourspace('rgb16').png()],
     ['Display P3 JPEG', picture => picture.withIccProfile('p3').jpeg()],
   ])('is a JPEG in true colour from %s', async (_name, encode) => {
-    const image = await stored(await encode(sharp(await markedPicture())).toBuffer());
+    const upload = await encode(sharp(await markedPicture())).toBuffer();
+    const image = await stored(upload);
     expect((await sharp(image).metadata()).format).toBe('jpeg');
     await expectMarks(image);
+    await expectMarks(await stored(upload, 'thumb'), 20);
   });
 
-  it('keeps a printable colour from CMYK, and a grey from one channel', async () => {
-    const cmyk = await canvas(60, 80, 'rgb(181,101,60)').withIccProfile('cmyk').jpeg().toBuffer();
-    expect((await sharp(cmyk).metadata()).space).toBe('cmyk');
-    await expectColourAt(await stored(cmyk), [9, 9], [181, 101, 60], 20);
-    const grey = await canvas(60, 80, '#808080').toColourspace('b-w').jpeg().toBuffer();
-    await expectColourAt(await stored(grey), [9, 9], [128, 128, 128]);
-  });
+  it.each(['full', 'thumb'])(
+    'keeps a colour from CMYK, and a grey from one channel: %s',
+    async size => {
+      const cmyk = await canvas(60, 80, 'rgb(181,101,60)').withIccProfile('cmyk').jpeg().toBuffer();
+      expect((await sharp(cmyk).metadata()).space).toBe('cmyk');
+      await expectColourAt(await stored(cmyk, size), [9, 9], [181, 101, 60], 20);
+      const grey = await canvas(60, 80, '#808080').toColourspace('b-w').jpeg().toBuffer();
+      await expectColourAt(await stored(grey, size), [9, 9], [128, 128, 128]);
+    },
+  );
 
   it.each(['srgb', 'b-w', 'rgb16'])('has transparency on white, from %s', async space => {
     const clear = await canvas(60, 80, '#000').ensureAlpha(0).png().toBuffer();
     const upload = await sharp(clear).toColourspace(space).png().toBuffer();
     await expectColourAt(await stored(upload), [9, 9], WHITE);
+    await expectColourAt(await stored(upload, 'thumb'), [9, 9], WHITE);
   });
 
   it('has no metadata', async () => {

@@ -33,12 +33,12 @@ function damaged(): never {
 }
 
 /** Upright, in sRGB and on white. sharp writes no metadata unless it is asked to. */
+const upright = (path: string) =>
+  sharp(path, TOLERANCE).autoOrient().flatten({ background: 'white' }).toColourspace('srgb');
+
 const fullSize = (path: string, quality: number) =>
-  sharp(path, TOLERANCE)
-    .autoOrient()
+  upright(path)
     .resize(LIMITS.photoEdge, LIMITS.photoEdge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
     // Tuned Huffman tables would save 2% of the bytes and double the time.
     .jpeg({ quality, optimiseCoding: false });
 
@@ -61,17 +61,23 @@ async function firstWithin<Attempt>(
 }
 
 /** The photo is decoded once, however many attempts its thumbnail takes. */
-async function thumbnailOf(full: Buffer): Promise<Buffer> {
-  const { data, info } = await toThumbSize(sharp(full)).raw().toBuffer({ resolveWithObject: true });
+async function thumbnailOf(photo: Sharp): Promise<Buffer> {
+  const { data, info } = await toThumbSize(photo)
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);
   const raw = { width: info.width, height: info.height, channels: info.channels };
   return firstWithin(THUMB.bytes, THUMB_ATTEMPTS, ({ scale, quality }) =>
     toThumbSize(sharp(data, { raw }), scale).webp({ quality, effort: 2 }),
   );
 }
 
-async function encodeSizes(path: string) {
-  const full = await firstWithin(LIMITS.photoBytes, JPEG_QUALITIES, each => fullSize(path, each));
-  return { full, thumb: await thumbnailOf(full) };
+/** A photo that needs no shrinking, as the app sends it, gets both sizes side by side. */
+async function encodeSizes(path: string, longEdge: number) {
+  const encoding = firstWithin(LIMITS.photoBytes, JPEG_QUALITIES, each => fullSize(path, each));
+  const source = longEdge > LIMITS.photoEdge ? sharp(await encoding) : upright(path);
+  const [full, thumb] = await Promise.all([encoding, thumbnailOf(source)]);
+  return { full, thumb };
 }
 
 /** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
@@ -84,5 +90,5 @@ export async function preparePhoto(path: string): Promise<Record<ImageSize, Buff
     throw tooLarge(`A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
   }
   const takeTurn = width * height > LARGE_PIXELS ? largeTurn : ordinaryTurn;
-  return takeTurn(() => encodeSizes(path));
+  return takeTurn(() => encodeSizes(path, Math.max(width, height)));
 }
