@@ -18,7 +18,7 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'drawDistance'> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A long list of rows of any height. Rows that arrive above push the others down, unless the caller says otherwise. */
+/** A long list of rows of any height. By default, rows that arrive above push the others down. */
 export function List<Item>(props: Props<Item>) {
   const [isOpening, setOpening] = useState(true);
   useEffect(() => {

@@ -4,7 +4,7 @@ import { setCrashUser } from '../device/crash-reports';
 import { clearSecret, readSecret, writeSecret } from '../device/keychain';
 import { canChangeServer, defaultServerUrl } from '../device/server-address';
 import { claimInstance } from '../device/single-instance';
-import { deviceSettings } from '../device/storage';
+import { deviceSettings } from '../device/settings';
 import { fetchUser, revokeToken } from '../services/account-api';
 import { activateConnection, connect } from '../services/http';
 import { onServerEvent } from './server-events';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { askAndLocate, locateSilently } from '../device/location';
 import type { LocationOutcome } from '../device/location-outcome';
-import { deviceSettings } from '../device/storage';
+import { deviceSettings } from '../device/settings';
 
 /** `off` is the app's own switch, which holds whatever the system allows. */
 export type LocationState = LocationOutcome | { status: 'checking' } | { status: 'off' };
