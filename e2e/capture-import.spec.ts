@@ -43,6 +43,7 @@ test('imports 100 photos in 5 taps and in the order picked, while the app stays 
   expect(taps + systemPicker).toBe(5);
 
   await expect(page.getByTestId('toast')).toContainText('100 Looks added');
+  await expect(page.getByTestId('filter-summary')).toHaveText('100 Looks');
   const [first] = await idsOnScreen(page);
   await expect(page.getByTestId(`look-pending-${first}`)).toBeVisible();
   await tap(page, `look-wear-${first}`, 'nav-worn');
