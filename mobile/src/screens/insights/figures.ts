@@ -4,7 +4,7 @@ import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/ra
 import type { LookView } from '../../stores/lookbook';
 import { grid } from '../../theme';
 
-interface Span {
+export interface Span {
   looks: readonly LookView[];
   period: Period;
   today: CalendarDate;
