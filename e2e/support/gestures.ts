@@ -47,6 +47,8 @@ export const idsOnScreen = (page: Page, prefix = 'look-tile-'): Promise<string[]
   page.locator(`[data-testid^="${prefix}"]:visible`).evaluateAll(
     (elements, skipped) =>
       elements
+        // A row that has left since it was found would count as lying at the very top.
+        .filter(element => element.isConnected)
         .map(element => ({ id: element.dataset.testid ?? '', at: element.getBoundingClientRect() }))
         .sort((a, b) => (Math.abs(a.at.y - b.at.y) > 8 ? a.at.y - b.at.y : a.at.x - b.at.x))
         .map(({ id }) => id.slice(skipped)),
