@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { compareLooks, mergeInOrder } from './order';
+import { compareLooks, mergeInOrder, removeInOrder } from './order';
 
 const look = (id, added, lastWornAt, wearCount) => ({
   id,
@@ -33,6 +33,19 @@ test('merging into an ordered list equals sorting the whole', () => {
     fc.property(numbers, numbers, (first, added) => {
       const whole = [...first, ...added].sort(ascending);
       expect(mergeInOrder([...first].sort(ascending), added, ascending)).toEqual(whole);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('removing from an ordered list leaves what a filter would', () => {
+  const ascending = (a, b) => a - b;
+  const listAndPart = fc
+    .uniqueArray(fc.integer())
+    .chain(all => fc.tuple(fc.constant(all.sort(ascending)), fc.shuffledSubarray(all)));
+  fc.assert(
+    fc.property(listAndPart, ([all, part]) => {
+      expect(removeInOrder(all, part, ascending)).toEqual(all.filter(item => !part.includes(item)));
     }),
     { seed: 1 },
   );

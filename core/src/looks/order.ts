@@ -18,24 +18,47 @@ export const compareLooks: Record<LookOrder, (a: Orderable, b: Orderable) => num
   newest: (a, b) => oldestFirst(b, a),
 };
 
+type Compare<Item> = (a: Item, b: Item) => number;
+
+/** The first place whose item comes after this one. */
+function placeAfter<Item>(ordered: readonly Item[], item: Item, compare: Compare<Item>): number {
+  let [low, high] = [0, ordered.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(item, ordered[middle] as Item) < 0) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Adds items to a list that is in order already, with far fewer comparisons than a sort. */
 export function mergeInOrder<Item>(
   ordered: readonly Item[],
   added: readonly Item[],
-  compare: (a: Item, b: Item) => number,
+  compare: Compare<Item>,
 ): Item[] {
   const merged: Item[] = [];
   let taken = 0;
   for (const item of [...added].sort(compare)) {
-    let low = taken;
-    let high = ordered.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (compare(item, ordered[middle] as Item) < 0) high = middle;
-      else low = middle + 1;
-    }
-    while (taken < low) merged.push(ordered[taken++] as Item);
+    const place = placeAfter(ordered, item, compare);
+    while (taken < place) merged.push(ordered[taken++] as Item);
     merged.push(item);
   }
   return merged.concat(ordered.slice(taken));
+}
+
+/** Takes some of its own items out of a list that is in order and has no ties, without reading it all. */
+export function removeInOrder<Item>(
+  ordered: readonly Item[],
+  removed: readonly Item[],
+  compare: Compare<Item>,
+): Item[] {
+  const kept: Item[] = [];
+  let passed = 0;
+  for (const item of [...removed].sort(compare)) {
+    const place = placeAfter(ordered, item, compare) - 1;
+    while (passed < place) kept.push(ordered[passed++] as Item);
+    passed++;
+  }
+  return kept.concat(ordered.slice(passed));
 }

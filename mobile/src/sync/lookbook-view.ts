@@ -27,6 +27,7 @@ export interface LookbookView {
   status: 'loading' | 'ready' | 'ended';
   /** Archived ones too, least recently worn first. An unchanged Look keeps its identity. */
   looks: readonly LookView[];
+  /** Changed in place, as a copy for each wear would be felt. Watch `looks` to learn of a change. */
   lookById: ReadonlyMap<string, LookView>;
   /** By folded name. */
   prices: ReadonlyMap<string, Piece>;

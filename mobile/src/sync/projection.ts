@@ -1,4 +1,4 @@
-import { compareLooks, mergeInOrder } from '@lookbook/core/looks/order';
+import { compareLooks, mergeInOrder, removeInOrder } from '@lookbook/core/looks/order';
 import { lookAfter, pricesAfter, type Author } from './apply-writes';
 import { emptyView, type LookbookView, type LookView } from './lookbook-view';
 import type { SavedCopy } from './saved-copy';
@@ -15,6 +15,7 @@ export class Projection {
   view: LookbookView;
   /** The writes that the view includes. */
   private applied?: { writesByLook: Map<string, QueuedWrite[]>; renames: QueuedWrite[] };
+  private readonly lookById = new Map<string, LookView>();
   private priceSources: readonly unknown[] = NONE;
 
   constructor(
@@ -53,7 +54,7 @@ export class Projection {
 
   /** Null when no Look changed. */
   private updateLooks(writesByLook: Map<string, QueuedWrite[]>, renames: QueuedWrite[]) {
-    const { copy, applied, view } = this;
+    const { copy, applied, view, lookById } = this;
     const stale = copy.takeTouchedLookIds();
     const everyLook = !applied || !sameItems(applied.renames, renames);
     for (const id of [...writesByLook.keys(), ...(applied?.writesByLook.keys() ?? NONE)]) {
@@ -63,7 +64,8 @@ export class Projection {
     this.applied = { writesByLook, renames };
     if (!everyLook && stale.size === 0) return null;
 
-    const lookById = new Map(everyLook ? NONE : view.lookById);
+    if (everyLook) lookById.clear();
+    const outdated = [...stale].flatMap(id => lookById.get(id) ?? NONE);
     const changed: LookView[] = [];
     const workOut = (id: string, saved: SavedLook | undefined) => {
       const wears = copy.wearsByLook.get(id) ?? NONE;
@@ -82,7 +84,8 @@ export class Projection {
     }
     for (const id of stale) workOut(id, everyLook ? undefined : copy.look(id));
 
-    const unchanged = everyLook ? NONE : view.looks.filter(look => !stale.has(look.id));
-    return { lookById, looks: mergeInOrder(unchanged, changed, compareLooks.leastRecentlyWorn) };
+    const order = compareLooks.leastRecentlyWorn;
+    const unchanged = everyLook ? NONE : removeInOrder(view.looks, outdated, order);
+    return { lookById, looks: mergeInOrder(unchanged, changed, order) };
   }
 }

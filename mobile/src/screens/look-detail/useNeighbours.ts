@@ -19,12 +19,12 @@ export function useNeighbours(
   if (fromGrid && !order && lookbook.status === 'ready') {
     setOrder(shownLooks(lookbook).map(look => look.id));
   }
-  const { lookById } = lookbook;
   return useMemo(() => {
+    const { lookById } = lookbook;
     const ids = order?.filter(id => lookById.has(id)) ?? [];
     const index = ids.indexOf(lookId);
     if (index < 0) return { index: 0, count: 1 };
     const at = (place: number) => lookById.get(ids[place] ?? '');
     return { index, count: ids.length, previous: at(index - 1), next: at(index + 1) };
-  }, [order, lookById, lookId]);
+  }, [order, lookbook, lookId]);
 }
