@@ -18,6 +18,7 @@ export interface MonthCount {
 export class Diary<L extends WornLook> {
   /** The days with a wear, newest first. */
   readonly days: readonly CalendarDate[];
+  /** Newest first. */
   readonly wearsByMonth = new Map<string, number>();
   private readonly looksByDay = new Map<CalendarDate, L[]>();
 
@@ -32,11 +33,11 @@ export class Diary<L extends WornLook> {
         else this.looksByDay.set(wornOn, [look]);
       }
     }
-    for (const [day, worn] of this.looksByDay) {
-      const month = monthOf(day);
-      this.wearsByMonth.set(month, (this.wearsByMonth.get(month) ?? 0) + worn.length);
-    }
     this.days = [...this.looksByDay.keys()].sort((a, b) => compareText(b, a));
+    for (const day of this.days) {
+      const month = monthOf(day);
+      this.wearsByMonth.set(month, (this.wearsByMonth.get(month) ?? 0) + this.countOn(day));
+    }
   }
 
   /** The last one logged comes first. */
@@ -46,13 +47,23 @@ export class Diary<L extends WornLook> {
       .sort((a, b) => newestWearFirst(a.wear, b.wear));
   }
 
-  latest(limit: number): DiaryEntry<L>[] {
+  /** A stretch of all the entries, newest first, that ends before `to`. */
+  slice(from: number, to: number): DiaryEntry<L>[] {
     const entries: DiaryEntry<L>[] = [];
+    let passed = 0;
     for (const day of this.days) {
-      if (entries.length >= limit) break;
-      entries.push(...this.on(day).slice(0, limit - entries.length));
+      if (passed >= to) break;
+      const count = this.countOn(day);
+      if (passed + count > from) {
+        entries.push(...this.on(day).slice(Math.max(0, from - passed), to - passed));
+      }
+      passed += count;
     }
     return entries;
+  }
+
+  private countOn(day: CalendarDate): number {
+    return this.looksByDay.get(day)?.length ?? 0;
   }
 }
 
@@ -65,7 +76,7 @@ export const latestDiary = <L extends WornLook>(looks: readonly L[], count: numb
 
 const diaries = new WeakMap<object, unknown>();
 
-/** Made once for each state of a lookbook, and shared by the calendar and its sheet. */
+/** Made once for each state of a lookbook, and shared by the history and the calendar. */
 export function diaryOf<L extends WornLook>(looks: readonly L[]): Diary<L> {
   if (!diaries.has(looks)) diaries.set(looks, new Diary(looks));
   return diaries.get(looks) as Diary<L>;

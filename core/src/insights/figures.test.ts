@@ -151,17 +151,30 @@ describe('gaps', () => {
 });
 
 test('the diary lists wears newest first, and the later logged first within a day', () => {
-  const latest = diaryOf(HISTORY).latest(4);
+  const latest = diaryOf(HISTORY).slice(0, 4);
   expect(latest.map(({ wear }) => wear.id)).toEqual(['suit-0', 'retired-5', 'knit-10', 'suit-10']);
-  expect(diaryOf(HISTORY).latest(3)).toEqual(latest.slice(0, 3));
-  expect(diaryOf(HISTORY).latest(100)).toHaveLength(16);
+  expect(diaryOf(HISTORY).slice(0, 3)).toEqual(latest.slice(0, 3));
+  expect(diaryOf(HISTORY).slice(0, 100)).toHaveLength(16);
+});
+
+test('any stretch of the diary is that stretch of all its entries, and its months follow them', () => {
+  const diary = diaryOf(HISTORY);
+  const all = diary.slice(0, Infinity);
+  for (let from = 0; from <= all.length; from++) {
+    for (let to = from; to <= all.length + 1; to++) {
+      expect(diary.slice(from, to)).toEqual(all.slice(from, to));
+    }
+  }
+  expect([...diary.wearsByMonth].flatMap(([month, count]) => Array(count).fill(month))).toEqual(
+    all.map(({ wear }) => wear.wornOn.slice(0, 7)),
+  );
 });
 
 test('the latest diary has the same first wears and month counts as the whole one', () => {
   const whole = diaryOf(HISTORY);
   for (const count of days(20, 1)) {
     const latest = latestDiary(HISTORY, count);
-    expect(latest.latest(count)).toEqual(whole.latest(count));
+    expect(latest.slice(0, count)).toEqual(whole.slice(0, count));
     for (const [month, wears] of latest.wearsByMonth) {
       expect(wears).toBe(whole.wearsByMonth.get(month));
     }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type Ref } from 'react';
 import { motion } from '../theme';
-import { Cell } from './ListCells';
+import { Cell } from './ListCell';
 
 const STAY_AT_OFFSET = { disabled: true };
 const STICKY_HEADERS = { useNativeDriver: motion.useNativeDriver };

@@ -1,9 +1,8 @@
-import { latestDiary } from '@lookbook/core/insights/diary';
 import { notWorn } from '@lookbook/core/insights/rankings';
 import { rotation, wearsPerMonth } from '@lookbook/core/insights/rotation';
 import { readyDateFormats } from '../../format/dates';
 import { readyFirstThumbnails } from '../../stores/photos';
-import { figureOf, topBestLooks, topMostWorn, type Span } from '../insights/figures';
+import { figureOf, topBestLooks, topMostWorn, topOfDiary, type Span } from '../insights/figures';
 import { useLatelyWhenIdle } from '../insights/useLatelyWhenIdle';
 
 const ROWS_IN_VIEW = 8;
@@ -16,7 +15,7 @@ function ready(lately: Span) {
   const firstShown = [
     ...figureOf(lately, topMostWorn),
     ...figureOf(lately, topBestLooks),
-    ...latestDiary(lately.looks, ROWS_IN_VIEW).latest(ROWS_IN_VIEW),
+    ...figureOf(lately, topOfDiary).slice(0, ROWS_IN_VIEW),
   ];
   readyFirstThumbnails(firstShown.map(({ look }) => look));
 }

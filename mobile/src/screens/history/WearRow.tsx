@@ -10,13 +10,22 @@ import { Text } from '../../components/Text';
 import { formatFullDate, formatMonth, formatWeekday } from '../../format/dates';
 import { lookName } from '../../format/looks';
 import type { LookView } from '../../stores/lookbook';
-import { colors, sizes, space } from '../../theme';
+import { colors, grid, sizes, space, typography } from '../../theme';
 import { t } from '../../translations';
 
 export type Entry = DiaryEntry<LookView>;
 
 /** Unlike the wear's id, this stays the same when another device logged that day first. */
 export const keyOfEntry = ({ wear }: Entry): string => `${wear.wornOn} ${wear.lookId}`;
+
+const THUMBNAIL_WIDTH = sizes.button;
+
+/** Holds the thumbnail, and also both lines of text with the badge beneath them. */
+export function wearRowHeight(fontScale: number): number {
+  const lines = (typography.smallStrong.lineHeight + typography.caption.lineHeight) * fontScale;
+  const content = Math.max(THUMBNAIL_WIDTH / grid.tileRatio, lines + space.xxl);
+  return Math.ceil(content) + 2 * space.xs;
+}
 
 interface Props extends Entry {
   onOpen: (look: LookView) => void;
@@ -50,7 +59,7 @@ export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
           </Text>
           <Text variant="heading">{day}</Text>
         </View>
-        <Thumbnail photo={look.photo} width={sizes.button} />
+        <Thumbnail photo={look.photo} width={THUMBNAIL_WIDTH} />
         <View style={styles.texts}>
           <Text variant="smallStrong" numberOfLines={1}>
             {names.name}

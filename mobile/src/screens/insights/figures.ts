@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import { latestDiary } from '@lookbook/core/insights/diary';
 import type { Period } from '@lookbook/core/insights/period';
 import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
 import type { LookView } from '../../stores/lookbook';
@@ -29,3 +30,8 @@ export const topMostWorn = (looks: Span['looks'], period: Period, today: Calenda
 
 export const topBestLooks = (looks: Span['looks'], period: Period, today: CalendarDate) =>
   bestLooks(looks, period, today, STRIP_PLACES);
+
+/** More than the tallest screen shows, so that there is something to scroll to. */
+const FIRST_WEARS = 50;
+
+export const topOfDiary = (looks: Span['looks']) => latestDiary(looks, FIRST_WEARS);

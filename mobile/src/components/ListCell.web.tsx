@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { styled } from '../../web/primitives/styled';
 
 type Props = ViewProps & { ref?: Ref<View> };
 
@@ -12,13 +11,4 @@ export function Cell({ ref, style, children, onLayout }: Props) {
     return () => (report.current = undefined);
   }, [onLayout]);
   return <View {...{ ref, style, children }} onLayout={event => report.current?.(event)} />;
-}
-
-/** Spares rows whose size changes only with their data that second measuring. */
-export function SteadyCell({ ref, style, children }: Props) {
-  return (
-    <div ref={ref as Ref<HTMLDivElement>} {...styled('view', style)}>
-      {children}
-    </div>
-  );
 }

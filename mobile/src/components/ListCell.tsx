@@ -1,0 +1,1 @@
+export { View as Cell } from 'react-native';
