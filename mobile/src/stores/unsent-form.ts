@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { unsentFormKey } from '../sync/account-space';
 import { session } from './session';
 
 /**
@@ -7,7 +8,7 @@ import { session } from './session';
  */
 export function useUnsentForm<Values>(name: string) {
   const [values, setValues] = useState<Values | null>();
-  const key = `form.${name}`;
+  const key = unsentFormKey(name);
 
   useEffect(() => {
     void session()

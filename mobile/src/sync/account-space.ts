@@ -14,6 +14,9 @@ const openOnce = <Place>(open: (name: string) => Place) => {
 /** Names its lookbook, so that the draft can go with it without being read. */
 export const editDraftKey = (ownerId: string, lookId = '') => `draft.edit.${ownerId}.${lookId}`;
 
+/** Marks, among the preferences, what the user has typed and not yet sent. */
+export const unsentFormKey = (name = '') => `form.${name}`;
+
 /** Every place where the device keeps something for one user of one server. */
 export class AccountSpace {
   private readonly storage: (name: string) => KeyValueStorage;
@@ -50,7 +53,7 @@ export class AccountSpace {
     return this.folder('messages');
   }
 
-  /** Small things to remember. Nothing here is irreplaceable. */
+  /** Small things to remember. Only the unsent forms among them are irreplaceable. */
   get preferences(): KeyValueStorage {
     return this.storage('preferences');
   }
@@ -101,15 +104,24 @@ export class AccountSpace {
   async clearCopies(): Promise<void> {
     const { thumbnails, recent } = this.photoFolders;
     const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
+    const remembered = await this.preferences.getAllKeys();
+    const replaceable = remembered.filter(key => !key.startsWith(unsentFormKey()));
     await Promise.all([
       ...ownerIds.map(ownerId => this.clearRecordsOf(ownerId)),
-      ...[thumbnails, recent, this.preferences].map(place => place.clear()),
+      ...[thumbnails, recent].map(place => place.clear()),
+      removeAll(this.preferences, replaceable),
     ]);
   }
 
   async clearAll(): Promise<void> {
     await this.clearCopies();
-    const stores = [this.queue, this.drafts, this.unsentMessages, this.clientDeadlines];
+    const stores = [
+      this.queue,
+      this.drafts,
+      this.unsentMessages,
+      this.preferences,
+      this.clientDeadlines,
+    ];
     const folders = [this.photoFolders.outbox, this.draftPhotos, this.messagePhotos];
     await Promise.all([...stores, ...folders].map(place => place.clear()));
   }
