@@ -9,9 +9,12 @@ import {
   idsOnScreen,
   photoFile,
   pickFiles,
+  signIn,
   signUpStylist,
+  storedIn,
   succeeded,
   takeStep,
+  tap,
   test as base,
 } from './support';
 
@@ -188,6 +191,52 @@ test('a failed message and a draft outlast a restart, and Retry sends it once', 
   expect(await storedMessages(client)).toMatchObject([
     { text: 'With this scarf?', imageKey: expect.any(String) },
   ]);
+});
+
+test('a half-written message outlasts the end of a sign-in, but not signing out', async ({
+  page,
+  client,
+  subject,
+  openAs,
+}) => {
+  await openAs(client, subject.path);
+  await page.getByTestId('composer-text').fill('With the grey');
+  await expect.poll(() => storedIn(page, 'preferences')).toContain('"With the grey"');
+  succeeded(await client.post('/auth/sign-out'));
+  await signIn(page, client);
+  await page.getByTestId(`look-tile-${subject.lookId}`).click();
+  await page.getByTestId('look-discuss').click();
+  await expect(page.getByTestId('composer-text')).toHaveValue('With the grey');
+
+  await page.goto('/');
+  await tap(page, 'header-menu', 'menu-sign-out', 'sign-out-confirm');
+  await expect.poll(() => storedIn(page, 'preferences')).toEqual([]);
+});
+
+test('a thread is fetched whole once, and what was sent during that fetch follows', async ({
+  page,
+  client,
+  stylist,
+  subject,
+  openAs,
+}) => {
+  await say(client, subject.lookId, 'Before');
+  const socket = await tapSocket(page);
+  socket.losing.push('message_received', 'threads_changed');
+  await openAs(client, '/threads');
+  await expect.poll(() => socket.received).toContain('ready');
+  const wholeFetches: string[] = [];
+  await page.route(/\/messages(\?|$)/, async route => {
+    if (route.request().url().includes('since')) return route.continue();
+    wholeFetches.push(route.request().url());
+    const response = await route.fetch();
+    await expect.poll(() => socket.received).toContain('thread_joined');
+    await say(stylist, subject.lookId, 'Meanwhile');
+    await route.fulfill({ response });
+  });
+  await page.getByTestId(/^thread-row-/).click();
+  await expect(bubble(page, 'Meanwhile')).toBeVisible();
+  expect(wholeFetches).toHaveLength(1);
 });
 
 test('a dropped socket loses and doubles nothing, also on a stopped clock', async ({

@@ -65,16 +65,21 @@ export function showMessage(message: Message): void {
   }));
 }
 
+/** A fetch under way may have been answered before the join, so one for newer messages follows it. */
+async function catchUpAfterJoin(threadId: string): Promise<void> {
+  const queryKey = conversationKey(threadId);
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Joins the thread on every connection, then fetches whatever was sent before the join held. */
 function follow(threadId: string): () => void {
   const join = () => session().socket.send({ type: 'join_thread', threadId });
-  const filter = { queryKey: conversationKey(threadId) };
   join();
   return onServerEvent(event => {
     if (event.type === 'ready') join();
     if (event.type === 'thread_joined' && event.threadId === threadId) {
-      // A first fetch that is still under way may have been answered before the join.
-      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+      void catchUpAfterJoin(threadId);
     }
     if (event.type === 'message_received' && event.message.threadId === threadId) {
       showMessage(event.message);
