@@ -133,6 +133,33 @@ test('quiz answers outlast Back, a reload and a failed send', async ({ page, cli
   expect(answers).toEqual({ ...quizAnswers(0), fit: ['tailored'] });
 });
 
+test("the browser's Back goes through the quiz's questions, and past a finished quiz", async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await openAs(client);
+  await page.getByTestId('nav-my-stylist').click();
+  await page.getByTestId('stylist-take-quiz').click();
+  await answerQuiz(page);
+  for (let number = 9; number > 0; number--) {
+    await page.goBack();
+    await expect(page.getByTestId('quiz-count')).toHaveText(`Question ${number} of 10`);
+  }
+  await page.goBack();
+  await expect(page).toHaveURL('/stylist');
+
+  await page.getByTestId('stylist-take-quiz').click();
+  for (let step = 1; step < QUIZ_QUESTIONS.length; step++)
+    await page.getByTestId('quiz-next').click();
+  await page.getByTestId('quiz-submit').click();
+  await expect(page).toHaveURL('/matches');
+  await page.goBack();
+  await expect(page).toHaveURL('/stylist');
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+});
+
 test('a client withdraws a request and closes a service, each after a question', async ({
   page,
   client,

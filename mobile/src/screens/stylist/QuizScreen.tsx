@@ -11,7 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { useAndroidBack } from '../../components/useAndroidBack';
+import { useDismissOnBack } from '../../components/useDismissOnBack';
 import { describeError } from '../../format/errors';
 import type { ScreenProps } from '../../navigation/types';
 import { useUser } from '../../stores/account';
@@ -88,7 +88,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
         </>
       }
     >
-      {step > 0 && <AndroidBack onPress={() => moveBy(-1)} />}
+      {step > 0 && <SystemBack key={step} onPress={() => moveBy(-1)} />}
       <View style={styles.progress}>
         <Text testID="quiz-count" accessibilityLiveRegion="polite" variant="caption" tone="muted">
           {count}
@@ -100,9 +100,9 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   );
 }
 
-/** Android's Back goes to the question before, as the header's does. */
-function AndroidBack({ onPress }: { onPress: () => void }) {
-  useAndroidBack(useIsFocused() ? onPress : undefined);
+/** Android's and the browser's Back act as the header's does. Each question needs one of its own. */
+function SystemBack({ onPress }: { onPress: () => void }) {
+  useDismissOnBack(useIsFocused() ? onPress : undefined);
   return null;
 }
 
