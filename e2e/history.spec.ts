@@ -35,7 +35,7 @@ test('acceptance check 5: wears are listed newest first, and swiping the latest 
   await expect(page.getByTestId('look-last-worn')).toContainText('5 days ago');
 });
 
-test('a short swipe or one to the right removes nothing, and a mouse can swipe too', async ({
+test('a short swipe, one to the right or one taken back does nothing, and a mouse can swipe too', async ({
   page,
   client,
   openAs,
@@ -46,10 +46,16 @@ test('a short swipe or one to the right removes nothing, and a mouse can swipe t
   await swipe(page.getByTestId(`wear-row-${wears[0].id}`), -30);
 
   const { y } = await page.getByTestId(`wear-row-${wears[1].id}`).boundingBox();
-  await page.mouse.move(300, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(60, y + 30, { steps: 12 });
-  await page.mouse.up();
+  for (const [turn, end] of [
+    [260, 310],
+    [180, 60],
+  ]) {
+    await expect(page.getByTestId('swiped-row')).toBeHidden();
+    await page.mouse.move(300, y + 30);
+    await page.mouse.down();
+    for (const x of [turn, end]) await page.mouse.move(x, y + 30, { steps: 6 });
+    await page.mouse.up();
+  }
 
   await expect.poll(() => daysOnServer(client)).toEqual([daysAgo(1)]);
   await expect(page).toHaveURL(/\/worn$/);

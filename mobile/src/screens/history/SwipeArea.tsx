@@ -40,6 +40,8 @@ export function SwipeArea({ children }: { children: ReactNode }) {
   };
   const begin = () => slide(touched.current);
   const end = () => slide(undefined);
+  // Until after the click that a mouse's swipe ends in, even when there is no way to glide back.
+  const endSoon = () => setTimeout(end);
   const remove = () => {
     const row = swiped.current;
     // By then the next row may be on its way out.
@@ -64,7 +66,7 @@ export function SwipeArea({ children }: { children: ReactNode }) {
         offset.set(withTiming(-sizes.readable, GLIDE));
         scheduleOnRN(remove);
       } else {
-        offset.set(withTiming(0, GLIDE, finished => finished && scheduleOnRN(end)));
+        offset.set(withTiming(0, GLIDE, finished => finished && scheduleOnRN(endSoon)));
       }
     },
   });
