@@ -60,6 +60,7 @@ export function SyncLine({ screenFailure }: Props) {
         variant={urgent ? 'captionStrong' : 'caption'}
         tone={urgent ? 'danger' : 'muted'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         centered
       >
