@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   addLooks,
   daysAgo,
@@ -173,6 +174,36 @@ test.describe('notes that wait while the Look changes elsewhere', () => {
     await page.getByRole('button', { name: 'Dismiss' }).click();
     await expect(page.getByTestId('sync-empty')).toBeVisible();
   });
+});
+
+test("a queue in the browser's released layout of databases is found and sent", async ({
+  page,
+  server,
+  client,
+  openAs,
+}) => {
+  const [look] = await addLooks(client, [{}]);
+  const wear = { type: 'addWear', lookId: look.id, wearId: randomUUID(), wornOn: daysAgo(2) };
+  const write = { ...wear, id: 'a', position: 1, ownerId: client.id, createdAt: look.createdAt };
+  await page.goto('/');
+  await expect(page.getByTestId('welcome-sign-in')).toBeVisible();
+  await page.evaluate(
+    ([name, text]) =>
+      new Promise(stored => {
+        const opening = indexedDB.open(name, 1);
+        opening.onupgradeneeded = () => {
+          const entries = opening.result.createObjectStore('entries');
+          entries.put('1', 'format');
+          entries.put(text, 'a');
+        };
+        opening.onsuccess = () => stored(opening.result.close());
+      }),
+    [`http-127-0-0-1-${new URL(server.url).port}.${client.id}.queue`, JSON.stringify(write)],
+  );
+  await openAs(client);
+  await expect
+    .poll(() => wearsOf(client))
+    .toMatchObject([{ id: wear.wearId, wornOn: wear.wornOn }]);
 });
 
 test('after a 401 the queue waits for its own user, and another sees and sends none of it', async ({
