@@ -17,8 +17,9 @@ import './translations';
 /** Leaves the first screen time to draw its photos before other code competes with it. */
 const PRELOAD_AFTER_MS = 2000;
 
-/** Any wait above zero keeps a failure to load from being reported, which would take a toast. */
-const ToastHost = lazyComponent(async () => (await import('./components/ToastHost')).ToastHost, 1);
+const ToastHost = lazyComponent(async () => (await import('./components/ToastHost')).ToastHost, {
+  quiet: true,
+});
 
 export function App() {
   const hasPainted = useValueAfterPaint(useAccount(state => state.status !== 'loading'));

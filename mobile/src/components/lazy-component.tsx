@@ -4,8 +4,14 @@ import { backoffDelay } from '../services/backoff';
 import { isOffline } from '../stores/sync-status';
 import { showErrorToast } from './toast';
 
-/** The wait for a minor part of the first screen, whose code would hold up the photos. */
-export const AFTER_FIRST_PHOTOS_MS = 700;
+interface Options {
+  waitMs?: number;
+  /** For a part that the user has not asked for: a failure to load is retried and never shown. */
+  quiet?: boolean;
+}
+
+/** For a minor part of the first screen, whose code would hold up the photos. */
+export const AFTER_FIRST_PHOTOS: Options = { waitMs: 700, quiet: true };
 
 /** With the server in reach, code that keeps failing is broken or from an older release. */
 const ATTEMPTS_WHILE_ONLINE = 3;
@@ -19,7 +25,7 @@ const notYetLoaded: (() => Promise<unknown>)[] = [];
  */
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-  waitMs = 0,
+  { waitMs = 0, quiet }: Options = {},
 ) {
   let loaded: ComponentType<Props> | undefined;
   const fetchCode = async () => (loaded ??= await load());
@@ -34,9 +40,8 @@ export function lazyComponent<Props extends object>(
 
     useEffect(() => {
       if (Component) return;
-      const userIsWaiting = waitMs === 0;
-      if (failures === 1 && userIsWaiting) showErrorToast(new UnreachableError());
-      const givesUp = () => userIsWaiting && failures + 1 >= ATTEMPTS_WHILE_ONLINE && !isOffline();
+      if (failures === 1 && !quiet) showErrorToast(new UnreachableError());
+      const givesUp = () => !quiet && failures + 1 >= ATTEMPTS_WHILE_ONLINE && !isOffline();
       const show = () =>
         fetchCode().then(
           arrived => setState({ Component: arrived }),

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
-import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../components/lazy-component';
+import { AFTER_FIRST_PHOTOS, lazyComponent } from '../components/lazy-component';
 import { hideToast } from '../components/toast';
 import { useDismissOnBack } from '../components/useDismissOnBack';
 import { useProblemToasts } from '../screens/sync/useProblemToasts';
@@ -20,7 +20,7 @@ import { FooterPill } from './FooterPill';
 const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
 const ReadyHistory = lazyComponent(
   async () => (await import('../screens/history/ReadyHistory')).ReadyHistory,
-  AFTER_FIRST_PHOTOS_MS,
+  AFTER_FIRST_PHOTOS,
 );
 
 const useMenuOpen = create(() => false);

@@ -1,7 +1,7 @@
 import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../../components/lazy-component';
+import { AFTER_FIRST_PHOTOS, lazyComponent } from '../../components/lazy-component';
 import { GRID_INSET } from '../../components/LookGrid';
 import { categoryLabel } from '../../format/looks';
 import { changeFilter, type FilteredLooks } from '../../stores/filters';
@@ -10,7 +10,7 @@ import { FilterChip } from './FilterChip';
 
 const WeatherShortcut = lazyComponent(
   async () => (await import('../weather/WeatherShortcut')).WeatherShortcut,
-  AFTER_FIRST_PHOTOS_MS,
+  AFTER_FIRST_PHOTOS,
 );
 
 interface Props {

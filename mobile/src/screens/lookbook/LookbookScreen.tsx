@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { AFTER_FIRST_PHOTOS_MS, lazyComponent } from '../../components/lazy-component';
+import { AFTER_FIRST_PHOTOS, lazyComponent } from '../../components/lazy-component';
 import { Screen } from '../../components/Screen';
 import { useOverlay } from '../../components/useOverlay';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,7 +26,7 @@ import { useSelection } from './useSelection';
 
 const DraftOffers = lazyComponent(
   async () => (await import('../capture/DraftOffers')).DraftOffers,
-  AFTER_FIRST_PHOTOS_MS,
+  AFTER_FIRST_PHOTOS,
 );
 const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).SelectionBar);
 
