@@ -8,6 +8,9 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
 
+// Zod loads later, and would try `eval`, which the page's security policy reports as an error.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
+
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
