@@ -7,10 +7,12 @@ import './web/primitives/primitives.css';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
+import { keepKeysWithLists } from './web/list-focus';
 
 // Zod loads later, and would try `eval`, which the page's security policy reports as an error.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
+keepKeysWithLists();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 

@@ -31,6 +31,8 @@ export function List<Item>(props: Props<Item>) {
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       stickyHeaderConfig={STICKY_HEADERS}
       overrideProps={IN_ONE_PASS}
+      // Lets the browser hand it the focus of a row that was reused.
+      tabIndex={-1}
       {...props}
       drawDistance={isOpening ? IN_VIEW_ONLY : DRAW_AHEAD}
     />

@@ -1,0 +1,39 @@
+interface Focused {
+  control: HTMLElement;
+  testID: string | undefined;
+  list: HTMLElement;
+}
+
+/**
+ * A long list drops the buttons that scroll away, or reuses them for other records. A key then goes
+ * to the list, so that it still scrolls, and never presses a button that was not the one chosen.
+ */
+export function keepKeysWithLists() {
+  let focused: Focused | undefined;
+
+  function passToList() {
+    if (!focused) return;
+    const { control, testID, list } = focused;
+    const isLost = control.isConnected
+      ? control.dataset.testid !== testID && document.activeElement === control
+      : document.activeElement === document.body;
+    if (isLost) list.focus({ preventScroll: true });
+  }
+  const reuse = new MutationObserver(passToList);
+
+  addEventListener('focusin', ({ target: control }) => {
+    // React focuses a button again after it has moved it.
+    if (control === focused?.control) return passToList();
+    reuse.disconnect();
+    focused = undefined;
+    if (!(control instanceof HTMLButtonElement)) return;
+    const list = control.closest<HTMLElement>('[tabindex]');
+    if (list) focused = { control, testID: control.dataset.testid, list };
+    // A focus ring must leave at once. After a tap that can wait for a key, and costs the tap nothing.
+    if (control.matches(':focus-visible')) {
+      reuse.observe(control, { attributeFilter: ['data-testid'] });
+    }
+  });
+  // Tab goes on from where the button stood.
+  addEventListener('keydown', ({ key }) => ['Tab', 'Shift'].includes(key) || passToList(), true);
+}
