@@ -119,3 +119,20 @@ test('the grid reaches its last Look with few tiles, and Tab follows what the ey
   await tap(page, 'filter-chip-work');
   await expect.poll(inTabOrder).toEqual(looks.slice(0, 3).map(look => look.id));
 });
+
+test('turning the phone keeps the place in the grid', async ({ page, client, openAs }) => {
+  const looks = await addLooks(client, Array(120).fill({}));
+  await openAs(client);
+  await expect(page.getByTestId('filter-summary')).toHaveText('120 Looks');
+  await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 4800));
+  await tile(page, looks[90]).evaluate(element => element.scrollIntoView());
+  for (const [width, height] of [
+    [1180, 500],
+    [390, 844],
+  ]) {
+    const before = await tile(page, looks[90]).boundingBox();
+    await page.setViewportSize({ width, height });
+    await expect.poll(() => tile(page, looks[90]).boundingBox()).not.toEqual(before);
+    await expect(tile(page, looks[90])).toBeInViewport();
+  }
+});

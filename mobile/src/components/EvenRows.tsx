@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { PageScroll } from './PageScroll';
 import { useDrawnRows } from './useDrawnRows';
+import { useKeptPlace } from './useKeptPlace';
 
 const USUAL_SHARE = 0.7;
 
@@ -19,8 +20,9 @@ interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayou
  * pass, and it keeps them in reading order for the keyboard and screen readers.
  */
 export function EvenRows(props: Props) {
-  const { count, rowHeight, renderRow, onRowWidth, header, empty, ...scroll } = props;
+  const { count, rowHeight, renderRow, onRowWidth, header, empty, ...rest } = props;
   const rows = useDrawnRows({ count, rowHeight, usualShare: USUAL_SHARE });
+  const { scroll, notePlace } = useKeptPlace(rows.headerHeight, count, rowHeight);
 
   function measureHeader(event: LayoutChangeEvent) {
     rows.onHeaderLayout(event);
@@ -28,7 +30,15 @@ export function EvenRows(props: Props) {
   }
 
   return (
-    <PageScroll {...scroll} {...rows.scrollProps}>
+    <PageScroll
+      {...rest}
+      {...rows.scrollProps}
+      ref={scroll}
+      onScroll={event => {
+        rows.scrollProps.onScroll?.(event);
+        notePlace(event);
+      }}
+    >
       <View onLayout={measureHeader}>{header}</View>
       {count === 0 && empty}
       <View style={{ height: count * rowHeight }}>

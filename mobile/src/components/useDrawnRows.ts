@@ -32,5 +32,5 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setHeaderHeight(nativeEvent.layout.height);
 
-  return { first, drawn, places, scrollProps, onHeaderLayout };
+  return { first, drawn, places, headerHeight, scrollProps, onHeaderLayout };
 }
