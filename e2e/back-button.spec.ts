@@ -84,3 +84,11 @@ test('a change of screen from inside a layer leaves no step behind', async ({ pa
   await expect(page.getByTestId('lookbook-empty')).toBeVisible();
   await expectSteps(page, atHome);
 });
+
+test('a reload with a layer open leaves no step behind', async ({ page }) => {
+  await tap(page, 'filter-summary');
+  await expectSteps(page, atHome + 1);
+  await page.reload();
+  await expect(tile(page, look)).toBeVisible();
+  await expectSteps(page, atHome);
+});

@@ -5,11 +5,18 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useId } from 'react';
+import { keepForReload, takeKept } from '../device/reload';
 
 type Navigator = NavigationContainerRef<ParamListBase>;
 
 const openLayers = new Map<string, () => void>();
 const followed = new WeakSet<Navigator>();
+
+// A reload closes every layer, but the browser still holds their entries.
+const currentEntry = () => (window.history.state as { id?: string } | null)?.id;
+const leftOpen = takeKept<{ entry: string; count: number }>('layers');
+if (leftOpen?.count && leftOpen.entry === currentEntry()) window.history.go(-leftOpen.count);
+keepForReload('layers', () => ({ entry: currentEntry(), count: openLayers.size }));
 
 /**
  * React Navigation adds a browser entry when its state's `history` grows longer, and takes one off
