@@ -213,6 +213,8 @@ test('a piece is renamed, merged and added to many Looks', async ({
 
   await page.getByTestId('piece-wears').click();
   await expect(page.getByTestId(/^wear-row-/).first()).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId('piece-history')).toBeVisible();
 });
 
 test('before you buy shows what I own like it, its Looks, and how often and lately it was worn', async ({

@@ -4,11 +4,13 @@ import type { PieceOrder } from '@lookbook/core/insights/pieces';
 import { lazyComponent } from '../../components/lazy-component';
 import type { RouteTable } from '../../navigation/route-table';
 
+export type PieceTab = 'looks' | 'wears';
+
 export type InsightsParams = {
   Insights: { ownerId?: string; period?: Period } | undefined;
   FigureLooks: Figure & { ownerId?: string; group?: string };
   Pieces: { ownerId?: string; period?: Period; order?: PieceOrder } | undefined;
-  Piece: { name: string; ownerId?: string };
+  Piece: { name: string; ownerId?: string; tab?: PieceTab };
   BeforeYouBuy: { query?: string } | undefined;
 };
 

@@ -18,6 +18,7 @@ import type { LookView } from '../../../stores/lookbook';
 import { space } from '../../../theme';
 import { WearList } from '../../history/WearList';
 import { LooksBelow, PageTop } from '../LooksBelow';
+import type { PieceTab } from '../routes';
 import { useScope, type Scope } from '../scope';
 import { Stat, StatRow } from '../Stat';
 import { WhenReady } from '../WhenReady';
@@ -43,6 +44,8 @@ export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piec
         {piece ? (
           <PiecePage
             {...{ scope, piece }}
+            tab={params?.tab === 'wears' ? 'wears' : 'looks'}
+            onTab={tab => navigation.setParams({ tab })}
             onRenaming={setNextName}
             onRenamed={renamed => navigation.setParams({ name: renamed })}
           />
@@ -61,13 +64,14 @@ export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piec
 interface PageProps {
   scope: Scope;
   piece: WornPiece<LookView>;
+  tab: PieceTab;
+  onTab: (tab: PieceTab) => void;
   onRenaming: (name: string) => void;
   onRenamed: (name: string) => void;
 }
 
-function PiecePage({ scope, piece, ...rename }: PageProps) {
+function PiecePage({ scope, piece, tab, onTab, ...rename }: PageProps) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<'looks' | 'wears'>('looks');
   const [pricing, renaming, adding] = [useOverlay(), useOverlay(), useOverlay()];
 
   const top = (
@@ -84,7 +88,7 @@ function PiecePage({ scope, piece, ...rename }: PageProps) {
               ? t('look.lastWorn', { when: formatAgo(piece.lastWornAt, scope.today) })
               : t('look.neverWorn')
           }
-          onPress={() => setTab('wears')}
+          onPress={() => onTab('wears')}
         />
         {scope.isOwn && <CostStat {...{ scope, piece }} onPress={pricing.open} />}
       </StatRow>
@@ -118,7 +122,7 @@ function PiecePage({ scope, piece, ...rename }: PageProps) {
           { value: 'wears', label: t('insights.piece.history') },
         ]}
         value={tab}
-        onChange={setTab}
+        onChange={onTab}
       />
     </>
   );
