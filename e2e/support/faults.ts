@@ -26,6 +26,12 @@ export class Faults {
       if (message.type() !== 'error' || isOrdinaryNetworkEvent(message)) return;
       this.seen.push(`Console error: ${message.text()} (${message.location().url})`);
     });
+    // Chromium logs nothing when a library catches what the page's security policy refused.
+    void context.addInitScript(() =>
+      addEventListener('securitypolicyviolation', event =>
+        console.error('Refused:', event.blockedURI),
+      ),
+    );
     context.on('request', request => this.checkHost(request.url()));
     context.on('page', page => page.on('websocket', socket => this.checkHost(socket.url())));
   }
