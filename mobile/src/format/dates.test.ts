@@ -1,5 +1,5 @@
 import { addDays } from '@lookbook/core/dates';
-import { formatLastWorn } from './dates';
+import { formatDay, formatLastWorn } from './dates';
 
 const TODAY = '2026-03-09';
 
@@ -18,3 +18,8 @@ test.each([
 });
 
 test('no wear reads "Never worn"', () => expect(formatLastWorn(null, TODAY)).toBe('Never worn'));
+
+test('a day of another year names that year', () => {
+  expect(formatDay('2026-01-06', TODAY)).toBe('Tue, Jan 6');
+  expect(formatDay('2024-09-22', TODAY)).toBe('Sep 22, 2024');
+});

@@ -20,8 +20,10 @@ export const formatFullDate = calendarFormat({
   month: 'long',
   year: 'numeric',
 });
-/** "Wed, Jan 6" */
-export const formatDay = calendarFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+const formatYearless = calendarFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+/** "Wed, Jan 6", or with its year if that is not today's. */
+export const formatDay = (date: CalendarDate, today: CalendarDate): string =>
+  date.slice(0, 4) === today.slice(0, 4) ? formatYearless(date) : formatDate(date);
 /** "Wed" */
 export const formatWeekday = calendarFormat({ weekday: 'short' });
 /** "January 2027", from a date or from `YYYY-MM`. */

@@ -20,7 +20,7 @@ export async function logWear(
 ) {
   const outcome = await edits().logWear(look.id, wornOn).catch(showErrorToast);
   const remove = undoWith(() => edits().removeWear(look.id, wornOn));
-  const date = wornOn !== today() && formatDay(wornOn);
+  const date = wornOn !== today() && formatDay(wornOn, today());
   if (outcome === 'logged') {
     showToast(
       date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'),
@@ -40,7 +40,7 @@ export async function logWear(
 export async function removeWear(lookId: string, wornOn: CalendarDate) {
   if (!(await attempt(edits().removeWear(lookId, wornOn)))) return;
   showToast(
-    t('lookDetail.wear.removed', { date: formatDay(wornOn) }),
+    t('lookDetail.wear.removed', { date: formatDay(wornOn, today()) }),
     undoWith(() => edits().logWear(lookId, wornOn)),
   );
 }

@@ -81,7 +81,7 @@ export function LookForm({ draft }: { draft: Draft }) {
           title={
             // A draft from an earlier day keeps the day on which the switch was set.
             fields.wornOn && fields.wornOn !== currentDate
-              ? t('capture.form.woreOn', { day: formatDay(fields.wornOn) })
+              ? t('capture.form.woreOn', { day: formatDay(fields.wornOn, currentDate) })
               : t('capture.form.wearingToday')
           }
           value={!!fields.wornOn}
