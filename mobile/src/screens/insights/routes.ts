@@ -4,7 +4,8 @@ import type { PieceOrder } from '@lookbook/core/insights/pieces';
 import { lazyComponent } from '../../components/lazy-component';
 import type { RouteTable } from '../../navigation/route-table';
 
-export type PieceTab = 'looks' | 'wears';
+export const PIECE_TABS = ['looks', 'wears'] as const;
+export type PieceTab = (typeof PIECE_TABS)[number];
 
 export type InsightsParams = {
   Insights: { ownerId?: string; period?: Period } | undefined;

@@ -18,7 +18,7 @@ import type { LookView } from '../../../stores/lookbook';
 import { space } from '../../../theme';
 import { WearList } from '../../history/WearList';
 import { LooksBelow, PageTop } from '../LooksBelow';
-import type { PieceTab } from '../routes';
+import { oneOf, PIECE_TABS, type PieceTab } from '../routes';
 import { useScope, type Scope } from '../scope';
 import { Stat, StatRow } from '../Stat';
 import { WhenReady } from '../WhenReady';
@@ -44,7 +44,7 @@ export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piec
         {piece ? (
           <PiecePage
             {...{ scope, piece }}
-            tab={params?.tab === 'wears' ? 'wears' : 'looks'}
+            tab={oneOf(PIECE_TABS, params?.tab, 'looks')}
             onTab={tab => navigation.setParams({ tab })}
             onRenaming={setNextName}
             onRenamed={renamed => navigation.setParams({ name: renamed })}
