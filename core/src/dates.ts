@@ -30,3 +30,5 @@ export const windowStart = (today: CalendarDate, days: number): CalendarDate =>
 
 /** `YYYY-MM` */
 export const monthOf = (date: CalendarDate): string => date.slice(0, 7);
+
+export const yearOf = (dateOrMonth: string): string => dateOrMonth.slice(0, 4);

@@ -1,3 +1,4 @@
+import { yearOf } from '@lookbook/core/dates';
 import type { MonthOfWears } from '@lookbook/core/insights/rotation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function MonthChart({ testID, months, onPress }: Props) {
       {months.map(({ month, count, inPeriod }) => {
         const height = Math.max(space.xxs, Math.round((TALLEST * count) / most));
         const opensLongYear = month.endsWith('-01') && months.length > 12;
-        const tick = opensLongYear ? month.slice(0, 4) : formatShortMonth(month);
+        const tick = opensLongYear ? yearOf(month) : formatShortMonth(month);
         return (
           <Tappable
             key={month}

@@ -1,4 +1,4 @@
-import { daysBetween, type CalendarDate } from '@lookbook/core/dates';
+import { daysBetween, yearOf, type CalendarDate } from '@lookbook/core/dates';
 import { deviceDate } from '../device/calendar';
 import { t } from '../translations';
 
@@ -23,7 +23,7 @@ export const formatFullDate = calendarFormat({
 const formatYearless = calendarFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 /** "Wed, Jan 6", or with its year if that is not today's. */
 export const formatDay = (date: CalendarDate, today: CalendarDate): string =>
-  date.slice(0, 4) === today.slice(0, 4) ? formatYearless(date) : formatDate(date);
+  yearOf(date) === yearOf(today) ? formatYearless(date) : formatDate(date);
 /** "Wed" */
 export const formatWeekday = calendarFormat({ weekday: 'short' });
 /** "January 2027", from a date or from `YYYY-MM`. */
