@@ -1,7 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { keepForReload, takeKept } from '../device/reload';
+import { sizes } from '../theme';
 
 /** A page fills in as its data arrives, so this follows it until it is long enough or is moved. */
 function scrollOnceReachable(page: HTMLElement, offset: number) {
@@ -41,6 +42,12 @@ export function PageScroll({ ref, refreshControl: _onlyOnPhones, ...props }: Pro
     };
   }, [name]);
 
+  const style = [props.style, props.stickyHeaderIndices && styles.underHeadings];
   // A page without controls could otherwise not be scrolled from the keyboard.
-  return <ScrollView ref={scroll} tabIndex={0} {...props} />;
+  return <ScrollView ref={scroll} tabIndex={0} {...props} style={style} />;
 }
+
+const styles = StyleSheet.create({
+  // Tab stops clear of a heading that sticks to the top.
+  underHeadings: { scrollPaddingTop: sizes.target } as ViewStyle,
+});

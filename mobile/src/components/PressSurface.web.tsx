@@ -1,7 +1,7 @@
 import { useRef, type PointerEvent } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { styled } from '../../web/primitives/styled';
-import { motion, opacities, sizes } from '../theme';
+import { motion, opacities } from '../theme';
 import type { PressSurfaceProps } from './PressSurface';
 
 const LONG_PRESS_MS = 500;
@@ -37,7 +37,7 @@ export function PressSurface(props: PressSurfaceProps) {
   return (
     <button
       {...attributes}
-      {...styled('view pressable', [styles.button, style])}
+      {...styled('view pressable', [styles.feedback, style])}
       type="button"
       role={role}
       data-testid={testID}
@@ -56,10 +56,8 @@ export function PressSurface(props: PressSurfaceProps) {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  feedback: {
     '--press-scale': `${motion.pressScale}`,
     '--press-opacity': `${opacities.pressed}`,
-    // Tab stops clear of a heading that sticks to the top.
-    scrollMarginTop: `${sizes.target}px`,
   } as ViewStyle,
 });
