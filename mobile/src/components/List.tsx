@@ -1,10 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type Ref } from 'react';
-import { motion } from '../theme';
 import { Cell } from './ListCell';
 
 const STAY_AT_OFFSET = { disabled: true };
-const STICKY_HEADERS = { useNativeDriver: motion.useNativeDriver };
 /** Left alone, the list draws and measures its first screenful two rows at a time. */
 const IN_ONE_PASS = { initialDrawBatchSize: 16 };
 
@@ -29,7 +27,6 @@ export function List<Item>(props: Props<Item>) {
     <FlashList
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
-      stickyHeaderConfig={STICKY_HEADERS}
       overrideProps={IN_ONE_PASS}
       // Lets the browser hand it the focus of a row that was reused.
       tabIndex={-1}
