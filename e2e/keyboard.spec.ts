@@ -2,7 +2,13 @@ import { addLooks, daysAgo, expect, expectOnServer, test } from './support';
 
 const scrolled = list => list.evaluate(element => element.scrollTop);
 const wearButton = (page, look) => page.getByTestId(`look-wear-${look.id}`);
-const SIXTY_DAYS = Array.from({ length: 60 }, (_, day) => daysAgo(day + 1));
+
+async function openLongHistory(client, openAs) {
+  const wornOn = Array.from({ length: 60 }, (_, day) => daysAgo(day + 1));
+  const [{ wears }] = await addLooks(client, [{ wornOn }]);
+  await openAs(client, '/worn');
+  return wears;
+}
 
 async function pageDownPast(page, list, offset) {
   await expect(async () => {
@@ -35,8 +41,7 @@ test('keys go on scrolling the history after the focused row has left it', async
   client,
   openAs,
 }) => {
-  const [{ wears }] = await addLooks(client, [{ wornOn: SIXTY_DAYS }]);
-  await openAs(client, '/worn');
+  const wears = await openLongHistory(client, openAs);
   await page.getByTestId(`wear-row-${wears[0].id}`).focus();
   await pageDownPast(page, page.getByTestId('worn-list'), 3000);
 });
@@ -46,8 +51,7 @@ test('the month that sticks to the top never hides the focused row', async ({
   client,
   openAs,
 }) => {
-  const [{ wears }] = await addLooks(client, [{ wornOn: SIXTY_DAYS }]);
-  await openAs(client, '/worn');
+  const wears = await openLongHistory(client, openAs);
   const list = page.getByTestId('worn-list');
   await list.evaluate(element => (element.scrollTop = 9000));
   await page.getByTestId(`wear-row-${wears[59].id}`).focus();
