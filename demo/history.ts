@@ -1,7 +1,7 @@
-import { addDays, daysBetween, type CalendarDate } from '@lookbook/core/dates';
+import { addDays, type CalendarDate, daysBetween } from '@lookbook/core/dates';
 import { allTags, BUILT_IN_TAGS, type BuiltInTag } from '@lookbook/core/looks/tags';
 import { CLIENT_OUTFITS, type Habit, type Outfit } from './outfits';
-import { seededRandom, type Random } from './random';
+import { type Random, seededRandom } from './random';
 
 export interface SampleLook {
   outfit: Outfit;

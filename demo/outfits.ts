@@ -1,4 +1,4 @@
-import { tagsFromNames, type LookTags } from '@lookbook/core/looks/tags';
+import { type LookTags, tagsFromNames } from '@lookbook/core/looks/tags';
 
 /** How the sample client treats a Look. */
 export type Habit = 'staple' | 'loved' | 'sometimes' | 'forgotten' | 'unworn' | 'archived';

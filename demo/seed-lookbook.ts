@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Look } from '@lookbook/core/api/looks';
 import type { CalendarDate } from '@lookbook/core/dates';
-import { succeeded, type Person } from '../server/test/support/caller';
+import { type Person, succeeded } from '../server/test/support/caller';
 import type { TestServer } from '../server/test/support/server';
 import type { SampleLook } from './history';
 import type { Outfit } from './outfits';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileChanges, QuizAnswers } from '@lookbook/core/api/stylists';
 import { addDays, localDate } from '@lookbook/core/dates';
 import { createInvite } from '../server/src/stylists/invites';
-import { succeeded, type Person } from '../server/test/support/caller';
+import { type Person, succeeded } from '../server/test/support/caller';
 import { book, takeQuiz, takeStep } from '../server/test/support/services';
 import { STYLIST_OUTFITS } from './outfits';
 import { signUpSample, TASTES } from './people';

@@ -2,7 +2,7 @@ import { localDate } from '@lookbook/core/dates';
 import { takeQuiz } from '../server/test/support/services';
 import { yearOfWears } from './history';
 import { signUpSample, TASTES } from './people';
-import { seedLookbook, type SampleServer } from './seed-lookbook';
+import { type SampleServer, seedLookbook } from './seed-lookbook';
 import {
   CLASSIC_STYLIST,
   COLOURFUL_STYLIST,

@@ -1,11 +1,11 @@
 import * as accessory from './drawing/accessories';
 import * as bottom from './drawing/bottoms';
 import { cloth } from './drawing/cloth';
+import { GOLD } from './drawing/colour';
 import * as dress from './drawing/dresses';
 import type { Garment, Slot } from './drawing/flat-lay';
 import * as jacket from './drawing/jackets';
 import * as shoe from './drawing/shoes';
-import { GOLD } from './drawing/colour';
 import { type Svg } from './drawing/svg';
 import * as top from './drawing/tops';
 

@@ -1,6 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    ['module-resolver', { cwd: __dirname, alias: { '#': './src' } }],
     // zod is published with `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

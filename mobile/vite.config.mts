@@ -10,6 +10,10 @@ import { worklets } from './web/plugins/worklets.mts';
 const reactNativeWeb = path.dirname(
   createRequire(import.meta.url).resolve('react-native-web/package.json'),
 );
+const alias = [
+  { find: /^react-native$/, replacement: reactNativeWeb },
+  { find: /^#\//, replacement: `${import.meta.dirname}/src/` },
+];
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
@@ -40,7 +44,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     plugins: [substitutes(), worklets(), interFamilies(), offlineStart(), precompress()],
     define,
-    resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
+    resolve: { alias, extensions },
     optimizeDeps: {
       entries: ['index.html'],
       rolldownOptions: {

@@ -1,6 +1,6 @@
-import { button, cloth, strap, type Cloth } from './cloth';
+import { button, type Cloth, cloth, strap } from './cloth';
 import { GOLD, TAN } from './colour';
-import { bothSides, dot, line, oval, repeat, shape, symmetric, type Svg } from './svg';
+import { bothSides, dot, line, oval, repeat, shape, type Svg, symmetric } from './svg';
 
 export const tote = (leather: Cloth): Svg =>
   strap('M-34 84C-36 -4 42 -4 40 84', leather.colour, 6) +

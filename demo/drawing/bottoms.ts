@@ -1,6 +1,6 @@
-import { button, cloth, type Cloth } from './cloth';
+import { button, type Cloth, cloth } from './cloth';
 import { COPPER_THREAD, GOLD, TAN } from './colour';
-import { bothSides, line, repeat, symmetric, type Svg } from './svg';
+import { bothSides, line, repeat, type Svg, symmetric } from './svg';
 
 const WAISTBAND = symmetric('M0 6Q42 6 78 0L81 22Q42 29 0 29');
 const HIP_FOLDS = 'M-10 150Q-40 136 -72 144M10 152Q42 142 70 152';

@@ -1,7 +1,7 @@
 import { gathers } from './bottoms';
-import { button, strap, type Cloth } from './cloth';
+import { button, type Cloth, strap } from './cloth';
 import { shortSleeve } from './sleeves';
-import { bothSides, group, repeat, symmetric, type Svg } from './svg';
+import { bothSides, group, repeat, type Svg, symmetric } from './svg';
 import { shirtCollar } from './tops';
 
 const BODICE_FOLDS = 'M-70 120Q-48 160 -46 206M70 120Q50 160 48 206';

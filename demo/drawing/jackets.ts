@@ -1,7 +1,7 @@
-import { button, cloth, type Cloth } from './cloth';
+import { button, type Cloth, cloth } from './cloth';
+import { COPPER_THREAD, darker, GOLD } from './colour';
 import { longSleeves } from './sleeves';
-import { darker, COPPER_THREAD, GOLD } from './colour';
-import { bothSides, group, line, repeat, symmetric, type Svg } from './svg';
+import { bothSides, group, line, repeat, type Svg, symmetric } from './svg';
 import { shirtCollar } from './tops';
 
 const HORN = '#4a3526';

@@ -1,4 +1,4 @@
-import { cloth, strap, type Cloth } from './cloth';
+import { type Cloth, cloth, strap } from './cloth';
 import { darker, GOLD } from './colour';
 import { dot, flipped, group, line, repeat, shape, type Svg } from './svg';
 

@@ -1,6 +1,6 @@
-import { button, strap, type Cloth } from './cloth';
+import { button, type Cloth, strap } from './cloth';
 import { longSleeves, shortSleeve } from './sleeves';
-import { bothSides, repeat, symmetric, type Svg } from './svg';
+import { bothSides, repeat, type Svg, symmetric } from './svg';
 
 const PEARL = '#f3ede2';
 const BODY_FOLDS =

@@ -1,7 +1,7 @@
 import type { Look } from '@lookbook/core/api/looks';
 import { expect, type Page } from '@playwright/test';
-import { succeeded, type Person } from '../../server/test/support/caller';
-import { photoFile, pickFiles, type PhotoFile } from './looks';
+import { type Person, succeeded } from '../../server/test/support/caller';
+import { type PhotoFile, photoFile, pickFiles } from './looks';
 import { storedIn } from './storage';
 
 export const notAPhoto = (name = 'receipt.jpg'): PhotoFile => ({

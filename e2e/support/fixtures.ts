@@ -1,12 +1,12 @@
 import {
-  test as base,
-  expect,
   type BrowserContext,
   type BrowserContextOptions,
+  expect,
   type Page,
+  test as base,
 } from '@playwright/test';
 import type { ServerOptions } from '../../server/src/start';
-import { signUp, signUpStylist, type Person } from '../../server/test/support/caller';
+import { type Person, signUp, signUpStylist } from '../../server/test/support/caller';
 import { startTestServer, type TestServer } from '../../server/test/support/server';
 import { Faults } from './faults';
 import { storeSession } from './phone';

@@ -1,5 +1,5 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
 import type { SignedIn, SignIn } from '@lookbook/core/api/accounts';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -1,25 +1,28 @@
+import './translations';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { EmptyState } from './components/EmptyState';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { GestureRoot } from './components/GestureRoot';
-import { lazyComponent, preloadComponents } from './components/lazy-component';
-import { useValueAfterPaint } from './components/useValueAfterPaint';
-import { reportCrash } from './device/crash-reports';
+import { EmptyState } from './components/design-system/EmptyState';
+import { ErrorBoundary } from './components/design-system/ErrorBoundary';
+import { GestureRoot } from './components/design-system/GestureRoot';
+import { lazyComponent, preloadComponents } from './components/design-system/lazy-component';
+import { useValueAfterPaint } from './components/design-system/useValueAfterPaint';
+import { reportCrash } from './device/system/crash-reports';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
-import { restoreAccount, useAccount } from './stores/account';
+import { restoreAccount, useAccount } from './state/session/account';
 import { colors } from './theme';
-import './translations';
 
 /** Leaves the first screen time to draw its photos before other code competes with it. */
 const PRELOAD_AFTER_MS = 2000;
 
-const ToastHost = lazyComponent(async () => (await import('./components/ToastHost')).ToastHost, {
-  quiet: true,
-});
+const ToastHost = lazyComponent(
+  async () => (await import('./components/account/ToastHost')).ToastHost,
+  {
+    quiet: true,
+  },
+);
 
 export function App() {
   const hasPainted = useValueAfterPaint(useAccount(state => state.status !== 'loading'));

@@ -1,10 +1,16 @@
+import { readdirSync } from 'node:fs';
+
 /** The app's layers, top first. A folder imports from its own layer and from those below. */
 const APP_LAYERS = [
-  ['screens', 'navigation'],
-  ['components', 'stores'],
+  ['screens'],
+  ['components'],
+  ['state'],
   ['sync'],
-  ['services', 'device'],
+  ['format'],
+  ['api', 'device'],
 ];
+
+const FEATURES = readdirSync(new URL('../../mobile/src/screens', import.meta.url));
 
 const DEVICE_LIBRARIES = [
   '@invertase/react-native-apple-authentication',
@@ -40,7 +46,7 @@ const workspace = name => ({
 });
 
 const layersAbove = folders => ({
-  regex: `^(\\.\\./)+(${folders.join('|')})(/|$)`,
+  regex: `^#/(${folders.join('|')})(/|$)`,
   message: `Imports run one way: ${APP_LAYERS.map(layer => layer.join('/')).join(' -> ')}.`,
 });
 
@@ -61,18 +67,45 @@ const deferredValue = {
   message: 'FlashList crashes after a render that React abandons. Use useValueAfterPaint.',
 };
 
-const anywhereInTheApp = [workspace('server'), iconIndex, deferredValue];
+const parentFolder = {
+  regex: '^\\.\\./(?!.*(app\\.json|styled)$)',
+  message: 'Import from another folder as #/...',
+};
 
-const appLayerRules = APP_LAYERS.slice(1).flatMap((folders, index) =>
-  folders.map(folder =>
-    forbid(
-      `mobile/src/${folder}/**`,
-      ...anywhereInTheApp,
-      layersAbove(APP_LAYERS.slice(0, index + 1).flat()),
-      ...(folder === 'device' ? [] : [deviceLibraries]),
-    ),
-  ),
-);
+const routeTable = {
+  regex: '^#/navigation/(?!types$)',
+  message: "The route table imports the screens, so they import only the navigation's types.",
+};
+
+const otherFeatures = feature => ({
+  regex: `^#/screens/(?!${feature}/)`,
+  message: 'No feature imports another. Move what they share to components/ or state/.',
+});
+
+const anywhereInTheApp = [workspace('server'), iconIndex, deferredValue, parentFolder];
+
+function forbidInFolder(folder, ...patterns) {
+  const [layer] = folder.split('/');
+  const depth = APP_LAYERS.findIndex(folders => folders.includes(layer));
+  const isView = layer === 'screens' || layer === 'components';
+  return forbid(
+    `mobile/src/${folder}/**`,
+    ...anywhereInTheApp,
+    ...patterns,
+    routeTable,
+    layersAbove(['App', ...(isView ? [] : ['navigation']), ...APP_LAYERS.slice(0, depth).flat()]),
+    ...(layer === 'device' ? [] : [deviceLibraries]),
+  );
+}
+
+const appLayerRules = [
+  ...APP_LAYERS.flat().map(folder => forbidInFolder(folder)),
+  ...FEATURES.map(feature => forbidInFolder(`screens/${feature}`, otherFeatures(feature))),
+  forbidInFolder('sync/engine', {
+    regex: '^#/sync/(?!engine/)|^@lookbook/core/(records|looks|wears|threads)/',
+    message: 'The engine names no record type. It is given them by sync/records.',
+  }),
+];
 
 // A later entry replaces an earlier one for the files that both match.
 export const importRules = [

@@ -7,24 +7,24 @@ import type { Look, LookContent } from '@lookbook/core/api/looks';
 import type { StylingService } from '@lookbook/core/api/services';
 import {
   accessEndsAt,
+  type AccessLevel,
   accessLevel,
   allows,
   clientHasAdopted,
   stylistMayEdit,
-  type AccessLevel,
 } from '@lookbook/core/stylists/access';
 import {
   isActive,
-  STEP_RULES,
   type ServiceStep,
   type ServiceTimeline,
+  STEP_RULES,
 } from '@lookbook/core/stylists/service-steps';
 import type { Account } from './accounts/sessions';
 import type { Scope } from './context';
 import type { Tables } from './database/tables';
 import { ownerOfLook } from './looks/queries';
 import { forbidden, notFound } from './refusal';
-import { findServices, linkedService, PARTY_COLUMN } from './services/queries';
+import { findServices, linkedService, PARTY_COLUMN } from './styling/queries';
 
 /** Someone who may see a lookbook: its owner, or a stylist through a service. */
 export type Viewer = { isOwner: true } | { isOwner: false; service: StylingService };

@@ -1,6 +1,6 @@
 import type { Context } from './context';
 import { sweepImages, sweepIncoming } from './images/sweep';
-import { recordDeadlines } from './services/deadlines';
+import { recordDeadlines } from './styling/deadlines';
 import { forgetOldWrites } from './sync/lookbook-write';
 
 const INTERVAL_MS = 10 * 60_000;

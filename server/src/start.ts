@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import { buildApp, createFastify, type AppOptions, type FastifyOptions } from './http/app';
+import { type AppOptions, buildApp, createFastify, type FastifyOptions } from './http/app';
 import { scheduleJobs } from './jobs';
 import { closeContext, openContext } from './open-context';
 import type { StorageOptions } from './storage';

@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { streamZip } from '../src/export/zip-writer';
 import { copyLook } from './support/bulk';
-import { signUp, succeeded, type Person } from './support/caller';
+import { type Person, signUp, succeeded } from './support/caller';
 import { pair, takeQuiz, takeStep } from './support/services';
 import { unzip } from './support/unzip';
 import { useServer } from './support/use-server';

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { importForecasts } from '../src/forecast/import';
 import { fixedForecast } from '../src/forecast/sources';
-import { signUp, type Person } from './support/caller';
+import { type Person, signUp } from './support/caller';
 import { startTestServer } from './support/server';
 import { useServer } from './support/use-server';
 

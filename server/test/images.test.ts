@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { LIMITS } from '@lookbook/core/limits';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { signUp, succeeded, type Person } from './support/caller';
+import { type Person, signUp, succeeded } from './support/caller';
 import { canvas, drawPhoto, storedSizes } from './support/photos';
 import { useServer } from './support/use-server';
 

@@ -3,7 +3,7 @@ import { LIMITS } from '@lookbook/core/limits';
 import { compareLooks } from '@lookbook/core/looks/order';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { copyLook } from './support/bulk';
-import { signUp, type Person } from './support/caller';
+import { type Person, signUp } from './support/caller';
 import { storedSizes } from './support/photos';
 import { useServer } from './support/use-server';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signUp, type Person } from './support/caller';
+import { type Person, signUp } from './support/caller';
 import { useServer } from './support/use-server';
 
 const server = useServer();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@lookbook/core/dates';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signUp, type Person } from './support/caller';
+import { type Person, signUp } from './support/caller';
 import { useServer } from './support/use-server';
 
 const server = useServer();

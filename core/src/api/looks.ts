@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { BUILT_IN_TAGS, LOOK_KINDS, tagsFromNames, type BuiltInCategory } from '../looks/tags';
+import { BUILT_IN_TAGS, type BuiltInCategory, LOOK_KINDS, tagsFromNames } from '../looks/tags';
 import { distinctNames } from '../text';
 import { dateField, idField, nameField, pageQuery, textField, timeField } from './fields';
 import { imageKeyField } from './images';

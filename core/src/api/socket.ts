@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { ErrorAnswer } from './errors';
 import { idField } from './fields';
-import { newMessageSchema, type Message } from './threads';
+import { type Message, newMessageSchema } from './threads';
 
 /** What a device sends on `/api/v1/socket`. The first event must be `authenticate`. */
 export const deviceEventSchema = z.discriminatedUnion('type', [

@@ -1,4 +1,4 @@
-import { monthOf, type CalendarDate } from '../dates';
+import { type CalendarDate, monthOf } from '../dates';
 import { compareText } from '../text';
 import { newestWearFirst, type WornLook } from '../wears/worn-look';
 import { wornSince } from './period';

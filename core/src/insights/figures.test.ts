@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 import { diaryOf, latestDiary } from './diary';
 import { findGaps } from './gaps';
 import { FIGURES, looksBehind } from './looks-behind';
@@ -7,7 +8,6 @@ import { addMonths, weeksOf } from './months';
 import { PERIODS } from './period';
 import { bestLooks, forgottenFavourites, lovedButUnworn, mostWorn, notWorn } from './rankings';
 import { rotation, wearsPerMonth } from './rotation';
-import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 import { largestDifference, realStyle } from './style';
 
 const ids = looks => looks.map(look => look.id).join(' ');

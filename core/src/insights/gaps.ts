@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { BUILT_IN_TAGS, type BuiltInTag } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
-import { countWearsSince, ENOUGH_WEARS, periodStart, shareOf, type Period } from './period';
+import { countWearsSince, ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
 
 const OFTEN = 4;
 const WEARS_PER_LOOK = 2;

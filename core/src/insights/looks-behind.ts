@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { allTags } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
-import { RECENT, type Period } from './period';
+import { type Period, RECENT } from './period';
 import {
   bestLooks,
   forgottenFavourites,

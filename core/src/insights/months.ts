@@ -1,4 +1,4 @@
-import { addDays, monthOf, type CalendarDate } from '../dates';
+import { addDays, type CalendarDate, monthOf } from '../dates';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 

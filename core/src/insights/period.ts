@@ -1,4 +1,4 @@
-import { windowStart, type CalendarDate } from '../dates';
+import { type CalendarDate, windowStart } from '../dates';
 import type { WornLook } from '../wears/worn-look';
 
 export const PERIODS = ['30d', '90d', '1y', 'all'] as const;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 import { ownedAlike } from './owned-alike';
 import { costPerWear, mostAndLeastWorn, mostWornPieces, piecesOf, wornPieces } from './pieces';
-import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 
 const names = pieces => pieces.map(piece => piece.name);
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { compareText, foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { periodStart, wornSince, type Period } from './period';
+import { type Period, periodStart, wornSince } from './period';
 
 export interface OwnedPiece<L> {
   /** The folded name, by which prices are kept too. */

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { compareLooks } from '../looks/order';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { countWearsSince, periodStart, RECENT, wornSince, type Period } from './period';
+import { countWearsSince, type Period, periodStart, RECENT, wornSince } from './period';
 
 export const MOST_WORN_SHOWN = 5;
 

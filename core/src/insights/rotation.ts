@@ -1,9 +1,9 @@
-import { daysBetween, monthOf, type CalendarDate } from '../dates';
+import { type CalendarDate, daysBetween, monthOf } from '../dates';
 import { median } from '../median';
 import type { WornLook } from '../wears/worn-look';
 import { Diary, type MonthCount } from './diary';
 import { addMonths } from './months';
-import { countWearsSince, periodStart, shareOf, type Period } from './period';
+import { countWearsSince, type Period, periodStart, shareOf } from './period';
 
 const ENOUGH_REPEATS = 3;
 const FEWEST_MONTHS = 6;

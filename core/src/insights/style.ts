@@ -6,7 +6,7 @@ import {
   type BuiltInTag,
 } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
-import { countWearsSince, ENOUGH_WEARS, periodStart, shareOf, type Period } from './period';
+import { countWearsSince, ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
 
 /** A smaller difference between the two shares is not worth a sentence. */
 const NOTABLE_POINTS = 5;

@@ -1,5 +1,5 @@
 import type { WornLook } from '../wears/worn-look';
-import { compareLooks, mergeInOrder, type LookOrder } from './order';
+import { compareLooks, type LookOrder, mergeInOrder } from './order';
 
 /**
  * Puts Looks that come least recently worn first into `order`. A Look in `held` stays where its

@@ -1,11 +1,11 @@
 import type { WornLook } from '../wears/worn-look';
-import { bitsOf, choicesOf, FIXED_FACETS, placeOf, type Facet } from './facets';
+import { bitsOf, choicesOf, type Facet, FIXED_FACETS, placeOf } from './facets';
 import {
   activeParts,
-  obstacleUnder,
   type FilterPart,
   type LookFilter,
   type Obstacle,
+  obstacleUnder,
 } from './filter';
 
 export interface FilterCounts {

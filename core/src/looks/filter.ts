@@ -1,5 +1,5 @@
 import type { WornLook } from '../wears/worn-look';
-import { bitsOf, choicesOf, FACETS, FIXED_FACETS, type Facet } from './facets';
+import { bitsOf, choicesOf, type Facet, FACETS, FIXED_FACETS } from './facets';
 import { hasWords, searchWords } from './search';
 
 /** Custom tags are given folded. */

@@ -1,4 +1,4 @@
-import { daysBetween, type CalendarDate } from '../dates';
+import { type CalendarDate, daysBetween } from '../dates';
 import { median } from '../median';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';

@@ -1,6 +1,6 @@
 import type { QuizAnswers } from '../api/stylists';
-import { tagsFromNames, type LookTags } from '../looks/tags';
-import { QUIZ_QUESTIONS, TASTE_AXES, type QuizQuestion } from './quiz-questions';
+import { type LookTags, tagsFromNames } from '../looks/tags';
+import { QUIZ_QUESTIONS, type QuizQuestion, TASTE_AXES } from './quiz-questions';
 
 const MATCHES_SHOWN = 3;
 

@@ -1,6 +1,6 @@
-import { daysBetween, yearOf, type CalendarDate } from '@lookbook/core/dates';
-import { deviceDate } from '../device/calendar';
-import { t } from '../translations';
+import { type CalendarDate, daysBetween, yearOf } from '@lookbook/core/dates';
+import { deviceDate } from '#/device/system/calendar';
+import { t } from '#/translations';
 
 /** A calendar date has no zone, so it is read and written as UTC and never shifts. */
 function calendarFormat(options: Intl.DateTimeFormatOptions) {

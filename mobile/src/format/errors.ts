@@ -1,6 +1,6 @@
-import { ApiError, UnreachableError } from '../services/api-error';
-import { StorageError } from '../sync/stored-format';
-import { t } from '../translations';
+import { ApiError, UnreachableError } from '#/api/errors';
+import { StorageError } from '#/device/storage/stored-format';
+import { t } from '#/translations';
 
 /** What to tell the user about a failed call or save. */
 export function describeError(error: unknown): string {

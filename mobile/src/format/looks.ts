@@ -5,7 +5,7 @@ import {
   type LookTags,
   type TagCategory,
 } from '@lookbook/core/looks/tags';
-import { t } from '../translations';
+import { t } from '#/translations';
 
 // Looked up once, since every tile names all its tags.
 const TAG_LABELS = new Map<string, string>(

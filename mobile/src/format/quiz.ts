@@ -1,5 +1,5 @@
 import type { QuestionId } from '@lookbook/core/stylists/quiz-questions';
-import { t } from '../translations';
+import { t } from '#/translations';
 
 interface QuestionWording {
   topic: string;

@@ -2,7 +2,7 @@ import type { StylingService } from '@lookbook/core/api/services';
 import type { StylistCard } from '@lookbook/core/api/stylists';
 import { formatPrice } from '@lookbook/core/money';
 import type { ServiceStatus } from '@lookbook/core/stylists/service-steps';
-import { t } from '../translations';
+import { t } from '#/translations';
 import { dateOf, formatDate } from './dates';
 
 export type Terms = Pick<StylistCard, 'priceCents' | 'currency' | 'looksPromised'>;

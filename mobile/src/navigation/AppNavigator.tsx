@@ -1,15 +1,16 @@
 import type { User } from '@lookbook/core/api/accounts';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ComponentType } from 'react';
-import { prefersReducedMotion } from '../components/animation';
-import { MainScreenContext } from '../components/main-screen';
-import { useHasUnreadThreads } from '../stores/unread-threads';
-import { colors } from '../theme';
-import { t } from '../translations';
+import { type ComponentType, useMemo } from 'react';
+import { prefersReducedMotion } from '#/components/design-system/animation';
+import { MainScreenContext } from '#/components/design-system/main-screen';
+import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { colors } from '#/theme';
+import { t } from '#/translations';
 import { isMainScreen } from './destinations';
-import { HOME, linkingFor, routesFor } from './routes';
+import { linkingFor, routesFor } from './routes';
 import { openMenu, SignedInFrame } from './SignedInFrame';
 import { Stack } from './Stack';
+import { HOME } from './types';
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const documentTitle = { formatter: () => t('common.appName') };

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glide } from '../components/Glide';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
-import { nameWithUnread, UnreadDot } from '../components/UnreadDot';
-import { useHasUnreadThreads } from '../stores/unread-threads';
-import { colors, motion, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '../theme';
-import { DESTINATION_ICONS, slugOf, type MainScreen } from './destinations';
+import { DESTINATION_ICONS, slugOf } from '#/components/design-system/destination-icons';
+import { Glide } from '#/components/design-system/Glide';
+import { Icon } from '#/components/design-system/Icon';
+import { Tappable } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
+import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
+import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { colors, motion, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { type MainScreen } from './destinations';
 
 interface Props {
   screens: readonly MainScreen[];

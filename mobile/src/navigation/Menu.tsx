@@ -3,15 +3,20 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type Glyph } from '../components/Icon';
-import { Tappable, type TappableProps } from '../components/Tappable';
-import { Text } from '../components/Text';
-import { nameWithUnread, UnreadDot } from '../components/UnreadDot';
-import { useOverlay } from '../components/useOverlay';
-import { SignOutDialog } from '../screens/sync/SignOutDialog';
-import { useHasUnreadThreads } from '../stores/unread-threads';
-import { colors, radii, sizes, space } from '../theme';
-import { DESTINATION_ICONS, MENU, slugOf, type Destination } from './destinations';
+import { SignOutDialog } from '#/components/account/SignOutDialog';
+import {
+  type Destination,
+  DESTINATION_ICONS,
+  slugOf,
+} from '#/components/design-system/destination-icons';
+import { type Glyph, Icon } from '#/components/design-system/Icon';
+import { Tappable, type TappableProps } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
+import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { colors, radii, sizes, space } from '#/theme';
+import { MENU } from './destinations';
 
 interface Props {
   user: User;

@@ -4,22 +4,23 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
-import { AFTER_FIRST_PHOTOS, lazyComponent } from '../components/lazy-component';
-import { hideToast } from '../components/toast';
-import { useDismissOnBack } from '../components/useDismissOnBack';
-import { useProblemToasts } from '../screens/sync/useProblemToasts';
-import { colors, radii, sizes } from '../theme';
-import { FOOTER, isMainScreen, type Destination } from './destinations';
+import type { Destination } from '#/components/design-system/destination-icons';
+import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
+import { useDismissOnBack } from '#/components/design-system/useDismissOnBack';
+import { useProblemToasts } from '#/components/sync/useProblemToasts';
+import { hideToast } from '#/state/session/toasts';
+import { colors, radii, sizes } from '#/theme';
+import { FOOTER, isMainScreen } from './destinations';
 import { FooterPill } from './FooterPill';
 
 const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
 const ReadyHistory = lazyComponent(
-  async () => (await import('../screens/history/ReadyHistory')).ReadyHistory,
+  async () => (await import('#/screens/history/components/ReadyHistory')).ReadyHistory,
   AFTER_FIRST_PHOTOS,
 );
 

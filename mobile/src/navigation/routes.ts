@@ -1,43 +1,207 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { captureRoutes } from '../screens/capture/routes';
-import { clientsRoutes } from '../screens/clients/routes';
-import { historyRoutes } from '../screens/history/routes';
-import { insightsRoutes } from '../screens/insights/routes';
-import { lookDetailRoutes } from '../screens/look-detail/routes';
-import { lookbookRoutes } from '../screens/lookbook/routes';
-import { platformSignInRoutes } from '../screens/platform-sign-in/routes';
-import { settingsRoutes } from '../screens/settings/routes';
-import { stylistRoutes } from '../screens/stylist/routes';
-import { syncRoutes } from '../screens/sync/routes';
-import { threadsRoutes } from '../screens/threads/routes';
-import { welcomeRoutes } from '../screens/welcome/routes';
-import type { Audience, Route, RouteTable } from './route-table';
-import type { AppParams, RouteName } from './types';
+import type { ComponentType } from 'react';
+import { lazyComponent } from '#/components/design-system/lazy-component';
+import { canChangeServer } from '#/device/system/server-address';
+import { LookbookScreen } from '#/screens/lookbook/LookbookScreen';
+import { type AppParams, type Audience, HOME, type RouteName } from './types';
 
-const ROUTES: RouteTable<AppParams> = {
-  ...captureRoutes,
-  ...clientsRoutes,
-  ...historyRoutes,
-  ...insightsRoutes,
-  ...lookDetailRoutes,
-  ...lookbookRoutes,
-  ...platformSignInRoutes,
-  ...settingsRoutes,
-  ...stylistRoutes,
-  ...syncRoutes,
-  ...threadsRoutes,
-  ...welcomeRoutes,
+interface Route {
+  /** The browser's address. `:name` takes a param; the other params go in the query. */
+  path: string;
+  /** It declares its own props as `ScreenProps<'Name'>`. */
+  screen: ComponentType<never>;
+  /** Who can open it. Without this, everyone who is signed in. */
+  audience?: Audience;
+  /** False where this build has no use for the screen. */
+  offered?: boolean;
+}
+
+const ThreadsScreen = lazyComponent(
+  async () => (await import('#/screens/threads/ThreadsScreen')).ThreadsScreen,
+);
+
+const ROUTES: Record<RouteName, Route> = {
+  Welcome: {
+    path: '',
+    audience: 'signedOut',
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/WelcomeScreen')).WelcomeScreen,
+    ),
+  },
+  SignIn: {
+    path: 'sign-in',
+    audience: 'signedOut',
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/SignInScreen')).SignInScreen,
+    ),
+  },
+  SignUp: {
+    path: 'sign-up',
+    audience: 'signedOut',
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/SignUpScreen')).SignUpScreen,
+    ),
+  },
+  PickRole: {
+    path: 'finish-sign-up',
+    audience: 'signedOut',
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/PickRoleScreen')).PickRoleScreen,
+    ),
+  },
+  ResetPassword: {
+    path: 'reset-password',
+    audience: 'signedOut',
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/ResetPasswordScreen')).ResetPasswordScreen,
+    ),
+  },
+  Server: {
+    path: 'server',
+    audience: 'signedOut',
+    offered: canChangeServer,
+    screen: lazyComponent(
+      async () => (await import('#/screens/welcome/ServerScreen')).ServerScreen,
+    ),
+  },
+
+  Lookbook: { path: '', audience: 'client', screen: LookbookScreen },
+  LookDetail: {
+    path: 'looks/:lookId',
+    screen: lazyComponent(
+      async () => (await import('#/screens/look-detail/LookDetailScreen')).LookDetailScreen,
+    ),
+  },
+
+  LookForm: {
+    path: 'look-form',
+    screen: lazyComponent(
+      async () => (await import('#/screens/capture/LookFormScreen')).LookFormScreen,
+    ),
+  },
+  Import: {
+    path: 'import',
+    screen: lazyComponent(
+      async () => (await import('#/screens/capture/ImportScreen')).ImportScreen,
+    ),
+  },
+
+  Worn: {
+    path: 'worn',
+    screen: lazyComponent(async () => (await import('#/screens/history/WornScreen')).WornScreen),
+  },
+  Calendar: {
+    path: 'calendar',
+    screen: lazyComponent(
+      async () => (await import('#/screens/history/CalendarScreen')).CalendarScreen,
+    ),
+  },
+
+  Insights: {
+    path: 'insights',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/InsightsScreen')).InsightsScreen,
+    ),
+  },
+  FigureLooks: {
+    path: 'insights/:figure',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/FigureScreen')).FigureScreen,
+    ),
+  },
+  Pieces: {
+    path: 'pieces',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/PiecesScreen')).PiecesScreen,
+    ),
+  },
+  Piece: {
+    // The name goes in the query: in a path, one such as ".." would lead elsewhere.
+    path: 'piece',
+    screen: lazyComponent(async () => (await import('#/screens/insights/PieceScreen')).PieceScreen),
+  },
+  BeforeYouBuy: {
+    path: 'before-you-buy',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/BeforeYouBuyScreen')).BeforeYouBuyScreen,
+    ),
+  },
+
+  MyStylist: {
+    path: 'stylist',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/my-stylist/MyStylistScreen')).MyStylistScreen,
+    ),
+  },
+  Quiz: {
+    path: 'quiz',
+    screen: lazyComponent(async () => (await import('#/screens/quiz/QuizScreen')).QuizScreen),
+  },
+  Matches: {
+    path: 'matches',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/my-stylist/MatchesScreen')).MatchesScreen,
+    ),
+  },
+
+  Clients: {
+    path: '',
+    audience: 'stylist',
+    screen: lazyComponent(
+      async () => (await import('#/screens/clients/ClientsScreen')).ClientsScreen,
+    ),
+  },
+  Workspace: {
+    path: 'clients/:ownerId',
+    audience: 'stylist',
+    screen: lazyComponent(
+      async () => (await import('#/screens/clients/WorkspaceScreen')).WorkspaceScreen,
+    ),
+  },
+  Profile: {
+    path: 'profile',
+    audience: 'stylist',
+    screen: lazyComponent(
+      async () => (await import('#/screens/profile/ProfileScreen')).ProfileScreen,
+    ),
+  },
+
+  Threads: { path: 'threads', screen: ThreadsScreen },
+  ClientThreads: { path: 'clients/:ownerId/threads', audience: 'stylist', screen: ThreadsScreen },
+  Thread: {
+    path: 'threads/:lookId',
+    screen: lazyComponent(
+      async () => (await import('#/screens/threads/ThreadScreen')).ThreadScreen,
+    ),
+  },
+
+  Settings: {
+    path: 'settings',
+    screen: lazyComponent(
+      async () => (await import('#/screens/settings/SettingsScreen')).SettingsScreen,
+    ),
+  },
+  ChangePassword: {
+    path: 'settings/password',
+    screen: lazyComponent(
+      async () => (await import('#/screens/settings/ChangePasswordScreen')).ChangePasswordScreen,
+    ),
+  },
+  SyncStatus: {
+    path: 'sync',
+    screen: lazyComponent(
+      async () => (await import('#/screens/sync/SyncStatusScreen')).SyncStatusScreen,
+    ),
+  },
 };
 
-export const HOME = {
-  signedOut: 'Welcome',
-  client: 'Lookbook',
-  stylist: 'Clients',
-} as const satisfies Record<Audience, RouteName>;
-
-export const routesFor = (audience: Audience) =>
-  (Object.entries(ROUTES) as [RouteName, Route][]).filter(([, route]) =>
-    route.audience ? route.audience === audience : audience !== 'signedOut',
+export const routesFor = (viewer: Audience) =>
+  (Object.entries(ROUTES) as [RouteName, Route][]).filter(
+    ([, { audience, offered = true }]) =>
+      offered && (audience ? audience === viewer : viewer !== 'signedOut'),
   );
 
 /** Gives each screen an address in the browser, with home beneath it so that Back leads there. */

@@ -1,36 +1,87 @@
+import type { Role } from '@lookbook/core/api/accounts';
+import type { Figure } from '@lookbook/core/insights/looks-behind';
+import type { Period } from '@lookbook/core/insights/period';
+import type { PieceOrder } from '@lookbook/core/insights/pieces';
+import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useNavigation } from '@react-navigation/native';
-import type { CaptureParams } from '../screens/capture/routes';
-import type { ClientsParams } from '../screens/clients/routes';
-import type { HistoryParams } from '../screens/history/routes';
-import type { InsightsParams } from '../screens/insights/routes';
-import type { LookDetailParams } from '../screens/look-detail/routes';
-import type { LookbookParams } from '../screens/lookbook/routes';
-import type { PlatformSignInParams } from '../screens/platform-sign-in/routes';
-import type { SettingsParams } from '../screens/settings/routes';
-import type { StylistParams } from '../screens/stylist/routes';
-import type { SyncParams } from '../screens/sync/routes';
-import type { ThreadsParams } from '../screens/threads/routes';
-import type { WelcomeParams } from '../screens/welcome/routes';
 
-export type AppParams = CaptureParams &
-  ClientsParams &
-  HistoryParams &
-  InsightsParams &
-  LookDetailParams &
-  LookbookParams &
-  PlatformSignInParams &
-  SettingsParams &
-  StylistParams &
-  SyncParams &
-  ThreadsParams &
-  WelcomeParams;
+export type Audience = Role | 'signedOut';
+
+interface OwnerParams {
+  /** Whose lookbook the screen shows. Without it, the signed-in user's. */
+  ownerId?: string;
+}
+
+interface DraftParams extends OwnerParams {
+  /** The draft to continue. Without it the screen begins one. */
+  draftId?: string;
+  /** Chosen from the start, separated by commas. */
+  tags?: string;
+}
+
+export type AppParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  PickRole: undefined;
+  ResetPassword: undefined;
+  Server: { next?: 'SignIn' | 'SignUp' } | undefined;
+
+  Lookbook: undefined;
+  LookDetail: OwnerParams & {
+    lookId: string;
+    /** Opened from the grid, a Look has the grid's neighbours. */
+    from?: 'grid';
+    focus?: 'notes';
+  };
+
+  LookForm: (DraftParams & { lookId?: string }) | undefined;
+  Import: DraftParams | undefined;
+
+  Worn: OwnerParams | undefined;
+  /** `month` is `YYYY-MM`. */
+  Calendar: (OwnerParams & { month?: string }) | undefined;
+
+  Insights: (OwnerParams & { period?: Period }) | undefined;
+  FigureLooks: OwnerParams & Figure & { group?: string };
+  Pieces: (OwnerParams & { period?: Period; order?: PieceOrder }) | undefined;
+  Piece: OwnerParams & { name: string; tab?: 'looks' | 'wears' };
+  BeforeYouBuy: { query?: string } | undefined;
+
+  MyStylist: undefined;
+  Quiz: undefined;
+  Matches: undefined;
+
+  Clients: undefined;
+  /** `view` is `brief`, `lookbook` or `mine`. */
+  Workspace: { ownerId: string; view?: string };
+  Profile: undefined;
+
+  Threads: undefined;
+  ClientThreads: { ownerId: string };
+  /** Without `threadId`: the Look's thread with the present stylist, which may not exist yet. */
+  Thread: OwnerParams & { lookId: string; threadId?: string };
+
+  Settings: undefined;
+  ChangePassword: undefined;
+  SyncStatus: undefined;
+};
 
 export type RouteName = keyof AppParams;
+
+export const HOME = {
+  signedOut: 'Welcome',
+  client: 'Lookbook',
+  stylist: 'Clients',
+} as const satisfies Record<Audience, RouteName>;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<AppParams, Name>;
 
 export const useAppNavigation = () => useNavigation() as NativeStackNavigationProp<AppParams>;
+
+/** A param comes from the address bar, so it may be anything. */
+export const oneOf = <Value>(values: readonly Value[], param: unknown, otherwise: Value): Value =>
+  values.find(value => value === param) ?? otherwise;

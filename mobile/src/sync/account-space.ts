@@ -1,6 +1,6 @@
-import type { KeyValueStorage, PhotoFolder, SyncDevice } from '../device/types';
+import { removeAll } from '#/device/storage/stored-format';
+import type { KeyValueStorage, PhotoFolder, SyncDevice } from '#/device/types';
 import type { PhotoFolders } from './photo-store';
-import { removeAll } from './stored-format';
 
 const openOnce = <Place>(open: (name: string) => Place) => {
   const opened = new Map<string, Place>();

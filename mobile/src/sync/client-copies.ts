@@ -1,8 +1,8 @@
 import { daysAfter } from '@lookbook/core/dates';
 import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps';
-import type { SyncDevice } from '../device/types';
+import { asStorageError } from '#/device/storage/stored-format';
+import type { SyncDevice } from '#/device/types';
 import type { LocalState } from './local-state';
-import { asStorageError } from './stored-format';
 import { changesToSentLooks, type QueuedWrite } from './writes';
 
 /** The notes that an edit started from are the client's record. Without them, Retry asks first. */

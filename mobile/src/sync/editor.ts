@@ -3,11 +3,11 @@ import type { Piece } from '@lookbook/core/api/pieces';
 import type { CalendarDate } from '@lookbook/core/dates';
 import { changedFields, contentOf, withChanges } from '@lookbook/core/looks/changes';
 import { isWornOn } from '@lookbook/core/wears/worn-look';
-import type { SyncDevice } from '../device/types';
+import { asStorageError } from '#/device/storage/stored-format';
+import type { SyncDevice } from '#/device/types';
 import { wearsAfter } from './apply-writes';
 import type { LocalState } from './local-state';
 import type { LookView } from './lookbook-view';
-import { asStorageError } from './stored-format';
 import { editWrites, lookIdOf, type QueuedWrite, type StagedPhoto, type Write } from './writes';
 
 export interface LookDraft {

@@ -3,7 +3,7 @@ import type { Author } from './apply-writes';
 import { emptyView, type LookbookView, type StoredPhoto } from './lookbook-view';
 import type { PhotoStore } from './photo-store';
 import { Projection } from './projection';
-import { SavedCopy, type RecordChanges, type SyncProgress } from './saved-copy';
+import { type RecordChanges, SavedCopy, type SyncProgress } from './saved-copy';
 import type { WriteQueue } from './write-queue';
 import { photoOf, type QueuedWrite } from './writes';
 

@@ -1,6 +1,6 @@
 import type { ImageSize } from '@lookbook/core/api/images';
-import type { DownloadRequest, PhotoFolder } from '../device/types';
-import { imagePath } from '../services/images';
+import { imagePath } from '#/api/images';
+import type { DownloadRequest, PhotoFolder } from '#/device/types';
 import type { PhotoRef, StoredPhoto } from './lookbook-view';
 
 const RECENT_FILES = 200;

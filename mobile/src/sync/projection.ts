@@ -1,5 +1,5 @@
 import { compareLooks, mergeInOrder, removeInOrder } from '@lookbook/core/looks/order';
-import { lookAfter, pricesAfter, type Author } from './apply-writes';
+import { type Author, lookAfter, pricesAfter } from './apply-writes';
 import { emptyView, type LookbookView, type LookView } from './lookbook-view';
 import type { SavedCopy } from './saved-copy';
 import type { SavedLook } from './table-layouts';

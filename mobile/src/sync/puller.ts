@@ -1,11 +1,11 @@
 import type { SyncPage } from '@lookbook/core/api/sync';
 import { foldName } from '@lookbook/core/text';
-import type { SyncDevice } from '../device/types';
-import { isNotFound } from '../services/api-error';
-import type { LookbookApi } from '../services/lookbook-api';
+import { isNotFound } from '#/api/errors';
+import type { LookbookApi } from '#/api/lookbook';
+import type { SyncDevice } from '#/device/types';
 import type { ClientCopies } from './client-copies';
 import type { LocalState } from './local-state';
-import { offerWhatTheServerLost, type FullCopy } from './recovery';
+import { type FullCopy, offerWhatTheServerLost } from './recovery';
 import type { SavedCopy, SyncProgress } from './saved-copy';
 
 const progressAfter = (page: SyncPage, before?: SyncProgress | null): SyncProgress => ({

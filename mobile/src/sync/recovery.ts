@@ -2,9 +2,9 @@ import type { Look } from '@lookbook/core/api/looks';
 import type { WearEntry } from '@lookbook/core/api/wears';
 import { changedFields, contentOf } from '@lookbook/core/looks/changes';
 import { foldName } from '@lookbook/core/text';
+import { asStorageError } from '#/device/storage/stored-format';
 import type { LocalState } from './local-state';
 import type { RecordChanges, SavedCopy } from './saved-copy';
-import { asStorageError } from './stored-format';
 import type { SavedLook } from './table-layouts';
 import { editWrites, lookIdOf, photoOf, type Problem, type Write } from './writes';
 

@@ -1,11 +1,11 @@
 import type { User } from '@lookbook/core/api/accounts';
-import type { SyncDevice } from '../device/types';
-import type { Connection } from '../services/http';
-import { lookbookApi } from '../services/lookbook-api';
+import type { Connection } from '#/api/http';
+import { lookbookApi } from '#/api/lookbook';
+import type { SyncDevice } from '#/device/types';
 import type { AccountSpace } from './account-space';
 import { ClientCopies } from './client-copies';
 import { Editor } from './editor';
-import { LocalState, type LocalSnapshot } from './local-state';
+import { type LocalSnapshot, LocalState } from './local-state';
 import { storedPhotosOf } from './lookbook-view';
 import { PhotoStore } from './photo-store';
 import { Puller } from './puller';

@@ -1,10 +1,10 @@
 import type { Piece } from '@lookbook/core/api/pieces';
 import type { SyncPage } from '@lookbook/core/api/sync';
 import type { WearEntry } from '@lookbook/core/api/wears';
-import type { KeyValueStorage } from '../device/types';
+import { asStorageError, readAll, writeAll } from '#/device/storage/stored-format';
+import type { KeyValueStorage } from '#/device/types';
 import { ShardedTable } from './sharded-table';
-import { asStorageError, readAll, writeAll } from './stored-format';
-import { LOOKS, PRICES, WEARS, type SavedLook } from './table-layouts';
+import { LOOKS, PRICES, type SavedLook, WEARS } from './table-layouts';
 
 const PROGRESS_KEY = 'progress';
 

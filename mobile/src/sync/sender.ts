@@ -1,9 +1,9 @@
 import type { WearEntry } from '@lookbook/core/api/wears';
-import { ApiError, UnreachableError } from '../services/api-error';
-import type { LookbookApi } from '../services/lookbook-api';
+import { ApiError, UnreachableError } from '#/api/errors';
+import type { LookbookApi } from '#/api/lookbook';
+import { asStorageError } from '#/device/storage/stored-format';
 import type { LocalState } from './local-state';
 import type { RecordChanges } from './saved-copy';
-import { asStorageError } from './stored-format';
 import { photoOf, type Problem, type QueuedWrite, type StagedPhoto } from './writes';
 
 export interface SenderHooks {

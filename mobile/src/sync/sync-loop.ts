@@ -1,4 +1,4 @@
-import { backoffDelay } from '../services/backoff';
+import { backoffDelay } from '#/api/backoff';
 
 /** Runs one pass at a time, runs again when asked meanwhile, and backs off after a failure. */
 export class SyncLoop {

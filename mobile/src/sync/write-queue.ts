@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '../device/types';
-import { readAll, removeAll, writeAll } from './stored-format';
+import { readAll, removeAll, writeAll } from '#/device/storage/stored-format';
+import type { KeyValueStorage } from '#/device/types';
 import type { QueuedWrite } from './writes';
 
 const byPosition = (a: QueuedWrite, b: QueuedWrite) => a.position - b.position;

@@ -1,12 +1,12 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { formatNumber } from '../format/numbers';
+import { formatNumber } from '#/format/numbers';
 import capture from './en/capture.json';
 import clients from './en/clients.json';
 import history from './en/history.json';
 import insights from './en/insights.json';
-import lookDetail from './en/lookDetail.json';
 import lookbook from './en/lookbook.json';
+import lookDetail from './en/lookDetail.json';
 import platformSignIn from './en/platformSignIn.json';
 import settings from './en/settings.json';
 import shared from './en/shared.json';

@@ -1,8 +1,8 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { App } from '../../src/App';
-import { useAccount } from '../../src/stores/account';
-import { closeSession } from '../../src/stores/session';
+import { App } from '#/App';
+import { useAccount } from '#/state/session/account';
+import { closeSession } from '#/state/session/session';
 import { launchCamera, launchImageLibrary } from '../native/image-picker';
 import { phone } from '../native/phone';
 import { drawPhoto, expectTemporaryFiles } from '../support/photos';

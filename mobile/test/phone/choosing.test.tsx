@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { LookGrid } from '../../src/components/LookGrid';
+import { LookGrid } from '#/components/looks/LookGrid';
 import { phone } from '../native/phone';
 import { drawPhoto } from '../support/photos';
 import { press, renderApp, type } from '../support/render-app';

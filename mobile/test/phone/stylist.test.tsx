@@ -1,6 +1,6 @@
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { useUnsentForm } from '../../src/stores/unsent-form';
+import { useUnsentForm } from '#/state/drafts/unsent-form';
 import { phone } from '../native/phone';
 import { drawPhoto, expectTemporaryFiles } from '../support/photos';
 import { press, renderApp, type } from '../support/render-app';

@@ -1,8 +1,8 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../../src/App';
-import { preloadComponents } from '../../src/components/lazy-component';
-import { signOut, useAccount } from '../../src/stores/account';
-import { motion } from '../../src/theme';
+import { App } from '#/App';
+import { preloadComponents } from '#/components/design-system/lazy-component';
+import { signOut, useAccount } from '#/state/session/account';
+import { motion } from '#/theme';
 import { PASSWORD } from './server';
 
 const TEN_MINUTES = 600_000;

@@ -1,7 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { describe, expect, test, vi } from 'vitest';
+import { StorageError } from '#/device/storage/stored-format';
 import { useServer } from '../../../server/test/support/use-server';
-import { StorageError } from '../../src/sync/stored-format';
 import {
   clientWithPhones,
   expectPhotoOnServer,

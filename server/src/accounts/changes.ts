@@ -3,9 +3,9 @@ import type { Context } from '../context';
 import { nudge, transact, type Write } from '../database/transaction';
 import { discardImagesOf } from '../images/attachments';
 import { renameAuthor } from '../looks/authors';
-import { announceService, endService, servicesOf } from '../services/queries';
+import { announceService, endService, servicesOf } from '../styling/queries';
 import { lockCaller, lockUser } from './lock';
-import { endSessions, type Account } from './sessions';
+import { type Account, endSessions } from './sessions';
 import { getUser } from './users';
 
 /** Locks a user and, for a stylist, every client whose data names them. */

@@ -4,7 +4,7 @@ import type { Scope } from '../context';
 import type { Db } from '../database/tables';
 import type { Write } from '../database/transaction';
 import { conflict, signedOut } from '../refusal';
-import { linkedService } from '../services/queries';
+import { linkedService } from '../styling/queries';
 import { redeemInvite } from '../stylists/invites';
 
 /** A platform account has neither email nor password. */

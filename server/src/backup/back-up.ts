@@ -6,7 +6,7 @@ import type { Row, Snapshot } from '../database/database';
 import { TABLE_NAMES } from '../database/tables';
 import { writeDurably } from '../durable-file';
 import { blobName, IMAGE_SIZES } from '../images/store';
-import { encodeBackup, readHeader, type Entry } from './format';
+import { encodeBackup, type Entry, readHeader } from './format';
 import { asRunningBackup } from './running';
 
 const ROWS_AN_ENTRY = 200;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Row } from '../database/database';
 import { newEpoch } from '../database/epoch';
 import { migrate, MIGRATIONS_TABLE } from '../database/migrate';
-import { TABLE_NAMES, type Db } from '../database/tables';
+import { type Db, TABLE_NAMES } from '../database/tables';
 import type { BlobStore } from '../media/blob-store';
 import { openStorage, type StorageOptions } from '../storage';
 import { checkBackup, readEntries } from './format';

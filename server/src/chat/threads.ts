@@ -4,7 +4,7 @@ import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
 import { nudge, transact } from '../database/transaction';
 import { notFound } from '../refusal';
-import { PARTY_COLUMN, servicesOf } from '../services/queries';
+import { PARTY_COLUMN, servicesOf } from '../styling/queries';
 import { storedTime } from '../time';
 
 export const READ_MARK = { client: 'clientReadAt', stylist: 'stylistReadAt' } as const;

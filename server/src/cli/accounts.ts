@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { issueResetCode } from '../accounts/passwords';
-import { addCommand, withExistingData, type DataFlag } from './command';
+import { addCommand, type DataFlag, withExistingData } from './command';
 
 export function addAccountCommands(program: Command): void {
   addCommand(

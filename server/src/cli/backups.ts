@@ -4,11 +4,11 @@ import { restore } from '../backup/restore';
 import { sweepImages } from '../images/sweep';
 import {
   addCommand,
+  type DataFlag,
   settingsFor,
   stopSignal,
   withData,
   withExistingData,
-  type DataFlag,
 } from './command';
 
 export function addBackupCommands(program: Command): void {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import { importForecasts } from '../forecast/import';
-import { addCommand, withData, type DataFlag } from './command';
+import { addCommand, type DataFlag, withData } from './command';
 
 const FILE_HELP = `
 The file is a JSON array in UTF-8, with temperatures in °C:

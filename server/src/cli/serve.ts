@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import type { Command } from 'commander';
 import {
   addCommand,
+  type DataFlag,
   filledFlag,
   settingsFor,
   stopSignal,
   wholeNumberFlag,
-  type DataFlag,
 } from './command';
 
 export function addServeCommand(program: Command): void {

@@ -2,9 +2,9 @@ import { priceAsTyped } from '@lookbook/core/money';
 import type { Command } from 'commander';
 import type { Context } from '../context';
 import { createInvite } from '../stylists/invites';
-import { changeTerms, listStylists, type ListedStylist } from '../stylists/terms';
-import { addCommand, withData, withExistingData, type DataFlag } from './command';
-import { readPrice, termsOptions, type TermsFlags } from './terms-flags';
+import { changeTerms, type ListedStylist, listStylists } from '../stylists/terms';
+import { addCommand, type DataFlag, withData, withExistingData } from './command';
+import { readPrice, type TermsFlags, termsOptions } from './terms-flags';
 
 const HEADINGS = ['ID', 'EMAIL', 'PRICE', 'LOOKS', 'STATUS', 'NAME'];
 

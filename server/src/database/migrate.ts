@@ -1,4 +1,4 @@
-import { sql, type Migration } from 'kysely';
+import { type Migration, sql } from 'kysely';
 import * as accounts from './migrations/01-accounts';
 import * as images from './migrations/02-images';
 import * as lookbooks from './migrations/03-lookbooks';

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { postgresEventBus } from '../events/postgres-bus';
-import { inUse, type Database, type Row } from './database';
+import { type Database, inUse, type Row } from './database';
 import type { Db, Tables } from './tables';
 
 /** Advisory locks. The numbers mean nothing, but every version must use the same ones. */

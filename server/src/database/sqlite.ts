@@ -1,10 +1,10 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, type Driver, type SqliteDatabase } from 'kysely';
+import { CompiledQuery, type Driver, Kysely, type SqliteDatabase, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
 import { localEventBus } from '../events/bus';
-import { inUse, type Database, type Row } from './database';
+import { type Database, inUse, type Row } from './database';
 import type { Tables } from './tables';
 
 /** A plain BEGIN fails beside a second process as soon as it tries to write. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Context } from '../context';
-import { GAP, localEventBus, type BusEvent, type EventBus } from './bus';
+import { type BusEvent, type EventBus, GAP, localEventBus } from './bus';
 
 const CHANNEL = 'lookbook_events';
 /** A notification holds at most 8,000 bytes. */

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 import type { Account } from '../accounts/sessions';
-import { reading, type Context } from '../context';
+import { type Context, reading } from '../context';
 import { blobName } from '../images/store';
-import { servicesOf } from '../services/queries';
+import { servicesOf } from '../styling/queries';
 import { csvTable, jsonArray, LOOK_CSV_COLUMNS, photoPath, WEAR_CSV_COLUMNS } from './formats';
 import {
   accountRecord,

@@ -8,7 +8,7 @@ import { getUser } from '../accounts/users';
 import type { Scope } from '../context';
 import { selectLooks, toLook } from '../looks/queries';
 import { PIECE_COLUMNS } from '../pieces/queries';
-import { PARTY_COLUMN, servicesOf } from '../services/queries';
+import { PARTY_COLUMN, servicesOf } from '../styling/queries';
 import { findProfiles } from '../stylists/profiles';
 import { findQuizResponse } from '../stylists/quiz';
 import { listWears } from '../wears/queries';

@@ -1,4 +1,4 @@
-import { placeForecastSchema, type PlaceForecast } from '@lookbook/core/api/forecast';
+import { type PlaceForecast, placeForecastSchema } from '@lookbook/core/api/forecast';
 import type { Context } from '../context';
 import { transact } from '../database/transaction';
 import { invalid } from '../refusal';

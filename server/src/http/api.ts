@@ -15,14 +15,14 @@ import { pieceRoutes } from '../pieces/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { invalid, notFound, signedOut } from '../refusal';
 import { hashSecret } from '../secrets';
-import { serviceRoutes } from '../services/routes';
 import { socketRoutes } from '../socket/routes';
+import { serviceRoutes } from '../styling/routes';
 import { stylistRoutes } from '../stylists/routes';
 import { syncRoutes } from '../sync/routes';
 import { wearRoutes } from '../wears/routes';
 import { registerOpenApi } from './openapi';
 import { createRateLimits, type Rates } from './rate-limits';
-import { NO_CONTENT, type FeatureOptions, type Routes } from './routes';
+import { type FeatureOptions, NO_CONTENT, type Routes } from './routes';
 import { validate } from './validation';
 
 const healthRoutes: Routes = api =>

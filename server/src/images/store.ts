@@ -4,7 +4,7 @@ import { maySeeImage } from '../access';
 import { lockCaller } from '../accounts/lock';
 import type { Account } from '../accounts/sessions';
 import { isBackupRunning } from '../backup/running';
-import { reading, type Context } from '../context';
+import { type Context, reading } from '../context';
 import { transact } from '../database/transaction';
 import { notFound } from '../refusal';
 

@@ -1,5 +1,5 @@
 import type { Write } from '../database/transaction';
-import { findServices } from '../services/queries';
+import { findServices } from '../styling/queries';
 import { withLookbook } from '../sync/lookbook-write';
 import { saveLook, selectLooks, toLook } from './queries';
 

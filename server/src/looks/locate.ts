@@ -4,7 +4,7 @@ import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
 import { transact } from '../database/transaction';
 import { notFound } from '../refusal';
-import { withLookbook, type LookbookWrite } from '../sync/lookbook-write';
+import { type LookbookWrite, withLookbook } from '../sync/lookbook-write';
 import { deleted, lookbooksThatDeleted } from '../sync/tombstones';
 import { findLook, ownerOfLook } from './queries';
 

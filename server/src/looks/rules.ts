@@ -15,7 +15,7 @@ import { announceThreadsAbout } from '../chat/announce';
 import type { Context } from '../context';
 import { attachImage, discardImage } from '../images/attachments';
 import { conflict, invalid } from '../refusal';
-import { recountDelivered } from '../services/queries';
+import { recountDelivered } from '../styling/queries';
 import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
 import { storedTime } from '../time';
 import { writeAtLook } from './locate';

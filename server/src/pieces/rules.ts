@@ -7,7 +7,7 @@ import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
 import { saveLook } from '../looks/queries';
 import { notFound } from '../refusal';
-import { writeLookbook, type LookbookWrite } from '../sync/lookbook-write';
+import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
 import { findPiece, looksWithPiece, savePiece } from './queries';
 
 const unpriced = (name: string): Piece => ({ name, priceCents: null, currency: null });

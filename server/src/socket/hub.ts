@@ -1,7 +1,7 @@
 import { findAccount } from '../accounts/sessions';
 import { findMessage } from '../chat/messages';
 import { findThread } from '../chat/threads';
-import { reading, type Context } from '../context';
+import { type Context, reading } from '../context';
 import type { BusEvent } from '../events/bus';
 import type { Connection } from './connection';
 

@@ -1,6 +1,6 @@
-import { deviceEventSchema, type DeviceEvent, type ServerEvent } from '@lookbook/core/api/socket';
+import { type DeviceEvent, deviceEventSchema, type ServerEvent } from '@lookbook/core/api/socket';
 import type { FastifyRequest } from 'fastify';
-import { findAccount, type Account } from '../accounts/sessions';
+import { type Account, findAccount } from '../accounts/sessions';
 import { postMessage } from '../chat/messages';
 import { requireThread } from '../chat/threads';
 import { reading } from '../context';

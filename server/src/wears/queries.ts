@@ -1,4 +1,4 @@
-import { dateField, idField, timeField, type pageQuery } from '@lookbook/core/api/fields';
+import { dateField, idField, type pageQuery, timeField } from '@lookbook/core/api/fields';
 import type { WearEntry, WearsPage } from '@lookbook/core/api/wears';
 import * as z from 'zod';
 import { requireViewer } from '../access';

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { writeAtLook } from '../looks/locate';
 import { findLook, saveLook } from '../looks/queries';
 import { conflict, idTaken, invalid } from '../refusal';
-import { writeLookbook, type LookbookWrite } from '../sync/lookbook-write';
+import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
 import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
 import { findWear, wearFigures } from './queries';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { caller, signUp, signUpStylist, succeeded, type Person } from '../support/caller';
+import { caller, type Person, signUp, signUpStylist, succeeded } from '../support/caller';
 import type { TestServer } from '../support/server';
 import { book, takeStep } from '../support/services';
 

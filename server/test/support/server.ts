@@ -1,6 +1,6 @@
 import { DAY_MS } from '@lookbook/core/dates';
 import { runJobs } from '../../src/jobs';
-import { startServer, type ServerOptions } from '../../src/start';
+import { type ServerOptions, startServer } from '../../src/start';
 import { createStorage } from './storage';
 
 const UNLIMITED = { failedSignInsPerMinute: 1e9, signUpsPerHour: 1e9, callsPerMinute: 1e9 };

@@ -1,5 +1,5 @@
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
-import { signUp, signUpStylist, succeeded, type Person } from './caller';
+import { type Person, signUp, signUpStylist, succeeded } from './caller';
 import type { TestServer } from './server';
 
 /** The option at one place in every question: 0 and -1 are opposite tastes. */

@@ -1,4 +1,4 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 /** Implemented by PhotoEncoderModule.kt. Codegen needs the name `Spec` and a default export. */
 export interface Spec extends TurboModule {

@@ -1,21 +1,21 @@
-import { monthOf, type CalendarDate } from '@lookbook/core/dates';
+import { type CalendarDate, monthOf } from '@lookbook/core/dates';
 import { diaryOf } from '@lookbook/core/insights/diary';
 import { isMonth } from '@lookbook/core/insights/months';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MonthCalendar } from '../../components/MonthCalendar';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useOverlay } from '../../components/useOverlay';
-import { formatFullDate } from '../../format/dates';
-import type { ScreenProps } from '../../navigation/types';
-import { useScope } from '../insights/scope';
-import { WhenReady } from '../insights/WhenReady';
-import { logWear } from '../look-detail/look-actions';
-import { CalendarDay } from './CalendarDay';
-import { DaySheet } from './DaySheet';
-import { LookPickerSheet } from './LookPickerSheet';
+import { MonthCalendar } from '#/components/design-system/MonthCalendar';
+import { Screen } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { useScope } from '#/components/insights/scope';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { LookPickerSheet } from '#/components/looks/LookPickerSheet';
+import { formatFullDate } from '#/format/dates';
+import type { ScreenProps } from '#/navigation/types';
+import { logWear } from '#/state/lookbook/look-actions';
+import { CalendarDay } from './components/CalendarDay';
+import { DaySheet } from './components/DaySheet';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { useAppNavigation, type ScreenProps } from '../../navigation/types';
-import { useScope } from '../insights/scope';
-import { WhenReady } from '../insights/WhenReady';
-import { SyncLine } from '../sync/SyncLine';
-import { WearList } from './WearList';
-import { WornSummary } from './WornSummary';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { Screen } from '#/components/design-system/Screen';
+import { useScope } from '#/components/insights/scope';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { WearList } from '#/components/looks/wears/WearList';
+import { SyncLine } from '#/components/sync/SyncLine';
+import { type ScreenProps, useAppNavigation } from '#/navigation/types';
+import { WornSummary } from './components/WornSummary';
 
 export function WornScreen({ route }: ScreenProps<'Worn'>) {
   const { t } = useTranslation();

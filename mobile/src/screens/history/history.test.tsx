@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@lookbook/core/dates';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { today } from '#/state/session/today';
 import { phone } from '../../../test/native/phone';
 import { drawPhoto } from '../../../test/support/photos';
 import { press, renderApp, type } from '../../../test/support/render-app';
 import { call, createClient, serverUrl } from '../../../test/support/server';
-import { today } from '../../stores/today';
 
 const daysAgo = days => addDays(today(), -days);
 const daysOnServer = async ({ token }) =>

@@ -1,23 +1,22 @@
 import { monthOf } from '@lookbook/core/dates';
-import { FIGURES, looksBehind, type Figure } from '@lookbook/core/insights/looks-behind';
+import { type Figure, FIGURES, looksBehind } from '@lookbook/core/insights/looks-behind';
 import { isMonth } from '@lookbook/core/insights/months';
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ColumnGrid } from '../../components/ColumnGrid';
-import { EmptyState } from '../../components/EmptyState';
-import { readableColumn, Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatMonth } from '../../format/dates';
-import { tagLabel } from '../../format/looks';
-import type { ScreenProps } from '../../navigation/types';
-import type { LookView } from '../../stores/lookbook';
-import { space } from '../../theme';
-import { t as translate } from '../../translations';
-import { oneOf } from './routes';
-import { useScope } from './scope';
-import { WhenReady } from './WhenReady';
+import { ColumnGrid } from '#/components/design-system/ColumnGrid';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { readableColumn, Screen } from '#/components/design-system/Screen';
+import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { useScope } from '#/components/insights/scope';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { formatMonth } from '#/format/dates';
+import { tagLabel } from '#/format/looks';
+import { oneOf, type ScreenProps } from '#/navigation/types';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { space } from '#/theme';
+import { t as translate } from '#/translations';
 
 function titleOf({ figure, tags, month }: Required<Figure>): string {
   if (figure === 'month') return formatMonth(month);

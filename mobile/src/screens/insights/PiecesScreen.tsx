@@ -3,20 +3,19 @@ import { comparePieces, PIECE_ORDERS, wornPieces } from '@lookbook/core/insights
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
-import { readableColumn, Screen } from '../../components/Screen';
-import { useKeptScroll } from '../../components/useKeptScroll';
-import { DESTINATION_ICONS } from '../../navigation/destinations';
-import type { ScreenProps } from '../../navigation/types';
-import { space } from '../../theme';
-import { PeriodControl } from './PeriodControl';
-import { PieceRow } from './PieceRow';
-import { oneOf } from './routes';
-import { figureOf } from './figures';
-import { useScope } from './scope';
-import { WhenReady } from './WhenReady';
+import { Chip, ChipGroup } from '#/components/design-system/Chip';
+import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { List } from '#/components/design-system/List';
+import { readableColumn, Screen } from '#/components/design-system/Screen';
+import { useKeptScroll } from '#/components/design-system/useKeptScroll';
+import { useScope } from '#/components/insights/scope';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { oneOf, type ScreenProps } from '#/navigation/types';
+import { figureOf } from '#/state/insights/figures';
+import { space } from '#/theme';
+import { PeriodControl } from './components/PeriodControl';
+import { PieceRow } from './components/PieceRow';
 
 export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/types';
-import { useLookbook } from '../../stores/lookbook';
-import { FirstSync } from '../lookbook/FirstSync';
-import { LookPage } from './LookPage';
-import { useNeighbours } from './useNeighbours';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { Screen } from '#/components/design-system/Screen';
+import { FirstSync } from '#/components/sync/FirstSync';
+import type { ScreenProps } from '#/navigation/types';
+import { useLookbook } from '#/state/lookbook/lookbook';
+import { LookPage } from './components/LookPage';
+import { useNeighbours } from './hooks/useNeighbours';
 
 export function LookDetailScreen({ route, navigation }: ScreenProps<'LookDetail'>) {
   const { t } = useTranslation();

@@ -7,28 +7,30 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { AFTER_FIRST_PHOTOS, lazyComponent } from '../../components/lazy-component';
-import { Screen } from '../../components/Screen';
-import { useOverlay } from '../../components/useOverlay';
-import type { ScreenProps } from '../../navigation/types';
-import { holdInPlace, releaseHeld, useFilter } from '../../stores/filters';
-import { useLookbookAfterPaint, type LookView } from '../../stores/lookbook';
-import { today } from '../../stores/today';
-import { space } from '../../theme';
-import { AddLookSheet } from '../capture/lazy-add-look-sheet';
-import { logWear } from '../look-detail/look-actions';
-import { SyncLine } from '../sync/SyncLine';
-import { LookBrowser } from './LookBrowser';
-import { useSelection } from './useSelection';
+import { AddLookSheet } from '#/components/capture/lazy-add-look-sheet';
+import { Button } from '#/components/design-system/Button';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { IconButton } from '#/components/design-system/IconButton';
+import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
+import { Screen } from '#/components/design-system/Screen';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { LookBrowser } from '#/components/looks/browser/LookBrowser';
+import { SyncLine } from '#/components/sync/SyncLine';
+import type { ScreenProps } from '#/navigation/types';
+import { holdInPlace, releaseHeld, useFilter } from '#/state/lookbook/filters';
+import { logWear } from '#/state/lookbook/look-actions';
+import { type LookView, useLookbookAfterPaint } from '#/state/lookbook/lookbook';
+import { today } from '#/state/session/today';
+import { space } from '#/theme';
+import { useSelection } from './hooks/useSelection';
 
 const DraftOffers = lazyComponent(
-  async () => (await import('../capture/DraftOffers')).DraftOffers,
+  async () => (await import('#/components/capture/DraftOffers')).DraftOffers,
   AFTER_FIRST_PHOTOS,
 );
-const SelectionBar = lazyComponent(async () => (await import('./SelectionBar')).SelectionBar);
+const SelectionBar = lazyComponent(
+  async () => (await import('./components/SelectionBar')).SelectionBar,
+);
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { t } = useTranslation();

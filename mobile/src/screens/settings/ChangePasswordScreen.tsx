@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changePasswordSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { submitWith } from '../../components/form-errors';
-import { PasswordField } from '../../components/FormField';
-import { FormFooter } from '../../components/FormFooter';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
-import type { ScreenProps } from '../../navigation/types';
-import { changePassword } from '../../services/settings-api';
-import { renewSession } from '../../stores/account';
-import { NewPasswordField } from './NewPasswordField';
+import { changePassword } from '#/api/settings';
+import { NewPasswordField } from '#/components/account/NewPasswordField';
+import { submitWith } from '#/components/design-system/form-errors';
+import { PasswordField } from '#/components/design-system/FormField';
+import { FormFooter } from '#/components/design-system/FormFooter';
+import { Screen } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import type { ScreenProps } from '#/navigation/types';
+import { renewSession } from '#/state/session/account';
+import { showToast } from '#/state/session/toasts';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();

@@ -1,22 +1,22 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useOverlay } from '../../components/useOverlay';
-import type { ScreenProps } from '../../navigation/types';
-import { useUser } from '../../stores/account';
-import { space } from '../../theme';
-import { SignOutDialog } from '../sync/SignOutDialog';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { ExportRow } from './ExportRow';
-import { LocationRow } from './LocationRow';
-import { NameDialog } from './NameDialog';
-import { UnitsRow } from './UnitsRow';
+import { SignOutDialog } from '#/components/account/SignOutDialog';
+import { Avatar } from '#/components/design-system/Avatar';
+import { Icon } from '#/components/design-system/Icon';
+import { ListRow } from '#/components/design-system/ListRow';
+import { Screen } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import type { ScreenProps } from '#/navigation/types';
+import { useUser } from '#/state/session/account';
+import { space } from '#/theme';
+import { DeleteAccountDialog } from './components/DeleteAccountDialog';
+import { ExportRow } from './components/ExportRow';
+import { LocationRow } from './components/LocationRow';
+import { NameDialog } from './components/NameDialog';
+import { UnitsRow } from './components/UnitsRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

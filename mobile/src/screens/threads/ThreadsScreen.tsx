@@ -1,19 +1,18 @@
 import type { Thread } from '@lookbook/core/api/threads';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
-import { OnlineData } from '../../components/OnlineData';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { HOME } from '../../navigation/routes';
-import { useAppNavigation, type ScreenProps } from '../../navigation/types';
-import { useUser } from '../../stores/account';
-import { useThreads } from '../../stores/threads';
-import { useToday } from '../../stores/today';
-import { useUnsentMessages } from '../../stores/unsent-messages';
-import { StrandedMessages } from './StrandedMessages';
-import { ThreadRow } from './ThreadRow';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { List } from '#/components/design-system/List';
+import { OnlineData } from '#/components/design-system/OnlineData';
+import { Screen } from '#/components/design-system/Screen';
+import { Skeleton } from '#/components/design-system/Skeleton';
+import { HOME, type ScreenProps, useAppNavigation } from '#/navigation/types';
+import { useUser } from '#/state/session/account';
+import { useToday } from '#/state/session/today';
+import { useThreads } from '#/state/threads/threads';
+import { useUnsentMessages } from '#/state/threads/unsent-messages';
+import { StrandedMessages } from './components/StrandedMessages';
+import { ThreadRow } from './components/ThreadRow';
 
 const keyOf = (thread: Thread) => thread.id;
 

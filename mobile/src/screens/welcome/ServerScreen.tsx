@@ -1,14 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { submitWith } from '../../components/form-errors';
-import { FormField } from '../../components/FormField';
-import { FormFooter } from '../../components/FormFooter';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/types';
-import { serverAnswers } from '../../services/health-api';
-import { changeServer, useAccount } from '../../stores/account';
-import { serverUrlFrom } from './server-url';
+import { serverAnswers } from '#/api/health';
+import { submitWith } from '#/components/design-system/form-errors';
+import { FormField } from '#/components/design-system/FormField';
+import { FormFooter } from '#/components/design-system/FormFooter';
+import { Screen } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import type { ScreenProps } from '#/navigation/types';
+import { changeServer, useAccount } from '#/state/session/account';
+import { serverUrlFrom } from '#/state/session/server-url';
 
 export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
   const { t } = useTranslation();

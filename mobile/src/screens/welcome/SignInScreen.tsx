@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { submitWith } from '../../components/form-errors';
-import { EmailField, PasswordField } from '../../components/FormField';
-import { FormFooter } from '../../components/FormFooter';
-import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/types';
-import { signIn } from '../../services/account-api';
-import { beginSession } from '../../stores/account';
+import { signIn } from '#/api/account';
+import { Button } from '#/components/design-system/Button';
+import { submitWith } from '#/components/design-system/form-errors';
+import { EmailField, PasswordField } from '#/components/design-system/FormField';
+import { FormFooter } from '#/components/design-system/FormFooter';
+import { Screen } from '#/components/design-system/Screen';
+import type { ScreenProps } from '#/navigation/types';
+import { beginSession } from '#/state/session/account';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { signUpSchema } from '@lookbook/core/api/accounts';
 import { LIMITS } from '@lookbook/core/limits';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { submitWith } from '../../components/form-errors';
-import { EmailField, NameField, PasswordField } from '../../components/FormField';
-import { FormFooter } from '../../components/FormFooter';
-import { Screen } from '../../components/Screen';
-import { signUp } from '../../services/account-api';
-import { beginSession } from '../../stores/account';
-import { RoleFields } from './RoleFields';
+import { signUp } from '#/api/account';
+import { submitWith } from '#/components/design-system/form-errors';
+import { EmailField, NameField, PasswordField } from '#/components/design-system/FormField';
+import { FormFooter } from '#/components/design-system/FormFooter';
+import { Screen } from '#/components/design-system/Screen';
+import { beginSession } from '#/state/session/account';
+import { RoleFields } from './components/RoleFields';
 
 export function SignUpScreen() {
   const { t } = useTranslation();

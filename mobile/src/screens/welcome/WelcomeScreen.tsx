@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { lazyComponent } from '../../components/lazy-component';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { canChangeServer } from '../../device/server-address';
-import type { ScreenProps } from '../../navigation/types';
-import { useAccount } from '../../stores/account';
-import { space, TIGHT_FONT_SCALE } from '../../theme';
-import { WelcomeArt } from './WelcomeArt';
+import { Button } from '#/components/design-system/Button';
+import { lazyComponent } from '#/components/design-system/lazy-component';
+import { Notice } from '#/components/design-system/Notice';
+import { Screen } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import { canChangeServer } from '#/device/system/server-address';
+import type { ScreenProps } from '#/navigation/types';
+import { useAccount } from '#/state/session/account';
+import { space, TIGHT_FONT_SCALE } from '#/theme';
+import { WelcomeArt } from './components/WelcomeArt';
 
 const PlatformButtons = lazyComponent(
-  async () => (await import('../platform-sign-in/PlatformButtons')).PlatformButtons,
+  async () => (await import('./components/PlatformButtons')).PlatformButtons,
 );
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {

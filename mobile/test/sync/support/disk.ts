@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { assertDownloaded } from '../../../src/device/downloads';
+import { assertDownloaded } from '#/device/storage/downloads';
 
 const LARGEST_VALUE_BYTES = 500_000;
 

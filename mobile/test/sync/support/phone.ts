@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { NO_TAGS } from '@lookbook/core/looks/tags';
 import sharp from 'sharp';
-import { connect } from '../../../src/services/http';
-import { AccountSpace } from '../../../src/sync/account-space';
-import { Replica } from '../../../src/sync/replica';
+import { connect } from '#/api/http';
+import { AccountSpace } from '#/sync/account-space';
+import { Replica } from '#/sync/replica';
 import { Disk } from './disk';
 import { Network } from './network';
 

@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import { addIndex, partOf, primaryKey, required } from '../columns';
 import { newEpoch } from '../epoch';
 

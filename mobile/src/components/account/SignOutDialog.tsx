@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '#/components/design-system/Dialog';
+import { type OverlayState, useAfterClose } from '#/components/design-system/useOverlay';
+import { holdsWork } from '#/state/drafts/draft';
+import { useDrafts } from '#/state/drafts/useDrafts';
+import { useSyncStatus } from '#/state/lookbook/sync-status';
+import { signOut, useUser } from '#/state/session/account';
+import { attempt } from '#/state/session/toasts';
+import { useUnsentMessages } from '#/state/threads/unsent-messages';
+
+export function SignOutDialog({ visible, onClose }: OverlayState) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const drafts = useDrafts().drafts.filter(holdsWork);
+  const unsent = useSyncStatus().unsent + useUnsentMessages().length + drafts.length;
+  const { closeThen, onClosed } = useAfterClose(onClose);
+  const wording = unsent
+    ? {
+        title: t('sync.signOut.unsentTitle', { count: unsent }),
+        message: t('sync.signOut.unsentMessage'),
+        cancelLabel: t('sync.signOut.stay'),
+        confirmLabel: t('sync.signOut.discardAndSignOut'),
+      }
+    : {
+        title: t('sync.signOut.title'),
+        message: t(`sync.signOut.message.${role}`),
+        confirmLabel: t('sync.signOut.action'),
+      };
+  return (
+    <Dialog
+      testID="sign-out"
+      {...{ visible, onClose, onClosed }}
+      {...wording}
+      danger={unsent > 0}
+      onConfirm={() => closeThen(() => void attempt(signOut()))}
+    />
+  );
+}

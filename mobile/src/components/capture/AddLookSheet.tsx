@@ -1,0 +1,112 @@
+import { LIMITS } from '@lookbook/core/limits';
+import type { LookKind } from '@lookbook/core/looks/tags';
+import Images from 'lucide-react-native/icons/images';
+import Shirt from 'lucide-react-native/icons/shirt';
+import SquareUserRound from 'lucide-react-native/icons/square-user-round';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '#/components/design-system/ListRow';
+import { Sheet } from '#/components/design-system/Sheet';
+import { useAfterClose } from '#/components/design-system/useOverlay';
+import { newId } from '#/device/system/ids';
+import type { PhotoSource } from '#/device/types';
+import { useAppNavigation } from '#/navigation/types';
+import { type DraftLook, draftLook, newDraft } from '#/state/drafts/draft';
+import { startingFields } from '#/state/drafts/fields';
+import { useDraftStore } from '#/state/drafts/useDrafts';
+import { useLookbook } from '#/state/lookbook/lookbook';
+import { useUser } from '#/state/session/account';
+import { DraftOffers } from './DraftOffers';
+import { PickNotice } from './PickNotice';
+import { PICKER_NEEDS_TAP, usePhotoPicking } from './usePhotoPicking';
+
+const SOURCES = [
+  { source: 'selfie', icon: SquareUserRound },
+  { source: 'flatlay', icon: Shirt },
+  { source: 'library', icon: Images },
+] as const;
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  ownerId?: string;
+  /** Chosen from the start, separated by commas. */
+  tags?: string;
+}
+
+/** Keep it mounted while closed: it waits for the picker, and comes back if that fails. */
+export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const store = useDraftStore();
+  const userId = useUser().id;
+  const lookbook = useLookbook(ownerId);
+  // The front camera would show the stylist, not the client.
+  const sources = SOURCES.filter(
+    ({ source }) => source !== 'selfie' || lookbook.ownerId === userId,
+  );
+  const { pick, pickFor, problem, dismissProblem } = usePhotoPicking();
+  const close = () => {
+    dismissProblem();
+    onClose();
+  };
+  const { closeThen, onClosed } = useAfterClose(close);
+
+  function begin(looks: DraftLook[], kind?: LookKind) {
+    const id = newId();
+    const isImport = looks.length > 1;
+    const about = { id, type: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
+    store.add(newDraft(about, startingFields(lookbook, userId, tags, kind), looks));
+    return {
+      open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
+      drop: () => store.discard(id),
+    };
+  }
+
+  async function fromLibrary() {
+    const photos = await pick('library', LIMITS.importPhotos);
+    if (photos.length > 0) begin(photos.map(draftLook)).open();
+  }
+
+  // The draft comes first, so that there is something to return to if the app is ended meanwhile.
+  async function fromCamera(kind: LookKind) {
+    const look = draftLook();
+    const { open, drop } = begin([look], kind);
+    if (await pickFor(look.id, kind)) open();
+    else drop();
+  }
+
+  function choose(source: PhotoSource) {
+    const launch = () => void (source === 'library' ? fromLibrary() : fromCamera(source));
+    if (!PICKER_NEEDS_TAP) return closeThen(launch);
+    close();
+    launch();
+  }
+
+  return (
+    <Sheet
+      testID="add-look-sheet"
+      title={t('capture.sheet.title')}
+      subtitle={t('capture.sheet.subtitle')}
+      visible={visible || !!problem}
+      onClose={close}
+      onClosed={onClosed}
+    >
+      <PickNotice problem={problem} />
+      <View>
+        {sources.map(({ source, icon }) => (
+          <ListRow
+            key={source}
+            testID={`add-look-${source}`}
+            icon={icon}
+            title={t(`capture.sheet.${source}`)}
+            subtitle={t(`capture.sheet.${source}Tip`, { most: LIMITS.importPhotos })}
+            last={source === 'library'}
+            onPress={() => choose(source)}
+          />
+        ))}
+      </View>
+      {visible && <DraftOffers ownerId={ownerId} beforeOpening={closeThen} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '#/components/design-system/Dialog';
+import type { useOverlay } from '#/components/design-system/useOverlay';
+
+interface Props {
+  overlay: ReturnType<typeof useOverlay>;
+  onDiscard: () => void;
+}
+
+export function DiscardDialog({ overlay, onDiscard }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      {...overlay.props}
+      testID="draft-discard-dialog"
+      title={t('capture.draft.discardTitle')}
+      message={t('capture.draft.discardMessage')}
+      cancelLabel={t('capture.draft.keep')}
+      confirmLabel={t('common.discard')}
+      danger
+      onConfirm={() => overlay.closeThen(onDiscard)}
+    />
+  );
+}

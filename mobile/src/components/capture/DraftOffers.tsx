@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { IconButton } from '#/components/design-system/IconButton';
+import { ListRow } from '#/components/design-system/ListRow';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { useAppNavigation } from '#/navigation/types';
+import { type Draft, holdsWork } from '#/state/drafts/draft';
+import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
+import { useLook, useOwner } from '#/state/lookbook/lookbook';
+import { colors, radii, sizes, space } from '#/theme';
+import { DiscardDialog } from './DiscardDialog';
+import { DraftPhoto } from './DraftPhoto';
+
+interface Props {
+  ownerId?: string;
+  /** Shows only the newest drafts. */
+  most?: number;
+  /** Lets a sheet close before the draft opens. */
+  beforeOpening?: (open: () => void) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Offers to continue or discard each of a lookbook's drafts. Without any it shows nothing. */
+export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style }: Props) {
+  const navigation = useAppNavigation();
+  const { ownerId } = useOwner(givenOwnerId);
+  const offered = useDrafts().drafts.filter(draft => draft.ownerId === ownerId && holdsWork(draft));
+  if (offered.length === 0) return null;
+
+  const resume = ({ id, type }: Draft) => {
+    const params = { ownerId: givenOwnerId, [type === 'edit' ? 'lookId' : 'draftId']: id };
+    const open = () => navigation.navigate(type === 'import' ? 'Import' : 'LookForm', params);
+    return beforeOpening ? beforeOpening(open) : open();
+  };
+  return (
+    <View style={[styles.offers, style]}>
+      {offered.slice(0, most).map(draft => (
+        <Offer key={draft.id} draft={draft} onContinue={() => resume(draft)} />
+      ))}
+    </View>
+  );
+}
+
+function Offer({ draft, onContinue }: { draft: Draft; onContinue: () => void }) {
+  const { t } = useTranslation();
+  const store = useDraftStore();
+  const discarding = useOverlay();
+  const saved = useLook(draft.id, draft.ownerId)?.photo;
+  const name = t(`capture.draft.${draft.type}`);
+  const [first] = draft.looks;
+  return (
+    <View style={styles.offer}>
+      <ListRow
+        testID="draft-continue"
+        title={name}
+        subtitle={
+          draft.type === 'import'
+            ? t('capture.draft.continuePhotos', { count: draft.looks.length })
+            : t('capture.draft.continue')
+        }
+        leading={first && <DraftPhoto look={first} saved={saved} style={styles.photo} />}
+        trailing={null}
+        last
+        onPress={onContinue}
+        style={styles.row}
+      />
+      <IconButton
+        testID="draft-discard"
+        label={t('capture.draft.discardNamed', { name })}
+        icon={X}
+        tone="muted"
+        onPress={discarding.open}
+      />
+      <DiscardDialog overlay={discarding} onDiscard={() => store.discard(draft.id)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offers: { gap: space.sm },
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  row: { flex: 1, paddingVertical: space.sm, paddingLeft: space.sm },
+  photo: { width: sizes.chip, borderRadius: radii.control },
+});

@@ -1,0 +1,48 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '#/components/design-system/Icon';
+import { Photo } from '#/components/looks/Photo';
+import type { DraftLook } from '#/state/drafts/draft';
+import { useFolderPhoto } from '#/state/drafts/folder-photo';
+import { useDraftStore } from '#/state/drafts/useDrafts';
+import type { PhotoRef } from '#/state/lookbook/lookbook';
+import { colors, grid, radii } from '#/theme';
+
+interface Props {
+  look: DraftLook;
+  /** Shown until a new photo is picked. */
+  saved?: PhotoRef;
+  fit?: 'cover' | 'contain';
+  label?: string;
+  testID?: string;
+  /** Gives it a width; its height follows. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DraftPhoto({ look, saved, style, ...image }: Props) {
+  const prepared = useFolderPhoto(useDraftStore().folder, look.file);
+  const photo = look.file ? prepared : saved;
+  return (
+    <View style={[styles.frame, style]}>
+      {look.picked ? (
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
+      ) : photo ? (
+        <Photo {...image} photo={photo} style={StyleSheet.absoluteFill} />
+      ) : (
+        !look.file && <Icon glyph={look.problem ? ImageOff : Camera} tone="muted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: grid.tileRatio,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.tile,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '#/theme';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import type { OverlayState } from './useOverlay';
+
+interface Props extends OverlayState {
+  /** The buttons get `<testID>-confirm` and `<testID>-cancel`. */
+  testID: string;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel?: string;
+  danger?: boolean;
+  busy?: boolean;
+  confirmDisabled?: boolean;
+  children?: ReactNode;
+}
+
+export function Dialog({ testID, title, message, visible, onClose, onClosed, ...props }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Overlay {...{ visible, onClose, onClosed }} label={title} placement="centre">
+      <ScrollView
+        testID={testID}
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {!!message && <Text variant="small">{message}</Text>}
+        {props.children}
+        <View style={styles.buttons}>
+          <Button
+            testID={`${testID}-cancel`}
+            label={props.cancelLabel ?? t('common.cancel')}
+            variant="outline"
+            compact
+            onPress={onClose}
+            style={styles.button}
+          />
+          <Button
+            testID={`${testID}-confirm`}
+            label={props.confirmLabel}
+            variant={props.danger ? 'danger' : 'primary'}
+            compact
+            busy={props.busy}
+            disabled={props.confirmDisabled}
+            onPress={props.onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: sizes.dialog,
+    flexGrow: 0,
+    marginBottom: space.xl,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.page,
+  },
+  content: { gap: space.sm, padding: space.xl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  button: { flexGrow: 1 },
+});

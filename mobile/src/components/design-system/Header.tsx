@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '#/theme';
+import { IconButton } from './IconButton';
+import { MainScreenContext } from './main-screen';
+import { Text } from './Text';
+import { nameWithUnread, UnreadDot } from './UnreadDot';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  underTitle?: ReactNode;
+  /** Takes the place of the menu or Back button. */
+  left?: ReactNode;
+  /** Usually one `<IconButton variant="raised">`. */
+  right?: ReactNode;
+  /** Takes the place of going back, as in a step of a quiz. */
+  onBack?: () => void;
+}
+
+export function Header({ title, subtitle, underTitle, left, right, onBack }: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const main = use(MainScreenContext);
+  const leave = main
+    ? {
+        testID: 'header-menu',
+        label: nameWithUnread(t('menu.open'), main.menuHasUnread),
+        icon: Menu,
+        onPress: main.openMenu,
+        children: main.menuHasUnread && <UnreadDot />,
+      }
+    : {
+        testID: 'header-back',
+        label: t('common.back'),
+        icon: ChevronLeft,
+        onPress: onBack ?? (() => navigation.goBack()),
+      };
+  return (
+    <View style={styles.header}>
+      <View style={styles.end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" centered numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="muted" centered numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+        {underTitle}
+      </View>
+      <View style={[styles.end, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    zIndex: 1,
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  end: { minWidth: sizes.target, flexDirection: 'row', gap: space.sm },
+  right: { justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+});

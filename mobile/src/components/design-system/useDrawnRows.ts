@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { type LayoutChangeEvent, type ScrollViewProps, useWindowDimensions } from 'react-native';
+
+const ROWS_AHEAD = 3;
+
+interface Rows {
+  count: number;
+  rowHeight: number;
+  /** Until the layout is known: how much of the window the screen usually leaves to its rows. */
+  usualShare: number;
+}
+
+/** Which of the equally tall rows below a scroll view's header to draw. No row is measured. */
+export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
+  const [viewHeight, setViewHeight] = useState(useWindowDimensions().height * usualShare);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  /** Rounded up to whole rows, so that scrolling renders once for each. */
+  const [offset, setOffset] = useState(0);
+
+  const rowsIn = (height: number) => Math.max(0, Math.ceil(height / rowHeight));
+  // A list is opened and filtered at the very top, where each row out of view adds to the wait.
+  const places = offset ? rowsIn(viewHeight) + 2 * ROWS_AHEAD : rowsIn(viewHeight - headerHeight);
+  const drawn = Math.min(count, places);
+  const firstInView = Math.floor((offset - headerHeight) / rowHeight);
+  const first = Math.max(0, Math.min(firstInView - ROWS_AHEAD, count - drawn));
+
+  const scrollProps: ScrollViewProps = {
+    scrollEventThrottle: 1,
+    onScroll: ({ nativeEvent }) => setOffset(rowsIn(nativeEvent.contentOffset.y) * rowHeight),
+    onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+  };
+  const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    setHeaderHeight(nativeEvent.layout.height);
+
+  return { first, drawn, places, headerHeight, scrollProps, onHeaderLayout };
+}

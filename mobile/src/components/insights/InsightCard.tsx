@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { Card, Section } from '#/components/design-system/Section';
+import { Text } from '#/components/design-system/Text';
+import { space } from '#/theme';
+
+interface Props {
+  /** The hint gets `<testID>-hint`, and the link `<testID>-all`. */
+  testID: string;
+  title: string;
+  subtitle?: string;
+  /** Says what would fill the card. It takes the place of everything but the title. */
+  hint?: string | false;
+  onSeeAll?: () => void;
+  children: ReactNode;
+}
+
+export function InsightCard({ testID, title, subtitle, hint, onSeeAll, children }: Props) {
+  const { t } = useTranslation();
+  if (hint) {
+    return (
+      <Section testID={testID} title={title}>
+        <Card testID={`${testID}-hint`}>
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        </Card>
+      </Section>
+    );
+  }
+  const seeAll = onSeeAll && (
+    <Button
+      testID={`${testID}-all`}
+      label={t('common.seeAll')}
+      variant="text"
+      compact
+      onPress={onSeeAll}
+      style={styles.seeAll}
+    />
+  );
+  return <Section {...{ testID, title, subtitle, children }} action={seeAll} />;
+}
+
+const styles = StyleSheet.create({ seeAll: { marginRight: -space.md } });

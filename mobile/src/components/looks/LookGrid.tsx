@@ -1,0 +1,80 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { EvenRows } from '#/components/design-system/EvenRows';
+import { useGridColumns, useGridWidth } from '#/components/design-system/useGridColumns';
+import { useWhenIdle } from '#/components/design-system/useWhenIdle';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { readyFirstThumbnails } from '#/state/lookbook/photos';
+import { useToday } from '#/state/session/today';
+import { grid, space } from '#/theme';
+import { LookTile, type LookTileProps } from './LookTile';
+
+/** How far the grid sets its tiles, header and empty state in from the screen's edges. */
+export const GRID_INSET = grid.margin - grid.gap / 2;
+
+export interface LookGridProps extends Pick<LookTileProps, 'onPress' | 'onLongPress' | 'onWear'> {
+  testID: string;
+  looks: readonly LookView[];
+  /** Scrolls away with the tiles. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** Turns the tiles into checkboxes. */
+  selectedIds?: ReadonlySet<string>;
+  badgeOf?: (look: LookView) => string | undefined;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+}
+
+/** A virtualised grid. Keep its callbacks stable, so that unchanged tiles do not render again. */
+export function LookGrid(props: LookGridProps) {
+  const {
+    looks,
+    onPress,
+    onLongPress,
+    onWear,
+    selectedIds,
+    badgeOf,
+    refreshing,
+    onRefresh,
+    ...rest
+  } = props;
+  const today = useToday();
+  const columns = useGridColumns();
+  const [rowWidth, setRowWidth] = useState(useGridWidth() - 2 * GRID_INSET);
+  useWhenIdle(useCallback(() => readyFirstThumbnails(looks), [looks]));
+
+  const tileWidth = rowWidth / columns - grid.gap;
+  const cell = useMemo(() => [styles.cell, { width: tileWidth }], [tileWidth]);
+  const renderRow = (row: number) =>
+    looks
+      .slice(row * columns, (row + 1) * columns)
+      .map((look, column) => (
+        <LookTile
+          key={column}
+          {...{ look, today, onPress, onLongPress, onWear }}
+          selected={selectedIds?.has(look.id)}
+          badge={badgeOf?.(look)}
+          style={cell}
+        />
+      ));
+
+  return (
+    <EvenRows
+      {...rest}
+      count={Math.ceil(looks.length / columns)}
+      rowHeight={tileWidth / grid.tileRatio + grid.gap}
+      renderRow={renderRow}
+      onRowWidth={setRowWidth}
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={!!refreshing} onRefresh={onRefresh} />
+      }
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GRID_INSET, paddingBottom: space.sm },
+  cell: { margin: grid.gap / 2 },
+});

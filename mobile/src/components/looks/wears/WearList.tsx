@@ -1,0 +1,83 @@
+import { diaryOf } from '@lookbook/core/insights/diary';
+import { memo, type ReactElement, useCallback, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { GroupedRows } from '#/components/design-system/GroupedRows';
+import { readableColumn } from '#/components/design-system/Screen';
+import type { Scope } from '#/components/insights/scope';
+import { figureOf, topOfDiary } from '#/state/insights/figures';
+import { removeWear } from '#/state/lookbook/look-actions';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { MonthHeading, monthHeadingHeight } from './MonthHeading';
+import { SwipeArea } from './SwipeArea';
+import { SwipeRow } from './SwipeRow';
+import { type Entry, keyOfEntry, WearRow, wearRowHeight } from './WearRow';
+
+const DOUBLE_TAP_MS = 300;
+
+interface Props {
+  testID: string;
+  scope: Scope;
+  /** The Looks whose wears are listed, least recently worn first. */
+  looks: readonly LookView[];
+  removable?: boolean;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+/** Wears, newest first, under months that stick to the top. */
+export function WearList({ scope, looks, removable, ...list }: Props) {
+  const { fontScale } = useWindowDimensions();
+  // Opening reads only the latest months, so that years of wears cost it nothing.
+  const [wasScrolled, setWasScrolled] = useState(false);
+  const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
+
+  // The second half of a double tap would land on the next row, which has moved up.
+  const lastTap = useRef(0);
+  const isFirstTap = useCallback(() => {
+    const previous = lastTap.current;
+    lastTap.current = Date.now();
+    return lastTap.current - previous > DOUBLE_TAP_MS;
+  }, []);
+
+  const height = wearRowHeight(fontScale);
+  const row = { height, removable, isFirstTap, onOpen: scope.openLook };
+  const rows = (
+    <GroupedRows
+      {...list}
+      groups={diary.wearsByMonth}
+      headingHeight={monthHeadingHeight(fontScale)}
+      rowHeight={height}
+      renderHeading={(month, count) => <MonthHeading {...{ month, count, fontScale }} />}
+      renderRows={(from, to) =>
+        diary.slice(from, to).map(entry => <Row key={keyOfEntry(entry)} {...entry} {...row} />)
+      }
+      onScrolled={() => setWasScrolled(true)}
+    />
+  );
+  return removable ? <SwipeArea>{rows}</SwipeArea> : rows;
+}
+
+interface RowProps extends Entry {
+  height: number;
+  removable?: boolean;
+  isFirstTap: () => boolean;
+  onOpen: (look: LookView) => void;
+}
+
+const Row = memo(function Row({ height, removable, isFirstTap, onOpen, ...entry }: RowProps) {
+  const style = [readableColumn, { height }];
+  if (!removable) return <WearRow {...entry} onOpen={onOpen} style={style} />;
+  const remove = () => removeWear(entry.wear.lookId, entry.wear.wornOn);
+  return (
+    <SwipeRow itemKey={keyOfEntry(entry)} onRemove={remove}>
+      {wasSwiped => (
+        <WearRow
+          {...entry}
+          onOpen={look => !wasSwiped() && onOpen(look)}
+          onRemove={() => !wasSwiped() && isFirstTap() && void remove()}
+          style={style}
+        />
+      )}
+    </SwipeRow>
+  );
+});

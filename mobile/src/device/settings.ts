@@ -1,4 +1,0 @@
-import { openStorage } from './storage';
-
-/** What belongs to the device and not to an account, and so outlasts a sign-out. */
-export const deviceSettings = () => openStorage('settings');

@@ -1,0 +1,18 @@
+import BlobUtil from 'react-native-blob-util';
+import type { DownloadRequest } from '#/device/types';
+
+/** Streams the answer's body to `path` on the phone, whatever its status. */
+export async function downloadFile(
+  path: string,
+  { url, headers }: DownloadRequest,
+  timeoutMs: number,
+): Promise<{ status: number; contentType: string | undefined }> {
+  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+  // The library's own timeout does not cover reading a file on Android.
+  const deadline = setTimeout(() => task.cancel(), timeoutMs);
+  const answer = (await task.finally(() => clearTimeout(deadline))).info();
+  const contentType = Object.entries<string>(answer.headers).find(
+    ([header]) => header.toLowerCase() === 'content-type',
+  );
+  return { status: answer.status, contentType: contentType?.[1] };
+}

@@ -1,0 +1,33 @@
+import { Platform, Share } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { ArchiveOutcome, DownloadRequest } from '#/device/types';
+import { downloadFile } from './download-file';
+import { assertDownloaded, ZIP_TYPE } from './downloads';
+import { toFileUri } from './file-uris';
+
+/** The largest lookbook is several gigabytes. */
+const TIMEOUT_MS = 2 * 3_600_000;
+
+async function share(path: string): Promise<ArchiveOutcome> {
+  const { action } = await Share.share({ url: toFileUri(path) });
+  return action === Share.sharedAction ? 'shared' : 'cancelled';
+}
+
+async function copyToDownloads(path: string, name: string): Promise<ArchiveOutcome> {
+  const file = { name, parentFolder: '', mimeType: ZIP_TYPE };
+  await BlobUtil.MediaCollection.copyToMediaStore(file, 'Download', path);
+  return 'downloaded';
+}
+
+/** Streams a ZIP to a file, then hands it over: the share sheet on iOS, Downloads on Android. */
+export async function saveArchive(name: string, request: DownloadRequest): Promise<ArchiveOutcome> {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  try {
+    const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS);
+    assertDownloaded(ZIP_TYPE, status, contentType);
+    return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
+  } finally {
+    // The OS sweeps the cache too, so a failure here costs nothing.
+    await BlobUtil.fs.unlink(path).catch(() => undefined);
+  }
+}

@@ -1,0 +1,18 @@
+import type { ArchiveOutcome, DownloadRequest } from '#/device/types';
+import { holdBlob, releaseBlob } from './blob-urls.web';
+import { assertDownloaded, ZIP_TYPE } from './downloads';
+
+// A plain link cannot carry the bearer header. The browser keeps a large blob on disk.
+export async function saveArchive(
+  name: string,
+  { url, headers }: DownloadRequest,
+): Promise<ArchiveOutcome> {
+  const answer = await fetch(url, { headers, cache: 'no-store' });
+  assertDownloaded(ZIP_TYPE, answer.status, answer.headers.get('content-type'));
+  const link = document.createElement('a');
+  link.href = holdBlob(await answer.blob());
+  link.download = name;
+  link.click();
+  releaseBlob(link.href);
+  return 'downloaded';
+}

@@ -1,0 +1,4 @@
+import { openStorage } from './key-value';
+
+/** What belongs to the device and not to an account, and so outlasts a sign-out. */
+export const deviceSettings = () => openStorage('settings');

@@ -1,9 +1,0 @@
-import { heldBlob, releaseBlob } from './blob-urls.web';
-
-export async function photoExists({ uri }: { uri: string }): Promise<boolean> {
-  return heldBlob(uri) !== undefined;
-}
-
-export function releasePhoto({ uri }: { uri: string }): void {
-  releaseBlob(uri);
-}

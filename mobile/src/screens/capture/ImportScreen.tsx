@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '#/components/design-system/Screen';
+import { Skeleton } from '#/components/design-system/Skeleton';
+import type { ScreenProps } from '#/navigation/types';
+import { newDraft } from '#/state/drafts/draft';
+import { startingFields } from '#/state/drafts/fields';
+import { useLookbook } from '#/state/lookbook/lookbook';
+import { useUser } from '#/state/session/account';
+import { ImportEditor } from './components/import/ImportEditor';
+import { useOpenDraft } from './hooks/useOpenDraft';
+
+export function ImportScreen({ route }: ScreenProps<'Import'>) {
+  const { t } = useTranslation();
+  const { ownerId, draftId, tags } = route.params ?? {};
+  const userId = useUser().id;
+  const lookbook = useLookbook(ownerId);
+  const draft = useOpenDraft(draftId, id =>
+    newDraft(
+      { id, type: 'import', ownerId: lookbook.ownerId },
+      startingFields(lookbook, userId, tags),
+      [],
+    ),
+  );
+  if (draft) return <ImportEditor draft={draft} />;
+  return (
+    <Screen testID="import-waiting" title={t('capture.import.title')} scroll={false}>
+      <Skeleton shape="tiles" />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { LookKind } from '@lookbook/core/looks/tags';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DraftPhoto } from '#/components/capture/DraftPhoto';
+import { describePhotoProblem } from '#/components/capture/photo-problem';
+import { PickNotice } from '#/components/capture/PickNotice';
+import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
+import { Button } from '#/components/design-system/Button';
+import { Notice } from '#/components/design-system/Notice';
+import { type DraftLook, isUnusable } from '#/state/drafts/draft';
+import type { PhotoRef } from '#/state/lookbook/lookbook';
+import { space } from '#/theme';
+import { KindControl } from './KindControl';
+
+interface Props {
+  testID: string;
+  look: DraftLook;
+  /** The photo that an edited Look has now. */
+  saved?: PhotoRef;
+  kind: LookKind;
+  onKindChange: (kind: LookKind) => void;
+}
+
+/** The photo beside its controls, which leaves the tags on the first screenful. */
+export function PhotoPanel({ testID, look, saved, kind, onKindChange }: Props) {
+  const { t } = useTranslation();
+  const { pickFor, problem } = usePhotoPicking();
+  const hasPhoto = !!saved || !isUnusable(look);
+  return (
+    <View style={styles.panel}>
+      <View style={styles.row}>
+        <DraftPhoto
+          {...{ look, saved }}
+          testID={`${testID}-photo`}
+          label={t('capture.photo.label')}
+          fit="contain"
+          style={styles.photo}
+        />
+        <View style={styles.controls}>
+          <KindControl testID={`${testID}-kind`} value={kind} onChange={onKindChange} />
+          <View style={styles.sources}>
+            <Button
+              testID={`${testID}-camera`}
+              label={t(hasPhoto ? 'capture.photo.retake' : 'capture.photo.take')}
+              icon={Camera}
+              variant="outline"
+              compact
+              onPress={() => void pickFor(look.id, kind)}
+            />
+            <Button
+              testID={`${testID}-library`}
+              label={t(hasPhoto ? 'capture.photo.replace' : 'capture.photo.choose')}
+              icon={Images}
+              variant="outline"
+              compact
+              onPress={() => void pickFor(look.id, 'library')}
+            />
+          </View>
+        </View>
+      </View>
+      <Notice testID="photo-problem" message={describePhotoProblem(look)} danger />
+      <PickNotice problem={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md },
+  row: { flexDirection: 'row', gap: space.md },
+  photo: { width: '44%', alignSelf: 'flex-start' },
+  controls: { flex: 1, justifyContent: 'space-between', gap: space.sm },
+  sources: { gap: space.sm },
+});

@@ -1,0 +1,73 @@
+import { enteredNames, namesWithout } from '@lookbook/core/looks/names';
+import { allTags, BUILT_IN_TAGS, tagsFromNames } from '@lookbook/core/looks/tags';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { ListRow } from '#/components/design-system/ListRow';
+import { Card, Section } from '#/components/design-system/Section';
+import { Sheet } from '#/components/design-system/Sheet';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { TagChips } from '#/components/looks/TagPicker';
+import { kindLabel, tagLabel } from '#/format/looks';
+import { DetailFields } from '#/screens/capture/components/form/DetailFields';
+import { KindControl } from '#/screens/capture/components/form/KindControl';
+import type { Draft } from '#/state/drafts/draft';
+import type { LookFields } from '#/state/drafts/fields';
+import { colors, sizes, space } from '#/theme';
+
+interface Props {
+  draft: Draft;
+  onChange: (changes: Partial<LookFields>) => void;
+}
+
+/** What is set beyond the occasion, whose chips are in view. */
+function summarise({ kind, tags, pieces, notes }: LookFields): string {
+  const others = namesWithout(allTags(tagsFromNames(enteredNames(tags))), BUILT_IN_TAGS.occasion);
+  const parts = [kindLabel(kind), ...others.map(tagLabel), ...enteredNames(pieces), notes.trim()];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** What every photo of the import shares. The occasion takes one tap, and the rest is in a sheet. */
+export function BatchCard({ draft: { fields, ownerId }, onChange }: Props) {
+  const { t } = useTranslation();
+  const sheet = useOverlay();
+  return (
+    <Card style={styles.card}>
+      <Section title={t('capture.import.forAll')}>
+        <TagChips
+          testID="import-tag"
+          category="occasion"
+          value={fields.tags}
+          onChange={tags => onChange({ tags })}
+        />
+      </Section>
+      <ListRow
+        testID="import-all"
+        title={t('capture.import.more')}
+        subtitle={summarise(fields)}
+        last
+        onPress={sheet.open}
+        style={styles.more}
+      />
+      <Sheet
+        {...sheet.props}
+        testID="import-all-sheet"
+        title={t('capture.import.allTitle')}
+        subtitle={t('capture.import.allSubtitle')}
+        footer={<Button testID="import-all-done" label={t('common.done')} onPress={sheet.close} />}
+      >
+        <KindControl
+          testID="import-all-kind"
+          value={fields.kind}
+          onChange={kind => onChange({ kind })}
+        />
+        <DetailFields testID="import-all" {...{ ownerId, fields, onChange }} />
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.md, paddingBottom: 0 },
+  more: { paddingVertical: space.sm, borderTopWidth: sizes.border, borderTopColor: colors.chip },
+});

@@ -1,4 +1,0 @@
-import { lazyOverlay } from '../../components/lazy-component';
-
-/** The sheet brings the photo pickers' code, which no screen should wait for. */
-export const AddLookSheet = lazyOverlay(async () => (await import('./AddLookSheet')).AddLookSheet);

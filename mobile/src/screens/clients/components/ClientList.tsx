@@ -1,0 +1,119 @@
+import type { ClientSummary } from '@lookbook/core/api/services';
+import { foldForSearch, searchWords } from '@lookbook/core/looks/search';
+import {
+  CLIENT_GROUPS,
+  type ClientGroup,
+  clientGroup,
+  neediestFirst,
+} from '@lookbook/core/stylists/client-order';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '#/components/design-system/Field';
+import { Icon } from '#/components/design-system/Icon';
+import { List } from '#/components/design-system/List';
+import { readableColumn } from '#/components/design-system/Screen';
+import { Text } from '#/components/design-system/Text';
+import { useAppNavigation } from '#/navigation/types';
+import { useToday } from '#/state/session/today';
+import { prepareLikelyWorkspaces, prepareWorkspace } from '#/state/styling/clients';
+import { space } from '#/theme';
+import { ReadyBrief } from './brief/ReadyBrief';
+import { ClientRow } from './ClientRow';
+
+/** A shorter list is quicker to read than to search. */
+const SEARCH_FROM = 8;
+
+type Row = ClientGroup | ClientSummary;
+
+const isHeading = (row: Row) => typeof row === 'string';
+const keyOf = (row: Row) => (isHeading(row) ? row : row.clientId);
+const typeOf = (row: Row) => (isHeading(row) ? 'heading' : 'client');
+
+function toRows(clients: readonly ClientSummary[], search: string): Row[] {
+  const words = searchWords(search);
+  const found = clients
+    .filter(client => words.every(word => foldForSearch(client.displayName).includes(word)))
+    .sort(neediestFirst);
+  return CLIENT_GROUPS.flatMap(group => {
+    const members = found.filter(client => clientGroup(client) === group);
+    return members.length > 0 ? [group, ...members] : [];
+  });
+}
+
+interface Props {
+  clients: readonly ClientSummary[];
+  notice: ReactNode;
+}
+
+export function ClientList({ clients, notice }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [preparedIds, setPreparedIds] = useState<string[]>([]);
+  const rows = useMemo(() => toRows(clients, search), [clients, search]);
+  const open = useCallback(
+    (client: ClientSummary) => {
+      void prepareWorkspace(client);
+      navigation.navigate('Workspace', { ownerId: client.clientId });
+    },
+    [navigation],
+  );
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) =>
+      isHeading(row) ? (
+        <Text role="heading" variant="smallStrong" tone="muted" style={styles.heading}>
+          {t(`clients.list.${row}`)}
+        </Text>
+      ) : (
+        <ClientRow client={row} today={today} onPress={open} />
+      ),
+    [t, today, open],
+  );
+
+  return (
+    <List
+      testID="client-list"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      onLoad={() => void prepareLikelyWorkspaces(clients).then(setPreparedIds)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={readableColumn}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {notice}
+          {preparedIds.map(ownerId => (
+            <ReadyBrief key={ownerId} ownerId={ownerId} />
+          ))}
+          {(clients.length >= SEARCH_FROM || search !== '') && (
+            <Field
+              testID="client-search"
+              label={t('clients.list.search')}
+              placeholder={t('clients.list.search')}
+              hideLabel
+              leading={<Icon glyph={Search} tone="muted" small />}
+              autoCorrect={false}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <Text tone="muted" centered style={styles.heading}>
+          {t('clients.list.noMatch')}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingTop: space.xs },
+  heading: { paddingTop: space.lg },
+});

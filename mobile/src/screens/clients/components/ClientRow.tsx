@@ -1,0 +1,89 @@
+import type { ClientSummary } from '@lookbook/core/api/services';
+import type { CalendarDate } from '@lookbook/core/dates';
+import type { ServiceStatus } from '@lookbook/core/stylists/service-steps';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '#/components/design-system/Avatar';
+import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
+import { ProgressBar } from '#/components/design-system/ProgressBar';
+import { Tappable } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
+import { dateOf, formatAgo } from '#/format/dates';
+import { formatProgress, statusLabel } from '#/format/services';
+import { colors, sizes, space } from '#/theme';
+import { needLabel } from './need-label';
+
+const BADGES: Partial<Record<ServiceStatus, BadgeVariant>> = {
+  requested: 'highlight',
+  in_progress: 'strong',
+};
+
+interface Props {
+  client: ClientSummary;
+  today: CalendarDate;
+  onPress: (client: ClientSummary) => void;
+}
+
+export const ClientRow = memo(function ClientRow({ client, today, onPress }: Props) {
+  const { t } = useTranslation();
+  const { clientId, displayName, service } = client;
+  const status = statusLabel(service.status);
+  const need = needLabel(client);
+  const progress = service.status === 'requested' ? '' : formatProgress(service);
+  const activity = t('clients.list.lastActivity', {
+    when: formatAgo(dateOf(client.lastActivityAt), today),
+  });
+
+  return (
+    <View style={styles.row}>
+      {/* Beneath the control, so that its initial is no part of the label that people can speak. */}
+      <View style={styles.avatar}>
+        <Avatar name={displayName} />
+      </View>
+      <Tappable
+        testID={`client-row-${clientId}`}
+        label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
+        onPress={() => onPress(client)}
+        style={styles.texts}
+      >
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.grow}>
+            {displayName}
+          </Text>
+          <Badge label={status} variant={BADGES[service.status]} />
+        </View>
+        <Text variant="small">{need}</Text>
+        {service.status === 'in_progress' && (
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar
+              label={progress}
+              value={service.looksDelivered}
+              max={service.looksPromised}
+            />
+          </View>
+        )}
+        <View style={styles.line}>
+          <Text variant="caption" tone="muted" style={styles.grow}>
+            {activity}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {progress}
+          </Text>
+        </View>
+      </Tappable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.divider,
+  },
+  avatar: { position: 'absolute', top: space.md },
+  texts: { gap: space.xxs, paddingVertical: space.md, paddingLeft: sizes.avatar + space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
+  bar: { paddingVertical: space.xs },
+});

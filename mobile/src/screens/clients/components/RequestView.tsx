@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '#/components/design-system/Badge';
+import { Screen } from '#/components/design-system/Screen';
+import { Card, Section } from '#/components/design-system/Section';
+import { Text } from '#/components/design-system/Text';
+import { EndServiceButton } from '#/components/styling/EndServiceButton';
+import { QuizAnswerList } from '#/components/styling/QuizAnswerList';
+import { formatTerms, statusLabel } from '#/format/services';
+import { useAppNavigation } from '#/navigation/types';
+import { showToast } from '#/state/session/toasts';
+import type { KnownClient } from '#/state/styling/clients';
+import { space } from '#/theme';
+import { needLabel } from './need-label';
+import { StepButton } from './StepButton';
+
+/** A client who has only asked so far: their name and quiz answers are all there is to see. */
+export function RequestView({ client }: { client: KnownClient }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { displayName: name, service } = client;
+  const answer = { serviceId: service.id, style: styles.answer };
+  const leave = () => {
+    if (navigation.isFocused()) navigation.popTo('Clients');
+    showToast(t('clients.service.done.decline'));
+  };
+  return (
+    <Screen
+      testID="workspace-request"
+      title={name}
+      subtitle={statusLabel(service.status)}
+      footer={
+        <View style={styles.answers}>
+          <EndServiceButton
+            {...answer}
+            ending="decline"
+            name={name}
+            variant="outline"
+            onEnded={leave}
+          />
+          <StepButton {...answer} step="accept" />
+        </View>
+      }
+    >
+      <Card>
+        <Badge label={needLabel(client)} variant="highlight" />
+        <Text variant="title">{formatTerms(service)}</Text>
+        <Text variant="small" tone="muted">
+          {t('clients.request.locked', { name })}
+        </Text>
+      </Card>
+      <Section title={t('clients.request.answers')}>
+        <QuizAnswerList answers={client.quizAnswers} />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: space.sm },
+  answer: { flex: 1 },
+});

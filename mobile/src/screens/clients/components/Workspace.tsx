@@ -1,0 +1,94 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DraftOffers } from '#/components/capture/DraftOffers';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { IconButton } from '#/components/design-system/IconButton';
+import { readableColumn, Screen } from '#/components/design-system/Screen';
+import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { UnreadDot } from '#/components/design-system/UnreadDot';
+import { LookBrowser } from '#/components/looks/browser/LookBrowser';
+import { FirstSync } from '#/components/sync/FirstSync';
+import { SyncLine } from '#/components/sync/SyncLine';
+import { useAppNavigation } from '#/navigation/types';
+import { useLastVisit } from '#/screens/clients/hooks/useLastVisit';
+import { useLookbook } from '#/state/lookbook/lookbook';
+import type { KnownClient } from '#/state/styling/clients';
+import { space } from '#/theme';
+import { Brief } from './brief/Brief';
+import { MyLooks } from './MyLooks';
+import { ServiceBar } from './ServiceBar';
+
+export const WORKSPACE_VIEWS = ['brief', 'lookbook', 'mine'] as const;
+type WorkspaceView = (typeof WORKSPACE_VIEWS)[number];
+
+interface Props {
+  client: KnownClient;
+  view: WorkspaceView;
+  onChangeView: (view: WorkspaceView) => void;
+}
+
+/** A client whose lookbook the stylist can read. */
+export function Workspace({ client, view, onChangeView }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { clientId: ownerId, unreadThreads: count } = client;
+  const lookbook = useLookbook(ownerId);
+  const lastVisit = useLastVisit(lookbook);
+
+  const noLooks = (
+    <EmptyState
+      testID="lookbook-empty"
+      icon={LayoutGrid}
+      title={t('lookbook.empty.clientTitle')}
+      message={t('lookbook.empty.clientMessage')}
+    />
+  );
+
+  const content = () => {
+    const isEmpty = lookbook.status === 'ready' && lookbook.looks.length === 0;
+    if (view === 'lookbook') return isEmpty ? noLooks : <LookBrowser ownerId={ownerId} />;
+    if (lookbook.status !== 'ready') return <FirstSync shape="rows" />;
+    if (view === 'mine') return <MyLooks lookbook={lookbook} />;
+    return <Brief ownerId={ownerId} quizAnswers={client.quizAnswers} lastVisit={lastVisit} />;
+  };
+
+  return (
+    <Screen
+      testID="workspace"
+      title={client.displayName}
+      underTitle={<SyncLine />}
+      scroll={false}
+      right={
+        <IconButton
+          testID="workspace-threads"
+          label={t(`clients.workspace.${count > 0 ? 'threadsUnread' : 'threads'}`, { count })}
+          icon={MessageCircle}
+          variant="raised"
+          onPress={() => navigation.navigate('ClientThreads', { ownerId })}
+        >
+          {count > 0 && <UnreadDot />}
+        </IconButton>
+      }
+      footer={<ServiceBar client={client} />}
+    >
+      <View style={[readableColumn, styles.views]}>
+        <SegmentedControl
+          testID="workspace-view"
+          label={t('clients.workspace.views')}
+          options={WORKSPACE_VIEWS.map(value => ({
+            value,
+            label: t(`clients.workspace.${value}`),
+          }))}
+          value={view}
+          onChange={onChangeView}
+        />
+        <DraftOffers ownerId={ownerId} most={1} />
+      </View>
+      {content()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ views: { gap: space.sm, paddingBottom: space.sm } });

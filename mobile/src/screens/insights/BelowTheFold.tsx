@@ -1,9 +1,0 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import { afterPaint } from '../../stores/after-paint';
-
-/** Draws its children after the first frame, in slices that let photos and taps through. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  const [shown, setShown] = useState(false);
-  useEffect(() => void afterPaint().then(() => startTransition(() => setShown(true))), []);
-  return shown ? children : null;
-}

@@ -1,0 +1,182 @@
+import { costPerWear, piecesOf, withWears, type WornPiece } from '@lookbook/core/insights/pieces';
+import { formatPrice } from '@lookbook/core/money';
+import { foldName } from '@lookbook/core/text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { Screen } from '#/components/design-system/Screen';
+import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { Text } from '#/components/design-system/Text';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { type Scope, useScope } from '#/components/insights/scope';
+import { Stat, StatRow } from '#/components/insights/Stat';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { WearList } from '#/components/looks/wears/WearList';
+import { formatAgo } from '#/format/dates';
+import { oneOf, type ScreenProps } from '#/navigation/types';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { space } from '#/theme';
+import { LooksBelow, PageTop } from './components/LooksBelow';
+import { AddToLooksSheet } from './components/piece/AddToLooksSheet';
+import { PriceSheet } from './components/piece/PriceSheet';
+import { RenameSheet } from './components/piece/RenameSheet';
+
+const PIECE_TABS = ['looks', 'wears'] as const;
+type PieceTab = (typeof PIECE_TABS)[number];
+
+export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piece'>) {
+  const { t } = useTranslation();
+  const scope = useScope(params?.ownerId, 'all');
+  const name = String(params?.name ?? '');
+  // The Looks and the address change a moment apart, so during a rename either name will do.
+  const [nextName, setNextName] = useState('');
+  const piece = useMemo(() => {
+    const pieces = piecesOf(scope.looks);
+    const owned = pieces.get(foldName(name)) ?? pieces.get(foldName(nextName));
+    return owned && withWears(owned);
+  }, [scope.looks, name, nextName]);
+
+  return (
+    <Screen testID="piece-screen" title={t('insights.piece.title')} scroll={false}>
+      <WhenReady scope={scope}>
+        {piece ? (
+          <PiecePage
+            {...{ scope, piece }}
+            tab={oneOf(PIECE_TABS, params?.tab, 'looks')}
+            onTab={tab => navigation.setParams({ tab })}
+            onRenaming={setNextName}
+            onRenamed={renamed => navigation.setParams({ name: renamed })}
+          />
+        ) : (
+          <EmptyState
+            testID="piece-missing"
+            title={t('insights.piece.missingTitle')}
+            message={t('insights.piece.missingMessage')}
+          />
+        )}
+      </WhenReady>
+    </Screen>
+  );
+}
+
+interface PageProps {
+  scope: Scope;
+  piece: WornPiece<LookView>;
+  tab: PieceTab;
+  onTab: (tab: PieceTab) => void;
+  onRenaming: (name: string) => void;
+  onRenamed: (name: string) => void;
+}
+
+function PiecePage({ scope, piece, tab, onTab, ...rename }: PageProps) {
+  const { t } = useTranslation();
+  const [pricing, renaming, adding] = [useOverlay(), useOverlay(), useOverlay()];
+
+  const top = (
+    <>
+      <Text testID="piece-name" role="heading" variant="title" centered>
+        {piece.name}
+      </Text>
+      <StatRow>
+        <Stat
+          testID="piece-wears"
+          value={t('common.wears', { count: piece.wearCount })}
+          label={
+            piece.lastWornAt
+              ? t('look.lastWorn', { when: formatAgo(piece.lastWornAt, scope.today) })
+              : t('look.neverWorn')
+          }
+          onPress={() => onTab('wears')}
+        />
+        {scope.isOwn && <CostStat {...{ scope, piece }} onPress={pricing.open} />}
+      </StatRow>
+      {scope.isOwn && (
+        <View style={styles.actions}>
+          <Button
+            testID="piece-rename"
+            label={t('insights.rename.open')}
+            variant="outline"
+            icon={Pencil}
+            compact
+            onPress={renaming.open}
+            style={styles.action}
+          />
+          <Button
+            testID="piece-add-to-looks"
+            label={t('insights.addToLooks.open')}
+            variant="outline"
+            icon={Plus}
+            compact
+            onPress={adding.open}
+            style={styles.action}
+          />
+        </View>
+      )}
+      <SegmentedControl
+        testID="piece-tab"
+        label={t('insights.group.label')}
+        options={[
+          { value: 'looks', label: t('common.looks', { count: piece.looks.length }) },
+          { value: 'wears', label: t('insights.piece.history') },
+        ]}
+        value={tab}
+        onChange={onTab}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {tab === 'looks' ? (
+        <LooksBelow testID="piece-looks" scope={scope} looks={piece.looks}>
+          {top}
+        </LooksBelow>
+      ) : (
+        <WearList
+          testID="piece-history"
+          scope={scope}
+          looks={piece.looks}
+          header={<PageTop>{top}</PageTop>}
+          empty={<EmptyState testID="piece-never-worn" title={t('look.neverWorn')} />}
+        />
+      )}
+      {scope.isOwn && (
+        <>
+          <PriceSheet {...{ scope, piece }} overlay={pricing} />
+          <RenameSheet {...{ scope, piece }} {...rename} overlay={renaming} />
+          <AddToLooksSheet {...{ scope, piece }} overlay={adding} />
+        </>
+      )}
+    </>
+  );
+}
+
+function CostStat(props: Pick<PageProps, 'scope' | 'piece'> & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const { scope, piece, onPress } = props;
+  const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
+  const stat = { testID: 'piece-price', onPress };
+  if (priceCents == null || !currency) {
+    return <Stat {...stat} value={t('insights.price.add')} label={t('insights.price.why')} />;
+  }
+  const price = formatPrice(priceCents, currency);
+  const cost = costPerWear(priceCents, piece.wearCount);
+  return cost === null ? (
+    <Stat {...stat} value={price} label={t('insights.price.unworn')} />
+  ) : (
+    <Stat
+      {...stat}
+      value={formatPrice(cost, currency)}
+      label={t('insights.price.perWear', { price })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,15 @@
+import { type Period, PERIODS } from '@lookbook/core/insights/period';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+
+interface Props {
+  testID: string;
+  value: Period;
+  onChange: (period: Period) => void;
+}
+
+export function PeriodControl(props: Props) {
+  const { t } = useTranslation();
+  const options = PERIODS.map(value => ({ value, label: t(`insights.period.short.${value}`) }));
+  return <SegmentedControl {...props} label={t('insights.period.label')} options={options} />;
+}

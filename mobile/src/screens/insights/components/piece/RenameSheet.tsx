@@ -1,0 +1,106 @@
+import { pieceParams } from '@lookbook/core/api/pieces';
+import { piecesAlike } from '@lookbook/core/insights/owned-alike';
+import { piecesOf } from '@lookbook/core/insights/pieces';
+import { LIMITS } from '@lookbook/core/limits';
+import { foldName } from '@lookbook/core/text';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { Chip, ChipGroup } from '#/components/design-system/Chip';
+import { Field } from '#/components/design-system/Field';
+import { Notice } from '#/components/design-system/Notice';
+import { Sheet } from '#/components/design-system/Sheet';
+import { Text } from '#/components/design-system/Text';
+import { describeError } from '#/format/errors';
+import { edits } from '#/state/lookbook/lookbook-actions';
+import { showToast } from '#/state/session/toasts';
+import type { PieceSheetProps } from './sheet-props';
+
+const SUGGESTED = 6;
+
+interface Props extends PieceSheetProps {
+  onRenaming: (name: string) => void;
+  onRenamed: (name: string) => void;
+}
+
+/** A merge is a rename to the name of another piece, and says so before it happens. */
+export function RenameSheet({ scope: { looks }, piece, overlay, onRenaming, onRenamed }: Props) {
+  const { t } = useTranslation();
+  const [{ typed = piece.name, error }, setDraft] = useState<{ typed?: string; error?: string }>(
+    {},
+  );
+  const { visible } = overlay.props;
+  const key = foldName(typed);
+  const target = key === piece.key ? undefined : piecesOf(looks).get(key);
+  const suggestions = useMemo(() => {
+    if (!visible) return [];
+    const { same, similar } = piecesAlike(looks, typed);
+    return [...same, ...similar].filter(other => other.key !== piece.key).slice(0, SUGGESTED);
+  }, [visible, looks, typed, piece.key]);
+
+  const save = async () => {
+    const { data, error: refusal } = pieceParams.safeParse({ name: target?.name ?? typed });
+    if (!data) return setDraft({ typed, error: refusal.issues[0]?.message });
+    if (data.name === piece.name) return overlay.close();
+    try {
+      onRenaming(data.name);
+      await edits().editPiece(piece.name, data);
+      onRenamed(data.name);
+      overlay.closeThen(() => {
+        setDraft({});
+        showToast(t(target ? 'insights.rename.merged' : 'insights.rename.renamed', data));
+      });
+    } catch (failure) {
+      setDraft({ typed, error: describeError(failure) });
+    }
+  };
+
+  return (
+    <Sheet
+      {...overlay.props}
+      testID="rename-sheet"
+      title={t('insights.rename.open')}
+      subtitle={t('insights.rename.about')}
+      footer={
+        <Button
+          testID="rename-save"
+          label={t(target ? 'insights.rename.merge' : 'insights.rename.rename')}
+          onPress={() => void save()}
+        />
+      }
+    >
+      <Field
+        testID="rename-name"
+        label={t('insights.rename.name')}
+        autoCapitalize="none"
+        limit={LIMITS.pieceNameLength}
+        value={typed}
+        error={error}
+        onChangeText={text => setDraft({ typed: text })}
+        // A merge cannot be undone, so it takes the button.
+        onSubmitEditing={() => !target && void save()}
+      />
+      {suggestions.length > 0 && (
+        <View>
+          <Text variant="smallStrong">{t('insights.rename.suggestions')}</Text>
+          <ChipGroup>
+            {suggestions.map(other => (
+              <Chip
+                key={other.key}
+                testID={`rename-into-${other.key}`}
+                label={other.name}
+                selected={other.key === key}
+                onPress={() => setDraft({ typed: other.key === key ? undefined : other.name })}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
+      <Notice
+        testID="rename-merge-notice"
+        message={target && t('insights.rename.warning', { from: piece.name, to: target.name })}
+      />
+    </Sheet>
+  );
+}

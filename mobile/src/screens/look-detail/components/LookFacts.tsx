@@ -1,0 +1,70 @@
+import type { CalendarDate } from '@lookbook/core/dates';
+import { allTags } from '@lookbook/core/looks/tags';
+import { isWornOn } from '@lookbook/core/wears/worn-look';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '#/components/design-system/Badge';
+import { Text } from '#/components/design-system/Text';
+import { SyncBadge } from '#/components/looks/SyncBadge';
+import { dateOf, formatAgo, formatDate } from '#/format/dates';
+import { kindLabel, tagLabel } from '#/format/looks';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { useUser } from '#/state/session/account';
+import { space } from '#/theme';
+
+export function LookFacts({ look, today }: { look: LookView; today: CalendarDate }) {
+  const { t } = useTranslation();
+  const userId = useUser().id;
+  const date = formatDate(dateOf(look.createdAt));
+
+  const lastWorn = () => {
+    if (!look.lastWornAt) return t('look.neverWorn');
+    if (isWornOn(look, today)) return t('lookDetail.wornToday');
+    const when = formatAgo(look.lastWornAt, today);
+    return t('lookDetail.lastWorn', { when: look.lastWornAt < today ? when.toLowerCase() : when });
+  };
+  const author = () => {
+    if (look.authorId === userId) return t('lookDetail.addedByYou', { date });
+    if (look.authorId === look.ownerId) return t('lookDetail.addedByClient', { date });
+    return t('lookDetail.addedByStylist', {
+      date,
+      name: look.authorName ?? t('lookDetail.aStylist'),
+    });
+  };
+
+  return (
+    <View style={styles.facts}>
+      <View>
+        <Text testID="look-last-worn" role="heading" variant="title" centered>
+          {lastWorn()}
+        </Text>
+        <Text variant="small" tone="muted" centered>
+          <Text testID="look-wear-count" variant="small" tone="muted">
+            {t('common.wears', { count: look.wearCount })}
+          </Text>
+          {` · ${kindLabel(look.kind)}`}
+        </Text>
+        <Text testID="look-author" variant="small" tone="muted" centered>
+          {author()}
+        </Text>
+      </View>
+      <View testID="look-tags" style={styles.tags}>
+        {look.archived && (
+          <Badge testID="look-archived" label={t('look.archived')} variant="strong" />
+        )}
+        {look.favourite && look.ownerId !== userId && (
+          <Badge label={t('look.favourite')} variant="danger" />
+        )}
+        {allTags(look).map(tag => (
+          <Badge key={tag} label={tagLabel(tag)} />
+        ))}
+        <SyncBadge look={look} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+});

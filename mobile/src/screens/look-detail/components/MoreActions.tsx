@@ -1,0 +1,40 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '#/components/design-system/ListRow';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
+import { useAppNavigation } from '#/navigation/types';
+import { setArchived } from '#/state/lookbook/look-actions';
+import type { LookView } from '#/state/lookbook/lookbook';
+
+export function MoreActions({ look, isOwn }: { look: LookView; isOwn: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const deleting = useOverlay();
+  return (
+    <View>
+      {isOwn && (
+        <ListRow
+          testID={look.archived ? 'look-restore' : 'look-archive'}
+          title={t(look.archived ? 'lookDetail.archive.restore' : 'lookDetail.archive.action')}
+          subtitle={t(look.archived ? 'lookDetail.archive.restoreHint' : 'lookDetail.archive.hint')}
+          icon={look.archived ? ArchiveRestore : Archive}
+          trailing={null}
+          onPress={() => setArchived([look], !look.archived)}
+        />
+      )}
+      <ListRow
+        testID="look-delete"
+        title={t('lookDetail.delete.action')}
+        icon={Trash}
+        danger
+        last
+        onPress={deleting.open}
+      />
+      <DeleteLooksDialog {...deleting.props} looks={[look]} onDone={() => navigation.goBack()} />
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { IconButton } from '#/components/design-system/IconButton';
+import { Photo } from '#/components/looks/Photo';
+import { kindLabel, lookName } from '#/format/looks';
+import type { Neighbours } from '#/screens/look-detail/hooks/useNeighbours';
+import { type Step, usePagerGestures } from '#/screens/look-detail/hooks/usePagerGestures';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { colors, grid, radii, sizes, space } from '#/theme';
+
+/** On a short screen the photo leaves this much to the header, the last wear and the buttons. */
+const ROOM_FOR_THE_REST = 300;
+const MIN_HEIGHT = 200;
+
+interface Props extends Neighbours {
+  look: LookView;
+  onShow: (look: LookView) => void;
+}
+
+export function PhotoPager({ look, previous, next, index, onShow }: Props) {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const width = measuredWidth ?? Math.min(window.width, sizes.readable) - 2 * space.lg;
+  const height = Math.min(
+    width / grid.tileRatio,
+    Math.max(window.height - ROOM_FOR_THE_REST, MIN_HEIGHT),
+  );
+  const [firstIndex] = useState(index);
+  const page = index - firstIndex;
+
+  const onStep = (step: Step) => {
+    const neighbour = step < 0 ? previous : next;
+    if (neighbour) onShow(neighbour);
+  };
+  const { gesture, zoomed, trackStyle, zoomStyle } = usePagerGestures({
+    ...{ width, height, page, onStep },
+    hasPrevious: !!previous,
+    hasNext: !!next,
+  });
+  const label = t('lookDetail.photo', { kind: kindLabel(look.kind), name: lookName(look) });
+
+  return (
+    // A screen that lies beneath another measures 0 in the browser.
+    <View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || undefined)}>
+      <GestureDetector gesture={gesture} touchAction={zoomed ? 'none' : 'pan-y'}>
+        <View
+          testID="look-photo"
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.window, { height }]}
+        >
+          <Animated.View testID="look-photo-zoom" style={[styles.fill, zoomStyle]}>
+            <Animated.View style={[styles.fill, trackStyle]}>
+              {[previous, look, next].map(
+                (shown, slot) =>
+                  shown && (
+                    <Photo
+                      key={shown.id}
+                      photo={shown.photo}
+                      size={shown === look ? 'full' : 'thumb'}
+                      fit="contain"
+                      style={[styles.page, { width, left: (page + slot - 1) * width }]}
+                    />
+                  ),
+              )}
+            </Animated.View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {previous && !zoomed && (
+        <IconButton
+          testID="look-previous"
+          label={t('lookDetail.previous')}
+          icon={ChevronLeft}
+          onPress={() => onStep(-1)}
+          style={[styles.step, styles.previous]}
+        />
+      )}
+      {next && !zoomed && (
+        <IconButton
+          testID="look-next"
+          label={t('lookDetail.next')}
+          icon={ChevronRight}
+          onPress={() => onStep(1)}
+          style={[styles.step, styles.next]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { borderRadius: radii.button, backgroundColor: colors.tile, overflow: 'hidden' },
+  fill: { flex: 1, pointerEvents: 'none' },
+  page: { position: 'absolute', top: 0, bottom: 0 },
+  step: {
+    position: 'absolute',
+    bottom: space.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.overPhoto,
+  },
+  previous: { left: space.sm },
+  next: { right: space.sm },
+});

@@ -1,0 +1,107 @@
+import type { CalendarDate } from '@lookbook/core/dates';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '#/components/design-system/Badge';
+import { Button } from '#/components/design-system/Button';
+import { IconButton } from '#/components/design-system/IconButton';
+import { List } from '#/components/design-system/List';
+import { ListRow } from '#/components/design-system/ListRow';
+import { readableColumn } from '#/components/design-system/Screen';
+import { Section } from '#/components/design-system/Section';
+import { Sheet } from '#/components/design-system/Sheet';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { formatAgo, formatDate, formatWeekday } from '#/format/dates';
+import { removeWear } from '#/state/lookbook/look-actions';
+import type { LookView, WearView } from '#/state/lookbook/lookbook';
+import { space } from '#/theme';
+
+const LATEST_SHOWN = 5;
+
+interface Props {
+  look: LookView;
+  today: CalendarDate;
+  canRemove: boolean;
+}
+
+/** The latest wears, and all of them in a sheet. */
+export function WearDates({ look, today, canRemove }: Props) {
+  const { t } = useTranslation();
+  const sheet = useOverlay();
+  if (look.wears.length === 0) return null;
+
+  const row = (wear: WearView, run: (remove: () => void) => void) => (
+    <WearRow
+      key={wear.wornOn}
+      wear={wear}
+      today={today}
+      onRemove={canRemove ? () => run(() => void removeWear(look.id, wear.wornOn)) : undefined}
+    />
+  );
+  return (
+    <Section
+      testID="look-wears"
+      title={t('lookDetail.wear.dates')}
+      action={
+        look.wearCount > LATEST_SHOWN && (
+          <Button
+            testID="look-wears-all"
+            label={t('lookDetail.wear.allDates', { count: look.wearCount })}
+            variant="text"
+            compact
+            onPress={sheet.open}
+          />
+        )
+      }
+    >
+      <View>{look.wears.slice(0, LATEST_SHOWN).map(wear => row(wear, remove => remove()))}</View>
+      <Sheet
+        {...sheet.props}
+        testID="look-wears-sheet"
+        title={t('lookDetail.wear.dates')}
+        scroll={false}
+      >
+        <List
+          data={look.wears}
+          keyExtractor={wear => wear.wornOn}
+          renderItem={({ item }) => (
+            <View style={readableColumn}>{row(item, sheet.closeThen)}</View>
+          )}
+        />
+      </Sheet>
+    </Section>
+  );
+}
+
+function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => void }) {
+  const { t } = useTranslation();
+  const { wornOn, pending } = props.wear;
+  const date = formatDate(wornOn);
+  return (
+    <ListRow
+      testID={`look-worn-${wornOn}`}
+      title={`${formatWeekday(wornOn)}, ${date}`}
+      subtitle={formatAgo(wornOn, props.today)}
+      style={styles.row}
+      trailing={
+        <>
+          {pending && <Badge label={t('look.pending')} style={styles.pending} />}
+          {props.onRemove && (
+            <IconButton
+              testID={`look-worn-remove-${wornOn}`}
+              label={t('lookDetail.wear.remove', { date })}
+              icon={X}
+              tone="muted"
+              onPress={props.onRemove}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingVertical: space.sm },
+  pending: { alignSelf: 'center' },
+});

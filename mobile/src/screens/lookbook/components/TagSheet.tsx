@@ -1,0 +1,74 @@
+import { faultIn } from '@lookbook/core/api/fields';
+import { lookContentSchema } from '@lookbook/core/api/looks';
+import { withNamesAdded } from '@lookbook/core/looks/add-names';
+import { enteredNames, nameEntry } from '@lookbook/core/looks/names';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#/components/design-system/Button';
+import { Notice } from '#/components/design-system/Notice';
+import { Sheet } from '#/components/design-system/Sheet';
+import { type OverlayState, useAfterClose } from '#/components/design-system/useOverlay';
+import { PiecePicker } from '#/components/looks/PiecePicker';
+import { TagPicker } from '#/components/looks/TagPicker';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { edits } from '#/state/lookbook/lookbook-actions';
+import { useUser } from '#/state/session/account';
+import { attempt, showToast } from '#/state/session/toasts';
+
+const namesSchema = lookContentSchema.pick({ customTags: true, pieces: true });
+
+interface Props extends OverlayState {
+  looks: readonly LookView[];
+  onDone: () => void;
+}
+
+/** Adds tags and pieces to many Looks: to all of them, or to none if one would pass a limit. */
+export function TagSheet({ looks, onDone, visible, onClose }: Props) {
+  const { t } = useTranslation();
+  const ownerId = useUser().id;
+  const { closeThen, onClosed } = useAfterClose(onClose);
+  const [tagEntry, setTagEntry] = useState(nameEntry());
+  const [pieceEntry, setPieceEntry] = useState(nameEntry());
+  const [refusal, setRefusal] = useState<string>();
+  const [tags, pieces] = [enteredNames(tagEntry), enteredNames(pieceEntry)];
+  const count = looks.length;
+
+  function add() {
+    const planned = looks.map(look => ({
+      lookId: look.id,
+      changes: withNamesAdded(look, tags, pieces),
+    }));
+    const faults = planned.flatMap(({ changes }) => faultIn(namesSchema, changes) ?? []);
+    const [reason] = faults;
+    setRefusal(reason && t('lookbook.select.refused', { count: faults.length, reason }));
+    if (reason) return;
+    closeThen(async () => {
+      if (!(await attempt(edits().editLooks(ownerId, planned)))) return;
+      showToast(t('lookbook.select.tagged', { count }));
+      onDone();
+    });
+  }
+
+  return (
+    <Sheet
+      {...{ visible, onClose, onClosed }}
+      testID="tag-sheet"
+      title={t('lookbook.select.tagTitle')}
+      subtitle={t('lookbook.select.tagHint')}
+      footer={
+        <>
+          <Notice testID="tag-sheet-error" message={refusal} danger />
+          <Button
+            testID="tag-sheet-add"
+            label={t('lookbook.select.addTo', { count })}
+            disabled={tags.length + pieces.length === 0}
+            onPress={add}
+          />
+        </>
+      }
+    >
+      <TagPicker testID="tag-sheet-tags" value={tagEntry} onChange={setTagEntry} />
+      <PiecePicker testID="tag-sheet-pieces" value={pieceEntry} onChange={setPieceEntry} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { LIMITS } from '@lookbook/core/limits';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#/components/design-system/Button';
+import { Field } from '#/components/design-system/Field';
+import { Notice } from '#/components/design-system/Notice';
+import { describeError } from '#/format/errors';
+import type { ProfileForm } from '#/screens/profile/hooks/useProfileForm';
+
+export function ProfileFields({ form }: { form: ProfileForm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Field
+        {...form.field('bio')}
+        testID="profile-bio"
+        label={t('clients.profile.bio')}
+        placeholder={t('clients.profile.bioPlaceholder')}
+        multiline
+        limit={LIMITS.bio}
+      />
+      <Field
+        {...form.field('specialties')}
+        testID="profile-specialties"
+        label={t('clients.profile.specialties')}
+        placeholder={t('clients.profile.specialtiesPlaceholder')}
+        multiline
+        hint={t('clients.profile.specialtiesHint', { count: LIMITS.specialties })}
+      />
+    </>
+  );
+}
+
+export function ProfileSave({ form }: { form: ProfileForm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice testID="profile-error" message={form.failure && describeError(form.failure)} danger />
+      <Button
+        testID="profile-save"
+        label={t('common.save')}
+        disabled={!form.isValid}
+        busy={form.isSaving}
+        onPress={form.save}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '#/components/design-system/SwitchRow';
+import { attempt } from '#/state/session/toasts';
+import { askForLocation } from '#/state/weather/ask-for-location';
+import { type LocationState, turnLocationOff } from '#/state/weather/location';
+import { useLocationWatch } from '#/state/weather/useLocationWatch';
+
+const IN_USE: LocationState['status'][] = ['checking', 'found', 'unavailable'];
+
+export function LocationRow() {
+  const { t } = useTranslation();
+  const { status } = useLocationWatch();
+  const hasTrouble = status === 'denied' || status === 'unavailable';
+  return (
+    <SwitchRow
+      testID="settings-location"
+      title={t('settings.location.title')}
+      subtitle={t(`settings.location.${hasTrouble ? status : 'about'}`)}
+      value={IN_USE.includes(status)}
+      onChange={on => void attempt(on ? askForLocation() : turnLocationOff())}
+    />
+  );
+}

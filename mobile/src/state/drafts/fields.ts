@@ -1,0 +1,106 @@
+import type { LookContent } from '@lookbook/core/api/looks';
+import type { CalendarDate } from '@lookbook/core/dates';
+import {
+  enteredNames,
+  type NameEntry,
+  nameEntry,
+  namesWithout,
+  splitNames,
+} from '@lookbook/core/looks/names';
+import { allTags, type LookKind, tagsFromNames } from '@lookbook/core/looks/tags';
+import { distinctNames } from '@lookbook/core/text';
+import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
+
+/** A Look as the form holds it. */
+export interface LookFields {
+  kind: LookKind;
+  tags: NameEntry;
+  pieces: NameEntry;
+  notes: string;
+  wornOn: CalendarDate | null;
+}
+
+interface NameChanges {
+  added: NameEntry;
+  removed: readonly string[];
+}
+
+/** Where one photo of an import departs from what was set for all. The rest follows the batch. */
+export interface Adjustments extends Partial<Omit<LookFields, 'tags' | 'pieces'>> {
+  tags?: NameChanges;
+  pieces?: NameChanges;
+}
+
+export const blankFields = (kind: LookKind, tags: readonly string[] = []): LookFields => ({
+  kind,
+  tags: nameEntry(tags),
+  pieces: nameEntry(),
+  notes: '',
+  wornOn: null,
+});
+
+export const fieldsOfLook = (look: LookContent): LookFields => ({
+  ...blankFields(look.kind, allTags(look)),
+  pieces: nameEntry(look.pieces),
+  notes: look.notes,
+});
+
+export const contentOfFields = ({ kind, tags, pieces, notes }: LookFields): LookContent => ({
+  kind,
+  ...tagsFromNames(enteredNames(tags)),
+  pieces: enteredNames(pieces),
+  notes,
+  favourite: false,
+  archived: false,
+});
+
+function changedNames(shared: NameEntry, changes?: NameChanges): NameEntry {
+  if (!changes) return nameEntry(enteredNames(shared));
+  const { added, removed } = changes;
+  const kept = namesWithout(enteredNames(shared), [...removed, ...added.names]);
+  return { names: [...kept, ...added.names], typed: added.typed };
+}
+
+/** A name that was given to this photo stays its own, even if the whole batch has it for now. */
+function nameChanges(shared: NameEntry, wanted: NameEntry, earlier?: NameChanges): NameChanges {
+  const inherited = namesWithout(enteredNames(shared), earlier?.added.names ?? []);
+  return {
+    added: { ...wanted, names: namesWithout(wanted.names, inherited) },
+    removed: namesWithout(enteredNames(shared), wanted.names),
+  };
+}
+
+export const adjustedFields = (shared: LookFields, own: Adjustments): LookFields => ({
+  ...shared,
+  ...own,
+  tags: changedNames(shared.tags, own.tags),
+  pieces: changedNames(shared.pieces, own.pieces),
+});
+
+/** The adjustments after the user has changed some of one photo's fields. */
+export const adjust = (
+  shared: LookFields,
+  own: Adjustments,
+  { tags, pieces, ...changes }: Partial<LookFields>,
+): Adjustments => ({
+  ...own,
+  ...changes,
+  ...(tags && { tags: nameChanges(shared.tags, tags, own.tags) }),
+  ...(pieces && { pieces: nameChanges(shared.pieces, pieces, own.pieces) }),
+});
+
+/** A library photo is taken to be of the kind that the same person added last. */
+export function startingFields(
+  lookbook: LookbookView,
+  authorId: string,
+  tags = '',
+  kind?: LookKind,
+): LookFields {
+  const theirs = lookbook.looks.filter(look => look.authorId === authorId);
+  const newest = theirs.reduce<LookView | undefined>(
+    (latest, look) => (latest && latest.createdAt > look.createdAt ? latest : look),
+    undefined,
+  );
+  const usual = authorId === lookbook.ownerId ? 'selfie' : 'flatlay';
+  return blankFields(kind ?? newest?.kind ?? usual, distinctNames(splitNames(tags)));
+}

@@ -1,0 +1,128 @@
+import { arrangeLooks } from '@lookbook/core/looks/arrange';
+import type { Facet } from '@lookbook/core/looks/facets';
+import { activeParts, filterLooks, type LookFilter, NO_FILTER } from '@lookbook/core/looks/filter';
+import { countChoices, type FilterCounts } from '@lookbook/core/looks/filter-counts';
+import type { LookOrder } from '@lookbook/core/looks/order';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { keepForReload, takeKept } from '#/device/system/reload';
+import { useAccount } from '#/state/session/account';
+import { type Glimpse, useGlimpse } from './glimpse';
+import { type LookbookView, type LookView, useLookbookAfterPaint } from './lookbook';
+import { useReplicaState } from './replica-state';
+
+interface Browsing {
+  filter: LookFilter;
+  order: LookOrder;
+  /** Counts the times that held Looks were let go. */
+  releases: number;
+}
+
+export const USUAL_ORDER: LookOrder = 'leastRecentlyWorn';
+const UNTOUCHED: Browsing = { filter: NO_FILTER, order: USUAL_ORDER, releases: 0 };
+// A reload may bring a release whose filter has other parts.
+const KEPT_AS = `browsing.${Object.keys(NO_FILTER).join()}`;
+const useBrowsing = create<Record<string, Browsing>>(() => takeKept(KEPT_AS) ?? {});
+keepForReload(KEPT_AS, useBrowsing.getState);
+const browsingOf = (ownerId: string, state = useBrowsing.getState()) => state[ownerId] ?? UNTOUCHED;
+
+/** Looks as they were before a wear from their tile. Holding moves nothing, so it renders nothing. */
+const held = new Map<string, LookView>();
+
+export function holdInPlace(look: LookView) {
+  if (!held.has(look.id)) held.set(look.id, look);
+}
+
+/** Every change also lets held Looks move to their true places. */
+function update(ownerId: string, changes: Partial<Browsing>) {
+  const before = browsingOf(ownerId);
+  const releases = before.releases + (held.size > 0 ? 1 : 0);
+  held.clear();
+  useBrowsing.setState({ [ownerId]: { ...before, ...changes, releases } });
+}
+
+export function releaseHeld(ownerId: string) {
+  if (held.size > 0) update(ownerId, {});
+}
+
+export const changeFilter = (ownerId: string, change: (filter: LookFilter) => LookFilter) =>
+  update(ownerId, { filter: change(browsingOf(ownerId).filter) });
+
+export const clearFilter = (ownerId: string) => update(ownerId, { filter: NO_FILTER });
+
+export const changeOrder = (ownerId: string, order: LookOrder) => update(ownerId, { order });
+
+/** Null while it is not needed, so that a tap on a chip does not render the caller. */
+export const useFilter = (ownerId: string, needed: boolean) =>
+  useBrowsing(state => (needed ? browsingOf(ownerId, state).filter : null));
+
+export const useIsChosen = (ownerId: string, facet: Facet, choice: string): boolean =>
+  useBrowsing(state => browsingOf(ownerId, state).filter[facet].includes(choice));
+
+export const useSearchText = (ownerId: string): string =>
+  useBrowsing(state => browsingOf(ownerId, state).filter.search);
+
+interface Counts extends Omit<FilterCounts, 'countWith'> {
+  countWith: (facet: Facet, choice: string) => number | undefined;
+}
+
+export interface FilteredLooks {
+  ownerId: string;
+  looks: readonly LookView[];
+  status: LookbookView['status'];
+  filter: LookFilter;
+  order: LookOrder;
+  hasLooks: boolean;
+  /** Counts are undefined while too little of the lookbook has arrived to tell. */
+  count?: number;
+  /** Worked out at the first call, which the tiles do not wait for. */
+  counts: () => Counts;
+}
+
+/** A glimpse holds the top of the usual view, and says nothing about any other. */
+function fromGlimpse(glimpse: Glimpse, filter: LookFilter, order: LookOrder) {
+  const isUsual = order === USUAL_ORDER && activeParts(filter).length === 0;
+  const { looks = [], counts }: Partial<Glimpse> = isUsual ? glimpse : {};
+  const countWith = (facet: Facet, choice: string) =>
+    facet === 'custom' ? undefined : counts?.byTag[choice];
+  const known = { ...countChoices([], filter), countWith };
+  return { looks, hasLooks: true, count: counts?.all, counts: () => known };
+}
+
+function fromLookbook(all: readonly LookView[], filter: LookFilter) {
+  const looks = filterLooks(all, filter);
+  let known: FilterCounts | undefined;
+  const counts = () => (known ??= countChoices(all, filter));
+  return { looks, hasLooks: all.length > 0, count: looks.length, counts };
+}
+
+/** A lookbook as its grid shows it, with the counts for the chips. */
+export function useFilteredLooks(ownerId: string): FilteredLooks {
+  const { looks, status } = useLookbookAfterPaint(ownerId);
+  const { filter, order, releases } = useBrowsing(state => browsingOf(ownerId, state));
+  // After a failure the wait may be long, and what has arrived can at least be worked with.
+  const hasFailed = useReplicaState(state => status === 'loading' && !!state.failure);
+  const glimpse = useGlimpse(state => (status === 'loading' && !hasFailed ? state : null));
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
+  const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
+  const source = glimpse ?? arranged;
+  return useMemo(
+    () => ({
+      ...{ ownerId, status, filter, order },
+      ...('looks' in source ? fromGlimpse(source, filter, order) : fromLookbook(source, filter)),
+    }),
+    [ownerId, status, source, filter, order],
+  );
+}
+
+/** The grid's Looks at this moment. */
+export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {
+  const { filter, order } = browsingOf(ownerId);
+  return filterLooks(arrangeLooks(looks, order, held), filter);
+}
+
+useAccount.subscribe(({ status }) => {
+  if (status !== 'signedOut') return;
+  held.clear();
+  useBrowsing.setState({}, true);
+});

@@ -1,0 +1,13 @@
+import { session } from '#/state/session/session';
+import type { Editor } from '#/sync/editor';
+
+export type { LookDraft } from '#/sync/editor';
+
+/**
+ * Every change to a lookbook, online or not: `edits().logWear(lookId, today)`. A call resolves once
+ * the change is stored and shown, and rejects only when the device cannot store it.
+ */
+export const edits = (): Editor => session().replica.editor;
+
+/** For pull-to-refresh and Retry. */
+export const syncNow = (): Promise<void> => session().replica.sync();

@@ -1,0 +1,42 @@
+import type { ImageSize } from '@lookbook/core/api/images';
+import { useEffect, useState } from 'react';
+import { session, sessionIfAny } from '#/state/session/session';
+import type { LookView, PhotoRef } from '#/sync/lookbook-view';
+import { readyThumbnails } from './ready-thumbnails';
+import { useIsOffline } from './sync-status';
+
+const photoKey = (photo: PhotoRef) =>
+  'uri' in photo ? photo.uri : 'file' in photo ? photo.file : photo.imageKey;
+
+/** Enough for the first screenful under any usual filter, and for the first few flicks. */
+const READY_THUMBNAILS = 120;
+
+/** Readies a list's first thumbnails ahead of time, so that they show at once. */
+export function readyFirstThumbnails(looks: readonly LookView[]): void {
+  const photos = sessionIfAny()?.replica.photos;
+  if (photos) void readyThumbnails(photos, looks.slice(0, READY_THUMBNAILS));
+}
+
+/** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */
+export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | undefined {
+  const key = `${size} ${photoKey(photo)}`;
+  const [found, setFound] = useState<{ key: string; uri: string | null }>();
+  const known = size === 'thumb' ? sessionIfAny()?.replica.photos.knownThumbnail(photo) : undefined;
+  // A download that failed is tried again when the server is back.
+  const offline = useIsOffline();
+
+  useEffect(() => {
+    let wanted = true;
+    const find = async () => session().replica.photos.uri(photo, size);
+    void find()
+      .catch(() => null)
+      .then(uri => wanted && uri !== known && setFound({ key, uri }));
+    return () => {
+      wanted = false;
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for `photo` and `size`
+  }, [key, offline]);
+
+  // A recycled tile must not show the photo of the Look that it held before.
+  return known ?? (found?.key === key ? found.uri : undefined);
+}

@@ -1,0 +1,27 @@
+import { clientHasAdopted, stylistMayEdit } from '@lookbook/core/stylists/access';
+import { useUser } from '#/state/session/account';
+import { serviceAllows, useClientService } from '#/state/styling/clients';
+import type { LookView } from './lookbook';
+
+interface LookRights {
+  /** Wears, favourite and archive are the owner's alone. */
+  own: boolean;
+  edit: boolean;
+  delete: boolean;
+  discuss: boolean;
+}
+
+export function useLookRights(look: LookView): LookRights {
+  const user = useUser();
+  const service = useClientService(look.ownerId);
+  if (look.ownerId === user.id) {
+    return { own: true, edit: true, delete: true, discuss: user.linkedStylistId !== null };
+  }
+  const edit = !!service && stylistMayEdit(look, service);
+  return {
+    own: false,
+    edit,
+    delete: edit && !clientHasAdopted(look),
+    discuss: serviceAllows(service, 'discuss'),
+  };
+}

@@ -1,0 +1,38 @@
+import { QueryClient, useMutation, type UseMutationOptions, useQuery } from '@tanstack/react-query';
+import { useAccount } from './account';
+import { onServerEvent } from './server-events';
+
+/** The first part of a key says which of the server's nudges makes the data stale. */
+export type OnlineKey = readonly ['services' | 'threads' | 'other', ...unknown[]];
+
+// The socket says when to fetch again, and a failed call shows Retry, so neither is automatic.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const refetchAll = (topic: OnlineKey[0]) =>
+  queryClient.invalidateQueries({ queryKey: [topic] });
+
+/** Data that only the server has, such as services and threads. */
+export const useOnlineData = <Data>(key: OnlineKey, fetch: () => Promise<Data>, enabled = true) =>
+  useQuery({ queryKey: key, queryFn: fetch, enabled }, queryClient);
+
+export const useOnlineAction = <Data, Input = void>(
+  options: UseMutationOptions<Data, Error, Input>,
+) => useMutation(options, queryClient);
+
+onServerEvent(({ type }) => {
+  if (type === 'ready') void queryClient.invalidateQueries();
+  if (type === 'services_changed' || type === 'threads_changed') {
+    // Each shows something of the other: unread marks on clients, read-only on threads.
+    void refetchAll('services');
+    void refetchAll('threads');
+  }
+});
+
+useAccount.subscribe(({ status }) => {
+  if (status !== 'signedIn') queryClient.clear();
+});

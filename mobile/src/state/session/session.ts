@@ -1,0 +1,107 @@
+import type { User } from '@lookbook/core/api/accounts';
+import { activateConnection, apiUrl, connect, type Credentials } from '#/api/http';
+import { LiveSocket, type SocketEvent } from '#/api/socket';
+import { openFolder } from '#/device/storage/folders';
+import { openStorage } from '#/device/storage/key-value';
+import { watchConnectivity, watchForeground } from '#/device/system/connectivity';
+import { newId } from '#/device/system/ids';
+import type { SyncDevice } from '#/device/types';
+import { keepGlimpse, showSavedGlimpse, showServerGlimpse } from '#/state/lookbook/glimpse';
+import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
+import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
+import { AccountSpace } from '#/sync/account-space';
+import { Replica } from '#/sync/replica';
+import { afterPaint } from './after-paint';
+import { announceServerEvent } from './server-events';
+
+const device: SyncDevice = { openStorage, openFolder, newId, now: () => new Date() };
+
+/** Everything that runs while someone is signed in. */
+export interface Session {
+  replica: Replica;
+  socket: LiveSocket;
+  space: AccountSpace;
+}
+
+let running: { session: Session; stopWatching: (() => void)[] } | null = null;
+
+/** For screens on their way out, which still render after sign-out. */
+export const sessionIfAny = (): Session | undefined => running?.session;
+
+export function session(): Session {
+  if (!running) throw new Error('Nobody is signed in.');
+  return running.session;
+}
+
+/**
+ * A sync before `ready` would have to be repeated, as changes are announced only from then on.
+ * Where sockets cannot get through, each failed attempt stands in for a nudge.
+ */
+const SYNC_EVERYTHING_ON: SocketEvent['type'][] = ['ready', 'unavailable', 'services_changed'];
+
+function syncOn(event: SocketEvent, replica: Replica): void {
+  if (event.type === 'lookbook_changed') void replica.sync([event.ownerId]);
+  if (SYNC_EVERYTHING_ON.includes(event.type)) void replica.sync();
+}
+
+/** Resolves once there is a screenful to show. `whole` resolves once all of the lookbook is read. */
+export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
+  const connection = connect(serverUrl, credentials);
+  const space = new AccountSpace(device, serverUrl, user.id);
+  const onChange = useReplicaState.setState;
+  const ownLookbook = () => useReplicaState.getState().lookbooks[user.id];
+  const [replica, glimpse] = await Promise.all([
+    Replica.open({ user, device, space, connection, onChange }),
+    showSavedGlimpse(space.preferences),
+  ]);
+  if (!glimpse) await replica.readOwnCopy();
+  const looks = glimpse?.looks ?? ownLookbook()?.looks ?? [];
+  await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
+  const whole = glimpse ? replica.readOwnCopy(afterPaint()) : Promise.resolve();
+
+  const socket = new LiveSocket(serverUrl, credentials.token, event => {
+    syncOn(event, replica);
+    announceServerEvent(event);
+  });
+  const resume = () => {
+    socket.reconnect();
+    if (replica.hasUrgentWork) void replica.sync();
+  };
+
+  let wasOnline = true;
+  const stopWatching = [
+    keepGlimpse(space.preferences, user.id),
+    watchForeground(resume),
+    watchConnectivity(apiUrl(serverUrl, '/health'), online => {
+      if (online && !wasOnline) resume();
+      // A failed attempt is what tells screens that the server is out of reach.
+      else if (!online) void replica.sync();
+      wasOnline = online;
+    }),
+  ];
+  activateConnection(connection);
+  running = { session: { replica, socket, space }, stopWatching };
+  const isFirstSync = ownLookbook()?.status === 'loading';
+  return { whole: (isFirstSync ? showTopFirst(replica) : whole).then(resume) };
+}
+
+/** A first sync would keep the device too busy to draw the top of the grid, so that goes first. */
+async function showTopFirst({ photos }: Replica): Promise<void> {
+  const top = (await showServerGlimpse())?.looks.slice(0, SCREENFUL);
+  if (!top) return;
+  await Promise.allSettled(top.map(look => photos.uri(look.photo, 'thumb')));
+  await readyThumbnails(photos, top);
+  await afterPaint();
+}
+
+/** Resolves with the session that ran, once it has stopped sending and storing. */
+export async function closeSession(): Promise<Session | null> {
+  if (!running) return null;
+  const { session: ended, stopWatching } = running;
+  running = null;
+  for (const stop of stopWatching) stop();
+  ended.socket.close();
+  await ended.replica.close();
+  useReplicaState.setState(NO_REPLICA);
+  return ended;
+}

@@ -1,0 +1,56 @@
+import type { Client } from '@lookbook/core/api/services';
+import type { Visit } from '@lookbook/core/stylists/visits';
+import { useReplicaState } from '#/state/lookbook/replica-state';
+import { session, sessionIfAny } from '#/state/session/session';
+
+/** What a stylist's device remembers of a client. It is erased with that client's lookbook. */
+interface Notes {
+  client: Client;
+  visit: Visit;
+}
+
+/** Null when there is none. A note is a convenience, so one that cannot be read is no error. */
+export async function readNote<Name extends keyof Notes>(
+  ownerId: string,
+  name: Name,
+): Promise<Notes[Name] | null> {
+  try {
+    const stored = await session().space.clientNotes(ownerId).getMany([name]);
+    return JSON.parse(stored[name] ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
+export function writeNote<Name extends keyof Notes>(
+  ownerId: string,
+  name: Name,
+  note: Notes[Name],
+) {
+  // Written at any other time, a note would have no deadline and could outstay the access.
+  if (useReplicaState.getState().lookbooks[ownerId]?.status !== 'ready') return;
+  sessionIfAny()
+    ?.space.clientNotes(ownerId)
+    .setMany({ [name]: JSON.stringify(note) })
+    .catch(() => {});
+}
+
+/** Those whose deadline has passed are erased first. */
+export async function savedOwnerIds(): Promise<string[]> {
+  try {
+    const { replica, space } = session();
+    await replica.clients.dropExpired();
+    return await space.clientDeadlines.getAllKeys();
+  } catch {
+    return [];
+  }
+}
+
+export const readSavedClient = async (ownerId: string): Promise<Client | null> =>
+  (await savedOwnerIds()).includes(ownerId) ? readNote(ownerId, 'client') : null;
+
+/** The clients whose workspaces open without a connection. */
+export async function readSavedClients(): Promise<Client[]> {
+  const notes = (await savedOwnerIds()).map(ownerId => readNote(ownerId, 'client'));
+  return (await Promise.all(notes)).flatMap(client => client ?? []);
+}

@@ -1,0 +1,139 @@
+import type { Client, ClientSummary, StylingService } from '@lookbook/core/api/services';
+import { type AccessLevel, accessLevel, allows } from '@lookbook/core/stylists/access';
+import { neediestFirst } from '@lookbook/core/stylists/client-order';
+import { serviceAt } from '@lookbook/core/stylists/service-steps';
+import { useEffect, useState } from 'react';
+import { isNotFound } from '#/api/errors';
+import { fetchClient, fetchClients } from '#/api/styling';
+import { keepOnlyClients, openClientLookbook } from '#/state/lookbook/lookbook';
+import { useReplicaState } from '#/state/lookbook/replica-state';
+import { useUser } from '#/state/session/account';
+import { queryClient, useOnlineData } from '#/state/session/queries';
+import { session } from '#/state/session/session';
+import { sendable } from '#/sync/writes';
+import { readSavedClient, readSavedClients, savedOwnerIds, writeNote } from './client-notes';
+
+/** The quiz answers are undefined while only the client's row of the list is at hand. */
+export type KnownClient = ClientSummary & Partial<Client>;
+
+/** Each open lookbook takes memory and is kept in sync. */
+const PREPARED_AHEAD = 3;
+
+const CLIENTS = ['services', 'clients'] as const;
+
+export const serviceAllows = (service: StylingService | undefined, needed: AccessLevel): boolean =>
+  !!service && allows(accessLevel(service, new Date()), needed);
+
+// Goes by the server's word alone, so that a wrong clock on the device erases nothing.
+const isReadable = (client: ClientSummary | null | undefined): boolean =>
+  !!client && client.service.status !== 'requested';
+
+let listings = 0;
+
+async function fetchAndPruneClients(): Promise<ClientSummary[]> {
+  const listing = ++listings;
+  const clients = await fetchClients();
+  const readableIds = clients.filter(isReadable).map(client => client.clientId);
+  // An answer that was overtaken may not know of a client who has been accepted since.
+  if (listing === listings) await keepOnlyClients(readableIds);
+  return clients;
+}
+
+/** The stylist's clients. While the server cannot be asked, `saved` has those on this device. */
+export function useClients() {
+  const query = useOnlineData(CLIENTS, fetchAndPruneClients);
+  const [saved, setSaved] = useState<Client[]>();
+  const failed = query.isError;
+  useEffect(() => {
+    if (failed) void readSavedClients().then(setSaved);
+  }, [failed]);
+  return { query, saved: query.data ? undefined : saved };
+}
+
+/** Reads a client's saved lookbook into memory, without waiting for their workspace to ask. */
+export async function prepareWorkspace(client: ClientSummary): Promise<void> {
+  const status = useReplicaState.getState().lookbooks[client.clientId]?.status ?? 'ended';
+  if (status === 'ended' && isReadable(client)) await openClientLookbook(client.clientId);
+}
+
+/** Does that for the first few clients whose lookbooks this device has, and gives their ids. */
+export async function prepareLikelyWorkspaces(
+  clients: readonly ClientSummary[],
+): Promise<string[]> {
+  const saved = new Set(await savedOwnerIds());
+  const likely = clients
+    .filter(client => saved.has(client.clientId) && isReadable(client))
+    .sort(neediestFirst)
+    .slice(0, PREPARED_AHEAD);
+  for (const client of likely) await prepareWorkspace(client);
+  return likely.map(client => client.clientId);
+}
+
+const listedClient = (ownerId: string) =>
+  queryClient
+    .getQueryData<ClientSummary[]>(CLIENTS)
+    ?.find(client => client.clientId === ownerId && isReadable(client));
+
+/** Null stands for a 404, so that the answer also pushes the client out of the query cache. */
+async function fetchAndFollowAccess(ownerId: string): Promise<Client | null> {
+  try {
+    const client = await fetchClient(ownerId);
+    const wasShut = useReplicaState.getState().lookbooks[ownerId]?.status === 'ended';
+    if (wasShut && isReadable(client)) await openClientLookbook(ownerId);
+    return client;
+  } catch (error) {
+    if (!isNotFound(error)) throw error;
+    await session().replica.clients.drop(ownerId);
+    return null;
+  }
+}
+
+/**
+ * One of the stylist's clients: from the device at once, then from the server. `data` is null once
+ * access has ended. For the user's own id, or none, it asks nobody.
+ */
+export function useClient(givenOwnerId: string | undefined) {
+  const userId = useUser().id;
+  const ownerId = givenOwnerId ?? userId;
+  const isClient = ownerId !== userId;
+  const query = useOnlineData(
+    ['services', 'client', ownerId],
+    () => fetchAndFollowAccess(ownerId),
+    isClient,
+  );
+  const lookbookStatus = useReplicaState(state => state.lookbooks[ownerId]?.status);
+  const fetched = query.data;
+
+  const [saved, setSaved] = useState<Client | null>(null);
+  useEffect(() => {
+    if (isClient) void readSavedClient(ownerId).then(setSaved);
+  }, [ownerId, isClient]);
+
+  useEffect(() => {
+    if (fetched && lookbookStatus === 'ready') writeNote(ownerId, 'client', fetched);
+  }, [ownerId, fetched, lookbookStatus]);
+
+  const noted = saved?.clientId === ownerId ? saved : undefined;
+  const listed = listedClient(ownerId);
+  const remembered: KnownClient | undefined = listed ? { ...noted, ...listed } : noted;
+  const known = fetched === undefined ? remembered : fetched;
+  const hasLapsed = lookbookStatus === 'ended' && isReadable(known);
+  const client = hasLapsed ? null : known;
+  return {
+    data: client && { ...client, service: serviceAt(client.service, new Date()) },
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.refetch,
+  };
+}
+
+export const useClientService = (ownerId: string | undefined): StylingService | undefined =>
+  useClient(ownerId).data?.service;
+
+/** Whether the user is a stylist who may add Looks to that lookbook now. */
+export const useMayStyle = (ownerId: string | undefined): boolean =>
+  serviceAllows(useClientService(ownerId), 'style');
+
+/** How many of the stylist's changes to that lookbook are still being sent. */
+export const useWaitingWrites = (ownerId: string): number =>
+  useReplicaState(state => sendable(state.writes).filter(each => each.ownerId === ownerId).length);
