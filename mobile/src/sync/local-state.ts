@@ -1,4 +1,4 @@
-import type { AccountSpace } from './account-space';
+import type { AccountSpace } from '#/device/storage/account-space';
 import type { Author } from './apply-writes';
 import { emptyView, type LookbookView, type StoredPhoto } from './lookbook-view';
 import type { PhotoStore } from './photo-store';

@@ -1,20 +1,12 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import { imagePath } from '#/api/images';
+import type { PhotoFolders } from '#/device/storage/account-space';
 import type { DownloadRequest, PhotoFolder } from '#/device/types';
 import type { PhotoRef, StoredPhoto } from './lookbook-view';
 
 const RECENT_FILES = 200;
 const KNOWN_THUMBNAILS = 300;
 const PARALLEL_PREFETCHES = 3;
-
-export interface PhotoFolders {
-  /** Photos that wait for their upload. */
-  outbox: PhotoFolder;
-  /** A thumbnail of every saved Look, so that the whole lookbook shows offline. */
-  thumbnails: PhotoFolder;
-  /** Full photos and attachments, bounded in number. */
-  recent: PhotoFolder;
-}
 
 const fileName = ({ ownerId, imageKey }: StoredPhoto) => `${ownerId}.${imageKey}.jpg`;
 const belongsTo = (ownerId: string, name: string) => name.startsWith(`${ownerId}.`);

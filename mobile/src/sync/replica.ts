@@ -1,8 +1,8 @@
 import type { User } from '@lookbook/core/api/accounts';
 import type { Connection } from '#/api/http';
 import { lookbookApi } from '#/api/lookbook';
+import type { AccountSpace } from '#/device/storage/account-space';
 import type { SyncDevice } from '#/device/types';
-import type { AccountSpace } from './account-space';
 import { ClientCopies } from './client-copies';
 import { Editor } from './editor';
 import { type LocalSnapshot, LocalState } from './local-state';

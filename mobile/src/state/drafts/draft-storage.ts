@@ -1,7 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
+import { editDraftKey } from '#/device/storage/account-space';
 import { readAll, removeAll, writeAll } from '#/device/storage/stored-format';
 import type { KeyValueStorage } from '#/device/types';
-import { editDraftKey } from '#/sync/account-space';
 import type { Draft, DraftLook } from './draft';
 
 type StoredDraft = Omit<Draft, 'looks'> & { lookIds: string[] };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { unsentFormKey } from '#/device/storage/account-space';
 import { session } from '#/state/session/session';
-import { unsentFormKey } from '#/sync/account-space';
 
 /**
  * What the user has entered in a form and not yet sent, kept across screens and restarts. It is

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import type { AccountSpace } from '#/device/storage/account-space';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useAccount } from '#/state/session/account';
 import { session } from '#/state/session/session';
-import type { AccountSpace } from '#/sync/account-space';
 import type { Draft } from './draft';
 import { DraftStore } from './draft-store';
 

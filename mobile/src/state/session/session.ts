@@ -1,6 +1,7 @@
 import type { User } from '@lookbook/core/api/accounts';
 import { activateConnection, apiUrl, connect, type Credentials } from '#/api/http';
 import { LiveSocket, type SocketEvent } from '#/api/socket';
+import { AccountSpace } from '#/device/storage/account-space';
 import { openFolder } from '#/device/storage/folders';
 import { openStorage } from '#/device/storage/key-value';
 import { watchConnectivity, watchForeground } from '#/device/system/connectivity';
@@ -9,7 +10,6 @@ import type { SyncDevice } from '#/device/types';
 import { keepGlimpse, showSavedGlimpse, showServerGlimpse } from '#/state/lookbook/glimpse';
 import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
-import { AccountSpace } from '#/sync/account-space';
 import { Replica } from '#/sync/replica';
 import { afterPaint } from './after-paint';
 import { announceServerEvent } from './server-events';

@@ -1,13 +1,13 @@
 import { compareText } from '@lookbook/core/text';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import type { AccountSpace } from '#/device/storage/account-space';
 import { asStorageError, readAll, removeAll, writeAll } from '#/device/storage/stored-format';
 import { newId } from '#/device/system/ids';
 import type { PreparedPhoto } from '#/device/types';
 import { useFolderPhoto } from '#/state/drafts/folder-photo';
 import { useAccount } from '#/state/session/account';
 import { session, sessionIfAny } from '#/state/session/session';
-import type { AccountSpace } from '#/sync/account-space';
 
 /** A message is stored on the device from the tap on Send until the server has it. */
 export interface UnsentMessage {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { NO_TAGS } from '@lookbook/core/looks/tags';
 import sharp from 'sharp';
 import { connect } from '#/api/http';
-import { AccountSpace } from '#/sync/account-space';
+import { AccountSpace } from '#/device/storage/account-space';
 import { Replica } from '#/sync/replica';
 import { Disk } from './disk';
 import { Network } from './network';

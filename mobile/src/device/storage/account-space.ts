@@ -1,6 +1,14 @@
-import { removeAll } from '#/device/storage/stored-format';
 import type { KeyValueStorage, PhotoFolder, SyncDevice } from '#/device/types';
-import type { PhotoFolders } from './photo-store';
+import { removeAll } from './stored-format';
+
+export interface PhotoFolders {
+  /** Photos that wait for their upload. */
+  outbox: PhotoFolder;
+  /** A thumbnail of every saved Look, so that the whole lookbook shows offline. */
+  thumbnails: PhotoFolder;
+  /** Full photos and attachments, bounded in number. */
+  recent: PhotoFolder;
+}
 
 const openOnce = <Place>(open: (name: string) => Place) => {
   const opened = new Map<string, Place>();
