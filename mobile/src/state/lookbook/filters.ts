@@ -1,13 +1,12 @@
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
 import type { Facet } from '@lookbook/core/looks/facets';
-import { activeParts, filterLooks, type LookFilter, NO_FILTER } from '@lookbook/core/looks/filter';
+import { filterLooks, type LookFilter, NO_FILTER } from '@lookbook/core/looks/filter';
 import { countChoices, type FilterCounts } from '@lookbook/core/looks/filter-counts';
 import type { LookOrder } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { keepForReload, takeKept } from '#/device/system/reload';
 import { useAccount } from '#/state/session/account';
-import { type Glimpse, useGlimpse } from './glimpse';
 import { type LookbookView, type LookView, useLookbookAfterPaint } from './lookbook';
 import { useReplicaState } from './replica-state';
 
@@ -62,10 +61,6 @@ export const useIsChosen = (ownerId: string, facet: Facet, choice: string): bool
 export const useSearchText = (ownerId: string): string =>
   useBrowsing(state => browsingOf(ownerId, state).filter.search);
 
-interface Counts extends Omit<FilterCounts, 'countWith'> {
-  countWith: (facet: Facet, choice: string) => number | undefined;
-}
-
 export interface FilteredLooks {
   ownerId: string;
   looks: readonly LookView[];
@@ -73,45 +68,31 @@ export interface FilteredLooks {
   filter: LookFilter;
   order: LookOrder;
   hasLooks: boolean;
-  /** Counts are undefined while too little of the lookbook has arrived to tell. */
-  count?: number;
   /** Worked out at the first call, which the tiles do not wait for. */
-  counts: () => Counts;
+  counts: () => FilterCounts;
 }
 
-/** A glimpse holds the top of the usual view, and says nothing about any other. */
-function fromGlimpse(glimpse: Glimpse, filter: LookFilter, order: LookOrder) {
-  const isUsual = order === USUAL_ORDER && activeParts(filter).length === 0;
-  const { looks = [], counts }: Partial<Glimpse> = isUsual ? glimpse : {};
-  const countWith = (facet: Facet, choice: string) =>
-    facet === 'custom' ? undefined : counts?.byTag[choice];
-  const known = { ...countChoices([], filter), countWith };
-  return { looks, hasLooks: true, count: counts?.all, counts: () => known };
-}
+const NONE: readonly LookView[] = [];
 
 function fromLookbook(all: readonly LookView[], filter: LookFilter) {
   const looks = filterLooks(all, filter);
   let known: FilterCounts | undefined;
   const counts = () => (known ??= countChoices(all, filter));
-  return { looks, hasLooks: all.length > 0, count: looks.length, counts };
+  return { looks, hasLooks: all.length > 0, counts };
 }
 
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string): FilteredLooks {
   const { looks, status } = useLookbookAfterPaint(ownerId);
   const { filter, order, releases } = useBrowsing(state => browsingOf(ownerId, state));
-  // After a failure the wait may be long, and what has arrived can at least be worked with.
-  const hasFailed = useReplicaState(state => status === 'loading' && !!state.failure);
-  const glimpse = useGlimpse(state => (status === 'loading' && !hasFailed ? state : null));
+  // The order is wrong until every wear is here. After a failure, what has arrived is better than nothing.
+  const isArriving = useReplicaState(state => status === 'loading' && !state.failure);
+  const all = isArriving ? NONE : looks;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
-  const arranged = useMemo(() => arrangeLooks(looks, order, held), [looks, order, releases]);
-  const source = glimpse ?? arranged;
+  const arranged = useMemo(() => arrangeLooks(all, order, held), [all, order, releases]);
   return useMemo(
-    () => ({
-      ...{ ownerId, status, filter, order },
-      ...('looks' in source ? fromGlimpse(source, filter, order) : fromLookbook(source, filter)),
-    }),
-    [ownerId, status, source, filter, order],
+    () => ({ ownerId, status, filter, order, ...fromLookbook(arranged, filter) }),
+    [ownerId, status, arranged, filter, order],
   );
 }
 

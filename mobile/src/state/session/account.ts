@@ -107,17 +107,12 @@ async function enter(next: Secret): Promise<void> {
   await closeSession();
   secret = next;
   const { user, serverUrl } = next;
-  const { whole } = await openSession(serverUrl, user, {
+  await openSession(serverUrl, user, {
     token: () => secret?.token ?? '',
     onRejected,
   });
   setCrashUser(user.id);
   useAccount.setState({ status: 'signedIn', user, serverUrl, ending: undefined });
-  whole.catch(() => {
-    if (useAccount.getState().status !== 'signedIn') return;
-    useAccount.setState({ status: 'storageFailed' });
-    return closeSession();
-  });
 }
 
 async function remember(changes: Partial<SignedIn>): Promise<void> {

@@ -7,11 +7,9 @@ import { openStorage } from '#/device/storage/key-value';
 import { watchConnectivity, watchForeground } from '#/device/system/connectivity';
 import { newId } from '#/device/system/ids';
 import type { SyncDevice } from '#/device/types';
-import { keepGlimpse, showSavedGlimpse, showServerGlimpse } from '#/state/lookbook/glimpse';
 import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
 import { Replica } from '#/sync/replica';
-import { afterPaint } from './after-paint';
 import { announceServerEvent } from './server-events';
 
 const device: SyncDevice = { openStorage, openFolder, newId, now: () => new Date() };
@@ -44,20 +42,15 @@ function syncOn(event: SocketEvent, replica: Replica): void {
   if (SYNC_EVERYTHING_ON.includes(event.type)) void replica.sync();
 }
 
-/** Resolves once there is a screenful to show. `whole` resolves once all of the lookbook is read. */
+/** Resolves once the saved lookbook is read and its first photos are ready to draw. */
 export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
   const connection = connect(serverUrl, credentials);
   const space = new AccountSpace(device, serverUrl, user.id);
   const onChange = useReplicaState.setState;
-  const ownLookbook = () => useReplicaState.getState().lookbooks[user.id];
-  const [replica, glimpse] = await Promise.all([
-    Replica.open({ user, device, space, connection, onChange }),
-    showSavedGlimpse(space.preferences),
-  ]);
-  if (!glimpse) await replica.readOwnCopy();
-  const looks = glimpse?.looks ?? ownLookbook()?.looks ?? [];
+  const replica = await Replica.open({ user, device, space, connection, onChange });
+  await replica.readOwnCopy();
+  const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
   await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
-  const whole = glimpse ? replica.readOwnCopy(afterPaint()) : Promise.resolve();
 
   const socket = new LiveSocket(serverUrl, credentials.token, event => {
     syncOn(event, replica);
@@ -70,7 +63,6 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
 
   let wasOnline = true;
   const stopWatching = [
-    keepGlimpse(space.preferences, user.id),
     watchForeground(resume),
     watchConnectivity(apiUrl(serverUrl, '/health'), online => {
       if (online && !wasOnline) resume();
@@ -81,17 +73,7 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   ];
   activateConnection(connection);
   running = { session: { replica, socket, space }, stopWatching };
-  const isFirstSync = ownLookbook()?.status === 'loading';
-  return { whole: (isFirstSync ? showTopFirst(replica) : whole).then(resume) };
-}
-
-/** A first sync would keep the device too busy to draw the top of the grid, so that goes first. */
-async function showTopFirst({ photos }: Replica): Promise<void> {
-  const top = (await showServerGlimpse())?.looks.slice(0, SCREENFUL);
-  if (!top) return;
-  await Promise.allSettled(top.map(look => photos.uri(look.photo, 'thumb')));
-  await readyThumbnails(photos, top);
-  await afterPaint();
+  resume();
 }
 
 /** Resolves with the session that ran, once it has stopped sending and storing. */

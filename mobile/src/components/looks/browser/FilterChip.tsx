@@ -24,7 +24,7 @@ export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }
   );
 }
 
-const CountedChip = memo(function CountedChip(props: Choice & { ownerId: string; count?: number }) {
+const CountedChip = memo(function CountedChip(props: Choice & { ownerId: string; count: number }) {
   const { ownerId, facet, choice, label = choiceLabel(facet, choice), count } = props;
   const selected = useIsChosen(ownerId, facet, choice);
   const isSwitch = facet !== 'custom' && choice === YES;
@@ -32,7 +32,7 @@ const CountedChip = memo(function CountedChip(props: Choice & { ownerId: string;
     <Chip
       testID={`filter-chip-${isSwitch ? facet : choice}`}
       label={label}
-      detail={count === undefined ? undefined : formatNumber(count)}
+      detail={formatNumber(count)}
       selected={selected}
       quiet={count === 0}
       onPress={() => changeFilter(ownerId, filter => withChoiceToggled(filter, facet, choice))}

@@ -49,11 +49,7 @@ export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
           />
           <Button
             testID="filter-sheet-show"
-            label={
-              shown.count === undefined
-                ? t('common.done')
-                : t('lookbook.filters.show', { count: shown.count })
-            }
+            label={t('lookbook.filters.show', { count: shown.looks.length })}
             onPress={overlay.onClose}
             style={styles.button}
           />

@@ -24,12 +24,12 @@ interface Props {
 }
 
 /** What is logged today, search, and the chip that opens the other filters. */
-export function Toolbar({ shown: { ownerId, filter, count }, onOpenSheet }: Props) {
+export function Toolbar({ shown: { ownerId, filter, looks }, onOpenSheet }: Props) {
   const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
   const searchText = useSearchText(ownerId);
   const searching = searchOpened || searchText !== '';
-  const summary = count === undefined ? t('common.loading') : t('common.looks', { count });
+  const summary = t('common.looks', { count: looks.length });
 
   return (
     <View style={styles.toolbar}>
