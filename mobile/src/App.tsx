@@ -8,10 +8,13 @@ import { ErrorBoundary } from './components/design-system/ErrorBoundary';
 import { GestureRoot } from './components/design-system/GestureRoot';
 import { lazyComponent, preloadComponents } from './components/design-system/lazy-component';
 import { useValueAfterPaint } from './components/design-system/useValueAfterPaint';
-import { reportCrash } from './device/system/crash-reports';
+import { startCrashReports } from './device/system/crash-reports';
+import { logAs } from './device/system/log';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
 import { restoreAccount, useAccount } from './state/session/account';
+import { endSignIn } from './state/session/lifetime';
+import { hideToast } from './state/session/toasts';
 import { colors } from './theme';
 
 /** Leaves the first screen time to draw its photos before other code competes with it. */
@@ -24,9 +27,16 @@ const ToastHost = lazyComponent(
   },
 );
 
+useAccount.subscribe((now, before) => {
+  if (before.status !== 'signedIn' || now.status === 'signedIn') return;
+  endSignIn();
+  hideToast();
+});
+
 export function App() {
   const hasPainted = useValueAfterPaint(useAccount(state => state.status !== 'loading'));
   useEffect(() => {
+    startCrashReports();
     void restoreAccount();
     const timer = setTimeout(preloadComponents, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
@@ -36,7 +46,7 @@ export function App() {
     <GestureRoot style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        <ErrorBoundary onError={reportCrash} fallback={reset => <Crashed reset={reset} />}>
+        <ErrorBoundary onError={logAs('render')} fallback={reset => <Crashed reset={reset} />}>
           <Account />
         </ErrorBoundary>
         {hasPainted && <ToastHost />}

@@ -25,6 +25,9 @@ export const editDraftKey = (ownerId: string, lookId = '') => `draft.edit.${owne
 /** Marks, among the preferences, what the user has typed and not yet sent. */
 export const unsentFormKey = (name = '') => `form.${name}`;
 
+/** Marks, among the preferences, a choice that must hold when an ended sign-in is taken up again. */
+export const choiceKey = (name = '') => `choice.${name}`;
+
 /** Every place where the device keeps something for one user of one server. */
 export class AccountSpace {
   private readonly storage: (name: string) => KeyValueStorage;
@@ -61,7 +64,7 @@ export class AccountSpace {
     return this.folder('messages');
   }
 
-  /** Small things to remember. Only the unsent forms among them are irreplaceable. */
+  /** Small things to remember. Only the unsent forms and choices among them are irreplaceable. */
   get preferences(): KeyValueStorage {
     return this.storage('preferences');
   }
@@ -113,7 +116,8 @@ export class AccountSpace {
     const { thumbnails, recent } = this.photoFolders;
     const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
     const remembered = await this.preferences.getAllKeys();
-    const replaceable = remembered.filter(key => !key.startsWith(unsentFormKey()));
+    const lasting = [unsentFormKey(), choiceKey()];
+    const replaceable = remembered.filter(key => !lasting.some(mark => key.startsWith(mark)));
     await Promise.all([
       ...ownerIds.map(ownerId => this.clearRecordsOf(ownerId)),
       ...[thumbnails, recent].map(place => place.clear()),

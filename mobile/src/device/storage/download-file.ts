@@ -6,11 +6,18 @@ export async function downloadFile(
   path: string,
   { url, headers }: DownloadRequest,
   timeoutMs: number,
+  signal?: AbortSignal,
 ): Promise<{ status: number; contentType: string | undefined }> {
   const task = BlobUtil.config({ path }).fetch('GET', url, headers);
   // The library's own timeout does not cover reading a file on Android.
   const deadline = setTimeout(() => task.cancel(), timeoutMs);
-  const answer = (await task.finally(() => clearTimeout(deadline))).info();
+  const cancel = () => task.cancel();
+  signal?.addEventListener('abort', cancel);
+  const finished = task.finally(() => {
+    clearTimeout(deadline);
+    signal?.removeEventListener('abort', cancel);
+  });
+  const answer = (await finished).info();
   const contentType = Object.entries<string>(answer.headers).find(
     ([header]) => header.toLowerCase() === 'content-type',
   );

@@ -12,10 +12,14 @@ afterEach(() => {
 });
 
 const exportWith = token =>
-  saveArchive('lookbook.zip', {
-    url: `${serverUrl}/api/v1/me/export`,
-    headers: { Authorization: `Bearer ${token}` },
-  });
+  saveArchive(
+    'lookbook.zip',
+    {
+      url: `${serverUrl}/api/v1/me/export`,
+      headers: { Authorization: `Bearer ${token}` },
+    },
+    new AbortController().signal,
+  );
 
 const isZip = path => readFileSync(path).toString('latin1').startsWith('PK');
 

@@ -1,5 +1,6 @@
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { logAs } from '#/device/system/log';
 import type { ArchiveOutcome, DownloadRequest } from '#/device/types';
 import { downloadFile } from './download-file';
 import { assertDownloaded, ZIP_TYPE } from './downloads';
@@ -19,15 +20,29 @@ async function copyToDownloads(path: string, name: string): Promise<ArchiveOutco
   return 'downloaded';
 }
 
-/** Streams a ZIP to a file, then hands it over: the share sheet on iOS, Downloads on Android. */
-export async function saveArchive(name: string, request: DownloadRequest): Promise<ArchiveOutcome> {
+/** Also those that a killed app left behind. */
+export async function discardArchives(): Promise<void> {
+  const { dirs, ls, unlink } = BlobUtil.fs;
+  const archives = (await ls(dirs.CacheDir)).filter(name => name.endsWith('.zip'));
+  await Promise.all(archives.map(name => unlink(`${dirs.CacheDir}/${name}`)));
+}
+
+/**
+ * Streams a ZIP to a file, then hands it over: the share sheet on iOS, Downloads on Android.
+ * Once `signal` aborts, nothing is handed over.
+ */
+export async function saveArchive(
+  name: string,
+  request: DownloadRequest,
+  signal: AbortSignal,
+): Promise<ArchiveOutcome> {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   try {
-    const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS);
+    const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS, signal);
     assertDownloaded(ZIP_TYPE, status, contentType);
+    if (signal.aborted) return 'cancelled';
     return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
   } finally {
-    // The OS sweeps the cache too, so a failure here costs nothing.
-    await BlobUtil.fs.unlink(path).catch(() => undefined);
+    await discardArchives().catch(logAs('export.tidy'));
   }
 }

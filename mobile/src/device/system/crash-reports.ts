@@ -10,12 +10,17 @@ function withCrashlytics(use: (firebase: Firebase) => unknown): void {
     .catch((error: unknown) => console.warn('Crashlytics failed', error));
 }
 
+/** The library installs its handlers for uncaught errors when it is first used. */
+export function startCrashReports(): void {
+  withCrashlytics(({ getCrashlytics }) => getCrashlytics());
+}
+
 export function setCrashUser(id: string | null): void {
   // Crashlytics throws on null; the empty string clears the id.
   withCrashlytics(({ getCrashlytics, setUserId }) => setUserId(getCrashlytics(), id ?? ''));
 }
 
-export function reportCrash(error: unknown): void {
-  const recorded = error instanceof Error ? error : new Error(String(error));
-  withCrashlytics(({ getCrashlytics, recordError }) => recordError(getCrashlytics(), recorded));
+/** Only for log.ts, which takes the user's text out first. */
+export function recordError(error: Error): void {
+  withCrashlytics(firebase => firebase.recordError(firebase.getCrashlytics(), error));
 }

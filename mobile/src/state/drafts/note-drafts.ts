@@ -1,5 +1,4 @@
-import { create } from 'zustand';
-import { useAccount } from '#/state/session/account';
+import { createForSignIn } from '#/state/session/lifetime';
 
 export interface NoteDraft {
   text: string;
@@ -8,8 +7,4 @@ export interface NoteDraft {
 }
 
 /** Typed notes that are not saved yet, by Look. They outlast the screen if they cannot be saved. */
-export const useNoteDrafts = create<Record<string, NoteDraft | undefined>>(() => ({}));
-
-useAccount.subscribe(({ status }) => {
-  if (status !== 'signedIn') useNoteDrafts.setState({}, true);
-});
+export const useNoteDrafts = createForSignIn<Record<string, NoteDraft | undefined>>(() => ({}));

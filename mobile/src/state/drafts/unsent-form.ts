@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { unsentFormKey } from '#/device/storage/account-space';
+import { logAs } from '#/device/system/log';
 import { session } from '#/state/session/session';
 
 /**
@@ -24,7 +25,7 @@ export function useUnsentForm<Values>(name: string) {
     // The values are on screen either way, so a device that cannot store them stops nothing.
     session()
       .space.preferences.setMany({ [key]: JSON.stringify(next) })
-      .catch(() => {});
+      .catch(logAs('form.store'));
   };
 
   return [values, change] as const;

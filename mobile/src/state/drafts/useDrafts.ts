@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { AccountSpace } from '#/device/storage/account-space';
 import { useReplicaState } from '#/state/lookbook/replica-state';
-import { useAccount } from '#/state/session/account';
+import { perSignIn } from '#/state/session/lifetime';
 import { session } from '#/state/session/session';
 import type { Draft } from './draft';
 import { DraftStore } from './draft-store';
-
-let open: { space: AccountSpace; store: DraftStore } | undefined;
 
 const lookbookOf = ({ ownerId }: Draft) => useReplicaState.getState().lookbooks[ownerId];
 
@@ -21,25 +18,21 @@ const outlivedAccess = (draft: Draft) =>
 
 const isObsolete = (draft: Draft) => wasSaved(draft) || outlivedAccess(draft);
 
-function currentStore(): DraftStore {
+function openStore() {
   const { space } = session();
-  if (open?.space !== space) {
-    open?.store.close();
-    open = { space, store: new DraftStore(space.drafts, space.draftPhotos, isObsolete) };
-  }
-  return open.store;
+  const store = new DraftStore(space.drafts, space.draftPhotos, isObsolete);
+  const stopWatching = useReplicaState.subscribe(() => {
+    for (const { id } of store.state.getState().drafts.filter(outlivedAccess)) store.discard(id);
+  });
+  return { store, stopWatching };
 }
 
-useAccount.subscribe(({ status }) => {
-  if (status === 'signedIn') return;
-  open?.store.close();
-  open = undefined;
+const opened = perSignIn(openStore, ({ store, stopWatching }) => {
+  stopWatching();
+  store.close();
 });
 
-useReplicaState.subscribe(() => {
-  const outlived = open?.store.state.getState().drafts.filter(outlivedAccess) ?? [];
-  for (const { id } of outlived) open?.store.discard(id);
-});
+const currentStore = () => opened().store;
 
 /** The signed-in account's drafts. They are read from the device at first use. */
 export const useDraftStore = (): DraftStore => useState(currentStore)[0];

@@ -1,5 +1,5 @@
 import { QueryClient, useMutation, type UseMutationOptions, useQuery } from '@tanstack/react-query';
-import { useAccount } from './account';
+import { onSignInEnd } from './lifetime';
 import { onServerEvent } from './server-events';
 
 /** The first part of a key says which of the server's nudges makes the data stale. */
@@ -33,6 +33,4 @@ onServerEvent(({ type }) => {
   }
 });
 
-useAccount.subscribe(({ status }) => {
-  if (status !== 'signedIn') queryClient.clear();
-});
+onSignInEnd(() => queryClient.clear());

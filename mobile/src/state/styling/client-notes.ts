@@ -1,5 +1,6 @@
 import type { Client } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
+import { logAs, logError } from '#/device/system/log';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { session, sessionIfAny } from '#/state/session/session';
 
@@ -17,7 +18,8 @@ export async function readNote<Name extends keyof Notes>(
   try {
     const stored = await session().space.clientNotes(ownerId).getMany([name]);
     return JSON.parse(stored[name] ?? 'null');
-  } catch {
+  } catch (error) {
+    logError(error, 'clientNotes.read');
     return null;
   }
 }
@@ -32,7 +34,7 @@ export function writeNote<Name extends keyof Notes>(
   sessionIfAny()
     ?.space.clientNotes(ownerId)
     .setMany({ [name]: JSON.stringify(note) })
-    .catch(() => {});
+    .catch(logAs('clientNotes.store'));
 }
 
 /** Those whose deadline has passed are erased first. */
@@ -41,7 +43,8 @@ export async function savedOwnerIds(): Promise<string[]> {
     const { replica, space } = session();
     await replica.clients.dropExpired();
     return await space.clientDeadlines.getAllKeys();
-  } catch {
+  } catch (error) {
+    logError(error, 'clientNotes.list');
     return [];
   }
 }

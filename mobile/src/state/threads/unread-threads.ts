@@ -1,10 +1,10 @@
-import { create } from 'zustand';
 import { fetchThreads } from '#/api/threads';
 import { useAccount } from '#/state/session/account';
+import { createForSignIn } from '#/state/session/lifetime';
 import { onServerEvent } from '#/state/session/server-events';
 
 /** For a mark on the way to Threads. It needs none of the code that loads with that screen. */
-export const useHasUnreadThreads = create(() => false);
+export const useHasUnreadThreads = createForSignIn(() => false);
 
 let latest: Promise<unknown> | undefined;
 
@@ -26,10 +26,6 @@ onServerEvent(({ type }) => {
 });
 
 useAccount.subscribe((now, before) => {
-  if (now.status !== 'signedIn') useHasUnreadThreads.setState(false);
-  else if (
-    now.user?.linkedStylistId !== before.user?.linkedStylistId &&
-    before.status === 'signedIn'
-  )
-    refresh();
+  const staysSignedIn = now.status === 'signedIn' && before.status === 'signedIn';
+  if (staysSignedIn && now.user?.linkedStylistId !== before.user?.linkedStylistId) refresh();
 });

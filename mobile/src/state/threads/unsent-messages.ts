@@ -1,12 +1,11 @@
 import { compareText } from '@lookbook/core/text';
 import { useEffect } from 'react';
-import { create } from 'zustand';
 import type { AccountSpace } from '#/device/storage/account-space';
 import { asStorageError, readAll, removeAll, writeAll } from '#/device/storage/stored-format';
 import { newId } from '#/device/system/ids';
 import type { PreparedPhoto } from '#/device/types';
 import { useFolderPhoto } from '#/state/drafts/folder-photo';
-import { useAccount } from '#/state/session/account';
+import { createForSignIn, onSignInEnd } from '#/state/session/lifetime';
 import { session, sessionIfAny } from '#/state/session/session';
 
 /** A message is stored on the device from the tap on Send until the server has it. */
@@ -22,7 +21,7 @@ export interface UnsentMessage {
   failure?: unknown;
 }
 
-const useMessages = create<readonly UnsentMessage[]>(() => []);
+const useMessages = createForSignIn<readonly UnsentMessage[]>(() => []);
 const change = (next: (messages: readonly UnsentMessage[]) => readonly UnsentMessage[]) =>
   useMessages.setState(next, true);
 
@@ -39,11 +38,7 @@ async function load(): Promise<void> {
   change(newer => [...stored.filter(({ id }) => !newer.some(each => each.id === id)), ...newer]);
 }
 
-useAccount.subscribe(({ status }) => {
-  if (status === 'signedIn') return;
-  loadedFrom = undefined;
-  change(() => []);
-});
+onSignInEnd(() => (loadedFrom = undefined));
 
 /** Oldest first, of every thread. */
 export function useUnsentMessages(): readonly UnsentMessage[] {

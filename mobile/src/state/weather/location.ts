@@ -1,17 +1,23 @@
-import { create } from 'zustand';
+import { choiceKey } from '#/device/storage/account-space';
 import { deviceSettings } from '#/device/storage/settings';
 import { askAndLocate, locateSilently } from '#/device/system/location';
 import type { LocationOutcome } from '#/device/system/location-outcome';
+import { createForSignIn, onSignInEnd } from '#/state/session/lifetime';
+import { session } from '#/state/session/session';
 
 /** `off` is the app's own switch, which holds whatever the system allows. */
 export type LocationState = LocationOutcome | { status: 'checking' } | { status: 'off' };
 
-const SWITCHED_OFF = 'locationOff';
+const SWITCHED_OFF = choiceKey('locationOff');
+/** Version 0.1 kept one switch for the whole device. */
+const DEVICE_SWITCHED_OFF = 'locationOff';
 
-export const useLocation = create<LocationState>(() => ({ status: 'checking' }));
+export const useLocation = createForSignIn<LocationState>(() => ({ status: 'checking' }));
 
 let latest: Promise<LocationState> | undefined;
 let asking = false;
+
+onSignInEnd(() => (latest = undefined));
 
 /** Finding a position can take long, and must not overrule what the user has done since. */
 async function settle(work: Promise<LocationState>): Promise<LocationState> {
@@ -22,8 +28,13 @@ async function settle(work: Promise<LocationState>): Promise<LocationState> {
 }
 
 async function check(): Promise<LocationState> {
-  const settings = await deviceSettings().getMany([SWITCHED_OFF]);
-  return settings[SWITCHED_OFF] ? { status: 'off' } : locateSilently();
+  const { preferences } = session().space;
+  if ((await deviceSettings().getMany([DEVICE_SWITCHED_OFF]))[DEVICE_SWITCHED_OFF]) {
+    await preferences.setMany({ [SWITCHED_OFF]: 'yes' });
+    await deviceSettings().removeMany([DEVICE_SWITCHED_OFF]);
+  }
+  const choices = await preferences.getMany([SWITCHED_OFF]);
+  return choices[SWITCHED_OFF] ? { status: 'off' } : locateSilently();
 }
 
 /** Never shows a prompt. */
@@ -36,11 +47,11 @@ export function refreshLocation(): void {
 export function turnLocationOn(): Promise<LocationState> {
   asking = true;
   useLocation.setState({ status: 'checking' }, true);
-  const asked = deviceSettings().removeMany([SWITCHED_OFF]).then(askAndLocate);
+  const asked = session().space.preferences.removeMany([SWITCHED_OFF]).then(askAndLocate);
   return settle(asked).finally(() => (asking = false));
 }
 
 export async function turnLocationOff(): Promise<void> {
-  await deviceSettings().setMany({ [SWITCHED_OFF]: 'yes' });
+  await session().space.preferences.setMany({ [SWITCHED_OFF]: 'yes' });
   await settle(Promise.resolve({ status: 'off' }));
 }
