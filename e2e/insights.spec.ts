@@ -56,7 +56,7 @@ test('each card gives its figure, and each figure opens its Looks', async ({
   expect(await idsOnScreen(page, 'best-look-')).toEqual([ids.suit, ids.knit, ids.denim]);
   expect(await idsOnScreen(page, 'forgotten-look-')).toEqual([ids.gown]);
   await expect(page.getByTestId('top-piece-black blazer')).toContainText('9 wears');
-  await expect(page.getByTestId('idle-piece-silk dress')).toContainText('0 wears');
+  await expect(page.getByTestId('idle-piece-silk dress')).toContainText('Not in 90 days');
   await expect(page.getByTestId('gap-work-cold')).toContainText('10 wears from 2 Looks');
   await expectAccessible(page);
 
@@ -226,7 +226,9 @@ test('before you buy shows what I own like it, its Looks, and how often and late
   await openAs(client, '/before-you-buy');
   const query = page.getByTestId('buy-query');
   await query.fill('Black blazers');
-  await expect(page.getByTestId('buy-verdict')).toHaveText(/own one like it9 wears.*Yesterday/);
+  await expect(page.getByTestId('buy-verdict-owned')).toHaveText(
+    /own one like it9 wears.*Yesterday/,
+  );
   await expect(page.getByTestId('buy-similar-navy blazer')).toContainText('2 wears');
   await expect.poll(() => idsOnScreen(page)).toEqual([ids.suit, ids.knit, ids.denim]);
   await expectAccessible(page);
@@ -234,7 +236,7 @@ test('before you buy shows what I own like it, its Looks, and how often and late
   await query.fill('camel scarf');
   await expect.poll(() => idsOnScreen(page)).toEqual([ids.spare]);
   await query.fill('black boots');
-  await expect(page.getByTestId('buy-nothing')).toBeVisible();
+  await expect(page.getByTestId('buy-verdict-none')).toBeVisible();
 });
 
 test('a stylist reads the same figures, without prices or a way to change anything', async ({

@@ -1,10 +1,100 @@
 export const characterCount = (text: string): number => Array.from(text).length;
 
-/** A tag or piece name as it is stored and shown. */
-export const tidyName = (name: string): string => name.normalize('NFC').trim().replace(/\s+/g, ' ');
+const NOT_ASCII = /[^\0-~]/;
 
-/** The identity of a tag or piece: two names that fold alike are the same thing. */
-export const foldName = (name: string): string => tidyName(name.toLowerCase());
+/** Pasted along with text, and never seen: soft hyphens, zero-width spaces, direction marks. */
+const INVISIBLE = /[\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g;
+/** A joiner shapes Persian words and emoji, so it goes only where it joins nothing. */
+const LOOSE_JOINERS = /(^|\s)(?:\u200c|\u200d|\ufe0f)+|(?:\u200c|\u200d)+(?=\s|$)/g;
+
+/** A tag or piece name as it is stored and shown. */
+export function tidyName(name: string): string {
+  const visible = NOT_ASCII.test(name)
+    ? name.replace(INVISIBLE, '').replace(LOOSE_JOINERS, '$1').normalize('NFC')
+    : name;
+  return visible.trim().replace(/\s+/g, ' ');
+}
+
+/** Replaces each character of a key with the key's value. */
+function replacing(forms: Record<string, string>) {
+  const plain = new Map(
+    Object.entries(forms).flatMap(([written, form]) => [...written].map(each => [each, form])),
+  );
+  const any = new RegExp(`[${[...plain.keys()].join('')}]`, 'g');
+  return (text: string) => text.replace(any, each => plain.get(each) ?? each);
+}
+
+/** What keyboards and capitals write in more than one way. */
+const withUsualForms = replacing({
+  '‘’ʼ′´`': "'",
+  '“”„': '"',
+  '‐‑‒–—−': '-',
+  ß: 'ss',
+  ı: 'i',
+  ς: 'σ',
+  ی: 'ي',
+  ک: 'ك',
+  '\u200c': ' ',
+  '\u0640': '',
+  '\ufe0f': '',
+});
+
+/**
+ * The identity of a tag or piece: two names that fold alike are the same thing. Accents count, as
+ * in many languages they tell words apart. The server stores folded names, so a change here needs
+ * a migration.
+ */
+export function foldName(name: string): string {
+  if (!NOT_ASCII.test(name)) return tidyName(name.toLowerCase().replace(/`/g, "'"));
+  // Normalising first would turn the acute that people type for an apostrophe into a space and an accent.
+  const tidy = tidyName(name);
+  const lower = withUsualForms(withUsualForms(tidy).normalize('NFKD').toLowerCase());
+  return tidyName(lower.replace(/i\u0307+/g, 'i')) || tidy;
+}
+
+/** The zero of each script whose digits a phone's region can choose. */
+const ZEROS = [
+  0x660, 0x6f0, 0x7c0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0,
+  0xf20, 0x1040, 0x17e0, 0x1c50, 0xabf0, 0x11136, 0x1e950,
+];
+const DIGITS = new Map(
+  ZEROS.flatMap(zero =>
+    [...'0123456789'].map((digit, n) => [String.fromCodePoint(zero + n), digit]),
+  ),
+);
+
+export const withAsciiDigits = (text: string): string =>
+  text.replace(/[^\0-\u065f]/gu, each => DIGITS.get(each) ?? each);
+
+/** Latin, Greek and Cyrillic accents, then the vowel marks of Hebrew and Arabic. */
+const MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]|\u0670/g;
+
+/** Letters that Unicode does not split into a base and a mark. */
+const withBaseLetters = replacing({
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ٱ: 'ا',
+  ى: 'ي',
+  ة: 'ه',
+});
+
+const withoutMarks = (word: string) =>
+  withAsciiDigits(withBaseLetters(foldName(word).normalize('NFD').replace(MARKS, '')));
+
+/** Text as search compares it: folded like a name, without accents, and "Levi's" as "levis". */
+export function foldForSearch(text: string): string {
+  const folded = NOT_ASCII.test(text)
+    ? // Folding is slow without a JIT, so it is spent only on the characters that need it.
+      text.replace(/[^\0-~]+/g, run => withoutMarks(`.${run}.`).normalize('NFC').slice(1, -1))
+    : text;
+  return folded.toLowerCase().replace(/['`]s\b/g, 's');
+}
+
+/** People list things with commas or semicolons, in whichever script they type. */
+export const LIST_SEPARATOR = /[,;\n，；、､﹐﹑﹔،؛]/;
 
 /** Drops blanks and repeats, and keeps the first spelling of each name. */
 export function distinctNames(names: readonly string[]): string[] {
@@ -18,3 +108,7 @@ export function distinctNames(names: readonly string[]): string[] {
 
 /** By code unit, so that the order is the same on every device and in every locale. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** A to Z, with "écharpe" among the Es. */
+export const compareNames = (a: string, b: string): number =>
+  compareText(foldForSearch(a), foldForSearch(b)) || compareText(a, b);

@@ -1,76 +1,83 @@
-import { foldForSearch, searchWords } from '../looks/search';
+import { describeEach, describeGarment, type Description } from '../garments/describe';
+import { type Likeness, likeness } from '../garments/likeness';
+import { isSortOf, vocabulary } from '../garments/vocabulary';
+import { foldForSearch } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { garmentWords, kindOf, namesSameThing, plainWords } from './garment-words';
 import { comparePieces, daysWorn, piecesOf, withWears, type WornPiece } from './pieces';
 
-interface PiecesAlike<L> {
-  /** Pieces whose name has every word typed. Wears are of all time, the most worn first. */
-  same: WornPiece<L>[];
-  /** The same sort of garment, in another colour or cloth. */
-  similar: WornPiece<L>[];
-}
+/** Wears are of all time, the most worn first. */
+type PiecesAlike<L> = Record<Likeness, WornPiece<L>[]>;
 
 export interface OwnedAlike<L> extends PiecesAlike<L> {
-  /** Looks with one of those pieces, then Looks whose notes or custom tags have the words. */
+  /** The nearest thing found. `mentioned` is in a Look's notes or custom tags alone. */
+  closest: Likeness | 'mentioned' | null;
+  /** Looks with one of those pieces, then Looks that mention it. */
   looks: L[];
-  /** Days on which any of the `same` pieces was worn, or else any of the similar ones. */
+  /** Days on which any of the closest pieces was worn. */
   wearCount: number;
   lastWornAt: string | null;
+}
+
+export const NEAREST_FIRST = ['same', 'similar', 'named'] as const;
+
+const descriptions = new WeakMap<object, Description>();
+
+function descriptionOf(piece: { name: string }): Description {
+  if (!descriptions.has(piece)) descriptions.set(piece, describeGarment(piece.name));
+  return descriptions.get(piece)!;
 }
 
 export function piecesAlike<L extends WornLook>(
   looks: readonly L[],
   query: string,
 ): PiecesAlike<L> {
-  const wanted = garmentWords(query);
-  const last = wanted[wanted.length - 1];
-  if (!last) return { same: [], similar: [] };
-  const kind = kindOf(wanted);
-  const named = [...piecesOf(looks).values()].map(piece => ({
-    piece,
-    words: garmentWords(piece.name),
-  }));
-
-  // The last word may still be half typed, unless it already names something.
-  const isWhole = named.some(({ words }) => words.some(own => namesSameThing(own, last)));
-  const begun = (isWhole ? [] : named.flatMap(({ piece }) => plainWords(piece.name))).filter(own =>
-    own.startsWith(last),
-  );
-  const endings = new Set(begun.flatMap(garmentWords));
-  const has = (words: string[], word: string) =>
-    words.some(own => namesSameThing(own, word) || (word === last && endings.has(own)));
-
-  const same: WornPiece<L>[] = [];
-  const similar: WornPiece<L>[] = [];
-  for (const { piece, words } of named) {
-    if (wanted.every(word => has(words, word))) same.push(withWears(piece));
-    else if (kind && has([kindOf(words) ?? ''], kind)) similar.push(withWears(piece));
+  const found: PiecesAlike<L> = { same: [], similar: [], named: [] };
+  if (!query.trim()) return found;
+  const wanted = describeGarment(query);
+  for (const piece of piecesOf(looks).values()) {
+    const how = likeness(descriptionOf(piece), wanted);
+    if (how) found[how].push(withWears(piece));
   }
-  return { same: same.sort(comparePieces.mostWorn), similar: similar.sort(comparePieces.mostWorn) };
+  for (const how of NEAREST_FIRST) found[how].sort(comparePieces.mostWorn);
+  return found;
 }
 
 /** What the lookbook already holds that is like something about to be bought. */
 export function ownedAlike<L extends WornLook>(looks: readonly L[], query: string): OwnedAlike<L> {
-  const { same, similar } = piecesAlike(looks, query);
-  const closest = (same.length ? same : similar).flatMap(piece => piece.looks);
-  const lastWornAt = closest.reduce(
+  const found = piecesAlike(looks, query);
+  const looksWith = (how: Likeness) => found[how].flatMap(piece => piece.looks);
+  const nearest = NEAREST_FIRST.find(how => found[how].length > 0);
+  const worn = nearest ? looksWith(nearest) : [];
+  const lastWornAt = worn.reduce(
     (latest, look) => (look.lastWornAt && look.lastWornAt > latest ? look.lastWornAt : latest),
     '',
   );
-  const mentions = garmentWords(query).length ? looks.filter(mentioning(query)) : [];
+  const mentions = looksMentioning(looks, describeGarment(query));
   return {
-    same,
-    similar,
-    looks: [...new Set([...[...same, ...similar].flatMap(piece => piece.looks), ...mentions])],
-    wearCount: daysWorn(closest),
+    ...found,
+    closest: nearest ?? (mentions.length ? 'mentioned' : null),
+    looks: [...new Set([...NEAREST_FIRST.flatMap(looksWith), ...mentions])],
+    wearCount: daysWorn(worn),
     lastWornAt: lastWornAt || null,
   };
 }
 
+/** Scraps of text, one of which any mention must hold. Reading every note would be too slow. */
+function cluesTo({ garment, words }: Description): string[] {
+  if (!garment) return words.slice(-1).map(word => word.slice(0, -1) || word);
+  const names = [...vocabulary().garments.values()]
+    .filter(other => isSortOf(other, garment))
+    .flatMap(other => other.names);
+  return [...new Set(names.map(name => name.replace(/^.* /, '').slice(0, 4)))];
+}
+
 /** For people who describe their clothes in notes and name no pieces. */
-function mentioning(query: string) {
-  const words = searchWords(query).map(word => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
-  const phrase = new RegExp(`(?:^|[^a-z])${words.join('\\s+')}(?:e?s)?(?![a-z])`);
-  return ({ notes, customTags }: WornLook) =>
-    [notes, ...customTags].some(text => text && phrase.test(foldForSearch(text)));
+function looksMentioning<L extends WornLook>(looks: readonly L[], wanted: Description): L[] {
+  const clues = cluesTo(wanted);
+  if (!clues.length) return [];
+  const isIt = (said: Description) => (likeness(said, wanted) ?? 'similar') !== 'similar';
+  return looks.filter(({ notes, customTags }) => {
+    const text = foldForSearch(`${notes},${customTags.join()}`);
+    return clues.some(clue => text.includes(clue)) && describeEach(text).some(isIt);
+  });
 }

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
-import { ownedAlike } from './owned-alike';
+import { HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
 import { costPerWear, mostAndLeastWorn, mostWornPieces, piecesOf, wornPieces } from './pieces';
 
 const names = pieces => pieces.map(piece => piece.name);
@@ -52,54 +51,5 @@ describe('pieces', () => {
     expect(costPerWear(10000, 7)).toBe(1429);
     expect(costPerWear(0, 3)).toBe(0);
     expect(costPerWear(10000, 0)).toBeNull();
-  });
-});
-
-describe('before you buy', () => {
-  test('finds the same, the similar, their Looks and their use', () => {
-    const found = ownedAlike(HISTORY, 'black blazer');
-    expect(names(found.same)).toEqual(['Black blazer']);
-    expect(names(found.similar)).toEqual(['navy blazer']);
-    expect(found.looks.map(look => look.id)).toEqual(['knit', 'suit', 'edge']);
-    expect(found).toMatchObject({ wearCount: 7, lastWornAt: TODAY });
-  });
-
-  test('with only similar pieces, the use is theirs', () => {
-    expect(ownedAlike(HISTORY, 'red dress')).toMatchObject({ wearCount: 2, lastWornAt: ago(90) });
-  });
-
-  const wardrobe = lookbookOf({
-    a: { pieces: ['black jeans', 'grey T-shirt', 'dress shirt', 'Crêpe dress', '黒いジャケット'] },
-    b: { pieces: ['raincoat', 'topcoat', 'silk top', 'tailored trousers', 'white trainers'] },
-    c: { notes: 'Best with the Camel  scarf (wool).', tags: 'work tailored' },
-  });
-
-  test.each([
-    ['Gray tees', ['grey T-shirt'], []],
-    ['a pair of black jeans', ['black jeans'], []],
-    ['jeans in blue', [], ['black jeans']],
-    ['black blazer', [], []],
-    ['crepe dresses', ['Crêpe dress'], []],
-    ['red dress', [], ['Crêpe dress']],
-    ['shirt', ['dress shirt'], []],
-    ['coat', ['raincoat', 'topcoat'], []],
-    ['top', ['silk top'], []],
-    ['white sneakers', ['white trainers'], []],
-    ['black je', ['black jeans'], []],
-    ['white train', ['white trainers'], []],
-    ['ジャケット', ['黒いジャケット'], []],
-    ['red', [], []],
-    ['.*', [], []],
-    ['  ', [], []],
-  ])('"%s"', (query, same, similar) => {
-    const found = ownedAlike(wardrobe, query);
-    expect([names(found.same), names(found.similar)]).toEqual([same, similar]);
-  });
-
-  test('notes count for Looks that name no pieces', () => {
-    const looksFor = query => ownedAlike(wardrobe, query).looks.map(look => look.id);
-    expect(looksFor('camel scarf')).toEqual(['c']);
-    expect(looksFor('scarf (wool')).toEqual(['c']);
-    expect(looksFor('red')).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { compareText, foldName } from '../text';
+import { compareNames, compareText, foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { type Period, periodStart, wornSince } from './period';
 
@@ -85,15 +85,15 @@ export const withWears = <L extends WornLook>(
 type Ranked = WornPiece<unknown>;
 const byWears = (a: Ranked, b: Ranked) =>
   a.wearCount - b.wearCount || compareText(a.lastWornAt ?? '', b.lastWornAt ?? '');
-const byName = (a: Ranked, b: Ranked) => compareText(a.key, b.key);
+const byKey = (a: Ranked, b: Ranked) => compareText(a.key, b.key);
 
 export const PIECE_ORDERS = ['mostWorn', 'leastWorn', 'name'] as const;
 export type PieceOrder = (typeof PIECE_ORDERS)[number];
 
 export const comparePieces: Record<PieceOrder, (a: Ranked, b: Ranked) => number> = {
-  mostWorn: (a, b) => byWears(b, a) || byName(a, b),
-  leastWorn: (a, b) => Number(a.archived) - Number(b.archived) || byWears(a, b) || byName(a, b),
-  name: byName,
+  mostWorn: (a, b) => byWears(b, a) || byKey(a, b),
+  leastWorn: (a, b) => Number(a.archived) - Number(b.archived) || byWears(a, b) || byKey(a, b),
+  name: (a, b) => compareNames(a.key, b.key),
 };
 
 /** Most worn first; ties go to the more recently worn. */

@@ -118,7 +118,7 @@ describe('search', () => {
   const looks = [
     look('a', ['work', 'Café'], { notes: 'Roll the sleeves. Mum’s belt (50% silk)' }),
     look('b', ['casual'], {
-      pieces: ['Crêpe BLOUSE', 'weiße Hose'],
+      pieces: ['Crêpe BLOUSE', 'weiße Hose', 'tailored raincoat', 'القميص الأبيض', '黑色Zara外套'],
       notes: 'Søndag in İzmir, 着物 👗',
     }),
   ];
@@ -135,6 +135,15 @@ describe('search', () => {
     ['sondag izmir', 'b'],
     ['着物', 'b'],
     ['👗', 'b'],
+    ['work, sleeves', 'a'],
+    ['work；sleeves', 'a'],
+    ['mums', 'a'],
+    ['"belt"', 'a'],
+    ['slee', 'a'],
+    ['red', ''],
+    ['coat', 'b'],
+    ['ابيض', 'b'],
+    ['zara', 'b'],
     ['blouse sleeves', ''],
     ['.*', ''],
     ['   ', 'ab'],

@@ -1,5 +1,5 @@
-import { compareText, distinctNames, foldName } from '../text';
-import { foldForSearch, searchWords } from './search';
+import { compareNames, distinctNames, foldForSearch, foldName, LIST_SEPARATOR } from '../text';
+import { searchWords, textHasWords } from './search';
 
 /** Tags or pieces as a form holds them: the chips, and text that is not a chip yet. */
 export interface NameEntry {
@@ -9,8 +9,7 @@ export interface NameEntry {
 
 export const nameEntry = (names: readonly string[] = []): NameEntry => ({ names, typed: '' });
 
-/** People list names with commas or semicolons, in whichever script they type. */
-export const splitNames = (text: string): string[] => text.split(/[,;\n，、،]/);
+export const splitNames = (text: string): string[] => text.split(LIST_SEPARATOR);
 
 /** Everything that the user has given, including what they typed last and did not confirm. */
 export const enteredNames = ({ names, typed }: NameEntry): string[] =>
@@ -33,23 +32,24 @@ export function namesByUse(names: readonly string[]): string[] {
     totals.set(identity, { name: total.name, uses: total.uses + uses });
   }
   return [...totals.values()]
-    .sort((a, b) => b.uses - a.uses || compareText(a.name, b.name))
+    .sort((a, b) => b.uses - a.uses || compareNames(a.name, b.name))
     .map(({ name }) => name);
 }
 
-/** The known names that could finish what is being typed. Matches at a word's start come first. */
+/** The known names that search would find for what is being typed, its own words first. */
 export function suggestNames(known: readonly string[], entry: NameEntry, most: number): string[] {
   const words = searchWords(splitNames(entry.typed).pop() ?? '');
+  const asTyped = words.map(forms => forms.slice(0, 1));
   const chosen = new Set(entry.names.map(foldName));
-  const atWordStart: string[] = [];
-  const within: string[] = [];
+  const direct: string[] = [];
+  const compounds: string[] = [];
   for (const name of known) {
-    if (atWordStart.length === most) break;
-    const text = ` ${foldForSearch(name)}`;
-    if (!words.every(word => text.includes(word)) || chosen.has(foldName(name))) continue;
-    (words.every(word => text.includes(` ${word}`)) ? atWordStart : within).push(name);
+    if (direct.length === most) break;
+    const text = foldForSearch(name);
+    if (!textHasWords(text, words) || chosen.has(foldName(name))) continue;
+    (textHasWords(text, asTyped) ? direct : compounds).push(name);
   }
-  return [...atWordStart, ...within].slice(0, most);
+  return [...direct, ...compounds].slice(0, most);
 }
 
 /** Puts a suggestion in place of the name that was being typed. */

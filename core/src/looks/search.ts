@@ -1,49 +1,62 @@
 import type { Look } from '../api/looks';
-import { allTags, type LookTags } from './tags';
+import { compoundsOf } from '../garments/vocabulary';
+import { foldForSearch, LIST_SEPARATOR } from '../text';
+import type { LookTags } from './tags';
 
 type Searchable = LookTags & Pick<Look, 'notes' | 'pieces'>;
 
-const ACCENTS = /[\u0300-\u036f]/g;
-const NOT_ASCII = /[^\0-~]/;
+/** One word that was typed, then the other words that will do for it. */
+export type SearchWord = readonly string[];
 
-/** Letters that Unicode does not split into a base and an accent, and keyboards' curly quotes. */
-const PLAIN_FORMS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
-const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+const BETWEEN_WORDS = new RegExp(`\\s|${LIST_SEPARATOR.source}`);
+const PUNCTUATION_AROUND = /^["'(#]+|["').!?:。]+$/g;
 
-/** Text as search compares it: without case or accents. */
-export function foldForSearch(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter] ?? letter);
+export const searchWords = (query: string): SearchWord[] =>
+  foldForSearch(query)
+    .split(BETWEEN_WORDS)
+    .filter(Boolean)
+    .map(typed => typed.replace(PUNCTUATION_AROUND, '') || typed)
+    .map(word => (word.length < 3 ? [word] : [...new Set([word, ...compoundsOf(word)])]));
+
+/** Folded Latin, Greek or Cyrillic. Other scripts leave out spaces, or join "the" to its noun. */
+const isSpacedLetter = (code: number) =>
+  (code >= 97 && code <= 122) || (code > 223 && code < 0x530);
+
+function beginsAWord(text: string, word: string): boolean {
+  let at = text.indexOf(word);
+  if (!isSpacedLetter(word.charCodeAt(0))) return at >= 0;
+  while (at > 0 && isSpacedLetter(text.charCodeAt(at - 1))) at = text.indexOf(word, at + 1);
+  return at >= 0;
 }
 
-export const searchWords = (query: string): string[] =>
-  foldForSearch(query).split(/\s+/).filter(Boolean);
+/** Whether each word begins a word of this folded text: "red" is not in "tailored". */
+export function textHasWords(folded: string, words: readonly SearchWord[]): boolean {
+  for (let at = 0; at < words.length; at++) {
+    const forms = words[at]!;
+    let form = 0;
+    while (form < forms.length && !beginsAWord(folded, forms[form]!)) form++;
+    if (form === forms.length) return false;
+  }
+  return true;
+}
+
+export const nameHasWords = (name: string, words: readonly SearchWord[]): boolean =>
+  textHasWords(foldForSearch(name), words);
 
 const foldedTexts = new WeakMap<Searchable, string>();
 
-/** Whether each word is somewhere in the Look's notes, tags or pieces. */
-export function hasWords(look: Searchable, words: readonly string[]): boolean {
-  if (words.length === 0) return true;
-  const text =
-    foldedTexts.get(look) ??
-    foldForSearch([look.notes, ...allTags(look), ...look.pieces].join('\n'));
-  foldedTexts.set(look, text);
-  return words.every(word => text.includes(word));
+function foldedTextOf(look: Searchable): string {
+  let text = foldedTexts.get(look);
+  if (text === undefined) {
+    const builtIn = look.occasionTags.concat(look.weatherTags as [], look.moodTags as []).join();
+    text = foldForSearch(
+      `${look.pieces.join()},${look.customTags.join()},${look.notes},${builtIn}`,
+    );
+    foldedTexts.set(look, text);
+  }
+  return text;
 }
+
+/** Whether each word is in the Look's notes, tags or pieces. */
+export const hasWords = (look: Searchable, words: readonly SearchWord[]): boolean =>
+  words.length === 0 || textHasWords(foldedTextOf(look), words);

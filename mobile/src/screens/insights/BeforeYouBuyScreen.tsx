@@ -1,4 +1,5 @@
-import { type OwnedAlike, ownedAlike } from '@lookbook/core/insights/owned-alike';
+import type { Likeness } from '@lookbook/core/garments/likeness';
+import { NEAREST_FIRST, type OwnedAlike, ownedAlike } from '@lookbook/core/insights/owned-alike';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,15 +15,15 @@ import { Text } from '#/components/design-system/Text';
 import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
 import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
-import { formatAgo } from '#/format/dates';
+import { formatAgo, formatLastWorn } from '#/format/dates';
 import type { ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
 import { LooksBelow } from './components/LooksBelow';
-import { PieceRow } from './components/PieceRow';
+import { PieceTiles } from './components/PieceTiles';
 
 const PIECES_AT_FIRST = 3;
-const PIECES_AT_A_TIME = 20;
+const PIECES_AT_A_TIME = 12;
 
 export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYouBuy'>) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
   const query = useValueAfterPaint(typed.trim());
   const found = useMemo(() => ownedAlike(scope.looks, query), [scope.looks, query]);
   const state = query ? 'nothing' : 'start';
+  const { closest } = found;
 
   return (
     <Screen testID="before-you-buy-screen" title={t('menu.BeforeYouBuy')} scroll={false}>
@@ -49,16 +51,22 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
         />
       </View>
       <WhenReady scope={scope}>
-        {found.looks.length ? (
+        {closest ? (
           <LooksBelow key={query} testID="buy-looks" scope={scope} looks={found.looks}>
-            <Verdict {...{ scope, found }} />
-            <PieceGroup scope={scope} name="same" pieces={found.same} />
-            <PieceGroup scope={scope} name="similar" pieces={found.similar} />
+            <Verdict {...{ scope, found, closest }} />
+            {NEAREST_FIRST.map(name => (
+              <PieceGroup
+                key={name}
+                {...{ scope, name }}
+                pieces={found[name]}
+                titled={name !== closest}
+              />
+            ))}
             <Section title={t('insights.buy.looks', { count: found.looks.length })} />
           </LooksBelow>
         ) : (
           <EmptyState
-            testID={`buy-${state}`}
+            testID={query ? 'buy-verdict-none' : 'buy-start'}
             icon={DESTINATION_ICONS.BeforeYouBuy}
             title={t(`insights.buy.${state}Title`)}
             message={t(`insights.buy.${state}Message`)}
@@ -69,9 +77,15 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
   );
 }
 
-function Verdict({ scope, found }: { scope: Scope; found: OwnedAlike<LookView> }) {
+interface VerdictProps {
+  scope: Scope;
+  found: OwnedAlike<LookView>;
+  closest: Likeness | 'mentioned';
+}
+
+function Verdict({ scope, found, closest }: VerdictProps) {
   const { t } = useTranslation();
-  const closest = found.same.length ? 'same' : found.similar.length ? 'similar' : 'looks';
+  const count = found[closest === 'mentioned' ? 'looks' : closest].length;
   const use = found.lastWornAt
     ? t('insights.buy.worn', {
         count: found.wearCount,
@@ -79,11 +93,14 @@ function Verdict({ scope, found }: { scope: Scope; found: OwnedAlike<LookView> }
       })
     : t('look.neverWorn');
   return (
-    <Card testID="buy-verdict" style={styles.verdict}>
+    <Card
+      testID={closest === 'same' ? 'buy-verdict-owned' : 'buy-verdict-similar'}
+      style={styles.verdict}
+    >
       <Text role="status" accessibilityLiveRegion="polite" variant="heading">
-        {t(`insights.buy.verdict.${closest}`, { count: found[closest].length })}
+        {t(`insights.buy.verdict.${closest}`, { count })}
       </Text>
-      {closest !== 'looks' && (
+      {closest !== 'mentioned' && (
         <Text variant="small" tone="muted">
           {use}
         </Text>
@@ -94,25 +111,28 @@ function Verdict({ scope, found }: { scope: Scope; found: OwnedAlike<LookView> }
 
 interface GroupProps {
   scope: Scope;
-  name: 'same' | 'similar';
+  name: Likeness;
+  /** The closest group needs no title, as the verdict is above it. */
+  titled: boolean;
   pieces: OwnedAlike<LookView>['same'];
 }
 
-function PieceGroup({ scope, name, pieces }: GroupProps) {
+function PieceGroup({ scope, name, titled, pieces }: GroupProps) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PIECES_AT_FIRST);
   if (!pieces.length) return null;
+  const tiles = pieces.slice(0, limit).map(piece => ({
+    testID: `buy-${name}-${piece.key}`,
+    piece,
+    facts: [
+      ...(piece.wearCount ? [t('common.wears', { count: piece.wearCount })] : []),
+      piece.archived ? t('look.archived') : formatLastWorn(piece.lastWornAt, scope.today),
+    ],
+  }));
   return (
-    <View>
-      <Section title={t(`insights.buy.${name}`)} />
-      {pieces.slice(0, limit).map((piece, index) => (
-        <PieceRow
-          key={piece.key}
-          testIDPrefix={`buy-${name}`}
-          {...{ scope, piece }}
-          last={index === pieces.length - 1}
-        />
-      ))}
+    <View style={styles.group}>
+      {titled && <Section title={t(`insights.buy.${name}`)} />}
+      <PieceTiles {...{ scope, tiles }} />
       {pieces.length > limit && (
         <Button
           testID={`buy-more-${name}`}
@@ -128,5 +148,6 @@ function PieceGroup({ scope, name, pieces }: GroupProps) {
 
 const styles = StyleSheet.create({
   search: { paddingBottom: space.md },
+  group: { gap: space.sm },
   verdict: { gap: space.xxs },
 });

@@ -1,5 +1,5 @@
 import type { ClientSummary } from '@lookbook/core/api/services';
-import { foldForSearch, searchWords } from '@lookbook/core/looks/search';
+import { nameHasWords, searchWords } from '@lookbook/core/looks/search';
 import {
   CLIENT_GROUPS,
   type ClientGroup,
@@ -34,7 +34,7 @@ const typeOf = (row: Row) => (isHeading(row) ? 'heading' : 'client');
 function toRows(clients: readonly ClientSummary[], search: string): Row[] {
   const words = searchWords(search);
   const found = clients
-    .filter(client => words.every(word => foldForSearch(client.displayName).includes(word)))
+    .filter(client => nameHasWords(client.displayName, words))
     .sort(neediestFirst);
   return CLIENT_GROUPS.flatMap(group => {
     const members = found.filter(client => clientGroup(client) === group);

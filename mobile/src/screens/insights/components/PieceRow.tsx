@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Text } from '#/components/design-system/Text';
 import type { Scope } from '#/components/insights/scope';
-import { Thumbnail } from '#/components/looks/Photo';
+import { PiecePicture } from '#/components/looks/PiecePicture';
 import { formatLastWorn } from '#/format/dates';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
@@ -21,10 +21,12 @@ interface Props {
 export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
   const { t } = useTranslation();
   const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
-  // The cost covers all time, so beside a period's "0 wears" it would read as a mistake.
+  // The cost covers all time, so beside a period with no wears it would read as a mistake.
   const hasCost = priceCents != null && piece.wearCount > 0;
   const cost = hasCost ? costPerWear(priceCents, daysWorn(piece.looks)) : null;
-  const wears = t('common.wears', { count: piece.wearCount });
+  const wears = piece.wearCount
+    ? t('common.wears', { count: piece.wearCount })
+    : t(`insights.period.unworn.${piece.lastWornAt ? scope.period : 'all'}`);
   const aWear =
     cost !== null && currency && t('insights.piece.aWear', { cost: formatPrice(cost, currency) });
   const subtitle = [
@@ -37,7 +39,7 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
       title={piece.name}
       subtitle={subtitle}
       name={[piece.name, subtitle, wears, aWear].filter(Boolean).join(', ')}
-      leading={<Thumbnail photo={piece.cover.photo} width={sizes.target} />}
+      leading={<PiecePicture piece={piece} style={styles.picture} />}
       trailing={
         <View style={styles.figures}>
           <Text variant="smallStrong">{wears}</Text>
@@ -57,6 +59,7 @@ export function PieceRow({ testIDPrefix, scope, piece, last }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },
+  picture: { width: sizes.target },
   figures: { maxWidth: '40%', alignItems: 'flex-end', gap: space.xxs },
   cost: { textAlign: 'right' },
 });

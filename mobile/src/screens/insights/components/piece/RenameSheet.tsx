@@ -35,8 +35,10 @@ export function RenameSheet({ scope: { looks }, piece, overlay, onRenaming, onRe
   const target = key === piece.key ? undefined : piecesOf(looks).get(key);
   const suggestions = useMemo(() => {
     if (!visible) return [];
-    const { same, similar } = piecesAlike(looks, typed);
-    return [...same, ...similar].filter(other => other.key !== piece.key).slice(0, SUGGESTED);
+    const { same, similar, named } = piecesAlike(looks, typed);
+    return [...same, ...named, ...similar]
+      .filter(other => other.key !== piece.key)
+      .slice(0, SUGGESTED);
   }, [visible, looks, typed, piece.key]);
 
   const save = async () => {

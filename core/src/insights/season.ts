@@ -1,0 +1,44 @@
+import { type CalendarDate, windowStart } from '../dates';
+import type { LookTags } from '../looks/tags';
+import type { WornLook } from '../wears/worn-look';
+import { countWearsSince } from './period';
+
+const SEASON_DAYS = 30;
+/** With fewer wears of Looks that name a temperature, nothing is called out of season. */
+const ENOUGH_WEARS = 5;
+/** Less than this is one odd day, or the far end of a Look that suits most weather. */
+const LEAST_SHARE = 0.15;
+
+type Tagged = Pick<LookTags, 'weatherTags'>;
+
+const temperaturesOf = (look: Tagged) => look.weatherTags.filter(tag => tag !== 'rainy');
+
+/**
+ * Tells whether a Look suits the weather that its owner has dressed for lately. It never reads the
+ * month, so it holds in any climate. Rain falls in every season, and decides only for a Look that
+ * names no temperature.
+ */
+export function inSeason(
+  looks: readonly WornLook[],
+  today: CalendarDate,
+): (look: Tagged) => boolean {
+  const start = windowStart(today, SEASON_DAYS);
+  const votes = new Map<string, number>();
+  let [wearCount, rained] = [0, false];
+  for (const look of looks) {
+    const wears = countWearsSince(look, start);
+    if (!wears) continue;
+    const temperatures = temperaturesOf(look);
+    rained ||= temperatures.length < look.weatherTags.length;
+    if (temperatures.length) wearCount += wears;
+    for (const tag of temperatures)
+      votes.set(tag, (votes.get(tag) ?? 0) + wears / temperatures.length);
+  }
+  if (wearCount < ENOUGH_WEARS) return () => true;
+
+  const isCurrent = (tag: string) => (votes.get(tag) ?? 0) >= LEAST_SHARE * wearCount;
+  return ({ weatherTags: tags }) =>
+    tags.length === 0 ||
+    tags.some(isCurrent) ||
+    (rained && tags.length === 1 && tags[0] === 'rainy');
+}
