@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Look } from '@lookbook/core/api/looks';
 import type { CalendarDate } from '@lookbook/core/dates';
+import type { Look } from '@lookbook/core/records/look';
 import { type Person, succeeded } from '../server/test/support/caller';
 import type { TestServer } from '../server/test/support/server';
 import type { SampleLook } from './history';

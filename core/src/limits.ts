@@ -17,6 +17,8 @@ export const LIMITS = {
   messageText: 4000,
   looksPerAccount: 20_000,
   importPhotos: 100,
+  looksMerged: 500,
+  batch: 100,
   page: 1000,
   photoEdge: 1600,
   photoBytes: 2_000_000,

@@ -1,4 +1,4 @@
-import type { Look } from '@lookbook/core/api/looks';
+import type { Look } from '@lookbook/core/records/look';
 import { expect, type Page } from '@playwright/test';
 import { type Person, succeeded } from '../../server/test/support/caller';
 import { type PhotoFile, photoFile, pickFiles } from './looks';

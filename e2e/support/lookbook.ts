@@ -1,4 +1,4 @@
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { expect, type Page } from '@playwright/test';
 import type { Person } from '../../server/test/support/caller';
 import { idsOnScreen } from './gestures';

@@ -1,7 +1,8 @@
-import type { Look, NewLook } from '@lookbook/core/api/looks';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { NewLook } from '@lookbook/core/api/looks';
 import { addDays, type CalendarDate } from '@lookbook/core/dates';
 import { tagsFromNames } from '@lookbook/core/looks/tags';
+import type { Look } from '@lookbook/core/records/look';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import type { Page } from '@playwright/test';
 import { CLIENT_OUTFITS, type Outfit } from '../../demo/outfits';
 import { photoOf } from '../../demo/photos';

@@ -3,8 +3,8 @@
  * caller may not know of the thing, and with 403 when they see it but may not act.
  */
 import type { Role } from '@lookbook/core/api/accounts';
-import type { Look, LookContent } from '@lookbook/core/api/looks';
 import type { StylingService } from '@lookbook/core/api/services';
+import type { Look, LookContent } from '@lookbook/core/records/look';
 import {
   accessEndsAt,
   type AccessLevel,

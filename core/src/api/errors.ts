@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { wearSchema } from './wears';
+import { wearSchema } from '../records/wear';
 
 /** The codes that the app acts on. Any other refusal is shown by its message. */
 export type HandledErrorCode =
@@ -8,6 +8,8 @@ export type HandledErrorCode =
   | 'image_missing'
   | 'look_deleted'
   | 'wear_deleted'
+  | 'photo_deleted'
+  | 'new_photos'
   | 'role_needed';
 
 export const errorAnswerSchema = z.object({

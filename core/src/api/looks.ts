@@ -1,71 +1,92 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { BUILT_IN_TAGS, type BuiltInCategory, LOOK_KINDS, tagsFromNames } from '../looks/tags';
-import { distinctNames } from '../text';
-import { dateField, idField, nameField, pageQuery, textField, timeField } from './fields';
+import {
+  builtInTagField,
+  customTagField,
+  lookContentSchema,
+  lookSchema,
+  nameListsSchema,
+  notesField,
+  pieceNameField,
+} from '../records/look';
+import { photoSchema } from '../records/photo';
+import { idField, pageQuery, timeField } from './fields';
 import { imageKeyField } from './images';
-
-const builtInTagField = <Category extends BuiltInCategory>(category: Category) =>
-  z.enum(BUILT_IN_TAGS[category], {
-    error: `The ${category} tags are ${BUILT_IN_TAGS[category].join(', ')}.`,
-  });
-
-const customTagField = nameField('A tag', LIMITS.customTagLength);
-export const pieceNameField = nameField("A piece's name", LIMITS.pieceNameLength);
-export const notesField = textField('Notes', LIMITS.notes);
-
-/** What a person can edit. */
-export const lookContentSchema = z.object({
-  kind: z.enum(LOOK_KINDS, { error: 'A Look is a selfie or a flatlay.' }),
-  occasionTags: z.array(builtInTagField('occasion')),
-  weatherTags: z.array(builtInTagField('weather')),
-  moodTags: z.array(builtInTagField('mood')),
-  customTags: z
-    .array(customTagField)
-    .refine(
-      names => tagsFromNames(names).customTags.length <= LIMITS.customTagsPerLook,
-      `A Look can have at most ${LIMITS.customTagsPerLook} custom tags.`,
-    ),
-  pieces: z
-    .array(pieceNameField)
-    .refine(
-      names => distinctNames(names).length <= LIMITS.piecesPerLook,
-      `A Look can have at most ${LIMITS.piecesPerLook} pieces.`,
-    ),
-  notes: notesField,
-  favourite: z.boolean(),
-  archived: z.boolean(),
-});
-
-export const lookSchema = z.object({
-  id: idField,
-  ownerId: idField,
-  authorId: idField,
-  authorName: z.string().nullable().describe("The stylist's name; null for the owner's own Look."),
-  serviceId: idField.nullable(),
-  imageKey: imageKeyField,
-  ...lookContentSchema.shape,
-  createdAt: timeField,
-  updatedAt: timeField,
-  lastWornAt: dateField.nullable(),
-  wearCount: z.int(),
-});
-
-export const newLookSchema = lookContentSchema.partial().required({ kind: true }).extend({
-  id: idField,
-  imageKey: imageKeyField,
-  createdAt: timeField.nullish(),
-  ownerId: idField.nullish(),
-});
 
 export const editIdField = idField
   .optional()
   .describe('Names this edit, so that a retry which arrives late or twice changes nothing.');
 
-export const lookChangesSchema = lookContentSchema.partial().extend({
-  imageKey: imageKeyField.optional(),
+export const newPiecesField = z
+  .array(pieceNameField)
+  .optional()
+  .describe(
+    'The pieces named here that are new to the sender. The others follow any rename since. ' +
+      'Without it, only `add` and `remove` follow renames.',
+  );
+
+const photoFacts = photoSchema.pick({ takenOn: true, fingerprint: true }).partial().shape;
+
+export const newLookSchema = lookContentSchema
+  .partial()
+  .required({ kind: true })
+  .extend({
+    id: idField,
+    imageKey: imageKeyField,
+    ...photoFacts,
+    createdAt: timeField.nullish(),
+    ownerId: idField.nullish(),
+    newPieces: newPiecesField,
+  });
+
+/** A whole list replaces. `remove` and then `add` change only the names that they hold. */
+export const lookEditSchema = lookContentSchema.partial().extend({
+  add: nameListsSchema.partial().optional(),
+  remove: nameListsSchema.partial().optional(),
+  newPieces: newPiecesField,
+});
+
+export const lookChangesSchema = lookEditSchema.extend({
+  imageKey: imageKeyField.optional().describe("A new upload, which takes the cover's place."),
+  coverId: idField.optional().describe('Which of its photos to show as the cover.'),
   baseNotes: notesField.nullish().describe('The notes that this edit started from.'),
   editId: editIdField,
+});
+
+export const newPhotoSchema = z.object({
+  id: idField,
+  imageKey: imageKeyField,
+  ...photoFacts,
+  cover: z.boolean().optional(),
+  replaces: idField.optional().describe('A photo to delete, if the Look still has it.'),
+});
+
+export const splitSchema = z.object({
+  lookId: idField.describe("The new Look's id."),
+  wearId: idField.describe("The id for the new Look's wear, if the photo's day has one."),
+  createdAt: timeField.optional(),
+});
+
+export const mergeSchema = z.object({
+  lookIds: z.array(idField).min(1).max(LIMITS.looksMerged),
+  remove: nameListsSchema.partial().optional().describe('What to leave out, past a limit.'),
+  notes: notesField.optional().describe('The notes to keep, if together they are too long.'),
+  baseNotes: z.string().optional().describe('The joined notes that `notes` was cut from.'),
+  editId: editIdField,
+});
+
+const deletionSchema = z.object({
+  id: idField,
+  seenPhotoIds: z.array(idField).optional().describe('It is refused if the Look has any other.'),
+});
+
+const batchOf = <Item extends z.ZodType>(item: Item) => z.array(item).max(LIMITS.batch).default([]);
+
+export const lookBatchSchema = z.object({
+  ownerId: idField.optional(),
+  edits: batchOf(lookChangesSchema.extend({ id: idField })),
+  merges: batchOf(mergeSchema.extend({ id: idField })),
+  deletions: batchOf(deletionSchema),
 });
 
 const repeatable = <Field extends z.ZodType>(field: Field) =>
@@ -83,8 +104,12 @@ export const looksPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
-export type LookContent = z.infer<typeof lookContentSchema>;
-export type Look = z.infer<typeof lookSchema>;
 export type NewLook = z.infer<typeof newLookSchema>;
+export type LookEdit = z.infer<typeof lookEditSchema>;
 export type LookChanges = z.infer<typeof lookChangesSchema>;
+export type NewPhoto = z.infer<typeof newPhotoSchema>;
+export type Split = z.infer<typeof splitSchema>;
+export type Merge = z.infer<typeof mergeSchema>;
+export type LookDeletion = z.infer<typeof deletionSchema>;
+export type LookBatch = z.infer<typeof lookBatchSchema>;
 export type LooksPage = z.infer<typeof looksPageSchema>;

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import type { Message } from '../records/thread';
 import type { ErrorAnswer } from './errors';
 import { idField } from './fields';
-import { type Message, newMessageSchema } from './threads';
+import { newMessageSchema } from './threads';
 
 /** What a device sends on `/api/v1/socket`. The first event must be `authenticate`. */
 export const deviceEventSchema = z.discriminatedUnion('type', [

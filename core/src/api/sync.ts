@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { lookSchema } from '../records/look';
+import { pieceSchema } from '../records/piece';
+import { wearSchema } from '../records/wear';
 import { cursorField, idField, ownerQuery, timeField } from './fields';
-import { lookSchema } from './looks';
-import { pieceSchema } from './pieces';
-import { wearSchema } from './wears';
 
 export const syncQuery = ownerQuery.extend({ cursor: cursorField });
 

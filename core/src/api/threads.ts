@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { messageSchema, threadSchema } from '../records/thread';
 import { idField, textField, timeField } from './fields';
 import { imageKeyField } from './images';
 
@@ -8,30 +9,11 @@ export const newMessageSchema = z
     id: idField,
     text: textField('A message', LIMITS.messageText).default(''),
     imageKey: imageKeyField.nullish(),
+    stylistId: idField
+      .optional()
+      .describe('The stylist whose thread it was written in. It is never given to another.'),
   })
   .refine(message => message.text.trim() || message.imageKey, 'A message needs text or a photo.');
-
-export const messageSchema = z.object({
-  id: idField,
-  threadId: idField,
-  senderId: idField,
-  text: z.string(),
-  imageKey: imageKeyField.nullable(),
-  sentAt: timeField,
-});
-
-export const threadSchema = z.object({
-  id: idField,
-  lookId: idField,
-  clientId: idField,
-  stylistId: idField,
-  lastMessageAt: timeField,
-  lookImageKey: imageKeyField.nullable().describe('Null once the Look is removed.'),
-  partnerName: z.string().nullable().describe('Null once that account is deleted.'),
-  lastMessage: messageSchema.nullable(),
-  unread: z.boolean(),
-  readOnly: z.boolean(),
-});
 
 export const threadsQuery = z.object({ lookId: idField.optional() });
 export const threadsSchema = z.object({ threads: z.array(threadSchema) });
@@ -40,5 +22,3 @@ export const messagesSchema = z.object({ messages: z.array(messageSchema) });
 export const readMarkSchema = z.object({ upTo: timeField });
 
 export type NewMessage = z.infer<typeof newMessageSchema>;
-export type Message = z.infer<typeof messageSchema>;
-export type Thread = z.infer<typeof threadSchema>;

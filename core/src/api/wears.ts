@@ -1,10 +1,16 @@
 import * as z from 'zod';
-import { dateField, idField, timeField } from './fields';
-import { lookSchema } from './looks';
+import { lookSchema } from '../records/look';
+import { wearSchema } from '../records/wear';
 
-export const newWearSchema = z.object({ id: idField, lookId: idField, wornOn: dateField });
-export const wearSchema = newWearSchema.extend({ ownerId: idField, createdAt: timeField });
+export const newWearSchema = wearSchema.pick({ id: true, lookId: true, wornOn: true });
 export const loggedWearSchema = z.object({ wear: wearSchema, look: lookSchema });
+
+export const removeWearQuery = z.object({
+  undo: z
+    .stringbool()
+    .default(false)
+    .describe('Takes back only this logging: the day stays if it was logged under another id too.'),
+});
 
 export const wearsPageSchema = z.object({
   wears: z.array(wearSchema),
@@ -12,6 +18,5 @@ export const wearsPageSchema = z.object({
 });
 
 export type NewWear = z.infer<typeof newWearSchema>;
-export type WearEntry = z.infer<typeof wearSchema>;
-export type LoggedWear = z.infer<typeof loggedWearSchema>;
 export type WearsPage = z.infer<typeof wearsPageSchema>;
+export type LoggedWear = z.infer<typeof loggedWearSchema>;

@@ -1,4 +1,4 @@
-import type { LookContent } from '../api/looks';
+import type { LookContent } from '../records/look';
 import { distinctNames } from '../text';
 import { allTags, tagsFromNames } from './tags';
 

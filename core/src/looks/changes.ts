@@ -1,4 +1,4 @@
-import type { LookContent } from '../api/looks';
+import type { LookContent } from '../records/look';
 import { distinctNames, foldName } from '../text';
 import { tidyTags } from './tags';
 

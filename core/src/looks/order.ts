@@ -1,4 +1,4 @@
-import type { Look } from '../api/looks';
+import type { Look } from '../records/look';
 import { compareText } from '../text';
 
 export const LOOK_ORDERS = ['leastRecentlyWorn', 'fewestWears', 'newest'] as const;

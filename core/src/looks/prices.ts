@@ -1,4 +1,4 @@
-import type { Piece } from '../api/pieces';
+import type { Piece } from '../records/piece';
 
 /** The piece that a rename leaves. In a merge the target keeps its own price if it has one. */
 export function renamedPiece(name: string, source?: Piece, target?: Piece): Piece {

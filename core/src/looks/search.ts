@@ -1,5 +1,5 @@
-import type { Look } from '../api/looks';
 import { compoundsOf } from '../garments/vocabulary';
+import type { Look } from '../records/look';
 import { foldForSearch, LIST_SEPARATOR } from '../text';
 import type { LookTags } from './tags';
 

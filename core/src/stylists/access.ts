@@ -1,6 +1,6 @@
-import type { Look } from '../api/looks';
 import type { StylingService } from '../api/services';
 import { daysAfter } from '../dates';
+import type { Look } from '../records/look';
 import {
   DAYS_READABLE_AFTER_CLOSE,
   serviceAt,

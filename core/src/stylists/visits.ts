@@ -1,4 +1,4 @@
-import type { WearEntry } from '../api/wears';
+import type { WearEntry } from '../records/wear';
 import type { WornLook } from '../wears/worn-look';
 
 /**

@@ -1,4 +1,4 @@
-import type { Message } from '../api/threads';
+import type { Message } from '../records/thread';
 import { compareText } from '../text';
 
 /** Oldest first and each once, however often and in whatever order they arrive. */

@@ -1,6 +1,6 @@
-import type { Look } from '../api/looks';
-import type { WearEntry } from '../api/wears';
 import type { CalendarDate } from '../dates';
+import type { Look } from '../records/look';
+import type { WearEntry } from '../records/wear';
 import { compareText } from '../text';
 
 /** A Look with its whole history, newest first and one entry a day. Insights start from these. */

@@ -1,7 +1,8 @@
-import type { Look, LookChanges, LooksPage, NewLook } from '@lookbook/core/api/looks';
+import type { LookChanges, LooksPage, NewLook } from '@lookbook/core/api/looks';
 import type { PieceChanges } from '@lookbook/core/api/pieces';
 import type { SyncPage } from '@lookbook/core/api/sync';
 import type { LoggedWear, NewWear } from '@lookbook/core/api/wears';
+import type { Look } from '@lookbook/core/records/look';
 import type { AxiosInstance } from 'axios';
 import { dataOf } from './http';
 import { uploadImage } from './images';

@@ -1,4 +1,5 @@
-import type { Message, NewMessage, Thread } from '@lookbook/core/api/threads';
+import type { NewMessage } from '@lookbook/core/api/threads';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import { api, dataOf } from './http';
 
 export const fetchThreads = async () =>

@@ -1,7 +1,7 @@
 import type { User } from '@lookbook/core/api/accounts';
-import type { Piece } from '@lookbook/core/api/pieces';
 import { withChanges, withPieceRenamed } from '@lookbook/core/looks/changes';
 import { renamedPiece } from '@lookbook/core/looks/prices';
+import type { Piece } from '@lookbook/core/records/piece';
 import { foldName } from '@lookbook/core/text';
 import { wearHistory } from '@lookbook/core/wears/worn-look';
 import type { LookView, PhotoRef, WearView } from './lookbook-view';

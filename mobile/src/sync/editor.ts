@@ -1,7 +1,7 @@
-import type { LookContent } from '@lookbook/core/api/looks';
-import type { Piece } from '@lookbook/core/api/pieces';
 import type { CalendarDate } from '@lookbook/core/dates';
 import { changedFields, contentOf, withChanges } from '@lookbook/core/looks/changes';
+import type { LookContent } from '@lookbook/core/records/look';
+import type { Piece } from '@lookbook/core/records/piece';
 import { isWornOn } from '@lookbook/core/wears/worn-look';
 import { asStorageError } from '#/device/storage/stored-format';
 import type { SyncDevice } from '#/device/types';

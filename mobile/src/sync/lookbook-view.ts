@@ -1,5 +1,5 @@
-import type { Piece } from '@lookbook/core/api/pieces';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Piece } from '@lookbook/core/records/piece';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import type { WornLook } from '@lookbook/core/wears/worn-look';
 
 /** An image on the server. It leaves the device when access to its owner ends. */

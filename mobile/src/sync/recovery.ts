@@ -1,6 +1,6 @@
-import type { Look } from '@lookbook/core/api/looks';
-import type { WearEntry } from '@lookbook/core/api/wears';
 import { changedFields, contentOf } from '@lookbook/core/looks/changes';
+import type { Look } from '@lookbook/core/records/look';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { foldName } from '@lookbook/core/text';
 import { asStorageError } from '#/device/storage/stored-format';
 import type { LocalState } from './local-state';

@@ -1,6 +1,6 @@
-import type { Piece } from '@lookbook/core/api/pieces';
 import type { SyncPage } from '@lookbook/core/api/sync';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Piece } from '@lookbook/core/records/piece';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { asStorageError, readAll, writeAll } from '#/device/storage/stored-format';
 import type { KeyValueStorage } from '#/device/types';
 import { ShardedTable } from './sharded-table';

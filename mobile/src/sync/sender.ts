@@ -1,4 +1,4 @@
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { ApiError, UnreachableError } from '#/api/errors';
 import type { LookbookApi } from '#/api/lookbook';
 import { asStorageError } from '#/device/storage/stored-format';

@@ -1,6 +1,6 @@
-import type { Look } from '@lookbook/core/api/looks';
-import type { Piece } from '@lookbook/core/api/pieces';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Look } from '@lookbook/core/records/look';
+import type { Piece } from '@lookbook/core/records/piece';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { foldName } from '@lookbook/core/text';
 import type { TableLayout } from './sharded-table';
 

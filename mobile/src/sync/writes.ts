@@ -1,6 +1,6 @@
-import type { LookContent } from '@lookbook/core/api/looks';
-import type { Piece } from '@lookbook/core/api/pieces';
 import type { CalendarDate } from '@lookbook/core/dates';
+import type { LookContent } from '@lookbook/core/records/look';
+import type { Piece } from '@lookbook/core/records/piece';
 
 /** A photo that waits in the outbox folder. It has an `imageKey` once it is uploaded. */
 export interface StagedPhoto {

@@ -1,4 +1,4 @@
-import type { Look } from '@lookbook/core/api/looks';
+import type { Look } from '@lookbook/core/records/look';
 import { viewerIdsOf } from '../access';
 import { nudge, type Write } from '../database/transaction';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Look } from '@lookbook/core/api/looks';
-import type { Message, NewMessage } from '@lookbook/core/api/threads';
+import type { NewMessage } from '@lookbook/core/api/threads';
+import type { Look } from '@lookbook/core/records/look';
+import type { Message } from '@lookbook/core/records/thread';
 import { requireMayDiscuss } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';

@@ -1,6 +1,5 @@
 import { idParams } from '@lookbook/core/api/fields';
 import {
-  messageSchema,
   messagesQuery,
   messagesSchema,
   newMessageSchema,
@@ -8,6 +7,7 @@ import {
   threadsQuery,
   threadsSchema,
 } from '@lookbook/core/api/threads';
+import { messageSchema } from '@lookbook/core/records/thread';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { listMessages, postMessage } from './messages';

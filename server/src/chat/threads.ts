@@ -1,4 +1,4 @@
-import type { Message, Thread } from '@lookbook/core/api/threads';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import { maySeeThread, seesThread, serviceAllowing } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';

@@ -2,8 +2,8 @@ import type { Role, Units } from '@lookbook/core/api/accounts';
 import type { PlaceForecast } from '@lookbook/core/api/forecast';
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import type { StylingService } from '@lookbook/core/api/services';
-import type { Message } from '@lookbook/core/api/threads';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Message } from '@lookbook/core/records/thread';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import type { Kysely } from 'kysely';
 
 /** SQLite binds no booleans. */

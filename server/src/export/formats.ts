@@ -1,5 +1,5 @@
-import type { Look } from '@lookbook/core/api/looks';
-import type { WearEntry } from '@lookbook/core/api/wears';
+import type { Look } from '@lookbook/core/records/look';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { stringify } from 'csv-stringify/sync';
 
 type Records<Row> = AsyncIterable<Row> | Iterable<Row>;

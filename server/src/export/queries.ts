@@ -1,7 +1,7 @@
-import type { Look } from '@lookbook/core/api/looks';
-import type { Message } from '@lookbook/core/api/threads';
-import type { WearEntry } from '@lookbook/core/api/wears';
 import { LIMITS } from '@lookbook/core/limits';
+import type { Look } from '@lookbook/core/records/look';
+import type { Message } from '@lookbook/core/records/thread';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { seesThread } from '../access';
 import type { Account } from '../accounts/sessions';
 import { getUser } from '../accounts/users';

@@ -1,4 +1,4 @@
-import type { Look } from '@lookbook/core/api/looks';
+import type { Look } from '@lookbook/core/records/look';
 import { findViewer, requireViewer, type Viewer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';

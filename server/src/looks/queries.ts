@@ -1,5 +1,5 @@
-import type { Look } from '@lookbook/core/api/looks';
 import { allTags } from '@lookbook/core/looks/tags';
+import type { Look } from '@lookbook/core/records/look';
 import { foldName } from '@lookbook/core/text';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../database/tables';

@@ -1,10 +1,6 @@
 import { idParams, ownerQuery } from '@lookbook/core/api/fields';
-import {
-  lookChangesSchema,
-  lookSchema,
-  looksPageSchema,
-  newLookSchema,
-} from '@lookbook/core/api/looks';
+import { lookChangesSchema, looksPageSchema, newLookSchema } from '@lookbook/core/api/looks';
+import { lookSchema } from '@lookbook/core/records/look';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { listLooksAsJson, listQuery } from './list';

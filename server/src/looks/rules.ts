@@ -1,7 +1,8 @@
-import type { Look, LookChanges, LookContent, NewLook } from '@lookbook/core/api/looks';
+import type { LookChanges, NewLook } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
 import { withChanges } from '@lookbook/core/looks/changes';
 import { hasAnyTag, NO_TAGS } from '@lookbook/core/looks/tags';
+import type { Look, LookContent } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import {
   requireLookWriter,

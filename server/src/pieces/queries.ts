@@ -1,5 +1,5 @@
-import type { Look } from '@lookbook/core/api/looks';
-import type { Piece } from '@lookbook/core/api/pieces';
+import type { Look } from '@lookbook/core/records/look';
+import type { Piece } from '@lookbook/core/records/piece';
 import { foldName } from '@lookbook/core/text';
 import { indexHas, selectLooks, toLook } from '../looks/queries';
 import type { LookbookWrite } from '../sync/lookbook-write';

@@ -1,4 +1,5 @@
-import { pieceChangesSchema, pieceParams, pieceSchema } from '@lookbook/core/api/pieces';
+import { pieceChangesSchema, pieceParams } from '@lookbook/core/api/pieces';
+import { pieceSchema } from '@lookbook/core/records/piece';
 import type { Routes } from '../http/routes';
 import { changePiece } from './rules';
 

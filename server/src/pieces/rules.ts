@@ -1,6 +1,7 @@
-import type { Piece, PieceChanges } from '@lookbook/core/api/pieces';
+import type { PieceChanges } from '@lookbook/core/api/pieces';
 import { withPieceRenamed } from '@lookbook/core/looks/changes';
 import { renamedPiece } from '@lookbook/core/looks/prices';
+import type { Piece } from '@lookbook/core/records/piece';
 import { foldName } from '@lookbook/core/text';
 import { requireRole } from '../access';
 import type { Account } from '../accounts/sessions';

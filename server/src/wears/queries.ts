@@ -1,5 +1,6 @@
 import { dateField, idField, type pageQuery, timeField } from '@lookbook/core/api/fields';
-import type { WearEntry, WearsPage } from '@lookbook/core/api/wears';
+import type { WearsPage } from '@lookbook/core/api/wears';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import * as z from 'zod';
 import { requireViewer } from '../access';
 import type { Account } from '../accounts/sessions';

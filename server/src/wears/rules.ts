@@ -1,6 +1,6 @@
-import type { Look } from '@lookbook/core/api/looks';
 import type { NewWear } from '@lookbook/core/api/wears';
 import { latestDateOnEarth } from '@lookbook/core/dates';
+import type { Look } from '@lookbook/core/records/look';
 import { requireViewer, requireWearer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';

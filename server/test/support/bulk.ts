@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Look } from '@lookbook/core/api/looks';
+import type { Look } from '@lookbook/core/records/look';
 import type { Context } from '../../src/context';
 import { toLookRow } from '../../src/looks/queries';
 import { writeLookbook } from '../../src/sync/lookbook-write';

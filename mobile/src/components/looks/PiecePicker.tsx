@@ -1,5 +1,5 @@
-import { lookContentSchema } from '@lookbook/core/api/looks';
 import { namesByUse } from '@lookbook/core/looks/names';
+import { lookContentSchema } from '@lookbook/core/records/look';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NamePicker } from '#/components/design-system/NamePicker';

@@ -1,4 +1,3 @@
-import { lookContentSchema } from '@lookbook/core/api/looks';
 import { type NameEntry, namesByUse, namesWithout } from '@lookbook/core/looks/names';
 import {
   BUILT_IN_CATEGORIES,
@@ -7,6 +6,7 @@ import {
   tagsFromNames,
   tagsIn,
 } from '@lookbook/core/looks/tags';
+import { lookContentSchema } from '@lookbook/core/records/look';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

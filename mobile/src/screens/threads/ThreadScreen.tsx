@@ -1,4 +1,4 @@
-import type { Message, Thread } from '@lookbook/core/api/threads';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import { useIsFocused } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useState } from 'react';

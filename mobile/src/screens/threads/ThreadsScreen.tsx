@@ -1,4 +1,4 @@
-import type { Thread } from '@lookbook/core/api/threads';
+import type { Thread } from '@lookbook/core/records/thread';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';

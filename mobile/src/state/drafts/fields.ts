@@ -1,4 +1,3 @@
-import type { LookContent } from '@lookbook/core/api/looks';
 import type { CalendarDate } from '@lookbook/core/dates';
 import {
   enteredNames,
@@ -8,6 +7,7 @@ import {
   splitNames,
 } from '@lookbook/core/looks/names';
 import { allTags, type LookKind, tagsFromNames } from '@lookbook/core/looks/tags';
+import type { LookContent } from '@lookbook/core/records/look';
 import { distinctNames } from '@lookbook/core/text';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
 

@@ -1,5 +1,5 @@
 import { faultIn } from '@lookbook/core/api/fields';
-import { notesField } from '@lookbook/core/api/looks';
+import { notesField } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';

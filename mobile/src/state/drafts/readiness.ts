@@ -1,7 +1,7 @@
 import { faultIn } from '@lookbook/core/api/fields';
-import { lookContentSchema } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
 import { hasAnyTag } from '@lookbook/core/looks/tags';
+import { lookContentSchema } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import { t } from '#/translations';
 import { type Draft, type DraftLook, fieldsOf, isUnusable } from './draft';

@@ -1,4 +1,5 @@
-import type { Message, NewMessage } from '@lookbook/core/api/threads';
+import type { NewMessage } from '@lookbook/core/api/threads';
+import type { Message } from '@lookbook/core/records/thread';
 import { postMessage } from '#/api/threads';
 import { isOffline } from '#/state/lookbook/sync-status';
 import { onServerEvent } from '#/state/session/server-events';

@@ -1,4 +1,4 @@
-import type { Message, Thread } from '@lookbook/core/api/threads';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import { mergeMessages } from '@lookbook/core/threads/merge-messages';
 import { useEffect } from 'react';
 import { fetchMessages, fetchThreads } from '#/api/threads';

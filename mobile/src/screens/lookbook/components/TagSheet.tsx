@@ -1,7 +1,7 @@
 import { faultIn } from '@lookbook/core/api/fields';
-import { lookContentSchema } from '@lookbook/core/api/looks';
 import { withNamesAdded } from '@lookbook/core/looks/add-names';
 import { enteredNames, nameEntry } from '@lookbook/core/looks/names';
+import { lookContentSchema } from '@lookbook/core/records/look';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';

@@ -1,4 +1,4 @@
-import type { Thread } from '@lookbook/core/api/threads';
+import type { Thread } from '@lookbook/core/records/thread';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';

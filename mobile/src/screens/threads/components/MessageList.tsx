@@ -1,4 +1,4 @@
-import type { Message } from '@lookbook/core/api/threads';
+import type { Message } from '@lookbook/core/records/thread';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

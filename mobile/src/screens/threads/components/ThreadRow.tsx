@@ -1,5 +1,5 @@
-import type { Message, Thread } from '@lookbook/core/api/threads';
 import type { CalendarDate } from '@lookbook/core/dates';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';

@@ -1,5 +1,5 @@
 import type { User } from '@lookbook/core/api/accounts';
-import type { Thread } from '@lookbook/core/api/threads';
+import type { Thread } from '@lookbook/core/records/thread';
 import type { AppParams } from '#/navigation/types';
 import { lookPhotoOf } from '#/screens/threads/components/LookThumbnail';
 import { useLookbook } from '#/state/lookbook/lookbook';

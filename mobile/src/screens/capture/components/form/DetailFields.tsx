@@ -1,6 +1,6 @@
 import { faultIn } from '@lookbook/core/api/fields';
-import { notesField } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
+import { notesField } from '@lookbook/core/records/look';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '#/components/design-system/Field';

@@ -1,8 +1,8 @@
 import { currencyField } from '@lookbook/core/api/fields';
-import type { Piece } from '@lookbook/core/api/pieces';
 import { costPerWear } from '@lookbook/core/insights/pieces';
 import { LIMITS } from '@lookbook/core/limits';
 import { formatPrice, parsePrice, priceAsTyped, usualCurrency } from '@lookbook/core/money';
+import type { Piece } from '@lookbook/core/records/piece';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
