@@ -12,6 +12,7 @@ export interface Context {
   events: EventBus;
   now: () => Date;
   log: Pick<FastifyBaseLogger, 'error'>;
+  dataDir: string;
   /** A private folder where an upload waits for its turn to be decoded. */
   incomingDir: string;
   /** Each runs while the account's rows still exist. A failure does not stop the deletion. */

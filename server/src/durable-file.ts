@@ -6,18 +6,21 @@ export async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+export const writePrivately = (path: string, content: Buffer | AsyncIterable<Buffer>) =>
+  writeFile(path, content, { mode: 0o600, flush: true });
+
+export async function renameDurably(from: string, to: string): Promise<void> {
+  await rename(from, to);
+  await syncFolder(dirname(to));
+}
+
 /** Writes a private file by way of a draft, so that it is there whole or not at all. */
-export async function writeDurably(
-  path: string,
-  draft: string,
-  content: Buffer | AsyncIterable<Buffer>,
-): Promise<void> {
+export async function writeDurably(path: string, draft: string, content: Buffer): Promise<void> {
   try {
-    await writeFile(draft, content, { mode: 0o600, flush: true });
-    await rename(draft, path);
+    await writePrivately(draft, content);
+    await renameDurably(draft, path);
   } catch (error) {
     await rm(draft, { force: true });
     throw error;
   }
-  await syncFolder(dirname(path));
 }

@@ -1,9 +1,12 @@
+import { sweepNotedDrafts } from './backup/drafts';
+import { forgetReplacedData } from './backup/replaced-data';
 import type { Context } from './context';
+import { forgetPastForecasts } from './forecast/prune';
 import { sweepImages, sweepIncoming } from './images/sweep';
 import { recordDeadlines } from './styling/deadlines';
 import { forgetOldWrites } from './sync/lookbook-write';
 
-const INTERVAL_MS = 10 * 60_000;
+const INTERVAL_MS = 2 * 60_000;
 
 async function forgetExpired({ db, now }: Context): Promise<void> {
   for (const table of ['invites', 'resetCodes', 'runningBackups'] as const) {
@@ -12,7 +15,16 @@ async function forgetExpired({ db, now }: Context): Promise<void> {
 }
 
 /** Each may run twice, or on two instances at once, with the same result. */
-const JOBS = [recordDeadlines, sweepImages, sweepIncoming, forgetOldWrites, forgetExpired];
+const JOBS = [
+  recordDeadlines,
+  sweepImages,
+  sweepIncoming,
+  forgetOldWrites,
+  forgetExpired,
+  forgetPastForecasts,
+  sweepNotedDrafts,
+  forgetReplacedData,
+];
 
 export async function runJobs(context: Context): Promise<void> {
   const failures: unknown[] = [];

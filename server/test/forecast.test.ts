@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { importForecasts } from '../src/forecast/import';
 import { fixedForecast } from '../src/forecast/sources';
@@ -57,6 +58,40 @@ test('a file may start with a byte order mark, be empty, or be large', async () 
   expect((await ask('2030-04-02', 51.5, 120)).status).toBe(200);
 });
 
+test('a hot day and a spring snowfall are not taken for Fahrenheit', async () => {
+  const hot = row('2030-04-03', { tempMax: 49, tempMin: 36, conditions: 'Nice and sunny' });
+  expect(await load(hot, row('2030-04-04', { tempMax: 21, tempMin: -1, conditions: 'Snow' }))).toBe(
+    2,
+  );
+});
+
+test('others are answered while a large file is stored, and a larger one is refused', async () => {
+  const date = '2030-04-05';
+  const grid = Array.from({ length: 5000 }, (_, index) => row(date, { lon: index / 50 }));
+  const { db } = server.context;
+  const stored = () => db.selectFrom('forecasts').select('lon').where('date', '=', date).execute();
+  const seen = new Set();
+  let importing = true;
+  const imported = load(...grid).finally(() => (importing = false));
+  while (importing) seen.add((await setImmediate().then(stored)).length);
+  await imported;
+  expect([...seen]).toContain(1000);
+
+  const tooMany = JSON.stringify(Array(200_001).fill({}));
+  await expect(importForecasts(server.context, tooMany)).rejects.toThrow('at most 200,000 rows');
+});
+
+test('a forecast is forgotten once its day is over everywhere', async () => {
+  const own = await startTestServer();
+  onTestFinished(() => own.close());
+  const past = Array.from({ length: 2500 }, (_, index) => row('2030-01-07', { lon: index / 50 }));
+  await importForecasts(own.context, JSON.stringify([...past, row('2030-01-09')]));
+  own.clock.set('2030-01-10T11:00:00Z');
+  await own.runJobs();
+  const left = await own.context.db.selectFrom('forecasts').select('date').execute();
+  expect(left).toEqual([{ date: '2030-01-09' }]);
+});
+
 describe('a bad file is refused whole', () => {
   test.each([
     [{ date: '2030-02-30' }, 'Row 2, date: A date must exist'],
@@ -64,6 +99,12 @@ describe('a bad file is refused whole', () => {
     [{ lon: '12' }, 'Row 2, lon: A longitude must be a number'],
     [{ tempMax: undefined }, 'Row 2, tempMax: A temperature in °C must be a number'],
     [{ tempMax: 72 }, 'Row 2, tempMax: A temperature in °C must be a number from -95 to 60.'],
+    [
+      { tempMax: 34, conditions: 'Light snow' },
+      'Row 2, tempMax: For such weather this looks like Fahrenheit',
+    ],
+    [{ tempMax: 25, tempMin: 14, conditions: 'Sleet' }, 'Fahrenheit'],
+    [{ tempMax: 58, tempMin: 47 }, 'Fahrenheit'],
     [{ tempMin: 10 }, 'Row 2, tempMin: The minimum cannot be above the maximum.'],
     [{ conditions: null }, 'Row 2, conditions: The conditions must be text.'],
   ])('for a row with %j', async (fault, message) => {

@@ -13,6 +13,12 @@ const lonField = between('A longitude', -180, 180);
 // Wider than any day on record, and narrow enough to catch most files in °F or kelvin.
 const celsiusField = between('A temperature in °C', -95, 60);
 
+const WINTRY = /\b(snow|sleet|blizzard|flurr|freezing|frost|ice\b|icy\b)/i;
+
+/** A cold day in °F is within the range above, but no such night or snowfall is on record in °C. */
+const isPlainlyFahrenheit = ({ tempMax, tempMin, conditions }: Omit<Forecast, 'date'>) =>
+  tempMin > 45 || (WINTRY.test(conditions) && (tempMin > 12 || tempMax > 30));
+
 const fromText = (field: z.ZodNumber) =>
   z.preprocess(text => (typeof text === 'string' && text.trim() ? Number(text) : text), field);
 
@@ -39,6 +45,10 @@ export const placeForecastSchema = weatherSchema
   .refine(({ tempMin, tempMax }) => tempMin <= tempMax, {
     path: ['tempMin'],
     error: 'The minimum cannot be above the maximum.',
+  })
+  .refine(weather => !isPlainlyFahrenheit(weather), {
+    path: ['tempMax'],
+    error: 'For such weather this looks like Fahrenheit. Temperatures must be in °C.',
   });
 
 export type ForecastQuery = z.infer<typeof forecastQuery>;

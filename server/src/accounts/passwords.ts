@@ -51,7 +51,8 @@ export async function signIn(context: Context, { email, password }: SignIn): Pro
 }
 
 async function replacePassword(write: Write, userId: string, passwordHash: string) {
-  await write.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  const password = { passwordHash, passwordChangedAt: write.now.toISOString() };
+  await write.db.updateTable('users').set(password).where('id', '=', userId).execute();
   await write.db.deleteFrom('resetCodes').where('userId', '=', userId).execute();
   await endSessions(write, userId);
   return startSession(write, userId);

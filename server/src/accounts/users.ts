@@ -44,7 +44,7 @@ export const findUserBy = (db: Db, column: 'id' | 'email', value: string) =>
 export async function getUser(scope: Scope, id: string): Promise<User> {
   const row = await findUserBy(scope.db, 'id', id);
   if (!row) throw signedOut();
-  const { passwordHash, ...user } = row;
+  const { passwordHash, passwordChangedAt, ...user } = row;
   const linkedStylistId = (await linkedService(scope, id))?.stylistId ?? null;
   return { ...user, hasPassword: passwordHash !== null, linkedStylistId };
 }

@@ -1,82 +1,83 @@
-import { randomUUID } from 'node:crypto';
+// Which file a backup may take. It never replaces a better one.
 import { access, constants, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import type { Context } from '../context';
-import type { Row, Snapshot } from '../database/database';
-import { TABLE_NAMES } from '../database/tables';
-import { writeDurably } from '../durable-file';
-import { blobName, IMAGE_SIZES } from '../images/store';
-import { encodeBackup, type Entry, readHeader } from './format';
+import { renameDurably } from '../durable-file';
+import type { Storage } from '../storage';
+import { type Contents, inspectBackup } from './contents';
+import { sweepDraftsBeside, withDraft } from './drafts';
+import { originOf, readHeader } from './format';
 import { asRunningBackup } from './running';
+import { writeBackup } from './write';
 
-const ROWS_AN_ENTRY = 200;
+export interface BackupOptions {
+  now?: () => Date;
+  signal?: AbortSignal;
+}
 
 export interface BackupReport {
-  records: number;
-  images: number;
-  /** Images that a record refers to and the store has lost. */
-  missingKeys: string[];
+  /** Not the one that was asked for, if images are missing. */
+  path: string;
+  contents: Contents;
+  /** Where the previous file went, if it holds changes that a restore has since undone. */
+  setAside?: string;
 }
 
-async function* entriesOf(
-  { blobs }: Context,
-  snapshot: Snapshot,
-  report: BackupReport,
-  signal?: AbortSignal,
-): AsyncGenerator<Entry> {
-  // An upload's row is written before its files.
-  const unfinishedUploads = new Set<unknown>();
+export const timeInFileName = (time: string): string => time.replace(/[-:.]/g, '');
 
-  for await (const image of snapshot('images')) {
-    signal?.throwIfAborted();
-    if (image.state === 'discarded') continue;
-    const key = String(image.key);
-    const names = IMAGE_SIZES.map(size => blobName(key, size));
-    const files = await Promise.all(
-      names.map(async name => ({ name, bytes: await blobs.get(name) })),
+/** The backup of this installation that is at `path`, if any. Anything else there is refused. */
+async function ownBackupAt({ database }: Storage, path: string) {
+  const file = await stat(path).catch(() => null);
+  if (!file || (file.isFile() && file.size === 0)) return null;
+  const header = file.isFile() && (await readHeader(path));
+  if (!header) throw new Error(`${path} exists and is not a Lookbook backup. Name another file.`);
+
+  const origin = header.origin ?? originOf((await inspectBackup(path)).contents.installation);
+  const here = await database.db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+  if (origin.installation !== originOf(here).installation) {
+    throw new Error(
+      `${path} is the backup of another installation. Check --data, or name another file.`,
     );
-    if (files.every(file => file.bytes)) report.images += 1;
-    else if (image.state === 'uploaded') unfinishedUploads.add(key);
-    else report.missingKeys.push(key);
-    for (const { name, bytes } of unfinishedUploads.has(key) ? [] : files) {
-      if (bytes) yield { type: 'image', name, base64: bytes.toString('base64') };
-    }
   }
+  const undone = origin.epoch !== here.epoch && header.createdAt > (here.restoredFrom ?? '');
+  return { createdAt: header.createdAt, undone };
+}
 
-  for (const table of TABLE_NAMES.filter(name => name !== 'runningBackups')) {
-    const rows: Row[] = [];
-    for await (const row of snapshot(table)) {
-      signal?.throwIfAborted();
-      if (table === 'images' && unfinishedUploads.has(row.key)) continue;
-      report.records += 1;
-      if (rows.push(row) === ROWS_AN_ENTRY) yield { type: 'rows', table, rows: rows.splice(0) };
-    }
-    if (rows.length > 0) yield { type: 'rows', table, rows };
+/** The first name that is free, or whose backup holds none of the images that this one lacks. */
+async function nameForPartial(storage: Storage, path: string, { missingKeys }: Contents) {
+  async function isReplaceable(name: string) {
+    const previous = await ownBackupAt(storage, name);
+    if (!previous) return true;
+    const { contents } = await inspectBackup(name);
+    return !previous.undone && !missingKeys.some(key => contents.holdsImage(key));
+  }
+  for (let count = 1; ; count += 1) {
+    const name = count === 1 ? `${path}.partial` : `${path}.partial-${count}`;
+    if (await isReplaceable(name).catch(() => false)) return name;
   }
 }
 
-async function requireReplaceable(path: string): Promise<void> {
+/** Servers carry on meanwhile, and the data itself need not be writable. */
+export async function backUp(
+  storage: Storage,
+  path: string,
+  { now = () => new Date(), signal }: BackupOptions = {},
+): Promise<BackupReport> {
   await access(dirname(path), constants.W_OK);
-  const existing = await stat(path).catch(() => null);
-  if (!existing || (existing.isFile() && (existing.size === 0 || (await readHeader(path))))) return;
-  throw new Error(`${path} exists and is not a Lookbook backup. Name another file.`);
-}
+  await sweepDraftsBeside(path);
+  const previous = await ownBackupAt(storage, path);
 
-/** Writes the data as it is at one moment, while servers carry on. */
-export async function backUp(context: Context, path: string, signal?: AbortSignal) {
-  await requireReplaceable(path);
-  const report: BackupReport = { records: 0, images: 0, missingKeys: [] };
-  await asRunningBackup(context, () =>
-    context.database.readSnapshot(async snapshot => {
-      const entries = entriesOf(context, snapshot, report, signal);
-      // Reading starts once the file is open, and must have stopped before the snapshot closes.
-      async function* content() {
-        yield* encodeBackup(entries, context.now());
-      }
-      await writeDurably(path, `${path}.${randomUUID()}.part`, content()).finally(() =>
-        entries.return(undefined),
-      );
-    }),
-  );
-  return report;
+  return withDraft(storage.dataDir, path, async draft => {
+    const contents = await asRunningBackup({ db: storage.database.db, now }, () =>
+      writeBackup(storage, draft, now(), signal),
+    );
+    const report: BackupReport = { path, contents };
+    if (contents.missingKeys.length > 0) {
+      report.path = await nameForPartial(storage, path, contents);
+    } else if (previous?.undone) {
+      report.setAside = `${path}.${timeInFileName(previous.createdAt)}`;
+      await renameDurably(path, report.setAside);
+    }
+    await renameDurably(draft, report.path);
+    return report;
+  });
 }

@@ -4,13 +4,19 @@ import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod';
-import { fromNewerVersion, SCHEMA_VERSIONS } from '../database/migrate';
+import type { Row } from '../database/database';
 
-const FORMAT = 1;
+export const FORMAT = 1;
 const LONGEST_LINE = 16 * 1024 * 1024;
 const CHUNK_BYTES = 256 * 1024;
 
-const headerSchema = z.object({ lookbookBackup: z.int(), schema: z.string().optional() });
+const headerSchema = z.object({
+  lookbookBackup: z.int(),
+  schema: z.string().default(''),
+  createdAt: z.string().default(''),
+  /** Version 0.1 tells this only among its rows. */
+  origin: z.object({ installation: z.string(), epoch: z.string() }).optional(),
+});
 
 const entrySchema = z.discriminatedUnion('type', [
   z.object({
@@ -26,11 +32,21 @@ const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('end') }),
 ]);
 
+export type Header = z.infer<typeof headerSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 
-export function encodeBackup(entries: AsyncIterable<Entry>, createdAt: Date): Readable {
+/** Takes the `installation` row of any version. One without an id gets its epoch when migrated. */
+export const originOf = ({ epoch, id = epoch }: Partial<Row> = {}) => ({
+  installation: String(id),
+  epoch: String(epoch),
+});
+
+export function encodeBackup(
+  header: Omit<Header, 'lookbookBackup'>,
+  entries: AsyncIterable<Entry>,
+): Readable {
   async function* lines() {
-    yield `${JSON.stringify({ lookbookBackup: FORMAT, schema: SCHEMA_VERSIONS.at(-1), createdAt })}\n`;
+    yield `${JSON.stringify({ lookbookBackup: FORMAT, ...header })}\n`;
     for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
     yield `${JSON.stringify({ type: 'end' })}\n`;
   }
@@ -80,14 +96,4 @@ export async function* readEntries(path: string): AsyncGenerator<Entry> {
     throw isDisksFault(error) ? error : new Error(damaged);
   }
   if (last?.type !== 'end') throw new Error(damaged);
-}
-
-/** Reads the file to its end. Resolves with the version of the schema that its rows follow. */
-export async function checkBackup(path: string): Promise<string> {
-  const header = await readHeader(path);
-  if (!header) throw new Error(`${path} is not a Lookbook backup, or is damaged.`);
-  const { lookbookBackup, schema = '' } = header;
-  if (lookbookBackup !== FORMAT || !SCHEMA_VERSIONS.includes(schema)) throw fromNewerVersion(path);
-  for await (const entry of readEntries(path)) void entry;
-  return schema;
 }

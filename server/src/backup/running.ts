@@ -1,23 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 
-/** After this a backup counts as killed, so that deleted photos are still erased within a day. */
-const LONGEST_BACKUP_DAYS = 0.75;
+/** A backup that has not renewed its claim for this long counts as killed. */
+const CLAIM_MS = 2 * 60_000;
+const RENEW_EVERY_MS = 20_000;
+
+type Records = Pick<Context, 'db' | 'now'>;
 
 /** Keeps the files of deleted images in place meanwhile: a snapshot may still refer to them. */
-export async function asRunningBackup<Result>({ db, now }: Context, work: () => Promise<Result>) {
+export async function asRunningBackup<Result>({ db, now }: Records, work: () => Promise<Result>) {
   const id = randomUUID();
-  const expiresAt = daysAfter(now(), LONGEST_BACKUP_DAYS);
-  await db.insertInto('runningBackups').values({ id, expiresAt }).execute();
+  // Where nothing can be written, nothing is being deleted either, and the backup must go on.
+  const attempt = (query: { execute(): Promise<unknown> }) => query.execute().catch(() => {});
+  function claim() {
+    const expiresAt = new Date(now().getTime() + CLAIM_MS).toISOString();
+    const insert = db.insertInto('runningBackups').values({ id, expiresAt });
+    return attempt(insert.onConflict(clash => clash.column('id').doUpdateSet({ expiresAt })));
+  }
+
+  await claim();
+  const renewal = setInterval(claim, RENEW_EVERY_MS).unref();
   try {
     return await work();
   } finally {
-    await db.deleteFrom('runningBackups').where('id', '=', id).execute();
+    clearInterval(renewal);
+    await attempt(db.deleteFrom('runningBackups').where('id', '=', id));
   }
 }
 
-export async function isBackupRunning({ db, now }: Context): Promise<boolean> {
+export async function isBackupRunning({ db, now }: Records): Promise<boolean> {
   const running = db.selectFrom('runningBackups').where('expiresAt', '>', now().toISOString());
   return (await running.select('id').executeTakeFirst()) !== undefined;
 }

@@ -1,10 +1,9 @@
-import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { type Command, InvalidArgumentError } from 'commander';
 import type { Context } from '../context';
-import { sqliteFile } from '../database/sqlite';
 import { closeContext, openContext } from '../open-context';
 import { readSettings, wholeNumber } from '../settings';
+import { openExistingStorage } from '../storage';
 
 export interface DataFlag {
   data: string;
@@ -33,27 +32,19 @@ export const settingsFor = ({ data }: DataFlag) => ({
   dataDir: resolve(data),
 });
 
-export async function withData<Result>(
+export async function withExistingData<Result>(
   flags: DataFlag,
   work: (context: Context) => Promise<Result>,
 ) {
-  const context = await openContext(settingsFor(flags));
+  const context = await openContext(settingsFor(flags), openExistingStorage);
   return work(context).finally(() => closeContext(context));
 }
-
-/** For commands that make no sense on new data, where a mistyped --data would go unnoticed. */
-export const withExistingData: typeof withData = (flags, work) => {
-  const { databaseUrl, dataDir } = settingsFor(flags);
-  const exists = databaseUrl || statSync(sqliteFile(dataDir), { throwIfNoEntry: false });
-  if (exists) return withData(flags, work);
-  throw new Error(`There is no Lookbook data in ${dataDir}. Name its folder with --data.`);
-};
 
 /** Aborts when the operator asks the process to stop, so that it can tidy up first. */
 export function stopSignal(): AbortSignal {
   const stop = new AbortController();
   // Not `once`: under npm a Ctrl-C arrives twice, from the terminal and from npm.
-  for (const signal of ['SIGINT', 'SIGTERM']) {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => stop.abort(new Error('Stopped. Nothing was changed.')));
   }
   return stop.signal;

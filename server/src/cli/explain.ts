@@ -13,10 +13,11 @@ export function explain(error: unknown): string {
       return `${address ?? hostname} is not an address of this machine. Check --host.`;
     case 'EACCES':
     case 'EPERM':
-    case 'EROFS':
       return syscall === 'listen'
         ? `This user may not listen on port ${port}. Choose another with --port.`
         : `This user may not read or write ${path}.`;
+    case 'EROFS':
+      return `The disk that holds ${path} is read-only.`;
     case 'ENOENT':
       return `There is no such file or folder: ${path}`;
     case 'ENOTDIR':
@@ -26,13 +27,18 @@ export function explain(error: unknown): string {
       return 'That is a folder. Name a file.';
     case 'ERR_ENCODING_INVALID_ENCODED_DATA':
       return 'That file is not UTF-8. Save it as UTF-8 and try again.';
+    case 'ERR_STRING_TOO_LONG':
+    case 'ERR_FS_FILE_TOO_LARGE':
+      return 'That file is too large. Split it.';
     case 'ENOSPC':
+    case 'EDQUOT':
+    case 'SQLITE_IOERR_SHMSIZE':
     case 'SQLITE_FULL':
       return 'The disk is full.';
     case 'SQLITE_CANTOPEN':
     case 'SQLITE_READONLY':
     case 'SQLITE_READONLY_DIRECTORY':
-      return 'This user may not write the database in the data folder.';
+      return 'The data folder is read-only, or this user may not write the database in it.';
     case 'SQLITE_BUSY':
       return 'The database is locked, perhaps by a restore. Try again when that has finished.';
     case 'SQLITE_NOTADB':

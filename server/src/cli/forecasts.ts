@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import { importForecasts } from '../forecast/import';
-import { addCommand, type DataFlag, withData } from './command';
+import { addCommand, type DataFlag, withExistingData } from './command';
 
 const FILE_HELP = `
 The file is a JSON array in UTF-8, with temperatures in °C:
@@ -16,7 +16,7 @@ export function addForecastCommands(program: Command): void {
     .addHelpText('after', FILE_HELP)
     .action(async (file: string, flags: DataFlag) => {
       const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
-      const count = await withData(flags, context => importForecasts(context, text));
+      const count = await withExistingData(flags, context => importForecasts(context, text));
       console.log(`Forecasts imported: ${count}`);
     });
 }

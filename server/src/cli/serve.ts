@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import type { Command } from 'commander';
+import { claimAsOnlyServer } from '../database/sqlite';
+import { createDataFolder } from '../storage';
 import {
   addCommand,
   type DataFlag,
@@ -22,10 +24,13 @@ export function addServeCommand(program: Command): void {
       const settings = settingsFor(flags);
       const logger = { ...settings.logger, stream: process.stderr };
       const { startServer } = await import('../start');
+      await createDataFolder(settings.dataDir);
+      const release = settings.databaseUrl ? undefined : claimAsOnlyServer(settings.dataDir);
       const server = await startServer({ ...settings, logger, host, port });
       const stopped = once(stopSignal(), 'abort');
       console.log(`Lookbook is at ${server.url}`);
       await stopped;
       await server.close();
+      release?.();
     });
 }

@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { Context } from '../context';
 import { createInvite } from '../stylists/invites';
 import { changeTerms, type ListedStylist, listStylists } from '../stylists/terms';
-import { addCommand, type DataFlag, withData, withExistingData } from './command';
+import { addCommand, type DataFlag, withExistingData } from './command';
 import { readPrice, type TermsFlags, termsOptions } from './terms-flags';
 
 const HEADINGS = ['ID', 'EMAIL', 'PRICE', 'LOOKS', 'STATUS', 'NAME'];
@@ -45,7 +45,7 @@ async function findStylist({ db }: Context, emailOrId: string): Promise<ListedSt
 
 async function invite(flags: DataFlag & TermsFlags): Promise<void> {
   const terms = { ...readPrice(flags.price, flags.currency), looksPromised: flags.looks };
-  console.log(await withData(flags, context => createInvite(context, terms)));
+  console.log(await withExistingData(flags, context => createInvite(context, terms)));
 }
 
 async function setTerms(emailOrId: string, flags: DataFlag & Partial<TermsFlags>): Promise<void> {

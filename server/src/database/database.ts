@@ -14,8 +14,10 @@ export interface Database {
   openEvents(log: Context['log']): Promise<EventBus>;
   /** A transaction that no other change of the schema overlaps. */
   changeSchema(work: (db: Db) => Promise<void>): Promise<void>;
-  /** A transaction that is refused while a server or another command uses the database. */
-  takeOver(work: (db: Db) => Promise<void>): Promise<void>;
+  /** Refused while a server or another command uses the database, and keeps them out meanwhile. */
+  takeOver<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** The tables that exist, whatever the version of the schema. */
+  tableNames(): Promise<string[]>;
   /** Writers carry on meanwhile. */
   readSnapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
 }

@@ -7,6 +7,7 @@ import * as chat from './migrations/05-chat';
 import * as forecasts from './migrations/06-forecasts';
 import * as platformIdentities from './migrations/07-platform-identities';
 import * as backups from './migrations/08-backups';
+import * as restores from './migrations/10-restores';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '06-forecasts': forecasts,
   '07-platform-identities': platformIdentities,
   '08-backups': backups,
+  '10-restores': restores,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */
@@ -29,6 +31,16 @@ export const MIGRATIONS_TABLE = 'kysely_migration';
 
 export const fromNewerVersion = (subject: string) =>
   new Error(`${subject} comes from a newer version of Lookbook. Upgrade Lookbook to open it.`);
+
+function requireKnown(applied: string[]): void {
+  if (applied.some(name => !SCHEMA_VERSIONS.includes(name))) throw fromNewerVersion('This data');
+}
+
+/** The version that these steps have led to. */
+export function versionOf(applied: string[]): string {
+  requireKnown(applied);
+  return SCHEMA_VERSIONS.findLast(name => applied.includes(name)) ?? '';
+}
 
 /**
  * Brings the schema up to a version, inside the caller's transaction. Kysely's Migrator insists on
@@ -41,7 +53,7 @@ export async function migrate(db: Db, version = SCHEMA_VERSIONS.at(-1)): Promise
   );
   const { rows } = await sql<{ name: string }>`select name from ${table}`.execute(db);
   const applied = rows.map(row => row.name);
-  if (applied.some(name => !SCHEMA_VERSIONS.includes(name))) throw fromNewerVersion('This data');
+  requireKnown(applied);
 
   for (const [name, migration] of Object.entries(MIGRATIONS)) {
     if (!applied.includes(name)) {

@@ -44,11 +44,16 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         await work(transaction);
       }),
     takeOver: work =>
-      db.transaction().execute(async transaction => {
-        const attempt = sql<{ won: boolean }>`select pg_try_advisory_xact_lock(${LOCKS.inUse}) won`;
-        if (!(await attempt.execute(transaction)).rows[0]?.won) throw inUse();
-        await work(transaction);
+      db.connection().execute(async holder => {
+        const attempt = sql<{ won: boolean }>`select pg_try_advisory_lock(${LOCKS.inUse}) won`;
+        if (!(await attempt.execute(holder)).rows[0]?.won) throw inUse();
+        return work().finally(() => sql`select pg_advisory_unlock(${LOCKS.inUse})`.execute(holder));
       }),
+    async tableNames() {
+      const { rows } = await sql<{ name: string }>`
+        select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
+      return rows.map(row => row.name);
+    },
     readSnapshot: work =>
       db
         .transaction()

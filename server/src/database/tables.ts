@@ -23,7 +23,13 @@ export interface ServiceTerms {
 }
 
 export interface Tables {
-  installation: { epoch: string };
+  installation: {
+    /** Unlike the epoch, it outlasts a restore. */
+    id: string;
+    epoch: string;
+    /** When the backup was made that this epoch began with. */
+    restoredFrom: string | null;
+  };
   runningBackups: { id: string; expiresAt: string };
   users: {
     id: string;
@@ -31,6 +37,7 @@ export interface Tables {
     displayName: string;
     email: string | null;
     passwordHash: string | null;
+    passwordChangedAt: string | null;
     units: Units;
     createdAt: string;
   };

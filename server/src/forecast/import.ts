@@ -1,10 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type PlaceForecast, placeForecastSchema } from '@lookbook/core/api/forecast';
 import type { Context } from '../context';
-import { transact } from '../database/transaction';
 import { invalid } from '../refusal';
 
-// Seven values a row, and SQLite binds at most 32,766 in a statement.
-const ROWS_PER_STATEMENT = 1000;
+const MOST_ROWS = 200_000;
+// SQLite has one writer at a time, and a server that waits for its turn answers nobody.
+const ROWS_AT_A_TIME = 1000;
+const PAUSE_MS = 25;
 const ROW_SHAPE = '{date, lat, lon, tempMax, tempMin, conditions}';
 
 function parseRows(fileText: string): unknown[] {
@@ -15,6 +17,9 @@ function parseRows(fileText: string): unknown[] {
     throw invalid(`The file is not valid JSON: ${(error as SyntaxError).message}`);
   }
   if (!Array.isArray(rows)) throw invalid(`The file must hold a JSON array of ${ROW_SHAPE}.`);
+  if (rows.length > MOST_ROWS) {
+    throw invalid(`A file can hold at most ${MOST_ROWS.toLocaleString('en')} rows. Split it.`);
+  }
   return rows;
 }
 
@@ -30,31 +35,30 @@ function checkRow(row: unknown, index: number): PlaceForecast {
 }
 
 /**
- * Stores all of a file's forecasts or, if one row is wrong, none. A forecast replaces any earlier
- * one for its date and place. Resolves with the number stored.
+ * Stores a file's forecasts or, if one row is wrong, none. A forecast replaces any earlier one for
+ * its date and place. Resolves with the number stored.
  */
-export async function importForecasts(context: Context, fileText: string): Promise<number> {
+export async function importForecasts({ db, now }: Context, fileText: string): Promise<number> {
   const rows = parseRows(fileText).map(checkRow);
   const forecasts = [
     ...new Map(rows.map(row => [`${row.date} ${row.lat} ${row.lon}`, row])).values(),
   ];
-  await transact(context, async ({ db, now }) => {
-    const fetchedAt = now.toISOString();
-    for (let start = 0; start < forecasts.length; start += ROWS_PER_STATEMENT) {
-      const batch = forecasts.slice(start, start + ROWS_PER_STATEMENT);
-      await db
-        .insertInto('forecasts')
-        .values(batch.map(forecast => ({ ...forecast, fetchedAt })))
-        .onConflict(clash =>
-          clash.columns(['date', 'lat', 'lon']).doUpdateSet(({ ref }) => ({
-            tempMax: ref('excluded.tempMax'),
-            tempMin: ref('excluded.tempMin'),
-            conditions: ref('excluded.conditions'),
-            fetchedAt,
-          })),
-        )
-        .execute();
-    }
-  });
+  const fetchedAt = now().toISOString();
+  for (let start = 0; start < forecasts.length; start += ROWS_AT_A_TIME) {
+    if (start > 0) await sleep(PAUSE_MS);
+    const batch = forecasts.slice(start, start + ROWS_AT_A_TIME);
+    await db
+      .insertInto('forecasts')
+      .values(batch.map(forecast => ({ ...forecast, fetchedAt })))
+      .onConflict(clash =>
+        clash.columns(['date', 'lat', 'lon']).doUpdateSet(({ ref }) => ({
+          tempMax: ref('excluded.tempMax'),
+          tempMin: ref('excluded.tempMin'),
+          conditions: ref('excluded.conditions'),
+          fetchedAt,
+        })),
+      )
+      .execute();
+  }
   return forecasts.length;
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@lookbook/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { currentEpoch } from '../database/epoch';
+import { diskUnwritable, isDiskUnwritable } from '../disk';
 import { invalid, Refusal, tooLarge } from '../refusal';
 
 export const serverFault = () =>
@@ -9,6 +10,7 @@ export const serverFault = () =>
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (isDiskUnwritable(error)) return diskUnwritable();
   switch (error.code) {
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
       return tooLarge(`A request can be at most ${LIMITS.jsonBytes / 1024} KB.`);

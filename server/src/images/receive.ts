@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@lookbook/core/limits';
 import type { FastifyRequest } from 'fastify';
+import { withRoomFor } from '../disk';
 import { preparePhoto } from '../media/prepare-photo';
 import { invalid, tooLarge } from '../refusal';
 
@@ -15,9 +16,6 @@ const overLimit = () => tooLarge(`A photo can be at most ${LIMITS.uploadBytes / 
 const noFile = () => invalid('Send one photo as the multipart field "file".', 'file');
 
 async function saveFile(request: FastifyRequest, path: string): Promise<void> {
-  if (Number(request.headers['content-length']) > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES) {
-    throw overLimit();
-  }
   const part = await request.file({ limits: FORM_LIMITS }).catch(() => undefined);
   if (part?.fieldname !== 'file') throw noFile();
   const { file } = part;
@@ -37,8 +35,12 @@ async function saveFile(request: FastifyRequest, path: string): Promise<void> {
 export async function receivePhoto(request: FastifyRequest, incomingDir: string) {
   const path = join(incomingDir, randomUUID());
   try {
-    await saveFile(request, path);
-    return await preparePhoto(path);
+    const formBytes = Number(request.headers['content-length'] ?? LIMITS.uploadBytes);
+    if (formBytes > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES) throw overLimit();
+    return await withRoomFor(formBytes + LIMITS.photoBytes, incomingDir, async () => {
+      await saveFile(request, path);
+      return preparePhoto(path);
+    });
   } finally {
     // What is left of a refused form is dropped, so that its sender gets to read the answer.
     request.raw.unpipe().resume();

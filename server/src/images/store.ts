@@ -14,6 +14,8 @@ export const IMAGE_FORMATS = {
 } as const;
 export const IMAGE_SIZES = ['full', 'thumb'] as const;
 
+export type ImageStorage = Pick<Context, 'db' | 'blobs' | 'now'>;
+
 export const blobName = (key: string, size: ImageSize): string => key + IMAGE_FORMATS[size].suffix;
 
 /** The row goes first, so that a crash never leaves a file which no job knows of. */
@@ -48,7 +50,7 @@ export async function readImage(context: Context, account: Account, key: string,
 }
 
 /** The row goes last, so that a job finishes what a crash interrupts or a backup holds up. */
-export async function eraseImage(context: Context, key: string): Promise<void> {
+export async function eraseImage(context: ImageStorage, key: string): Promise<void> {
   const { db, blobs } = context;
   if (await isBackupRunning(context)) return;
   await Promise.all(IMAGE_SIZES.map(size => blobs.remove(blobName(key, size))));

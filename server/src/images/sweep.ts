@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 import { DISCARDED } from './attachments';
-import { eraseImage } from './store';
+import { eraseImage, type ImageStorage } from './store';
 
 const DAYS_TO_ATTACH = 1;
 const ABANDONED_AFTER_MS = 3_600_000;
 
 /** Erases uploads that were never attached, and the images of whatever has been deleted. */
-export async function sweepImages(context: Context): Promise<void> {
+export async function sweepImages(context: ImageStorage): Promise<void> {
   await context.db
     .updateTable('images')
     .set(DISCARDED)

@@ -3,14 +3,15 @@ import { dirname, join } from 'node:path';
 import { syncFolder, writeDurably } from '../durable-file';
 import type { BlobStore } from './blob-store';
 
-export async function diskBlobStore(root: string): Promise<BlobStore> {
-  await mkdir(root, { recursive: true, mode: 0o700 });
+export function diskBlobStore(root: string): BlobStore {
   const pathOf = (name: string) => join(root, name.slice(0, 2), name);
   const draftOf = (name: string) => `${pathOf(name)}.part`;
   return {
     async put(name, bytes) {
       const folder = dirname(pathOf(name));
-      if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(root);
+      if (await mkdir(folder, { recursive: true, mode: 0o700 })) {
+        await Promise.all([root, dirname(root)].map(syncFolder));
+      }
       await writeDurably(pathOf(name), draftOf(name), bytes);
     },
     get: name =>

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { caller, signUp, signUpStylist, succeeded } from '../support/caller';
@@ -78,6 +78,23 @@ describe('the command line', () => {
     expect((await run(['forecast', 'import', file])).stderr).toContain('not UTF-8');
   });
 
+  it.each([`invite ${TERMS}`, 'forecast import FILE', 'backup FILE', 'stylists list'])(
+    'starts no installation when "%s" is run in the wrong place',
+    async line => {
+      const { dataDir, run } = await newInstallation();
+      const file = join(dataDir, 'forecasts.json');
+      await writeFile(file, JSON.stringify([FORECAST]));
+      const args = [...line.replace('FILE', file).split(' '), '--data', join(dataDir, 'data')];
+      const { status, stdout, stderr } = await run(args);
+      expect([status, stdout, stderr]).toEqual([
+        1,
+        '',
+        expect.stringContaining('No Lookbook data in'),
+      ]);
+      expect(await readdir(dataDir)).toEqual(['forecasts.json']);
+    },
+  );
+
   it.each([
     'serve',
     'invite',
@@ -110,7 +127,6 @@ describe('the command line', () => {
     ['stylists set a@example.com --currency EUR', 'also needs --price'],
     ['forecast import nothing.json', 'no such file'],
     ['restore nothing.gz', 'no such file'],
-    ['backup backup.gz', 'no Lookbook data'],
   ])('refuses "%s" in one line', async (line, cause) => {
     const { status, stdout, stderr } = await (
       await newInstallation({ atScale: false })

@@ -39,10 +39,26 @@ describe.each(readdirSync(RELEASES))('what release %s wrote', release => {
     await expectWhole(await lookbook.open());
   });
 
-  it('opens as a data folder', async () => {
-    const { dataDir, open } = await newInstallation({ atScale: false });
+  async function dataFolder() {
+    const lookbook = await newInstallation({ atScale: false });
+    const { dataDir } = lookbook;
     cpSync(kept('images'), join(dataDir, 'images'), { recursive: true });
     writeFileSync(sqliteFile(dataDir), gunzipSync(readFileSync(kept('lookbook.sqlite.gz'))));
+    return lookbook;
+  }
+
+  it('opens as a data folder', async () => {
+    await expectWhole(await (await dataFolder()).open());
+  });
+
+  it('is backed up as it is, over its own backup, and comes back', async () => {
+    const { dataDir, run, open } = await dataFolder();
+    const file = join(dataDir, 'lookbook.backup');
+    const schemaOf = path => /"schema":"[^"]+"/.exec(gunzipSync(readFileSync(path)).toString())[0];
+    cpSync(kept('lookbook.backup'), file);
+    expect(await run(['backup', file])).toMatchObject({ status: 0, stderr: '' });
+    expect(schemaOf(file)).toBe(schemaOf(kept('lookbook.backup')));
+    expect(await run(['restore', file, '--force'])).toMatchObject({ status: 0, stderr: '' });
     await expectWhole(await open());
   });
 });

@@ -8,6 +8,7 @@ import { SCHEMA_VERSIONS } from '../../src/database/migrate';
 import { caller, PASSWORD, signUp } from '../support/caller';
 import { newInstallation } from '../support/command';
 import { openSocket } from '../support/socket';
+import { AT_SCALE } from '../support/storage';
 
 const oneLineAbout = cause => ({
   status: 1,
@@ -100,10 +101,19 @@ describe('serve', () => {
     }
   });
 
+  it('refuses a SQLite folder that another server is using, until that one is gone', async () => {
+    const lookbook = await newInstallation({ atScale: false });
+    const first = await lookbook.serve();
+    await expect(lookbook.serve()).rejects.toThrow('Another server is already running');
+    await signUp(first);
+    await first.stop('SIGKILL');
+    await signUp(await lookbook.serve());
+  });
+
   it('says in one line why it cannot start', async () => {
     const lookbook = await newInstallation({ atScale: false });
     const serve = (flags, settings?) => lookbook.run(['serve', '--port', '0', ...flags], settings);
-    const other = await lookbook.serve();
+    const other = await (await newInstallation({ atScale: false })).serve();
     const { port, host } = new URL(other.url);
     expect(await serve(['--port', port])).toMatchObject(oneLineAbout(`Port ${port} is in use`));
     await other.stop();
@@ -125,7 +135,7 @@ describe('serve', () => {
 });
 
 describe('migrations', () => {
-  it('run once when several servers start on new data together', async () => {
+  it.runIf(AT_SCALE)('run once when several servers start on new data together', async () => {
     const lookbook = await newInstallation();
     const servers = await Promise.all([1, 2, 3, 4].map(() => lookbook.serve()));
     const { token } = await signUp(servers[0]);

@@ -46,5 +46,5 @@ export async function newInstallation(options?: Parameters<typeof createStorage>
   }
 
   const run = (args: string[], settings = {}) => start(args, settings).ended;
-  return { ...storage, run, serve, open };
+  return { ...storage, start, run, serve, open };
 }

@@ -39,6 +39,9 @@ export async function fillEveryTable(server: TestServer) {
   return { client, stylist, look };
 }
 
+/** What a restore leaves of these contents: nobody is signed in, and no reset code works. */
+export const signedOut = contents => ({ ...contents, sessions: [], resetCodes: [] });
+
 /** Every row and image, in a form that is equal for equal data on any storage. */
 export async function contentsOf({ context }: { context: Context }) {
   const contents: Record<string, unknown[]> = { files: [] };
