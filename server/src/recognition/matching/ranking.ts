@@ -1,0 +1,48 @@
+import { setImmediate as otherCalls } from 'node:timers/promises';
+import type { BodyPart, RankedLook } from '@lookbook/core/api/recognition';
+import { outfitDistance, partDistance, UNRELATED } from './distance';
+import type { Signature } from './signature';
+
+export interface LookPhoto {
+  key: string;
+  lookId: string;
+  byStylist: boolean;
+  signature: Signature;
+}
+
+/** A whole frame is mostly the bed or the floor, so its nearest may be nothing like it. */
+export const CLOSE_FRAMES = 0.55 * UNRELATED;
+
+/** Each Look by its nearest photo, best first. */
+function rank(photos: LookPhoto[], distances: ArrayLike<number>, limit = Infinity): RankedLook[] {
+  const nearest = new Map<string, { photo: LookPhoto; distance: number }>();
+  photos.forEach((photo, index) => {
+    const distance = distances[index]!;
+    if (distance < (nearest.get(photo.lookId)?.distance ?? limit))
+      nearest.set(photo.lookId, { photo, distance });
+  });
+  return [...nearest.values()]
+    .sort((a, b) => a.distance - b.distance || (a.photo.lookId < b.photo.lookId ? -1 : 1))
+    .map(({ photo, distance }) => ({
+      lookId: photo.lookId,
+      imageKey: photo.key,
+      score: Math.round(1000 * Math.exp(-distance / UNRELATED)) / 1000,
+    }));
+}
+
+export function rankByOutfit(signature: Signature, photos: LookPhoto[]): RankedLook[] {
+  const distances = photos.map(photo => outfitDistance(signature, photo.signature));
+  return rank(photos, distances, signature.hasPerson ? Infinity : CLOSE_FRAMES);
+}
+
+/** By the nearest of the examples, since one jacket is worn both open and closed. */
+export async function rankByPart(part: BodyPart, examples: Signature[], photos: LookPhoto[]) {
+  const distances = new Float64Array(photos.length).fill(Infinity);
+  for (const example of examples) {
+    photos.forEach(({ signature }, index) => {
+      distances[index] = Math.min(distances[index]!, partDistance(part, example, signature));
+    });
+    await otherCalls();
+  }
+  return rank(photos, distances);
+}
