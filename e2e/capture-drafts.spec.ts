@@ -104,7 +104,7 @@ test('unsaved changes to a Look come back, marked as such, until discarded', asy
   await expect(page.getByTestId('look-form-resumed')).toBeVisible();
   await expect(page.getByTestId('look-form-notes')).toHaveValue('Half a thought');
 
-  await tap(page, 'look-form-discard', 'look-edit');
+  await tap(page, 'look-form-discard', 'draft-discard-dialog-confirm', 'look-edit');
   await expect(page.getByTestId('look-form-notes')).toHaveValue('Saved');
 });
 

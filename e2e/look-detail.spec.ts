@@ -13,6 +13,7 @@ import {
   test,
   tile,
 } from './support';
+import { draftHolds } from './support/capture';
 
 const expectShowing = (page: Page, look: { id: string }) =>
   expect(page).toHaveURL(new RegExp(`/looks/${look.id}`));
@@ -133,18 +134,39 @@ test.describe('notes', () => {
     });
   }
 
-  test('that are too long are kept until they fit', async ({ page, client }) => {
-    await page.getByTestId('look-notes-field').fill('n'.repeat(2001));
+  test('that are too long are kept until they fit, with the reason in view', async ({
+    page,
+    client,
+  }) => {
+    const tooLong = 'word '.repeat(402);
+    await page.getByTestId('look-notes-field').fill(tooLong);
     await expect(page.getByTestId('look-notes-field-error')).toContainText(
       'at most 2000 characters',
     );
+    await expect(page.getByTestId('look-notes-field-error')).toBeInViewport({ ratio: 1 });
     await tap(page, 'header-back');
     await expect(page.getByTestId('toast')).toContainText("aren't saved yet");
+    await draftHolds(page, tooLong);
+    await page.reload();
     await tile(page, look).tap();
-    await expect(page.getByTestId('look-notes-field')).toHaveValue('n'.repeat(2001));
+    await expect(page.getByTestId('look-notes-field')).toHaveValue(tooLong);
     await page.getByTestId('look-notes-field').fill('Short');
+    await tap(page, 'look-notes-done');
     await expectOnServer(client, look, { notes: 'Short' });
-    await expect(page.getByTestId('look-notes-field')).toBeFocused();
+  });
+
+  test('that change elsewhere meanwhile leave the typing alone, and ask once', async ({
+    page,
+    client,
+  }) => {
+    await page.keyboard.insertText(' and mine');
+    await client.patch(`/looks/${look.id}`, { notes: 'Old and theirs', pieces: ['belt'] });
+    await expect(page.getByTestId('look-piece-belt')).toBeAttached();
+    await page.keyboard.insertText(' too');
+    await expect(page.getByTestId('look-notes-field')).toHaveValue('Old and mine too');
+    await tap(page, 'look-notes-done', 'look-parked-review');
+    await expect(page.getByTestId(/^sync-write-/)).toHaveCount(1);
+    await expectOnServer(client, look, { notes: 'Old and theirs' });
   });
 });
 

@@ -153,7 +153,7 @@ test("the browser's Back goes through the quiz's questions, and past a finished 
   await page.getByTestId('stylist-take-quiz').click();
   for (let step = 1; step < QUIZ_QUESTIONS.length; step++)
     await page.getByTestId('quiz-next').click();
-  await expect.poll(async () => (await storedIn(page, 'preferences')).join()).toContain('"step":9');
+  await expect.poll(async () => (await storedIn(page, 'drafts')).join()).toContain('"step":9');
   await page.reload();
   await page.getByTestId('quiz-submit').click();
   await expect(page).toHaveURL('/matches');

@@ -183,7 +183,7 @@ test('a failed message and a draft outlast a restart, and Retry sends it once', 
   await context.setOffline(false);
   await page.goto('/settings');
   await page.getByTestId('settings-sign-out').click();
-  await expect(page.getByTestId('sign-out')).toContainText('1 change');
+  await expect(page.getByTestId('sign-out')).toContainText('2 changes');
   await page.goto(subject.path);
   await expect(page.getByTestId('composer-text')).toHaveValue('And also');
   await page.getByRole('button', { name: 'Retry' }).click();
@@ -201,7 +201,7 @@ test('a half-written message outlasts the end of a sign-in, but not signing out'
 }) => {
   await openAs(client, subject.path);
   await page.getByTestId('composer-text').fill('With the grey');
-  await expect.poll(() => storedIn(page, 'preferences')).toContain('"With the grey"');
+  await expect.poll(async () => (await storedIn(page, 'drafts')).join()).toContain('With the grey');
   succeeded(await client.post('/auth/sign-out'));
   await signIn(page, client);
   await page.getByTestId(`look-tile-${subject.lookId}`).click();
@@ -209,8 +209,10 @@ test('a half-written message outlasts the end of a sign-in, but not signing out'
   await expect(page.getByTestId('composer-text')).toHaveValue('With the grey');
 
   await page.goto('/');
-  await tap(page, 'header-menu', 'menu-sign-out', 'sign-out-confirm');
-  await expect.poll(() => storedIn(page, 'preferences')).toEqual([]);
+  await tap(page, 'header-menu', 'menu-sign-out');
+  await expect(page.getByTestId('sign-out')).toContainText('1 change');
+  await tap(page, 'sign-out-confirm');
+  await expect.poll(() => storedIn(page, 'drafts')).toEqual([]);
 });
 
 test('a thread is fetched whole once, and what was sent during that fetch follows', async ({

@@ -11,8 +11,9 @@ import { useAfterClose } from '#/components/design-system/useOverlay';
 import { newId } from '#/device/system/ids';
 import type { PhotoSource } from '#/device/types';
 import { useAppNavigation } from '#/navigation/types';
-import { type DraftLook, draftLook, newDraft } from '#/state/drafts/draft';
+import { type DraftPhoto, draftPhoto } from '#/state/drafts/draft';
 import { startingFields } from '#/state/drafts/fields';
+import { newLookDraft } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
@@ -52,25 +53,25 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
   };
   const { closeThen, onClosed } = useAfterClose(close);
 
-  function begin(looks: DraftLook[], kind?: LookKind) {
+  function begin(looks: DraftPhoto[], kind?: LookKind) {
     const id = newId();
     const isImport = looks.length > 1;
-    const about = { id, type: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
-    store.add(newDraft(about, startingFields(lookbook, userId, tags, kind), looks));
+    const about = { id, kind: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
+    store.add(newLookDraft(about, startingFields(lookbook, userId, tags, kind), looks));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
-      drop: () => store.discard(id),
+      drop: () => store.discard(about),
     };
   }
 
   async function fromLibrary() {
     const photos = await pick('library', LIMITS.importPhotos);
-    if (photos.length > 0) begin(photos.map(draftLook)).open();
+    if (photos.length > 0) begin(photos.map(draftPhoto)).open();
   }
 
   // The draft comes first, so that there is something to return to if the app is ended meanwhile.
   async function fromCamera(kind: LookKind) {
-    const look = draftLook();
+    const look = draftPhoto();
     const { open, drop } = begin([look], kind);
     if (await pickFor(look.id, kind)) open();
     else drop();

@@ -5,12 +5,13 @@ import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useAppNavigation } from '#/navigation/types';
-import { type Draft, holdsWork } from '#/state/drafts/draft';
+import { holdsWork } from '#/state/drafts/draft';
+import { isLookDraft, type LookDraft } from '#/state/drafts/look-draft';
 import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
 import { useLook, useOwner } from '#/state/lookbook/lookbook';
 import { colors, radii, sizes, space } from '#/theme';
 import { DiscardDialog } from './DiscardDialog';
-import { DraftPhoto } from './DraftPhoto';
+import { DraftPicture } from './DraftPicture';
 
 interface Props {
   ownerId?: string;
@@ -25,12 +26,14 @@ interface Props {
 export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style }: Props) {
   const navigation = useAppNavigation();
   const { ownerId } = useOwner(givenOwnerId);
-  const offered = useDrafts().drafts.filter(draft => draft.ownerId === ownerId && holdsWork(draft));
+  const offered = useDrafts()
+    .drafts.filter(isLookDraft)
+    .filter(draft => draft.ownerId === ownerId && holdsWork(draft));
   if (offered.length === 0) return null;
 
-  const resume = ({ id, type }: Draft) => {
-    const params = { ownerId: givenOwnerId, [type === 'edit' ? 'lookId' : 'draftId']: id };
-    const open = () => navigation.navigate(type === 'import' ? 'Import' : 'LookForm', params);
+  const resume = ({ id, kind }: LookDraft) => {
+    const params = { ownerId: givenOwnerId, [kind === 'edit' ? 'lookId' : 'draftId']: id };
+    const open = () => navigation.navigate(kind === 'import' ? 'Import' : 'LookForm', params);
     return beforeOpening ? beforeOpening(open) : open();
   };
   return (
@@ -42,24 +45,24 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
   );
 }
 
-function Offer({ draft, onContinue }: { draft: Draft; onContinue: () => void }) {
+function Offer({ draft, onContinue }: { draft: LookDraft; onContinue: () => void }) {
   const { t } = useTranslation();
   const store = useDraftStore();
   const discarding = useOverlay();
   const saved = useLook(draft.id, draft.ownerId)?.photo;
-  const name = t(`capture.draft.${draft.type}`);
-  const [first] = draft.looks;
+  const name = t(`capture.draft.${draft.kind}`);
+  const [first] = draft.photos;
   return (
     <View style={styles.offer}>
       <ListRow
         testID="draft-continue"
         title={name}
         subtitle={
-          draft.type === 'import'
-            ? t('capture.draft.continuePhotos', { count: draft.looks.length })
+          draft.kind === 'import'
+            ? t('capture.draft.continuePhotos', { count: draft.photos.length })
             : t('capture.draft.continue')
         }
-        leading={first && <DraftPhoto look={first} saved={saved} style={styles.photo} />}
+        leading={first && <DraftPicture look={first} saved={saved} style={styles.photo} />}
         trailing={null}
         last
         onPress={onContinue}
@@ -72,7 +75,7 @@ function Offer({ draft, onContinue }: { draft: Draft; onContinue: () => void }) 
         tone="muted"
         onPress={discarding.open}
       />
-      <DiscardDialog overlay={discarding} onDiscard={() => store.discard(draft.id)} />
+      <DiscardDialog overlay={discarding} onDiscard={() => store.discard(draft)} />
     </View>
   );
 }

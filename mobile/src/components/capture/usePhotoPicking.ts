@@ -65,10 +65,10 @@ export function usePhotoPicking() {
   /** Gives a draft's Look a new photo. False means that none was picked. */
   async function pickFor(lookId: string, source: PhotoSource): Promise<boolean> {
     if (isOpen.current && !PICKER_NEEDS_TAP) return false;
-    store.updateLook(lookId, () => ({ atCamera: source !== 'library' }));
+    store.updatePhoto(lookId, () => ({ atCamera: source !== 'library' }));
     const [picked] = await pick(source, 1);
     const arrived = picked && { picked, name: picked.name, problem: undefined };
-    store.updateLook(lookId, () => ({ ...arrived, atCamera: false }));
+    store.updatePhoto(lookId, () => ({ ...arrived, atCamera: false }));
     return !!picked;
   }
 

@@ -1,12 +1,15 @@
-export type PhotoProblem =
+export const PHOTO_PROBLEMS = [
   /** Not a picture, or a damaged one. */
-  | 'unreadable'
+  'unreadable',
   /** More than `LIMITS.uploadPixels`, or too detailed for `LIMITS.photoBytes` at any quality. */
-  | 'tooLarge'
+  'tooLarge',
   /** The picked file went away before it was read. */
-  | 'missing'
+  'missing',
   /** A HEIC or CMYK photo in a browser that could not fetch the decoder. */
-  | 'needsConnection';
+  'needsConnection',
+] as const;
+
+export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];
 
 export class PhotoError extends Error {
   constructor(

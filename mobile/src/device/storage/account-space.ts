@@ -19,11 +19,12 @@ const openOnce = <Place>(open: (name: string) => Place) => {
   };
 };
 
-/** Names its lookbook, so that the draft can go with it without being read. */
-export const editDraftKey = (ownerId: string, lookId = '') => `draft.edit.${ownerId}.${lookId}`;
+/** A draft that must go with a client's lookbook names it, so that it can go without being read. */
+export const draftKey = (kind: string, id: string, ownerId?: string) =>
+  ownerId ? `draft.${kind}.${ownerId}.${id}` : `draft.${kind}.${id}`;
 
-/** Marks, among the preferences, what the user has typed and not yet sent. */
-export const unsentFormKey = (name = '') => `form.${name}`;
+/** Version 0.1 kept unsent forms among the preferences. They stay until the drafts take them over. */
+export const OLDER_FORM_PREFIX = 'form.';
 
 /** Marks, among the preferences, a choice that must hold when an ended sign-in is taken up again. */
 export const choiceKey = (name = '') => `choice.${name}`;
@@ -36,7 +37,7 @@ export class AccountSpace {
   constructor(
     device: SyncDevice,
     serverUrl: string,
-    private readonly userId: string,
+    readonly userId: string,
   ) {
     const prefix = `${serverUrl.replace(/[^a-z0-9]+/gi, '-').slice(-80)}.${userId}`;
     this.storage = openOnce(name => device.openStorage(`${prefix}.${name}`));
@@ -95,19 +96,23 @@ export class AccountSpace {
     await Promise.all([this.copyOf(ownerId).clear(), this.clientNotes(ownerId).clear()]);
   }
 
-  /** The ids of that lookbook's Looks that have an unsaved edit. */
+  /** The ids of that lookbook's Looks that have an unsaved edit or unsaved notes. */
   async looksBeingEdited(ownerId: string): Promise<string[]> {
-    const prefix = editDraftKey(ownerId);
     const keys = await this.drafts.getAllKeys();
-    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+    const ids = ['edit', 'notes']
+      .map(kind => draftKey(kind, '', ownerId))
+      .flatMap(prefix =>
+        keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)),
+      );
+    return [...new Set(ids)];
   }
 
-  /** An unsaved edit holds a copy of the Look that it started from. */
+  /** Every draft that may show something of that client's: edits, notes and messages. */
   async clearEditDraftsOf(ownerId: string): Promise<void> {
-    const lookIds = await this.looksBeingEdited(ownerId);
+    const keys = await this.drafts.getAllKeys();
     await removeAll(
       this.drafts,
-      lookIds.map(lookId => editDraftKey(ownerId, lookId)),
+      keys.filter(key => key.includes(`.${ownerId}.`)),
     );
   }
 
@@ -116,7 +121,7 @@ export class AccountSpace {
     const { thumbnails, recent } = this.photoFolders;
     const ownerIds = [this.userId, ...(await this.clientDeadlines.getAllKeys())];
     const remembered = await this.preferences.getAllKeys();
-    const lasting = [unsentFormKey(), choiceKey()];
+    const lasting = [OLDER_FORM_PREFIX, choiceKey()];
     const replaceable = remembered.filter(key => !lasting.some(mark => key.startsWith(mark)));
     await Promise.all([
       ...ownerIds.map(ownerId => this.clearRecordsOf(ownerId)),

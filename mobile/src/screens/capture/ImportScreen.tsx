@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
 import type { ScreenProps } from '#/navigation/types';
-import { newDraft } from '#/state/drafts/draft';
 import { startingFields } from '#/state/drafts/fields';
+import { newLookDraft } from '#/state/drafts/look-draft';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { ImportEditor } from './components/import/ImportEditor';
@@ -14,9 +14,9 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { ownerId, draftId, tags } = route.params ?? {};
   const userId = useUser().id;
   const lookbook = useLookbook(ownerId);
-  const draft = useOpenDraft(draftId, id =>
-    newDraft(
-      { id, type: 'import', ownerId: lookbook.ownerId },
+  const draft = useOpenDraft('import', draftId, id =>
+    newLookDraft(
+      { id, kind: 'import', ownerId: lookbook.ownerId },
       startingFields(lookbook, userId, tags),
       [],
     ),

@@ -3,8 +3,9 @@ import { EmptyState } from '#/components/design-system/EmptyState';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
 import type { ScreenProps } from '#/navigation/types';
-import { draftLook, newDraft } from '#/state/drafts/draft';
+import { draftPhoto } from '#/state/drafts/draft';
 import { fieldsOfLook, startingFields } from '#/state/drafts/fields';
+import { newLookDraft } from '#/state/drafts/look-draft';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { LookForm } from './components/form/LookForm';
@@ -17,10 +18,10 @@ export function LookFormScreen({ route }: ScreenProps<'LookForm'>) {
   const lookbook = useLookbook(route.params?.ownerId);
   const { ownerId } = lookbook;
   const look = lookId ? lookbook.lookById.get(lookId) : undefined;
-  const draft = useOpenDraft(lookId ?? draftId, id => {
+  const kind = lookId ? 'edit' : 'new';
+  const draft = useOpenDraft(kind, lookId ?? draftId, id => {
     const fields = lookId ? look && fieldsOfLook(look) : startingFields(lookbook, userId, tags);
-    const type = lookId ? 'edit' : 'new';
-    return fields && newDraft({ id, type, ownerId }, fields, [draftLook()]);
+    return fields && newLookDraft({ id, kind, ownerId }, fields, [draftPhoto()]);
   });
 
   if (draft) return <LookForm draft={draft} />;

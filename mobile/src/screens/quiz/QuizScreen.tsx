@@ -13,7 +13,7 @@ import { Text } from '#/components/design-system/Text';
 import { useDismissOnBack } from '#/components/design-system/useDismissOnBack';
 import { describeError } from '#/format/errors';
 import type { ScreenProps } from '#/navigation/types';
-import { useUnsentForm } from '#/state/drafts/unsent-form';
+import { useDraft } from '#/state/drafts/useDrafts';
 import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { useMatches, useSubmitQuiz } from '#/state/styling/services';
@@ -31,14 +31,14 @@ const NOT_BEGUN: Progress = { step: 0, answers: {} };
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const { t } = useTranslation();
   const isClient = useUser().role === 'client';
-  const [progress, change] = useUnsentForm<Progress>('quiz');
+  const { loaded, value: progress, keep: change, discard } = useDraft('quiz');
   const earlierAnswers = useMatches().data?.answers;
   const submit = useSubmitQuiz();
   const scroll = useRef<ScrollView>(null);
 
   const { step, answers: given } = progress ?? NOT_BEGUN;
   const question = QUIZ_QUESTIONS[step];
-  if (progress === undefined || !question) return null;
+  if (!loaded || !question) return null;
 
   const answers = { ...earlierAnswers, ...given };
   const chosen = chosenOptions(question, answers).map(option => option.id);
@@ -58,7 +58,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const finish = () =>
     submit.mutate(answers, {
       onSuccess: () => {
-        change(null);
+        discard();
         if (isClient) return navigation.popTo('Matches');
         navigation.popTo('Profile');
         showToast(t('stylist.quiz.saved'));

@@ -74,11 +74,11 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
       footer={
         readOnly ? (
           <>
-            <LeftInComposer key={params.lookId} lookId={params.lookId} />
+            <LeftInComposer key={params.lookId} lookId={params.lookId} ownerId={subject.ownerId} />
             <Notice testID="thread-read-only" message={t(`threads.readOnly.${readOnly}`)} />
           </>
         ) : (
-          <Composer key={params.lookId} lookId={params.lookId} />
+          <Composer key={params.lookId} lookId={params.lookId} ownerId={subject.ownerId} />
         )
       }
     >

@@ -1,11 +1,18 @@
 import { createStore } from 'zustand';
-import { PhotoError } from '#/device/photos/photo-error';
-import { keepPickedPhoto } from '#/device/photos/prepare-photo';
 import { releasePhoto } from '#/device/photos/temporary-photos';
-import { newId } from '#/device/system/ids';
-import type { KeyValueStorage, PhotoFolder, PickedPhoto } from '#/device/types';
-import { type Draft, type DraftLook, holdsWork } from './draft';
-import { DraftStorage } from './draft-storage';
+import type { AccountSpace } from '#/device/storage/account-space';
+import { logAs, logError } from '#/device/system/log';
+import type { PhotoFolder } from '#/device/types';
+import {
+  type Draft,
+  type DraftKind,
+  type DraftPhoto,
+  type DraftRef,
+  holdsWork,
+  isSameDraft,
+} from './draft';
+import { draftsIn, DraftStorage } from './draft-storage';
+import { olderLookDrafts, readOlderForms } from './older-drafts';
 
 interface DraftsState {
   loaded: boolean;
@@ -15,140 +22,153 @@ interface DraftsState {
   failure: unknown;
 }
 
-const looksIn = (drafts: readonly Draft[]) => drafts.flatMap(draft => draft.looks);
-const filesIn = (drafts: readonly Draft[]) => looksIn(drafts).flatMap(look => look.file ?? []);
+const photosIn = (drafts: readonly Draft[]) => drafts.flatMap(draft => draft.photos);
 
-const afterRestart = (look: DraftLook): DraftLook =>
-  look.atCamera ? { ...look, atCamera: false, problem: 'interrupted' } : look;
+const afterRestart = (photo: DraftPhoto): DraftPhoto =>
+  photo.atCamera ? { ...photo, atCamera: false, problem: 'interrupted' } : photo;
 
-/** One account's drafts. Every change is stored at once, and photos are prepared in the background. */
+const firstOfEach = (drafts: readonly Draft[]) =>
+  drafts.filter(draft => drafts.find(other => isSameDraft(other, draft)) === draft);
+
+/** One account's drafts. Every change shows at once and is stored straight after. */
 export class DraftStore {
   readonly state = createStore<DraftsState>(() => ({ loaded: false, drafts: [], failure: null }));
+  readonly folder: PhotoFolder;
   /** Settles once every change so far has been stored, or has failed to be. */
   stored: Promise<void>;
+  closed = false;
 
   private readonly storage: DraftStorage;
   /** The files that the folder holds. Each goes when no stored draft names it. */
   private files = new Set<string>();
   private readable = false;
   private writeWaiting = false;
-  private preparing = false;
-  private closed = false;
 
-  constructor(
-    storage: KeyValueStorage,
-    readonly folder: PhotoFolder,
-    isObsolete: (draft: Draft) => boolean,
-  ) {
-    this.storage = new DraftStorage(storage);
-    this.stored = this.load(isObsolete);
+  private eraseOlderForms?: () => Promise<void>;
+
+  constructor(space: AccountSpace) {
+    this.folder = space.draftPhotos;
+    this.storage = new DraftStorage(space.drafts);
+    this.stored = this.load(space);
   }
 
-  private get drafts(): readonly Draft[] {
+  get drafts(): readonly Draft[] {
     return this.state.getState().drafts;
   }
 
-  find(id: string): Draft | undefined {
-    return this.drafts.find(draft => draft.id === id);
+  get photos(): readonly DraftPhoto[] {
+    return photosIn(this.drafts);
+  }
+
+  find<Kind extends DraftKind>(ref: DraftRef<Kind>): Draft<Kind> | undefined {
+    return this.drafts.find((draft): draft is Draft<Kind> => isSameDraft(draft, ref));
   }
 
   add(draft: Draft): void {
-    this.publish([draft, ...this.drafts.filter(({ id }) => id !== draft.id)]);
+    this.publish(firstOfEach([draft, ...this.drafts]));
   }
 
-  update(id: string, change: (draft: Draft) => Partial<Draft>): void {
-    this.publish(this.drafts.map(old => (old.id === id ? { ...old, ...change(old) } : old)));
+  update<Kind extends DraftKind>(
+    ref: DraftRef<Kind>,
+    change: (draft: Draft<Kind>) => Partial<Draft<Kind>>,
+  ): void {
+    const old = this.find(ref);
+    if (old)
+      this.publish(this.drafts.map(each => (each === old ? { ...old, ...change(old) } : each)));
   }
 
-  updateLook(lookId: string, change: (look: DraftLook, draft: Draft) => Partial<DraftLook>): void {
-    const changed = (draft: Draft) => ({
-      ...draft,
-      looks: draft.looks.map(old => (old.id === lookId ? { ...old, ...change(old, draft) } : old)),
+  updatePhoto(id: string, change: (photo: DraftPhoto) => Partial<DraftPhoto>): void {
+    const holder = this.drafts.find(draft => draft.photos.some(photo => photo.id === id));
+    if (!holder) return;
+    this.update(holder, ({ photos }) => ({
+      photos: photos.map(old => (old.id === id ? { ...old, ...change(old) } : old)),
+    }));
+  }
+
+  discard(ref: DraftRef): void {
+    this.publish(this.drafts.filter(draft => !isSameDraft(draft, ref)));
+  }
+
+  /** Takes charge of a new file in the folder. It goes again unless a draft names it at once. */
+  own(file: string): void {
+    if (this.closed) return void this.folder.remove(file).catch(logAs('drafts.tidy'));
+    this.files.add(file);
+    this.writeSoon();
+  }
+
+  /** Does `work` on whatever `next` finds in the drafts, one thing at a time, until the store closes. */
+  workThrough<Job>(next: () => Job | undefined, work: (job: Job) => Promise<void>): void {
+    let working = false;
+    this.state.subscribe(async ({ loaded }) => {
+      if (working || !loaded) return;
+      working = true;
+      for (let job; !this.closed && (job = next());) await work(job);
+      working = false;
     });
-    const holdsLook = (draft: Draft) => draft.looks.some(look => look.id === lookId);
-    this.publish(this.drafts.map(draft => (holdsLook(draft) ? changed(draft) : draft)));
-  }
-
-  discard(id: string): void {
-    this.publish(this.drafts.filter(draft => draft.id !== id));
   }
 
   /** Nothing is written after this, so that signing out leaves nothing behind. */
   close(): void {
     this.closed = true;
-    for (const { picked } of looksIn(this.drafts)) if (picked) releasePhoto(picked);
+    for (const { picked } of this.photos) if (picked) releasePhoto(picked);
   }
 
-  private async load(isObsolete: (draft: Draft) => boolean): Promise<void> {
+  private async load(space: AccountSpace): Promise<void> {
     let found: Draft[] = [];
     try {
-      const [drafts, files] = await Promise.all([this.storage.read(), this.folder.list()]);
-      found = drafts
-        .map(draft => ({ ...draft, looks: draft.looks.map(afterRestart) }))
-        .filter(draft => holdsWork(draft) && !isObsolete(draft))
+      const rows = await this.storage.read();
+      const forms = await readOlderForms(space);
+      this.eraseOlderForms = forms.erase;
+      this.files = new Set(await this.folder.list());
+      found = firstOfEach([...draftsIn(rows), ...olderLookDrafts(rows), ...forms.drafts])
+        .map(draft => ({ ...draft, photos: draft.photos.map(afterRestart) }))
+        .filter(holdsWork)
         .sort((a, b) => b.startedAt - a.startedAt);
-      this.files = new Set(files);
       this.readable = true;
     } catch (failure) {
-      this.state.setState({ failure });
+      this.fail(failure);
     }
-    this.state.setState({ loaded: true, drafts: [...this.drafts, ...found] });
-    this.publish(this.drafts);
+    // On a slow device, typing can begin before the read ends.
+    this.state.setState({ loaded: true, drafts: firstOfEach([...this.drafts, ...found]) });
+    this.writeSoon();
+  }
+
+  private fail(failure: unknown): void {
+    if (!this.state.getState().failure) logError(failure, 'drafts.store');
+    this.state.setState({ failure });
   }
 
   private publish(drafts: readonly Draft[]): void {
-    const stillWanted = new Set(looksIn(drafts).map(look => look.picked));
-    for (const { picked } of looksIn(this.drafts)) {
+    const stillWanted = new Set(photosIn(drafts).map(photo => photo.picked));
+    for (const { picked } of this.photos) {
       if (picked && !stillWanted.has(picked)) releasePhoto(picked);
     }
+    this.writeSoon();
     this.state.setState({ drafts });
+  }
+
+  private writeSoon(): void {
     if (!this.writeWaiting) this.stored = this.stored.then(() => this.write());
     this.writeWaiting = true;
-    if (this.state.getState().loaded && !this.preparing) void this.prepareAll();
   }
 
   private async write(): Promise<void> {
     this.writeWaiting = false;
     // What could not be read may come from a newer version of the app, and is left untouched.
     if (this.closed || !this.readable) return;
-    const { drafts } = this;
     const unused = new Set(this.files);
-    for (const file of filesIn(drafts)) unused.delete(file);
+    for (const { file } of this.photos) if (file) unused.delete(file);
     try {
-      await this.storage.write(drafts);
+      await this.storage.write(this.drafts);
+      await this.eraseOlderForms?.();
+      this.eraseOlderForms = undefined;
       for (const file of unused) {
         await this.folder.remove(file);
         this.files.delete(file);
       }
-      this.state.setState({ failure: null });
+      if (this.state.getState().failure) this.state.setState({ failure: null });
     } catch (failure) {
-      this.state.setState({ failure });
-    }
-  }
-
-  /** The newest draft goes first, so that a single Look never waits behind an import. */
-  private async prepareAll(): Promise<void> {
-    this.preparing = true;
-    const waiting = () => looksIn(this.drafts).find(look => look.picked);
-    for (let look = waiting(); look?.picked && !this.closed; look = waiting()) {
-      const { picked } = look;
-      const outcome = await this.prepare(picked);
-      if (outcome.file && this.closed) await this.folder.remove(outcome.file).catch(() => {});
-      if (outcome.file) this.files.add(outcome.file);
-      const done = { ...outcome, picked: undefined };
-      // If the photo has been replaced or removed meanwhile, the write that follows sweeps its file.
-      this.updateLook(look.id, current => (current.picked === picked ? done : {}));
-    }
-    this.preparing = false;
-  }
-
-  private async prepare(picked: PickedPhoto): Promise<Pick<DraftLook, 'file' | 'problem'>> {
-    try {
-      const file = `${newId()}.jpg`;
-      await keepPickedPhoto(this.folder, file, picked);
-      return { file };
-    } catch (error) {
-      return { problem: error instanceof PhotoError ? error.problem : 'storage' };
+      this.fail(failure);
     }
   }
 }

@@ -1,89 +1,117 @@
-import { changedFields } from '@lookbook/core/looks/changes';
-import type { PhotoProblem } from '#/device/photos/photo-error';
+import { quizAnswersField } from '@lookbook/core/api/stylists';
+import * as z from 'zod';
+import { PHOTO_PROBLEMS } from '#/device/photos/photo-error';
 import { newId } from '#/device/system/ids';
 import type { PickedPhoto } from '#/device/types';
-import {
-  adjust,
-  adjustedFields,
-  type Adjustments,
-  contentOfFields,
-  type LookFields,
-} from './fields';
+import { isChanged, lookFormSchema } from './fields';
 
-export type DraftPhotoProblem = PhotoProblem | 'storage' | 'interrupted';
+/** What each kind of draft holds. A new kind is a line here and one in `KINDS`. */
+const VALUES = {
+  new: lookFormSchema,
+  edit: lookFormSchema,
+  import: lookFormSchema,
+  /** `base` is the text that the typing started from. */
+  notes: z.object({ text: z.string(), base: z.string() }),
+  message: z.string(),
+  quiz: z.object({ step: z.int().min(0), answers: quizAnswersField }),
+  profile: z.object({ bio: z.string(), specialties: z.string() }),
+};
 
-export interface DraftLook {
-  /** The Look's id from the start, so that saving twice after a crash adds nothing. */
-  id: string;
-  own: Adjustments;
+export type DraftKind = keyof typeof VALUES;
+export type DraftValues = { [Kind in DraftKind]: z.infer<(typeof VALUES)[Kind]> };
+
+interface KindRules<Value> {
+  /** Whether the value alone would be a loss. Photos always are. */
+  holdsWork: (value: Value) => boolean;
+  /** It is the stylist's own work and shows nothing of the client's, so it stays when access ends. */
+  outlivesAccess?: boolean;
+}
+
+const KINDS: { [Kind in DraftKind]: KindRules<DraftValues[Kind]> } = {
+  new: { holdsWork: isChanged, outlivesAccess: true },
+  edit: { holdsWork: isChanged },
+  import: { holdsWork: () => false, outlivesAccess: true },
+  notes: { holdsWork: ({ text, base }) => text !== base },
+  message: { holdsWork: text => text.trim() !== '' },
+  quiz: { holdsWork: ({ answers }) => Object.keys(answers).length > 0 },
+  profile: { holdsWork: () => true },
+};
+
+export const draftPhotoSchema = z.object({
+  /** Of a new Look's photo, also the Look's id, so that saving twice after a crash adds nothing. */
+  id: z.string(),
   /** The prepared photo in the drafts folder. It stays until a replacement is ready. */
-  file?: string;
+  file: z.string().optional(),
   /** A photo that waits to be prepared. */
-  picked?: PickedPhoto;
+  picked: z
+    .object({
+      uri: z.string(),
+      name: z.string(),
+      size: z.object({ width: z.number(), height: z.number() }).optional(),
+    })
+    .optional(),
   /** The name of the last file that was picked. */
-  name?: string;
+  name: z.string().optional(),
   /** Why the last photo could not be used. */
-  problem?: DraftPhotoProblem;
+  problem: z.enum([...PHOTO_PROBLEMS, 'storage', 'interrupted']).optional(),
   /** The camera is open. Found at start-up, it means that the system ended the app meanwhile. */
-  atCamera?: boolean;
-}
+  atCamera: z.boolean().optional(),
+});
 
-/** Work that has been begun and not saved: one new Look, an edit, or an import. */
-export interface Draft {
-  /** For an edit, the Look's id. */
+export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
+
+export interface DraftRef<Kind extends DraftKind = DraftKind> {
+  kind: Kind;
+  /** Unique within its kind. */
   id: string;
-  type: 'new' | 'edit' | 'import';
-  ownerId: string;
-  startedAt: number;
-  /** The fields as the user found them. */
-  start: LookFields;
-  fields: LookFields;
-  /** In the order picked. There is exactly one unless this is an import. */
-  looks: readonly DraftLook[];
 }
 
-export const draftLook = (picked?: PickedPhoto): DraftLook => ({
+/** Work that has been begun and not saved or sent. */
+export interface Draft<Kind extends DraftKind = DraftKind> extends DraftRef<Kind> {
+  /** The lookbook that it belongs to. A client's draft leaves when the stylist's access ends. */
+  ownerId: string;
+  /** The Look that it belongs to, which takes the draft along when it is deleted. */
+  lookId?: string;
+  /** The device has had that Look, so its absence means deleted rather than not yet fetched. */
+  lookWasSeen?: boolean;
+  startedAt: number;
+  value: DraftValues[Kind];
+  /** In the order picked. */
+  photos: readonly DraftPhoto[];
+}
+
+const headSchema = z.object({
+  kind: z.enum(Object.keys(VALUES) as DraftKind[]),
+  id: z.string(),
+  ownerId: z.string(),
+  lookId: z.string().optional(),
+  lookWasSeen: z.boolean().optional(),
+  startedAt: z.number(),
+  value: z.unknown(),
+});
+
+/** Undefined unless it is a whole draft of a known kind. */
+export function parseDraft(stored: unknown, photos: readonly DraftPhoto[]): Draft | undefined {
+  const head = headSchema.safeParse(stored).data;
+  const value = head && VALUES[head.kind].safeParse(head.value).data;
+  return head && value !== undefined ? { ...head, value, photos } : undefined;
+}
+
+export const draftPhoto = (picked?: PickedPhoto): DraftPhoto => ({
   id: newId(),
-  own: {},
   picked,
   name: picked?.name,
 });
 
-export function newDraft(
-  about: Pick<Draft, 'id' | 'type' | 'ownerId'>,
-  fields: LookFields,
-  looks: readonly DraftLook[],
-): Draft {
-  return { ...about, startedAt: Date.now(), start: fields, fields, looks };
-}
+export const isSameDraft = (a: DraftRef, b: DraftRef) => a.kind === b.kind && a.id === b.id;
 
-export const fieldsOf = (draft: Draft, look: DraftLook): LookFields =>
-  adjustedFields(draft.fields, look.own);
+export const outlivesAccess = ({ kind }: DraftRef): boolean => !!KINDS[kind].outlivesAccess;
 
-/** What the user has changed, and nothing else, so that edits from elsewhere survive. */
-export const changesIn = ({ start, fields }: Draft) =>
-  changedFields(contentOfFields(start), contentOfFields(fields));
+export const isUnusable = (photo: DraftPhoto): boolean => !photo.file && !photo.picked;
 
-/** An edit left for later, laid over what the Look has become since. */
-export function caughtUp(draft: Draft, now: LookFields): Pick<Draft, 'start' | 'fields'> {
-  const { start, fields } = draft;
-  const { kind, notes } = changesIn(draft);
-  const own = adjust(
-    start,
-    {},
-    { tags: fields.tags, pieces: fields.pieces, ...(kind && { kind }) },
-  );
-  const merged = adjustedFields(now, own);
-  if (notes === undefined) return { start: now, fields: merged };
-  // Typed notes keep the text that they started from, so that a clash is still noticed.
-  return { start: { ...now, notes: start.notes }, fields: { ...merged, notes: fields.notes } };
-}
-
-const LOST_TO_A_KILL = new Set<DraftLook['problem']>(['interrupted', 'missing']);
+const LOST_TO_A_KILL = new Set<DraftPhoto['problem']>(['interrupted', 'missing']);
 
 /** Whether dropping the draft would lose anything, or hide that something was lost. */
-export const holdsWork = (draft: Draft): boolean =>
-  draft.looks.some(look => look.file || look.picked || LOST_TO_A_KILL.has(look.problem)) ||
-  Object.keys(changesIn(draft)).length > 0;
-
-export const isUnusable = (look: DraftLook): boolean => !look.file && !look.picked;
+export const holdsWork = <Kind extends DraftKind>({ kind, value, photos }: Draft<Kind>): boolean =>
+  photos.some(photo => !isUnusable(photo) || LOST_TO_A_KILL.has(photo.problem)) ||
+  KINDS[kind].holdsWork(value);

@@ -1,4 +1,5 @@
-import type { CalendarDate } from '@lookbook/core/dates';
+import { dateField } from '@lookbook/core/api/fields';
+import { changedFields } from '@lookbook/core/looks/changes';
 import {
   enteredNames,
   type NameEntry,
@@ -6,30 +7,42 @@ import {
   namesWithout,
   splitNames,
 } from '@lookbook/core/looks/names';
-import { allTags, type LookKind, tagsFromNames } from '@lookbook/core/looks/tags';
+import { allTags, LOOK_KINDS, type LookKind, tagsFromNames } from '@lookbook/core/looks/tags';
 import type { LookContent } from '@lookbook/core/records/look';
 import { distinctNames } from '@lookbook/core/text';
+import * as z from 'zod';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
 
-/** A Look as the form holds it. */
-export interface LookFields {
-  kind: LookKind;
-  tags: NameEntry;
-  pieces: NameEntry;
-  notes: string;
-  wornOn: CalendarDate | null;
-}
+const namesSchema = z.array(z.string()).readonly();
+const entrySchema = z.object({ names: namesSchema, typed: z.string() });
+const nameChangesSchema = z.object({ added: entrySchema, removed: namesSchema });
 
-interface NameChanges {
-  added: NameEntry;
-  removed: readonly string[];
-}
+/** A Look as the form holds it, which may be past any limit. */
+const fieldsSchema = z.object({
+  kind: z.enum(LOOK_KINDS),
+  tags: entrySchema,
+  pieces: entrySchema,
+  notes: z.string(),
+  wornOn: dateField.nullable(),
+});
 
 /** Where one photo of an import departs from what was set for all. The rest follows the batch. */
-export interface Adjustments extends Partial<Omit<LookFields, 'tags' | 'pieces'>> {
-  tags?: NameChanges;
-  pieces?: NameChanges;
-}
+const adjustmentsSchema = fieldsSchema
+  .extend({ tags: nameChangesSchema, pieces: nameChangesSchema })
+  .partial();
+
+export const lookFormSchema = z.object({
+  /** The fields as the user found them. */
+  start: fieldsSchema,
+  fields: fieldsSchema,
+  /** By photo. */
+  own: z.record(z.string(), adjustmentsSchema),
+});
+
+type NameChanges = z.infer<typeof nameChangesSchema>;
+export type LookFields = z.infer<typeof fieldsSchema>;
+export type Adjustments = z.infer<typeof adjustmentsSchema>;
+export type LookForm = z.infer<typeof lookFormSchema>;
 
 export const blankFields = (kind: LookKind, tags: readonly string[] = []): LookFields => ({
   kind,
@@ -53,6 +66,12 @@ export const contentOfFields = ({ kind, tags, pieces, notes }: LookFields): Look
   favourite: false,
   archived: false,
 });
+
+/** What the user has changed, and nothing else, so that edits from elsewhere survive. */
+export const changesIn = ({ start, fields }: LookForm) =>
+  changedFields(contentOfFields(start), contentOfFields(fields));
+
+export const isChanged = (form: LookForm): boolean => Object.keys(changesIn(form)).length > 0;
 
 function changedNames(shared: NameEntry, changes?: NameChanges): NameEntry {
   if (!changes) return nameEntry(enteredNames(shared));

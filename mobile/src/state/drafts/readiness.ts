@@ -4,8 +4,9 @@ import { hasAnyTag } from '@lookbook/core/looks/tags';
 import { lookContentSchema } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import { t } from '#/translations';
-import { type Draft, type DraftLook, fieldsOf, isUnusable } from './draft';
+import { type DraftPhoto, isUnusable } from './draft';
 import { contentOfFields, type LookFields } from './fields';
+import { fieldsOf, type LookDraft } from './look-draft';
 import type { Target } from './useTarget';
 
 export type Lack = 'tag' | 'notes' | 'overLimit';
@@ -43,36 +44,36 @@ function fieldsObstacle(fields: LookFields, byStylist: boolean, needsPhoto: bool
 }
 
 /** Why the form's Save is disabled, if it is. */
-export function formObstacle(draft: Draft, target: Target) {
+export function formObstacle(draft: LookDraft, target: Target) {
   const { lookbook, byStylist } = target;
-  const isNew = draft.type === 'new';
+  const isNew = draft.kind === 'new';
   const isGone = !isNew && lookbook.status === 'ready' && !lookbook.lookById.has(draft.id);
   return (
     targetObstacle(target, isNew ? 1 : 0) ??
     (isGone ? t('capture.blocked.deleted') : undefined) ??
-    fieldsObstacle(draft.fields, byStylist, isNew && draft.looks.some(isUnusable)) ??
-    (draft.looks.some(look => look.picked) ? t('capture.photo.preparing') : undefined)
+    fieldsObstacle(draft.value.fields, byStylist, isNew && draft.photos.some(isUnusable)) ??
+    (draft.photos.some(look => look.picked) ? t('capture.photo.preparing') : undefined)
   );
 }
 
 /** Why an import's Save is disabled, if it is, and the first photo that needs something. */
 export function importObstacle(
-  draft: Draft,
+  draft: LookDraft,
   target: Target,
-): { message: string; look?: DraftLook } | undefined {
-  const usable = draft.looks.filter(look => !isUnusable(look));
+): { message: string; look?: DraftPhoto } | undefined {
+  const usable = draft.photos.filter(look => !isUnusable(look));
   const general = usable.length
     ? targetObstacle(target, usable.length)
     : t('capture.blocked.noPhotos');
   if (general) return { message: general };
 
   // This runs on every keystroke, and most photos have nothing of their own to check.
-  const ofBatch = checkFields(draft.fields, target.byStylist);
+  const ofBatch = checkFields(draft.value.fields, target.byStylist);
   const checked = usable.map(look => {
-    const isAdjusted = Object.keys(look.own).length > 0;
+    const isAdjusted = look.id in draft.value.own;
     return {
       look,
-      ...(isAdjusted ? checkFields(fieldsOf(draft, look), target.byStylist) : ofBatch),
+      ...(isAdjusted ? checkFields(fieldsOf(draft.value, look), target.byStylist) : ofBatch),
     };
   });
   for (const lack of ['overLimit', 'tag', 'notes'] as const) {

@@ -1,40 +1,58 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useReplicaState } from '#/state/lookbook/replica-state';
-import { perSignIn } from '#/state/session/lifetime';
+import { useUser } from '#/state/session/account';
+import { perSignIn, signInSignal } from '#/state/session/lifetime';
 import { session } from '#/state/session/session';
-import type { Draft } from './draft';
+import type { DraftKind, DraftPhoto, DraftValues } from './draft';
 import { DraftStore } from './draft-store';
+import { followLookbooks } from './follow-lookbooks';
+import { saveLeftoverNotes } from './notes';
+import { preparePhotos } from './prepare-photos';
 
-const lookbookOf = ({ ownerId }: Draft) => useReplicaState.getState().lookbooks[ownerId];
-
-/** The app can be killed between queueing a draft's Looks and dropping the draft. */
-const wasSaved = (draft: Draft) =>
-  draft.looks.some(({ id }) => lookbookOf(draft)?.lookById.has(id));
-
-/** An edit holds a copy of the client's Look, which must go when the stylist's access does. */
-const outlivedAccess = (draft: Draft) =>
-  draft.type === 'edit' && lookbookOf(draft)?.status === 'ended';
-
-const isObsolete = (draft: Draft) => wasSaved(draft) || outlivedAccess(draft);
-
-function openStore() {
-  const { space } = session();
-  const store = new DraftStore(space.drafts, space.draftPhotos, isObsolete);
-  const stopWatching = useReplicaState.subscribe(() => {
-    for (const { id } of store.state.getState().drafts.filter(outlivedAccess)) store.discard(id);
-  });
-  return { store, stopWatching };
+function openStore(): DraftStore {
+  const store = new DraftStore(session().space);
+  const follow = () => followLookbooks(store, useReplicaState.getState().lookbooks);
+  store.state.subscribe(follow);
+  signInSignal().addEventListener('abort', useReplicaState.subscribe(follow));
+  preparePhotos(store);
+  void saveLeftoverNotes(store);
+  return store;
 }
 
-const opened = perSignIn(openStore, ({ store, stopWatching }) => {
-  stopWatching();
-  store.close();
-});
-
-const currentStore = () => opened().store;
+const currentStore = perSignIn(openStore, store => store.close());
 
 /** The signed-in account's drafts. They are read from the device at first use. */
 export const useDraftStore = (): DraftStore => useState(currentStore)[0];
 
 export const useDrafts = () => useStore(useDraftStore().state);
+
+export interface DraftPlace {
+  /** Tells drafts of one kind apart. The default is the Look's id; without one there is only one. */
+  id?: string;
+  /** The default is the user's own lookbook. */
+  ownerId?: string;
+  lookId?: string;
+}
+
+/** What the user has entered in one form and not yet sent, kept across screens and restarts. */
+export function useDraft<Kind extends DraftKind>(kind: Kind, place: DraftPlace = {}) {
+  const store = useDraftStore();
+  const userId = useUser().id;
+  const { ownerId = userId, lookId, id = lookId ?? kind } = place;
+  const ref = { kind, id };
+  const draft = useStore(store.state, () => store.find(ref));
+  return {
+    loaded: useStore(store.state, state => state.loaded),
+    /** Undefined until something has been entered. */
+    value: draft?.value,
+    photos: draft?.photos ?? [],
+    keep(value: DraftValues[Kind]) {
+      if (store.find(ref)) store.update(ref, () => ({ value }));
+      else store.add({ ...ref, ownerId, lookId, startedAt: Date.now(), value, photos: [] });
+    },
+    /** Needs a value to have been kept. Picked photos are prepared in the background. */
+    keepPhotos: (photos: readonly DraftPhoto[]) => store.update(ref, () => ({ photos })),
+    discard: () => store.discard(ref),
+  };
+}

@@ -47,11 +47,9 @@ export function useUnsentMessages(): readonly UnsentMessage[] {
   return useMessages();
 }
 
-/** The photo of an unsent message or of an attachment, by its id. */
+/** The photo of an unsent message, by its id. */
 export const useUnsentPhoto = (id: string | null | undefined) =>
   useFolderPhoto(sessionIfAny()?.space.messagePhotos, id);
-
-export const dropUnsentPhoto = (id: string) => session().space.messagePhotos.remove(id);
 
 export async function storeMessage(lookId: string, text: string, photo?: PreparedPhoto) {
   const { space } = session();

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { newId } from '#/device/system/ids';
 import { useAppNavigation } from '#/navigation/types';
-import { type Draft, holdsWork } from '#/state/drafts/draft';
+import { holdsWork, isUnusable } from '#/state/drafts/draft';
 import type { LookFields } from '#/state/drafts/fields';
+import { type LookDraft } from '#/state/drafts/look-draft';
 import { saveDraft } from '#/state/drafts/save-draft';
 import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
 import { attempt, showToast } from '#/state/session/toasts';
@@ -13,21 +14,25 @@ import { t } from '#/translations';
  * answer undefined until it has what it needs.
  */
 export function useOpenDraft(
+  kind: LookDraft['kind'],
   givenId: string | undefined,
-  begin: (id: string) => Draft | undefined,
-): Draft | undefined {
+  begin: (id: string) => LookDraft | undefined,
+): LookDraft | undefined {
   const navigation = useAppNavigation();
   const store = useDraftStore();
-  const { loaded, drafts } = useDrafts();
+  const { loaded } = useDrafts();
   const [id] = useState(() => givenId ?? newId());
-  const current = drafts.find(draft => draft.id === id);
+  const current = store.find({ kind, id });
 
   // A draft that has been saved or discarded stays on the screen while that slides away.
   const [shown, setShown] = useState(current);
   if (current && current !== shown) setShown(current);
 
+  const [foundWork, setFoundWork] = useState<boolean>();
+  if (current && foundWork === undefined) setFoundWork(holdsWork(current));
+
   useEffect(() => {
-    const begun = loaded && !shown && !store.find(id) && begin(id);
+    const begun = loaded && !shown && !store.find({ kind, id }) && begin(id);
     if (begun) store.add(begun);
   });
 
@@ -39,22 +44,23 @@ export function useOpenDraft(
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        const left = store.find(id);
-        if (!left || !holdsWork(left)) return store.discard(id);
+        const left = store.find({ kind, id });
+        if (!left || !holdsWork(left)) return store.discard({ kind, id });
         // The lookbook offers the draft at once, just where a toast would lie.
         if (navigation.getState().routes.at(-2)?.name === 'Lookbook') return;
-        const onPress = () => store.discard(id);
+        const onPress = () => store.discard({ kind, id });
         const discard = { testID: 'draft-toast-discard', label: t('common.discard'), onPress };
-        // A new Look's draft goes only after a question, since its photos are lost with it.
-        showToast(t('capture.draft.kept'), ...(left.type === 'edit' ? [discard] : []));
+        // Only what was typed just now goes without a question.
+        const isSlight = kind === 'edit' && !foundWork && left.photos.every(isUnusable);
+        showToast(t('capture.draft.kept'), ...(isSlight ? [discard] : []));
       }),
-    [navigation, store, id],
+    [navigation, store, kind, id, foundWork],
   );
 
   return current ?? shown;
 }
 
-export function useDraftActions(draft: Draft) {
+export function useDraftActions(draft: LookDraft) {
   const navigation = useAppNavigation();
   const store = useDraftStore();
   const [saving, setSaving] = useState(false);
@@ -63,14 +69,16 @@ export function useDraftActions(draft: Draft) {
   return {
     saving,
     change: (changes: Partial<LookFields>) =>
-      store.update(draft.id, ({ fields }) => ({ fields: { ...fields, ...changes } })),
+      store.update(draft, ({ value }) => ({
+        value: { ...value, fields: { ...value.fields, ...changes } },
+      })),
     discard: () => {
-      store.discard(draft.id);
+      store.discard(draft);
       leave();
     },
     save: async (confirmation: string) => {
       setSaving(true);
-      const queued = (await attempt(saveDraft(store, draft))) && !store.find(draft.id);
+      const queued = (await attempt(saveDraft(store, draft))) && !store.find(draft);
       if (!queued) return setSaving(false);
       leave();
       showToast(confirmation);

@@ -13,15 +13,13 @@ import { Screen } from '#/components/design-system/Screen';
 import { Section } from '#/components/design-system/Section';
 import { useAppNavigation } from '#/navigation/types';
 import type { Neighbours } from '#/screens/look-detail/hooks/useNeighbours';
-import { useNoteDrafts } from '#/state/drafts/note-drafts';
-import { saveNotes } from '#/state/drafts/note-saving';
 import { toggleFavourite } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useToday } from '#/state/session/today';
 import { LookFacts } from './LookFacts';
 import { MoreActions } from './MoreActions';
-import { Notes } from './Notes';
+import { FinishNotes, Notes, useTypedNotes } from './Notes';
 import { PhotoPager } from './PhotoPager';
 import { WearDates } from './WearDates';
 import { WearPanel } from './WearPanel';
@@ -41,7 +39,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   const rights = useLookRights(look);
   const owner = rights.own ? {} : { ownerId: look.ownerId };
 
-  const hasUnsavedNotes = useNoteDrafts(drafts => drafts[look.id] !== undefined);
+  const hasUnsavedNotes = useTypedNotes(look).value !== undefined;
   const writing = rights.edit && (notesOpen || hasUnsavedNotes);
   const openNotes = () => show(look.id, 'notes');
   // A toast's offer can be taken up after this screen has been left.
@@ -49,7 +47,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
     navigation.isFocused()
       ? openNotes()
       : navigation.navigate('LookDetail', { lookId: look.id, focus: 'notes' });
-  // Notes left unsaved open by themselves, and stay open when a pause in typing saves them.
+  // Notes left unsaved open by themselves, and stay open until they are done.
   useEffect(() => {
     if (writing && !notesOpen) show(look.id, 'notes');
   }, [writing, notesOpen, show, look.id]);
@@ -62,10 +60,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   const edit = () => navigation.navigate('LookForm', { lookId: look.id, ...owner });
   const discuss = () => navigation.navigate('Thread', { lookId: look.id, ...owner });
   const footer = () => {
-    if (writing) {
-      const finish = async () => (await saveNotes(look)) && show(look.id);
-      return <Button testID="look-notes-done" label={t('common.done')} onPress={finish} />;
-    }
+    if (writing) return <FinishNotes look={look} onDone={() => show(look.id)} />;
     if (rights.own) {
       return (
         <WearPanel

@@ -3,17 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, type LayoutChangeEvent, StyleSheet, type TextInputProps } from 'react-native';
+import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Icon } from '#/components/design-system/Icon';
+import { Notice } from '#/components/design-system/Notice';
 import { Card, Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
-import { useNoteDrafts } from '#/state/drafts/note-drafts';
-import { notesProblem, saveNotes, saveNotesOnLeaving, typeNotes } from '#/state/drafts/note-saving';
+import { notesProblem, saveNotes, saveNotesOnLeaving } from '#/state/drafts/notes';
+import { useDraft, useDraftStore } from '#/state/drafts/useDrafts';
 import type { LookView } from '#/state/lookbook/lookbook';
-
-/** A pause in typing saves too, so that little is lost if the app is killed. */
-const PAUSE_MS = 2000;
 
 interface Props {
   look: LookView;
@@ -50,28 +49,30 @@ export function Notes({ look, editing, onEdit, onLayout }: Props) {
   );
 }
 
+/** What has been typed into a Look's notes and not yet saved. */
+export const useTypedNotes = ({ id, ownerId }: LookView) =>
+  useDraft('notes', { ownerId, lookId: id });
+
 function NotesField({ look }: { look: LookView }) {
   const { t } = useTranslation();
-  const { id, ownerId } = look;
-  const typed = useNoteDrafts(drafts => drafts[id]?.text);
+  const store = useDraftStore();
+  const { value, keep } = useTypedNotes(look);
+  const { text, base } = value ?? { text: look.notes, base: look.notes };
 
   // Typing continues at the end of the notes; from then on the caret is the user's.
-  const end = (typed ?? look.notes).length;
+  const end = text.length;
   const [caret, setCaret] = useState<TextInputProps['selection']>({ start: end, end });
   useEffect(() => setCaret(undefined), []);
 
   useEffect(() => {
-    const timer = setTimeout(() => void saveNotes({ id, ownerId }), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [id, ownerId, typed]);
-
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', () => void saveNotes({ id, ownerId }));
+    const listener = AppState.addEventListener('change', state => {
+      if (state === 'background') void saveNotes(store, look.id);
+    });
     return () => {
       listener.remove();
-      saveNotesOnLeaving({ id, ownerId });
+      saveNotesOnLeaving(store, look.id);
     };
-  }, [id, ownerId]);
+  }, [store, look.id]);
 
   return (
     <Field
@@ -83,10 +84,28 @@ function NotesField({ look }: { look: LookView }) {
       autoFocus
       selection={caret}
       limit={LIMITS.notes}
-      value={typed ?? look.notes}
-      error={typed === undefined ? undefined : notesProblem(look, typed)}
-      onChangeText={text => typeNotes(look, text)}
+      value={text}
+      onChangeText={typed => keep({ text: typed, base })}
     />
+  );
+}
+
+/** For the screen's footer, where an error stays in view however long the notes grow. */
+export function FinishNotes({ look, onDone }: { look: LookView; onDone: () => void }) {
+  const { t } = useTranslation();
+  const store = useDraftStore();
+  const { value } = useTypedNotes(look);
+  const problem = value && notesProblem(look.ownerId, value.text);
+  return (
+    <>
+      <Notice testID="look-notes-field-error" message={problem} danger />
+      <Button
+        testID="look-notes-done"
+        label={t('common.done')}
+        disabled={!!problem}
+        onPress={async () => (await saveNotes(store, look.id)) && onDone()}
+      />
+    </>
   );
 }
 

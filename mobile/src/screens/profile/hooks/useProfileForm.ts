@@ -1,21 +1,16 @@
 import { profileChangesSchema, type StylistProfile } from '@lookbook/core/api/stylists';
 import { splitNames } from '@lookbook/core/looks/names';
 import { distinctNames } from '@lookbook/core/text';
-import { useUnsentForm } from '#/state/drafts/unsent-form';
+import { useDraft } from '#/state/drafts/useDrafts';
 import { showToast } from '#/state/session/toasts';
 import { useChangeProfile } from '#/state/styling/services';
 import { t } from '#/translations';
-
-interface Typed {
-  bio: string;
-  specialties: string;
-}
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
 export function useProfileForm(profile: StylistProfile | undefined) {
   const change = useChangeProfile();
-  const [unsent, setUnsent] = useUnsentForm<Typed>('profile');
+  const { value: unsent, keep, discard } = useDraft('profile');
   const typed = unsent ?? {
     bio: profile?.bio ?? '',
     specialties: profile?.specialties.join(', ') ?? '',
@@ -26,7 +21,7 @@ export function useProfileForm(profile: StylistProfile | undefined) {
   });
 
   const onSuccess = () => {
-    setUnsent(null);
+    discard();
     showToast(t('clients.profile.saved'));
   };
 
@@ -35,11 +30,11 @@ export function useProfileForm(profile: StylistProfile | undefined) {
     isValid: !!changes,
     isSaving: change.isPending,
     failure: change.error,
-    field: (name: keyof Typed) => ({
+    field: (name: keyof typeof typed) => ({
       value: typed[name],
       error: faults?.issues.find(issue => issue.path[0] === name)?.message,
       readOnly: change.isPending,
-      onChangeText: (text: string) => setUnsent({ ...typed, [name]: text }),
+      onChangeText: (text: string) => keep({ ...typed, [name]: text }),
     }),
     save: () => changes && change.mutate(changes, { onSuccess }),
   };

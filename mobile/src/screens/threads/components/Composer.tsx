@@ -12,28 +12,27 @@ import { GROW_WITH_TEXT } from '#/components/design-system/Field';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Notice } from '#/components/design-system/Notice';
 import { Thumbnail } from '#/components/looks/Photo';
-import { useAttachment, useMessageText } from '#/screens/threads/hooks/useMessageDraft';
+import { type MessagePlace, useMessageDraft } from '#/screens/threads/hooks/useMessageDraft';
 import { attempt } from '#/state/session/toasts';
 import { sendMessage } from '#/state/threads/send-message';
 import { storeMessage } from '#/state/threads/unsent-messages';
 import { colors, radii, sizes, space, typography } from '#/theme';
 
-export function Composer({ lookId }: { lookId: string }) {
+export function Composer(place: MessagePlace) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useMessageText(lookId);
-  const { photo, preparing, problem, pick, clear } = useAttachment(lookId);
+  const { typed, type, photo, preparing, problem, pick, dropPhoto } = useMessageDraft(place);
   const [storing, setStoring] = useState(false);
 
-  const text = draft?.trim() ?? '';
+  const text = typed?.trim() ?? '';
   const refusal = faultIn(newMessageSchema.shape.text, text);
   const canSend = (!!text || !!photo) && !refusal && !preparing && !storing;
 
   // The field empties at the tap, so that the next message can be typed at once.
   async function send() {
     setStoring(true);
-    setDraft(null);
-    if (await attempt(storeMessage(lookId, text, photo).then(sendMessage))) clear();
-    else setDraft(text);
+    type('');
+    if (await attempt(storeMessage(place.lookId, text, photo).then(sendMessage))) dropPhoto();
+    else type(text);
     setStoring(false);
   }
 
@@ -57,7 +56,7 @@ export function Composer({ lookId }: { lookId: string }) {
             testID="composer-remove-photo"
             label={t('threads.removePhoto')}
             icon={X}
-            onPress={clear}
+            onPress={dropPhoto}
           />
         </View>
       )}
@@ -82,9 +81,9 @@ export function Composer({ lookId }: { lookId: string }) {
           placeholder={t('threads.message')}
           placeholderTextColor={colors.textMuted}
           multiline
-          readOnly={draft === undefined}
-          value={draft ?? ''}
-          onChangeText={setDraft}
+          readOnly={typed === undefined}
+          value={typed ?? ''}
+          onChangeText={type}
           style={[styles.input, GROW_WITH_TEXT]}
         />
         <IconButton

@@ -4,18 +4,13 @@ import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
-import { useAttachment, useMessageText } from '#/screens/threads/hooks/useMessageDraft';
+import { type MessagePlace, useMessageDraft } from '#/screens/threads/hooks/useMessageDraft';
 import { sizes } from '#/theme';
 
 /** What was being written when the thread turned read-only, so that it can still be copied. */
-export function LeftInComposer({ lookId }: { lookId: string }) {
+export function LeftInComposer(place: MessagePlace) {
   const { t } = useTranslation();
-  const [text, setText] = useMessageText(lookId);
-  const { photo, clear } = useAttachment(lookId);
-  const discard = () => {
-    setText(null);
-    clear();
-  };
+  const { typed: text, photo, discard } = useMessageDraft(place);
   return (
     <Notice testID="composer-left" message={text?.trim() || photo ? t('threads.notSent') : null}>
       <ScrollView tabIndex={0} style={styles.message}>

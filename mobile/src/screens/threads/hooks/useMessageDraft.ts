@@ -1,53 +1,39 @@
-import { useState } from 'react';
 import { describePhotoProblem } from '#/components/capture/photo-problem';
 import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
-import { PhotoError } from '#/device/photos/photo-error';
-import { keepPickedPhoto } from '#/device/photos/prepare-photo';
-import { newId } from '#/device/system/ids';
 import type { PhotoSource } from '#/device/types';
-import { useUnsentForm } from '#/state/drafts/unsent-form';
-import { session } from '#/state/session/session';
-import { dropUnsentPhoto, useUnsentPhoto } from '#/state/threads/unsent-messages';
+import { draftPhoto } from '#/state/drafts/draft';
+import { useFolderPhoto } from '#/state/drafts/folder-photo';
+import { useDraft, useDraftStore } from '#/state/drafts/useDrafts';
 
-export const useMessageText = (lookId: string) => useUnsentForm<string>(`message.${lookId}`);
+export interface MessagePlace {
+  ownerId: string;
+  lookId: string;
+}
 
-/** The photo that waits in the composer, kept like its text, or why the one picked could not be used. */
-export function useAttachment(lookId: string) {
+/** The text and the photo that wait in the composer, or why the photo picked could not be used. */
+export function useMessageDraft(place: MessagePlace) {
   const picking = usePhotoPicking();
-  const [photoId, setPhotoId] = useUnsentForm<string>(`attachment.${lookId}`);
-  const photo = useUnsentPhoto(photoId);
-  const [preparing, setPreparing] = useState(false);
-  const [unusable, setUnusable] = useState<string>();
+  const { loaded, value = '', photos, keep, keepPhotos, discard } = useDraft('message', place);
+  const [attached] = photos;
+  const unusable = attached && describePhotoProblem(attached);
 
-  function replaceWith(id: string | null) {
-    setPhotoId(id);
-    // A file that stays behind goes at sign-out.
-    if (photoId) dropUnsentPhoto(photoId).catch(() => undefined);
-  }
-
-  async function pick(source: PhotoSource) {
-    setUnusable(undefined);
-    const [picked] = await picking.pick(source, 1);
-    if (!picked) return;
-    setPreparing(true);
-    try {
-      const id = newId();
-      await keepPickedPhoto(session().space.messagePhotos, id, picked);
-      replaceWith(id);
-    } catch (error) {
-      const problem = error instanceof PhotoError ? error.problem : 'storage';
-      setUnusable(describePhotoProblem({ problem, name: picked.name }));
-    } finally {
-      setPreparing(false);
-    }
-  }
-
-  function clear() {
-    replaceWith(null);
-    setUnusable(undefined);
-    picking.dismissProblem();
-  }
-
-  const problem = unusable ? { message: unusable, inSettings: false } : picking.problem;
-  return { photo, preparing, problem, pick, clear };
+  return {
+    /** Undefined while it is read from the device. */
+    typed: loaded ? value : undefined,
+    type: keep,
+    photo: useFolderPhoto(useDraftStore().folder, attached?.file),
+    preparing: !!attached?.picked,
+    problem: unusable ? { message: unusable, inSettings: false } : picking.problem,
+    pick(source: PhotoSource) {
+      const slot = attached ?? draftPhoto();
+      keep(value);
+      keepPhotos([slot]);
+      return picking.pickFor(slot.id, source);
+    },
+    dropPhoto() {
+      keepPhotos([]);
+      picking.dismissProblem();
+    },
+    discard,
+  };
 }

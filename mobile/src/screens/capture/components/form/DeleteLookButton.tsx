@@ -4,19 +4,16 @@ import { IconButton } from '#/components/design-system/IconButton';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { useAppNavigation } from '#/navigation/types';
-import { useDraftStore } from '#/state/drafts/useDrafts';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 
 export function DeleteLookButton({ look }: { look: LookView }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const store = useDraftStore();
   const deleting = useOverlay();
   if (!useLookRights(look).delete) return null;
 
   const finish = (outcome: 'deleted' | 'archived') => {
-    if (outcome === 'deleted') store.discard(look.id);
     // The detail screen beneath would have nothing left to show.
     const beneath = navigation.getState().routes.slice(-2)[0];
     navigation.pop(outcome === 'deleted' && beneath?.name === 'LookDetail' ? 2 : 1);

@@ -1,14 +1,17 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardDialog } from '#/components/capture/DiscardDialog';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
 import { Screen } from '#/components/design-system/Screen';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
+import { useOverlay } from '#/components/design-system/useOverlay';
 import { formatDay } from '#/format/dates';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
-import { caughtUp, type Draft, holdsWork } from '#/state/drafts/draft';
+import { holdsWork } from '#/state/drafts/draft';
 import { fieldsOfLook } from '#/state/drafts/fields';
+import { caughtUp, type LookDraft } from '#/state/drafts/look-draft';
 import { formObstacle } from '#/state/drafts/readiness';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
@@ -18,23 +21,28 @@ import { DetailFields } from './DetailFields';
 import { PhotoPanel } from './PhotoPanel';
 import { SaveBar } from './SaveBar';
 
-export function LookForm({ draft }: { draft: Draft }) {
+export function LookForm({ draft }: { draft: LookDraft }) {
   const { t } = useTranslation();
-  const { fields, ownerId } = draft;
+  const { ownerId } = draft;
+  const { fields } = draft.value;
+  const discarding = useOverlay();
   const target = useTarget(ownerId);
   const { change, save, saving, discard } = useDraftActions(draft);
   const currentDate = useToday();
 
-  const isEdit = draft.type === 'edit';
+  const isEdit = draft.kind === 'edit';
   const [wasResumed] = useState(() => isEdit && holdsWork(draft));
   const edited = target.lookbook.lookById.get(draft.id);
   const store = useDraftStore();
   const [resumedOn] = useState(wasResumed ? edited : undefined);
   useEffect(() => {
-    if (resumedOn) store.update(resumedOn.id, kept => caughtUp(kept, fieldsOfLook(resumedOn)));
+    if (!resumedOn) return;
+    store.update({ kind: 'edit', id: resumedOn.id }, ({ value }) => ({
+      value: caughtUp(value, fieldsOfLook(resumedOn)),
+    }));
   }, [store, resumedOn]);
 
-  const [look] = draft.looks;
+  const [look] = draft.photos;
   const confirmation = isEdit ? 'edited' : fields.wornOn ? 'addedAndWorn' : 'added';
 
   return (
@@ -63,8 +71,9 @@ export function LookForm({ draft }: { draft: Draft }) {
           label={t('capture.draft.discard')}
           variant="outline"
           compact
-          onPress={discard}
+          onPress={discarding.open}
         />
+        <DiscardDialog overlay={discarding} onDiscard={discard} />
       </Notice>
       {look && (
         <PhotoPanel

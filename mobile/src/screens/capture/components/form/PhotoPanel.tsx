@@ -3,20 +3,20 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DraftPhoto } from '#/components/capture/DraftPhoto';
+import { DraftPicture } from '#/components/capture/DraftPicture';
 import { describePhotoProblem } from '#/components/capture/photo-problem';
 import { PickNotice } from '#/components/capture/PickNotice';
 import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
-import { type DraftLook, isUnusable } from '#/state/drafts/draft';
+import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
 import { KindControl } from './KindControl';
 
 interface Props {
   testID: string;
-  look: DraftLook;
+  look: DraftPhoto;
   /** The photo that an edited Look has now. */
   saved?: PhotoRef;
   kind: LookKind;
@@ -31,7 +31,7 @@ export function PhotoPanel({ testID, look, saved, kind, onKindChange }: Props) {
   return (
     <View style={styles.panel}>
       <View style={styles.row}>
-        <DraftPhoto
+        <DraftPicture
           {...{ look, saved }}
           testID={`${testID}-photo`}
           label={t('capture.photo.label')}

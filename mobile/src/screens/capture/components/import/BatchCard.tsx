@@ -11,12 +11,12 @@ import { TagChips } from '#/components/looks/TagPicker';
 import { kindLabel, tagLabel } from '#/format/looks';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { KindControl } from '#/screens/capture/components/form/KindControl';
-import type { Draft } from '#/state/drafts/draft';
 import type { LookFields } from '#/state/drafts/fields';
+import { type LookDraft } from '#/state/drafts/look-draft';
 import { colors, sizes, space } from '#/theme';
 
 interface Props {
-  draft: Draft;
+  draft: LookDraft;
   onChange: (changes: Partial<LookFields>) => void;
 }
 
@@ -28,7 +28,8 @@ function summarise({ kind, tags, pieces, notes }: LookFields): string {
 }
 
 /** What every photo of the import shares. The occasion takes one tap, and the rest is in a sheet. */
-export function BatchCard({ draft: { fields, ownerId }, onChange }: Props) {
+export function BatchCard({ draft: { value, ownerId }, onChange }: Props) {
+  const { fields } = value;
   const { t } = useTranslation();
   const sheet = useOverlay();
   return (

@@ -16,7 +16,8 @@ import { GRID_INSET } from '#/components/looks/LookGrid';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { SaveBar } from '#/screens/capture/components/form/SaveBar';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
-import { type Draft, type DraftLook, draftLook, isUnusable } from '#/state/drafts/draft';
+import { type DraftPhoto, draftPhoto, isUnusable } from '#/state/drafts/draft';
+import { type LookDraft } from '#/state/drafts/look-draft';
 import { importObstacle } from '#/state/drafts/readiness';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
@@ -27,9 +28,9 @@ import { ImportTile } from './ImportTile';
 import { PhotoSheet } from './PhotoSheet';
 import { WornDateSheet } from './WornDateSheet';
 
-const keyOf = (look: DraftLook) => look.id;
+const keyOf = (look: DraftPhoto) => look.id;
 
-export function ImportEditor({ draft }: { draft: Draft }) {
+export function ImportEditor({ draft }: { draft: LookDraft }) {
   const { t } = useTranslation();
   const store = useDraftStore();
   const target = useTarget(draft.ownerId);
@@ -54,18 +55,18 @@ export function ImportEditor({ draft }: { draft: Draft }) {
     },
     [openDating],
   );
-  const chosen = draft.looks.find(look => look.id === chosenId);
+  const chosen = draft.photos.find(look => look.id === chosenId);
 
-  const room = LIMITS.importPhotos - draft.looks.length;
+  const room = LIMITS.importPhotos - draft.photos.length;
   const addPhotos = async () => {
-    const added = (await pick('library', room)).map(draftLook);
-    store.update(draft.id, ({ looks }) => ({
-      looks: [...looks, ...added].slice(0, LIMITS.importPhotos),
+    const added = (await pick('library', room)).map(draftPhoto);
+    store.update(draft, ({ photos }) => ({
+      photos: [...photos, ...added].slice(0, LIMITS.importPhotos),
     }));
   };
   const addButton = { testID: 'import-add', icon: Images, onPress: () => void addPhotos() };
 
-  if (draft.looks.length === 0) {
+  if (draft.photos.length === 0) {
     return (
       <Screen testID="import" title={t('capture.import.title')} subtitle={target.caption}>
         <PickNotice problem={problem} />
@@ -79,19 +80,19 @@ export function ImportEditor({ draft }: { draft: Draft }) {
     );
   }
 
-  const count = draft.looks.filter(look => !isUnusable(look)).length;
+  const count = draft.photos.filter(look => !isUnusable(look)).length;
   const obstacle = importObstacle(draft, target);
   const lackingId = obstacle?.look?.id;
   return (
     <Screen
       testID="import"
       title={t('capture.import.title')}
-      subtitle={target.caption ?? t('capture.import.photos', { count: draft.looks.length })}
+      subtitle={target.caption ?? t('capture.import.photos', { count: draft.photos.length })}
       right={<DiscardButton testID="import-discard" onDiscard={discard} />}
       scroll={false}
       footer={
         <>
-          <PreparingProgress looks={draft.looks} />
+          <PreparingProgress looks={draft.photos} />
           <SaveBar
             testID="import"
             label={t('capture.import.save', { count })}
@@ -115,7 +116,7 @@ export function ImportEditor({ draft }: { draft: Draft }) {
     >
       <List
         testID="import-grid"
-        data={draft.looks}
+        data={draft.photos}
         numColumns={columns}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
@@ -123,9 +124,9 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         renderItem={({ item, index }) => (
           <ImportTile
             look={item}
-            shared={draft.fields}
+            form={draft.value}
             position={index + 1}
-            total={draft.looks.length}
+            total={draft.photos.length}
             byStylist={target.byStylist}
             onAdjust={adjust}
             onDate={date}
@@ -134,7 +135,7 @@ export function ImportEditor({ draft }: { draft: Draft }) {
         ListHeaderComponent={
           <View style={styles.block}>
             <BatchCard draft={draft} onChange={change} />
-            <UnusablePhotos looks={draft.looks} />
+            <UnusablePhotos looks={draft.photos} />
             <Text variant="caption" tone="muted" centered>
               {t(`capture.import.${target.byStylist ? 'stylistHint' : 'hint'}`)}
             </Text>

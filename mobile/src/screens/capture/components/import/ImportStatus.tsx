@@ -3,12 +3,12 @@ import { describePhotoProblem } from '#/components/capture/photo-problem';
 import { Notice } from '#/components/design-system/Notice';
 import { ProgressBar } from '#/components/design-system/ProgressBar';
 import { Text } from '#/components/design-system/Text';
-import { type DraftLook, isUnusable } from '#/state/drafts/draft';
+import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
 
 const MOST_NAMED = 3;
 
 interface Props {
-  looks: readonly DraftLook[];
+  looks: readonly DraftPhoto[];
 }
 
 export function PreparingProgress({ looks }: Props) {

@@ -2,21 +2,22 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DraftPhoto } from '#/components/capture/DraftPhoto';
+import { DraftPicture } from '#/components/capture/DraftPicture';
 import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Disc, tileStyles } from '#/components/looks/LookTile';
 import { formatDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
-import { type DraftLook, isUnusable } from '#/state/drafts/draft';
-import { adjustedFields, contentOfFields, type LookFields } from '#/state/drafts/fields';
+import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
+import { contentOfFields, type LookFields, type LookForm } from '#/state/drafts/fields';
+import { fieldsOf } from '#/state/drafts/look-draft';
 import { checkFields } from '#/state/drafts/readiness';
 import { grid } from '#/theme';
 import { t } from '#/translations';
 
 interface Props {
-  look: DraftLook;
-  shared: LookFields;
+  look: DraftPhoto;
+  form: LookForm;
   position: number;
   total: number;
   byStylist: boolean;
@@ -25,7 +26,7 @@ interface Props {
 }
 
 function statusOf(
-  look: DraftLook,
+  look: DraftPhoto,
   fields: LookFields,
   byStylist: boolean,
 ): { label: string; variant: BadgeVariant } {
@@ -37,8 +38,8 @@ function statusOf(
 }
 
 export const ImportTile = memo(function ImportTile(props: Props) {
-  const { look, shared, position, total, byStylist, onAdjust, onDate } = props;
-  const fields = adjustedFields(shared, look.own);
+  const { look, form, position, total, byStylist, onAdjust, onDate } = props;
+  const fields = fieldsOf(form, look);
   const status = statusOf(look, fields, byStylist);
   const worn = fields.wornOn && formatDate(fields.wornOn);
   const name = t('capture.import.photoTitle', { position, total });
@@ -50,7 +51,7 @@ export const ImportTile = memo(function ImportTile(props: Props) {
         onPress={() => onAdjust(look.id)}
         style={tileStyles.tile}
       >
-        <DraftPhoto look={look} style={styles.photo} />
+        <DraftPicture look={look} style={styles.photo} />
         {!!worn && <Badge label={worn} variant="strong" style={tileStyles.badge} />}
         <Badge {...status} style={tileStyles.badge} />
       </Tappable>

@@ -14,15 +14,16 @@ import {
 import { formatDate } from '#/format/dates';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { PhotoPanel } from '#/screens/capture/components/form/PhotoPanel';
-import { type Draft, type DraftLook, fieldsOf } from '#/state/drafts/draft';
-import { adjust, type LookFields } from '#/state/drafts/fields';
+import { type DraftPhoto } from '#/state/drafts/draft';
+import { type LookFields } from '#/state/drafts/fields';
+import { fieldsOf, type LookDraft, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
 import { WornDateSheet } from './WornDateSheet';
 
 interface Props extends OverlayState {
-  draft: Draft;
-  look: DraftLook;
+  draft: LookDraft;
+  look: DraftPhoto;
   byStylist: boolean;
   onChoose: (lookId: string) => void;
 }
@@ -33,14 +34,14 @@ export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose 
   const store = useDraftStore();
   const { closeThen, onClosed } = useAfterClose(onClose);
   const dating = useOverlay();
-  const index = draft.looks.indexOf(look);
-  const fields = fieldsOf(draft, look);
+  const index = draft.photos.indexOf(look);
+  const fields = fieldsOf(draft.value, look);
 
   const change = (changes: Partial<LookFields>) =>
-    store.updateLook(look.id, ({ own }, batch) => ({ own: adjust(batch.fields, own, changes) }));
+    store.update(draft, ({ value }) => ({ value: withAdjusted(value, [look], () => changes) }));
   const remove = () =>
-    store.update(draft.id, ({ looks }) => ({ looks: looks.filter(({ id }) => id !== look.id) }));
-  const step = (direction: 'previous' | 'next', neighbour?: DraftLook) => (
+    store.update(draft, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== look.id) }));
+  const step = (direction: 'previous' | 'next', neighbour?: DraftPhoto) => (
     <IconButton
       testID={`import-one-${direction}`}
       label={t(`capture.import.${direction}`)}
@@ -54,17 +55,17 @@ export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose 
     <Sheet
       {...{ visible, onClose, onClosed }}
       testID="import-one-sheet"
-      title={t('capture.import.photoTitle', { position: index + 1, total: draft.looks.length })}
+      title={t('capture.import.photoTitle', { position: index + 1, total: draft.photos.length })}
       footer={
         <View style={styles.footer}>
-          {step('previous', draft.looks[index - 1])}
+          {step('previous', draft.photos[index - 1])}
           <Button
             testID="import-one-done"
             label={t('common.done')}
             onPress={onClose}
             style={styles.done}
           />
-          {step('next', draft.looks[index + 1])}
+          {step('next', draft.photos[index + 1])}
         </View>
       }
     >

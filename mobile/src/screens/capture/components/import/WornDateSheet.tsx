@@ -2,19 +2,24 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import { useTranslation } from 'react-i18next';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { PastDateSheet } from '#/components/looks/PastDateSheet';
-import type { Draft, DraftLook } from '#/state/drafts/draft';
+import { type DraftPhoto } from '#/state/drafts/draft';
+import { type LookDraft, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 
 interface Props extends OverlayState {
-  draft: Draft;
-  look: DraftLook;
+  draft: LookDraft;
+  look: DraftPhoto;
 }
 
-export function WornDateSheet({ draft: { looks }, look, ...overlay }: Props) {
+export function WornDateSheet({ draft, look, ...overlay }: Props) {
+  const looks = draft.photos;
+  const day = draft.value.own[look.id]?.wornOn;
   const { t } = useTranslation();
   const store = useDraftStore();
   const set = (wornOn: CalendarDate | null) => {
-    store.updateLook(look.id, ({ own }) => ({ own: { ...own, wornOn } }));
+    store.update(draft, ({ value }) => ({
+      value: withAdjusted(value, [look], () => ({ wornOn })),
+    }));
     overlay.onClose();
   };
   return (
@@ -26,9 +31,9 @@ export function WornDateSheet({ draft: { looks }, look, ...overlay }: Props) {
         position: looks.indexOf(look) + 1,
         total: looks.length,
       })}
-      value={look.own.wornOn ?? undefined}
+      value={day ?? undefined}
       onPick={set}
-      onClear={look.own.wornOn ? () => set(null) : undefined}
+      onClear={day ? () => set(null) : undefined}
     />
   );
 }

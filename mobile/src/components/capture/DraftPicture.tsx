@@ -3,14 +3,14 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Photo } from '#/components/looks/Photo';
-import type { DraftLook } from '#/state/drafts/draft';
+import { type DraftPhoto } from '#/state/drafts/draft';
 import { useFolderPhoto } from '#/state/drafts/folder-photo';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { colors, grid, radii } from '#/theme';
 
 interface Props {
-  look: DraftLook;
+  look: DraftPhoto;
   /** Shown until a new photo is picked. */
   saved?: PhotoRef;
   fit?: 'cover' | 'contain';
@@ -20,7 +20,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function DraftPhoto({ look, saved, style, ...image }: Props) {
+export function DraftPicture({ look, saved, style, ...image }: Props) {
   const prepared = useFolderPhoto(useDraftStore().folder, look.file);
   const photo = look.file ? prepared : saved;
   return (
