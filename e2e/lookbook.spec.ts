@@ -217,7 +217,7 @@ test('a control shows a press while it is held, and not after a press that slid 
   await openAs(client);
   const chip = page.getByTestId('filter-chip-work');
   const look = () =>
-    chip.evaluate(button => getComputedStyle(button).scale + getComputedStyle(button).opacity);
+    chip.evaluate(button => getComputedStyle(button).transform + getComputedStyle(button).opacity);
   await chip.hover();
   const atRest = await look();
 

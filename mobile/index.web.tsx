@@ -3,16 +3,16 @@ import '@fontsource/inter/500.css';
 import '@fontsource/inter/600.css';
 import '@fontsource/inter/700.css';
 import './web/page.css';
-import './web/primitives/primitives.css';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
-import { keepKeysWithLists } from './web/list-focus';
+import { keepKeysWithLists, pressWithSpace } from './web/keys';
 
 // Zod loads later, and would try `eval`, which the page's security policy reports as an error.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
 keepKeysWithLists();
+pressWithSpace();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 

@@ -10,6 +10,7 @@ import { type Person, signUp, signUpStylist } from '../../server/test/support/ca
 import { startTestServer, type TestServer } from '../../server/test/support/server';
 import { Faults } from './faults';
 import { storeSession } from './phone';
+import { steadyTheFinger, watchClicks } from './steady-finger';
 
 interface Fixtures {
   /** Set with `test.use`. */
@@ -47,7 +48,13 @@ export const test = base.extend<Fixtures>({
 
   context: async ({ context, faults }, use) => {
     faults.watch(context);
+    await watchClicks(context);
     await use(context);
+  },
+
+  page: async ({ page }, use) => {
+    steadyTheFinger(page);
+    await use(page);
   },
 
   openAs: ({ page, server }, use) =>
@@ -62,7 +69,9 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       faults.watch(context);
+      await watchClicks(context);
       const page = await context.newPage();
+      steadyTheFinger(page);
       if (person) await storeSession(page, server.url, person);
       await page.goto(path);
       return page;

@@ -54,3 +54,26 @@ export const idsOnScreen = (page: Page, prefix = 'look-tile-'): Promise<string[]
         .map(({ id }) => id.slice(skipped)),
     prefix.length,
   );
+
+/**
+ * Two taps at one spot, by default the target's middle. The second waits until `answer` is there,
+ * yet is stamped 180 ms after the first, so a slow machine tries the same thing as a fast one.
+ */
+export async function doubleTap(target: Locator, answer: Locator, spot?: { x: number; y: number }) {
+  await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await sleep(2 * REST_MS);
+  const box = await target.boundingBox();
+  if (!box) throw new Error('There is nothing to tap.');
+  const at = spot ?? { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const input = await target.page().context().newCDPSession(target.page());
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.18]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      const click = { type, ...at, timestamp, button: 'left', clickCount: 1 } as const;
+      await input.send('Input.dispatchMouseEvent', click);
+    }
+    await answer.waitFor();
+    await sleep(REST_MS);
+  }
+  await input.detach();
+}

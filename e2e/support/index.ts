@@ -4,7 +4,7 @@ export { caller, signUp, signUpStylist, succeeded } from '../../server/test/supp
 export { book, pair, quizAnswers, takeQuiz, takeStep } from '../../server/test/support/services';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
-export { countTaps, idsOnScreen, longPress, swipe, tap } from './gestures';
+export { countTaps, doubleTap, idsOnScreen, longPress, swipe, tap } from './gestures';
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
 export { signIn } from './phone';

@@ -3,22 +3,31 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { UnreachableError } from './api/errors';
 import { EmptyState } from './components/design-system/EmptyState';
 import { ErrorBoundary } from './components/design-system/ErrorBoundary';
-import { GestureRoot } from './components/design-system/GestureRoot';
-import { lazyComponent, preloadComponents } from './components/design-system/lazy-component';
+import { InputRoot } from './components/design-system/input-views';
+import {
+  LateCode,
+  lazyComponent,
+  preloadComponents,
+} from './components/design-system/lazy-component';
 import { useValueAfterPaint } from './components/design-system/useValueAfterPaint';
 import { startCrashReports } from './device/system/crash-reports';
 import { logAs } from './device/system/log';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
+import { isOffline } from './state/lookbook/sync-status';
 import { restoreAccount, useAccount } from './state/session/account';
 import { endSignIn } from './state/session/lifetime';
 import { hideToast } from './state/session/toasts';
+import { showErrorToast } from './state/session/toasts';
 import { colors } from './theme';
 
 /** Leaves the first screen time to draw its photos before other code competes with it. */
 const PRELOAD_AFTER_MS = 2000;
+
+const LATE_CODE = { announce: () => showErrorToast(new UnreachableError()), isOffline };
 
 const ToastHost = lazyComponent(
   async () => (await import('./components/account/ToastHost')).ToastHost,
@@ -43,15 +52,17 @@ export function App() {
   }, []);
 
   return (
-    <GestureRoot style={styles.app}>
+    <InputRoot style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
         <ErrorBoundary onError={logAs('render')} fallback={reset => <Crashed reset={reset} />}>
-          <Account />
+          <LateCode value={LATE_CODE}>
+            <Account />
+          </LateCode>
         </ErrorBoundary>
         {hasPainted && <ToastHost />}
       </SafeAreaProvider>
-    </GestureRoot>
+    </InputRoot>
   );
 }
 

@@ -15,3 +15,9 @@ body {
 #root {
   display: flex;
 }
+
+/* A long press on a control selects no text. */
+:is([role='button'], [role='checkbox'], [role='radio'], [role='switch'], [role='tab']) {
+  user-select: none;
+  -webkit-user-select: none;
+}

@@ -68,7 +68,7 @@ const deferredValue = {
 };
 
 const parentFolder = {
-  regex: '^\\.\\./(?!.*(app\\.json|styled)$)',
+  regex: '^\\.\\./(?!.*app\\.json$)',
   message: 'Import from another folder as #/...',
 };
 
@@ -101,6 +101,10 @@ function forbidInFolder(folder, ...patterns) {
 const appLayerRules = [
   ...APP_LAYERS.flat().map(folder => forbidInFolder(folder)),
   ...FEATURES.map(feature => forbidInFolder(`screens/${feature}`, otherFeatures(feature))),
+  forbidInFolder('components/design-system', {
+    regex: '^#/(state|sync|components)/',
+    message: 'The design system imports no state, and no part that does.',
+  }),
   forbidInFolder('sync/engine', {
     regex: '^#/sync/(?!engine/)|^@lookbook/core/(records|looks|wears|threads)/',
     message: 'The engine names no record type. It is given them by sync/records.',

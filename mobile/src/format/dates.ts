@@ -31,11 +31,6 @@ export const formatMonth = calendarFormat({ month: 'long', year: 'numeric' });
 /** "Jan", from a date or from `YYYY-MM`. */
 export const formatShortMonth = calendarFormat({ month: 'short' });
 
-/** A format's first use is slow, so the history's are used once before it is opened. */
-export function readyDateFormats(date: CalendarDate): void {
-  for (const format of [formatFullDate, formatWeekday, formatMonth, formatShortMonth]) format(date);
-}
-
 /** The device's date at an ISO 8601 time. */
 export const dateOf = (time: string): CalendarDate => deviceDate(new Date(time));
 

@@ -10,7 +10,8 @@ import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
 import type { Destination } from '#/components/design-system/destination-icons';
-import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
+import { lazyComponent } from '#/components/design-system/lazy-component';
+import { backToTop } from '#/components/design-system/main-screen';
 import { useDismissOnBack } from '#/components/design-system/useDismissOnBack';
 import { useProblemToasts } from '#/components/sync/useProblemToasts';
 import { hideToast } from '#/state/session/toasts';
@@ -19,10 +20,6 @@ import { FOOTER, isMainScreen } from './destinations';
 import { FooterPill } from './FooterPill';
 
 const Menu = lazyComponent(async () => (await import('./Menu')).Menu);
-const ReadyHistory = lazyComponent(
-  async () => (await import('#/screens/history/components/ReadyHistory')).ReadyHistory,
-  AFTER_FIRST_PHOTOS,
-);
 
 const useMenuOpen = create(() => false);
 export function openMenu() {
@@ -57,7 +54,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   // Home stays mounted beneath the other main screens, so it keeps its place and Back leads to it.
   const goTo = (name: Destination) => {
     closeMenu();
-    if (name === current) return;
+    if (name === current) return backToTop();
     if (!isMainScreen(user.role, name)) return dispatch(CommonActions.navigate(name));
     const home = state.routes.slice(0, 1);
     const routes = home[0]?.name === name ? home : [...home, { name }];
@@ -87,7 +84,6 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
           <FooterPill screens={FOOTER[user.role]} current={current} onChoose={goTo} />
         )}
       </View>
-      {user.role === 'client' && <ReadyHistory ownerId={user.id} />}
     </Drawer>
   );
 }

@@ -92,6 +92,8 @@ export const sizes = {
   border: 1,
   selectionBorder: 3,
   multilineField: 112,
+  /** Left below a page's last control, so that it can be scrolled clear of a toast. */
+  toastRoom: 72,
   dialog: 300,
   drawer: 300,
   /** The widest that a column of text or a form grows on a tablet. */
@@ -120,6 +122,8 @@ export const motion = {
   exit: 250,
   enter: 350,
   toast: 4000,
+  /** How long a toast's place still takes taps that were meant for it. */
+  toastGrace: 700,
   pressScale: 0.97,
   useNativeDriver: Platform.OS !== 'web',
 } as const;

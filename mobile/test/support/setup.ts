@@ -8,6 +8,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('../native/modal').Modal,
 }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock(
   'react-native-safe-area-context',

@@ -5,7 +5,6 @@ const inLibrary = (name: string) => `/node_modules/${name}/`;
 
 /** Imports that would put needless code or work ahead of the first screen. */
 const SUBSTITUTES = [
-  { from: '/mobile/src/', imports: /\/react-native-web$/, use: 'primitives/index' },
   {
     from: inLibrary('lucide-react-native'),
     imports: /\/createLucideIcon\.mjs$/,

@@ -1,17 +1,14 @@
-import { useEffect, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { AboveKeyboard } from '#/components/design-system/input-views';
+import { useToastClearance } from '#/components/design-system/Screen';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
-import {
-  hideToast,
-  type ToastAction,
-  useToastClearance,
-  useWantedToast,
-} from '#/state/session/toasts';
+import { hideToast, type ToastAction, useWantedToast } from '#/state/session/toasts';
 import { colors, motion, radii, sizes, space } from '#/theme';
 
-function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastAction[] }>) {
+function Message({ text1, props }: ToastConfigParams<{ actions: ToastAction[] }>) {
   return (
     <View testID="toast" style={styles.toast}>
       <Text role="alert" variant="small" tone="inverse" style={styles.message}>
@@ -25,7 +22,7 @@ function Message({ text1, props, hide }: ToastConfigParams<{ actions: ToastActio
             label={label}
             style={styles.action}
             onPress={() => {
-              hide();
+              hideToast();
               onPress();
             }}
           >
@@ -43,31 +40,54 @@ const config: ToastConfig = { message: params => params.isVisible && <Message {.
 /** A toast answers a tap, so it appears at once. */
 const animation = { type: 'timing', duration: 0 } as const;
 
+/** Ends a toast in time. For a moment afterwards it is true: a finger may be on its way to Undo. */
+function useExpiry(): boolean {
+  const toast = useWantedToast();
+  const [isGuarding, setGuarding] = useState(false);
+  useEffect(() => {
+    if (!toast || toast.lasts) return;
+    const timer = setTimeout(() => {
+      setGuarding(toast.actions.length > 0);
+      hideToast();
+    }, motion.toast);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => {
+    if (!isGuarding) return;
+    const timer = setTimeout(() => setGuarding(false), motion.toastGrace);
+    return () => clearTimeout(timer);
+  }, [isGuarding]);
+  return isGuarding;
+}
+
 export function ToastHost() {
   const bottom = useToastClearance();
   const toast = useWantedToast();
   // From a layout effect the library draws it in the very next frame.
   useLayoutEffect(() => {
     if (!toast) return Toast.hide();
-    Toast.show({ text1: toast.message, autoHide: !toast.lasts, props: { actions: toast.actions } });
+    Toast.show({ text1: toast.message, autoHide: false, props: { actions: toast.actions } });
   }, [toast]);
   useEffect(() => hideToast, []);
+  const isGuarding = useExpiry();
   return (
     // The library avoids the keyboard on iOS only.
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.host, { marginBottom: bottom }]}>
+        {isGuarding && (
+          <View testID="toast-guard" onStartShouldSetResponder={() => true} style={styles.guard} />
+        )}
         <Toast
           config={config}
           type="message"
           position="bottom"
           bottomOffset={space.sm}
-          visibilityTime={motion.toast}
           animationConfig={animation}
           swipeable={false}
           avoidKeyboard={false}
         />
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -78,6 +98,14 @@ const styles = StyleSheet.create({
     marginHorizontal: space.md,
     overflow: 'hidden',
     pointerEvents: 'box-none',
+  },
+  guard: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: sizes.toastRoom,
+    pointerEvents: 'auto',
   },
   toast: {
     width: '100%',

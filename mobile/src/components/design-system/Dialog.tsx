@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '#/theme';
 import { Button } from './Button';
-import { Overlay } from './Overlay';
 import { Text } from './Text';
-import type { OverlayState } from './useOverlay';
+import { Overlay, type OverlayState } from './useOverlay';
 
 interface Props extends OverlayState {
   /** The buttons get `<testID>-confirm` and `<testID>-cancel`. */

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { PageScroll } from './PageScroll';
 import { useDrawnRows } from './useDrawnRows';
-import { useKeptPlace } from './useKeptPlace';
 
 const USUAL_SHARE = 0.7;
 
@@ -22,7 +21,18 @@ interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayou
 export function EvenRows(props: Props) {
   const { count, rowHeight, renderRow, onRowWidth, header, empty, ...rest } = props;
   const rows = useDrawnRows({ count, rowHeight, usualShare: USUAL_SHARE });
-  const { scroll, notePlace } = useKeptPlace(rows.headerHeight, count, rowHeight);
+  const { scroll, headerHeight } = rows;
+
+  // The same part stays in view when the rows change height, as when a tablet is turned.
+  const rowsAbove = useRef(0);
+  const laidOut = useRef({ count, rowHeight });
+  useLayoutEffect(() => {
+    const before = laidOut.current;
+    laidOut.current = { count, rowHeight };
+    if (rowHeight === before.rowHeight || !before.count || rowsAbove.current <= 0) return;
+    rowsAbove.current *= count / before.count;
+    scroll.current?.scrollTo({ y: headerHeight + rowsAbove.current * rowHeight, animated: false });
+  }, [scroll, headerHeight, count, rowHeight]);
 
   function measureHeader(event: LayoutChangeEvent) {
     rows.onHeaderLayout(event);
@@ -36,7 +46,7 @@ export function EvenRows(props: Props) {
       ref={scroll}
       onScroll={event => {
         rows.scrollProps.onScroll?.(event);
-        notePlace(event);
+        rowsAbove.current = (event.nativeEvent.contentOffset.y - headerHeight) / rowHeight;
       }}
     >
       <View onLayout={measureHeader}>{header}</View>

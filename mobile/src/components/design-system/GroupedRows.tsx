@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '#/theme';
 import { PageScroll } from './PageScroll';
 import { useDrawnRows } from './useDrawnRows';
 
@@ -34,7 +35,7 @@ function layOut({ groups, headingHeight, rowHeight }: Props) {
 export function GroupedRows(props: Props) {
   const { headingHeight, rowHeight, renderHeading, renderRows } = props;
   const { placed, height } = layOut(props);
-  const { first, drawn, scrollProps, onHeaderLayout } = useDrawnRows({
+  const { first, drawn, scroll, scrollProps, onHeaderLayout } = useDrawnRows({
     count: Math.ceil(height / rowHeight),
     rowHeight,
     usualShare: USUAL_SHARE,
@@ -71,7 +72,9 @@ export function GroupedRows(props: Props) {
   return (
     <PageScroll
       {...scrollProps}
+      ref={scroll}
       testID={props.testID}
+      contentContainerStyle={styles.content}
       stickyHeaderIndices={shown.map((_, place) => above.length + 2 * place)}
       onScroll={event => {
         scrollProps.onScroll?.(event);
@@ -82,3 +85,5 @@ export function GroupedRows(props: Props) {
     </PageScroll>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: sizes.toastRoom } });

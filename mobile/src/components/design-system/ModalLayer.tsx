@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, space } from '#/theme';
 import { prefersReducedMotion } from './animation';
+import { wasMeant } from './double-tap';
+import { AboveKeyboard } from './input-views';
 import { useDismissOnBack } from './useDismissOnBack';
 import type { OverlayState } from './useOverlay';
 
@@ -33,7 +40,9 @@ export function ModalLayer(props: ModalLayerProps) {
     <Modal
       aria-label={props.label}
       isVisible={props.visible}
-      onBackdropPress={props.onClose}
+      onBackdropPress={(event?: GestureResponderEvent) =>
+        wasMeant('scrim', event) && props.onClose()
+      }
       onBackButtonPress={props.onClose}
       onAccessibilityEscape={props.onClose}
       // Keeps VoiceOver off the scrim, which has no name.
@@ -54,12 +63,11 @@ export function ModalLayer(props: ModalLayerProps) {
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
         style={[styles.frame, styles[props.placement], { paddingTop: insets.top + space.xl }]}
       >
         {props.children}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,18 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, type Ref, use, useCallback, useState } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type RefObject, use, useCallback, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastClearance } from '#/state/session/toasts';
+import { create } from 'zustand';
 import { colors, sizes, space } from '#/theme';
 import { Header, type HeaderProps } from './Header';
-import { MainScreenContext } from './main-screen';
+import { AboveKeyboard } from './input-views';
+import { MainScreenContext, useBackToTop } from './main-screen';
 import { PageScroll } from './PageScroll';
 
 interface Props extends Partial<HeaderProps> {
   testID: string;
   /** False for a screen that holds its own list, which then runs from edge to edge. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** One `<IconButton variant="primary">` at the bottom right. */
@@ -20,12 +21,19 @@ interface Props extends Partial<HeaderProps> {
   children: ReactNode;
 }
 
+/** The height of what the focused screen pins to its bottom edge. Toasts stay above it. */
+export const useToastClearance = create(() => 0);
+
 /** Every screen's frame. Without a title it has no header. */
 export function Screen(props: Props) {
   const { testID, title, scroll = true, scrollRef, footer, floating, children, ...header } = props;
   const insets = useSafeAreaInsets();
   const hasPill = use(MainScreenContext) !== null;
   const bottom = insets.bottom + (hasPill ? sizes.footer : 0);
+
+  const ownRef = useRef<ScrollView>(null);
+  const page = scrollRef ?? ownRef;
+  useBackToTop(animated => page.current?.scrollTo({ y: 0, animated }));
 
   const [footerHeight, setFooterHeight] = useState(0);
   const clearance = bottom + (footer ? footerHeight : 0);
@@ -39,11 +47,11 @@ export function Screen(props: Props) {
   };
   return (
     <View testID={testID} style={[styles.screen, padding]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         {title !== undefined && <Header title={title} {...header} />}
         {scroll ? (
           <PageScroll
-            ref={scrollRef}
+            ref={page}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[readableColumn, styles.content]}
           >
@@ -60,7 +68,7 @@ export function Screen(props: Props) {
             <View style={[readableColumn, styles.footer]}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {floating && <View style={[styles.floating, { bottom: insets.bottom }]}>{floating}</View>}
     </View>
   );

@@ -5,9 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '#/theme';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
 import { Section } from './Section';
-import type { OverlayState } from './useOverlay';
+import { Overlay, type OverlayState } from './useOverlay';
 
 interface Props extends OverlayState {
   testID: string;

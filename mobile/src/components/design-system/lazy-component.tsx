@@ -1,8 +1,11 @@
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, createContext, use, useEffect, useState } from 'react';
 import { backoffDelay } from '#/api/backoff';
-import { UnreachableError } from '#/api/errors';
-import { isOffline } from '#/state/lookbook/sync-status';
-import { showErrorToast } from '#/state/session/toasts';
+
+/** How the app tells the user that a part's code is late, and whether it may yet come. */
+export const LateCode = createContext<{ announce: () => void; isOffline: () => boolean }>({
+  announce: () => {},
+  isOffline: () => false,
+});
 
 interface Options {
   waitMs?: number;
@@ -32,6 +35,7 @@ export function lazyComponent<Props extends object>(
   notYetLoaded.push(fetchCode);
 
   return function Lazy(props: Props) {
+    const { announce, isOffline } = use(LateCode);
     const [{ Component, failures = 0, error }, setState] = useState<{
       Component?: ComponentType<Props>;
       failures?: number;
@@ -40,7 +44,7 @@ export function lazyComponent<Props extends object>(
 
     useEffect(() => {
       if (Component) return;
-      if (failures === 1 && !quiet) showErrorToast(new UnreachableError());
+      if (failures === 1 && !quiet) announce();
       const givesUp = () => !quiet && failures + 1 >= ATTEMPTS_WHILE_ONLINE && !isOffline();
       const show = () =>
         fetchCode().then(
@@ -51,7 +55,7 @@ export function lazyComponent<Props extends object>(
       if (delay === 0) return void show();
       const timer = setTimeout(show, delay);
       return () => clearTimeout(timer);
-    }, [Component, failures]);
+    }, [Component, failures, announce, isOffline]);
 
     if (error) throw error;
     return Component ? <Component {...props} /> : null;

@@ -1,7 +1,13 @@
-import { useState } from 'react';
-import { type LayoutChangeEvent, type ScrollViewProps, useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+} from 'react-native';
+import { useBackToTop } from './main-screen';
 
-const ROWS_AHEAD = 3;
+const ROWS_AHEAD = 2;
 
 interface Rows {
   count: number;
@@ -18,11 +24,15 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const [offset, setOffset] = useState(0);
 
   const rowsIn = (height: number) => Math.max(0, Math.ceil(height / rowHeight));
-  // A list is opened and filtered at the very top, where each row out of view adds to the wait.
-  const places = offset ? rowsIn(viewHeight) + 2 * ROWS_AHEAD : rowsIn(viewHeight - headerHeight);
+  // At the very top no rows lie behind, and the header leaves room for fewer.
+  const places =
+    ROWS_AHEAD + (offset ? rowsIn(viewHeight) + ROWS_AHEAD : rowsIn(viewHeight - headerHeight));
   const drawn = Math.min(count, places);
   const firstInView = Math.floor((offset - headerHeight) / rowHeight);
   const first = Math.max(0, Math.min(firstInView - ROWS_AHEAD, count - drawn));
+
+  const scroll = useRef<ScrollView>(null);
+  useBackToTop(animated => scroll.current?.scrollTo({ y: 0, animated }));
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 1,
@@ -32,5 +42,5 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setHeaderHeight(nativeEvent.layout.height);
 
-  return { first, drawn, places, headerHeight, scrollProps, onHeaderLayout };
+  return { first, drawn, places, headerHeight, scroll, scrollProps, onHeaderLayout };
 }

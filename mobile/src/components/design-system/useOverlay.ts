@@ -1,4 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
+import { lazyOverlay } from './lazy-component';
+
+/** What Sheet and Dialog are built on. */
+export const Overlay = lazyOverlay(async () => (await import('./ModalLayer')).ModalLayer);
 
 export interface OverlayState {
   visible: boolean;

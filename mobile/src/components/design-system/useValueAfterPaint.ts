@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { afterPaint } from '#/state/session/after-paint';
+import { afterPaint } from '#/device/system/after-paint';
 
 /**
  * The value, a moment after it changed, so that a tap or a keystroke is painted first.

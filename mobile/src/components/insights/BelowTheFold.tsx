@@ -1,5 +1,5 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
-import { afterPaint } from '#/state/session/after-paint';
+import { afterPaint } from '#/device/system/after-paint';
 
 /** Draws its children after the first frame, in slices that let photos and taps through. */
 export function BelowTheFold({ children }: { children: ReactNode }) {

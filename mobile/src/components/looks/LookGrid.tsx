@@ -1,12 +1,14 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { EvenRows } from '#/components/design-system/EvenRows';
-import { useGridColumns, useGridWidth } from '#/components/design-system/useGridColumns';
-import { useWhenIdle } from '#/components/design-system/useWhenIdle';
+import {
+  GridWidthLimit,
+  useGridColumns,
+  useGridWidth,
+} from '#/components/design-system/useGridColumns';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { readyFirstThumbnails } from '#/state/lookbook/photos';
 import { useToday } from '#/state/session/today';
-import { grid, space } from '#/theme';
+import { grid, sizes, space } from '#/theme';
 import { LookTile, type LookTileProps } from './LookTile';
 
 /** How far the grid sets its tiles, header and empty state in from the screen's edges. */
@@ -41,7 +43,6 @@ export function LookGrid(props: LookGridProps) {
   const today = useToday();
   const columns = useGridColumns();
   const [rowWidth, setRowWidth] = useState(useGridWidth() - 2 * GRID_INSET);
-  useWhenIdle(useCallback(() => readyFirstThumbnails(looks), [looks]));
 
   const tileWidth = rowWidth / columns - grid.gap;
   const cell = useMemo(() => [styles.cell, { width: tileWidth }], [tileWidth]);
@@ -74,7 +75,17 @@ export function LookGrid(props: LookGridProps) {
   );
 }
 
+/** A grid that on a tablet is no wider than the text above it. */
+export const ColumnGrid = (props: LookGridProps) => (
+  <View style={styles.column}>
+    <GridWidthLimit value={sizes.readable}>
+      <LookGrid {...props} />
+    </GridWidthLimit>
+  </View>
+);
+
 const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: sizes.readable, alignSelf: 'center' },
   content: { paddingHorizontal: GRID_INSET, paddingBottom: space.sm },
   cell: { margin: grid.gap / 2 },
 });

@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ColumnGrid } from '#/components/design-system/ColumnGrid';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Field } from '#/components/design-system/Field';
 import { Icon } from '#/components/design-system/Icon';
@@ -11,6 +10,7 @@ import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { grid, space } from '#/theme';
+import { ColumnGrid } from './LookGrid';
 
 interface Choices {
   testID: string;

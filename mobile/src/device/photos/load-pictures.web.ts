@@ -1,13 +1,12 @@
-const MOST_HELD = 300;
+import QuickLRU from 'quick-lru';
 
 /** A browser draws a picture in the very frame that names it only while something holds it. */
-const held = new Map<string, HTMLImageElement>();
+const held = new QuickLRU<string, HTMLImageElement>({ maxSize: 200 });
 
 function load(uri: string): Promise<unknown> | undefined {
-  const image = held.get(uri) ?? new Image();
-  held.delete(uri);
+  if (held.get(uri)) return;
+  const image = new Image();
   held.set(uri, image);
-  if (image.src) return;
   return new Promise(done => {
     image.onload = image.onerror = done;
     image.src = uri;
@@ -15,7 +14,5 @@ function load(uri: string): Promise<unknown> | undefined {
 }
 
 export async function loadPictures(uris: readonly string[]): Promise<void> {
-  const loads = uris.map(load);
-  for (const oldest of [...held.keys()].slice(0, -MOST_HELD)) held.delete(oldest);
-  await Promise.all(loads);
+  await Promise.all(uris.map(load));
 }

@@ -1,4 +1,5 @@
 import { clear, createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
+import QuickLRU from 'quick-lru';
 import type { PhotoFolder } from '#/device/types';
 import { heldBlob, holdBlob, releaseBlob } from './blob-urls.web';
 import { assertDownloaded, PHOTO_TIMEOUT_MS } from './downloads';
@@ -8,17 +9,23 @@ const MOST_OPEN_URLS = 1000;
 
 const folders = new Map<string, PhotoFolder>();
 
+function release(opened?: Promise<string | null>): void {
+  opened?.then(
+    url => url && releaseBlob(url),
+    () => undefined,
+  );
+}
+
 function createFolder(folderName: string): PhotoFolder {
   // IndexedDB, unlike the Cache API and the private file system, also works over plain HTTP.
   const store = createStore(`photos.${folderName}`, 'files');
-  /** Least recently asked for first. */
-  const urls = new Map<string, Promise<string | null>>();
+  const urls = new QuickLRU<string, Promise<string | null>>({
+    maxSize: MOST_OPEN_URLS,
+    onEviction: (_name, url) => release(url),
+  });
 
   function forget(name: string): void {
-    urls.get(name)?.then(
-      url => url && releaseBlob(url),
-      () => undefined,
-    );
+    release(urls.peek(name));
     urls.delete(name);
   }
 
@@ -52,11 +59,10 @@ function createFolder(folderName: string): PhotoFolder {
       if (!(await urls.get(name))) urls.delete(name);
     },
     uri(name) {
-      const url = urls.get(name) ?? openUrl(name);
-      urls.delete(name);
+      const known = urls.get(name);
+      if (known) return known;
+      const url = openUrl(name);
       urls.set(name, url);
-      const [oldest] = urls.keys();
-      if (oldest !== undefined && urls.size > MOST_OPEN_URLS) forget(oldest);
       return url;
     },
     async uploadForm(name) {

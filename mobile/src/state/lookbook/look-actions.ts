@@ -1,16 +1,10 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { formatDay } from '#/format/dates';
-import { attempt, showErrorToast, showToast, type ToastAction } from '#/state/session/toasts';
+import { attempt, showErrorToast, showRemoval, showToast, undoWith } from '#/state/session/toasts';
 import { today } from '#/state/session/today';
 import { t } from '#/translations';
 import type { LookView } from './lookbook';
 import { edits } from './lookbook-actions';
-
-const undoWith = (edit: () => Promise<unknown>): ToastAction => ({
-  testID: 'toast-undo',
-  label: t('common.undo'),
-  onPress: () => void attempt(edit()),
-});
 
 /** Logs the wear and says so, with Undo and the offer of a note. */
 export async function logWear(
@@ -37,12 +31,13 @@ export async function logWear(
   }
 }
 
+/** With Undo. Resolves with whether that was stored. */
 export async function removeWear(lookId: string, wornOn: CalendarDate) {
-  if (!(await attempt(edits().removeWear(lookId, wornOn)))) return;
-  showToast(
-    t('lookDetail.wear.removed', { date: formatDay(wornOn, today()) }),
-    undoWith(() => edits().logWear(lookId, wornOn)),
+  if (!(await attempt(edits().removeWear(lookId, wornOn)))) return false;
+  showRemoval(t('lookDetail.wear.removed', { date: formatDay(wornOn, today()) }), () =>
+    edits().logWear(lookId, wornOn),
   );
+  return true;
 }
 
 /** Archives or restores, with Undo. Resolves with whether that was stored. */
@@ -56,11 +51,9 @@ export async function setArchived(given: readonly LookView[], archived: boolean)
       looks.map(look => ({ lookId: look.id, changes: { archived: value } })),
     );
   if (!(await attempt(mark(archived)))) return false;
-  const message = archived ? 'lookDetail.archive.archived' : 'lookDetail.archive.restored';
-  showToast(
-    t(message, { count: looks.length }),
-    undoWith(() => mark(!archived)),
-  );
+  const [count, undo] = [looks.length, () => mark(!archived)];
+  if (archived) showRemoval(t('lookDetail.archive.archived', { count }), undo);
+  else showToast(t('lookDetail.archive.restored', { count }), undoWith(undo));
   return true;
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { afterPaint } from '#/device/system/after-paint';
 import { useUser } from '#/state/session/account';
-import { afterPaint } from '#/state/session/after-paint';
 import { session } from '#/state/session/session';
 import { emptyView, type LookbookView, type LookView } from '#/sync/lookbook-view';
 import { useReplicaState } from './replica-state';

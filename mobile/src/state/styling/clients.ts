@@ -57,16 +57,13 @@ export async function prepareWorkspace(client: ClientSummary): Promise<void> {
 }
 
 /** Does that for the first few clients whose lookbooks this device has, and gives their ids. */
-export async function prepareLikelyWorkspaces(
-  clients: readonly ClientSummary[],
-): Promise<string[]> {
+export async function prepareLikelyWorkspaces(clients: readonly ClientSummary[]): Promise<void> {
   const saved = new Set(await savedOwnerIds());
   const likely = clients
     .filter(client => saved.has(client.clientId) && isReadable(client))
     .sort(neediestFirst)
     .slice(0, PREPARED_AHEAD);
   for (const client of likely) await prepareWorkspace(client);
-  return likely.map(client => client.clientId);
 }
 
 const listedClient = (ownerId: string) =>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
 import type { FilteredLooks } from '#/state/lookbook/filters';
 import { space } from '#/theme';
 import { ChipRows } from './ChipRows';
 import { SheetFilters } from './SheetFilters';
 import { Toolbar } from './Toolbar';
+import { useTilesFirst } from './useTilesFirst';
 
 interface Props {
   shown: FilteredLooks;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A tapped chip and typed text change at once. The rest waits until the grid has been painted. */
 export function FilterBar({ shown, ...rest }: Props) {
-  return <Bar {...rest} shown={useValueAfterPaint(shown)} />;
+  return <Bar {...rest} shown={useTilesFirst(shown)} />;
 }
 
 const Bar = memo(function Bar({ shown, isOwn, onOpenSheet }: Props) {

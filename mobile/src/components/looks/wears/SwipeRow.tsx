@@ -1,56 +1,60 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Text } from '#/components/design-system/Text';
 import { colors, sizes, space } from '#/theme';
-import { type Removable, SwipeContext } from './SwipeArea';
 
-interface Props extends Removable {
+const FAR_ENOUGH = 2 * sizes.target;
+
+interface Props {
+  /** Resolves with whether the row has gone. */
+  onRemove: () => Promise<boolean>;
   /** With a mouse a swipe also ends in a click, which the row's controls should ignore. */
   children: (wasSwiped: () => boolean) => ReactNode;
 }
 
-/** A row that a swipe to the left removes. What slides is a copy, so a row at rest stays plain. */
-export function SwipeRow({ children, ...row }: Props) {
-  const swipe = use(SwipeContext);
-  if (!swipe) throw new Error('A SwipeRow belongs in a SwipeArea.');
-  const content = children(swipe.isUnderWay);
+/** A row that a swipe to the left removes. */
+export function SwipeRow({ onRemove, children }: Props) {
+  const row = useRef<SwipeableMethods>(null);
+  const swiped = useRef(false);
   return (
-    <View onStartShouldSetResponderCapture={() => swipe.noteTouch(row)} style={styles.row}>
-      {content}
-      {swipe.swipedKey === row.itemKey && <Sliding offset={swipe.offset}>{content}</Sliding>}
+    <View onStartShouldSetResponderCapture={() => (swiped.current = false)} style={styles.row}>
+      <Swipeable
+        ref={row}
+        rightThreshold={FAR_ENOUGH}
+        renderRightActions={renderBeneath}
+        onSwipeableOpenStartDrag={() => (swiped.current = true)}
+        onSwipeableWillOpen={() => void onRemove().then(gone => gone || row.current?.close())}
+      >
+        {children(() => swiped.current)}
+      </Swipeable>
     </View>
   );
 }
 
-function Sliding({ offset, children }: { offset: SharedValue<number>; children: ReactNode }) {
+const renderBeneath = () => <Beneath />;
+
+function Beneath() {
   const { t } = useTranslation();
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
-    <View testID="swiped-row" aria-hidden style={styles.beneath}>
-      <Text variant="smallStrong" tone="inverse" style={styles.label}>
+    <View aria-hidden style={styles.beneath}>
+      <Text variant="smallStrong" tone="inverse">
         {t('common.remove')}
       </Text>
-      <Animated.View style={[StyleSheet.absoluteFill, slide]}>{children}</Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    width: '100%',
-    maxWidth: sizes.readable,
-    alignSelf: 'center',
-    // Read by the browser only, which would otherwise take a sideways touch for itself.
-    ...({ touchAction: 'pan-y pinch-zoom' } as ViewStyle),
-  },
+  row: { width: '100%', maxWidth: sizes.readable, alignSelf: 'center' },
   beneath: {
-    ...StyleSheet.absoluteFill,
+    flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    overflow: 'hidden',
+    // Inside the row, so that no red shows along its edges.
+    margin: space.xs,
+    paddingRight: space.xl,
     backgroundColor: colors.danger,
   },
-  label: { marginRight: space.xl },
 });

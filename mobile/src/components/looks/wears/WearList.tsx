@@ -1,5 +1,5 @@
 import { diaryOf } from '@lookbook/core/insights/diary';
-import { memo, type ReactElement, useCallback, useRef, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GroupedRows } from '#/components/design-system/GroupedRows';
 import { readableColumn } from '#/components/design-system/Screen';
@@ -8,11 +8,8 @@ import { figureOf, topOfDiary } from '#/state/insights/figures';
 import { removeWear } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { MonthHeading, monthHeadingHeight } from './MonthHeading';
-import { SwipeArea } from './SwipeArea';
 import { SwipeRow } from './SwipeRow';
 import { type Entry, keyOfEntry, WearRow, wearRowHeight } from './WearRow';
-
-const DOUBLE_TAP_MS = 300;
 
 interface Props {
   testID: string;
@@ -31,17 +28,9 @@ export function WearList({ scope, looks, removable, ...list }: Props) {
   const [wasScrolled, setWasScrolled] = useState(false);
   const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
 
-  // The second half of a double tap would land on the next row, which has moved up.
-  const lastTap = useRef(0);
-  const isFirstTap = useCallback(() => {
-    const previous = lastTap.current;
-    lastTap.current = Date.now();
-    return lastTap.current - previous > DOUBLE_TAP_MS;
-  }, []);
-
   const height = wearRowHeight(fontScale);
-  const row = { height, removable, isFirstTap, onOpen: scope.openLook };
-  const rows = (
+  const row = { height, removable, onOpen: scope.openLook };
+  return (
     <GroupedRows
       {...list}
       groups={diary.wearsByMonth}
@@ -54,27 +43,25 @@ export function WearList({ scope, looks, removable, ...list }: Props) {
       onScrolled={() => setWasScrolled(true)}
     />
   );
-  return removable ? <SwipeArea>{rows}</SwipeArea> : rows;
 }
 
 interface RowProps extends Entry {
   height: number;
   removable?: boolean;
-  isFirstTap: () => boolean;
   onOpen: (look: LookView) => void;
 }
 
-const Row = memo(function Row({ height, removable, isFirstTap, onOpen, ...entry }: RowProps) {
+const Row = memo(function Row({ height, removable, onOpen, ...entry }: RowProps) {
   const style = [readableColumn, { height }];
   if (!removable) return <WearRow {...entry} onOpen={onOpen} style={style} />;
   const remove = () => removeWear(entry.wear.lookId, entry.wear.wornOn);
   return (
-    <SwipeRow itemKey={keyOfEntry(entry)} onRemove={remove}>
+    <SwipeRow onRemove={remove}>
       {wasSwiped => (
         <WearRow
           {...entry}
           onOpen={look => !wasSwiped() && onOpen(look)}
-          onRemove={() => !wasSwiped() && isFirstTap() && void remove()}
+          onRemove={() => void remove()}
           style={style}
         />
       )}

@@ -19,7 +19,6 @@ import { useAppNavigation } from '#/navigation/types';
 import { useToday } from '#/state/session/today';
 import { prepareLikelyWorkspaces, prepareWorkspace } from '#/state/styling/clients';
 import { space } from '#/theme';
-import { ReadyBrief } from './brief/ReadyBrief';
 import { ClientRow } from './ClientRow';
 
 /** A shorter list is quicker to read than to search. */
@@ -52,7 +51,6 @@ export function ClientList({ clients, notice }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   const [search, setSearch] = useState('');
-  const [preparedIds, setPreparedIds] = useState<string[]>([]);
   const rows = useMemo(() => toRows(clients, search), [clients, search]);
   const open = useCallback(
     (client: ClientSummary) => {
@@ -81,15 +79,12 @@ export function ClientList({ clients, notice }: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
-      onLoad={() => void prepareLikelyWorkspaces(clients).then(setPreparedIds)}
+      onLoad={() => void prepareLikelyWorkspaces(clients)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={readableColumn}
       ListHeaderComponent={
         <View style={styles.header}>
           {notice}
-          {preparedIds.map(ownerId => (
-            <ReadyBrief key={ownerId} ownerId={ownerId} />
-          ))}
           {(clients.length >= SEARCH_FROM || search !== '') && (
             <Field
               testID="client-search"

@@ -1,7 +1,7 @@
 import { type Visit, visitTo } from '@lookbook/core/stylists/visits';
 import { useEffect, useMemo, useState } from 'react';
+import { afterPaint } from '#/device/system/after-paint';
 import type { LookbookView } from '#/state/lookbook/lookbook';
-import { afterPaint } from '#/state/session/after-paint';
 import { readNote, writeNote } from '#/state/styling/client-notes';
 
 export interface LastVisit {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ColumnGrid } from '#/components/design-system/ColumnGrid';
 import { readableColumn } from '#/components/design-system/Screen';
 import type { Scope } from '#/components/insights/scope';
+import { ColumnGrid } from '#/components/looks/LookGrid';
 import { GRID_INSET } from '#/components/looks/LookGrid';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';

@@ -2,20 +2,21 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { useAppNavigation } from '#/navigation/types';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { sizes } from '#/theme';
 
 export function MoreActions({ look, isOwn }: { look: LookView; isOwn: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   return (
-    <View>
+    <View style={styles.actions}>
       {isOwn && (
         <ListRow
           testID={look.archived ? 'look-restore' : 'look-archive'}
@@ -38,3 +39,5 @@ export function MoreActions({ look, isOwn }: { look: LookView; isOwn: boolean })
     </View>
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingBottom: sizes.toastRoom } });

@@ -7,8 +7,8 @@ import {
 } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swipeReach } from '#/components/design-system/swipe-reach';
 import { motion } from '#/theme';
+import { swipeReach } from './swipe-reach';
 
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;

@@ -1,3 +1,8 @@
+const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
+
+const isControl = (target: EventTarget | null): target is HTMLElement =>
+  target instanceof HTMLElement && CONTROL_ROLES.includes(target.getAttribute('role') ?? '');
+
 interface Focused {
   control: HTMLElement;
   testID: string | undefined;
@@ -26,8 +31,8 @@ export function keepKeysWithLists() {
     if (control === focused?.control) return passToList();
     reuse.disconnect();
     focused = undefined;
-    if (!(control instanceof HTMLButtonElement)) return;
-    const list = control.closest<HTMLElement>('[tabindex]');
+    if (!isControl(control)) return;
+    const list = control.parentElement?.closest<HTMLElement>('[tabindex]');
     if (list) focused = { control, testID: control.dataset.testid, list };
     // A focus ring must leave at once. After a tap that can wait for a key, and costs the tap nothing.
     if (control.matches(':focus-visible')) {
@@ -36,4 +41,18 @@ export function keepKeysWithLists() {
   });
   // Tab goes on from where the button stood.
   addEventListener('keydown', ({ key }) => ['Tab', 'Shift'].includes(key) || passToList(), true);
+}
+
+/** Space presses every control, as the roles promise. react-native-web lets it press only buttons. */
+export function pressWithSpace() {
+  addEventListener(
+    'keydown',
+    event => {
+      const { key, target, repeat } = event;
+      if (key !== ' ' || !isControl(target) || target instanceof HTMLButtonElement) return;
+      event.preventDefault();
+      if (!repeat) target.click();
+    },
+    true,
+  );
 }
