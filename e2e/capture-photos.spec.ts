@@ -100,7 +100,7 @@ test('each kind of file leaves as a JPEG within the limits, and is stored in tru
     { name: 'progressive.jpg', image: card().jpeg({ progressive: true }) },
     { name: 'wide-gamut.jpg', image: card().withIccProfile('p3').jpeg() },
     { name: 'really-a-png.jpg', image: card().png() },
-    { name: '48-megapixels.jpg', image: testCard(6000, 8000).jpeg() },
+    { name: '64-megapixels.jpg', image: testCard(6936, 9248).jpeg() },
   ];
   const files = await Promise.all(cases.map(({ name, image }) => asFile(name, image)));
 
@@ -198,14 +198,14 @@ test('an unusable file is refused with its cause', async ({ page }) => {
   const files = [
     { ...notAPhoto('empty.jpg'), buffer: Buffer.alloc(0) },
     { ...whole, buffer: whole.buffer.subarray(0, whole.buffer.length / 2) },
-    await asFile('poster.jpg', testCard(9000, 8000).jpeg()),
+    await asFile('poster.jpg', testCard(11_100, 10_000).jpeg()),
   ];
   await addFromLibrary(page, files);
 
   const refusals = page.getByTestId('import-unusable');
   await expect(refusals).toContainText("empty.jpg isn't a picture, or is damaged.");
   await expect(refusals).toContainText("cut-short.jpg isn't a picture, or is damaged.");
-  await expect(refusals).toContainText('poster.jpg is too large: the most is 64 megapixels.');
+  await expect(refusals).toContainText('poster.jpg is too large: the most is 110 megapixels.');
   await expect(page.getByTestId('import-save')).toBeDisabled();
 });
 
@@ -222,10 +222,11 @@ test('the HEIC decoder is fetched only for a HEIC file', async ({ page, faults }
   expect(decoders).toEqual([]);
 
   await tap(page, 'header-back');
-  const headerOnly = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
-  await addFromLibrary(page, [
-    { name: 'damaged.heic', mimeType: 'image/heic', buffer: headerOnly },
-  ]);
+  const noPicture = Buffer.from(
+    '\0\0\0\x18ftypheic\0\0\0\0mif1heic\0\0\0\x10mdat01234567',
+    'latin1',
+  );
+  await addFromLibrary(page, [{ name: 'damaged.heic', mimeType: 'image/heic', buffer: noPicture }]);
   await expect(page.getByTestId('photo-problem')).toContainText("damaged.heic isn't a picture");
   expect(decoders).toHaveLength(1);
 });

@@ -23,6 +23,6 @@ export const LIMITS = {
   photoEdge: 1600,
   photoBytes: 2_000_000,
   uploadBytes: 12 * MEGABYTE,
-  uploadPixels: 64_000_000,
+  uploadPixels: 110_000_000,
   jsonBytes: 256 * 1024,
 } as const;

@@ -143,6 +143,15 @@ describe('an upload', () => {
     return bytes.subarray(0, bytes.length / 2);
   };
 
+  /** A small JPEG whose header says otherwise. */
+  async function claiming(width, height, options = {}) {
+    const bytes = await canvas().jpeg(options).toBuffer();
+    const size = bytes.indexOf(Buffer.from([0, 80, 0, 60]));
+    bytes.writeUInt16BE(height, size);
+    bytes.writeUInt16BE(width, size + 2);
+    return bytes;
+  }
+
   it.each([
     ['a truncated JPEG', () => halfOf(noise(200, 200).jpeg()), 415, 'damaged'],
     ['a truncated PNG', () => halfOf(noise(200, 200).png()), 415, 'damaged'],
@@ -153,7 +162,13 @@ describe('an upload', () => {
     ['an empty file', () => Buffer.alloc(0), 415, 'empty'],
     ['a byte too many', () => Buffer.alloc(LIMITS.uploadBytes + 1), 413, '12 MB'],
     ['far too many bytes', () => Buffer.alloc(2 * LIMITS.uploadBytes), 413, '12 MB'],
-    ['too many pixels', () => drawPhoto(8001, 8000), 413, '64 megapixels'],
+    ['too many pixels', () => claiming(11_001, 10_000), 413, '110 megapixels'],
+    [
+      'too much to hold whole',
+      () => claiming(11_000, 10_000, { progressive: true, chromaSubsampling: '4:4:4' }),
+      413,
+      'progressive',
+    ],
   ])('of %s is refused with its cause', async (_name, make, status, cause) => {
     expect(await client.upload(await make())).toMatchObject({
       status,

@@ -2,7 +2,7 @@ import type { ImageSize } from '@lookbook/core/api/images';
 import { LIMITS } from '@lookbook/core/limits';
 import { JPEG_QUALITIES } from '@lookbook/core/photos';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { tooLarge } from '../refusal';
 import { requireAcceptedFormat, unusableImage } from './photo-format';
 
@@ -16,6 +16,8 @@ const THUMB_ATTEMPTS = [
 ];
 /** A progressive JPEG or interlaced PNG is held whole while it decodes, so big ones go singly. */
 const LARGE_PIXELS = 8_000_000;
+/** The most that one of those may take meanwhile. */
+const MOST_HELD_BYTES = 512_000_000;
 /** Phones write JPEGs that draw warnings from the decoder and are perfectly good. */
 const TOLERANCE = { failOn: 'error' } as const;
 
@@ -80,14 +82,26 @@ async function encodeSizes(path: string, longEdge: number) {
   return { full, thumb };
 }
 
+/** A JPEG is held as 16-bit coefficients, of which 4:2:0 colour has half as many. */
+function bytesHeldWhole(photo: Metadata): number {
+  if (!photo.isProgressive) return 0;
+  const samples = photo.width * photo.height * photo.channels;
+  if (photo.format !== 'jpeg') return samples * (photo.depth === 'ushort' ? 2 : 1);
+  return samples * (photo.chromaSubsampling === '4:2:0' ? 1 : 2);
+}
+
 /** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
 export async function preparePhoto(path: string): Promise<Record<ImageSize, Buffer>> {
   await requireAcceptedFormat(path);
-  const { width, height } = await sharp(path, { ...TOLERANCE, limitInputPixels: false })
+  const photo = await sharp(path, { ...TOLERANCE, limitInputPixels: false })
     .metadata()
     .catch(damaged);
+  const { width, height } = photo;
   if (width * height > LIMITS.uploadPixels) {
     throw tooLarge(`A photo can have at most ${LIMITS.uploadPixels / 1e6} megapixels.`);
+  }
+  if (bytesHeldWhole(photo) > MOST_HELD_BYTES) {
+    throw tooLarge('That photo is too large for a progressive one. Save it as an ordinary JPEG.');
   }
   const takeTurn = width * height > LARGE_PIXELS ? largeTurn : ordinaryTurn;
   return takeTurn(() => encodeSizes(path, Math.max(width, height)));

@@ -4,6 +4,7 @@ import { heldBlob, holdBlob } from '#/device/storage/blob-urls.web';
 import type { EncodedPhoto, PickedPhoto } from '#/device/types';
 import type { CmykRequest } from './cmyk-decoder.worker';
 import CmykWorker from './cmyk-decoder.worker?worker';
+import { isHeicCutShort } from './heic-length.web';
 import type { EncodeRequest } from './jpeg-encoder.worker';
 // Inlined, so that a photo can be added without a connection.
 import EncoderWorker from './jpeg-encoder.worker?worker&inline';
@@ -66,6 +67,7 @@ async function encodeInWorker(request: EncodeRequest): Promise<Blob> {
 export async function encodeJpeg({ uri }: PickedPhoto, quality: number): Promise<EncodedPhoto> {
   const file = heldBlob(uri);
   if (!file) throw new PhotoError('missing');
+  if (await isHeicCutShort(file)) throw new PhotoError('unreadable');
   const pixels = await countPixels(uri);
   if (pixels !== null && pixels > LIMITS.uploadPixels) throw new PhotoError('tooLarge');
   const picture = await (pixels === null ? decodeHeic(file) : decodeIfCmyk(file));
