@@ -6,13 +6,16 @@ const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
 // A command that a test starts must not find the developer's own database or bucket.
 const env = { DATABASE_URL: '', S3_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '' };
 
+// A worker loads the code once for all its files. These tests therefore mock no modules.
+const loadOnce = { isolate: false, restoreMocks: true, ...patience };
+
 const alias = { '#': `${import.meta.dirname}/mobile/src` };
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['core/src/**/*.test.ts'], ...patience } },
-      { test: { name: 'server', include: ['server/test/**/*.test.ts'], env, ...patience } },
+      { test: { name: 'core', include: ['core/src/**/*.test.ts'], ...loadOnce } },
+      { test: { name: 'server', include: ['server/test/**/*.test.ts'], env, ...loadOnce } },
       { test: { name: 'sync', include: ['mobile/test/sync/**/*.test.ts'], alias, ...patience } },
       { test: { name: 'tools', include: ['{scripts,demo,bench}/**/*.test.ts'], ...patience } },
     ],

@@ -1,3 +1,3 @@
-import { ensureInstalled } from './setup.js';
+import { ensurePackages } from './setup.js';
 
-ensureInstalled();
+ensurePackages();

@@ -42,12 +42,18 @@ const sqliteLoads = () =>
     cwd: join(ROOT, 'server'),
   }).status === 0;
 
+/** Enough to lint, check types and build. Of the install scripts, only SQLite's is needed. */
+export function ensurePackages() {
+  if (matchesLockfile(ROOT)) return;
+  const flags = ['--include=dev', '--ignore-scripts', '--no-audit', SHOW_ERRORS];
+  setUp('Installing packages', 'npm', ['ci', ...flags]);
+}
+
+/** Enough to run the server too. */
 export function ensureInstalled() {
-  if (!matchesLockfile(ROOT)) {
-    setUp('Installing packages (a few minutes, once)', 'npm', ['ci', '--include=dev', SHOW_ERRORS]);
-  }
+  ensurePackages();
   if (!sqliteLoads()) {
-    setUp('Building SQLite', 'npm', [
+    setUp('Building SQLite (a few minutes, once)', 'npm', [
       'rebuild',
       'better-sqlite3',
       '--ignore-scripts=false',

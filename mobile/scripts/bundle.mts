@@ -63,6 +63,8 @@ function bundle(platform: Platform): string {
   const flags = {
     platform,
     dev: 'false',
+    // As Xcode and Gradle do: Hermes compiles the bundle, so minifying it gains nothing.
+    minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': file,
     'assets-dest': folder,

@@ -5,15 +5,22 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { expect, it, onTestFinished } from 'vitest';
+import { beforeAll, expect, it, onTestFinished } from 'vitest';
 import { signUp } from '../../server/test/support/caller';
 import { ROOT } from '../setup.js';
+import { shareSqlite } from './share-sqlite';
 
 // As in an operator's shell: nothing of this test run's npm, Vitest or storage settings.
 const INHERITED = /^(npm_(?!config_)|npm_config_local_prefix|INIT_CWD|NODE_ENV|DATABASE_URL|S3_)/;
 const env = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !INHERITED.test(name)),
 );
+
+beforeAll(async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'lookbook-sqlite-'));
+  Object.assign(env, shareSqlite(folder));
+  return () => rm(folder, { recursive: true });
+});
 
 const run = async (cwd: string, program: string, ...args: string[]) =>
   (await promisify(execFile)(program, args, { cwd, env })).stdout.trim();

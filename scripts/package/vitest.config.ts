@@ -1,6 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-// Each install compiles SQLite where no prebuilt binary can be fetched, which takes minutes.
+// An install from git fetches every package and builds the app.
+const PATIENCE_MS = 30 * 60_000;
+
 export default defineConfig({
-  test: { include: ['scripts/package/*.slow.ts'], testTimeout: 30 * 60_000 },
+  test: {
+    include: ['scripts/package/*.slow.ts'],
+    testTimeout: PATIENCE_MS,
+    hookTimeout: PATIENCE_MS,
+  },
 });

@@ -39,3 +39,9 @@ export function postgresFolder(): string {
 }
 
 export const seaweedProgram = (): string => fromCondaForge('seaweedfs', 'weed');
+
+/** Ahead of the tests, which would otherwise install them when they start. */
+export function installPrograms(): void {
+  postgresFolder();
+  seaweedProgram();
+}
