@@ -22,6 +22,13 @@ test.each([
   expect(named.filter(name => !bases.some(base => existsSync(at(base, name))))).toEqual([]);
 });
 
+test('Gradle bundles again when anything that Metro reads has changed', () => {
+  const inputs = captures(read('android/app/build.gradle'), /inputs\.\w+\(file\("(.+)"/g);
+  expect(inputs.map(input => at('android/app', input))).toEqual(
+    ['../core/src', 'src', 'app.json', '../package-lock.json'].map(input => at(input)),
+  );
+});
+
 test('the Xcode project refers only to objects and files that exist', () => {
   const project = read(XCODE_PROJECT);
   const defined = captures(project, /^\t\t([0-9A-F]{24}) /gm);
@@ -53,13 +60,16 @@ test('both platforms bundle the same four weights of Inter', () => {
   expect(captures(read('ios/Lookbook/Info.plist'), /Inter_\d+(\w+)\.ttf/g)).toEqual(weights);
 });
 
-test.each(['Camera', 'PhotoLibrary', 'LocationWhenInUse', 'LocalNetwork'])(
-  'iOS says why it asks for %s',
-  permission => {
-    const reason = new RegExp(`NS${permission}UsageDescription</key>\\s*<string>\\w`);
-    expect(read('ios/Lookbook/Info.plist')).toMatch(reason);
-  },
-);
+test.each([
+  'Camera',
+  'PhotoLibrary',
+  'LocationWhenInUse',
+  'LocationAlwaysAndWhenInUse',
+  'LocalNetwork',
+])('iOS says why it asks for %s', permission => {
+  const reason = new RegExp(`NS${permission}UsageDescription</key>\\s*<string>\\w`);
+  expect(read('ios/Lookbook/Info.plist')).toMatch(reason);
+});
 
 test('Android asks only for the network and a coarse position', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
