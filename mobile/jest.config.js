@@ -15,10 +15,12 @@ const DOUBLES = {
 const UNCOMPILED =
   'react-native|@react-native|@react-navigation|@shopify|lucide|uuid|standard-navigation|quick-lru|p-limit|yocto-queue';
 
-module.exports = {
+const onPlatform = (platform, roots) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  roots,
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/test/phone'],
   testMatch: ['**/*.test.ts?(x)'],
   transform: {
     // An absolute path, so that the config also applies to `core` and to hoisted packages.
@@ -31,10 +33,17 @@ module.exports = {
       `<rootDir>/test/native/${file}.ts`,
     ]),
   ),
-  globalSetup: '<rootDir>/test/support/start-server.js',
-  globalTeardown: '<rootDir>/test/support/stop-server.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+});
+
+module.exports = {
+  projects: [
+    onPlatform('ios', ['<rootDir>/src', '<rootDir>/test/phone']),
+    onPlatform('android', ['<rootDir>/test/phone/both-platforms']),
+  ],
+  globalSetup: '<rootDir>/test/support/start-server.js',
+  globalTeardown: '<rootDir>/test/support/stop-server.js',
   // The first render of a screen compiles it, which takes a while on a cold cache.
   testTimeout: 120_000,
 };

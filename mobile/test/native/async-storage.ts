@@ -6,7 +6,11 @@ const MOST_KEYS = 999;
 
 const databases = new Map();
 
-export const storage = { reset: () => databases.clear() };
+export const storage = {
+  /** Everything that is stored, as one text. */
+  dump: () => [...databases.values()].flatMap(rows => [...rows]).join('\n'),
+  reset: () => databases.clear(),
+};
 
 function assertBatch(keys) {
   if (keys.length > MOST_KEYS) throw new Error('too many SQL variables');

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { Platform } from 'react-native';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 const NodeFormData = FormData;
@@ -14,6 +15,15 @@ export const network = {
     network.online = online;
     if (!online) sockets.forEach(socket => socket.terminate());
     watchers.forEach(watcher => watcher(online));
+  },
+  /** What the OS may do to an app in the background: its sockets die, and it is never told. */
+  dropSocketsSilently() {
+    for (const socket of sockets)
+      socket
+        .removeAllListeners()
+        .on('error', () => undefined)
+        .terminate();
+    sockets.clear();
   },
   watch(watcher) {
     watchers.add(watcher);
@@ -75,21 +85,27 @@ export function createNetworkingModule(emit) {
     ]);
   }
 
-  return {
-    sendRequest(request, onCreated) {
-      const id = ++lastId;
-      const abort = new AbortController();
-      const timer = request.timeout && setTimeout(() => abort.abort('timeout'), request.timeout);
-      running.set(id, abort);
-      onCreated(id);
-      perform(id, request, abort.signal)
-        .then(() => null, String)
-        .then(error => {
-          clearTimeout(timer);
-          running.delete(id);
-          emit('didCompleteNetworkResponse', [id, error, abort.signal.reason === 'timeout']);
-        });
+  function send(id, request) {
+    const abort = new AbortController();
+    const timer = request.timeout && setTimeout(() => abort.abort('timeout'), request.timeout);
+    running.set(id, abort);
+    perform(id, request, abort.signal)
+      .then(() => null, String)
+      .then(error => {
+        clearTimeout(timer);
+        running.delete(id);
+        emit('didCompleteNetworkResponse', [id, error, abort.signal.reason === 'timeout']);
+      });
+  }
+
+  const sendRequest = {
+    ios(request, onCreated) {
+      onCreated(++lastId);
+      send(lastId, request);
     },
-    abortRequest: id => running.get(id)?.abort(),
-  };
+    android: (method, url, id, headers, data, responseType, _incremental, timeout) =>
+      send(id, { method, url, headers, data, responseType, timeout }),
+  }[Platform.OS];
+
+  return { sendRequest, abortRequest: id => running.get(id)?.abort() };
 }

@@ -1,3 +1,4 @@
+import { android } from './android';
 import { appState } from './app-state';
 import { storage } from './async-storage';
 import { crashlytics } from './crashlytics';
@@ -8,4 +9,14 @@ import { keychain } from './keychain';
 import { network } from './network';
 
 /** What a test can make the phone and its user do. Every test starts on a new phone. */
-export const phone = { appState, crashlytics, disk, keychain, location, network, picker, storage };
+export const phone = {
+  android,
+  appState,
+  crashlytics,
+  disk,
+  keychain,
+  location,
+  network,
+  picker,
+  storage,
+};

@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { LookGrid } from '#/components/looks/LookGrid';
 import { phone } from '../native/phone';
-import { drawPhoto } from '../support/photos';
 import { press, renderApp, type } from '../support/render-app';
-import { call, createClient, serverUrl } from '../support/server';
+import { addLook, call, createClient, serverUrl } from '../support/server';
 
 // A toast can be gone before a busy machine looks for it, but it is also read out.
 const expectToast = message =>
@@ -14,19 +12,6 @@ const expectToast = message =>
   );
 
 beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
-
-async function addLook({ token }, fields) {
-  // The global FormData is React Native's here, which Node's fetch cannot send.
-  const part = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
-  const body = Buffer.concat([Buffer.from(part), await drawPhoto(), Buffer.from('\r\n--edge--')]);
-  const headers = {
-    authorization: `Bearer ${token}`,
-    'content-type': 'multipart/form-data; boundary=edge',
-  };
-  const upload = await fetch(`${serverUrl}/api/v1/images`, { method: 'POST', headers, body });
-  const { imageKey } = await upload.json();
-  return call(token, 'POST', '/looks', { id: randomUUID(), imageKey, kind: 'selfie', ...fields });
-}
 
 async function openLookbook() {
   const client = await createClient();
@@ -100,4 +85,18 @@ test('a server address is checked before it is kept', async () => {
   await press('server-submit');
   await waitFor(() => expect(screen.queryByTestId('server-address')).not.toBeOnTheScreen());
   expect(screen.getByTestId('welcome-server')).toHaveTextContent(`Server: ${serverUrl}`);
+});
+
+test("a server behind iOS's Local Network prompt is reached once the user allows it", async () => {
+  await renderApp();
+  await press('welcome-server');
+  await type('server-address', serverUrl);
+  phone.network.online = false;
+  await press('server-submit');
+  await act(async () => phone.appState.change('inactive'));
+  await screen.findByText(/No Lookbook server answers at/);
+
+  phone.network.online = true;
+  await act(async () => phone.appState.change('active'));
+  await waitFor(() => expect(screen.queryByTestId('server-address')).not.toBeOnTheScreen());
 });

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { App } from '#/App';
 import { preloadComponents } from '#/components/design-system/lazy-component';
 import { signOut, useAccount } from '#/state/session/account';
+import { closeSession } from '#/state/session/session';
 import { motion } from '#/theme';
 import { PASSWORD } from './server';
 
@@ -45,4 +46,12 @@ export async function renderApp(account?) {
   await type('sign-in-password', PASSWORD);
   await press('sign-in-submit');
   await screen.findByTestId('header-menu');
+}
+
+/** Only what the app had stored is left. */
+export async function killAndRestartApp() {
+  screen.unmount();
+  await closeSession();
+  useAccount.setState({ status: 'loading' });
+  render(<App />);
 }

@@ -1,4 +1,5 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { androidModules } from '../native/android';
 import { createNetworkingModule, PhoneWebSocket } from '../native/network';
 import { phone } from '../native/phone';
 
@@ -30,10 +31,9 @@ Object.assign(globalThis, {
   WebSocket: PhoneWebSocket,
 });
 
+if (Platform.OS === 'android') Object.assign(NativeModules, androidModules);
+
 beforeEach(() => {
   jest.clearAllMocks();
   Object.values(phone).forEach(part => part.reset());
 });
-
-// The first failure is still printed.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });

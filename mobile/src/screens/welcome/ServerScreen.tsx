@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { serverAnswers } from '#/api/health';
@@ -6,6 +7,7 @@ import { FormField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { watchForeground } from '#/device/system/connectivity';
 import type { ScreenProps } from '#/navigation/types';
 import { changeServer, useAccount } from '#/state/session/account';
 import { serverUrlFrom } from '#/state/session/server-url';
@@ -25,6 +27,9 @@ export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
     if (route.params?.next) navigation.replace(route.params.next);
     else navigation.goBack();
   });
+
+  // iOS fails the first call to a home server while it asks for the Local Network permission.
+  useEffect(() => watchForeground(() => form.getFieldState('address').invalid && void submit()));
 
   return (
     <Screen
