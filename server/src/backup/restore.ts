@@ -4,6 +4,7 @@ import type { Database, Row } from '../database/database';
 import { newEpoch } from '../database/epoch';
 import { migrate, MIGRATIONS_TABLE } from '../database/migrate';
 import { type Db, TABLE_NAMES } from '../database/tables';
+import { absentImages } from '../images/absent';
 import { sweepImages } from '../images/sweep';
 import { openStorage, type Storage, type StorageOptions } from '../storage';
 import type { Backup } from './contents';
@@ -77,10 +78,12 @@ async function replace(db: Db, { blobs }: Storage, backup: Backup, signal?: Abor
 
 async function load(storage: Storage, backup: Backup, signal?: AbortSignal): Promise<void> {
   const { database, blobs } = storage;
+  // Files that are there already may be another database's, as in a move to PostgreSQL.
+  const newKeys = await absentImages(blobs, backup.contents.imageKeys);
   // The rows go first, so that a crash never leaves a file which no job knows of.
   await database.changeSchema(async db => {
     await migrate(db);
-    await discardUnknownImages(db, backup.contents.imageKeys);
+    await discardUnknownImages(db, newKeys);
   });
   try {
     await database.changeSchema(db => replace(db, storage, backup, signal));

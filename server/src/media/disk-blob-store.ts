@@ -1,7 +1,12 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, readFile, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { syncFolder, writeDurably } from '../durable-file';
 import type { BlobStore } from './blob-store';
+
+function nullIfAbsent(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
 
 export function diskBlobStore(root: string): BlobStore {
   const pathOf = (name: string) => join(root, name.slice(0, 2), name);
@@ -14,11 +19,8 @@ export function diskBlobStore(root: string): BlobStore {
       }
       await writeDurably(pathOf(name), draftOf(name), bytes);
     },
-    get: name =>
-      readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+    get: name => readFile(pathOf(name)).catch(nullIfAbsent),
+    has: name => stat(pathOf(name)).catch(nullIfAbsent).then(Boolean),
     async remove(name) {
       await rm(draftOf(name), { force: true });
       await rm(pathOf(name), { force: true });

@@ -31,7 +31,7 @@ export async function s3BlobStore({ url, ...credentials }: S3Settings): Promise<
     const bytes = Buffer.from(await answer.arrayBuffer());
     if (answer.ok) return bytes;
     const [, code = answer.statusText] = /<Code>(\w+)</.exec(bytes.toString()) ?? [];
-    if (code === 'NoSuchKey') return null;
+    if (code === 'NoSuchKey' || (method === 'HEAD' && answer.status === 404)) return null;
     throw new Error(`The store at S3_URL refused a ${method}: ${answer.status} ${code}`);
   }
 
@@ -40,6 +40,7 @@ export async function s3BlobStore({ url, ...credentials }: S3Settings): Promise<
   return {
     put: async (name, bytes) => void (await call('PUT', name, bytes)),
     get: name => call('GET', name),
+    has: name => call('HEAD', name).then(Boolean),
     remove: async name => void (await call('DELETE', name)),
   };
 }

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { issueResetCode } from '../../src/accounts/passwords';
 import { backUp } from '../../src/backup/back-up';
+import { sqliteFile } from '../../src/database/sqlite';
 import { createInvite } from '../../src/stylists/invites';
 import { failure, filled, signIn } from '../support/backups';
 import { caller, PASSWORD, signUp, succeeded } from '../support/caller';
@@ -76,6 +77,19 @@ describe('a restore', () => {
     expect(await contentsOf(reopened)).toEqual(before);
     expect(await storedSizes(reopened, source.look.imageKey)).toEqual([]);
     expect((await readdir(target.dataDir)).join()).not.toContain('before-restore');
+  });
+
+  it('that fails erases no image that was in the store before', async () => {
+    const { installation, server, file, look } = await filled({ atScale: false });
+    await backUp(server.context, file);
+    await server.close();
+    await rm(sqliteFile(installation.dataDir));
+    const text = gunzipSync(await readFile(file)).toString();
+    await writeFile(file, gzipSync(text.replace('"table":"messages"', '"table":"letters"')));
+    expect(await installation.run(['restore', file])).toMatchObject(failure('letters'));
+    const reopened = await installation.open();
+    await reopened.runJobs();
+    expect(await storedSizes(reopened, look.imageKey)).toHaveLength(2);
   });
 
   it("tells the backup's date and counts, and first saves what it replaces", async () => {
