@@ -1,4 +1,6 @@
+import { currenciesCalled, hasMinorUnit } from './currencies';
 import { LIMITS } from './limits';
+import { tidyName, withAsciiDigits } from './text';
 
 /** `priceCents` is hundredths in every currency, so that ¥5,000 is 500000. */
 export interface Price {
@@ -11,67 +13,52 @@ export type PriceProblem =
 
 export type ParsedPrice = ({ ok: true } & Price) | { ok: false; problem: PriceProblem };
 
-/** The currencies that ISO 4217 gives no minor unit. */
-const WHOLE_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF';
-
-/** A shared sign means the currency in hand if that is listed, and otherwise the first. */
-const CURRENCIES_BY_SIGN = new Map(
-  Object.entries({
-    $: 'USD CAD AUD NZD SGD HKD MXN ARS CLP COP TWD BRL UYU',
-    US$: 'USD',
-    C$: 'CAD',
-    CA$: 'CAD',
-    A$: 'AUD',
-    AU$: 'AUD',
-    NZ$: 'NZD',
-    HK$: 'HKD',
-    S$: 'SGD',
-    R$: 'BRL',
-    '€': 'EUR',
-    '£': 'GBP EGP',
-    '¥': 'JPY CNY',
-    円: 'JPY',
-    元: 'CNY TWD',
-    '₹': 'INR',
-    RS: 'INR PKR LKR NPR',
-    '₩': 'KRW',
-    '₫': 'VND',
-    Đ: 'VND',
-    '₺': 'TRY',
-    '₽': 'RUB',
-    '₴': 'UAH',
-    '₪': 'ILS',
-    '₱': 'PHP',
-    '₦': 'NGN',
-    '฿': 'THB',
-    KR: 'SEK NOK DKK ISK',
-    ZŁ: 'PLN',
-    KČ: 'CZK',
-    FT: 'HUF',
-    FR: 'CHF',
-    RP: 'IDR',
-    RM: 'MYR',
-    R: 'ZAR',
-  }).map(([sign, codes]) => [sign, codes.split(' ')]),
-);
-
 const LONGEST_PRICE = 40;
 const SIGNS_AROUND_AMOUNT = /^((?:[^\d.,]+\.?)?)\s*([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,][-–]*)?(\D*)$/;
 /** Threes, or India's twos before the last three, with one mark throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
-const hasMinorUnit = (currency: string): boolean => !WHOLE_CURRENCIES.includes(currency);
-
 const refuse = (problem: PriceProblem) => ({ ok: false, problem }) as const;
 
+/** With ASCII digits and marks, whichever script it is in. */
+const plainly = (text: string) =>
+  withAsciiDigits(tidyName(text.normalize('NFKC')))
+    .replace(/[’‘]/g, "'")
+    .replace(/٫/g, '.')
+    .replace(/[٬،⹁]/g, ',');
+
+/** How a locale writes a currency, read from a sample since Hermes cannot format to parts. */
+function writingOf(currency: string, locale?: string) {
+  const sample = plainly(numberFormat(currency, 2, locale).format(1.25));
+  const [, before = '', mark = '.', after = ''] = /^(.*)1(.+)25(.*)$/.exec(sample) ?? [];
+  return { sign: (before || after).trim(), mark };
+}
+
+/** The point or comma before the cents. Without a locale it is the device's. */
+export const decimalMark = (currency: string, locale?: string): string =>
+  writingOf(currency, locale).mark === ',' ? ',' : '.';
+
+/** Takes out what only this locale writes: its sign for the currency, or an odd decimal mark. */
+function withoutLocalSigns(typed: string, currency: string, locale?: string): string {
+  const { sign, mark } = writingOf(currency, locale);
+  const text = /[.,]/.test(mark)
+    ? typed
+    : typed.replace(/(\d)(\D)(?=\d)/g, (all, digit, between) =>
+        between === mark ? `${digit}.` : all,
+      );
+  const [, before, amount, after] = /^(\D*)(\d.*\d|\d)(\D*)$/.exec(text) ?? [];
+  return amount && (before || after)?.trim() === sign && !(before && after) ? amount : text;
+}
+
 /**
- * Reads a price as people type it: "1,299.00", "49,90", "1 299", "€49". A sign or code in the text
- * wins over `currency`. The writer's `decimalMark` matters only for "1.299" and "1,299".
+ * Reads a price as people type it and as `formatPrice` shows it: "1,299.00", "49,90", "€49", "٢٥٠".
+ * A sign or code in the text wins over `currency`. Without a locale it is the device's.
  */
-export function parsePrice(text: string, currency: string, decimalMark = '.'): ParsedPrice {
-  const typed = text.normalize('NFKC').replace(/[’‘]/g, "'").replace(/\s+/g, ' ').trim();
-  if (!typed) return refuse('empty');
-  if (typed.length > LONGEST_PRICE) return refuse('invalid');
+export function parsePrice(text: string, currency: string, locale?: string): ParsedPrice {
+  const plain = plainly(text);
+  if (!plain) return refuse('empty');
+  if (plain.length > LONGEST_PRICE) return refuse('invalid');
+  const typed = withoutLocalSigns(plain, currency, locale);
   const [, before = '', amount, after = ''] = SIGNS_AROUND_AMOUNT.exec(typed) ?? [];
   if (!amount) return refuse('invalid');
   if (/[-−–]/.test(before)) return refuse('negative');
@@ -81,7 +68,7 @@ export function parsePrice(text: string, currency: string, decimalMark = '.'): P
   const digits = /[^a-z]\.$/i.test(before) ? `.${amount}` : amount;
   if (!meant) return refuse('invalid');
 
-  const cents = readCents(digits, hasMinorUnit(meant) ? decimalMark : null);
+  const cents = readCents(digits, hasMinorUnit(meant) ? decimalMark(currency, locale) : null);
   if (typeof cents === 'string') return refuse(cents);
   if (cents % 100 !== 0 && !hasMinorUnit(meant)) return refuse('wholeOnly');
   if (cents > LIMITS.priceCents) return refuse('tooLarge');
@@ -93,15 +80,15 @@ function currencyMeant(before: string, after: string, inHand: string): string | 
   const [first = [inHand], second = first] = [before, after]
     .map(sign => sign.trim().replace(/\.$/, '').toUpperCase())
     .filter(Boolean)
-    .map(sign => CURRENCIES_BY_SIGN.get(sign) ?? (/^[A-Z]{3}$/.test(sign) ? [sign] : []));
+    .map(sign => (sign === inHand ? [sign] : currenciesCalled(sign)));
   const possible = first.filter(code => second.includes(code));
   return possible.includes(inHand) ? inHand : possible[0];
 }
 
-function readCents(amount: string, decimalMark: string | null): number | PriceProblem {
+function readCents(amount: string, usualMark: string | null): number | PriceProblem {
   const wholeCents = (digits: string) => Number(digits.replace(/\D/g, '')) * 100;
   if (GROUPED.test(amount)) {
-    const couldBeFraction = decimalMark && amount.split(decimalMark).length === 2;
+    const couldBeFraction = usualMark && amount.split(usualMark).length === 2;
     return couldBeFraction ? 'ambiguous' : wholeCents(amount);
   }
   const [, whole = amount, mark, fraction = ''] = /^(.*)([.,])(\d+)$/.exec(amount) ?? [];
@@ -112,9 +99,7 @@ function readCents(amount: string, decimalMark: string | null): number | PricePr
 
 const formats = new Map<string, Intl.NumberFormat>();
 
-/** "$49.90", or "$150" when there are no cents. Without a locale it is the device's. */
-export function formatPrice(priceCents: number, currency: string, locale?: string): string {
-  const digits = hasMinorUnit(currency) && Math.round(priceCents) % 100 !== 0 ? 2 : 0;
+function numberFormat(currency: string, digits: number, locale?: string): Intl.NumberFormat {
   const key = `${locale} ${currency} ${digits}`;
   const format =
     formats.get(key) ??
@@ -125,12 +110,18 @@ export function formatPrice(priceCents: number, currency: string, locale?: strin
       maximumFractionDigits: digits,
     });
   formats.set(key, format);
-  return format.format(priceCents / 100);
+  return format;
+}
+
+/** "$49.90", or "$150" when there are no cents. Without a locale it is the device's. */
+export function formatPrice(priceCents: number, currency: string, locale?: string): string {
+  const digits = hasMinorUnit(currency) && Math.round(priceCents) % 100 !== 0 ? 2 : 0;
+  return numberFormat(currency, digits, locale).format(priceCents / 100);
 }
 
 /** A price as a field shows it for editing: "1299", "49.90". */
-export const priceAsTyped = (priceCents: number, decimalMark = '.'): string =>
-  (priceCents / 100).toFixed(priceCents % 100 ? 2 : 0).replace('.', decimalMark);
+export const priceAsTyped = (priceCents: number, mark = '.'): string =>
+  (priceCents / 100).toFixed(priceCents % 100 ? 2 : 0).replace('.', mark);
 
 /** The currency that most of these prices are in. */
 export function usualCurrency(prices: Iterable<{ currency: string | null }>): string | undefined {

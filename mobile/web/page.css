@@ -12,6 +12,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* As on a phone, each line takes its direction from its own first letter. */
+[dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
 #root {
   display: flex;
 }

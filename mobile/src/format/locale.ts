@@ -1,10 +1,8 @@
-import { getCountry, getCurrencies, getNumberFormatSettings } from 'react-native-localize';
+import { getCurrencies } from 'react-native-localize';
+import { getWeekStartByLocale } from 'weekstart';
 
-const SUNDAY_FIRST = 'BR CA CO HK ID IL IN JP KE KR MX PE PH PK PT SA SG TH TW US VE ZA'.split(' ');
-
-/** 0 is Sunday. */
-export const firstWeekday = (): number => (SUNDAY_FIRST.includes(getCountry()) ? 0 : 1);
+/** 0 is Sunday. It is CLDR's, for the locale that dates are written in. */
+export const firstWeekday = (): number =>
+  getWeekStartByLocale(new Intl.DateTimeFormat().resolvedOptions().locale);
 
 export const localCurrency = (): string => getCurrencies()[0] ?? 'USD';
-
-export const decimalMark = (): string => getNumberFormatSettings().decimalSeparator;

@@ -36,7 +36,7 @@ export const termsOptions = () => [
 ];
 
 export function readPrice(text: string, currency: string): Price {
-  const price = parsePrice(text, currency);
+  const price = parsePrice(text, currency, 'en');
   if (!price.ok) throw new Error(`--price "${text}" ${PRICE_PROBLEMS[price.problem]}.`);
   if (price.currency !== currency) {
     throw new Error(`--price "${text}" is in ${price.currency}, but the currency is ${currency}.`);

@@ -1,7 +1,13 @@
 import { currencyField } from '@lookbook/core/api/fields';
 import { costPerWear } from '@lookbook/core/insights/pieces';
 import { LIMITS } from '@lookbook/core/limits';
-import { formatPrice, parsePrice, priceAsTyped, usualCurrency } from '@lookbook/core/money';
+import {
+  decimalMark,
+  formatPrice,
+  parsePrice,
+  priceAsTyped,
+  usualCurrency,
+} from '@lookbook/core/money';
 import type { Piece } from '@lookbook/core/records/piece';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +17,7 @@ import { Field } from '#/components/design-system/Field';
 import { Notice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { describeError } from '#/format/errors';
-import { decimalMark, localCurrency } from '#/format/locale';
+import { localCurrency } from '#/format/locale';
 import { formatNumber } from '#/format/numbers';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { space } from '#/theme';
@@ -30,14 +36,15 @@ export function PriceSheet({ scope, piece, overlay }: PieceSheetProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft>({});
   const saved = scope.prices.get(piece.key);
-  const mark = decimalMark();
-  const amount =
-    draft.amount ?? (saved?.priceCents == null ? '' : priceAsTyped(saved.priceCents, mark));
   const currency =
     draft.currency ?? saved?.currency ?? usualCurrency(scope.prices.values()) ?? localCurrency();
-
   const code = currencyField.safeParse(currency.trim());
-  const price = parsePrice(amount, code.data ?? localCurrency(), mark);
+  const inHand = code.data ?? localCurrency();
+  const mark = decimalMark(inHand);
+  const amount =
+    draft.amount ?? (saved?.priceCents == null ? '' : priceAsTyped(saved.priceCents, mark));
+
+  const price = parsePrice(amount, inHand);
   const cost = price.ok ? costPerWear(price.priceCents, piece.wearCount) : null;
   const reading = price.ok && [
     formatPrice(price.priceCents, price.currency),
