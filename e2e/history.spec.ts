@@ -122,10 +122,10 @@ test('the top bar has the five most worn, and opens the Looks not worn in 90 day
 
   await expect(page.getByTestId('not-worn-count')).toHaveAccessibleName('2 Not worn in 90 days');
   await page.getByTestId('not-worn-count').click();
-  await expect.poll(() => idsOnScreen(page)).toEqual([ids[7]]);
-  await page.getByTestId('figure-group-wornBefore').click();
-  await page.reload();
   await expect.poll(() => idsOnScreen(page)).toEqual([ids[6]]);
+  await page.getByTestId('figure-group-new').click();
+  await page.reload();
+  await expect.poll(() => idsOnScreen(page)).toEqual([ids[7]]);
   await expectAccessible(page);
 });
 

@@ -11,7 +11,7 @@ test('the first Look can be added without scrolling', async ({ page, client, ope
 test("a tile's longest badge is not cut", async ({ page, client, openAs }) => {
   await addLooks(client, [{ favourite: true, wornOn: [daysAgo(310)] }]);
   await openAs(client, '/insights');
-  const badge = page.getByTestId(/^forgotten-look-/).getByText('10 months ago');
+  const badge = page.getByTestId(/^skipped-look-/).getByText('10 months ago');
   const hidden = await badge.evaluate(text => [
     text.scrollWidth - text.clientWidth,
     text.scrollHeight - text.clientHeight,

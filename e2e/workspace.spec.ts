@@ -33,7 +33,7 @@ test('the brief says what a client wears, loves and leaves, and a gap leads to a
 
   await expect.poll(() => idsOnScreen(page, 'most-worn-')).toEqual([coat.id, jeans.id]);
   await expect(page.getByTestId('brief-loved')).toHaveText('2Loved');
-  await expect(page.getByTestId('brief-lovedUnworn')).toHaveText(/^1\D/);
+  await expect(page.getByTestId('brief-skipped')).toHaveText(/^1\D/);
   await expect(page.getByTestId('brief-said')).toHaveAccessibleName(/Casual, Evening/);
   await expect(page.getByTestId('brief-worn')).toHaveAccessibleName(/Work 80%, Casual 20%/);
   await expect(page.getByTestId('brief-findings')).toContainText('Evening, but it is 0%');

@@ -2,27 +2,18 @@ import type { CalendarDate } from '../dates';
 import { allTags } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { type Period, RECENT } from './period';
-import {
-  bestLooks,
-  forgottenFavourites,
-  lovedButUnworn,
-  lovedLooks,
-  mostWorn,
-  mostWornFirst,
-  notWorn,
-} from './rankings';
+import { type CountedLook, lovedLooks, mostWorn, mostWornFirst, notWorn } from './rankings';
+import { UNWORN_GROUPS, unwornLooks, withoutNewBy } from './unworn';
 
 export const FIGURES = [
   'mostWorn',
   'notWorn',
+  'skipped',
   'rotation',
   'repeats',
   'month',
   'tagged',
-  'best',
   'loved',
-  'lovedUnworn',
-  'forgotten',
 ] as const;
 
 export type FigureName = (typeof FIGURES)[number];
@@ -35,47 +26,49 @@ export interface Figure {
   tags?: string;
   /** For `month`: `YYYY-MM`. */
   month?: string;
+  /** For `notWorn`: leaves out this stylist's new Looks. */
+  stylistId?: string;
 }
 
 export interface LookGroup<L> {
-  name: 'all' | 'worn' | 'unworn' | 'neverWorn' | 'wornBefore';
+  name: 'all' | 'worn' | 'unworn' | (typeof UNWORN_GROUPS)[number];
   looks: L[];
-  /** The wears that the figure counted, where it ranks by them. */
+  /** The wears that the figure counted, for the Looks that have any. */
   counts?: ReadonlyMap<L, number>;
 }
 
-/** The Looks that a figure was worked out from, in one group or two. */
+const ranked = <L>(name: LookGroup<L>['name'], counted: CountedLook<L>[], rest: L[] = []) => ({
+  name,
+  looks: counted.map(({ look }) => look).concat(rest),
+  counts: new Map(counted.map(({ look, count }) => [look, count])),
+});
+
+/** The Looks that a figure was worked out from, in one group or a few. */
 export function looksBehind<L extends WornLook>(
   looks: readonly L[],
-  { figure, period = RECENT, tags = '', month = '' }: Figure,
+  { figure, period = RECENT, tags = '', month = '', stylistId }: Figure,
   today: CalendarDate,
 ): LookGroup<L>[] {
-  const ranked = (name: LookGroup<L>['name'], counted: { look: L; count: number }[]) => ({
-    name,
-    looks: counted.map(({ look }) => look),
-    counts: new Map(counted.map(({ look, count }) => [look, count])),
-  });
-  const wornAndUnworn = (among: readonly L[]): LookGroup<L>[] => [
-    ranked('worn', mostWorn(among, period, today)),
-    { name: 'unworn', looks: notWorn(among, period, today) },
-  ];
+  const worn = (among: readonly L[]) => mostWorn(among, period, today);
+  const keptAnd = (test: (look: L) => boolean) =>
+    looks.filter(look => !look.archived && test(look));
 
   switch (figure) {
     case 'mostWorn':
-      return [ranked('all', mostWorn(looks, period, today))];
+      return [ranked('all', worn(looks))];
     case 'notWorn': {
-      const unworn = notWorn(looks, period, today);
-      return [
-        { name: 'neverWorn', looks: unworn.filter(look => !look.lastWornAt) },
-        { name: 'wornBefore', looks: unworn.filter(look => look.lastWornAt) },
-      ];
+      const unworn = withoutNewBy(unwornLooks(looks, today), stylistId);
+      return UNWORN_GROUPS.map(name => ({ name, looks: unworn[name] }));
     }
+    case 'skipped':
+      return [{ name: 'all', looks: unwornLooks(looks, today).skipped }];
     case 'rotation':
-      return wornAndUnworn(looks.filter(look => !look.archived));
-    case 'repeats': {
-      const repeated = looks.filter(look => look.wearCount > 1);
-      return [ranked('all', mostWorn(repeated, period, today))];
-    }
+      return [
+        ranked('worn', worn(looks.filter(look => !look.archived))),
+        { name: 'unworn', looks: notWorn(looks, period, today) },
+      ];
+    case 'repeats':
+      return [ranked('all', worn(keptAnd(look => look.wearCount > 1)))];
     case 'month': {
       const counted = looks.map(look => ({
         look,
@@ -85,15 +78,10 @@ export function looksBehind<L extends WornLook>(
     }
     case 'tagged': {
       const wanted = tags.split(',');
-      return wornAndUnworn(looks.filter(look => wanted.every(tag => allTags(look).includes(tag))));
+      const tagged = keptAnd(look => wanted.every(tag => allTags(look).includes(tag)));
+      return [ranked('all', worn(tagged), notWorn(tagged, period, today))];
     }
-    case 'best':
-      return [ranked('all', bestLooks(looks, period, today))];
     case 'loved':
       return [{ name: 'all', looks: lovedLooks(looks) }];
-    case 'lovedUnworn':
-      return [{ name: 'all', looks: lovedButUnworn(looks, today) }];
-    case 'forgotten':
-      return [{ name: 'all', looks: forgottenFavourites(looks, today) }];
   }
 }

@@ -7,8 +7,8 @@ const names = pieces => pieces.map(piece => piece.name);
 test('finds the same, the similar, their Looks and their use', () => {
   const found = ownedAlike(HISTORY, 'black blazer');
   expect(names(found.same)).toEqual(['Black blazer']);
-  expect(names(found.similar)).toEqual(['old coat', 'navy blazer']);
-  expect(found.looks.map(look => look.id)).toEqual(['knit', 'suit', 'retired', 'edge']);
+  expect(names(found.similar)).toEqual(['navy blazer', 'old coat']);
+  expect(found.looks.map(look => look.id)).toEqual(['knit', 'suit', 'edge', 'retired']);
   expect(found).toMatchObject({ closest: 'same', wearCount: 7, lastWornAt: TODAY });
 });
 

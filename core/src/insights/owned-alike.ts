@@ -34,11 +34,16 @@ export function piecesAlike<L extends WornLook>(
   const found: PiecesAlike<L> = { same: [], similar: [], named: [] };
   if (!query.trim()) return found;
   const wanted = describeGarment(query);
+  const relatives: WornPiece<L>[] = [];
   for (const piece of piecesOf(looks).values()) {
-    const how = likeness(descriptionOf(piece), wanted);
-    if (how) found[how].push(withWears(piece));
+    const owned = descriptionOf(piece);
+    const how = likeness(owned, wanted);
+    const isRelative = wanted.garment && !isSortOf(owned.garment, wanted.garment);
+    if (how) (isRelative ? relatives : found[how]).push(withWears(piece));
   }
   for (const how of NEAREST_FIRST) found[how].sort(comparePieces.mostWorn);
+  // Other blazers come before a coat, however often that is worn.
+  found.similar.push(...relatives.sort(comparePieces.mostWorn));
   return found;
 }
 

@@ -15,6 +15,8 @@ export interface OwnedPiece<L> {
   /** Every one of its Looks is archived. */
   archived: boolean;
   lastWornAt: CalendarDate | null;
+  /** All the wears of its Looks, which counts a day twice if two of them were worn on it. */
+  wearsAtMost: number;
 }
 
 export interface WornPiece<L> extends OwnedPiece<L> {
@@ -38,27 +40,34 @@ function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
   const bySpelling: typeof byKey = new Map();
 
   for (const look of looks) {
-    for (const name of look.pieces) {
+    const { pieces, archived, wearCount, lastWornAt, createdAt } = look;
+    for (let at = 0; at < pieces.length; at++) {
+      const name = pieces[at]!;
       let piece = bySpelling.get(name);
       if (!piece) {
         const key = foldName(name);
         piece = byKey.get(key) ?? {
           key,
           name,
-          namedAt: look.createdAt,
+          namedAt: createdAt,
           looks: [],
           cover: look,
           archived: true,
           lastWornAt: null,
+          wearsAtMost: 0,
         };
         byKey.set(key, piece);
         bySpelling.set(name, piece);
       }
       piece.looks.push(look);
-      piece.archived &&= look.archived;
-      if (look.wearCount > piece.cover.wearCount) piece.cover = look;
-      if ((look.lastWornAt ?? '') > (piece.lastWornAt ?? '')) piece.lastWornAt = look.lastWornAt;
-      if (look.createdAt < piece.namedAt) [piece.name, piece.namedAt] = [name, look.createdAt];
+      piece.archived &&= archived;
+      piece.wearsAtMost += wearCount;
+      if (wearCount > piece.cover.wearCount) piece.cover = look;
+      if (lastWornAt && lastWornAt > (piece.lastWornAt ?? '')) piece.lastWornAt = lastWornAt;
+      if (createdAt < piece.namedAt) {
+        piece.name = name;
+        piece.namedAt = createdAt;
+      }
     }
   }
   return byKey;
@@ -67,12 +76,10 @@ function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
 /** A wear of a Look is a wear of its pieces, at most once a day each. */
 export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): number {
   const days = new Set<CalendarDate>();
-  for (const look of looks) {
-    if (!wornSince(look, start)) continue;
-    for (const { wornOn } of look.wears) {
-      if (wornOn < start) break;
-      days.add(wornOn);
-    }
+  for (let index = 0; index < looks.length; index++) {
+    const { wears } = looks[index]!;
+    for (let at = 0; at < wears.length && wears[at]!.wornOn >= start; at++)
+      days.add(wears[at]!.wornOn);
   }
   return days.size;
 }
@@ -108,26 +115,22 @@ export function wornPieces<L extends WornLook>(
     .sort(comparePieces.mostWorn);
 }
 
-/** The head of `wornPieces`, read from only the Looks that were worn in the period. */
-export function mostWornPieces(
-  looks: readonly WornLook[],
+/** The head of `wornPieces`, without counting the days of pieces that cannot reach it. */
+export function mostWornPieces<L extends WornLook>(
+  looks: readonly L[],
   period: Period,
   today: CalendarDate,
-): Pick<WornPiece<unknown>, 'key' | 'name' | 'wearCount'>[] {
+  limit: number,
+): WornPiece<L>[] {
   const start = periodStart(period, today);
-  const worn = looks.filter(look => wornSince(look, start));
-  return wornPieces(worn, period, today);
-}
-
-/** The two ends of `wornPieces`. A piece is least worn only if all the most worn outdo it. */
-export function mostAndLeastWorn<L>(ranked: readonly WornPiece<L>[], count: number) {
-  const most = ranked.slice(0, count).filter(piece => piece.wearCount > 0);
-  const bar = most[most.length - 1]?.wearCount ?? 0;
-  const least = ranked
-    .filter(piece => !piece.archived && piece.wearCount < bar)
-    .sort(comparePieces.leastWorn)
-    .slice(0, count);
-  return { most, least };
+  const leaders: WornPiece<L>[] = [];
+  for (const piece of piecesOf(looks).values()) {
+    if (!wornSince(piece, start) || piece.wearsAtMost < (leaders[limit - 1]?.wearCount ?? 0))
+      continue;
+    leaders.push(withWears(piece, start));
+    leaders.sort(comparePieces.mostWorn).splice(limit);
+  }
+  return leaders;
 }
 
 /** In cents, over every wear that the piece has had. Null until its first. */

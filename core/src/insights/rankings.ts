@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { compareLooks } from '../looks/order';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { countWearsSince, type Period, periodStart, RECENT, wornSince } from './period';
+import { countWearsSince, type Period, periodStart, wornSince } from './period';
 
 export const MOST_WORN_SHOWN = 5;
 
@@ -47,25 +47,7 @@ export const mostWorn = <L extends WornLook>(
 ): CountedLook<L>[] =>
   leading(wornInPeriod(looks, periodStart(period, today)), mostWornFirst, limit);
 
-/** Looks still in the lookbook that were repeated, or worn and loved. Love settles a tie. */
-export const bestLooks = <L extends WornLook>(
-  looks: readonly L[],
-  period: Period,
-  today: CalendarDate,
-  limit = Infinity,
-): CountedLook<L>[] =>
-  leading(
-    wornInPeriod(looks, periodStart(period, today)).filter(
-      ({ look, count }) => !look.archived && (count > 1 || look.favourite),
-    ),
-    (a, b) =>
-      b.count - a.count ||
-      Number(b.look.favourite) - Number(a.look.favourite) ||
-      mostWornFirst(a, b),
-    limit,
-  );
-
-/** In the order given, as are the lists below. */
+/** In the order given, as is the list below. */
 export function notWorn<L extends WornLook>(
   looks: readonly L[],
   period: Period,
@@ -77,15 +59,3 @@ export function notWorn<L extends WornLook>(
 
 export const lovedLooks = <L extends WornLook>(looks: readonly L[]): L[] =>
   looks.filter(look => look.favourite && !look.archived);
-
-export const lovedButUnworn = <L extends WornLook>(looks: readonly L[], today: CalendarDate): L[] =>
-  notWorn(lovedLooks(looks), RECENT, today);
-
-/** Loved but long unworn. A Look that was added lately and is waiting its turn is not forgotten. */
-export function forgottenFavourites<L extends WornLook>(
-  looks: readonly L[],
-  today: CalendarDate,
-): L[] {
-  const start = periodStart(RECENT, today);
-  return lovedButUnworn(looks, today).filter(look => look.lastWornAt || look.createdAt < start);
-}

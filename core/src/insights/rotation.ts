@@ -1,21 +1,19 @@
 import { type CalendarDate, daysBetween, monthOf } from '../dates';
 import { median } from '../median';
 import type { WornLook } from '../wears/worn-look';
-import { Diary, type MonthCount } from './diary';
 import { addMonths } from './months';
-import { countWearsSince, type Period, periodStart, shareOf } from './period';
+import { type Period, periodStart, shareOf } from './period';
+import { tallyLooks } from './tag-tally';
 
 const ENOUGH_REPEATS = 3;
 const FEWEST_MONTHS = 6;
 const MOST_MONTHS = 60;
 
+/** Of the Looks in the lookbook, so without the archived ones. */
 export interface Rotation {
-  /** Looks in the lookbook, so without the archived ones. */
   lookCount: number;
   wornLookCount: number;
   shareWorn: number;
-  /** All wears in the period, those of archived Looks too. */
-  wearCount: number;
   /** The median days from a wear to the same Look's next; null with too few repeats. */
   usualGapDays: number | null;
 }
@@ -25,63 +23,67 @@ export function rotation(
   period: Period,
   today: CalendarDate,
 ): Rotation {
-  const start = periodStart(period, today);
-  const daysAgo = parsedOnce(today);
+  const parsed: Record<CalendarDate, number> = {};
+  const daysAgo = (date: CalendarDate) => (parsed[date] ??= daysBetween(date, today));
   const gaps: number[] = [];
-  let [lookCount, wornLookCount, wearCount] = [0, 0, 0];
+  let wornLookCount = 0;
 
-  for (const look of looks) {
-    const count = countWearsSince(look, start);
-    wearCount += count;
-    if (!look.archived) lookCount++;
-    if (!look.archived && count) wornLookCount++;
+  const { lookCount } = tallyLooks(looks, periodStart(period, today), ({ wears }, count) => {
+    if (!count) return;
+    wornLookCount++;
     // A repeat in the period counts even when the wear before it lies outside.
-    for (let index = Math.min(count, look.wears.length - 1); index > 0; index--) {
-      gaps.push(daysAgo(look.wears[index]!.wornOn) - daysAgo(look.wears[index - 1]!.wornOn));
+    let later = daysAgo(wears[0]!.wornOn);
+    for (let at = 1; at <= count && at < wears.length; at++) {
+      const earlier = daysAgo(wears[at]!.wornOn);
+      gaps.push(earlier - later);
+      later = earlier;
     }
-  }
+  });
   return {
     lookCount,
     wornLookCount,
     shareWorn: shareOf(wornLookCount, lookCount),
-    wearCount,
     usualGapDays: gaps.length < ENOUGH_REPEATS ? null : median(gaps),
   };
 }
 
-function parsedOnce(today: CalendarDate) {
-  const known = new Map<CalendarDate, number>();
-  return (date: CalendarDate) => {
-    let days = known.get(date);
-    if (days === undefined) known.set(date, (days = daysBetween(date, today)));
-    return days;
-  };
-}
-
-export interface MonthOfWears extends MonthCount {
-  /** False for the earlier months that a short period is shown beside. */
-  inPeriod: boolean;
+export interface MonthOfLooks {
+  /** `YYYY-MM` */
+  month: string;
+  /** How many different Looks were worn, those archived since too. */
+  count: number;
 }
 
 /** Whole calendar months, oldest first: those of the period since the first wear, at least six. */
-export function wearsPerMonth(
+export function looksPerMonth(
   looks: readonly WornLook[],
   period: Period,
   today: CalendarDate,
-): MonthOfWears[] {
+): MonthOfLooks[] {
   const periodMonth = monthOf(periodStart(period, today));
   const fewestFrom = addMonths(monthOf(today), 1 - FEWEST_MONTHS);
   const from = periodMonth < fewestFrom ? periodMonth : fewestFrom;
-  const { days, wearsByMonth } = new Diary(looks, from);
-  const wornEarlier = looks.some(look => countWearsSince(look, from) < look.wears.length);
-  const firstWearMonth = wornEarlier ? from : monthOf(days[days.length - 1] ?? today);
-  const months: MonthOfWears[] = [];
-  let month = monthOf(days[0] && days[0] > today ? days[0] : today);
-  while (
-    months.length < FEWEST_MONTHS ||
-    (months.length < MOST_MONTHS && month >= periodMonth && month >= firstWearMonth)
-  ) {
-    months.unshift({ month, count: wearsByMonth.get(month) ?? 0, inPeriod: month >= periodMonth });
+  const counts: Record<string, number> = {};
+  for (let index = 0; index < looks.length; index++) {
+    const { wears } = looks[index]!;
+    let counted = '';
+    for (let at = 0; at < wears.length; at++) {
+      if (wears[at]!.wornOn < from) {
+        // The history began earlier, so the chart begins with the period.
+        counts[from] ??= 0;
+        break;
+      }
+      const month = monthOf(wears[at]!.wornOn);
+      if (month !== counted) counts[month] = (counts[month] ?? 0) + 1;
+      counted = month;
+    }
+  }
+
+  const worn = [monthOf(today), ...Object.keys(counts)].sort();
+  const months: MonthOfLooks[] = [];
+  let month = worn[worn.length - 1]!;
+  while (months.length < FEWEST_MONTHS || (months.length < MOST_MONTHS && month >= worn[0]!)) {
+    months.unshift({ month, count: counts[month] ?? 0 });
     month = addMonths(month, -1);
   }
   return months;

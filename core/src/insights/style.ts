@@ -1,22 +1,16 @@
 import type { CalendarDate } from '../dates';
-import {
-  BUILT_IN_CATEGORIES,
-  BUILT_IN_TAGS,
-  type BuiltInCategory,
-  type BuiltInTag,
-} from '../looks/tags';
+import { BUILT_IN_TAGS, type BuiltInCategory, type BuiltInTag } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
-import { countWearsSince, ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
+import { ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
+import { addUnder, type Tally, tallyLooks } from './tag-tally';
 
 /** A smaller difference between the two shares is not worth a sentence. */
 const NOTABLE_POINTS = 5;
 
-export interface TagShare {
+export interface TagShare extends Tally {
   category: BuiltInCategory;
   tag: BuiltInTag;
-  wearCount: number;
-  lookCount: number;
-  /** Of all wears in the period. A Look counts for each of its tags, so shares can add past 1. */
+  /** Of the lookbook's wears in the period. A Look counts for each of its tags, so shares can add past 1. */
   wearShare: number;
   /** Of all Looks in the lookbook. */
   lookShare: number;
@@ -28,32 +22,8 @@ export interface RealStyle {
   enough: boolean;
   /** The tags in use, most worn first. */
   shares: Record<BuiltInCategory, TagShare[]>;
+  /** Never a weather tag, whose share tells the season and not the person. */
   standout: TagShare | null;
-}
-
-function tallyTags(looks: readonly WornLook[], start: CalendarDate) {
-  const everyTag = Object.values(BUILT_IN_TAGS).flat();
-  const tallies = new Map(everyTag.map(tag => [tag, { wearCount: 0, lookCount: 0 }]));
-  const add = (tags: readonly BuiltInTag[], wears: number, owned: number) => {
-    for (let index = 0; index < tags.length; index++) {
-      const tally = tallies.get(tags[index]!);
-      if (!tally) continue;
-      tally.wearCount += wears;
-      tally.lookCount += owned;
-    }
-  };
-
-  let [wearCount, lookCount] = [0, 0];
-  for (const look of looks) {
-    const wears = countWearsSince(look, start);
-    const owned = look.archived ? 0 : 1;
-    wearCount += wears;
-    lookCount += owned;
-    add(look.occasionTags, wears, owned);
-    add(look.weatherTags, wears, owned);
-    add(look.moodTags, wears, owned);
-  }
-  return { wearCount, lookCount, tallies };
 }
 
 export function realStyle(
@@ -61,12 +31,16 @@ export function realStyle(
   period: Period,
   today: CalendarDate,
 ): RealStyle {
-  const { wearCount, lookCount, tallies } = tallyTags(looks, periodStart(period, today));
+  const tallies: Record<string, Tally> = {};
+  const { wearCount, lookCount } = tallyLooks(looks, periodStart(period, today), (look, wears) => {
+    addUnder(tallies, look.occasionTags, wears);
+    addUnder(tallies, look.weatherTags, wears);
+    addUnder(tallies, look.moodTags, wears);
+  });
 
   const sharesIn = (category: BuiltInCategory): TagShare[] =>
     BUILT_IN_TAGS[category]
-      .map(tag => ({ category, tag, ...tallies.get(tag)! }))
-      .filter(tally => tally.wearCount || tally.lookCount)
+      .flatMap(tag => (tallies[tag] ? { category, tag, ...tallies[tag] } : []))
       .sort((a, b) => b.wearCount - a.wearCount || b.lookCount - a.lookCount)
       .map(tally => ({
         ...tally,
@@ -80,8 +54,8 @@ export function realStyle(
     mood: sharesIn('mood'),
   };
   const enough = wearCount >= ENOUGH_WEARS;
-  const everyShare = BUILT_IN_CATEGORIES.flatMap(category => shares[category]);
-  return { wearCount, enough, shares, standout: enough ? largestDifference(everyShare) : null };
+  const standout = enough ? largestDifference([...shares.occasion, ...shares.mood]) : null;
+  return { wearCount, enough, shares, standout };
 }
 
 export const percent = (share: number): number => Math.round(share * 100);

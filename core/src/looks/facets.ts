@@ -41,6 +41,18 @@ export function bitsOf(facet: FixedFacet, choices = CHOICES[facet]): number {
   return bits;
 }
 
+/** No two facets share a choice's name but `yes`, which is not looked up here. */
+const BIT_OF: Record<string, number> = Object.fromEntries(
+  FIXED_FACETS.flatMap(facet => CHOICES[facet].map(choice => [choice, bitsOf(facet, [choice])])),
+);
+const [LOVED, BY_STYLIST] = [bitsOf('favourite'), bitsOf('byStylist')];
+
+function bitsOfTags(tags: readonly string[]): number {
+  let bits = 0;
+  for (let at = 0; at < tags.length; at++) bits |= BIT_OF[tags[at]!]!;
+  return bits;
+}
+
 const known = new WeakMap<WornLook, { bits: number; custom: string[] }>();
 
 /** The choices that a Look answers to, worked out once. Custom tags come folded. */
@@ -48,12 +60,12 @@ export function choicesOf(look: WornLook) {
   let choices = known.get(look);
   if (!choices) {
     const bits =
-      bitsOf('occasion', look.occasionTags) |
-      bitsOf('weather', look.weatherTags) |
-      bitsOf('mood', look.moodTags) |
-      bitsOf('kind', [look.kind]) |
-      (look.favourite ? bitsOf('favourite') : 0) |
-      (look.authorId === look.ownerId ? 0 : bitsOf('byStylist'));
+      bitsOfTags(look.occasionTags) |
+      bitsOfTags(look.weatherTags) |
+      bitsOfTags(look.moodTags) |
+      BIT_OF[look.kind]! |
+      (look.favourite ? LOVED : 0) |
+      (look.authorId === look.ownerId ? 0 : BY_STYLIST);
     choices = { bits, custom: look.customTags.map(foldName) };
     known.set(look, choices);
   }

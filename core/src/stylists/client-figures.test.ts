@@ -64,6 +64,12 @@ describe('how a stylist’s Looks fared', () => {
     expect(ignored).toEqual(['put away', 'day 14']);
   });
 
+  test('a Look for other weather is not ignored', () => {
+    const winter = look('coat', { tags: ['cold'], worn: [1, 2, 3, 4, 5] });
+    const { all } = outcomesFor('me', [winter, mine('sundress', { tags: ['hot'] })], TODAY, dateOf);
+    expect(all[0].verdict).toBe('outOfSeason');
+  });
+
   test.each([
     [[1, 9], null],
     [[1, 30, 2], 2],

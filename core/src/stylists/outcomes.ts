@@ -1,4 +1,5 @@
 import { type CalendarDate, daysBetween } from '../dates';
+import { inSeason } from '../insights/season';
 import { median } from '../median';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
@@ -10,7 +11,7 @@ export const DAYS_UNTIL_IGNORED = 14;
 /** With fewer worn Looks there is no "usually" to speak of. */
 const WORN_FOR_A_HABIT = 3;
 
-export type Verdict = 'adopted' | 'fresh' | 'ignored';
+export type Verdict = 'adopted' | 'fresh' | 'outOfSeason' | 'ignored';
 
 export interface LookOutcome<L> {
   look: L;
@@ -34,13 +35,19 @@ function outcomeOf<L extends WornLook>(
   look: L,
   addedOn: CalendarDate,
   today: CalendarDate,
+  suitsSeason: boolean,
 ): LookOutcome<L> {
   const firstWear = look.wears[look.wears.length - 1];
-  const passedOver = look.archived || daysBetween(addedOn, today) >= DAYS_UNTIL_IGNORED;
+  const verdict = (): Verdict => {
+    if (clientHasAdopted(look)) return 'adopted';
+    if (look.archived) return 'ignored';
+    if (daysBetween(addedOn, today) < DAYS_UNTIL_IGNORED) return 'fresh';
+    return suitsSeason ? 'ignored' : 'outOfSeason';
+  };
   return {
     look,
     addedOn,
-    verdict: clientHasAdopted(look) ? 'adopted' : passedOver ? 'ignored' : 'fresh',
+    verdict: verdict(),
     daysToFirstWear: firstWear ? Math.max(0, daysBetween(addedOn, firstWear.wornOn)) : null,
   };
 }
@@ -52,10 +59,11 @@ export function outcomesFor<L extends WornLook>(
   today: CalendarDate,
   dateOf: (time: string) => CalendarDate,
 ): Outcomes<L> {
+  const suitsSeason = inSeason(looks, today);
   const outcomes = looks
     .filter(look => look.authorId === stylistId)
     .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
-    .map(look => outcomeOf(look, dateOf(look.createdAt), today));
+    .map(look => outcomeOf(look, dateOf(look.createdAt), today, suitsSeason(look)));
   const waits = outcomes.flatMap(outcome => outcome.daysToFirstWear ?? []);
   return {
     all: outcomes,

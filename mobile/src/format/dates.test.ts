@@ -11,6 +11,7 @@ test.each([
   [14, '2 weeks ago'],
   [60, '8 weeks ago'],
   [61, '2 months ago'],
+  [90, '3 months ago'],
   [364, '11 months ago'],
   [365, '1 year ago'],
 ])('a wear %i days back reads "%s"', (days, label) => {

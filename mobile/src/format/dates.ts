@@ -2,11 +2,18 @@ import { type CalendarDate, daysBetween, yearOf } from '@lookbook/core/dates';
 import { deviceDate } from '#/device/system/calendar';
 import { t } from '#/translations';
 
-/** A calendar date has no zone, so it is read and written as UTC and never shifts. */
+/**
+ * A calendar date has no zone, so it is read and written as UTC and never shifts. Months are laid out
+ * and counted as Gregorian, so they are named so too, whichever calendar the region prefers.
+ */
 function calendarFormat(options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
   return (date: string) => {
-    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    format ??= new Intl.DateTimeFormat(undefined, {
+      ...options,
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
     return format.format(new Date(date));
   };
 }
@@ -47,7 +54,8 @@ export function formatAgo(date: CalendarDate, today: CalendarDate): string {
   if (days === 1) return t('when.yesterday');
   if (days < 14) return t('when.daysAgo', { count: days });
   if (days < 61) return t('when.weeksAgo', { count: Math.floor(days / 7) });
-  if (days < 365) return t('when.monthsAgo', { count: Math.floor(days / 30.5) });
+  // Months of 30 days, so that what is "not worn in 90 days" was three months ago.
+  if (days < 365) return t('when.monthsAgo', { count: Math.min(11, Math.floor(days / 30)) });
   return t('when.yearsAgo', { count: Math.floor(days / 365) });
 }
 

@@ -23,3 +23,17 @@ export const kindLabel = (kind: LookKind): string => t(`kinds.${kind}`);
 
 /** A Look has no title, so its tags name it: "Work, Cool, Confident". */
 export const lookName = (look: LookTags): string => allTags(look).map(tagLabel).join(', ');
+
+const isWeather = (tag: string) => BUILT_IN_TAGS.weather.some(weather => weather === tag);
+
+/** Tags as they stand before "Looks": "Cool-weather work". Alone, "cool Looks" would be praise. */
+export const tagsAsWords = (tags: readonly string[]): string =>
+  [
+    ...tags.filter(isWeather).map(tag => t('insights.weatherWord', { tag: tagLabel(tag) })),
+    ...tags.filter(tag => !isWeather(tag)).map(tagLabel),
+  ]
+    .map((word, at) => (at ? word.toLowerCase() : word))
+    .join(' ');
+
+export const taggedLooks = (tags: readonly string[]): string =>
+  t('insights.figure.tagged', { tags: tagsAsWords(tags) });

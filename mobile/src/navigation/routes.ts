@@ -120,6 +120,20 @@ const ROUTES: Record<RouteName, Route> = {
     path: 'piece',
     screen: lazyComponent(async () => (await import('#/screens/insights/PieceScreen')).PieceScreen),
   },
+  IdlePieces: {
+    path: 'unworn-pieces',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/IdlePiecesScreen')).IdlePiecesScreen,
+    ),
+  },
+  Review: {
+    path: 'review',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/insights/ReviewScreen')).ReviewScreen,
+    ),
+  },
   BeforeYouBuy: {
     path: 'before-you-buy',
     audience: 'client',

@@ -49,6 +49,8 @@ export type AppParams = {
   FigureLooks: OwnerParams & Figure & { group?: string };
   Pieces: (OwnerParams & { period?: Period; order?: PieceOrder }) | undefined;
   Piece: OwnerParams & { name: string; tab?: 'looks' | 'wears' };
+  IdlePieces: undefined;
+  Review: undefined;
   BeforeYouBuy: { query?: string } | undefined;
 
   MyStylist: undefined;

@@ -1,5 +1,4 @@
 import { findGaps, type Gap } from '@lookbook/core/insights/gaps';
-import { ENOUGH_WEARS } from '@lookbook/core/insights/period';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
-import { tagLabel } from '#/format/looks';
+import { taggedLooks } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
 import { useMayStyle } from '#/state/styling/clients';
@@ -15,23 +14,20 @@ import { colors, radii, space } from '#/theme';
 import { InsightCard } from './InsightCard';
 import type { Scope } from './scope';
 
-const SHOWN = 3;
+const SHOWN = 2;
 
 export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
-  const { gaps, enough, paired, wearCount } = figureOf(scope, findGaps);
+  const gaps = figureOf(scope, findGaps);
   const mayStyle = useMayStyle(scope.ownerId);
-  const hint = enough
-    ? t(paired ? 'insights.gaps.none' : 'insights.gaps.unpaired', { context })
-    : t('insights.gaps.hint', { count: ENOUGH_WEARS - wearCount });
+  if (!gaps.length) return null;
 
   return (
     <InsightCard
       testID="gaps-card"
       title={t('insights.gaps.title')}
       subtitle={t('insights.gaps.about', { context })}
-      hint={!gaps.length && hint}
     >
       {gaps.slice(0, SHOWN).map(gap => (
         <GapRow key={`${gap.occasion} ${gap.weather}`} {...{ scope, gap, mayStyle }} />
@@ -45,7 +41,7 @@ function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: bo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pair = [gap.occasion, gap.weather];
-  const [id, tags, title] = [pair.join('-'), pair.join(','), pair.map(tagLabel).join(' + ')];
+  const [id, tags, title] = [pair.join('-'), pair.join(','), taggedLooks(pair)];
   const subtitle = t('insights.gaps.row', {
     wears: t('common.wears', { count: gap.wearCount }),
     count: gap.lookCount,

@@ -1,5 +1,5 @@
 import { yearOf } from '@lookbook/core/dates';
-import type { MonthOfWears } from '@lookbook/core/insights/rotation';
+import type { MonthOfLooks } from '@lookbook/core/insights/rotation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,16 +9,16 @@ import { formatMonth, formatShortMonth } from '#/format/dates';
 import { formatNumber } from '#/format/numbers';
 import { colors, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 
-const TALLEST = 2 * sizes.target;
+const TALLEST = sizes.button;
 
 interface Props {
   /** Each bar gets `<testID>-<month>`. */
   testID: string;
-  months: readonly MonthOfWears[];
+  months: readonly MonthOfLooks[];
   onPress: (month: string) => void;
 }
 
-/** Wears per month. Every bar is a button named with its figure, and the latest is in view. */
+/** Different Looks worn each month. Every bar is a button named with its figure, and the latest is in view. */
 export function MonthChart({ testID, months, onPress }: Props) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
@@ -32,7 +32,7 @@ export function MonthChart({ testID, months, onPress }: Props) {
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.chart}
     >
-      {months.map(({ month, count, inPeriod }) => {
+      {months.map(({ month, count }) => {
         const height = Math.max(space.xxs, Math.round((TALLEST * count) / most));
         const opensLongYear = month.endsWith('-01') && months.length > 12;
         const tick = opensLongYear ? yearOf(month) : formatShortMonth(month);
@@ -47,7 +47,7 @@ export function MonthChart({ testID, months, onPress }: Props) {
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
               {tick}
             </Text>
-            <View style={[styles.bar, inPeriod && count > 0 && styles.inPeriod, { height }]} />
+            <View style={[styles.bar, count > 0 && styles.worn, { height }]} />
             <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
               {formatNumber(count)}
             </Text>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   bar: { width: space.xl, borderRadius: space.xs, backgroundColor: colors.chip },
-  inPeriod: { backgroundColor: colors.control },
+  worn: { backgroundColor: colors.control },
 });

@@ -8,7 +8,7 @@ import { t as translate } from '#/translations';
 import { InsightCard } from './InsightCard';
 import type { Scope } from './scope';
 
-export const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem => ({
+const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem => ({
   look,
   badge: translate('insights.times', { count }),
   detail: translate('common.wears', { count }),

@@ -87,7 +87,7 @@ function Verdict({ scope, found, closest }: VerdictProps) {
   const { t } = useTranslation();
   const count = found[closest === 'mentioned' ? 'looks' : closest].length;
   const use = found.lastWornAt
-    ? t('insights.buy.worn', {
+    ? t('insights.wornAndWhen', {
         count: found.wearCount,
         when: formatAgo(found.lastWornAt, scope.today),
       })
@@ -131,7 +131,7 @@ function PieceGroup({ scope, name, titled, pieces }: GroupProps) {
   }));
   return (
     <View style={styles.group}>
-      {titled && <Section title={t(`insights.buy.${name}`)} />}
+      {titled && name !== 'same' && <Section title={t(`insights.buy.${name}`)} />}
       <PieceTiles {...{ scope, tiles }} />
       {pieces.length > limit && (
         <Button

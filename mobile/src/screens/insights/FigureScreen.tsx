@@ -2,17 +2,20 @@ import { monthOf } from '@lookbook/core/dates';
 import { type Figure, FIGURES, looksBehind } from '@lookbook/core/insights/looks-behind';
 import { isMonth } from '@lookbook/core/insights/months';
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
+import { NEW_DAYS, UNWORN_GROUPS } from '@lookbook/core/insights/unworn';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { Text } from '#/components/design-system/Text';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { ColumnGrid } from '#/components/looks/LookGrid';
 import { formatMonth } from '#/format/dates';
-import { tagLabel } from '#/format/looks';
+import { taggedLooks } from '#/format/looks';
 import { oneOf, type ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
@@ -20,13 +23,14 @@ import { t as translate } from '#/translations';
 
 function titleOf({ figure, tags, month }: Required<Figure>): string {
   if (figure === 'month') return formatMonth(month);
-  if (figure === 'tagged') return tags.split(',').map(tagLabel).join(' + ');
+  if (figure === 'tagged') return taggedLooks(tags.split(','));
   return translate(`insights.figure.${figure}`);
 }
 
 function timeOf({ figure, period }: Required<Figure>): string | undefined {
   if (figure === 'month' || figure === 'loved') return undefined;
-  if (figure === 'forgotten' || figure === 'lovedUnworn') return translate('history.worn.notWorn');
+  if (figure === 'notWorn' || figure === 'skipped')
+    return translate(`insights.period.unworn.${RECENT}`);
   return translate(`insights.period.long.${period}`);
 }
 
@@ -41,8 +45,9 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
       tags: String(params.tags ?? ''),
       month: isMonth(params.month) ? params.month : monthOf(today),
       period,
+      stylistId: String(params.stylistId ?? ''),
     }),
-    [params.figure, params.tags, params.month, period, today],
+    [params.figure, params.stylistId, params.tags, params.month, period, today],
   );
   const groups = useMemo(() => looksBehind(looks, figure, today), [looks, figure, today]);
   const group =
@@ -52,7 +57,8 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
 
   const counts = group?.counts;
   const badgeOf = useCallback(
-    (look: LookView) => counts && t('common.wears', { count: counts.get(look) ?? 0 }),
+    (look: LookView) =>
+      counts?.has(look) ? t('common.wears', { count: counts.get(look) }) : undefined,
     [counts, t],
   );
   const total = groups.reduce((sum, each) => sum + each.looks.length, 0);
@@ -60,12 +66,23 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
     .filter(Boolean)
     .join(' · ');
 
+  const unworn = UNWORN_GROUPS.find(name => name === group?.name);
+  const hasSkipped = (unworn ?? figure.figure) === 'skipped' && !!group?.looks.length;
+  const review = scope.isOwn && scope.status === 'ready' && hasSkipped && (
+    <Button
+      testID="figure-review"
+      label={t('insights.review.open', { count: group?.looks.length })}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
+
   return (
     <Screen
       testID="figure-screen"
       title={titleOf(figure)}
       subtitle={scope.status === 'ready' ? subtitle : undefined}
       scroll={false}
+      footer={review}
     >
       <WhenReady scope={scope}>
         {groups.length > 1 && (
@@ -80,6 +97,11 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
               value={group?.name ?? 'all'}
               onChange={name => navigation.setParams({ group: name })}
             />
+            {unworn && (
+              <Text variant="small" tone="muted" centered>
+                {t(`insights.group.about.${unworn}`, { days: NEW_DAYS })}
+              </Text>
+            )}
           </View>
         )}
         <ColumnGrid
@@ -95,4 +117,4 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
   );
 }
 
-const styles = StyleSheet.create({ groups: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ groups: { gap: space.sm, paddingBottom: space.sm } });

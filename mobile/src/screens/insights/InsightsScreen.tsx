@@ -1,9 +1,10 @@
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
+import { EmptyState } from '#/components/design-system/EmptyState';
 import { PageScroll } from '#/components/design-system/PageScroll';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
@@ -13,9 +14,9 @@ import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { oneOf, type ScreenProps, useAppNavigation } from '#/navigation/types';
 import { space } from '#/theme';
-import { BestLooksCard, ForgottenCard } from './components/cards/FavouriteCards';
 import { PiecesCard } from './components/cards/PiecesCard';
 import { RotationCard } from './components/cards/RotationCard';
+import { SkippedCard } from './components/cards/SkippedCard';
 import { StyleCard } from './components/cards/StyleCard';
 import { PeriodControl } from './components/PeriodControl';
 
@@ -27,46 +28,65 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
   return (
     <Screen testID="insights-screen" title={t('menu.Insights')} scroll={false}>
       <WhenReady scope={scope}>
-        <View style={[readableColumn, styles.period]}>
-          <PeriodControl
-            testID="insights-period"
-            value={period}
-            onChange={next => navigation.setParams({ period: next })}
+        {scope.looks.some(look => look.wearCount > 0) ? (
+          <PageScroll
+            testID="insights-cards"
+            contentContainerStyle={[readableColumn, styles.cards]}
+          >
+            <Decisions scope={scope} />
+            <BelowTheFold>
+              <PeriodControl
+                testID="insights-period"
+                value={period}
+                onChange={next => navigation.setParams({ period: next })}
+              />
+              <Habits scope={scope} />
+            </BelowTheFold>
+          </PageScroll>
+        ) : (
+          <EmptyState
+            testID="insights-empty"
+            icon={DESTINATION_ICONS.Insights}
+            title={t('insights.emptyTitle')}
+            message={t('insights.emptyMessage', { context: scope.voice })}
           />
-        </View>
-        <Cards scope={scope} />
+        )}
       </WhenReady>
     </Screen>
   );
 }
 
-const Cards = memo(function Cards({ scope }: { scope: Scope }) {
+/** What could be acted on now. No period applies. */
+const Decisions = memo(function Decisions({ scope }: { scope: Scope }) {
+  return (
+    <>
+      <SkippedCard scope={scope} />
+      <PiecesCard scope={scope} />
+    </>
+  );
+});
+
+const Habits = memo(function Habits({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <PageScroll testID="insights-cards" contentContainerStyle={[readableColumn, styles.cards]}>
+    <>
       <RotationCard scope={scope} />
-      <BestLooksCard scope={scope} />
-      <BelowTheFold>
-        <StyleCard scope={scope} />
-        <ForgottenCard scope={scope} />
-        <PiecesCard scope={scope} />
-        <GapsCard scope={scope} />
-        {scope.isOwn && (
-          <Button
-            testID="insights-before-you-buy"
-            label={t('menu.BeforeYouBuy')}
-            variant="outline"
-            icon={DESTINATION_ICONS.BeforeYouBuy}
-            onPress={() => navigation.navigate('BeforeYouBuy')}
-          />
-        )}
-      </BelowTheFold>
-    </PageScroll>
+      <StyleCard scope={scope} />
+      <GapsCard scope={scope} />
+      {scope.isOwn && (
+        <Button
+          testID="insights-before-you-buy"
+          label={t('menu.BeforeYouBuy')}
+          variant="outline"
+          icon={DESTINATION_ICONS.BeforeYouBuy}
+          onPress={() => navigation.navigate('BeforeYouBuy')}
+        />
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  period: { paddingBottom: space.sm },
-  cards: { gap: space.xxl, paddingTop: space.lg, paddingBottom: space.xxl },
+  cards: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
 });

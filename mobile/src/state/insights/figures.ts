@@ -1,9 +1,12 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { latestDiary } from '@lookbook/core/insights/diary';
-import type { Period } from '@lookbook/core/insights/period';
-import { bestLooks, MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
+import { type Period, RECENT } from '@lookbook/core/insights/period';
+import { mostWornPieces } from '@lookbook/core/insights/pieces';
+import { MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
+import { type Prices, spending } from '@lookbook/core/insights/spending';
+import { unwornLooks } from '@lookbook/core/insights/unworn';
+import { useMemo } from 'react';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { grid } from '#/theme';
 
 export interface Span {
   looks: readonly LookView[];
@@ -23,13 +26,29 @@ export function figureOf<Result>({ looks, period, today }: Span, figure: Figure<
   return (results[`${period} ${today}`] ??= figure(looks, period, today));
 }
 
-export const STRIP_PLACES = grid.minColumns;
-
 export const topMostWorn = (looks: Span['looks'], period: Period, today: CalendarDate) =>
   mostWorn(looks, period, today, MOST_WORN_SHOWN);
 
-export const topBestLooks = (looks: Span['looks'], period: Period, today: CalendarDate) =>
-  bestLooks(looks, period, today, STRIP_PLACES);
+/** For the figures that are about now, whichever period is chosen. */
+const lately =
+  <Result>(figure: Figure<Result>) =>
+  ({ looks, today }: Omit<Span, 'period'>) =>
+    figureOf({ looks, today, period: RECENT }, figure);
+
+export const unwornOf = lately((looks, _period, today) => unwornLooks(looks, today));
+
+const TOP_PIECES = 6;
+
+export const topPiecesOf = lately((looks, period, today) =>
+  mostWornPieces(looks, period, today, TOP_PIECES),
+);
+
+export function useSpending({ looks, prices, today }: Span & { prices: Prices }) {
+  return useMemo(
+    () => spending(looks, prices, unwornOf({ looks, today }).skipped, today),
+    [looks, prices, today],
+  );
+}
 
 /** More than the tallest screen shows, so that there is something to scroll to. */
 const FIRST_WEARS = 50;

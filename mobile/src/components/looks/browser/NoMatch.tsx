@@ -9,22 +9,34 @@ import { useLookbook } from '#/state/lookbook/lookbook';
 export function NoMatch({ shown: { ownerId, filter, counts } }: { shown: FilteredLooks }) {
   const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
+  const showArchive = {
+    testID: 'lookbook-show-archive',
+    label: t('lookbook.empty.allArchivedAction'),
+    onPress: () => changeFilter(ownerId, current => ({ ...current, archived: true })),
+  };
 
   if (activeParts(filter).length === 0) {
     return (
       <EmptyState
         testID="lookbook-all-archived"
         title={t('lookbook.empty.allArchivedTitle')}
-        action={{
-          testID: 'lookbook-show-archive',
-          label: t('lookbook.empty.allArchivedAction'),
-          onPress: () => changeFilter(ownerId, current => ({ ...current, archived: true })),
-        }}
+        action={showArchive}
       />
     );
   }
 
-  const { bestToDrop } = counts();
+  const { bestToDrop, archivedCount } = counts();
+  if (archivedCount > 0 && filter.search.trim()) {
+    return (
+      <EmptyState
+        testID="no-match"
+        title={t('lookbook.noMatch.title')}
+        message={t('lookbook.noMatch.inArchive', { count: archivedCount })}
+        action={showArchive}
+      />
+    );
+  }
+
   const way = bestToDrop && {
     count: bestToDrop.count,
     part: partLabel(filter, bestToDrop.part, looks),

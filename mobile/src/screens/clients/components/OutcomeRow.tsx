@@ -68,6 +68,7 @@ const VARIANTS = {
   loved: 'strong',
   worn: 'neutral',
   fresh: 'highlight',
+  outOfSeason: 'neutral',
   ignored: 'danger',
 } as const;
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Text } from '#/components/design-system/Text';
 import { SyncBadge } from '#/components/looks/SyncBadge';
+import { WornElsewhere } from '#/components/looks/WornElsewhere';
 import { dateOf, formatAgo, formatDate } from '#/format/dates';
 import { kindLabel, tagLabel } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -38,6 +39,7 @@ export function LookFacts({ look, today }: { look: LookView; today: CalendarDate
         <Text testID="look-last-worn" role="heading" variant="title" centered>
           {lastWorn()}
         </Text>
+        <WornElsewhere look={look} centered />
         <Text variant="small" tone="muted" centered>
           <Text testID="look-wear-count" variant="small" tone="muted">
             {t('common.wears', { count: look.wearCount })}

@@ -1,33 +1,31 @@
-import type { CalendarDate } from '@lookbook/core/dates';
-import type { Period } from '@lookbook/core/insights/period';
-import { lovedButUnworn, lovedLooks, notWorn } from '@lookbook/core/insights/rankings';
+import type { Figure } from '@lookbook/core/insights/looks-behind';
+import { lovedLooks } from '@lookbook/core/insights/rankings';
+import { countUnworn, withoutNewBy } from '@lookbook/core/insights/unworn';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Scope } from '#/components/insights/scope';
 import { Stat, StatRow } from '#/components/insights/Stat';
 import { formatNumber } from '#/format/numbers';
-import { figureOf } from '#/state/insights/figures';
-
-export const lovedAndUnworn = (looks: Scope['looks'], period: Period, today: CalendarDate) =>
-  [
-    ['loved', lovedLooks(looks).length],
-    ['lovedUnworn', lovedButUnworn(looks, today).length],
-    ['notWorn', notWorn(looks, period, today).length],
-  ] as const;
+import { figureOf, unwornOf } from '#/state/insights/figures';
+import { useUser } from '#/state/session/account';
 
 export const LovedAndUnworn = memo(function LovedAndUnworn({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
+  const { id: stylistId } = useUser();
+  const unworn = withoutNewBy(unwornOf(scope), stylistId);
+  const stat = (name: 'loved' | 'notWorn' | 'skipped', count: number, figure: Figure) => (
+    <Stat
+      testID={`brief-${name}`}
+      value={formatNumber(count)}
+      label={t(`clients.brief.${name}`)}
+      onPress={() => scope.openFigure(figure)}
+    />
+  );
   return (
     <StatRow>
-      {figureOf(scope, lovedAndUnworn).map(([figure, count]) => (
-        <Stat
-          key={figure}
-          testID={`brief-${figure}`}
-          value={formatNumber(count)}
-          label={t(`clients.brief.${figure}`)}
-          onPress={() => scope.openFigure({ figure })}
-        />
-      ))}
+      {stat('loved', figureOf(scope, lovedLooks).length, { figure: 'loved' })}
+      {stat('notWorn', countUnworn(unworn), { figure: 'notWorn', stylistId })}
+      {stat('skipped', unworn.skipped.length, { figure: 'skipped' })}
     </StatRow>
   );
 });

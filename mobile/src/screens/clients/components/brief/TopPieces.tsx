@@ -1,19 +1,16 @@
-import { mostWornPieces } from '@lookbook/core/insights/pieces';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { Section } from '#/components/design-system/Section';
 import type { Scope } from '#/components/insights/scope';
-import { figureOf } from '#/state/insights/figures';
+import { topPiecesOf } from '#/state/insights/figures';
 import { space } from '#/theme';
-
-const SHOWN = 6;
 
 /** Shows nothing for a client who names no pieces. */
 export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const most = figureOf(scope, mostWornPieces).slice(0, SHOWN);
+  const most = topPiecesOf(scope);
   if (most.length === 0) return null;
 
   return (

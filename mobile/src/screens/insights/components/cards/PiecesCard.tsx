@@ -1,53 +1,57 @@
-import { mostAndLeastWorn, wornPieces } from '@lookbook/core/insights/pieces';
+import { formatPrice } from '@lookbook/core/money';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from '#/components/design-system/Text';
 import { InsightCard } from '#/components/insights/InsightCard';
 import type { Scope } from '#/components/insights/scope';
+import { Stat, StatRow } from '#/components/insights/Stat';
+import { formatTotals } from '#/format/numbers';
 import { useAppNavigation } from '#/navigation/types';
-import { PieceRow } from '#/screens/insights/components/PieceRow';
-import { figureOf } from '#/state/insights/figures';
+import { type PieceTile, PieceTiles } from '#/screens/insights/components/PieceTiles';
+import { topPiecesOf, useSpending } from '#/state/insights/figures';
+import { grid } from '#/theme';
 
-const SHOWN = 3;
-
+/** The most worn pieces and, where there are prices, what they say. */
 export function PiecesCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { period, voice: context } = scope;
-  const pieces = figureOf(scope, wornPieces);
-  const { most, least } = mostAndLeastWorn(pieces, SHOWN);
-  const ends = [
-    { order: 'mostWorn', id: 'top-piece', shown: most },
-    { order: 'leastWorn', id: 'idle-piece', shown: least },
-  ] as const;
-  const hint = pieces.length
-    ? t('insights.pieces.unwornHint', { when: t(`insights.period.within.${period}`) })
-    : t('insights.pieces.hint', { context });
+  const money = useSpending(scope);
+
+  const byCost = (['best', 'worst'] as const).flatMap((end): PieceTile | [] => {
+    if (!money[end]) return [];
+    const { piece, priceCents, currency } = money[end];
+    const cost = t('insights.piece.aWear', { cost: formatPrice(priceCents, currency) });
+    const rank = money.worst ? [t(`insights.money.${end}`)] : [];
+    return { testID: `${end}-cost-piece`, piece, facts: [...rank, cost] };
+  });
+  const mostWorn = topPiecesOf(scope)
+    .slice(0, grid.minColumns - byCost.length)
+    .map(piece => ({
+      testID: `top-piece-${piece.key}`,
+      piece,
+      facts: [
+        ...(byCost.length === 2 ? [t('insights.pieces.order.mostWorn')] : []),
+        t('insights.pieces.lately', { count: piece.wearCount }),
+      ],
+    }));
+  const tiles = [...mostWorn, ...byCost];
+  const isEmpty = !tiles.length && !money.idle.length;
 
   return (
     <InsightCard
       testID="pieces-card"
       title={t('menu.Pieces')}
-      hint={!most.length && hint}
-      onSeeAll={() => navigation.navigate('Pieces', { period, ...scope.owner })}
+      hint={isEmpty && t('insights.pieces.unwornHint', { context: scope.voice })}
+      onSeeAll={() => navigation.navigate('Pieces', scope.owner)}
     >
-      {ends.map(
-        ({ order, id, shown }) =>
-          shown.length > 0 && (
-            <View key={order}>
-              <Text variant="smallStrong" tone="muted">
-                {t(`insights.pieces.order.${order}`)}
-              </Text>
-              {shown.map((piece, index) => (
-                <PieceRow
-                  key={piece.key}
-                  testIDPrefix={id}
-                  {...{ scope, piece }}
-                  last={index === shown.length - 1}
-                />
-              ))}
-            </View>
-          ),
+      <PieceTiles {...{ scope, tiles }} />
+      {money.idle.length > 0 && (
+        <StatRow>
+          <Stat
+            testID="idle-money"
+            value={formatTotals(money.idleTotals)}
+            label={t('insights.money.idle', { count: money.idle.length })}
+            onPress={() => navigation.navigate('IdlePieces')}
+          />
+        </StatRow>
       )}
     </InsightCard>
   );

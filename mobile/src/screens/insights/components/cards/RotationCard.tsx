@@ -1,4 +1,4 @@
-import { rotation, wearsPerMonth } from '@lookbook/core/insights/rotation';
+import { looksPerMonth, rotation } from '@lookbook/core/insights/rotation';
 import { percent } from '@lookbook/core/insights/style';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,20 +12,16 @@ import { space } from '#/theme';
 
 export function RotationCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const { period, voice: context, openFigure } = scope;
-  const { wearCount, lookCount, wornLookCount, shareWorn, usualGapDays } = figureOf(
-    scope,
-    rotation,
-  );
-  const months = figureOf(scope, wearsPerMonth);
+  const { period, openFigure } = scope;
+  const { lookCount, wornLookCount, shareWorn, usualGapDays } = figureOf(scope, rotation);
+  const months = figureOf(scope, looksPerMonth);
   const when = t(`insights.period.within.${period}`);
 
   return (
     <InsightCard
       testID="rotation-card"
       title={t('insights.figure.rotation')}
-      subtitle={t('insights.rotation.about', { count: wearCount, when })}
-      hint={!wearCount && t('insights.rotation.hint', { context, when })}
+      hint={!wornLookCount && t('insights.rotation.hint', { when })}
     >
       <StatRow>
         <Stat
@@ -43,11 +39,6 @@ export function RotationCard({ scope }: { scope: Scope }) {
           />
         )}
       </StatRow>
-      {usualGapDays === null && (
-        <Text testID="rotation-gap-hint" variant="small" tone="muted">
-          {t('insights.rotation.gapHint')}
-        </Text>
-      )}
       <Text variant="smallStrong" style={styles.chartTitle}>
         {t('insights.rotation.perMonth')}
       </Text>

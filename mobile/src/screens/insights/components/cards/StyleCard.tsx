@@ -15,7 +15,7 @@ import { Text } from '#/components/design-system/Text';
 import { InsightCard } from '#/components/insights/InsightCard';
 import type { Scope } from '#/components/insights/scope';
 import { ShareBars, ShareLegend } from '#/components/insights/ShareBars';
-import { categoryLabel, tagLabel } from '#/format/looks';
+import { categoryLabel, tagLabel, tagsAsWords } from '#/format/looks';
 import { figureOf } from '#/state/insights/figures';
 import { sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 
@@ -25,7 +25,7 @@ const inWords = (share: TagShare) => ({
   looks: percent(share.lookShare),
 });
 
-/** Opens on the category with the largest difference. */
+/** Opens on occasion or mood, whichever has the larger difference. */
 export function StyleCard({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const { voice: context } = scope;
@@ -40,7 +40,11 @@ export function StyleCard({ scope }: { scope: Scope }) {
     if (!shares.length) return t(`insights.style.untagged.${category}`);
     if (!standout) return t('insights.style.balanced', { context });
     const direction = standout.wearShare > standout.lookShare ? 'more' : 'less';
-    return t(`insights.style.${direction}`, { ...inWords(standout), context });
+    return t(`insights.style.${direction}`, {
+      ...inWords(standout),
+      tag: tagsAsWords([standout.tag]),
+      context,
+    });
   };
 
   return (

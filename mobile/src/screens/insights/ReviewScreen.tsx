@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '#/components/design-system/EmptyState';
+import { readableColumn, Screen } from '#/components/design-system/Screen';
+import { Tappable } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
+import { type Scope, useScope } from '#/components/insights/scope';
+import { WhenReady } from '#/components/insights/WhenReady';
+import { Photo } from '#/components/looks/Photo';
+import { WornElsewhere } from '#/components/looks/WornElsewhere';
+import { formatAgo } from '#/format/dates';
+import { lookName } from '#/format/looks';
+import type { ScreenProps } from '#/navigation/types';
+import { unwornOf } from '#/state/insights/figures';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { radii, space } from '#/theme';
+import { ReviewChoices } from './components/ReviewChoices';
+
+/** One skipped Look at a time. A Look leaves the queue by being decided, so Undo brings it back. */
+export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
+  const { t } = useTranslation();
+  const scope = useScope(undefined);
+  const [passed, setPassed] = useState<ReadonlySet<string>>(new Set());
+  const waiting =
+    scope.status === 'ready' ? unwornOf(scope).skipped.filter(({ id }) => !passed.has(id)) : [];
+  const [look] = waiting;
+
+  return (
+    <Screen
+      testID="review-screen"
+      title={t('insights.review.title')}
+      subtitle={look && t('insights.review.left', { count: waiting.length })}
+      scroll={false}
+      footer={
+        look && (
+          <ReviewChoices
+            key={look.id}
+            look={look}
+            onPass={() => setPassed(before => new Set(before).add(look.id))}
+          />
+        )
+      }
+    >
+      <WhenReady scope={scope}>
+        {look ? (
+          <SkippedLook {...{ scope, look }} />
+        ) : (
+          <EmptyState
+            testID="review-done"
+            title={t('insights.review.doneTitle')}
+            message={t('insights.review.doneMessage')}
+            action={{ testID: 'review-close', label: t('common.done'), onPress: navigation.goBack }}
+          />
+        )}
+      </WhenReady>
+    </Screen>
+  );
+}
+
+function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
+  const { t } = useTranslation();
+  const history = look.lastWornAt
+    ? t('insights.wornAndWhen', {
+        count: look.wearCount,
+        when: formatAgo(look.lastWornAt, scope.today),
+      })
+    : t('look.neverWorn');
+  return (
+    <View style={[readableColumn, styles.page]}>
+      <Tappable
+        testID={`review-look-${look.id}`}
+        label={lookName(look)}
+        onPress={() => scope.openLook(look)}
+        style={styles.fill}
+      >
+        <Photo key={look.id} photo={look.photo} size="full" fit="contain" style={styles.photo} />
+      </Tappable>
+      <View aria-live="polite">
+        <Text variant="heading" numberOfLines={1} centered>
+          {lookName(look)}
+        </Text>
+        <Text variant="small" tone="muted" centered>
+          {look.favourite ? `${t('insights.figure.loved')} · ${history}` : history}
+        </Text>
+        <WornElsewhere look={look} centered />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.md, paddingBottom: space.md },
+  fill: { flex: 1 },
+  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
+});

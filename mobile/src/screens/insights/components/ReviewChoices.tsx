@@ -1,0 +1,58 @@
+import Archive from 'lucide-react-native/icons/archive';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { useAppNavigation } from '#/navigation/types';
+import { setArchived } from '#/state/lookbook/look-actions';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { useLookRights } from '#/state/lookbook/useLookRights';
+import { space } from '#/theme';
+
+interface Props {
+  look: LookView;
+  /** Moves on from a Look that is still among the skipped. */
+  onPass: () => void;
+}
+
+/** What can be decided about a skipped Look. */
+export function ReviewChoices({ look, onPass }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { discuss } = useLookRights(look);
+  const choice = { variant: 'outline', compact: true, style: styles.choice } as const;
+  return (
+    <>
+      <View style={styles.choices}>
+        <Button
+          {...choice}
+          testID="review-let-go"
+          label={t('insights.review.letGo')}
+          icon={Archive}
+          onPress={() => void setArchived([look], true)}
+        />
+        {discuss && (
+          <Button
+            {...choice}
+            testID="review-ask"
+            label={t('insights.review.ask')}
+            icon={MessageCircle}
+            onPress={() => navigation.navigate('Thread', { lookId: look.id })}
+          />
+        )}
+      </View>
+      <Button
+        testID="review-next"
+        label={t('insights.review.next')}
+        variant="text"
+        compact
+        onPress={onPass}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choice: { flexGrow: 1, flexBasis: '40%' },
+});
