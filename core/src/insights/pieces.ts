@@ -59,7 +59,8 @@ function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
         byKey.set(key, piece);
         bySpelling.set(name, piece);
       }
-      piece.looks.push(look);
+      // A copy saved by an older app can spell one piece twice in a Look.
+      if (piece.looks[piece.looks.length - 1] !== look) piece.looks.push(look);
       piece.archived &&= archived;
       piece.wearsAtMost += wearCount;
       if (wearCount > piece.cover.wearCount) piece.cover = look;
