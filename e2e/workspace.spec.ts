@@ -42,7 +42,9 @@ test('the brief says what a client wears, loves and leaves, and a gap leads to a
   await expectAccessible(page);
 
   await page.getByTestId('brief-notWorn').click();
-  await expect(page.getByTestId(`look-tile-${gown.id}`)).toBeVisible();
+  await expect.poll(() => idsOnScreen(page)).toEqual([forgotten.id]);
+  await page.getByTestId('figure-group-new').click();
+  await expect.poll(() => idsOnScreen(page)).toEqual([gown.id]);
   await page.goBack();
   await page.getByTestId('workspace-history').click();
   await expect(page.getByTestId(`wear-row-${coat.wears[0].id}`)).toBeVisible();

@@ -1,6 +1,8 @@
 export const characterCount = (text: string): number => Array.from(text).length;
 
-const NOT_ASCII = /[^\0-~]/;
+const ASCII = /^[\0-~]*$/;
+/** Most names are such, and folding them takes no more than lower case. */
+const PLAIN_WORDS = /^[!-_a-~]+(?: [!-_a-~]+)*$/;
 
 /** Pasted along with text, and never seen: soft hyphens, zero-width spaces, direction marks. */
 const INVISIBLE = /[\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g;
@@ -9,9 +11,9 @@ const LOOSE_JOINERS = /(^|\s)(?:\u200c|\u200d|\ufe0f)+|(?:\u200c|\u200d)+(?=\s|$
 
 /** A tag or piece name as it is stored and shown. */
 export function tidyName(name: string): string {
-  const visible = NOT_ASCII.test(name)
-    ? name.replace(INVISIBLE, '').replace(LOOSE_JOINERS, '$1').normalize('NFC')
-    : name;
+  const visible = ASCII.test(name)
+    ? name
+    : name.replace(INVISIBLE, '').replace(LOOSE_JOINERS, '$1').normalize('NFC');
   return visible.trim().replace(/\s+/g, ' ');
 }
 
@@ -45,7 +47,7 @@ const withUsualForms = replacing({
  * a migration.
  */
 export function foldName(name: string): string {
-  if (!NOT_ASCII.test(name)) return tidyName(name.toLowerCase().replace(/`/g, "'"));
+  if (PLAIN_WORDS.test(name)) return name.toLowerCase();
   // Normalising first would turn the acute that people type for an apostrophe into a space and an accent.
   const tidy = tidyName(name);
   const lower = withUsualForms(withUsualForms(tidy).normalize('NFKD').toLowerCase());
@@ -81,16 +83,25 @@ const withBaseLetters = replacing({
   ة: 'ه',
 });
 
-const withoutMarks = (word: string) =>
-  withAsciiDigits(withBaseLetters(foldName(word).normalize('NFD').replace(MARKS, '')));
+/** The dots keep a run's spaces and joiners from being trimmed as if they ended a name. */
+const withoutMarks = (run: string) =>
+  withAsciiDigits(withBaseLetters(foldName(`.${run}.`).normalize('NFD').replace(MARKS, '')))
+    .normalize('NFC')
+    .slice(1, -1);
+
+/** Folding is slow without a JIT, and in most lookbooks the same few letters need it. */
+const foldedLetters = new Map<string, string>();
+
+function foldRun(run: string): string {
+  if (run.length > 1) return withoutMarks(run);
+  return foldedLetters.get(run) ?? foldedLetters.set(run, withoutMarks(run)).get(run)!;
+}
 
 /** Text as search compares it: folded like a name, without accents, and "Levi's" as "levis". */
 export function foldForSearch(text: string): string {
-  const folded = NOT_ASCII.test(text)
-    ? // Folding is slow without a JIT, so it is spent only on the characters that need it.
-      text.replace(/[^\0-~]+/g, run => withoutMarks(`.${run}.`).normalize('NFC').slice(1, -1))
-    : text;
-  return folded.toLowerCase().replace(/['`]s\b/g, 's');
+  const folded = (ASCII.test(text) ? text : text.replace(/[^\0-~]+/g, foldRun)).toLowerCase();
+  const hasApostrophe = folded.includes("'s") || folded.includes('`s');
+  return hasApostrophe ? folded.replace(/['`]s\b/g, 's') : folded;
 }
 
 /** People list things with commas or semicolons, in whichever script they type. */

@@ -15,8 +15,6 @@ export interface OwnedPiece<L> {
   /** Every one of its Looks is archived. */
   archived: boolean;
   lastWornAt: CalendarDate | null;
-  /** All the wears of its Looks, which counts a day twice if two of them were worn on it. */
-  wearsAtMost: number;
 }
 
 export interface WornPiece<L> extends OwnedPiece<L> {
@@ -26,53 +24,60 @@ export interface WornPiece<L> extends OwnedPiece<L> {
 
 type PiecesByKey<L> = ReadonlyMap<string, OwnedPiece<L>>;
 
-const indexes = new WeakMap<object, unknown>();
-
-/** Every piece that a Look names, by folded name. Made once for each state of a lookbook. */
-export function piecesOf<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
-  if (!indexes.has(looks)) indexes.set(looks, indexPieces(looks));
-  return indexes.get(looks) as PiecesByKey<L>;
+/** Worked out once for each state of a lookbook. */
+function perLookbook<Work extends (looks: never) => unknown>(work: Work): Work {
+  const known = new WeakMap<object, unknown>();
+  return (looks => known.get(looks) ?? known.set(looks, work(looks)).get(looks)) as Work;
 }
 
-function indexPieces<L extends WornLook>(looks: readonly L[]): PiecesByKey<L> {
-  const byKey = new Map<string, OwnedPiece<L> & { namedAt: string }>();
+const looksByPiece = perLookbook(<L extends WornLook>(looks: readonly L[]) => {
+  const byKey = new Map<string, { spellings: string[]; looks: L[] }>();
   // Folding is slow, and a few hundred spellings fill thousands of Looks.
-  const bySpelling: typeof byKey = new Map();
-
+  const bySpelling = new Map<string, L[]>();
+  const firstSight = (name: string) => {
+    const key = foldName(name);
+    const piece = byKey.get(key) ?? { spellings: [], looks: [] };
+    piece.spellings.push(name);
+    byKey.set(key, piece);
+    bySpelling.set(name, piece.looks);
+    return piece.looks;
+  };
   for (const look of looks) {
-    const { pieces, archived, wearCount, lastWornAt, createdAt } = look;
+    const { pieces } = look;
     for (let at = 0; at < pieces.length; at++) {
-      const name = pieces[at]!;
-      let piece = bySpelling.get(name);
-      if (!piece) {
-        const key = foldName(name);
-        piece = byKey.get(key) ?? {
-          key,
-          name,
-          namedAt: createdAt,
-          looks: [],
-          cover: look,
-          archived: true,
-          lastWornAt: null,
-          wearsAtMost: 0,
-        };
-        byKey.set(key, piece);
-        bySpelling.set(name, piece);
-      }
+      const named = bySpelling.get(pieces[at]!) ?? firstSight(pieces[at]!);
       // A copy saved by an older app can spell one piece twice in a Look.
-      if (piece.looks[piece.looks.length - 1] !== look) piece.looks.push(look);
-      piece.archived &&= archived;
-      piece.wearsAtMost += wearCount;
-      if (wearCount > piece.cover.wearCount) piece.cover = look;
-      if (lastWornAt && lastWornAt > (piece.lastWornAt ?? '')) piece.lastWornAt = lastWornAt;
-      if (createdAt < piece.namedAt) {
-        piece.name = name;
-        piece.namedAt = createdAt;
-      }
+      if (named[named.length - 1] !== look) named.push(look);
     }
   }
   return byKey;
+});
+
+/** One piece by its folded name, if a Look names it. It is far quicker than making all of them. */
+export function pieceOf<L extends WornLook>(
+  lookbook: readonly L[],
+  key: string,
+): OwnedPiece<L> | undefined {
+  const found = looksByPiece(lookbook).get(key);
+  if (!found) return undefined;
+  const { spellings, looks } = found;
+  let [oldest, cover, archived, lastWornAt] = [looks[0]!, looks[0]!, true, ''];
+  for (let at = 0; at < looks.length; at++) {
+    const look = looks[at]!;
+    archived &&= look.archived;
+    if (look.wearCount > cover.wearCount) cover = look;
+    if (look.lastWornAt && look.lastWornAt > lastWornAt) lastWornAt = look.lastWornAt;
+    if (spellings.length > 1 && look.createdAt < oldest.createdAt) oldest = look;
+  }
+  const name = oldest.pieces.find(spelling => spellings.includes(spelling))!;
+  return { key, name, looks, cover, archived, lastWornAt: lastWornAt || null };
 }
+
+/** Every piece that a Look names, by folded name. */
+export const piecesOf = perLookbook(
+  <L extends WornLook>(looks: readonly L[]): PiecesByKey<L> =>
+    new Map([...looksByPiece(looks).keys()].map(key => [key, pieceOf(looks, key)!])),
+);
 
 /** A wear of a Look is a wear of its pieces, at most once a day each. */
 export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): number {
@@ -116,7 +121,16 @@ export function wornPieces<L extends WornLook>(
     .sort(comparePieces.mostWorn);
 }
 
-/** The head of `wornPieces`, without counting the days of pieces that cannot reach it. */
+/** At least a piece's days worn, and quicker to count. `looks` come least recently worn first. */
+function wearsAtMost(looks: readonly WornLook[], start: CalendarDate): number {
+  let wears = 0;
+  for (let at = looks.length - 1; at >= 0 && wornSince(looks[at]!, start); at--) {
+    wears += looks[at]!.wearCount;
+  }
+  return wears;
+}
+
+/** The head of `wornPieces`, without making the pieces that cannot reach it. */
 export function mostWornPieces<L extends WornLook>(
   looks: readonly L[],
   period: Period,
@@ -125,12 +139,12 @@ export function mostWornPieces<L extends WornLook>(
 ): WornPiece<L>[] {
   const start = periodStart(period, today);
   const leaders: WornPiece<L>[] = [];
-  for (const piece of piecesOf(looks).values()) {
-    if (!wornSince(piece, start) || piece.wearsAtMost < (leaders[limit - 1]?.wearCount ?? 0))
-      continue;
-    leaders.push(withWears(piece, start));
+  looksByPiece(looks).forEach((piece, key) => {
+    const bar = leaders[limit - 1]?.wearCount ?? 1;
+    if (wearsAtMost(piece.looks, start) < bar || daysWorn(piece.looks, start) < bar) return;
+    leaders.push(withWears(pieceOf(looks, key)!, start));
     leaders.sort(comparePieces.mostWorn).splice(limit);
-  }
+  });
   return leaders;
 }
 

@@ -64,22 +64,23 @@ export function looksPerMonth(
   const fewestFrom = addMonths(monthOf(today), 1 - FEWEST_MONTHS);
   const from = periodMonth < fewestFrom ? periodMonth : fewestFrom;
   const counts: Record<string, number> = {};
+  let beganEarlier = false;
   for (let index = 0; index < looks.length; index++) {
     const { wears } = looks[index]!;
-    let counted = '';
+    let month = '';
     for (let at = 0; at < wears.length; at++) {
-      if (wears[at]!.wornOn < from) {
-        // The history began earlier, so the chart begins with the period.
-        counts[from] ??= 0;
+      const { wornOn } = wears[at]!;
+      if (month && wornOn >= month) continue;
+      if (wornOn < from) {
+        beganEarlier = true;
         break;
       }
-      const month = monthOf(wears[at]!.wornOn);
-      if (month !== counted) counts[month] = (counts[month] ?? 0) + 1;
-      counted = month;
+      month = monthOf(wornOn);
+      counts[month] = (counts[month] ?? 0) + 1;
     }
   }
 
-  const worn = [monthOf(today), ...Object.keys(counts)].sort();
+  const worn = [monthOf(today), ...(beganEarlier ? [from] : []), ...Object.keys(counts)].sort();
   const months: MonthOfLooks[] = [];
   let month = worn[worn.length - 1]!;
   while (months.length < FEWEST_MONTHS || (months.length < MOST_MONTHS && month >= worn[0]!)) {

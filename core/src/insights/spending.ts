@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { type Price, usualCurrency } from '../money';
 import type { WornLook } from '../wears/worn-look';
 import { periodStart, RECENT, wornSince } from './period';
-import { costPerWear, daysWorn, type OwnedPiece, piecesOf } from './pieces';
+import { costPerWear, daysWorn, type OwnedPiece, pieceOf } from './pieces';
 
 /** By folded name. */
 export type Prices = ReadonlyMap<string, { priceCents: number | null; currency: string | null }>;
@@ -23,7 +23,7 @@ export interface Spending<L> {
 
 function pricedPieces<L extends WornLook>(looks: readonly L[], prices: Prices): PricedPiece<L>[] {
   return [...prices].flatMap(([key, { priceCents, currency }]) => {
-    const piece = piecesOf(looks).get(key);
+    const piece = pieceOf(looks, key);
     // A gift has no cost to earn back.
     return piece && !piece.archived && priceCents && currency
       ? { piece, priceCents, currency }
