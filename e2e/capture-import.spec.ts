@@ -43,7 +43,7 @@ test('imports 100 photos in 5 taps and in the order picked, while the app stays 
   expect(taps + systemPicker).toBe(5);
 
   await expect(page.getByTestId('toast')).toContainText('100 Looks added');
-  await expect(page.getByTestId('filter-summary')).toHaveText('100 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('100 Looks');
   const [first] = await idsOnScreen(page);
   await expect(page.getByTestId(`look-pending-${first}`)).toBeVisible();
   await tap(page, `look-wear-${first}`, 'nav-worn');
@@ -186,5 +186,5 @@ test('a grid of one Look takes a whole import at once, on a slow phone too', asy
   await browser.send('Emulation.setCPUThrottlingRate', { rate: 4 });
   await tap(page, 'import-save');
   await savedLooks(client, 19, 60_000);
-  await expect(page.getByTestId('filter-summary')).toHaveText('19 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('19 Looks');
 });

@@ -24,7 +24,7 @@ test('a key never logs the Look that has taken the place of the focused one', as
 }) => {
   const looks = await addLooks(client, Array(60).fill({}));
   await openAs(client);
-  await expect(page.getByTestId('filter-summary')).toHaveText('60 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('60 Looks');
   await wearButton(page, looks[0]).focus();
   await pageDownPast(page, page.getByTestId('lookbook-grid'), 2200);
   await expect(page.locator('button:focus')).toHaveCount(0);

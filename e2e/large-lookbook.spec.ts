@@ -42,7 +42,7 @@ test('the grid reaches its last Look with few tiles, and Tab follows what the ey
       .locator('[data-testid^="look-tile-"]')
       .evaluateAll(tiles => tiles.map(each => each.dataset.testid.replace('look-tile-', '')));
   await openAs(client);
-  await expect(page.getByTestId('filter-summary')).toHaveText('40 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('40 Looks');
 
   await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 9000));
   await expect(tile(page, looks[2])).toBeInViewport({ ratio: 1 });
@@ -56,7 +56,7 @@ test('the grid reaches its last Look with few tiles, and Tab follows what the ey
 test('turning the phone keeps the place in the grid', async ({ page, client, openAs }) => {
   const looks = await addLooks(client, Array(120).fill({}));
   await openAs(client);
-  await expect(page.getByTestId('filter-summary')).toHaveText('120 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('120 Looks');
   await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 4800));
   await tile(page, looks[90]).evaluate(element => element.scrollIntoView());
   for (const [width, height] of [

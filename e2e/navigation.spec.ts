@@ -86,7 +86,7 @@ test('Back and reload keep the filters, the search, the order and the scroll pos
   await page.reload();
   await expect(tile(page, oldest)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('lookbook-search')).toHaveValue('linen');
-  await expect(page.getByTestId('filter-summary')).toHaveText('24 Looks');
+  await expect(page.getByTestId('lookbook-count')).toHaveText('24 Looks');
 });
 
 test('a page keeps its scroll position through Back and reload', async ({

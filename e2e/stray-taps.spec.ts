@@ -39,10 +39,10 @@ test('a double tap near the footer neither wears nor undoes, but Wear today take
   await expect(page.getByTestId('toast')).toContainText('Already logged today');
 
   await page.goto('/');
-  const lastRow = page.getByTestId(`look-tile-${looks[11].id}`);
+  const lastRow = page.getByTestId(`look-tile-${looks[10].id}`);
   await doubleTap(lastRow, page.getByTestId('look-wear-today'), { x: 195, y: button.y + 28 });
   await tap(page, 'look-favourite');
-  await expectOnServer(client, looks[11], { favourite: true, wearCount: 0 });
+  await expectOnServer(client, looks[10], { favourite: true, wearCount: 0 });
 });
 
 test('Undo covers every removal under its toast, whose place then stays safe a moment', async ({

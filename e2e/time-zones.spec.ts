@@ -28,7 +28,7 @@ for (const { timezoneId, offset } of ZONES) {
       server.clock.advance({ ms: 120_000 });
       await page.clock.fastForward('02:00');
       await expect(tile(page, look)).toContainText('Yesterday');
-      await expect(page.getByTestId('today-strip')).toContainText('Nothing logged');
+      await expect(page.getByTestId(/^today-/)).toHaveCount(0);
       await tap(page, `look-wear-${look.id}`);
       await expectWornDays(client, ['2026-06-11', '2026-06-10']);
 

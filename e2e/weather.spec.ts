@@ -6,16 +6,13 @@ import { addLooks, daysAgo, expect, expectAccessible, idsOnScreen, test } from '
 
 const LONDON = { latitude: 51.50735, longitude: -0.12776 };
 
-const importToday = (server: TestServer, tempMax: number, conditions: string) => {
-  const forecast = { date: daysAgo(0), lat: 51.5, lon: -0.1, tempMax, tempMin: 2, conditions };
+const importToday = (server: TestServer, tempMax: number, conditions: string, lat = 51.5) => {
+  const forecast = { date: daysAgo(0), lat, lon: -0.1, tempMax, tempMin: 2, conditions };
   return importForecasts(server.context, JSON.stringify([forecast]));
 };
 
 const checkedWeather = (page: Page) =>
-  page
-    .getByRole('group', { name: 'Weather' })
-    .getByTestId(/^filter-chip-/)
-    .and(page.getByRole('checkbox', { checked: true }));
+  page.getByTestId(/^filter-chip-/).and(page.getByRole('checkbox', { checked: true }));
 
 test.describe('with location granted', () => {
   test.use({ geolocation: LONDON, permissions: ['geolocation'] });
@@ -28,7 +25,7 @@ test.describe('with location granted', () => {
   }) => {
     await importToday(server, 9, 'Cloudy');
     const [, cool] = await addLooks(client, [{ tags: ['hot'] }, { tags: ['cool'] }]);
-    const asked = page.waitForRequest(/\/forecast/);
+    const asked = page.waitForRequest(/\/forecast\?/);
     await openAs(client);
     expect(new URL((await asked).url()).search).toBe(`?lat=51.5&lon=-0.1&date=${daysAgo(0)}`);
 
@@ -40,6 +37,32 @@ test.describe('with location granted', () => {
 
     await page.getByTestId('weather-shortcut').click();
     await expect(checkedWeather(page)).toHaveCount(0);
+  });
+
+  test('what the shortcut chose ends at midnight', async ({ page, server, client, openAs }) => {
+    await importToday(server, 9, 'Cloudy');
+    await addLooks(client, [{ tags: ['cool'] }]);
+    await page.clock.install({ time: `${daysAgo(0)}T12:00:00Z` });
+    await openAs(client);
+    await page.getByTestId('weather-shortcut').click();
+    await expect(checkedWeather(page)).toHaveCount(1);
+    await page.clock.fastForward('12:02:00');
+    await expect(checkedWeather(page)).toHaveCount(0);
+  });
+
+  test('a server without forecasts is sent no position, and the sheet says why', async ({
+    page,
+    client,
+    openAs,
+  }) => {
+    await addLooks(client, [{ tags: ['cool'] }]);
+    const asked = [];
+    page.on('request', request => request.url().includes('lat=') && asked.push(request.url()));
+    await openAs(client);
+    await page.getByTestId('filter-summary').click();
+    await expect(page.getByTestId('weather-sheet-hint')).toContainText('no forecasts');
+    await expect(page.getByTestId('weather-hint')).toHaveCount(0);
+    expect(asked).toEqual([]);
   });
 
   test('rain adds "rainy", and the band stays Celsius in US units', async ({
@@ -63,6 +86,7 @@ test.describe('with location granted', () => {
     client,
     openAs,
   }) => {
+    await importToday(server, 20, 'Sunny', 40);
     await addLooks(client, [{ tags: ['cool'] }]);
     await openAs(client);
     const hint = page.getByTestId('weather-hint');
@@ -74,6 +98,7 @@ test.describe('with location granted', () => {
     await hint.click();
     await expect(page.getByTestId('weather-shortcut')).toBeVisible();
     expect(await tile.boundingBox()).toEqual(place);
+    await expect(page.getByTestId('toast')).toHaveCount(0);
 
     await page.evaluate(() => navigator.serviceWorker.ready);
     await context.setOffline(true);
@@ -85,7 +110,13 @@ test.describe('with location granted', () => {
     await expect(page.getByTestId('weather-shortcut')).toBeVisible();
   });
 
-  test('the switch in Settings stops the position being read', async ({ page, client, openAs }) => {
+  test('the switch in Settings stops the position being read', async ({
+    page,
+    server,
+    client,
+    openAs,
+  }) => {
+    await importToday(server, 9, 'Cloudy');
     await addLooks(client, [{}]);
     await openAs(client, '/settings');
     await expect(page.getByTestId('settings-location')).toBeChecked();

@@ -39,6 +39,10 @@ export const forecastSchema = weatherSchema.extend({
   sample: z.literal(true).optional().describe('Set when the values are made up, as in the demo.'),
 });
 
+export const availabilityQuery = forecastQuery.pick({ date: true });
+
+export const availabilitySchema = z.object({ available: z.boolean() });
+
 /** One row of the file that the operator imports. */
 export const placeForecastSchema = weatherSchema
   .extend({ lat: latField, lon: lonField })
@@ -52,5 +56,6 @@ export const placeForecastSchema = weatherSchema
   });
 
 export type ForecastQuery = z.infer<typeof forecastQuery>;
+export type ForecastAvailability = z.infer<typeof availabilitySchema>;
 export type Forecast = z.infer<typeof forecastSchema>;
 export type PlaceForecast = z.infer<typeof placeForecastSchema>;

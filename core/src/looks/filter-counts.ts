@@ -9,7 +9,7 @@ import {
 } from './filter';
 
 export interface FilterCounts {
-  /** How many Looks there would be with this choice on. */
+  /** How many of the Looks that the other facets leave have this choice. */
   countWith: (facet: Facet, choice: string) => number;
   /** How many Looks there would be with `archived` on. */
   archivedCount: number;
@@ -25,10 +25,9 @@ export function countChoices(all: readonly WornLook[], filter: LookFilter): Filt
   const obstacleOf = obstacleUnder(filter);
   const countedBits = new Map<Obstacle, number>();
   for (const facet of FIXED_FACETS) {
-    const obstacle = filter[facet].length > 0 ? facet : null;
-    increase(countedBits, obstacle, bitsOf(facet));
+    increase(countedBits, null, bitsOf(facet));
+    countedBits.set(facet, bitsOf(facet));
   }
-  const tagsCountWhen: Obstacle = filter.custom.length > 0 ? 'custom' : null;
 
   const tallyByObstacle = new Map<Obstacle, number>();
   const tallyByPlace = new Array<number>(32).fill(0);
@@ -38,7 +37,8 @@ export function countChoices(all: readonly WornLook[], filter: LookFilter): Filt
     const { bits, custom } = choicesOf(look);
     increase(tallyByObstacle, obstacle);
     countBits(bits & (countedBits.get(obstacle) ?? 0), tallyByPlace);
-    if (obstacle === tagsCountWhen) for (const tag of custom) increase(tallyByTag, tag);
+    if (obstacle === null || obstacle === 'custom')
+      for (const tag of custom) increase(tallyByTag, tag);
   }
 
   const tallyOf = (facet: Facet, choice: string) =>
@@ -47,7 +47,7 @@ export function countChoices(all: readonly WornLook[], filter: LookFilter): Filt
   const matches = countOf(null);
   const [best] = activeParts(filter).sort((a, b) => countOf(b) - countOf(a));
   return {
-    countWith: (facet, choice) => tallyOf(facet, choice) + (filter[facet].length > 0 ? matches : 0),
+    countWith: tallyOf,
     archivedCount: filter.archived ? matches : countOf('archived'),
     bestToDrop:
       matches === 0 && best && countOf(best) > 0 ? { part: best, count: countOf(best) } : null,

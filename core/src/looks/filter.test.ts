@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { arrangeLooks } from './arrange';
 import { FACETS, YES } from './facets';
-import { activeParts, filterLooks, NO_FILTER, withChoiceToggled, withoutPart } from './filter';
+import { activeParts, filterLooks, NO_FILTER, withoutPart } from './filter';
 import { countChoices } from './filter-counts';
+import { likeliestTags } from './likely-tags';
 import { compareLooks, LOOK_ORDERS } from './order';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from './tags';
 
@@ -89,7 +90,7 @@ describe('filterLooks', () => {
       );
     });
 
-  test('every count equals what the tap would leave', () => {
+  test('every count is of the Looks that have the choice, among those that the other facets leave', () => {
     fc.assert(
       fc.property(anyLooks, anyFilter, (all, filter) => {
         const matches = filterLooks(all, filter);
@@ -98,9 +99,7 @@ describe('filterLooks', () => {
         expect(result.archivedCount).toBe(plainly(all, { ...filter, archived: true }).length);
         for (const facet of FACETS) {
           for (const choice of CHOICES[facet]) {
-            const on = filter[facet].includes(choice)
-              ? filter
-              : withChoiceToggled(filter, facet, choice);
+            const on = { ...filter, [facet]: [choice] };
             expect(result.countWith(facet, choice)).toBe(plainly(all, on).length);
           }
         }
@@ -112,6 +111,16 @@ describe('filterLooks', () => {
       SEEDED,
     );
   });
+});
+
+test('the tags of what was worn lately come first, then the commonest', () => {
+  const looks = [
+    look('a', ['hot', 'casual']),
+    look('b', ['hot', 'casual'], { lastWornAt: '2026-07-01' }),
+    look('c', ['cold'], { lastWornAt: '2027-01-05' }),
+  ];
+  const tags = likeliestTags(looks, '2027-01-10').map(({ tag }) => tag);
+  expect([tags[0], tags[6], tags[7]]).toEqual(['casual', 'cold', 'hot']);
 });
 
 describe('search', () => {

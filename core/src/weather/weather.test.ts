@@ -32,6 +32,12 @@ describe('weather tags', () => {
     'lightrainshowers_day',
     'ScatteredShowers',
     'No wind, rain later',
+    '80% chance of rain',
+    'Precipitation: 100%',
+    'Rain, 10 mm',
+    'Showers without thunder',
+    'Snow unlikely but rain by noon',
+    'Rain, 20% humidity',
   ])('"%s" adds rainy', conditions => {
     expect(weatherTags({ tempMax: 9, conditions })).toEqual(['cool', 'rainy']);
   });
@@ -40,6 +46,13 @@ describe('weather tags', () => {
     '',
     'Clear',
     'No rain',
+    'Dry, 0% chance of rain',
+    'Precipitation: 0%',
+    'Rain unlikely',
+    'No significant rain',
+    'Sunny with a 10% chance of showers',
+    'Rain, 0.0 mm',
+    'Snow not expected',
     'Dry, no rain or snow',
     'No chance of precipitation',
     'Fog over high terrain',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DESTINATION_ICONS, slugOf } from '#/components/design-system/destination-icons';
 import { Glide } from '#/components/design-system/Glide';
@@ -21,13 +21,15 @@ export function FooterPill({ screens, current, onChoose }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
+  const room = useWindowDimensions().width - 2 * (sizes.floatingButton + space.lg);
+  const width = Math.min(sizes.footerItem, Math.floor(room / screens.length));
   return (
     <View style={[styles.footer, { bottom }]}>
       <View role="tablist" style={styles.pill}>
         <Glide
-          x={screens.indexOf(current) * sizes.footerItem}
+          x={screens.indexOf(current) * width}
           duration={motion.exit}
-          style={styles.thumb}
+          style={[styles.thumb, { width }]}
         />
         {screens.map(name => {
           const tone = name === current ? 'default' : 'muted';
@@ -40,7 +42,7 @@ export function FooterPill({ screens, current, onChoose }: Props) {
               role="tab"
               aria-selected={name === current}
               onPress={() => onChoose(name)}
-              style={styles.item}
+              style={[styles.item, { width }]}
             >
               <Icon glyph={DESTINATION_ICONS[name]} tone={tone} />
               <Text
@@ -82,10 +84,9 @@ const styles = StyleSheet.create({
     top: space.xs,
     bottom: space.xs,
     left: space.xs,
-    width: sizes.footerItem,
     borderRadius: radii.tile,
     backgroundColor: colors.page,
     ...shadows.thumb,
   },
-  item: { width: sizes.footerItem, alignItems: 'center', paddingVertical: space.xs },
+  item: { alignItems: 'center', paddingVertical: space.xs },
 });

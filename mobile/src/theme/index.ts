@@ -78,13 +78,16 @@ export const sizes = {
   button: 56,
   header: 68,
   footer: 72,
-  footerItem: 62,
+  footerItem: 76,
   floatingButton: 48,
   chip: 32,
-  weatherChip: 128,
+  /** The line of text beneath a tile's photo. */
+  tileCaption: 26,
+  rowPhoto: 64,
   tileButton: 28,
   icon: 24,
   iconSmall: 16,
+  iconTiny: 12,
   iconStroke: 1.75,
   avatar: 44,
   avatarLarge: 88,
@@ -103,8 +106,8 @@ export const sizes = {
 export const grid = {
   gap: 4,
   margin: 12,
-  /** Width over height. */
-  tileRatio: 3 / 4,
+  /** Width over height. A standing figure fits from head to shoes. */
+  tileRatio: 2 / 3,
   minColumns: 3,
   /** Another column is added whenever tiles can stay this wide. */
   roomyTile: 150,

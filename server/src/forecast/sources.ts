@@ -29,6 +29,14 @@ export const importedForecasts =
     return nearest && { date, ...nearest.weather };
   };
 
+export const hasImported = async (db: Db, date: string): Promise<boolean> =>
+  !!(await db
+    .selectFrom('forecasts')
+    .select('date')
+    .where('date', '=', date)
+    .limit(1)
+    .executeTakeFirst());
+
 /** The same made-up weather everywhere, for tests and the demo. The app labels it as a sample. */
 export const fixedForecast =
   (weather: Partial<Pick<Forecast, 'tempMax' | 'tempMin' | 'conditions'>> = {}): ForecastSource =>

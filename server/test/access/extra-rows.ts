@@ -3,6 +3,11 @@ import type { Row } from './scene';
 /** The forecast, platform sign-in and export. */
 export const EXTRA_ROWS: Row[] = [
   {
+    route: 'GET /forecast/availability',
+    call: actor => actor.get('/forecast/availability?date=2030-01-01'),
+    statuses: { otherwise: 200 },
+  },
+  {
     route: 'GET /forecast',
     about: 'with none imported',
     call: actor => actor.get('/forecast?lat=51.5&lon=0&date=2030-01-01'),

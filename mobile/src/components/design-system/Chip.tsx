@@ -42,7 +42,7 @@ export function Chip(props: Props) {
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" tone={selected ? 'inverse' : 'muted'}>
+          <Text variant="caption" tone={selected ? 'inverse' : 'muted'} style={styles.detail}>
             {detail}
           </Text>
         )}
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   quiet: { backgroundColor: colors.surface },
   selected: { backgroundColor: colors.chipSelected },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -5,6 +5,7 @@ import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '#/theme';
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { MainScreenContext } from './main-screen';
 import { Text } from './Text';
@@ -18,11 +19,15 @@ export interface HeaderProps {
   left?: ReactNode;
   /** Usually one `<IconButton variant="raised">`. */
   right?: ReactNode;
+  /** For a `right` that is wider than one button, so that the title stays in the middle. */
+  endWidth?: number;
   /** Takes the place of going back, as in a step of a quiz. */
   onBack?: () => void;
 }
 
-export function Header({ title, subtitle, underTitle, left, right, onBack }: HeaderProps) {
+export function Header(props: HeaderProps) {
+  const { title, subtitle, underTitle, left, right, onBack, endWidth = sizes.target } = props;
+  const end = [styles.end, { minWidth: endWidth }];
   const { t } = useTranslation();
   const navigation = useNavigation();
   const main = use(MainScreenContext);
@@ -42,7 +47,7 @@ export function Header({ title, subtitle, underTitle, left, right, onBack }: Hea
       };
   return (
     <View style={styles.header}>
-      <View style={styles.end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
+      <View style={end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
       <View style={styles.titles}>
         <Text role="heading" variant="heading" centered numberOfLines={1}>
           {title}
@@ -54,12 +59,18 @@ export function Header({ title, subtitle, underTitle, left, right, onBack }: Hea
         )}
         {underTitle}
       </View>
-      <View style={[styles.end, styles.right]}>{right}</View>
+      <View style={[end, styles.right]}>{right}</View>
     </View>
   );
 }
 
+/** A header's action where an icon would not say what it does. */
+export const HeaderWord = (props: Pick<ButtonProps, 'testID' | 'label' | 'onPress'>) => (
+  <Button {...props} variant="text" compact style={styles.word} />
+);
+
 const styles = StyleSheet.create({
+  word: { paddingHorizontal: space.xs },
   header: {
     zIndex: 1,
     minHeight: sizes.header,
@@ -68,7 +79,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
   },
-  end: { minWidth: sizes.target, flexDirection: 'row', gap: space.sm },
+  end: { flexDirection: 'row', gap: space.sm },
   right: { justifyContent: 'flex-end' },
   titles: { flex: 1 },
 });

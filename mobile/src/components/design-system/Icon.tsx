@@ -10,15 +10,17 @@ interface Props {
   glyph: Glyph;
   tone?: Tone;
   small?: boolean;
+  tiny?: boolean;
   filled?: boolean;
 }
 
 /** Decoration only: the control around it carries the name. */
-export const Icon = memo(function Icon({ glyph: Shape, tone = 'default', small, filled }: Props) {
+export const Icon = memo(function Icon(props: Props) {
+  const { glyph: Shape, tone = 'default', small, tiny, filled } = props;
   return (
     <Shape
       aria-hidden
-      size={small ? sizes.iconSmall : sizes.icon}
+      size={tiny ? sizes.iconTiny : small ? sizes.iconSmall : sizes.icon}
       strokeWidth={sizes.iconStroke}
       color={tones[tone]}
       fill={filled ? tones[tone] : 'none'}

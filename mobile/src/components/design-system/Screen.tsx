@@ -18,6 +18,8 @@ interface Props extends Partial<HeaderProps> {
   footer?: ReactNode;
   /** One `<IconButton variant="primary">` at the bottom right. */
   floating?: ReactNode;
+  /** Something as small at the bottom left. */
+  floatingLeft?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,7 +28,17 @@ export const useToastClearance = create(() => 0);
 
 /** Every screen's frame. Without a title it has no header. */
 export function Screen(props: Props) {
-  const { testID, title, scroll = true, scrollRef, footer, floating, children, ...header } = props;
+  const {
+    testID,
+    title,
+    scroll = true,
+    scrollRef,
+    footer,
+    floating,
+    floatingLeft,
+    children,
+    ...header
+  } = props;
   const insets = useSafeAreaInsets();
   const hasPill = use(MainScreenContext) !== null;
   const bottom = insets.bottom + (hasPill ? sizes.footer : 0);
@@ -69,7 +81,16 @@ export function Screen(props: Props) {
           </View>
         )}
       </AboveKeyboard>
-      {floating && <View style={[styles.floating, { bottom: insets.bottom }]}>{floating}</View>}
+      {floatingLeft && (
+        <View style={[styles.floating, { bottom: insets.bottom, left: insets.left + space.sm }]}>
+          {floatingLeft}
+        </View>
+      )}
+      {floating && (
+        <View style={[styles.floating, { bottom: insets.bottom, right: insets.right + space.sm }]}>
+          {floating}
+        </View>
+      )}
     </View>
   );
 }
@@ -88,7 +109,6 @@ const styles = StyleSheet.create({
   footer: { gap: space.sm, paddingVertical: space.md },
   floating: {
     position: 'absolute',
-    right: space.sm,
     height: sizes.footer,
     justifyContent: 'center',
   },

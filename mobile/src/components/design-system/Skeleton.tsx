@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   block: { borderRadius: radii.tile, backgroundColor: colors.surface },
   rows: { gap: space.sm },
   row: { height: sizes.footer },
-  tiles: { gap: grid.gap, paddingHorizontal: grid.margin },
+  tiles: { gap: sizes.tileCaption + grid.gap, paddingHorizontal: grid.margin },
   tileRow: { flexDirection: 'row', gap: grid.gap },
   tile: { flex: 1, aspectRatio: grid.tileRatio },
 });

@@ -63,7 +63,7 @@ export function LookGrid(props: LookGridProps) {
     <EvenRows
       {...rest}
       count={Math.ceil(looks.length / columns)}
-      rowHeight={tileWidth / grid.tileRatio + grid.gap}
+      rowHeight={tileWidth / grid.tileRatio + sizes.tileCaption + grid.gap}
       renderRow={renderRow}
       onRowWidth={setRowWidth}
       refreshControl={
@@ -86,6 +86,6 @@ export const ColumnGrid = (props: LookGridProps) => (
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: sizes.readable, alignSelf: 'center' },
-  content: { paddingHorizontal: GRID_INSET, paddingBottom: space.sm },
+  content: { paddingHorizontal: GRID_INSET, paddingBottom: space.xxl },
   cell: { margin: grid.gap / 2 },
 });

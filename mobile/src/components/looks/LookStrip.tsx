@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '#/components/design-system/Badge';
 import { Tappable } from '#/components/design-system/Tappable';
 import { lookName } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { grid, radii, space } from '#/theme';
+import { grid, radii } from '#/theme';
+import { TileCaption } from './LookTile';
 import { Photo } from './Photo';
 
 export interface StripItem {
@@ -33,10 +33,9 @@ export function LookStrip({ testIDPrefix, items, places, onPress }: Props) {
             testID={`${testIDPrefix}-${look.id}`}
             label={[lookName(look), detail].filter(Boolean).join('. ')}
             onPress={() => onPress(look)}
-            style={styles.tile}
           >
             <Photo photo={look.photo} style={styles.photo} />
-            {!!badge && <Badge label={badge} variant="overPhoto" style={styles.badge} />}
+            {!!badge && <TileCaption text={badge} />}
           </Tappable>
         </View>
       ))}
@@ -47,7 +46,5 @@ export function LookStrip({ testIDPrefix, items, places, onPress }: Props) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', marginHorizontal: -grid.gap / 2 },
   place: { paddingHorizontal: grid.gap / 2 },
-  tile: { aspectRatio: grid.tileRatio, justifyContent: 'flex-end', paddingBottom: space.xs },
-  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
-  badge: { alignSelf: 'center', paddingHorizontal: space.sm - space.xxs },
+  photo: { aspectRatio: grid.tileRatio, borderRadius: radii.tile },
 });

@@ -1,17 +1,17 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { isWornOn } from '@lookbook/core/wears/worn-look';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Badge } from '#/components/design-system/Badge';
 import { type Glyph, Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
 import { formatLastWorn } from '#/format/dates';
 import { lookName } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { colors, grid, radii, sizes, space } from '#/theme';
+import { colors, grid, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 import { t } from '#/translations';
 import { Photo } from './Photo';
 import { SyncBadge } from './SyncBadge';
@@ -33,13 +33,13 @@ export interface LookTileProps {
 }
 
 const FAVOURITE = t('look.favourite');
+const WEAR = t('look.wear');
 
 export const LookTile = memo(function LookTile(props: LookTileProps) {
   const { look, today, onPress, onLongPress, onWear, selected } = props;
   const selecting = selected !== undefined;
   const wornToday = isWornOn(look, today);
   const badge = props.badge ?? formatLastWorn(wornToday ? today : look.lastWornAt, today);
-  const status = wornToday ? 'strong' : look.lastWornAt ? 'overPhoto' : 'highlight';
   const name = lookName(look);
   const description = [
     name,
@@ -58,35 +58,59 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
         aria-checked={selected}
         onPress={() => onPress(look)}
         onLongPress={onLongPress && (() => onLongPress(look))}
-        style={styles.tile}
       >
-        <Photo photo={look.photo} style={styles.photo} />
-        {look.favourite && (
-          <View style={styles.heart}>
-            <Icon glyph={Heart} tone="danger" small filled />
-          </View>
-        )}
-        {!!look.authorName && <Badge label={look.authorName} style={styles.badge} />}
-        {look.syncState !== 'saved' && <SyncBadge look={look} style={styles.badge} />}
-        <Badge label={badge} variant={props.badge ? 'overPhoto' : status} style={styles.badge} />
-        {selecting && (
-          <View style={[styles.photo, selected && styles.selected]}>
-            <View style={[styles.corner, styles.checkbox]}>
-              <Disc glyph={selected ? Check : undefined} on={selected} />
+        <View style={styles.tile}>
+          <Photo photo={look.photo} style={styles.photo} />
+          {(look.favourite || !!look.authorName) && (
+            <View style={styles.marks}>
+              {look.favourite && <Icon glyph={Heart} tone="danger" tiny filled />}
+              {!!look.authorName && <Icon glyph={Sparkles} tiny />}
             </View>
-          </View>
-        )}
+          )}
+          {look.syncState !== 'saved' && <SyncBadge look={look} style={styles.sync} />}
+          {selecting && (
+            <View style={[styles.photo, selected && styles.selected]}>
+              <View style={[styles.corner, styles.checkbox]}>
+                <Disc glyph={selected ? Check : undefined} on={selected} />
+              </View>
+            </View>
+          )}
+        </View>
+        <TileCaption text={badge} isNew={!props.badge && !look.lastWornAt} strong={wornToday} />
       </Tappable>
       {onWear && !selecting && (
         <Tappable
           testID={`look-wear-${look.id}`}
           label={t('look.wearTodayNamed', { name })}
           onPress={() => onWear(look)}
-          style={styles.corner}
+          style={[styles.corner, styles.wear]}
         >
-          <Disc glyph={wornToday ? Check : CalendarPlus} on={wornToday} />
+          {wornToday ? <Disc glyph={Check} on /> : WEAR_PILL}
         </Tappable>
       )}
+    </View>
+  );
+});
+
+/** Beneath the photo, where it covers nothing that is worn. */
+export const TileCaption = memo(function TileCaption(props: {
+  text: string;
+  isNew?: boolean;
+  strong?: boolean;
+}) {
+  const stands = props.isNew || props.strong;
+  return (
+    <View style={styles.caption}>
+      {props.isNew && <View style={styles.dot} />}
+      <Text
+        variant={stands ? 'captionStrong' : 'caption'}
+        tone={stands ? 'default' : 'muted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      >
+        {props.text}
+      </Text>
     </View>
   );
 });
@@ -107,12 +131,35 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
-  heart: {
+  marks: {
     position: 'absolute',
-    top: space.sm,
-    left: space.sm,
+    top: space.xs + space.xxs,
+    left: space.xs + space.xxs,
+    gap: space.xs,
     padding: space.xs,
     borderRadius: radii.full,
+    backgroundColor: colors.overPhoto,
+  },
+  sync: { marginLeft: space.xs, marginBottom: -space.xs, paddingVertical: space.xxs },
+  caption: {
+    height: sizes.tileCaption,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
+  },
+  dot: {
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
+  wear: { alignItems: 'flex-end', justifyContent: 'flex-start', padding: space.xs + space.xxs },
+  wearPill: {
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radii.control,
     backgroundColor: colors.overPhoto,
   },
   badge: {
@@ -140,6 +187,14 @@ const styles = StyleSheet.create({
   discOn: { backgroundColor: colors.control },
   discEmpty: { borderWidth: sizes.border, borderColor: colors.outline },
 });
+
+const WEAR_PILL = (
+  <View style={styles.wearPill}>
+    <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      {WEAR}
+    </Text>
+  </View>
+);
 
 /** For tiles of photos that are not Looks yet. */
 export const tileStyles = styles;

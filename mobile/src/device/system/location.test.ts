@@ -19,6 +19,14 @@ test('on iOS the position is left alone until it was asked for, then read withou
   expect(mayHavePrompted()).toBe(false);
 });
 
+test('on iOS a lapsed "Allow Once" is offered again after a short wait', async () => {
+  phone.location.grant(51.50735, -0.12776);
+  await askAndLocate();
+  phone.location.fail(3);
+  expect(await locateSilently()).toEqual({ status: 'unasked' });
+  expect(Geolocation.getCurrentPosition.mock.lastCall[2].timeout).toBeLessThan(5000);
+});
+
 test('on Android a silent reading follows the permission', async () => {
   Platform.OS = 'android';
   phone.location.grant(51.50735, -0.12776);

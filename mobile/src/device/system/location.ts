@@ -4,6 +4,8 @@ import { openStorage } from '#/device/storage/key-value';
 import { locateWith, type LocationOutcome } from './location-outcome';
 
 const WAS_ASKED = 'locationAsked';
+/** After "Allow Once" has lapsed, iOS neither answers a silent call nor refuses it. */
+const IOS_SILENCE_MS = 3000;
 const installation = openStorage('installation');
 
 function locate(mayPrompt: boolean): Promise<LocationOutcome> {
@@ -12,7 +14,7 @@ function locate(mayPrompt: boolean): Promise<LocationOutcome> {
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
   });
-  return locateWith(Geolocation);
+  return locateWith(Geolocation, !mayPrompt && Platform.OS === 'ios' ? IOS_SILENCE_MS : undefined);
 }
 
 async function canLocateSilently(): Promise<boolean> {

@@ -37,6 +37,7 @@ test('a wear is removed without a swipe, and Undo logs it again', async () => {
   await renderApp(client);
   await press('nav-worn');
 
+  await press('worn-edit');
   await press(`wear-remove-${wearIds[0]}`);
   await waitFor(async () => {
     expect(await daysOnServer(client)).toEqual([daysAgo(4)]);

@@ -1,15 +1,14 @@
 import { filterLooks, type LookFilter } from '@lookbook/core/looks/filter';
 import { useFocusEffect } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddLookSheet } from '#/components/capture/lazy-add-look-sheet';
-import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
+import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { Screen } from '#/components/design-system/Screen';
@@ -21,7 +20,9 @@ import { holdInPlace, releaseHeld, useFilter } from '#/state/lookbook/filters';
 import { logWear } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbookAfterPaint } from '#/state/lookbook/lookbook';
 import { today } from '#/state/session/today';
-import { space } from '#/theme';
+import { sizes, space } from '#/theme';
+import { WornToday } from './components/WornToday';
+import { useHiddenNews } from './hooks/useHiddenNews';
 import { useSelection } from './hooks/useSelection';
 
 const DraftOffers = lazyComponent(
@@ -39,6 +40,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { ids: selectedIds, select, toggle, stop } = useSelection();
   const selectionFilter = useFilter(ownerId, selectedIds !== undefined);
   const adding = useOverlay();
+  useHiddenNews(lookbook);
 
   useFocusEffect(
     useCallback(() => {
@@ -74,11 +76,9 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         />
       ),
       right: (
-        <Button
+        <HeaderWord
           testID="selection-all"
           label={t(allChosen ? 'lookbook.select.none' : 'lookbook.select.all')}
-          variant="text"
-          compact
           onPress={() => select(allChosen ? [] : shown)}
         />
       ),
@@ -91,14 +91,13 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     title: t('menu.Lookbook'),
     underTitle: <SyncLine />,
     right: canSelect && (
-      <IconButton
+      <HeaderWord
         testID="selection-start"
         label={t('lookbook.select.start')}
-        icon={CircleCheck}
-        variant="raised"
         onPress={() => select([])}
       />
     ),
+    floatingLeft: <WornToday looks={lookbook.looks} />,
     floating: (
       <IconButton
         testID="lookbook-add"
@@ -114,6 +113,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
     <Screen
       testID="lookbook"
       scroll={false}
+      endWidth={sizes.button}
       {...(selectedIds && selectionFilter
         ? selectingFrame(selectedIds, selectionFilter)
         : browsingFrame())}

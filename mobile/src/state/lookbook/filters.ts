@@ -1,24 +1,27 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import { arrangeLooks } from '@lookbook/core/looks/arrange';
 import type { Facet } from '@lookbook/core/looks/facets';
-import { filterLooks, type LookFilter, NO_FILTER } from '@lookbook/core/looks/filter';
+import { activeParts, filterLooks, type LookFilter, NO_FILTER } from '@lookbook/core/looks/filter';
 import { countChoices, type FilterCounts } from '@lookbook/core/looks/filter-counts';
 import type { LookOrder } from '@lookbook/core/looks/order';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { keepForReload, takeKept } from '#/device/system/reload';
 import { useAccount } from '#/state/session/account';
+import { today, useToday } from '#/state/session/today';
 import { type LookbookView, type LookView, useLookbookAfterPaint } from './lookbook';
 import { useReplicaState } from './replica-state';
 
 interface Browsing {
   filter: LookFilter;
   order: LookOrder;
+  /** The day whose forecast chose the weather tags, unless the user has changed them since. */
+  weatherOf?: CalendarDate;
   /** Counts the times that held Looks were let go. */
   releases: number;
 }
 
-export const USUAL_ORDER: LookOrder = 'leastRecentlyWorn';
-const UNTOUCHED: Browsing = { filter: NO_FILTER, order: USUAL_ORDER, releases: 0 };
+const UNTOUCHED: Browsing = { filter: NO_FILTER, order: 'leastRecentlyWorn', releases: 0 };
 // A reload may bring a release whose filter has other parts.
 const KEPT_AS = `browsing.${Object.keys(NO_FILTER).join()}`;
 const useBrowsing = create<Record<string, Browsing>>(() => takeKept(KEPT_AS) ?? {});
@@ -37,7 +40,9 @@ function update(ownerId: string, changes: Partial<Browsing>) {
   const before = browsingOf(ownerId);
   const releases = before.releases + (held.size > 0 ? 1 : 0);
   held.clear();
-  useBrowsing.setState({ [ownerId]: { ...before, ...changes, releases } });
+  const keepsWeather = (changes.filter ?? before.filter).weather === before.filter.weather;
+  const weatherOf = keepsWeather ? before.weatherOf : undefined;
+  useBrowsing.setState({ [ownerId]: { ...before, weatherOf, ...changes, releases } });
 }
 
 export function releaseHeld(ownerId: string) {
@@ -46,6 +51,10 @@ export function releaseHeld(ownerId: string) {
 
 export const changeFilter = (ownerId: string, change: (filter: LookFilter) => LookFilter) =>
   update(ownerId, { filter: change(browsingOf(ownerId).filter) });
+
+/** These tags last until midnight. */
+export const chooseTodaysWeather = (ownerId: string, weather: readonly string[]) =>
+  update(ownerId, { filter: { ...browsingOf(ownerId).filter, weather }, weatherOf: today() });
 
 export const clearFilter = (ownerId: string) => update(ownerId, { filter: NO_FILTER });
 
@@ -64,6 +73,8 @@ export const useSearchText = (ownerId: string): string =>
 export interface FilteredLooks {
   ownerId: string;
   looks: readonly LookView[];
+  /** Whatever the filter. */
+  all: readonly LookView[];
   status: LookbookView['status'];
   filter: LookFilter;
   order: LookOrder;
@@ -84,16 +95,28 @@ function fromLookbook(all: readonly LookView[], filter: LookFilter) {
 /** A lookbook as its grid shows it, with the counts for the chips. */
 export function useFilteredLooks(ownerId: string): FilteredLooks {
   const { looks, status } = useLookbookAfterPaint(ownerId);
-  const { filter, order, releases } = useBrowsing(state => browsingOf(ownerId, state));
+  const { filter, order, releases, weatherOf } = useBrowsing(state => browsingOf(ownerId, state));
+  const isWeatherOld = useToday() !== weatherOf && weatherOf !== undefined;
+  useEffect(() => {
+    if (isWeatherOld) changeFilter(ownerId, now => ({ ...now, weather: [] }));
+  }, [ownerId, isWeatherOld]);
   // The order is wrong until every wear is here. After a failure, what has arrived is better than nothing.
   const isArriving = useReplicaState(state => status === 'loading' && !state.failure);
   const all = isArriving ? NONE : looks;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(all, order, held), [all, order, releases]);
   return useMemo(
-    () => ({ ownerId, status, filter, order, ...fromLookbook(arranged, filter) }),
-    [ownerId, status, arranged, filter, order],
+    () => ({ ownerId, status, filter, order, all, ...fromLookbook(arranged, filter) }),
+    [ownerId, status, all, arranged, filter, order],
   );
+}
+
+/** How many Looks that are new since `before` the filter keeps out of the grid. */
+export function hiddenArrivals(before: LookbookView, { ownerId, looks }: LookbookView): number {
+  const { filter } = browsingOf(ownerId);
+  if (activeParts(filter).length === 0) return 0;
+  const added = looks.filter(look => !look.archived && !before.lookById.has(look.id));
+  return added.length - filterLooks(added, filter).length;
 }
 
 /** The grid's Looks at this moment. */

@@ -18,7 +18,7 @@ export async function logWear(
   if (outcome === 'logged') {
     showToast(
       date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'),
-      { testID: 'toast-add-note', label: t('lookDetail.notes.add'), onPress: onAddNote },
+      { testID: 'toast-add-note', label: t('lookDetail.wear.addNote'), onPress: onAddNote },
       remove,
     );
   } else if (outcome === 'alreadyLogged') {

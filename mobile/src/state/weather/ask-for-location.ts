@@ -7,6 +7,7 @@ import { turnLocationOn } from './location';
 export async function askForLocation(): Promise<void> {
   const { status } = await turnLocationOn();
   if (status === 'unavailable') showToast(t('weather.notLocated'));
+  if (status === 'insecure') showToast(t('weather.hints.insecure.long'));
   if (status !== 'denied') return;
   if (!canOpenSystemSettings) return showToast(t('weather.allowInBrowser'));
   showToast(t('weather.allowInSettings'), {

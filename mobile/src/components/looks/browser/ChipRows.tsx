@@ -1,11 +1,16 @@
-import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
-import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { NO_FILTER } from '@lookbook/core/looks/filter';
+import { countChoices } from '@lookbook/core/looks/filter-counts';
+import { likeliestTags } from '@lookbook/core/looks/likely-tags';
+import type { BuiltInCategory } from '@lookbook/core/looks/tags';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '#/components/design-system/ChipRow';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { GRID_INSET } from '#/components/looks/LookGrid';
 import { categoryLabel } from '#/format/looks';
-import { changeFilter, type FilteredLooks } from '#/state/lookbook/filters';
-import { colors, grid, radii, sizes, space } from '#/theme';
+import { type FilteredLooks, useFilter } from '#/state/lookbook/filters';
+import { useToday } from '#/state/session/today';
+import { sizes, space } from '#/theme';
 import { FilterChip } from './FilterChip';
 
 const WeatherShortcut = lazyComponent(
@@ -13,58 +18,63 @@ const WeatherShortcut = lazyComponent(
   AFTER_FIRST_PHOTOS,
 );
 
+const ROWS: BuiltInCategory[][] = [['occasion', 'mood'], ['weather']];
+
+/** The built-in tags that are in use or chosen, the likeliest first. */
+function useOfferedTags({ ownerId, all, filter: counted }: FilteredLooks) {
+  // Unlike the counts, what is chosen shows at once.
+  const filter = useFilter(ownerId, true) ?? counted;
+  const today = useToday();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- ranked once a day, so that no wear moves a chip
+  const ranked = useMemo(() => likeliestTags(all, today), [ownerId, today]);
+  const { archived } = filter;
+  const inUse = useMemo(() => countChoices(all, { ...NO_FILTER, archived }), [all, archived]);
+  return ranked
+    .map(choice => ({ ...choice, selected: filter[choice.category].includes(choice.tag) }))
+    .filter(({ category, tag, selected }) => selected || inUse.countWith(category, tag) > 0);
+}
+
 interface Props {
   shown: FilteredLooks;
   withWeatherShortcut: boolean;
 }
 
 export function ChipRows({ shown, withWeatherShortcut }: Props) {
-  return BUILT_IN_CATEGORIES.map(category => (
-    <ScrollView
-      key={category}
-      role="group"
-      aria-label={categoryLabel(category)}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
-      {category === 'weather' && withWeatherShortcut && (
-        <WeatherSlot ownerId={shown.ownerId} selected={shown.filter.weather} />
-      )}
-      {BUILT_IN_TAGS[category].map(tag => (
-        <FilterChip key={tag} shown={shown} facet={category} choice={tag} />
-      ))}
-    </ScrollView>
-  ));
-}
+  const offered = useOfferedTags(shown);
+  const rows = ROWS.map(categories => ({
+    label: categories.map(categoryLabel).join(', '),
+    chips: offered
+      .filter(({ category }) => categories.includes(category))
+      .map(({ category, tag, selected }) => ({
+        ...{ key: tag, selected },
+        chip: <FilterChip shown={shown} facet={category} choice={tag} />,
+      })),
+  })).filter(({ chips }) => chips.length > 0);
+  const last = rows.pop();
 
-/** Holds the shortcut's place while its code loads, so that the chips beside it stay put. */
-const WeatherSlot = memo(function WeatherSlot(props: {
-  ownerId: string;
-  selected: readonly string[];
-}) {
   return (
-    <View style={styles.slot}>
-      <View style={styles.outline} />
-      <WeatherShortcut
-        selected={props.selected}
-        onSelect={weather => changeFilter(props.ownerId, filter => ({ ...filter, weather }))}
-      />
+    <View style={styles.rows}>
+      {rows.map(row => (
+        <View key={row.label} style={styles.row}>
+          <ChipRow {...row} />
+        </View>
+      ))}
+      <View style={[styles.row, !last && styles.noChips]}>
+        {last && <ChipRow key={last.label} {...last} />}
+        {/* It arrives late, or never, so it stands where it moves no chip. */}
+        {withWeatherShortcut && (
+          <WeatherShortcut ownerId={shown.ownerId} selected={shown.filter.weather} />
+        )}
+      </View>
     </View>
   );
-});
+}
+
+/** How far a chip's target reaches beyond its outline. */
+const SLACK = (sizes.target - sizes.chip) / 2;
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -GRID_INSET },
-  slot: { minWidth: sizes.weatherChip, minHeight: sizes.target, justifyContent: 'center' },
-  outline: {
-    position: 'absolute',
-    width: '100%',
-    height: sizes.chip,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
-  chips: { alignItems: 'center', gap: space.xs, paddingHorizontal: grid.margin },
+  rows: { marginHorizontal: -GRID_INSET, marginTop: -space.xs },
+  row: { flexDirection: 'row', marginBottom: -SLACK + space.xxs / 2 },
+  noChips: { justifyContent: 'flex-end', marginBottom: 0 },
 });

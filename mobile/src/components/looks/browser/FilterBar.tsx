@@ -1,7 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { FilteredLooks } from '#/state/lookbook/filters';
-import { space } from '#/theme';
 import { ChipRows } from './ChipRows';
 import { SheetFilters } from './SheetFilters';
 import { Toolbar } from './Toolbar';
@@ -20,12 +18,10 @@ export function FilterBar({ shown, ...rest }: Props) {
 
 const Bar = memo(function Bar({ shown, isOwn, onOpenSheet }: Props) {
   return (
-    <View style={styles.bar}>
-      <Toolbar shown={shown} onOpenSheet={onOpenSheet} />
+    <>
       <ChipRows shown={shown} withWeatherShortcut={isOwn} />
+      <Toolbar shown={shown} onOpenSheet={onOpenSheet} />
       <SheetFilters shown={shown} />
-    </View>
+    </>
   );
 });
-
-const styles = StyleSheet.create({ bar: { paddingBottom: space.xs } });

@@ -11,9 +11,11 @@ interface Choice {
   choice: string;
   /** A custom tag's own spelling. */
   label?: string;
+  /** For a chip that the page beneath the sheet has too. */
+  testID?: string;
 }
 
-/** One choice, with how many Looks it would leave. */
+/** One choice, with how many of the Looks that the other groups leave have it. */
 export function FilterChip({ shown, ...rest }: Choice & { shown: FilteredLooks }) {
   return (
     <CountedChip
@@ -30,7 +32,7 @@ const CountedChip = memo(function CountedChip(props: Choice & { ownerId: string;
   const isSwitch = facet !== 'custom' && choice === YES;
   return (
     <Chip
-      testID={`filter-chip-${isSwitch ? facet : choice}`}
+      testID={props.testID ?? `filter-chip-${isSwitch ? facet : choice}`}
       label={label}
       detail={formatNumber(count)}
       selected={selected}

@@ -2,7 +2,7 @@ import { YES } from '@lookbook/core/looks/facets';
 import { activeParts } from '@lookbook/core/looks/filter';
 import { namesByUse } from '@lookbook/core/looks/names';
 import { LOOK_ORDERS } from '@lookbook/core/looks/order';
-import { LOOK_KINDS } from '@lookbook/core/looks/tags';
+import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS, LOOK_KINDS } from '@lookbook/core/looks/tags';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +20,10 @@ import {
   clearFilter,
   type FilteredLooks,
 } from '#/state/lookbook/filters';
-import { useLookbook } from '#/state/lookbook/lookbook';
+import { useLookbook, useOwner } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
 import { FilterChip } from './FilterChip';
+import { NoShortcutHint } from './WeatherShortcut';
 
 const TAGS_AT_A_TIME = 30;
 
@@ -56,6 +57,9 @@ export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
         </View>
       }
     >
+      <BuiltInTags shown={shown} />
+      <CustomTags shown={shown} />
+      <ShowOnly shown={shown} />
       <Section title={t('lookbook.filters.order')} role="radiogroup">
         <ChipGroup>
           {LOOK_ORDERS.map(order => (
@@ -70,10 +74,28 @@ export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
           ))}
         </ChipGroup>
       </Section>
-      <ShowOnly shown={shown} />
-      <CustomTags shown={shown} />
     </Sheet>
   );
+}
+
+function BuiltInTags({ shown }: Props) {
+  const { isOwn } = useOwner(shown.ownerId);
+  return BUILT_IN_CATEGORIES.map(category => (
+    <Section key={category} title={categoryLabel(category)}>
+      {category === 'weather' && isOwn && <NoShortcutHint />}
+      <ChipGroup>
+        {BUILT_IN_TAGS[category].map(tag => (
+          <FilterChip
+            key={tag}
+            testID={`filter-sheet-chip-${tag}`}
+            shown={shown}
+            facet={category}
+            choice={tag}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  ));
 }
 
 function ShowOnly({ shown }: Props) {

@@ -5,10 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '#/components/design-system/Chip';
+import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
+import { Tappable } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
 import {
   changeFilter,
   clearFilter,
@@ -16,85 +18,97 @@ import {
   useSearchText,
 } from '#/state/lookbook/filters';
 import { space } from '#/theme';
-import { TodayStrip } from './TodayStrip';
 
 interface Props {
   shown: FilteredLooks;
   onOpenSheet: () => void;
 }
 
-/** What is logged today, search, and the chip that opens the other filters. */
-export function Toolbar({ shown: { ownerId, filter, looks }, onOpenSheet }: Props) {
+/** The quiet line above the grid: how many Looks in what order, search, and the other filters. */
+export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet }: Props) {
   const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
   const searchText = useSearchText(ownerId);
   const searching = searchOpened || searchText !== '';
-  const summary = t('common.looks', { count: looks.length });
 
   return (
     <View style={styles.toolbar}>
       <View style={styles.row}>
-        <TodayStrip ownerId={ownerId} />
-        {!searching && (
-          <IconButton
-            testID="lookbook-search-open"
-            label={t('lookbook.search.open')}
-            icon={Search}
-            onPress={() => setSearchOpened(true)}
-          />
-        )}
+        <Text variant="caption" tone="muted" numberOfLines={2} style={styles.summary}>
+          <Text testID="lookbook-count" variant="captionStrong">
+            {t('common.looks', { count: looks.length })}
+          </Text>
+          {` · ${t(`lookbook.orderLine.${order}`)}`}
+        </Text>
         {activeParts(filter).length > 0 && (
-          <Chip
+          <Tappable
             testID="filter-clear"
-            label={t('lookbook.clear')}
-            name={t('lookbook.clearFilters')}
-            quiet
+            label={t('lookbook.clearFilters')}
             onPress={() => {
               setSearchOpened(false);
               clearFilter(ownerId);
             }}
-          />
+            style={styles.quiet}
+          >
+            <Text variant="smallStrong">{t('lookbook.clear')}</Text>
+          </Tappable>
         )}
-        <Chip
+        <Tappable
+          testID="lookbook-search-open"
+          label={t('lookbook.search.open')}
+          onPress={() => setSearchOpened(true)}
+          style={styles.quiet}
+        >
+          <Icon glyph={Search} small />
+        </Tappable>
+        <Button
           testID="filter-summary"
-          label={summary}
-          name={t('lookbook.filters.summary', { summary })}
+          label={t('lookbook.filters.open')}
           icon={SlidersHorizontal}
+          variant="text"
+          compact
           onPress={onOpenSheet}
+          style={styles.filter}
         />
       </View>
       {searching && (
-        <Field
-          testID="lookbook-search"
-          label={t('lookbook.search.label')}
-          hideLabel
-          placeholder={t('lookbook.search.placeholder')}
-          autoFocus={searchOpened}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={searchText}
-          onChangeText={search => changeFilter(ownerId, current => ({ ...current, search }))}
-          leading={<Icon glyph={Search} tone="muted" small />}
-          trailing={
-            <IconButton
-              testID="lookbook-search-close"
-              label={t('lookbook.search.close')}
-              icon={X}
-              tone="muted"
-              onPress={() => {
-                setSearchOpened(false);
-                changeFilter(ownerId, current => withoutPart(current, 'search'));
-              }}
-            />
-          }
-        />
+        <View style={styles.search}>
+          <Field
+            testID="lookbook-search"
+            label={t('lookbook.search.label')}
+            hideLabel
+            placeholder={t('lookbook.search.placeholder')}
+            autoFocus={searchOpened}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={searchText}
+            onChangeText={search => changeFilter(ownerId, current => ({ ...current, search }))}
+            leading={<Icon glyph={Search} tone="muted" small />}
+            trailing={
+              <IconButton
+                testID="lookbook-search-close"
+                label={t('lookbook.search.close')}
+                icon={X}
+                tone="muted"
+                onPress={() => {
+                  setSearchOpened(false);
+                  changeFilter(ownerId, current => withoutPart(current, 'search'));
+                }}
+              />
+            }
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: space.xs, paddingHorizontal: space.xxs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  toolbar: { paddingHorizontal: space.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, paddingLeft: space.xxs },
+  quiet: { alignItems: 'center', justifyContent: 'center' },
+  filter: { gap: space.xs + space.xxs, paddingHorizontal: space.xxs },
+  search: { paddingBottom: space.sm },
 });

@@ -1,24 +1,27 @@
 import type { Forecast } from '@lookbook/core/api/forecast';
 import { formatTemperature } from '@lookbook/core/weather/temperature';
-import { type WeatherTag, weatherTags } from '@lookbook/core/weather/weather-tags';
+import { weatherTags } from '@lookbook/core/weather/weather-tags';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
+import { Text } from '#/components/design-system/Text';
+import { chooseTodaysWeather } from '#/state/lookbook/filters';
 import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { askForLocation } from '#/state/weather/ask-for-location';
-import { refreshLocation } from '#/state/weather/location';
-import { useTodaysWeather } from '#/state/weather/useTodaysWeather';
+import { useForecastsOnOffer, useTodaysWeather } from '#/state/weather/useTodaysWeather';
+import { grid, space } from '#/theme';
 
 interface Props {
+  ownerId: string;
   /** The weather tags that the filter has now. */
   selected: readonly string[];
-  /** Replaces them; a second tap passes none. */
-  onSelect: (tags: WeatherTag[]) => void;
 }
 
 const HINT_ICONS = {
@@ -26,24 +29,47 @@ const HINT_ICONS = {
   unasked: MapPin,
   off: MapPin,
   denied: MapPinOff,
+  insecure: MapPinOff,
   unavailable: MapPinOff,
   offline: CloudOff,
   noForecast: CloudOff,
+  failed: CloudOff,
 };
 
-/** Always one chip, so that nothing below it moves: the shortcut, or why there is none. */
-export function WeatherShortcut(props: Props) {
+/** The shortcut, or why there is none. A server without forecasts gets no chip and no position. */
+export const WeatherShortcut = memo(function WeatherShortcut(props: Props) {
+  if (useForecastsOnOffer() !== 'some') return null;
+  return (
+    <View style={styles.slot}>
+      <WeatherChip {...props} />
+    </View>
+  );
+});
+
+/** For the filter sheet: why the lookbook has no shortcut. */
+export function NoShortcutHint() {
   const { t } = useTranslation();
-  const weather = useTodaysWeather();
+  const offer = useForecastsOnOffer();
+  if (offer === 'some' || offer === 'checking') return null;
+  return (
+    <Text testID="weather-sheet-hint" variant="small" tone="muted">
+      {offer === 'none' ? t('weather.noForecasts') : t(`weather.hints.${offer}.long`)}
+    </Text>
+  );
+}
+
+function WeatherChip(props: Props) {
+  const { t } = useTranslation();
+  const { weather, askAgain } = useTodaysWeather();
   if (weather.status === 'ready') return <ForecastChip {...props} forecast={weather.forecast} />;
 
   const { status } = weather;
-  const explanation = t(`weather.hints.${status}.long`);
-  const respond = () => {
-    if (status === 'checking') return;
-    if (status !== 'offline' && status !== 'noForecast') return void askForLocation();
-    showToast(explanation);
-    refreshLocation();
+  const respond = async () => {
+    if (status !== 'offline' && status !== 'noForecast' && status !== 'failed') {
+      return askForLocation();
+    }
+    const lack = status === 'offline' ? status : await askAgain();
+    if (lack) showToast(t(`weather.hints.${lack}.long`));
   };
   return (
     <Chip
@@ -51,13 +77,13 @@ export function WeatherShortcut(props: Props) {
       quiet
       icon={HINT_ICONS[status]}
       label={t(`weather.hints.${status}.short`)}
-      name={explanation}
+      name={t(`weather.hints.${status}.long`)}
       onPress={respond}
     />
   );
 }
 
-function ForecastChip({ forecast, selected, onSelect }: Props & { forecast: Forecast }) {
+function ForecastChip({ forecast, selected, ownerId }: Props & { forecast: Forecast }) {
   const { t } = useTranslation();
   const { units } = useUser();
   const tags = weatherTags(forecast);
@@ -65,11 +91,16 @@ function ForecastChip({ forecast, selected, onSelect }: Props & { forecast: Fore
   return (
     <Chip
       testID="weather-shortcut"
-      icon={tags.includes('rainy') ? CloudRain : Thermometer}
+      icon={tags.includes('rainy') ? CloudRain : undefined}
       label={t(forecast.sample ? 'weather.sample' : 'weather.today')}
       detail={formatTemperature(forecast.tempMax, units)}
+      quiet
       selected={applied}
-      onPress={() => onSelect(applied ? [] : tags)}
+      onPress={() => chooseTodaysWeather(ownerId, applied ? [] : tags)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { maxWidth: '55%', paddingLeft: space.sm, paddingRight: grid.margin },
+});

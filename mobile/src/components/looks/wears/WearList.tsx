@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import { diaryOf } from '@lookbook/core/insights/diary';
 import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -16,20 +17,23 @@ interface Props {
   scope: Scope;
   /** The Looks whose wears are listed, least recently worn first. */
   looks: readonly LookView[];
+  /** By a swipe. */
   removable?: boolean;
+  /** Gives each row a Remove button as well. */
+  editing?: boolean;
   header: ReactElement;
   empty: ReactElement;
 }
 
 /** Wears, newest first, under months that stick to the top. */
-export function WearList({ scope, looks, removable, ...list }: Props) {
+export function WearList({ scope, looks, removable, editing, ...list }: Props) {
   const { fontScale } = useWindowDimensions();
   // Opening reads only the latest months, so that years of wears cost it nothing.
   const [wasScrolled, setWasScrolled] = useState(false);
   const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
 
   const height = wearRowHeight(fontScale);
-  const row = { height, removable, onOpen: scope.openLook };
+  const row = { height, removable, editing, today: scope.today, onOpen: scope.openLook };
   return (
     <GroupedRows
       {...list}
@@ -47,11 +51,13 @@ export function WearList({ scope, looks, removable, ...list }: Props) {
 
 interface RowProps extends Entry {
   height: number;
+  today: CalendarDate;
   removable?: boolean;
+  editing?: boolean;
   onOpen: (look: LookView) => void;
 }
 
-const Row = memo(function Row({ height, removable, onOpen, ...entry }: RowProps) {
+const Row = memo(function Row({ height, removable, editing, onOpen, ...entry }: RowProps) {
   const style = [readableColumn, { height }];
   if (!removable) return <WearRow {...entry} onOpen={onOpen} style={style} />;
   const remove = () => removeWear(entry.wear.lookId, entry.wear.wornOn);
@@ -61,7 +67,7 @@ const Row = memo(function Row({ height, removable, onOpen, ...entry }: RowProps)
         <WearRow
           {...entry}
           onOpen={look => !wasSwiped() && onOpen(look)}
-          onRemove={() => void remove()}
+          onRemove={editing ? remove : undefined}
           style={style}
         />
       )}

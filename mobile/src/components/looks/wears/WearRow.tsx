@@ -1,13 +1,11 @@
+import { type CalendarDate, daysBetween } from '@lookbook/core/dates';
 import type { DiaryEntry } from '@lookbook/core/insights/diary';
-import X from 'lucide-react-native/icons/x';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
-import { IconButton } from '#/components/design-system/IconButton';
-import { dayOfMonth } from '#/components/design-system/MonthCalendar';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
-import { formatFullDate, formatMonth, formatWeekday } from '#/format/dates';
+import { formatAgo, formatDay, formatFullDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, grid, sizes, space, typography } from '#/theme';
@@ -18,69 +16,60 @@ export type Entry = DiaryEntry<LookView>;
 /** Unlike the wear's id, this stays the same when another device logged that day first. */
 export const keyOfEntry = ({ wear }: Entry): string => `${wear.wornOn} ${wear.lookId}`;
 
-const THUMBNAIL_WIDTH = sizes.button;
+const DETAIL_LINES = 2;
 
-/** Holds the thumbnail, and also both lines of text with the badge beneath them. */
+/** Holds the photo, and also the day with the lines beneath it. */
 export function wearRowHeight(fontScale: number): number {
-  const lines = (typography.smallStrong.lineHeight + typography.caption.lineHeight) * fontScale;
-  const content = Math.max(THUMBNAIL_WIDTH / grid.tileRatio, lines + space.xxl);
-  return Math.ceil(content) + 2 * space.xs;
+  const lines = typography.bodyStrong.lineHeight + DETAIL_LINES * typography.small.lineHeight;
+  return Math.ceil(Math.max(sizes.rowPhoto / grid.tileRatio, lines * fontScale)) + 2 * space.xs;
 }
 
 interface Props extends Entry {
+  today: CalendarDate;
   onOpen: (look: LookView) => void;
   onRemove?: (entry: Entry) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function WearRow({ look, wear, onOpen, onRemove, style }: Props) {
-  const names = { date: formatFullDate(wear.wornOn), name: lookName(look) };
-  const [weekday, day] = [formatWeekday(wear.wornOn), dayOfMonth(wear.wornOn)];
-  const detail = look.pieces.join(', ');
-  // Voice control needs a name that starts with the words on the row.
-  const label = [
-    `${weekday} ${day}`,
-    names.name,
-    detail,
-    wear.pending && t('look.pending'),
-    formatMonth(wear.wornOn),
-  ];
+/** The photo says which Look it was, so the row is titled with its day. */
+export function WearRow({ look, wear, today, onOpen, onRemove, style }: Props) {
+  const { wornOn } = wear;
+  const isRecent = Math.abs(daysBetween(wornOn, today)) <= 1;
+  // The heading above it has the year.
+  const day = isRecent ? formatAgo(wornOn, today) : formatDay(wornOn, wornOn);
+  const detail = look.pieces.join(', ') || lookName(look);
   return (
     <View style={[styles.row, style]}>
       <Tappable
         testID={`wear-row-${wear.id}`}
-        label={label.filter(Boolean).join('. ')}
+        label={[day, detail, wear.pending && t('look.pending')].filter(Boolean).join('. ')}
         onPress={() => onOpen(look)}
         style={styles.entry}
       >
-        <View style={styles.date}>
-          <Text variant="caption" tone="muted">
-            {weekday}
-          </Text>
-          <Text variant="heading">{day}</Text>
-        </View>
-        <Thumbnail photo={look.photo} width={THUMBNAIL_WIDTH} />
+        <Thumbnail photo={look.photo} width={sizes.rowPhoto} />
         <View style={styles.texts}>
-          <Text variant="smallStrong" numberOfLines={1}>
-            {names.name}
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {day}
           </Text>
-          {!!detail && (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {detail}
-            </Text>
-          )}
-          {wear.pending && <Badge testID={`wear-pending-${wear.id}`} label={t('look.pending')} />}
+          <Text variant="small" tone="muted" numberOfLines={DETAIL_LINES}>
+            {detail}
+          </Text>
         </View>
+        {wear.pending && (
+          <Badge testID={`wear-pending-${wear.id}`} label={t('look.pending')} style={styles.mid} />
+        )}
       </Tappable>
       {onRemove && (
-        <IconButton
+        <Tappable
           testID={`wear-remove-${wear.id}`}
-          label={t('history.worn.remove', names)}
-          icon={X}
-          tone="muted"
+          label={t('history.worn.remove', { date: formatFullDate(wornOn), name: lookName(look) })}
           onPress={() => onRemove({ look, wear })}
           style={styles.remove}
-        />
+        >
+          <Text variant="smallStrong" tone="danger">
+            {t('common.remove')}
+          </Text>
+        </Tappable>
       )}
     </View>
   );
@@ -92,10 +81,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.lg,
     paddingVertical: space.xs,
   },
-  date: { minWidth: space.xxl, alignItems: 'center' },
-  texts: { flex: 1, gap: space.xxs },
-  remove: { marginRight: -space.md },
+  texts: { flex: 1 },
+  mid: { alignSelf: 'center' },
+  remove: { justifyContent: 'center', paddingLeft: space.md },
 });

@@ -47,6 +47,7 @@ export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: P
             <WearRow
               key={keyOfEntry(entry)}
               {...entry}
+              today={scope.today}
               onOpen={look => closeThen(() => scope.openLook(look))}
               onRemove={scope.isOwn ? remove : undefined}
             />

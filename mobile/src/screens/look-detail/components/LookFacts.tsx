@@ -13,17 +13,39 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { space } from '#/theme';
 
-export function LookFacts({ look, today }: { look: LookView; today: CalendarDate }) {
+/** What stands between the photo and the notes. */
+export function LastWorn({ look, today }: { look: LookView; today: CalendarDate }) {
   const { t } = useTranslation();
-  const userId = useUser().id;
-  const date = formatDate(dateOf(look.createdAt));
-
   const lastWorn = () => {
     if (!look.lastWornAt) return t('look.neverWorn');
     if (isWornOn(look, today)) return t('lookDetail.wornToday');
     const when = formatAgo(look.lastWornAt, today);
     return t('lookDetail.lastWorn', { when: look.lastWornAt < today ? when.toLowerCase() : when });
   };
+  return (
+    <View>
+      <View style={styles.line}>
+        <Text testID="look-last-worn" role="heading" variant="heading" style={styles.lastWorn}>
+          {lastWorn()}
+        </Text>
+        {look.archived && (
+          <Badge testID="look-archived" label={t('look.archived')} variant="strong" />
+        )}
+        <SyncBadge look={look} />
+        <Text testID="look-wear-count" variant="small" tone="muted">
+          {t('common.wears', { count: look.wearCount })}
+        </Text>
+      </View>
+      <WornElsewhere look={look} />
+    </View>
+  );
+}
+
+/** Its tags, and who added it. */
+export function LookFacts({ look }: { look: LookView }) {
+  const { t } = useTranslation();
+  const userId = useUser().id;
+  const date = formatDate(dateOf(look.createdAt));
   const author = () => {
     if (look.authorId === userId) return t('lookDetail.addedByYou', { date });
     if (look.authorId === look.ownerId) return t('lookDetail.addedByClient', { date });
@@ -35,38 +57,26 @@ export function LookFacts({ look, today }: { look: LookView; today: CalendarDate
 
   return (
     <View style={styles.facts}>
-      <View>
-        <Text testID="look-last-worn" role="heading" variant="title" centered>
-          {lastWorn()}
-        </Text>
-        <WornElsewhere look={look} centered />
-        <Text variant="small" tone="muted" centered>
-          <Text testID="look-wear-count" variant="small" tone="muted">
-            {t('common.wears', { count: look.wearCount })}
-          </Text>
-          {` · ${kindLabel(look.kind)}`}
-        </Text>
-        <Text testID="look-author" variant="small" tone="muted" centered>
-          {author()}
-        </Text>
-      </View>
       <View testID="look-tags" style={styles.tags}>
-        {look.archived && (
-          <Badge testID="look-archived" label={t('look.archived')} variant="strong" />
-        )}
         {look.favourite && look.ownerId !== userId && (
           <Badge label={t('look.favourite')} variant="danger" />
         )}
         {allTags(look).map(tag => (
           <Badge key={tag} label={tagLabel(tag)} />
         ))}
-        <SyncBadge look={look} />
       </View>
+      <Text
+        testID="look-author"
+        variant="small"
+        tone="muted"
+      >{`${kindLabel(look.kind)} · ${author()}`}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: space.md },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  lastWorn: { flexGrow: 1 },
+  facts: { gap: space.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

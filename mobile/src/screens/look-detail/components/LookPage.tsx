@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { prefersReducedMotion } from '#/components/design-system/animation';
 import { Button } from '#/components/design-system/Button';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
@@ -17,7 +17,8 @@ import { toggleFavourite } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useToday } from '#/state/session/today';
-import { LookFacts } from './LookFacts';
+import { sizes, space } from '#/theme';
+import { LastWorn, LookFacts } from './LookFacts';
 import { MoreActions } from './MoreActions';
 import { FinishNotes, Notes, useTypedNotes } from './Notes';
 import { PhotoPager } from './PhotoPager';
@@ -62,16 +63,7 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   const footer = () => {
     if (writing) return <FinishNotes look={look} onDone={() => show(look.id)} />;
     if (rights.own) {
-      return (
-        <WearPanel
-          key={look.id}
-          look={look}
-          today={today}
-          onAddNote={addNote}
-          onEdit={edit}
-          onDiscuss={rights.discuss ? discuss : undefined}
-        />
-      );
+      return <WearPanel key={look.id} look={look} today={today} onAddNote={addNote} />;
     }
     if (!rights.discuss) return null;
     return (
@@ -91,21 +83,10 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
       title={
         count > 1 ? t('lookDetail.position', { position: index + 1, count }) : t('lookDetail.title')
       }
+      endWidth={rights.own ? 2 * sizes.target + space.sm : undefined}
       right={
-        rights.own ? (
-          <IconButton
-            testID="look-favourite"
-            label={t('look.favourite')}
-            role="checkbox"
-            aria-checked={look.favourite}
-            icon={Heart}
-            variant="raised"
-            tone={look.favourite ? 'danger' : 'default'}
-            filled={look.favourite}
-            onPress={() => toggleFavourite(look)}
-          />
-        ) : (
-          rights.edit && (
+        <>
+          {rights.edit && !writing && (
             <IconButton
               testID="look-edit"
               label={t('common.edit')}
@@ -113,8 +94,21 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
               variant="raised"
               onPress={edit}
             />
-          )
-        )
+          )}
+          {rights.own && (
+            <IconButton
+              testID="look-favourite"
+              label={t('look.favourite')}
+              role="checkbox"
+              aria-checked={look.favourite}
+              icon={Heart}
+              variant="raised"
+              tone={look.favourite ? 'danger' : 'default'}
+              filled={look.favourite}
+              onPress={() => toggleFavourite(look)}
+            />
+          )}
+        </>
       }
       scrollRef={scroll}
       footer={footer()}
@@ -130,14 +124,27 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
           />
         </Notice>
       )}
-      <PhotoPager look={look} {...neighbours} onShow={({ id }) => show(id)} />
-      <LookFacts look={look} today={today} />
+      <View style={styles.top}>
+        <PhotoPager look={look} {...neighbours} onShow={({ id }) => show(id)} />
+        <LastWorn look={look} today={today} />
+      </View>
       <Notes
         look={look}
         editing={writing}
         onEdit={rights.edit ? openNotes : undefined}
         onLayout={event => setNotesTop(event.nativeEvent.layout.y)}
       />
+      {rights.own && rights.discuss && (
+        <Button
+          testID="look-discuss"
+          label={t('lookDetail.discuss')}
+          icon={MessageCircle}
+          variant="outline"
+          compact
+          onPress={discuss}
+        />
+      )}
+      <LookFacts look={look} />
       {look.pieces.length > 0 && (
         <Section title={t('lookDetail.pieces')}>
           <ChipGroup>
@@ -157,3 +164,5 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ top: { gap: space.md, marginBottom: -space.sm } });

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { IconButton } from '#/components/design-system/IconButton';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tappable } from '#/components/design-system/Tappable';
+import { Disc } from '#/components/looks/LookTile';
 import { Photo } from '#/components/looks/Photo';
 import { kindLabel, lookName } from '#/format/looks';
 import type { Neighbours } from '#/screens/look-detail/hooks/useNeighbours';
@@ -13,9 +15,9 @@ import { type Step, usePagerGestures } from '#/screens/look-detail/hooks/usePage
 import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
 
-/** On a short screen the photo leaves this much to the header, the last wear and the buttons. */
-const ROOM_FOR_THE_REST = 300;
-const MIN_HEIGHT = 200;
+/** The photo leaves this much to the header, the last wear, two lines of notes and the buttons. */
+const ROOM_FOR_THE_REST = 344;
+const MIN_HEIGHT = 180;
 
 interface Props extends Neighbours {
   look: LookView;
@@ -25,11 +27,12 @@ interface Props extends Neighbours {
 export function PhotoPager({ look, previous, next, index, onShow }: Props) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? Math.min(window.width, sizes.readable) - 2 * space.lg;
   const height = Math.min(
     width / grid.tileRatio,
-    Math.max(window.height - ROOM_FOR_THE_REST, MIN_HEIGHT),
+    Math.max(window.height - insets.top - insets.bottom - ROOM_FOR_THE_REST, MIN_HEIGHT),
   );
   const [firstIndex] = useState(index);
   const page = index - firstIndex;
@@ -75,22 +78,24 @@ export function PhotoPager({ look, previous, next, index, onShow }: Props) {
         </View>
       </GestureDetector>
       {previous && !zoomed && (
-        <IconButton
+        <Tappable
           testID="look-previous"
           label={t('lookDetail.previous')}
-          icon={ChevronLeft}
           onPress={() => onStep(-1)}
           style={[styles.step, styles.previous]}
-        />
+        >
+          <Disc glyph={ChevronLeft} on={false} />
+        </Tappable>
       )}
       {next && !zoomed && (
-        <IconButton
+        <Tappable
           testID="look-next"
           label={t('lookDetail.next')}
-          icon={ChevronRight}
           onPress={() => onStep(1)}
           style={[styles.step, styles.next]}
-        />
+        >
+          <Disc glyph={ChevronRight} on={false} />
+        </Tappable>
       )}
     </View>
   );
@@ -102,10 +107,11 @@ const styles = StyleSheet.create({
   page: { position: 'absolute', top: 0, bottom: 0 },
   step: {
     position: 'absolute',
-    bottom: space.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.overPhoto,
+    top: '50%',
+    marginTop: -sizes.target / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  previous: { left: space.sm },
-  next: { right: space.sm },
+  previous: { left: 0 },
+  next: { right: 0 },
 });
