@@ -9,14 +9,18 @@ const env = { DATABASE_URL: '', S3_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCE
 // A worker loads the code once for all its files. These tests therefore mock no modules.
 const loadOnce = { isolate: false, restoreMocks: true, ...patience };
 
-const alias = { '#': `${import.meta.dirname}/mobile/src` };
+// Under Node the app's sync code takes the browser's twins, which need no native modules.
+const resolve = {
+  alias: { '#': `${import.meta.dirname}/mobile/src` },
+  extensions: ['.web.ts', '.ts', '.js', '.json'],
+};
 
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], ...loadOnce } },
       { test: { name: 'server', include: ['server/test/**/*.test.ts'], env, ...loadOnce } },
-      { test: { name: 'sync', include: ['mobile/test/sync/**/*.test.ts'], alias, ...patience } },
+      { resolve, test: { name: 'sync', include: ['mobile/test/sync/**/*.test.ts'], ...patience } },
       { test: { name: 'tools', include: ['{scripts,demo,bench}/**/*.test.ts'], ...patience } },
     ],
   },

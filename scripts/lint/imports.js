@@ -106,7 +106,7 @@ const appLayerRules = [
     message: 'The design system imports no state, and no part that does.',
   }),
   forbidInFolder('sync/engine', {
-    regex: '^#/sync/(?!engine/)|^@lookbook/core/(records|looks|wears|threads)/',
+    regex: '^#/sync/(?!engine/)|^@lookbook/core/(records/(?!record-type$)|(looks|wears|threads)/)',
     message: 'The engine names no record type. It is given them by sync/records.',
   }),
 ];

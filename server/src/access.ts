@@ -87,7 +87,7 @@ export const viewEndsAt = (viewer: Viewer) =>
 
 export const maySeePrices = (viewer: Viewer): boolean => viewer.isOwner;
 
-/** Wears and piece prices are the client's alone to change. */
+/** Wears, merges and piece prices are the client's alone to change. */
 export function requireWearer(account: Account, viewer: Viewer): void {
   if (!viewer.isOwner || account.role !== 'client') throw forbidden('Only the client can do that.');
 }
@@ -119,6 +119,25 @@ export function requireMayDelete(viewer: Viewer, look: Look): void {
   requireMayEdit(viewer, look);
   if (!viewer.isOwner && clientHasAdopted(look)) {
     throw forbidden('Your client has worn or loved this Look, so it stays.');
+  }
+}
+
+/** A merge can put the client's own photos on a stylist's Look. */
+export async function requireMayRemovePhotos(
+  { db }: Scope,
+  account: Account,
+  viewer: Viewer,
+  photos: readonly { imageKey: string }[],
+): Promise<void> {
+  if (viewer.isOwner || photos.length === 0) return;
+  const keys = photos.map(photo => photo.imageKey);
+  const images = await db
+    .selectFrom('images')
+    .select('uploaderId')
+    .where('key', 'in', keys)
+    .execute();
+  if (images.some(image => image.uploaderId !== account.id)) {
+    throw forbidden("Your client's own photo is theirs to remove.");
   }
 }
 
@@ -154,9 +173,15 @@ export async function maySeeThread(scope: Scope, account: Account, thread: Threa
 }
 
 /** The service under which a viewer of this client's lookbook may write in its threads. */
-export async function requireMayDiscuss(scope: Scope, account: Account, clientId: string) {
+export async function requireMayDiscuss(
+  scope: Scope,
+  account: Account,
+  clientId: string,
+  stylistId?: string,
+) {
   const service = await linkedService(scope, clientId);
-  if (service && [service.clientId, service.stylistId].includes(account.id)) return service;
+  const isParty = service && [service.clientId, service.stylistId].includes(account.id);
+  if (isParty && service.stylistId === (stylistId ?? service.stylistId)) return service;
   throw forbidden('Messages can be sent only while a styling service is open.');
 }
 

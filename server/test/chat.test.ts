@@ -31,6 +31,7 @@ describe('threads', () => {
         lookImageKey: look.imageKey,
         partnerName: 'Sample Client',
         lastMessage: first,
+        readUpTo: null,
         unread: true,
         readOnly: false,
       },

@@ -55,7 +55,10 @@ describe('sync', () => {
     const edited = await client.addLook();
     await copyLook(server, edited, SYNC_PAGE_RECORDS + 10);
     const first = await sync(client);
-    expect([first.looks.length, first.hasMore]).toEqual([SYNC_PAGE_RECORDS, true]);
+    expect([first.looks.length + first.photos.length, first.hasMore]).toEqual([
+      SYNC_PAGE_RECORDS,
+      true,
+    ]);
     await client.patch(`/looks/${edited.id}`, { notes: 'Between pages' });
     const second = await sync(client, first.cursor);
     const copy = new Map([...first.looks, ...second.looks].map(look => [look.id, look.notes]));
@@ -90,7 +93,7 @@ describe('sync', () => {
     const older = await sync(client);
     await client.addLook();
     const { cursor } = await sync(client);
-    await rewind(client.id, 1);
+    await rewind(client.id, 2);
     expect((await sync(client, cursor)).reset).toBe(true);
     await client.addLook();
     await client.addLook();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { withPieceRenamed } from './changes';
+import { withPieceRenamed } from './renames';
 import { hasAnyTag, NO_TAGS, tagsFromNames } from './tags';
 
 test('custom tags are trimmed, compared without case in NFC, and keep their first spelling', () => {

@@ -22,6 +22,7 @@ export const threadSchema = z.object({
   lookImageKey: imageKeyField.nullable().describe('Null once the Look is removed.'),
   partnerName: z.string().nullable().describe('Null once that account is deleted.'),
   lastMessage: messageSchema.nullable(),
+  readUpTo: timeField.nullable().describe('The `sentAt` up to which the caller has read.'),
   unread: z.boolean(),
   readOnly: z.boolean(),
 });

@@ -2,15 +2,26 @@ import { daysAfter } from '@lookbook/core/dates';
 import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps';
 import { asStorageError } from '#/device/storage/stored-format';
 import type { SyncDevice } from '#/device/types';
-import type { LocalState } from './local-state';
-import { changesToSentLooks, type QueuedWrite } from './writes';
+import type { LocalState } from './engine/local-state';
+import type { Queued } from './engine/writes';
+import { lookIdOf } from './lookbook-view';
+import { MODEL, type QueuedWrite } from './records';
 
-/** The notes that an edit started from are the client's record. Without them, Retry asks first. */
-const setAside = (write: QueuedWrite): QueuedWrite => ({
+/** What a write remembers of its Look is the client's record. Without the notes, Retry asks first. */
+const setAside = (write: Queued): Queued => ({
   ...write,
   ...('baseNotes' in write && { baseNotes: '' }),
+  subject: undefined,
   problem: { kind: 'clientGone' },
 });
+
+/** The writes to that client, other than those that make up a Look which the server lacks. */
+function changesToSentLooks(writes: readonly Queued[], ownerId: string): Queued[] {
+  const unsent = new Set(writes.filter(write => write.type === 'addLook').map(lookIdOf));
+  return writes.filter(write => write.ownerId === ownerId && !unsent.has(lookIdOf(write)));
+}
+
+const isMinor = (write: Queued) => MODEL.typeOf(write).isMinor;
 
 /**
  * The client lookbooks on a stylist's device. Each has a deadline, so that it leaves even if the
@@ -49,7 +60,9 @@ export class ClientCopies {
     const { queue, space } = this.local;
     return this.local.change(async () => {
       const editedIds = await space.looksBeingEdited(ownerId);
-      await this.local.dropCopy(ownerId);
+      await this.local.dropOwner(ownerId);
+      await space.clearEditDraftsOf(ownerId);
+      await queue.remove(changesToSentLooks(queue.writes, ownerId).filter(isMinor));
       await queue.put([
         ...changesToSentLooks(queue.writes, ownerId)
           .filter(write => write.problem?.kind !== 'draftErased')

@@ -1,23 +1,33 @@
+import type { CalendarDate } from '@lookbook/core/dates';
+import { compareLooks, mergeInOrder, removeInOrder } from '@lookbook/core/looks/order';
 import type { Piece } from '@lookbook/core/records/piece';
-import type { WearEntry } from '@lookbook/core/records/wear';
-import type { WornLook } from '@lookbook/core/wears/worn-look';
+import { foldName } from '@lookbook/core/text';
+import { wearHistory, type WornLook } from '@lookbook/core/wears/worn-look';
+import type { PhotoRef, StoredPhoto } from './engine/photo-store';
+import type { Records, ViewSources } from './engine/records';
+import type { Queued } from './engine/writes';
+import { LOOKS, photoAt, type SavedLook } from './records/look';
+import { photosOf } from './records/photo';
+import { PIECES } from './records/piece';
+import { WEARS, type WearView } from './records/wear';
 
-/** An image on the server. It leaves the device when access to its owner ends. */
-export interface StoredPhoto {
-  ownerId: string;
-  imageKey: string;
+export type { PhotoRef, StoredPhoto, WearView };
+
+export interface PhotoView {
+  id: string;
+  photo: PhotoRef;
+  takenOn: CalendarDate | null;
+  fingerprint: string | null;
 }
 
-/** Anything that can be shown: on the server, waiting in the outbox, or just picked. */
-export type PhotoRef = StoredPhoto | { file: string } | { uri: string };
-
-export interface WearView extends WearEntry {
-  pending?: boolean;
-}
+type SyncState = 'saved' | 'pending' | 'parked';
 
 export interface LookView extends WornLook<WearView> {
+  /** The cover. */
   photo: PhotoRef;
-  syncState: 'saved' | 'pending' | 'parked';
+  /** The cover, and then the others, the latest first. */
+  photos: readonly PhotoView[];
+  syncState: SyncState;
 }
 
 /** What screens show: the saved copy with the waiting writes applied on top. */
@@ -43,3 +53,101 @@ export const emptyView = (ownerId: string, status: LookbookView['status']): Look
 
 export const storedPhotosOf = (looks: readonly LookView[]): StoredPhoto[] =>
   looks.map(look => look.photo).filter(photo => 'imageKey' in photo);
+
+/** The Look's photo of that day, or else its cover. */
+export const photoOn = (look: LookView, day: CalendarDate): PhotoRef =>
+  look.photos.find(({ takenOn }) => takenOn === day)?.photo ?? look.photo;
+
+function viewOf(look: SavedLook, records: Records, syncState: SyncState = 'saved'): LookView {
+  const { ownerId } = look;
+  const history = wearHistory(records.childrenOf(WEARS, look.id));
+  const cover = photoAt(ownerId, look.imageKey);
+  const photos = photosOf(look, records).map(({ id, imageKey, takenOn, fingerprint }, index) => ({
+    id,
+    photo: index === 0 ? cover : photoAt(ownerId, imageKey),
+    takenOn,
+    fingerprint,
+  }));
+  // Spelt out because a spread is several times slower, and this runs for every Look at start-up.
+  return {
+    id: look.id,
+    ownerId,
+    authorId: look.authorId,
+    authorName: look.authorName,
+    serviceId: look.serviceId,
+    kind: look.kind,
+    occasionTags: look.occasionTags,
+    weatherTags: look.weatherTags,
+    moodTags: look.moodTags,
+    customTags: look.customTags,
+    pieces: look.pieces,
+    notes: look.notes,
+    favourite: look.favourite,
+    archived: look.archived,
+    createdAt: look.createdAt,
+    updatedAt: look.updatedAt,
+    wears: history.wears,
+    wearCount: history.wearCount,
+    lastWornAt: history.lastWornAt,
+    photo: cover,
+    photos,
+    syncState,
+  };
+}
+
+/** The Look that a write is about, if it is about one. */
+export const lookIdOf = (write: Queued): string | undefined =>
+  'lookId' in write ? String(write.lookId) : undefined;
+
+function syncStatesIn(writes: readonly Queued[]): Map<string, SyncState> {
+  const states = new Map<string, SyncState>();
+  for (const write of writes) {
+    const id = lookIdOf(write);
+    if (!id || write.problem?.kind === 'recovered' || states.get(id) === 'parked') continue;
+    states.set(id, write.problem ? 'parked' : 'pending');
+  }
+  return states;
+}
+
+const pricesIn = (records: Records) =>
+  new Map(
+    records
+      .all(PIECES)
+      .filter(piece => piece.priceCents !== null)
+      .map(({ name, priceCents, currency }) => [foldName(name), { name, priceCents, currency }]),
+  );
+
+/** Keeps one lookbook's view current, and works out again only the Looks that changed. */
+export function watchLookbook(ownerId: string): (sources: ViewSources) => LookbookView {
+  const lookById = new Map<string, LookView>();
+  let view: LookbookView = { ...emptyView(ownerId, 'loading'), lookById };
+  let states = new Map<string, SyncState>();
+
+  return ({ records, touched, writes, isWhole }) => {
+    const before = states;
+    states = syncStatesIn(writes);
+    const restated = [...before.keys(), ...states.keys()].filter(
+      id => before.get(id) !== states.get(id),
+    );
+    const staleIds = touched ? [...new Set([...touched.of(LOOKS.record), ...restated])] : [];
+    const outdated = staleIds.flatMap(id => lookById.get(id) ?? []);
+    const current = touched
+      ? staleIds.flatMap(id => records.get(LOOKS, id) ?? [])
+      : records.all(LOOKS);
+    const changed = current.map(look => viewOf(look, records, states.get(look.id)));
+    for (const { id } of outdated) lookById.delete(id);
+    for (const look of changed) lookById.set(look.id, look);
+
+    const order = compareLooks.leastRecentlyWorn;
+    const looks =
+      outdated.length + changed.length > 0
+        ? mergeInOrder(removeInOrder(view.looks, outdated, order), changed, order)
+        : view.looks;
+    const prices = touched?.of(PIECES.record).size === 0 ? view.prices : pricesIn(records);
+    const status = isWhole ? 'ready' : 'loading';
+    if (looks !== view.looks || prices !== view.prices || status !== view.status) {
+      view = { ...view, looks, prices, status };
+    }
+    return view;
+  };
+}

@@ -1,23 +1,31 @@
 import type { User } from '@lookbook/core/api/accounts';
 import type { Connection } from '#/api/http';
-import { lookbookApi } from '#/api/lookbook';
 import type { AccountSpace } from '#/device/storage/account-space';
+import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import { ClientCopies } from './client-copies';
-import { Editor } from './editor';
-import { type LocalSnapshot, LocalState } from './local-state';
-import { storedPhotosOf } from './lookbook-view';
-import { PhotoStore } from './photo-store';
-import { Puller } from './puller';
-import { Sender } from './sender';
-import { SyncLoop } from './sync-loop';
-import { WriteQueue } from './write-queue';
-import { photoOf, sendable } from './writes';
+import { Engine, type EngineState } from './engine/engine';
+import { type LocalSnapshot, LocalState } from './engine/local-state';
+import type { OpenCopy } from './engine/open-copy';
+import { activeWrites } from './engine/order';
+import { PhotoStore } from './engine/photo-store';
+import type { Feed } from './engine/records';
+import { WriteQueue } from './engine/write-queue';
+import { Writer } from './engine/writer';
+import { type LookbookView, storedPhotosOf } from './lookbook-view';
+import { type Editor, editorFor, MODEL, type QueuedWrite } from './records';
+import { LOOKBOOK } from './records/lookbook';
+import { PHOTOS } from './records/photo';
+import { CHAT, type ChatView } from './records/thread';
 
-export interface ReplicaState extends LocalSnapshot {
-  /** Why the last attempt to sync failed, or null if it did not. */
-  failure: unknown;
-  upload: { writeId: string; fraction: number } | null;
+export interface ReplicaState extends EngineState {
+  /** By owner. */
+  lookbooks: Readonly<Record<string, LookbookView>>;
+  chats: Readonly<Record<string, ChatView>>;
+  /** Everything of the user's making that the server has not confirmed. */
+  writes: readonly QueuedWrite[];
+  /** Those of them that go by themselves. */
+  waiting: readonly QueuedWrite[];
   unreadableWrites: number;
 }
 
@@ -29,135 +37,131 @@ export interface ReplicaOptions {
   onChange(state: Partial<ReplicaState>): void;
 }
 
-/**
- * One account's lookbooks on one device. Pulls and sends take turns and never overlap, so each
- * answer from the server is at least as new as the one before it.
- */
+/** One account's lookbooks and threads on one device. */
 export class Replica {
   readonly editor: Editor;
   readonly photos: PhotoStore;
   readonly clients: ClientCopies;
-  private readonly local: LocalState;
-  private readonly puller: Puller;
-  private readonly sender: Sender;
-  private readonly loop: SyncLoop;
-  private readonly stale = new Set<string>();
-  private readonly pulled = new Set<string>();
-  private ownCopyRead = Promise.resolve();
+  readonly local: LocalState;
+  private readonly engine: Engine;
+  private readonly writer: Writer;
+  private published?: LocalSnapshot;
 
   private constructor(
     private readonly options: ReplicaOptions,
     queue: WriteQueue,
   ) {
     const { user, device, space, connection, onChange } = options;
-    const api = lookbookApi(connection.http);
-    this.photos = new PhotoStore(space.photoFolders, connection.request);
-    this.local = new LocalState(user, space, queue, this.photos, onChange);
-    this.loop = new SyncLoop(
-      () => this.pass(),
-      failure => onChange({ failure, upload: null }),
-    );
-    this.editor = new Editor(this.local, device, () => this.loop.runUnlessBackingOff());
+    const photos = (this.photos = new PhotoStore(space.photoFolders, connection.request));
+    const publish = (snapshot: LocalSnapshot) => this.publish(snapshot);
+    this.local = new LocalState({ user, model: MODEL, space, queue, photos, publish });
     this.clients = new ClientCopies(this.local, device);
-    this.puller = new Puller(this.local, api, this.clients, device);
-    this.sender = new Sender(this.local, api, {
-      pull: ownerId => this.puller.pull(ownerId),
-      onProgress: (writeId, fraction) => onChange({ upload: { writeId, fraction } }),
+    this.engine = new Engine({
+      local: this.local,
+      http: connection.http,
+      device,
+      onChange,
+      onPage: (ownerId, page) => this.clients.renew(ownerId, page.accessEndsAt),
+      onAccessEnded: ownerId => this.clients.drop(ownerId),
+      afterPass: (pulled, hasFailed) => this.afterPass(pulled, hasFailed),
     });
+    this.writer = new Writer(this.local, this.engine, device);
+    this.editor = editorFor(this.writer);
   }
 
-  /** Reads the queue, without the network. Call `readOwnCopy` next, and then `sync`. */
+  /** Reads the queue and a client's own lookbook, without the network. Call `sync` next. */
   static async open(options: ReplicaOptions): Promise<Replica> {
-    const queue = await WriteQueue.open(options.space.queue);
+    const { user, space, onChange } = options;
+    const queue = await WriteQueue.open(space.queue, MODEL);
     const replica = new Replica(options, queue);
-    if (options.user.role === 'stylist') await replica.clients.dropExpired();
-    options.onChange({ writes: queue.writes, unreadableWrites: queue.unreadableCount });
-    if (!queue.unreadableCount) replica.sweepOutbox(queue).catch(() => {});
+    if (user.role === 'stylist') await replica.clients.dropExpired();
+    // A lookbook is pulled before anything is sent to it, so those with waiting writes open too.
+    const tracked = user.role === 'stylist' ? await space.clientDeadlines.getAllKeys() : [];
+    const busy = tracked.filter(id => queue.writes.some(write => write.ownerId === id));
+    await replica.read(LOOKBOOK, user.role === 'client' ? [user.id] : busy);
+    onChange({ unreadableWrites: queue.unreadableCount });
+    if (!queue.unreadableCount) replica.writer.sweepOutbox().catch(logAs('sync.sweep'));
     return replica;
-  }
-
-  /** Starts when `after` resolves. From this call on, edits and syncs wait for it. */
-  readOwnCopy(after?: Promise<void>): Promise<void> {
-    const { role, id } = this.options.user;
-    if (role === 'stylist') return this.ownCopyRead;
-    this.stale.add(id);
-    return (this.ownCopyRead = this.local.change(async () => {
-      await after;
-      await this.local.openCopy(id);
-    }));
   }
 
   /** The server's data epoch as of the last sync of the user's own lookbook. */
   get epoch(): string | undefined {
-    return this.local.copyOf(this.options.user.id)?.progress?.epoch;
+    return this.local.copyOf(LOOKBOOK, this.options.user.id)?.saved.progress?.epoch;
   }
 
-  /** Something waits to be sent, or a lookbook has never been fetched whole. */
+  /** Something waits to be sent, or a copy has never been fetched whole. */
   get hasUrgentWork(): boolean {
-    const { local } = this;
-    const unfetched = local.openOwnerIds.some(id => !local.copyOf(id)?.progress?.complete);
-    return unfetched || sendable(local.queue.writes).length > 0;
+    const { copies, queue } = this.local;
+    const unfetched = copies.some(copy => !copy.saved.progress?.complete);
+    return unfetched || activeWrites(queue.writes, MODEL).length > 0;
   }
 
   /** Shows a client's saved lookbook, and starts to bring it up to date. */
   async openClient(ownerId: string): Promise<void> {
     await this.clients.dropExpired();
-    await this.local.change(() => this.local.openCopy(ownerId));
+    await this.read(LOOKBOOK, [ownerId]);
     void this.sync([ownerId]);
   }
 
-  /** Pulls those lookbooks and sends what waits. It never rejects: see `ReplicaState.failure`. */
-  sync(ownerIds: readonly string[] = this.local.openOwnerIds): Promise<void> {
-    for (const ownerId of ownerIds) this.stale.add(ownerId);
-    return this.loop.run();
+  /** Shows those clients' saved threads, without asking the server. */
+  async openChats(clientIds: readonly string[]): Promise<void> {
+    await this.clients.track(clientIds);
+    await this.local.change(async () => {
+      for (const clientId of clientIds) await this.local.openCopy(CHAT, clientId);
+    });
+  }
+
+  /** Pulls those lookbooks, or all, and sends what waits. It never rejects: see `failure`. */
+  sync(ownerIds?: readonly string[]): Promise<void> {
+    return this.engine.sync(this.copiesOf(LOOKBOOK, ownerIds));
+  }
+
+  /** The same for threads that have been opened. */
+  syncChats(clientIds?: readonly string[]): Promise<void> {
+    return this.engine.sync(this.copiesOf(CHAT, clientIds));
   }
 
   /** Resolves once nothing more will be sent or stored. */
   close(): Promise<void> {
-    this.loop.stop();
+    this.engine.close();
     this.options.connection.close();
     return this.local.close();
   }
 
-  private async pass(): Promise<void> {
-    await this.ownCopyRead;
-    try {
-      // Pulling comes first, to notice a server that went back before anything is sent to it.
-      await this.pullStale();
-      for (let write; (write = sendable(this.local.queue.writes)[0]);) {
-        await this.sender.send(write);
-        await this.pullStale();
-      }
-    } catch (failure) {
-      for (const ownerId of this.local.openOwnerIds) this.stale.add(ownerId);
-      if (this.options.user.role === 'stylist') await this.clients.dropExpired();
-      throw failure;
-    }
-    this.prefetchThumbnails();
+  private copiesOf(feed: Feed, ownerIds?: readonly string[]): OpenCopy[] {
+    return this.local.copies.filter(
+      ({ saved }) => saved.feed === feed && (ownerIds?.includes(saved.ownerId) ?? true),
+    );
   }
 
-  private async pullStale(): Promise<void> {
-    for (const ownerId of [...this.stale]) {
-      this.stale.delete(ownerId);
-      await this.puller.pull(ownerId);
-      this.pulled.add(ownerId);
-    }
+  private read(feed: Feed, ownerIds: readonly string[]): Promise<void> {
+    return this.local.change(async () => {
+      for (const ownerId of ownerIds) await this.local.openCopy(feed, ownerId);
+      this.engine.markStale(this.copiesOf(feed, ownerIds));
+    });
   }
 
-  private prefetchThumbnails(): void {
-    for (const ownerId of this.pulled) {
-      const photos = storedPhotosOf(this.local.viewOf(ownerId)?.looks ?? []);
-      this.photos.prefetch(ownerId, photos).catch(() => {});
-    }
-    this.pulled.clear();
+  private publish(snapshot: LocalSnapshot): void {
+    const { views, writes: all } = snapshot;
+    const listed = (writes: typeof all) =>
+      writes.filter(write => !MODEL.typeOf(write).isMinor) as QueuedWrite[];
+    const queue = all !== this.published?.writes && {
+      writes: listed(all),
+      waiting: listed(activeWrites(all, MODEL)),
+    };
+    this.published = snapshot;
+    this.options.onChange({ ...views, ...queue });
   }
 
-  /** Removes photos whose Save was cut short before it reached the queue. */
-  private async sweepOutbox(queue: WriteQueue): Promise<void> {
-    const { outbox } = this.options.space.photoFolders;
-    const wanted = new Set(queue.writes.map(write => photoOf(write)?.file));
-    for (const file of await outbox.list()) {
-      if (!wanted.has(file) && !this.editor.stagedFiles.has(file)) await outbox.remove(file);
+  private async afterPass(pulled: readonly OpenCopy[], hasFailed: boolean): Promise<void> {
+    if (hasFailed && this.options.user.role === 'stylist') await this.clients.dropExpired();
+    for (const { saved } of hasFailed ? [] : pulled) {
+      const { ownerId, feed } = saved;
+      const view = this.published?.views[LOOKBOOK.name]?.[ownerId] as LookbookView | undefined;
+      if (feed !== LOOKBOOK || !view) continue;
+      const covers = storedPhotosOf(view.looks);
+      const others = saved.all(PHOTOS).map(({ imageKey }) => ({ ownerId, imageKey }));
+      this.photos.prefetch(ownerId, [...covers, ...others]).catch(logAs('photos.prefetch'));
     }
   }
 }

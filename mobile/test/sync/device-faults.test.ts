@@ -76,7 +76,7 @@ test("the OS purges the picker's file: the upload still succeeds", async () => {
   await expectPhotoOnServer(person, lookId);
 });
 
-test('a photo that has gone from the outbox parks its Look and holds up nothing', async () => {
+test('a photo that has gone from the outbox parks only its Look, until it is replaced', async () => {
   const { person, phone, lookId } = await clientWithPhones(server);
   await whileOffline(phone, async () => {
     await phone.addLook();
@@ -86,6 +86,12 @@ test('a photo that has gone from the outbox parks its Look and holds up nothing'
   await phone.sync();
   expect(phone.problems).toEqual([{ kind: 'photoMissing' }]);
   expect((await serverLook(person, lookId)).wearCount).toBe(1);
+
+  const parkedId = phone.writes[0].lookId;
+  await phone.replaceCover(parkedId);
+  await phone.sync();
+  expect(phone.writes).toEqual([]);
+  await expectPhotoOnServer(person, parkedId);
 });
 
 describe('device storage', () => {
@@ -122,21 +128,24 @@ describe('device storage', () => {
     await expectPhotoOnServer(person, lookId);
   });
 
-  test('a damaged queue entry is reported and left, with its photo, and the rest go on', async () => {
-    const { person, phone, lookId } = await clientWithPhones(server);
-    await whileOffline(phone, async () => {
-      await phone.addLook();
-      await phone.editor.logWear(lookId, DAY);
-    });
-    const damagedId = phone.writes[0].id;
-    phone.disk.store('queue').set(damagedId, '{"type":"addL');
-    await phone.restart();
-    await phone.sync();
-    expect(phone.state.unreadableWrites).toBe(1);
-    expect(phone.disk.store('queue').get(damagedId)).toBe('{"type":"addL');
-    expect(phone.disk.files('outbox')).toHaveLength(1);
-    expect((await serverLook(person, lookId)).wearCount).toBe(1);
-  });
+  test.each(['{"type":"addL', '{"type":"addLook","id":"a","position":1,"ownerId":"b"}'])(
+    'the queue entry %s is reported and left, with its photo, and the rest go on',
+    async damaged => {
+      const { person, phone, lookId } = await clientWithPhones(server);
+      await whileOffline(phone, async () => {
+        await phone.addLook();
+        await phone.editor.logWear(lookId, DAY);
+      });
+      const damagedId = phone.writes[0].id;
+      phone.disk.store('queue').set(damagedId, damaged);
+      await phone.restart();
+      await phone.sync();
+      expect(phone.state.unreadableWrites).toBe(1);
+      expect(phone.disk.store('queue').get(damagedId)).toBe(damaged);
+      expect(phone.disk.files('outbox')).toHaveLength(1);
+      expect((await serverLook(person, lookId)).wearCount).toBe(1);
+    },
+  );
 
   test('a damaged saved copy is fetched again', async () => {
     const { person, phone, lookId } = await clientWithPhones(server);
@@ -149,7 +158,7 @@ describe('device storage', () => {
   test('data from a newer app is refused and left untouched', async () => {
     const { phone } = await clientWithPhones(server);
     await whileOffline(phone, () => phone.addLook());
-    phone.disk.store('queue').set('format', '2');
+    phone.disk.store('queue').set('format', '3');
     await expect(phone.restart()).rejects.toThrow(/newer version/);
     expect(phone.disk.store('queue').size).toBe(2);
   });

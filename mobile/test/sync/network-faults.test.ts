@@ -1,4 +1,5 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { UnreachableError } from '#/api/errors';
 import { useServer } from '../../../server/test/support/use-server';
 import {
   clientWithPhones,
@@ -104,7 +105,7 @@ describe('undo or edit while the write is in flight', () => {
 
   test('the last edit wins', async () => {
     const { person, phone, lookId } = await clientWithPhones(server);
-    const held = phone.network.hold('PATCH');
+    const held = phone.network.hold('POST /looks/batch');
     await phone.edit(lookId, { favourite: true, notes: 'First' });
     const release = await held;
     await phone.edit(lookId, { favourite: false, notes: 'Second' });
@@ -159,7 +160,7 @@ describe('a call that fails for now', () => {
   test("a captive portal's 200 does not confirm a delete", async () => {
     const { phone, lookId } = await clientWithPhones(server);
     await whileOffline(phone, () => phone.deleteLook(lookId));
-    phone.network.once('DELETE', 'portal');
+    phone.network.once('POST /looks/batch', 'portal');
     await phone.sync();
     expect(phone.writes).toMatchObject([{ type: 'deleteLook' }]);
   });
@@ -173,10 +174,10 @@ describe('an upload fails', () => {
       syncState: 'pending',
       photo: { file: expect.any(String) },
     });
-    const held = phone.network.hold('POST /looks');
+    const held = phone.network.hold('POST /images');
     void phone.sync();
     const release = await held;
-    expect(phone.state.upload).toEqual({ writeId: phone.writes[0].id, fraction: 1 });
+    expect(phone.state.uploads).toEqual({ [phone.writes[0].id]: 0 });
     release();
     await drain(phone);
     await expectPhotoOnServer(person, lookId);
@@ -186,12 +187,60 @@ describe('an upload fails', () => {
     const { person, phone } = await clientWithPhones(server);
     await whileOffline(phone, async () => {
       await phone.editor.logWear(await phone.addLook(), DAY);
-      await phone.editor.discard(phone.writes[0].id);
+      await phone.editor.discard(phone.writes[0]);
     });
     await drain(phone);
     expect(await serverLooks(person)).toHaveLength(1);
     expect(phone.lookbook.looks).toHaveLength(1);
     expect(phone.disk.files('outbox')).toEqual([]);
+  });
+
+  test('one that gets no answer holds up nothing else, and Retry and Discard act at once', async () => {
+    const { person, phone, other, lookId } = await clientWithPhones(server);
+    const stalled = [phone.network.hold('POST /images'), phone.network.hold('POST /images')];
+    const [retried, discarded] = [await phone.addLook(), await phone.addLook()];
+    await Promise.all(stalled);
+    await other.edit(lookId, { favourite: true });
+    await other.sync();
+    await phone.editor.logWear(lookId, DAY);
+    await vi.waitFor(
+      () => expect(phone.look(lookId)).toMatchObject({ favourite: true, syncState: 'saved' }),
+      30_000,
+    );
+
+    const [first, second] = phone.writes;
+    await phone.editor.discard(second);
+    await phone.editor.retry([first.id]);
+    await drain(phone);
+    await expectPhotoOnServer(person, retried);
+    expect(await serverLook(person, discarded)).toBeUndefined();
+  });
+
+  test('a stall is noticed after 20 seconds', async () => {
+    const { phone } = await clientWithPhones(server);
+    const stalled = phone.network.hold('POST /images');
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    await phone.addLook();
+    await stalled;
+    await vi.advanceTimersByTimeAsync(19_900);
+    expect(phone.state.uploadFailure).toBeNull();
+    await vi.advanceTimersByTimeAsync(200);
+    expect(phone.state.uploadFailure).toBeInstanceOf(UnreachableError);
+  });
+
+  test('Discard after the retry got through: a Look goes, and an edit is said to be sent', async () => {
+    const { person, phone, lookId } = await clientWithPhones(server);
+    await whileOffline(phone, async () => {
+      await phone.addLook();
+      await phone.replaceCover(lookId);
+    });
+    const [look, photo] = phone.writes;
+    await drain(phone);
+    expect(await phone.editor.discard(photo)).toBe('alreadySent');
+    expect(await phone.editor.discard(look)).toBe('discarded');
+    await drain(phone);
+    expect(await serverLooks(person)).toMatchObject([{ id: lookId }]);
   });
 
   test("a proxy's size limit parks the Look until Retry", async () => {

@@ -47,6 +47,14 @@ test('a saved copy and queue in format 1 open whole', async () => {
     authorName: 'Sample Stylist',
     serviceId: 'service',
     photo: { ownerId: 'owner', imageKey: 'key' },
+    photos: [
+      {
+        id: 'saved',
+        photo: { ownerId: 'owner', imageKey: 'key' },
+        takenOn: null,
+        fingerprint: null,
+      },
+    ],
     kind: 'selfie',
     occasionTags: ['work'],
     weatherTags: ['cool'],

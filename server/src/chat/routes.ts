@@ -8,6 +8,7 @@ import {
   threadsSchema,
 } from '@lookbook/core/api/threads';
 import { messageSchema } from '@lookbook/core/records/thread';
+import { sql } from 'kysely';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { listMessages, postMessage } from './messages';
@@ -39,9 +40,10 @@ export const chatRoutes: Routes = (api, context) => {
         response: { 200: threadsSchema },
       },
     },
-    async ({ account, query }) => ({
-      threads: await listThreads(reading(context), account, query.lookId),
-    }),
+    async ({ account, query: { lookId } }) => {
+      const which = lookId ? sql<boolean>`"lookId" = ${lookId}` : sql<boolean>`true`;
+      return { threads: await listThreads(reading(context), account, which) };
+    },
   );
 
   api.get(

@@ -1,14 +1,26 @@
-import type { Message, Thread } from '@lookbook/core/records/thread';
+import type { Thread } from '@lookbook/core/records/thread';
+import type { RawBuilder } from 'kysely';
 import { maySeeThread, seesThread, serviceAllowing } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
+import type { Db } from '../database/tables';
 import { nudge, transact } from '../database/transaction';
 import { notFound } from '../refusal';
 import { PARTY_COLUMN, servicesOf } from '../styling/queries';
+import { withLookbook } from '../sync/lookbook-write';
 import { storedTime } from '../time';
 
 export const READ_MARK = { client: 'clientReadAt', stylist: 'stylistReadAt' } as const;
 const PARTNER_COLUMN = { client: 'threads.stylistId', stylist: 'threads.clientId' } as const;
+
+export const selectMessages = (db: Db) =>
+  db
+    .selectFrom('messages')
+    .select(['messages.id', 'threadId', 'senderId', 'text', 'imageKey', 'sentAt']);
+
+/** Strictly later than the message before, whatever the clock says. */
+export const timeAfter = (previous: string, now: Date) =>
+  new Date(Math.max(now.getTime(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
 
 /** The thread, if the caller may see it. */
 export async function findThread(scope: Scope, account: Account, id: string) {
@@ -26,61 +38,73 @@ export async function requireThread(scope: Scope, account: Account, id: string) 
   return thread;
 }
 
-function threadRows({ db }: Scope, account: Account, lookId?: string) {
-  const own = db
-    .selectFrom('threads')
-    .leftJoin('looks', 'looks.id', 'threads.lookId')
-    .leftJoin('users as partner', 'partner.id', PARTNER_COLUMN[account.role])
-    .selectAll('threads')
-    .select(['looks.imageKey as lookImageKey', 'looks.ownerId', 'displayName as partnerName'])
-    .where(PARTY_COLUMN[account.role], '=', account.id)
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('threads.id');
-  return (lookId ? own.where('lookId', '=', lookId) : own).execute();
+/** A condition on the `threads` table. */
+type Which = RawBuilder<boolean>;
+
+function threadRows({ db }: Scope, account: Account, which: Which) {
+  return (
+    db
+      .selectFrom('threads')
+      // A removed Look's id can turn up again in someone else's lookbook.
+      .leftJoin('looks', join =>
+        join.onRef('looks.id', '=', 'threads.lookId').onRef('looks.ownerId', '=', 'clientId'),
+      )
+      .leftJoin('users as partner', 'partner.id', PARTNER_COLUMN[account.role])
+      .selectAll('threads')
+      .select(['looks.imageKey as lookImageKey', 'displayName as partnerName'])
+      .where(PARTY_COLUMN[account.role], '=', account.id)
+      .where(which)
+      .orderBy('lastMessageAt', 'desc')
+      .orderBy('threads.id')
+      .execute()
+  );
 }
 
-async function lastMessages({ db }: Scope, account: Account): Promise<Map<string, Message>> {
-  const messages = await db
-    .selectFrom('threads')
-    .innerJoin('messages', join =>
+async function lastMessages({ db }: Scope, account: Account, which: Which) {
+  const messages = await selectMessages(db)
+    .innerJoin('threads', join =>
       join.onRef('threadId', '=', 'threads.id').onRef('sentAt', '=', 'lastMessageAt'),
     )
-    .selectAll('messages')
     .where(PARTY_COLUMN[account.role], '=', account.id)
+    .where(which)
     .execute();
   return new Map(messages.map(message => [message.threadId, message]));
 }
 
 /** The most recently written to first. */
-export async function listThreads(scope: Scope, account: Account, lookId?: string) {
+export async function listThreads(scope: Scope, account: Account, which: Which) {
+  const rows = await threadRows(scope, account, which);
+  if (rows.length === 0) return [];
   const services = await servicesOf(scope, account);
-  const rows = await threadRows(scope, account, lookId);
-  const latest = await lastMessages(scope, account);
+  const latest = await lastMessages(scope, account, which);
   return rows.flatMap((row): Thread[] => {
-    const { id, clientId, stylistId, lastMessageAt, partnerName } = row;
+    const { id, lookId, clientId, stylistId, lastMessageAt, lookImageKey, partnerName } = row;
     const between = services.filter(s => s.clientId === clientId && s.stylistId === stylistId);
     if (!seesThread(scope, account, row, between)) return [];
-    // A removed Look's id can turn up again in someone else's lookbook.
-    const lookImageKey = row.ownerId === clientId ? row.lookImageKey : null;
     const lastMessage = latest.get(id) ?? null;
-    const unread = lastMessage !== null && lastMessageAt > row[READ_MARK[account.role]];
+    const readUpTo = row[READ_MARK[account.role]] || null;
+    const unread = lastMessage !== null && lastMessageAt > (readUpTo ?? '');
     const readOnly = lookImageKey === null || !serviceAllowing(between, 'discuss', scope.now);
-    const record = { id, lookId: row.lookId, clientId, stylistId, lastMessageAt };
-    return [{ ...record, lookImageKey, partnerName, lastMessage, unread, readOnly }];
+    const record = { id, lookId, clientId, stylistId, lastMessageAt, lookImageKey, partnerName };
+    return [{ ...record, lastMessage, readUpTo, unread, readOnly }];
   });
 }
 
 /** A mark never moves back, nor past the last message. */
 export const markRead = (context: Context, account: Account, id: string, upTo: string) =>
   transact(context, async write => {
-    const { lastMessageAt } = await requireThread(write, account, id);
-    const mark = storedTime(upTo, Date.parse(lastMessageAt));
-    const moved = await write.db
-      .updateTable('threads')
-      .set(READ_MARK[account.role], mark)
-      .where('id', '=', id)
-      .where(READ_MARK[account.role], '<', mark)
-      .returning('id')
-      .executeTakeFirst();
-    if (moved) nudge(write, [account.id], { type: 'threads_changed' });
+    const { clientId } = await requireThread(write, account, id);
+    await withLookbook(write, clientId, async lookbook => {
+      // Read again: a message may have come before the lock was free.
+      const thread = await requireThread(write, account, id);
+      const column = READ_MARK[account.role];
+      const mark = storedTime(upTo, Date.parse(thread.lastMessageAt));
+      if (mark <= thread[column]) return;
+      await write.db
+        .updateTable('threads')
+        .set({ [column]: mark, position: lookbook.nextThreadPosition() })
+        .where('id', '=', id)
+        .execute();
+      nudge(write, [account.id], { type: 'threads_changed' });
+    });
   });

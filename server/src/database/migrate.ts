@@ -7,6 +7,7 @@ import * as chat from './migrations/05-chat';
 import * as forecasts from './migrations/06-forecasts';
 import * as platformIdentities from './migrations/07-platform-identities';
 import * as backups from './migrations/08-backups';
+import * as recordTypes from './migrations/09-record-types';
 import * as restores from './migrations/10-restores';
 import type { Db } from './tables';
 
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '06-forecasts': forecasts,
   '07-platform-identities': platformIdentities,
   '08-backups': backups,
+  '09-record-types': recordTypes,
   '10-restores': restores,
 };
 

@@ -2,6 +2,7 @@ import type { Role, Units } from '@lookbook/core/api/accounts';
 import type { PlaceForecast } from '@lookbook/core/api/forecast';
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import type { StylingService } from '@lookbook/core/api/services';
+import type { LookPhoto } from '@lookbook/core/records/photo';
 import type { Message } from '@lookbook/core/records/thread';
 import type { WearEntry } from '@lookbook/core/records/wear';
 import type { Kysely } from 'kysely';
@@ -82,13 +83,23 @@ export interface Tables {
     lastWornAt: string;
   };
   wears: Synced & WearEntry;
+  /** Other ids under which a wear's day was logged, so that each can be undone alone. */
+  wearEchoes: { id: string; wearId: string };
+  photos: Synced & LookPhoto;
   pieces: Synced & {
     foldedName: string;
     name: string;
     priceCents: number | null;
     currency: string | null;
+    renamedTo: string | null;
   };
-  tombstones: Synced & { kind: 'look' | 'wear'; id: string };
+  tombstones: Synced & {
+    kind: string;
+    id: string;
+    mergedInto: string | null;
+    /** Set where only this one of the lookbook's stylists may hear of it. */
+    stylistId: string | null;
+  };
   invites: ServiceTerms & { codeHash: string; expiresAt: string };
   stylistProfiles: ServiceTerms & {
     userId: string;
@@ -99,7 +110,7 @@ export interface Tables {
   };
   quizResponses: { userId: string; answers: JsonText; vector: JsonText; submittedAt: string };
   services: StylingService & { updatedAt: string };
-  threads: {
+  threads: Synced & {
     id: string;
     lookId: string;
     clientId: string;
@@ -109,11 +120,15 @@ export interface Tables {
     clientReadAt: string;
     stylistReadAt: string;
   };
-  messages: Message;
+  messages: Synced & Message;
   forecasts: PlaceForecast & { fetchedAt: string };
 }
 
 export type Db = Kysely<Tables>;
+
+export type SyncedTable = {
+  [Name in keyof Tables]: Tables[Name] extends Synced ? Name : never;
+}[keyof Tables];
 
 /** The compiler sees to it that none is missing. */
 const PARENTS_FIRST: Record<keyof Tables, true> = {
@@ -128,6 +143,8 @@ const PARENTS_FIRST: Record<keyof Tables, true> = {
   lookbookWrites: true,
   looks: true,
   wears: true,
+  wearEchoes: true,
+  photos: true,
   pieces: true,
   tombstones: true,
   invites: true,

@@ -2,16 +2,12 @@ import type { Readable } from 'node:stream';
 import type { Account } from '../accounts/sessions';
 import { type Context, reading } from '../context';
 import { blobName } from '../images/store';
+import { allLooks } from '../looks/records';
 import { servicesOf } from '../styling/queries';
+import { SYNCED_TYPES } from '../sync/types';
+import { allWears } from '../wears/records';
 import { csvTable, jsonArray, LOOK_CSV_COLUMNS, photoPath, WEAR_CSV_COLUMNS } from './formats';
-import {
-  accountRecord,
-  allLooks,
-  allMessages,
-  allWears,
-  piecePrices,
-  visibleThreads,
-} from './queries';
+import { accountRecord } from './queries';
 import { streamZip } from './zip-writer';
 
 /** A ZIP of everything that the account holds, made while it is read. */
@@ -19,9 +15,9 @@ export function accountArchive(context: Context, account: Account): Readable {
   const scope = reading(context);
   const imageKeys = new Set<string>();
 
-  async function* notingPhotos<Row extends { imageKey: string | null }>(rows: AsyncIterable<Row>) {
+  async function* notingPhotos<Row extends object>(rows: AsyncIterable<Row>) {
     for await (const row of rows) {
-      if (row.imageKey) imageKeys.add(row.imageKey);
+      if ('imageKey' in row && typeof row.imageKey === 'string') imageKeys.add(row.imageKey);
       yield row;
     }
   }
@@ -30,12 +26,10 @@ export function accountArchive(context: Context, account: Account): Readable {
     const record = await accountRecord(scope, account);
     if (record.stylistProfile?.photoKey) imageKeys.add(record.stylistProfile.photoKey);
     await zip.addText('account.json', [JSON.stringify(record, null, 2)]);
-    await zip.addText('looks.json', jsonArray(notingPhotos(allLooks(scope, account))));
-    await zip.addText('wears.json', jsonArray(allWears(scope, account)));
-    await zip.addText('piece-prices.json', jsonArray(await piecePrices(scope, account)));
     await zip.addText('services.json', jsonArray(await servicesOf(scope, account)));
-    await zip.addText('threads.json', jsonArray(await visibleThreads(scope, account)));
-    await zip.addText('messages.json', jsonArray(notingPhotos(allMessages(scope, account))));
+    for (const { exported } of SYNCED_TYPES) {
+      await zip.addText(exported.file, jsonArray(notingPhotos(exported.records(scope, account))));
+    }
     await zip.addText(
       'looks.csv',
       csvTable(LOOK_CSV_COLUMNS, notingPhotos(allLooks(scope, account))),

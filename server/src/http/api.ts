@@ -11,6 +11,7 @@ import { exportRoutes } from '../export/routes';
 import { forecastRoutes } from '../forecast/routes';
 import { imageRoutes } from '../images/routes';
 import { lookRoutes } from '../looks/routes';
+import { photoRoutes } from '../photos/routes';
 import { pieceRoutes } from '../pieces/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { invalid, notFound, signedOut } from '../refusal';
@@ -41,6 +42,7 @@ const FEATURES = [
   platformSignInRoutes,
   imageRoutes,
   lookRoutes,
+  photoRoutes,
   wearRoutes,
   pieceRoutes,
   syncRoutes,

@@ -24,16 +24,19 @@ export async function attachImage(write: Write, uploaderId: string, key: string,
   }
 }
 
-export async function discardImage(write: Write, key: string): Promise<void> {
-  await write.db.updateTable('images').set(DISCARDED).where('key', '=', key).execute();
-  write.afterCommit(context => eraseImage(context, key));
+export async function discardImages(write: Write, keys: readonly string[]): Promise<void> {
+  if (keys.length === 0) return;
+  await write.db.updateTable('images').set(DISCARDED).where('key', 'in', keys).execute();
+  write.afterCommit(async context => {
+    for (const key of keys) await eraseImage(context, key);
+  });
 }
 
 /** Marks every image that goes with an account, for the sweep to erase. */
 export async function discardImagesOf({ db }: Write, userId: string): Promise<void> {
   const ownThreads = db.selectFrom('threads').select('id').where('clientId', '=', userId);
   const holders = [
-    db.selectFrom('looks').select('imageKey as key').where('ownerId', '=', userId),
+    db.selectFrom('photos').select('imageKey as key').where('ownerId', '=', userId),
     db.selectFrom('messages').select('imageKey as key').where('senderId', '=', userId),
     db.selectFrom('messages').select('imageKey as key').where('threadId', 'in', ownThreads),
     db.selectFrom('stylistProfiles').select('photoKey as key').where('userId', '=', userId),

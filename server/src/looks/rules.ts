@@ -1,74 +1,88 @@
-import type { LookChanges, NewLook } from '@lookbook/core/api/looks';
+import type { LookChanges, LookDeletion, NewLook } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
-import { withChanges } from '@lookbook/core/looks/changes';
-import { hasAnyTag, NO_TAGS } from '@lookbook/core/looks/tags';
+import { BLANK_CONTENT, faultInLook, withChanges } from '@lookbook/core/looks/changes';
+import { withCurrentNames } from '@lookbook/core/looks/renames';
 import type { Look, LookContent } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import {
   requireLookWriter,
   requireMayDelete,
   requireMayEdit,
+  requireMayRemovePhotos,
   requireMaySet,
-  type Viewer,
 } from '../access';
-import type { Account } from '../accounts/sessions';
 import { announceThreadsAbout } from '../chat/announce';
-import type { Context } from '../context';
-import { attachImage, discardImage } from '../images/attachments';
+import { discardImages } from '../images/attachments';
+import { attachPhoto, photosOf, removePhotoRow } from '../photos/queries';
+import { renamesIn, takeNamesBack } from '../pieces/queries';
 import { conflict, invalid } from '../refusal';
 import { recountDelivered } from '../styling/queries';
-import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import { leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
 import { storedTime } from '../time';
-import { writeAtLook } from './locate';
-import { countLooks, insertLook, saveLook } from './queries';
+import { type Act, requireLook } from './locate';
+import { countLooks, findLook, insertLook, saveLook } from './queries';
 
-const BLANK = { ...NO_TAGS, pieces: [], notes: '', favourite: false, archived: false };
-
-function requireComplete(viewer: Viewer, content: LookContent): void {
-  if (!hasAnyTag(content)) throw invalid('A Look needs at least one tag.', 'tags');
+export function requireComplete({ viewer }: Act, content: LookContent): void {
+  const fault = faultInLook(content);
+  if (fault) throw invalid(fault.message, fault.field);
   if (!viewer.isOwner && lacksStylistNotes(content.notes)) {
     throw invalid('A Look for a client needs styling notes.', 'notes');
   }
 }
 
-function buildLook(draft: NewLook, ownerId: string, author: Account, viewer: Viewer, now: Date) {
-  const look: Look = {
+/** Stores a Look by the caller. Its photo is the caller's to add. */
+export async function createLook(act: Act, draft: NewLook): Promise<Look> {
+  const { account, viewer, ownerId, now } = act;
+  const blank: Look = {
     id: draft.id,
     ownerId,
-    authorId: author.id,
-    authorName: viewer.isOwner ? null : author.displayName,
+    authorId: account.id,
+    authorName: viewer.isOwner ? null : account.displayName,
     serviceId: viewer.isOwner ? null : viewer.service.id,
     imageKey: draft.imageKey,
-    kind: draft.kind,
-    ...BLANK,
+    ...BLANK_CONTENT,
     createdAt: storedTime(draft.createdAt ?? now.toISOString(), now.getTime()),
     updatedAt: now.toISOString(),
     lastWornAt: null,
     wearCount: 0,
   };
-  return withChanges(look, draft);
+  const renames = await renamesIn(act, draft);
+  const look = withChanges(blank, withCurrentNames(draft, renames));
+  requireComplete(act, look);
+  if ((await countLooks(act.db, ownerId)) >= LIMITS.looksPerAccount) {
+    const most = LIMITS.looksPerAccount.toLocaleString('en');
+    throw conflict('lookbook_full', `A lookbook can hold at most ${most} Looks.`);
+  }
+  await insertLook(act, look);
+  await takeNamesBack(act, look, renames);
+  await recountDelivered(act, look.serviceId);
+  return look;
 }
 
-export function addLook(context: Context, account: Account, draft: NewLook) {
-  const { id } = draft;
-  const ownerId = draft.ownerId ?? account.id;
-  return writeAtLook(context, account, { id, ownerId }, async (lookbook, viewer, standing) => {
-    requireLookWriter(lookbook, account, viewer);
-    if (draft.favourite || draft.archived) requireMaySet(viewer, draft);
-    await refuseIfDeleted(lookbook, 'look', id);
-    if (standing) return { look: standing, isNew: false };
+export async function addLook(act: Act, draft: NewLook) {
+  const { id, imageKey, takenOn, fingerprint } = draft;
+  requireLookWriter(act, act.account, act.viewer);
+  if (draft.favourite || draft.archived) requireMaySet(act.viewer, draft);
+  await refuseIfDeleted(act, 'look', id);
+  const standing = await findLook(act.db, act.ownerId, id);
+  if (standing) return { look: standing, isNew: false };
 
-    const look = buildLook(draft, ownerId, account, viewer, lookbook.now);
-    requireComplete(viewer, look);
-    if ((await countLooks(lookbook.db, ownerId)) >= LIMITS.looksPerAccount) {
-      const most = LIMITS.looksPerAccount.toLocaleString('en');
-      throw conflict('lookbook_full', `A lookbook can hold at most ${most} Looks.`);
-    }
-    await insertLook(lookbook, look);
-    await attachImage(lookbook, account.id, look.imageKey, { kind: 'look', id });
-    await recountDelivered(lookbook, look.serviceId);
-    return { look, isNew: true };
-  });
+  const look = await createLook(act, draft);
+  await attachPhoto(act, look, { id, imageKey, takenOn, fingerprint });
+  return { look, isNew: true };
+}
+
+/** The Look that the caller may change under that id. */
+export async function editableLook(act: Act, id: string): Promise<Look> {
+  requireLookWriter(act, act.account, act.viewer);
+  const look = await requireLook(act, id);
+  requireMayEdit(act.viewer, look);
+  return look;
+}
+
+export async function saveWithCover(act: Act, look: Look, imageKey: string): Promise<Look> {
+  if (imageKey !== look.imageKey) await announceThreadsAbout(act, look);
+  return saveLook(act, { ...look, imageKey });
 }
 
 function refuseIfNotesChanged(look: Look, { notes, baseNotes }: LookChanges): void {
@@ -79,36 +93,51 @@ function refuseIfNotesChanged(look: Look, { notes, baseNotes }: LookChanges): vo
   });
 }
 
-export const editLook = (context: Context, account: Account, id: string, changes: LookChanges) =>
-  writeAtLook(context, account, { id }, async (lookbook, viewer, look) => {
-    requireLookWriter(lookbook, account, viewer);
-    requireMaySet(viewer, changes);
-    if (!look) throw deleted('look');
-    requireMayEdit(viewer, look);
-    if (await lookbook.isRepeat(changes.editId)) return look;
+/** A photo that has since left the Look cannot become its cover, and changes nothing. */
+async function coverAfter(act: Act, look: Look, { imageKey, coverId }: LookChanges) {
+  if (!imageKey && !coverId) return look.imageKey;
+  const photos = await photosOf(act, look.id);
+  const chosen = photos.find(photo => photo.id === coverId || photo.imageKey === imageKey);
+  if (chosen || !imageKey) return chosen?.imageKey ?? look.imageKey;
 
-    refuseIfNotesChanged(look, changes);
-    const { imageKey = look.imageKey } = changes;
-    const edited = { ...withChanges(look, changes), imageKey };
-    requireComplete(viewer, edited);
-    if (imageKey !== look.imageKey) {
-      await attachImage(lookbook, account.id, imageKey, { kind: 'look', id });
-      await discardImage(lookbook, look.imageKey);
-      await announceThreadsAbout(lookbook, look);
-    }
-    return saveLook(lookbook, edited);
-  });
+  const cover = photos.find(photo => photo.imageKey === look.imageKey);
+  await attachPhoto(act, look, { id: imageKey, imageKey });
+  if (cover) await removePhotoRow(act, cover);
+  return imageKey;
+}
 
-/** With an owner named, a Look that has not arrived yet is deleted in advance. */
-export const deleteLook = (context: Context, account: Account, id: string, ownerId?: string) =>
-  writeAtLook(context, account, { id, ownerId }, async (lookbook, viewer, look) => {
-    requireLookWriter(lookbook, account, viewer);
+export async function editLook(act: Act, id: string, changes: LookChanges): Promise<Look> {
+  requireMaySet(act.viewer, changes);
+  const look = await editableLook(act, id);
+  if (await act.isRepeat(changes.editId)) return look;
+
+  refuseIfNotesChanged(look, changes);
+  const renames = await renamesIn(act, changes);
+  const edited = withChanges(look, withCurrentNames(changes, renames));
+  requireComplete(act, edited);
+  await takeNamesBack(act, edited, renames);
+  return saveWithCover(act, edited, await coverAfter(act, look, changes));
+}
+
+/** A Look that has not arrived yet is deleted in advance. One that was merged is gone already. */
+export async function deleteLooks(act: Act, deletions: readonly LookDeletion[]): Promise<void> {
+  requireLookWriter(act, act.account, act.viewer);
+  const imageKeys: string[] = [];
+  for (const { id, seenPhotoIds } of deletions) {
+    const look = await findLook(act.db, act.ownerId, id);
     if (look) {
-      requireMayDelete(viewer, look);
-      await lookbook.db.deleteFrom('looks').where('id', '=', id).execute();
-      await discardImage(lookbook, look.imageKey);
-      await recountDelivered(lookbook, look.serviceId);
-      await announceThreadsAbout(lookbook, look);
+      requireMayDelete(act.viewer, look);
+      const photos = await photosOf(act, id);
+      await requireMayRemovePhotos(act, act.account, act.viewer, photos);
+      if (seenPhotoIds && photos.some(photo => !seenPhotoIds.includes(photo.id))) {
+        throw conflict('new_photos', 'That Look has photos that were added somewhere else.');
+      }
+      await act.db.deleteFrom('looks').where('id', '=', id).execute();
+      imageKeys.push(...photos.map(photo => photo.imageKey));
+      await recountDelivered(act, look.serviceId);
+      await announceThreadsAbout(act, look);
     }
-    await leaveTombstone(lookbook, 'look', id);
-  });
+    await leaveTombstone(act, 'look', id);
+  }
+  await discardImages(act, imageKeys);
+}

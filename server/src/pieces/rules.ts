@@ -1,6 +1,11 @@
 import type { PieceChanges } from '@lookbook/core/api/pieces';
-import { withPieceRenamed } from '@lookbook/core/looks/changes';
-import { renamedPiece } from '@lookbook/core/looks/prices';
+import {
+  changedPieces,
+  currentName,
+  nameGiven,
+  plainPiece,
+  withPieceRenamed,
+} from '@lookbook/core/looks/renames';
 import type { Piece } from '@lookbook/core/records/piece';
 import { foldName } from '@lookbook/core/text';
 import { requireRole } from '../access';
@@ -9,33 +14,49 @@ import type { Context } from '../context';
 import { saveLook } from '../looks/queries';
 import { notFound } from '../refusal';
 import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
-import { findPiece, looksWithPiece, savePiece } from './queries';
+import { findPiece, looksWithPiece, renamesIn, savePiece } from './queries';
 
-const unpriced = (name: string): Piece => ({ name, priceCents: null, currency: null });
-
-/** The piece under its stored spelling, if a Look names it or it has a price. */
-async function existingPiece(lookbook: LookbookWrite, name: string): Promise<Piece | undefined> {
-  const stored = await findPiece(lookbook, name);
-  if (stored && stored.priceCents !== null) return stored;
+/** The piece under its stored spelling, if a Look names it. */
+async function pieceInUse(lookbook: LookbookWrite, name: string): Promise<Piece | undefined> {
   const [look] = await looksWithPiece(lookbook, name);
   const spelling = look?.pieces.find(piece => foldName(piece) === foldName(name));
-  return spelling === undefined ? undefined : unpriced(spelling);
+  return spelling ? { ...plainPiece(spelling), ...(await findPiece(lookbook, name)) } : undefined;
 }
 
-async function rename(lookbook: LookbookWrite, source: Piece, name: string): Promise<Piece> {
-  const target = await findPiece(lookbook, name);
-  for (const spelling of [source.name, name]) {
+async function requirePiece(lookbook: LookbookWrite, name: string): Promise<Piece> {
+  const stored = await findPiece(lookbook, name);
+  const piece = stored && stored.priceCents !== null ? stored : await pieceInUse(lookbook, name);
+  if (!piece) throw notFound('piece');
+  return piece;
+}
+
+async function renameInLooks(lookbook: LookbookWrite, from: string, to: string): Promise<void> {
+  for (const spelling of [from, to]) {
     for (const look of await looksWithPiece(lookbook, spelling)) {
-      const pieces = withPieceRenamed(look.pieces, source.name, name);
-      if (pieces.join('\n') !== look.pieces.join('\n'))
+      const pieces = withPieceRenamed(look.pieces, from, to);
+      if (pieces.join('\n') !== look.pieces.join('\n')) {
         await saveLook(lookbook, { ...look, pieces });
+      }
     }
   }
-  // The old name stays without a price, which is how other devices learn that it has gone.
-  if (source.priceCents !== null) await savePiece(lookbook, unpriced(source.name));
-  return renamedPiece(name, source, target);
 }
 
+async function applyChanges(lookbook: LookbookWrite, givenName: string, changes: PieceChanges) {
+  const renames = await renamesIn(lookbook);
+  if (await lookbook.isRepeat(changes.editId)) {
+    const name = currentName(changes.name ?? givenName, renames);
+    return (await findPiece(lookbook, name)) ?? plainPiece(name);
+  }
+  const source = await requirePiece(lookbook, currentName(givenName, renames));
+  const name = nameGiven(changes, renames);
+  const merged = name === undefined ? undefined : await pieceInUse(lookbook, name);
+  const { piece, left } = changedPieces(source, { ...changes, name }, renames, merged);
+  if (name !== undefined) await renameInLooks(lookbook, source.name, name);
+  for (const record of [piece, ...left]) await savePiece(lookbook, record);
+  return piece;
+}
+
+/** A name that has been changed since stands for the piece under its new one. */
 export async function changePiece(
   context: Context,
   account: Account,
@@ -43,17 +64,8 @@ export async function changePiece(
   changes: PieceChanges,
 ): Promise<Piece> {
   requireRole(account, 'client');
-  return writeLookbook(context, account.id, async lookbook => {
-    if (await lookbook.isRepeat(changes.editId)) {
-      const currentName = changes.name ?? name;
-      return (await findPiece(lookbook, currentName)) ?? unpriced(currentName);
-    }
-    const source = await existingPiece(lookbook, name);
-    if (!source) throw notFound('piece');
-    const named = changes.name ? await rename(lookbook, source, changes.name) : source;
-    const { priceCents = named.priceCents, currency = named.currency } = changes;
-    const piece = priceCents === null ? unpriced(named.name) : { ...named, priceCents, currency };
-    await savePiece(lookbook, piece);
-    return piece;
-  });
+  const { renamedTo: _renamedTo, ...piece } = await writeLookbook(context, account.id, lookbook =>
+    applyChanges(lookbook, name, changes),
+  );
+  return piece;
 }

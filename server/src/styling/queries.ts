@@ -1,6 +1,7 @@
 import type { Role } from '@lookbook/core/api/accounts';
 import type { StylingService } from '@lookbook/core/api/services';
 import { isActive, serviceAt } from '@lookbook/core/stylists/service-steps';
+import { announceThreads } from '../chat/announce';
 import type { Scope } from '../context';
 import { nudge, type Write } from '../database/transaction';
 
@@ -62,6 +63,7 @@ export async function saveProgress(write: Write, service: StylingService): Promi
     .set({ status, deliveredAt, endedAt, updatedAt: endedAt ?? write.now.toISOString() })
     .where('id', '=', service.id)
     .execute();
+  await announceThreads(write, service.clientId, { stylistId: service.stylistId });
 }
 
 export async function endService(write: Write, service: StylingService): Promise<void> {

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { nudge, transact } from '../database/transaction';
 import { API_PREFIX } from '../http/routes';
-import { attachImage, discardImage } from '../images/attachments';
+import { attachImage, discardImages } from '../images/attachments';
 import { signedOut } from '../refusal';
 
 /** Every stylist's profile, or only those of the given users. */
@@ -53,7 +53,7 @@ export const changeProfile = (context: Context, account: Account, changes: Profi
     if (photoKey !== before.photoKey) {
       const holder = { kind: 'profile', id: account.id } as const;
       if (photoKey) await attachImage(write, account.id, photoKey, holder);
-      if (before.photoKey) await discardImage(write, before.photoKey);
+      if (before.photoKey) await discardImages(write, [before.photoKey]);
     }
     await write.db
       .updateTable('stylistProfiles')

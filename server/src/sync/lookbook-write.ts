@@ -13,9 +13,21 @@ export interface LookbookWrite extends Write {
   ownerId: string;
   /** The position for a changed row. Each row takes its own, so a page can end anywhere. */
   nextPosition(): number;
-  /** Whether this edit has been applied before. If not, it is remembered with this write. */
+  /** The same for a row of a thread, which is no news to the lookbook's other viewers. */
+  nextThreadPosition(): number;
+  /** Whether this edit has been applied before. If not, it is remembered with what follows. */
   isRepeat(editId: string | undefined): Promise<boolean>;
 }
+
+/** The positions that one edit took. */
+interface Edit {
+  editId: string | null;
+  firstPosition: number;
+  lastPosition: number;
+}
+
+const holds = (write: Write, ownerId: string): write is LookbookWrite =>
+  'ownerId' in write && write.ownerId === ownerId;
 
 /** Locks the lookbook's counter, runs the work, and tells its viewers if anything changed. */
 export async function withLookbook<Result>(
@@ -23,45 +35,51 @@ export async function withLookbook<Result>(
   ownerId: string,
   work: (lookbook: LookbookWrite) => Promise<Result>,
 ): Promise<Result> {
+  if (holds(write, ownerId)) return work(write);
   const { db } = write;
   const before = await lockUser(write, ownerId);
   if (before === undefined) throw notFound('lookbook');
-  let position = before;
-  let editId: string | null = null;
+  let edit: Edit = { editId: null, firstPosition: before + 1, lastPosition: before };
+  const edits = [edit];
+  let isNews = false;
 
   const result = await work({
     ...write,
     ownerId,
-    nextPosition: () => ++position,
-    async isRepeat(id) {
-      if (!id) return false;
-      editId = id;
+    nextPosition() {
+      isNews = true;
+      return ++edit.lastPosition;
+    },
+    nextThreadPosition: () => ++edit.lastPosition,
+    async isRepeat(editId) {
+      if (!editId) return false;
       const earlier = db.selectFrom('lookbookWrites').select('editId');
-      const seen = earlier.where('ownerId', '=', ownerId).where('editId', '=', id);
-      return (await seen.executeTakeFirst()) !== undefined;
+      const seen = earlier.where('ownerId', '=', ownerId).where('editId', '=', editId);
+      if (await seen.executeTakeFirst()) return true;
+      // It takes a position of its own, so that an edit which changes nothing is remembered too.
+      const position = edit.lastPosition + 1;
+      edits.push((edit = { editId, firstPosition: position, lastPosition: position }));
+      return false;
     },
   });
+  const position = edit.lastPosition;
   if (position === before) return result;
 
   const writtenAt = write.now.toISOString();
   const stamp = randomBytes(6).toString('hex');
   await db
     .updateTable('lookbooks')
-    .set({ position, changedAt: writtenAt })
+    .set(isNews ? { position, changedAt: writtenAt } : { position })
     .where('ownerId', '=', ownerId)
     .execute();
+  const done = edits.filter(each => each.lastPosition >= each.firstPosition);
   await db
     .insertInto('lookbookWrites')
-    .values({
-      ownerId,
-      firstPosition: before + 1,
-      lastPosition: position,
-      stamp,
-      editId,
-      writtenAt,
-    })
+    .values(done.map(each => ({ ...each, ownerId, stamp, writtenAt })))
     .execute();
-  nudge(write, await viewerIdsOf(write, ownerId), { type: 'lookbook_changed', ownerId });
+  if (isNews) {
+    nudge(write, await viewerIdsOf(write, ownerId), { type: 'lookbook_changed', ownerId });
+  }
   return result;
 }
 

@@ -2,35 +2,43 @@ import type { Db, Tables } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { LookbookWrite } from './lookbook-write';
 
-type Kind = Tables['tombstones']['kind'];
+type Details = Partial<Pick<Tables['tombstones'], 'mergedInto' | 'stylistId'>>;
 
-export const deleted = (kind: Kind) =>
-  kind === 'look'
-    ? new Refusal(410, 'look_deleted', 'That Look has been deleted.')
-    : new Refusal(410, 'wear_deleted', 'That entry has been removed.');
+const GONE: Record<string, string> = {
+  look: 'That Look has been deleted.',
+  wear: 'That entry has been removed.',
+};
+
+/** `kind` is a record type's, as in `look_deleted`. */
+export const deleted = (kind: string) =>
+  new Refusal(410, `${kind}_deleted`, GONE[kind] ?? `That ${kind} has been removed.`);
 
 /** Tombstones are per lookbook, so that nobody can block another's ids. */
-export async function lookbooksThatDeleted(db: Db, kind: Kind, id: string): Promise<string[]> {
-  const rows = await db
+export const tombstonesOf = (db: Db, kind: string, id: string) =>
+  db
     .selectFrom('tombstones')
-    .select('ownerId')
+    .select(['ownerId', 'mergedInto'])
     .where('id', '=', id)
     .where('kind', '=', kind)
     .execute();
-  return rows.map(row => row.ownerId);
+
+export const findTombstone = async ({ db, ownerId }: LookbookWrite, kind: string, id: string) =>
+  (await tombstonesOf(db, kind, id)).find(tombstone => tombstone.ownerId === ownerId);
+
+export async function refuseIfDeleted(lookbook: LookbookWrite, kind: string, id: string) {
+  if (await findTombstone(lookbook, kind, id)) throw deleted(kind);
 }
 
-const isDeleted = async ({ db, ownerId }: LookbookWrite, kind: Kind, id: string) =>
-  (await lookbooksThatDeleted(db, kind, id)).includes(ownerId);
-
-export async function refuseIfDeleted(lookbook: LookbookWrite, kind: Kind, id: string) {
-  if (await isDeleted(lookbook, kind, id)) throw deleted(kind);
-}
-
-export async function leaveTombstone(lookbook: LookbookWrite, kind: Kind, id: string) {
-  if (await isDeleted(lookbook, kind, id)) return;
+export async function leaveTombstone(
+  lookbook: LookbookWrite,
+  kind: string,
+  id: string,
+  { mergedInto = null, stylistId = null }: Details = {},
+) {
+  if (await findTombstone(lookbook, kind, id)) return;
+  const position = stylistId ? lookbook.nextThreadPosition() : lookbook.nextPosition();
   await lookbook.db
     .insertInto('tombstones')
-    .values({ ownerId: lookbook.ownerId, position: lookbook.nextPosition(), kind, id })
+    .values({ ownerId: lookbook.ownerId, position, kind, id, mergedInto, stylistId })
     .execute();
 }

@@ -1,5 +1,6 @@
 import { dateField, idField, type pageQuery, timeField } from '@lookbook/core/api/fields';
 import type { WearsPage } from '@lookbook/core/api/wears';
+import type { Look } from '@lookbook/core/records/look';
 import type { WearEntry } from '@lookbook/core/records/wear';
 import * as z from 'zod';
 import { requireViewer } from '../access';
@@ -7,6 +8,10 @@ import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { decodeCursor, pageOf } from '../cursor';
 import type { Db } from '../database/tables';
+import { saveLook } from '../looks/queries';
+import { idTaken } from '../refusal';
+import type { LookbookWrite } from '../sync/lookbook-write';
+import { leaveTombstone } from '../sync/tombstones';
 
 export const WEAR_COLUMNS = ['id', 'lookId', 'ownerId', 'wornOn', 'createdAt'] as const;
 
@@ -19,16 +24,69 @@ export const findWear = (db: Db, match: Partial<WearEntry>): Promise<WearEntry |
     .where(({ and }) => and(match))
     .executeTakeFirst();
 
-export async function wearFigures(db: Db, lookId: string) {
-  const { count, lastWornAt } = await db
+export async function recountWears(lookbook: LookbookWrite, look: Look): Promise<Look> {
+  const { count, lastWornAt } = await lookbook.db
     .selectFrom('wears')
     .select(({ fn }) => [
       fn.countAll().as('count'),
       fn.max<string | null>('wornOn').as('lastWornAt'),
     ])
-    .where('lookId', '=', lookId)
+    .where('lookId', '=', look.id)
     .executeTakeFirstOrThrow();
-  return { wearCount: Number(count), lastWornAt };
+  return saveLook(lookbook, { ...look, wearCount: Number(count), lastWornAt });
+}
+
+export async function insertWear(lookbook: LookbookWrite, wear: WearEntry): Promise<void> {
+  await lookbook.db
+    .insertInto('wears')
+    .values({ ...wear, position: lookbook.nextPosition() })
+    .onConflict(clash => clash.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
+}
+
+/** Remembers that the wear's day was logged under these ids too. */
+export async function addEchoes({ db }: LookbookWrite, wearId: string, ids: readonly string[]) {
+  if (ids.length === 0) return;
+  await db
+    .insertInto('wearEchoes')
+    .values(ids.map(id => ({ id, wearId })))
+    .onConflict(clash => clash.column('id').doNothing())
+    .execute();
+}
+
+export async function deleteEcho({ db, ownerId }: LookbookWrite, id: string): Promise<void> {
+  await db
+    .deleteFrom('wearEchoes')
+    .where('id', '=', id)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('wears')
+          .select('wears.id')
+          .whereRef('wears.id', '=', 'wearEchoes.wearId')
+          .where('ownerId', '=', ownerId),
+      ),
+    )
+    .execute();
+}
+
+/** Deletes the row, and resolves with the ids of its echoes. */
+export async function deleteWear(lookbook: LookbookWrite, id: string): Promise<string[]> {
+  const { db } = lookbook;
+  const echoes = await db
+    .deleteFrom('wearEchoes')
+    .where('wearId', '=', id)
+    .returning('id')
+    .execute();
+  await db.deleteFrom('wears').where('id', '=', id).execute();
+  return echoes.map(echo => echo.id).sort();
+}
+
+/** Tombstones keep a delayed call from logging the day again, under any of its ids. */
+export async function eraseWear(lookbook: LookbookWrite, id: string): Promise<void> {
+  for (const each of [id, ...(await deleteWear(lookbook, id))]) {
+    await leaveTombstone(lookbook, 'wear', each);
+  }
 }
 
 export async function listWears(

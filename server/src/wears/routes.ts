@@ -1,5 +1,10 @@
 import { idParams, pageQuery } from '@lookbook/core/api/fields';
-import { loggedWearSchema, newWearSchema, wearsPageSchema } from '@lookbook/core/api/wears';
+import {
+  loggedWearSchema,
+  newWearSchema,
+  removeWearQuery,
+  wearsPageSchema,
+} from '@lookbook/core/api/wears';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { listWears } from './queries';
@@ -35,9 +40,16 @@ export const wearRoutes: Routes = (api, context) => {
 
   api.delete(
     '/wears/:id',
-    { schema: { summary: 'Remove a wear', params: idParams, response: NO_CONTENT } },
-    async ({ account, params }, reply) => {
-      await removeWear(context, account, params.id);
+    {
+      schema: {
+        summary: 'Remove a wear',
+        params: idParams,
+        querystring: removeWearQuery,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ account, params, query }, reply) => {
+      await removeWear(context, account, params.id, query.undo);
       return reply.code(204).send();
     },
   );

@@ -1,50 +1,71 @@
 import type { NewWear } from '@lookbook/core/api/wears';
 import { latestDateOnEarth } from '@lookbook/core/dates';
-import type { Look } from '@lookbook/core/records/look';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import { requireViewer, requireWearer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
-import { writeAtLook } from '../looks/locate';
-import { findLook, saveLook } from '../looks/queries';
-import { conflict, idTaken, invalid } from '../refusal';
+import { type Act, actAtLook, requireLook } from '../looks/locate';
+import { conflict, invalid } from '../refusal';
 import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
-import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
-import { findWear, wearFigures } from './queries';
+import { leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import {
+  addEchoes,
+  deleteEcho,
+  deleteWear,
+  eraseWear,
+  findWear,
+  insertWear,
+  recountWears,
+} from './queries';
 
-const recountWears = async (lookbook: LookbookWrite, look: Look) =>
-  saveLook(lookbook, { ...look, ...(await wearFigures(lookbook.db, look.id)) });
+async function addWear(act: Act, { id, lookId, wornOn }: NewWear) {
+  const { db, now, ownerId } = act;
+  requireWearer(act.account, act.viewer);
+  const look = await requireLook(act, lookId);
+  await refuseIfDeleted(act, 'wear', id);
+  const replayed = await findWear(db, { id, ownerId });
+  if (replayed?.lookId === look.id) return { wear: replayed, look, isNew: false };
 
-export const logWear = (context: Context, account: Account, { id, lookId, wornOn }: NewWear) =>
-  writeAtLook(context, account, { id: lookId }, async (lookbook, viewer, look) => {
-    const { db, now, ownerId } = lookbook;
-    requireWearer(account, viewer);
-    if (!look) throw deleted('look');
-    await refuseIfDeleted(lookbook, 'wear', id);
-    const replayed = await findWear(db, { id, lookId });
-    if (replayed) return { wear: replayed, look, isNew: false };
+  if (wornOn > latestDateOnEarth(now)) throw invalid('That day has not come yet.', 'wornOn');
+  const standing = await findWear(db, { lookId: look.id, wornOn });
+  if (standing) {
+    await addEchoes(act, standing.id, [id]);
+    return { standing };
+  }
+  const wear = { id, lookId: look.id, ownerId, wornOn, createdAt: now.toISOString() };
+  await insertWear(act, wear);
+  return { wear, look: await recountWears(act, look), isNew: true };
+}
 
-    if (wornOn > latestDateOnEarth(now)) throw invalid('That day has not come yet.', 'wornOn');
-    const standing = await findWear(db, { lookId, wornOn });
-    if (standing) throw conflict('already_logged', 'Already logged today', { wear: standing });
-    const wear = { id, lookId, ownerId, wornOn, createdAt: now.toISOString() };
-    await db
-      .insertInto('wears')
-      .values({ ...wear, position: lookbook.nextPosition() })
-      .onConflict(clash => clash.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(idTaken);
-    return { wear, look: await recountWears(lookbook, look), isNew: true };
-  });
+export async function logWear(context: Context, account: Account, wear: NewWear) {
+  const logged = await actAtLook(context, account, wear.lookId, act => addWear(act, wear));
+  // Refused only now, as the echo must be kept.
+  if (logged.standing) {
+    throw conflict('already_logged', 'Already logged today', { wear: logged.standing });
+  }
+  return logged;
+}
+
+/** Whoever else logged the day keeps it. */
+async function undoWear(lookbook: LookbookWrite, wear: WearEntry): Promise<void> {
+  const [heir, ...echoes] = await deleteWear(lookbook, wear.id);
+  if (!heir) return;
+  await insertWear(lookbook, { ...wear, id: heir });
+  await addEchoes(lookbook, heir, echoes);
+}
 
 /** An entry that has not arrived yet is removed in advance. */
-export const removeWear = (context: Context, account: Account, id: string) =>
+export const removeWear = (context: Context, account: Account, id: string, isUndo: boolean) =>
   writeLookbook(context, account.id, async lookbook => {
-    const wear = await findWear(lookbook.db, { id });
+    const { db } = lookbook;
+    const wear = await findWear(db, { id });
     const viewer = await requireViewer(lookbook, account, wear?.ownerId ?? account.id, 'entry');
     requireWearer(account, viewer);
     await leaveTombstone(lookbook, 'wear', id);
-    const look = wear && (await findLook(lookbook.db, account.id, wear.lookId));
-    if (!look) return;
-    await lookbook.db.deleteFrom('wears').where('id', '=', id).execute();
-    await recountWears(lookbook, look);
+    if (wear) {
+      await (isUndo ? undoWear(lookbook, wear) : eraseWear(lookbook, id));
+      await recountWears(lookbook, await requireLook(lookbook, wear.lookId));
+    } else {
+      await deleteEcho(lookbook, id);
+    }
   });

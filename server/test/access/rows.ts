@@ -6,7 +6,7 @@ import { CLIENTS, DISCUSSING, each, READING, type Row } from './scene';
 const OPEN = status => ({ visitor: status, otherwise: status });
 const READERS = { owner: 200, ...each(READING, 200), otherwise: 404 };
 const STYLISTS_ONLY = { ...each(CLIENTS, 403), otherwise: 200 };
-const ownerOnly = status => ({ owner: status, ...each(READING, 403), otherwise: 404 });
+export const ownerOnly = status => ({ owner: status, ...each(READING, 403), otherwise: 404 });
 
 const get = (route: string, statuses, path = _scene => route, about?: string): Row => ({
   route: `GET ${route}`,

@@ -19,7 +19,15 @@ describe.each(readdirSync(RELEASES))('what release %s wrote', release => {
     const credentials = JSON.parse(readFileSync(kept('client.json'), 'utf8'));
     const { token } = succeeded(await caller(server).post('/auth/sign-in', credentials));
     const read = async path => succeeded(await caller(server, token).get(path));
-    const { looks, wears, pieces } = await read('/sync');
+    const { looks, wears, pieces, photos, threads, messages, cursor } = await read('/sync');
+    expect(photos).toMatchObject([{ lookId: looks[0].id, imageKey: looks[0].imageKey }]);
+    expect(messages).toMatchObject([{ threadId: threads[0].id, text: '007' }]);
+    await caller(server, token).logWear(looks[0].id, '2024-03-01');
+    expect(await read(`/sync?cursor=${cursor}`)).toMatchObject({
+      reset: false,
+      wears: [{}],
+      photos: [],
+    });
     expect(looks).toMatchObject([{ notes: AWKWARD_NOTES, pieces: ['scarf'], wearCount: 1 }]);
     expect(wears).toMatchObject([{ wornOn: '2024-02-29' }]);
     expect(pieces).toMatchObject([{ priceCents: 2_000_000_000, currency: 'EUR' }]);

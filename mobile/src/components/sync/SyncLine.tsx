@@ -22,6 +22,7 @@ function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): stri
   }
   if (failure) return t('sync.line.retrying');
   if (waitingPhotos) return t('sync.line.uploading', { count: waitingPhotos });
+  if (slow && waiting > 1) return t('sync.line.sendingMany', { count: waiting });
   if (loading) return t('sync.line.loading');
   return t(waiting && slow ? 'sync.line.sending' : 'sync.line.upToDate');
 }

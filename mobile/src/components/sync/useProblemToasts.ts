@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
+import { describeProblem } from '#/state/lookbook/sync-status';
 import { showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
-import { describeProblem } from './describe-write';
 
 const parked = (writes: readonly QueuedWrite[]) => writes.filter(write => write.problem);
 

@@ -29,6 +29,9 @@ export const OLDER_FORM_PREFIX = 'form.';
 /** Marks, among the preferences, a choice that must hold when an ended sign-in is taken up again. */
 export const choiceKey = (name = '') => `choice.${name}`;
 
+/** Threads are saved apart from the lookbook, so that either opens without the other. */
+export const chatKey = (ownerId: string) => `${ownerId}.chat`;
+
 /** Every place where the device keeps something for one user of one server. */
 export class AccountSpace {
   private readonly storage: (name: string) => KeyValueStorage;
@@ -93,7 +96,8 @@ export class AccountSpace {
   }
 
   async clearRecordsOf(ownerId: string): Promise<void> {
-    await Promise.all([this.copyOf(ownerId).clear(), this.clientNotes(ownerId).clear()]);
+    const stores = [this.copyOf(ownerId), this.copyOf(chatKey(ownerId)), this.clientNotes(ownerId)];
+    await Promise.all(stores.map(store => store.clear()));
   }
 
   /** The ids of that lookbook's Looks that have an unsaved edit or unsaved notes. */

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '#/device/types';
 
 const FORMAT_KEY = 'format';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 // SQLite on older Android binds at most 999 values in a statement.
 const KEYS_PER_BATCH = 900;
 

@@ -13,23 +13,25 @@ import { useOverlay } from '#/components/design-system/useOverlay';
 import { describeError } from '#/format/errors';
 import { edits, syncNow } from '#/state/lookbook/lookbook-actions';
 import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
-import { attempt } from '#/state/session/toasts';
-import { sendable } from '#/sync/writes';
+import { attempt, showErrorToast, showToast } from '#/state/session/toasts';
 import { space } from '#/theme';
 import { WriteRow } from './components/WriteRow';
 
 interface Group {
   id: 'attention' | 'recovered' | 'waiting';
-  writes: QueuedWrite[];
+  writes: readonly QueuedWrite[];
 }
 
 /** Writes that wait behind a parked Look are not listed: they go, or are discarded, with it. */
-function rowsOf(writes: readonly QueuedWrite[]): (Group | QueuedWrite)[] {
+function rowsOf(
+  writes: readonly QueuedWrite[],
+  waiting: readonly QueuedWrite[],
+): (Group | QueuedWrite)[] {
   const isRecovered = (write: QueuedWrite) => write.problem?.kind === 'recovered';
   const groups: Group[] = [
     { id: 'attention', writes: writes.filter(write => write.problem && !isRecovered(write)) },
     { id: 'recovered', writes: writes.filter(isRecovered) },
-    { id: 'waiting', writes: sendable(writes) },
+    { id: 'waiting', writes: waiting },
   ];
   return groups.flatMap(group => (group.writes.length ? [group, ...group.writes] : []));
 }
@@ -37,17 +39,23 @@ function rowsOf(writes: readonly QueuedWrite[]): (Group | QueuedWrite)[] {
 export function SyncStatusScreen() {
   const { t } = useTranslation();
   const writes = useReplicaState(state => state.writes);
-  const rows = useMemo(() => rowsOf(writes), [writes]);
+  const waiting = useReplicaState(state => state.waiting);
+  const rows = useMemo(() => rowsOf(writes, waiting), [writes, waiting]);
 
-  const [discardedId, setDiscardedId] = useState('');
+  const [unwanted, setUnwanted] = useState<QueuedWrite>();
   const { open, closeThen, props: dialog } = useOverlay();
   const askToDiscard = useCallback(
-    (writeId: string) => {
-      setDiscardedId(writeId);
+    (write: QueuedWrite) => {
+      setUnwanted(write);
       open();
     },
     [open],
   );
+
+  const discard = async (write: QueuedWrite) => {
+    const outcome = await edits().discard(write).catch(showErrorToast);
+    if (outcome === 'alreadySent') showToast(t('sync.discard.alreadySent'));
+  };
 
   return (
     <Screen testID="sync-status" title={t('sync.title')} scroll={false}>
@@ -81,7 +89,7 @@ export function SyncStatusScreen() {
         message={t('sync.discard.message')}
         confirmLabel={t('common.discard')}
         danger
-        onConfirm={() => closeThen(() => void attempt(edits().discard(discardedId)))}
+        onConfirm={() => closeThen(() => unwanted && void discard(unwanted))}
       />
     </Screen>
   );
@@ -90,18 +98,21 @@ export function SyncStatusScreen() {
 function Troubles() {
   const { t } = useTranslation();
   const failure = useReplicaState(state => state.failure);
+  const uploadFailure = useReplicaState(state => state.uploadFailure);
   const unreadable = useReplicaState(state => state.unreadableWrites);
   const [syncing, setSyncing] = useState(false);
+  const trouble = failure
+    ? t('sync.keptSafe', { reason: describeError(failure) })
+    : uploadFailure
+      ? t('sync.uploadFailed', { reason: describeError(uploadFailure) })
+      : null;
   const retry = () => {
     setSyncing(true);
     void syncNow().then(() => setSyncing(false));
   };
   return (
     <View style={[readableColumn, styles.troubles]}>
-      <Notice
-        testID="sync-failure"
-        message={failure ? t('sync.keptSafe', { reason: describeError(failure) }) : null}
-      >
+      <Notice testID="sync-failure" message={trouble}>
         <Button
           testID="sync-now"
           label={t('sync.syncNow')}

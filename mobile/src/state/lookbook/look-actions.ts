@@ -13,18 +13,17 @@ export async function logWear(
   onAddNote: () => void,
 ) {
   const outcome = await edits().logWear(look.id, wornOn).catch(showErrorToast);
-  const remove = undoWith(() => edits().removeWear(look.id, wornOn));
   const date = wornOn !== today() && formatDay(wornOn, today());
   if (outcome === 'logged') {
     showToast(
       date ? t('lookDetail.wear.loggedOn', { date }) : t('lookDetail.wear.logged'),
       { testID: 'toast-add-note', label: t('lookDetail.wear.addNote'), onPress: onAddNote },
-      remove,
+      undoWith(() => edits().undoWear(look.id, wornOn)),
     );
   } else if (outcome === 'alreadyLogged') {
     // A double tap has just replaced the toast that held Undo.
     showToast(date ? t('lookDetail.wear.alreadyOn', { date }) : t('lookDetail.wear.already'), {
-      ...remove,
+      ...undoWith(() => edits().removeWear(look.id, wornOn)),
       testID: 'toast-remove',
       label: t('common.remove'),
     });

@@ -1,7 +1,7 @@
 import { session } from '#/state/session/session';
-import type { Editor } from '#/sync/editor';
+import type { Editor } from '#/sync/records';
 
-export type { LookDraft } from '#/sync/editor';
+export type { LookDraft } from '#/sync/records/look-edits';
 
 /**
  * Every change to a lookbook, online or not: `edits().logWear(lookId, today)`. A call resolves once

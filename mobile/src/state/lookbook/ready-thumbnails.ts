@@ -1,6 +1,6 @@
 import { loadPictures } from '#/device/photos/load-pictures';
+import type { PhotoStore } from '#/sync/engine/photo-store';
 import { type LookView, storedPhotosOf } from '#/sync/lookbook-view';
-import type { PhotoStore } from '#/sync/photo-store';
 
 export const SCREENFUL = 12;
 

@@ -1,13 +1,17 @@
 import { create } from 'zustand';
 import type { ReplicaState } from '#/sync/replica';
 
-export type { Problem, QueuedWrite } from '#/sync/writes';
+export type { Problem } from '#/sync/engine/writes';
+export type { QueuedWrite } from '#/sync/records';
 
 export const NO_REPLICA: ReplicaState = {
   lookbooks: {},
+  chats: {},
   writes: [],
+  waiting: [],
   failure: null,
-  upload: null,
+  uploads: {},
+  uploadFailure: null,
   unreadableWrites: 0,
 };
 

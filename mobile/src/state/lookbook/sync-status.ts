@@ -1,7 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { UnreachableError } from '#/api/errors';
-import { sendable } from '#/sync/writes';
-import { useReplicaState } from './replica-state';
+import { MODEL } from '#/sync/records';
+import { t } from '#/translations';
+import { type Problem, type QueuedWrite, useReplicaState } from './replica-state';
 
 export const isOffline = (state = useReplicaState.getState()): boolean =>
   state.failure instanceof UnreachableError;
@@ -10,8 +11,7 @@ export const useIsOffline = (): boolean => useReplicaState(isOffline);
 
 export const useSyncStatus = () =>
   useReplicaState(
-    useShallow(({ lookbooks, writes, failure, unreadableWrites }) => {
-      const waiting = sendable(writes);
+    useShallow(({ lookbooks, writes, waiting, failure, unreadableWrites }) => {
       return {
         /** Everything that signing out would lose. */
         unsent: writes.length + unreadableWrites,
@@ -23,3 +23,8 @@ export const useSyncStatus = () =>
       };
     }),
   );
+
+export const describeWrite = (write: QueuedWrite) => MODEL.typeOf(write).describe(write);
+
+export const describeProblem = ({ kind, message = '' }: Problem): string =>
+  kind === 'refused' ? message : t(`sync.problems.${kind}`);

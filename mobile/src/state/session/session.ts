@@ -48,7 +48,6 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
   const space = new AccountSpace(device, serverUrl, user.id);
   const onChange = useReplicaState.setState;
   const replica = await Replica.open({ user, device, space, connection, onChange });
-  await replica.readOwnCopy();
   const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
   await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
 

@@ -10,7 +10,6 @@ import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { queryClient, useOnlineData } from '#/state/session/queries';
 import { session } from '#/state/session/session';
-import { sendable } from '#/sync/writes';
 import { readSavedClient, readSavedClients, savedOwnerIds, writeNote } from './client-notes';
 
 /** The quiz answers are undefined while only the client's row of the list is at hand. */
@@ -133,4 +132,4 @@ export const useMayStyle = (ownerId: string | undefined): boolean =>
 
 /** How many of the stylist's changes to that lookbook are still being sent. */
 export const useWaitingWrites = (ownerId: string): number =>
-  useReplicaState(state => sendable(state.writes).filter(each => each.ownerId === ownerId).length);
+  useReplicaState(state => state.waiting.filter(each => each.ownerId === ownerId).length);

@@ -12,6 +12,8 @@ export class Disk {
   /** Called before each operation. It may throw. */
   onOperation = _operation => {};
   clockOffsetMs = 0;
+  clock = Date.now;
+  newId = () => randomUUID();
 
   pick(bytes) {
     const uri = `picked:${randomUUID()}`;
@@ -56,8 +58,8 @@ export class Disk {
     const opened = (places, name) => places.get(name) ?? places.set(name, new Map()).get(name);
 
     return {
-      newId: randomUUID,
-      now: () => new Date(Date.now() + this.clockOffsetMs),
+      newId: () => this.newId(),
+      now: () => new Date(this.clock() + this.clockOffsetMs),
       openStorage: name => guarded(name, storageOperations(opened(this.stores, name))),
       openFolder: name =>
         guarded(name, this.folderOperations(name, opened(this.folders, name), life, download)),

@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, CanceledError } from 'axios';
 
 const realHttp = axios.getAdapter('http');
 const noAnswer = config => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
@@ -44,6 +44,8 @@ export class Network {
   /** Every call that the device made, as "POST /looks". */
   calls = [];
   planned = [];
+  /** Runs each call. A `Wire` can take this over, to let them through one at a time. */
+  carry = call => call();
 
   /** The next call that starts with `prefix` meets the fault. */
   once(prefix, fault) {
@@ -79,16 +81,31 @@ export class Network {
       life.check();
       const call = `${config.method.toUpperCase()} ${config.url}`;
       this.calls.push(call);
-      const fault = this.offline ? 'dropped' : await this.faultFor(call);
-      const deliver = () => {
-        const answer = realHttp({ ...config, signal: undefined, proxy: false });
-        this.delivered.push(answer);
-        return answer;
-      };
-      return fault ? FAULTS[fault](config, deliver, this) : deliver();
+      return new Promise((resolve, reject) => {
+        const abort = () => reject(new CanceledError());
+        config.signal.addEventListener('abort', abort);
+        this.carry(() => this.answer(call, config), call)
+          .then(resolve, reject)
+          .finally(() => config.signal.removeEventListener('abort', abort));
+      });
     };
   }
 
+  async answer(call, config) {
+    const fault = this.offline ? 'dropped' : await this.faultFor(call);
+    const deliver = () => {
+      const answer = realHttp({ ...config, signal: undefined, proxy: false });
+      this.delivered.push(answer);
+      return answer;
+    };
+    return fault ? FAULTS[fault](config, deliver, this) : deliver();
+  }
+
   download = ({ url, headers }) =>
-    this.offline ? Promise.reject(new Error('Offline')) : fetch(url, { headers });
+    this.carry(async () => {
+      if (this.offline) throw new Error('Offline');
+      const answer = await fetch(url, { headers });
+      const bytes = await answer.arrayBuffer();
+      return { status: answer.status, headers: answer.headers, arrayBuffer: () => bytes };
+    }, 'GET image');
 }

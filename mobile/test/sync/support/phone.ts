@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { NO_TAGS } from '@lookbook/core/looks/tags';
 import sharp from 'sharp';
 import { connect } from '#/api/http';
@@ -35,7 +34,7 @@ export class Phone {
   }
 
   /** Opens the app from what the disk holds. Nothing is sent until `sync` or an edit. */
-  async start({ readCopyAfter } = {}) {
+  async start() {
     const life = { dead: false };
     life.check = () => {
       if (life.dead) throw new Error('The app was killed');
@@ -47,7 +46,7 @@ export class Phone {
     });
     connection.http.defaults.adapter = this.network.adapter(life);
     const device = this.disk.device(life, this.network.download);
-    this.state = { failure: null };
+    this.state = { failure: null, lookbooks: {}, chats: {} };
     this.space = new AccountSpace(device, this.serverUrl, this.user.id);
     this.replica = await Replica.open({
       user: this.user,
@@ -56,8 +55,6 @@ export class Phone {
       space: this.space,
       onChange: change => life.dead || Object.assign(this.state, change),
     });
-    const read = this.replica.readOwnCopy(readCopyAfter);
-    if (!readCopyAfter) await read;
     return this;
   }
 
@@ -100,13 +97,17 @@ export class Phone {
     return this.state.lookbooks[this.user.id];
   }
 
+  get chat() {
+    return this.state.chats[this.user.id];
+  }
+
   look(id) {
     return this.lookbook.lookById.get(id);
   }
 
   draft(content = {}) {
     const photoUri = this.disk.pick(SMALL_PHOTO);
-    return { id: randomUUID(), photoUri, content: { ...PLAIN_CONTENT, ...content } };
+    return { id: this.disk.newId(), photoUri, content: { ...PLAIN_CONTENT, ...content } };
   }
 
   async addLook(content = {}, ownerId = this.user.id) {
@@ -117,6 +118,22 @@ export class Phone {
 
   edit(lookId, changes) {
     return this.editor.editLooks(this.user.id, [{ lookId, changes }]);
+  }
+
+  replaceCover(lookId, facts = {}) {
+    const edit = { lookId, changes: {}, photoUri: this.draft().photoUri, ...facts };
+    return this.editor.editLooks(this.user.id, [edit]);
+  }
+
+  addPhoto(lookId, facts = {}) {
+    return this.editor.addPhoto(this.user.id, lookId, {
+      photoUri: this.draft().photoUri,
+      ...facts,
+    });
+  }
+
+  async merge(...lookIds) {
+    (await this.editor.mergeLooks([{ lookIds }])).release();
   }
 
   deleteLook(lookId) {

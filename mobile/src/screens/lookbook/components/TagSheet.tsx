@@ -1,5 +1,5 @@
 import { faultIn } from '@lookbook/core/api/fields';
-import { withNamesAdded } from '@lookbook/core/looks/add-names';
+import { withChanges } from '@lookbook/core/looks/changes';
 import { enteredNames, nameEntry } from '@lookbook/core/looks/names';
 import { lookContentSchema } from '@lookbook/core/records/look';
 import { useState } from 'react';
@@ -36,7 +36,8 @@ export function TagSheet({ looks, onDone, visible, onClose }: Props) {
   function add() {
     const planned = looks.map(look => ({
       lookId: look.id,
-      changes: withNamesAdded(look, tags, pieces),
+      changes: withChanges(look, { add: { customTags: tags, pieces } }),
+      from: look,
     }));
     const faults = planned.flatMap(({ changes }) => faultIn(namesSchema, changes) ?? []);
     const [reason] = faults;

@@ -1,4 +1,5 @@
 import { LIMITS } from '@lookbook/core/limits';
+import { keepBothNotes } from '@lookbook/core/looks/merge';
 import { characterCount } from '@lookbook/core/text';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
@@ -11,11 +12,13 @@ interface Props {
   writeId: string;
   mine: string;
   theirs: string;
+  /** What both began with. */
+  base?: string;
 }
 
-export function NotesChoice({ writeId, mine, theirs }: Props) {
+export function NotesChoice({ writeId, mine, theirs, base }: Props) {
   const { t } = useTranslation();
-  const both = `${theirs}\n\n${mine}`;
+  const both = keepBothNotes(theirs, mine, base);
   const keep = (choice: 'keepMine' | 'keepTheirs' | 'keepBoth', notes: string) => (
     <Button
       testID={`sync-${choice}-${writeId}`}

@@ -1,3 +1,4 @@
+import { tagsFromNames } from '@lookbook/core/looks/tags';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,38 +7,39 @@ import { ProgressBar } from '#/components/design-system/ProgressBar';
 import { Card } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
-import { describeProblem, describeWrite, notesOf } from '#/components/sync/describe-write';
 import { lookName } from '#/format/looks';
-import { edits, syncNow } from '#/state/lookbook/lookbook-actions';
+import { edits } from '#/state/lookbook/lookbook-actions';
 import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
+import { describeProblem, describeWrite } from '#/state/lookbook/sync-status';
 import { attempt } from '#/state/session/toasts';
-import { lookIdOf, photoOf } from '#/sync/writes';
+import { lookIdOf } from '#/sync/lookbook-view';
+import { photoAt } from '#/sync/records/look';
 import { colors, sizes, space } from '#/theme';
 import { NotesChoice } from './NotesChoice';
 
 interface Props {
   write: QueuedWrite;
-  onDiscard: (writeId: string) => void;
+  onDiscard: (write: QueuedWrite) => void;
 }
 
 export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
   const { t } = useTranslation();
+  const { id, ownerId, problem, subject } = write;
   const look = useReplicaState(state =>
-    state.lookbooks[write.ownerId]?.lookById.get(lookIdOf(write) ?? ''),
+    state.lookbooks[ownerId]?.lookById.get(lookIdOf(write) ?? ''),
   );
-  const progress = useReplicaState(({ upload }) =>
-    upload?.writeId === write.id ? upload.fraction : undefined,
-  );
-  const { id, problem } = write;
-  const photo = photoOf(write) ?? look?.photo;
-  const tags = write.type === 'addLook' ? write.content : look;
-  const notes = notesOf(write);
+  const progress = useReplicaState(state => state.uploads[id]);
+  const staged = write.photo && { file: write.photo.file };
+  const photo = staged ?? look?.photo ?? (subject && photoAt(ownerId, subject.imageKey));
+  const tags =
+    write.type === 'addLook' ? write.content : (look ?? (subject && tagsFromNames(subject.names)));
+  const { title, text } = describeWrite(write);
   return (
     <View testID={`sync-write-${id}`} style={styles.row}>
       <View style={styles.summary}>
         {photo && <Thumbnail photo={photo} width={sizes.target} />}
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{describeWrite(write)}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           {tags && (
             <Text variant="small" tone="muted" numberOfLines={1}>
               {lookName(tags)}
@@ -53,26 +55,32 @@ export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
           {describeProblem(problem)}
         </Text>
       )}
-      {problem?.kind === 'notesChanged' ? (
-        <NotesChoice writeId={id} mine={notes ?? ''} theirs={problem.theirNotes} />
+      {write.type === 'editLook' && problem?.theirNotes !== undefined ? (
+        <NotesChoice
+          writeId={id}
+          mine={text ?? ''}
+          theirs={problem.theirNotes}
+          base={write.baseNotes}
+        />
       ) : (
         <>
-          {problem && !!notes && (
+          {(problem || write.type === 'sendMessage') && !!text && (
             <Card>
               <Text variant="captionStrong" tone="muted">
-                {t('sync.notes.mine')}
+                {t('sync.notes.typed')}
               </Text>
-              <Text selectable>{notes}</Text>
+              <Text selectable>{text}</Text>
             </Card>
           )}
-          {(problem ?? photoOf(write)) && <Actions write={write} onDiscard={onDiscard} />}
+          {(problem ?? write.photo) && <Actions write={write} onDiscard={onDiscard} />}
         </>
       )}
     </View>
   );
 });
 
-function Actions({ write: { id, problem }, onDiscard }: Props) {
+function Actions({ write, onDiscard }: Props) {
+  const { id, problem } = write;
   const { t } = useTranslation();
   const button = (name: string, label: string, onPress: () => void) => (
     <Button
@@ -82,14 +90,14 @@ function Actions({ write: { id, problem }, onDiscard }: Props) {
       compact
     />
   );
-  const retry = () => void attempt(edits().retry([id]).then(syncNow));
+  const retry = () => void attempt(edits().retry([id]));
   return (
     <View style={styles.actions}>
       {problem?.kind === 'lookDeleted' || problem?.kind === 'draftErased' ? (
-        button('dismiss', t('sync.dismiss'), () => void attempt(edits().discard(id)))
+        button('dismiss', t('sync.dismiss'), () => void attempt(edits().discard(write)))
       ) : (
         <>
-          {button('discard', t('common.discard'), () => onDiscard(id))}
+          {button('discard', t('common.discard'), () => onDiscard(write))}
           {button(
             'retry',
             t(problem?.kind === 'recovered' ? 'sync.restore' : 'common.retry'),

@@ -1,5 +1,4 @@
 import { LIMITS } from '@lookbook/core/limits';
-import { withNamesAdded } from '@lookbook/core/looks/add-names';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
@@ -28,7 +27,7 @@ export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: P
   const add = async () => {
     const changes = chosen.map(look => ({
       lookId: look.id,
-      changes: withNamesAdded(look, [], [piece.name]),
+      changes: { add: { pieces: [piece.name] } },
     }));
     if (!(await attempt(edits().editLooks(ownerId, changes)))) return;
     setSelectedIds(new Set());

@@ -1,0 +1,122 @@
+import { LIMITS } from '@lookbook/core/limits';
+import type { AxiosInstance } from 'axios';
+import { ApiError } from '#/api/errors';
+import type { SyncDevice } from '#/device/types';
+import type { LocalState } from './local-state';
+import { readyWrites } from './order';
+import { parked, type Queued } from './writes';
+
+/** Long enough that pulls cost little beside the sending, and short enough to show progress. */
+const RUN_MS = 1000;
+
+export interface Refused {
+  write: Queued;
+  error: ApiError;
+}
+
+const isRefusal = (error: unknown): error is ApiError => error instanceof ApiError && error.isFinal;
+
+/** Sends what is ready, in order. A write stays in the queue until a pull has brought its effect. */
+export class Sender {
+  /** The server has taken these. After a restart they are sent again, which is harmless. */
+  readonly sent = new Map<string, Queued>();
+  /** Kept back while the user may still undo them. */
+  readonly held = new Set<string>();
+  private inFlight: readonly Queued[] = [];
+
+  constructor(
+    private readonly local: LocalState,
+    private readonly http: AxiosInstance,
+    private readonly device: SyncDevice,
+  ) {}
+
+  get ready(): Queued[] {
+    const { queue, model } = this.local;
+    const isDelayed = ({ id, photo }: Queued) => this.held.has(id) || (!!photo && !photo.imageKey);
+    const unsent = queue.writes.filter(write => !this.sent.has(write.id));
+    return readyWrites(unsent, model, isDelayed);
+  }
+
+  /** Too late to be discarded. */
+  hasLeft(id: string): boolean {
+    return this.sent.has(id) || this.inFlight.some(write => write.id === id);
+  }
+
+  /** Sends for a moment, or up to the first refusal. It throws when a write must be tried again. */
+  async run(writes: readonly Queued[]): Promise<Refused | undefined> {
+    const endsAt = this.device.now().getTime() + RUN_MS;
+    for (let start = 0; start < writes.length && this.device.now().getTime() <= endsAt;) {
+      const batch = this.batchAt(writes, start);
+      start += batch.length;
+      if (batch.length > 1 && (await this.sendTogether(batch))) continue;
+      for (const write of batch) {
+        // What follows was found ready on the strength of this one.
+        if (!this.isCurrent(write)) return undefined;
+        const error = await this.sendOne(write);
+        if (error) return { write, error };
+      }
+    }
+    return undefined;
+  }
+
+  /** Call it after a pull, so that the write's type decides on what the server has now. */
+  settle({ write, error }: Refused): Promise<void> {
+    const { local, device } = this;
+    const { queue, model } = local;
+    return local.change(async () => {
+      if (!this.isCurrent(write)) return;
+      if (error.is('image_missing') && write.photo) {
+        return queue.put([{ ...write, photo: { file: write.photo.file } }]);
+      }
+      const saved = local.copyFor(write)?.saved;
+      const refusal = { error, saved, queue: queue.writes, newId: device.newId };
+      const next = model.typeOf(write).refused?.(write, refusal) ?? [
+        parked(write, { kind: 'refused', message: error.message }),
+      ];
+      await queue.put(next);
+      if (!next.some(({ id }) => id === write.id)) await local.dropWrites([write]);
+    });
+  }
+
+  private isCurrent(write: Queued): boolean {
+    return this.local.queue.find(write.id) === write;
+  }
+
+  private batchAt(writes: readonly Queued[], start: number): Queued[] {
+    const [first, ...later] = writes.slice(start, start + LIMITS.batch);
+    if (!first) return [];
+    if (!this.local.model.typeOf(first).sendMany) return [first];
+    const end = later.findIndex(each => each.type !== first.type || each.ownerId !== first.ownerId);
+    return [first, ...(end < 0 ? later : later.slice(0, end))];
+  }
+
+  /** False if they have to go one by one, to find which of them the server refuses. */
+  private async sendTogether(batch: Queued[]): Promise<boolean> {
+    const [first] = batch;
+    if (!first || !batch.every(write => this.isCurrent(write))) return false;
+    const type = this.local.model.typeOf(first);
+    return !(await this.call(batch, () => type.sendMany?.(batch, this.http, first.ownerId)));
+  }
+
+  private async sendOne(write: Queued): Promise<ApiError | undefined> {
+    const type = this.local.model.typeOf(write);
+    const error = await this.call([write], () => type.send(write, this.http));
+    if (!error || !type.doneOn?.some(code => error.is(code))) return error;
+    this.sent.set(write.id, write);
+    return undefined;
+  }
+
+  private async call(writes: Queued[], send: () => unknown): Promise<ApiError | undefined> {
+    this.inFlight = writes;
+    try {
+      await send();
+      for (const write of writes) this.sent.set(write.id, write);
+      return undefined;
+    } catch (error) {
+      if (isRefusal(error)) return error;
+      throw error;
+    } finally {
+      this.inFlight = [];
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import { LIMITS } from '@lookbook/core/limits';
+import { WEAR, type WearEntry } from '@lookbook/core/records/wear';
+import type { Account } from '../accounts/sessions';
+import type { Scope } from '../context';
+import { type SyncedType, within } from '../sync/synced-type';
+import { addEchoes, deleteWear, insertWear, listWears, WEAR_COLUMNS } from './queries';
+
+export async function* allWears(scope: Scope, account: Account): AsyncGenerator<WearEntry> {
+  let cursor: string | undefined;
+  do {
+    const { wears, nextCursor } = await listWears(scope, account, { limit: LIMITS.page, cursor });
+    yield* wears;
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+}
+
+export const SYNCED_WEARS: SyncedType<WearEntry> = {
+  record: WEAR,
+  table: 'wears',
+  read: span =>
+    span.db.selectFrom('wears').where(within(span, 'wears')).select(WEAR_COLUMNS).execute(),
+
+  /** One a day: a second for that day stays as an echo of the first. */
+  async merge(lookbook, from, into) {
+    const wearsOf = (lookId: string) =>
+      lookbook.db.selectFrom('wears').select(WEAR_COLUMNS).where('lookId', '=', lookId).execute();
+    if (from.wearCount === 0) return;
+    const standing = new Map((await wearsOf(into.id)).map(wear => [wear.wornOn, wear.id]));
+    for (const wear of await wearsOf(from.id)) {
+      const echoes = await deleteWear(lookbook, wear.id);
+      const standingId = standing.get(wear.wornOn);
+      if (!standingId) await insertWear(lookbook, { ...wear, lookId: into.id });
+      await addEchoes(lookbook, standingId ?? wear.id, standingId ? [wear.id, ...echoes] : echoes);
+    }
+  },
+
+  exported: { file: 'wears.json', records: allWears },
+};
