@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { BUILT_IN_TAGS, type BuiltInTag } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { ENOUGH_WEARS, type Period, periodStart } from './period';
-import { addUnder, emptyTally, type Tally, tallyLooks } from './tag-tally';
+import { type Tally, tallyTags } from './tag-tally';
 
 const OFTEN = 4;
 const WEARS_PER_LOOK = 2;
@@ -17,20 +17,15 @@ export interface Gap extends Tally {
 
 /** Occasion and weather pairs that are worn often and have few Looks, the hardest worn first. */
 export function findGaps(looks: readonly WornLook[], period: Period, today: CalendarDate): Gap[] {
-  const byOccasion: Record<string, Record<string, Tally>> = {};
-  const total = tallyLooks(looks, periodStart(period, today), (look, wears) => {
-    for (let at = 0; at < look.occasionTags.length; at++) {
-      addUnder((byOccasion[look.occasionTags[at]!] ??= {}), look.weatherTags, wears);
-    }
-  });
-  if (total.wearCount < ENOUGH_WEARS) return [];
+  const tallyOf = tallyTags(looks, periodStart(period, today));
+  if (tallyOf().wearCount < ENOUGH_WEARS) return [];
 
   return BUILT_IN_TAGS.occasion
     .flatMap(occasion =>
       BUILT_IN_TAGS.weather.map(weather => ({
         occasion,
         weather,
-        ...(byOccasion[occasion]?.[weather] ?? emptyTally()),
+        ...tallyOf(occasion, weather),
       })),
     )
     .filter(

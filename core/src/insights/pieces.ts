@@ -42,7 +42,8 @@ const looksByPiece = perLookbook(<L extends WornLook>(looks: readonly L[]) => {
     bySpelling.set(name, piece.looks);
     return piece.looks;
   };
-  for (const look of looks) {
+  for (let index = 0; index < looks.length; index++) {
+    const look = looks[index]!;
     const { pieces } = look;
     for (let at = 0; at < pieces.length; at++) {
       const named = bySpelling.get(pieces[at]!) ?? firstSight(pieces[at]!);
@@ -121,13 +122,11 @@ export function wornPieces<L extends WornLook>(
     .sort(comparePieces.mostWorn);
 }
 
-/** At least a piece's days worn, and quicker to count. `looks` come least recently worn first. */
-function wearsAtMost(looks: readonly WornLook[], start: CalendarDate): number {
-  let wears = 0;
-  for (let at = looks.length - 1; at >= 0 && wornSince(looks[at]!, start); at--) {
-    wears += looks[at]!.wearCount;
-  }
-  return wears;
+/** The end of a list that comes least recently worn first, as a lookbook and its pieces have them. */
+function wornLately<L extends WornLook>(looks: readonly L[], start: CalendarDate): L[] {
+  let first = looks.length;
+  while (first > 0 && wornSince(looks[first - 1]!, start)) first--;
+  return looks.slice(first);
 }
 
 /** The head of `wornPieces`, without making the pieces that cannot reach it. */
@@ -141,7 +140,11 @@ export function mostWornPieces<L extends WornLook>(
   const leaders: WornPiece<L>[] = [];
   looksByPiece(looks).forEach((piece, key) => {
     const bar = leaders[limit - 1]?.wearCount ?? 1;
-    if (wearsAtMost(piece.looks, start) < bar || daysWorn(piece.looks, start) < bar) return;
+    const worn = wornLately(piece.looks, start);
+    let wearsAtMost = 0;
+    for (let at = 0; at < worn.length && wearsAtMost < bar; at++)
+      wearsAtMost += worn[at]!.wearCount;
+    if (wearsAtMost < bar || daysWorn(worn, start) < bar) return;
     leaders.push(withWears(pieceOf(looks, key)!, start));
     leaders.sort(comparePieces.mostWorn).splice(limit);
   });

@@ -1,9 +1,8 @@
-import { type CalendarDate, daysBetween, monthOf } from '../dates';
+import { type CalendarDate, DAY_MS, monthOf } from '../dates';
 import { median } from '../median';
 import type { WornLook } from '../wears/worn-look';
 import { addMonths } from './months';
-import { type Period, periodStart, shareOf } from './period';
-import { tallyLooks } from './tag-tally';
+import { type Period, periodStart, shareOf, wornSince } from './period';
 
 const ENOUGH_REPEATS = 3;
 const FEWEST_MONTHS = 6;
@@ -23,22 +22,27 @@ export function rotation(
   period: Period,
   today: CalendarDate,
 ): Rotation {
-  const parsed: Record<CalendarDate, number> = {};
-  const daysAgo = (date: CalendarDate) => (parsed[date] ??= daysBetween(date, today));
+  const start = periodStart(period, today);
+  const days: Record<CalendarDate, number> = {};
   const gaps: number[] = [];
-  let wornLookCount = 0;
+  let [lookCount, wornLookCount] = [0, 0];
 
-  const { lookCount } = tallyLooks(looks, periodStart(period, today), ({ wears }, count) => {
-    if (!count) return;
+  for (let index = 0; index < looks.length; index++) {
+    const look = looks[index]!;
+    if (look.archived) continue;
+    lookCount++;
+    if (!wornSince(look, start)) continue;
     wornLookCount++;
-    // A repeat in the period counts even when the wear before it lies outside.
-    let later = daysAgo(wears[0]!.wornOn);
-    for (let at = 1; at <= count && at < wears.length; at++) {
-      const earlier = daysAgo(wears[at]!.wornOn);
-      gaps.push(earlier - later);
-      later = earlier;
+    const { wears } = look;
+    for (let at = 0, later = 0; at < wears.length; at++) {
+      const { wornOn } = wears[at]!;
+      const day = (days[wornOn] ??= Math.round(Date.parse(wornOn) / DAY_MS));
+      if (at > 0) gaps.push(later - day);
+      // A repeat in the period counts even when the wear before it lies outside.
+      if (wornOn < start) break;
+      later = day;
     }
-  });
+  }
   return {
     lookCount,
     wornLookCount,
@@ -66,7 +70,8 @@ export function looksPerMonth(
   const counts: Record<string, number> = {};
   let beganEarlier = false;
   for (let index = 0; index < looks.length; index++) {
-    const { wears } = looks[index]!;
+    const { wears, lastWornAt } = looks[index]!;
+    if (beganEarlier && (!lastWornAt || lastWornAt < from)) continue;
     let month = '';
     for (let at = 0; at < wears.length; at++) {
       const { wornOn } = wears[at]!;

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { BUILT_IN_TAGS, type BuiltInCategory, type BuiltInTag } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
-import { addUnder, type Tally, tallyLooks } from './tag-tally';
+import { type Tally, tallyTags } from './tag-tally';
 
 /** A smaller difference between the two shares is not worth a sentence. */
 const NOTABLE_POINTS = 5;
@@ -31,16 +31,13 @@ export function realStyle(
   period: Period,
   today: CalendarDate,
 ): RealStyle {
-  const tallies: Record<string, Tally> = {};
-  const { wearCount, lookCount } = tallyLooks(looks, periodStart(period, today), (look, wears) => {
-    addUnder(tallies, look.occasionTags, wears);
-    addUnder(tallies, look.weatherTags, wears);
-    addUnder(tallies, look.moodTags, wears);
-  });
+  const tallyOf = tallyTags(looks, periodStart(period, today));
+  const { wearCount, lookCount } = tallyOf();
 
   const sharesIn = (category: BuiltInCategory): TagShare[] =>
     BUILT_IN_TAGS[category]
-      .flatMap(tag => (tallies[tag] ? { category, tag, ...tallies[tag] } : []))
+      .map(tag => ({ category, tag, ...tallyOf(tag) }))
+      .filter(tally => tally.lookCount > 0)
       .sort((a, b) => b.wearCount - a.wearCount || b.lookCount - a.lookCount)
       .map(tally => ({
         ...tally,

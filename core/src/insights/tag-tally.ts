@@ -1,4 +1,6 @@
 import type { CalendarDate } from '../dates';
+import { bitsOf, bitsOfTags } from '../looks/facets';
+import type { BuiltInTag } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince } from './period';
 
@@ -8,34 +10,54 @@ export interface Tally {
   wearCount: number;
 }
 
-export const emptyTally = (): Tally => ({ lookCount: 0, wearCount: 0 });
+/** Of the Looks that have all of these tags: any of occasion and weather, or moods alone. */
+export type TallyOf = (...tags: BuiltInTag[]) => Tally;
 
-/**
- * Hands over each Look in the lookbook with its wears since `start`, and returns the totals. An
- * archived Look is left out with its wears, so that both halves of a figure are about the same Looks.
- */
-export function tallyLooks(
-  looks: readonly WornLook[],
-  start: CalendarDate,
-  add: (look: WornLook, wears: number) => void,
-): Tally {
-  const total = emptyTally();
+type ByBits = Map<number, Tally & { bits: number }>;
+
+const MOODS = bitsOf('mood');
+
+function add(tallies: ByBits, bits: number, wears: number) {
+  const tally = tallies.get(bits);
+  if (!tally) return void tallies.set(bits, { bits, lookCount: 1, wearCount: wears });
+  tally.lookCount++;
+  tally.wearCount += wears;
+}
+
+/** One pass sorts thousands of Looks into a few hundred sets of tags, which every figure then reads. */
+function count(looks: readonly WornLook[], start: CalendarDate): TallyOf {
+  const settings: ByBits = new Map();
+  const moods: ByBits = new Map();
   for (let at = 0; at < looks.length; at++) {
     const look = looks[at]!;
     if (look.archived) continue;
     const wears = countWearsSince(look, start);
-    total.lookCount++;
-    total.wearCount += wears;
-    add(look, wears);
+    add(settings, bitsOfTags(look.occasionTags) | bitsOfTags(look.weatherTags), wears);
+    add(moods, bitsOfTags(look.moodTags), wears);
   }
-  return total;
+  const [bySetting, byMood] = [[...settings.values()], [...moods.values()]];
+
+  return (...tags) => {
+    const wanted = bitsOfTags(tags);
+    const sets = wanted & MOODS ? byMood : bySetting;
+    const total = { lookCount: 0, wearCount: 0 };
+    for (let at = 0; at < sets.length; at++) {
+      if ((sets[at]!.bits & wanted) !== wanted) continue;
+      total.lookCount += sets[at]!.lookCount;
+      total.wearCount += sets[at]!.wearCount;
+    }
+    return total;
+  };
 }
 
-/** Counts one Look under each of its tags. Without a JIT, an iterator would cost more than this. */
-export function addUnder(tallies: Record<string, Tally>, tags: readonly string[], wears: number) {
-  for (let at = 0; at < tags.length; at++) {
-    const tally = (tallies[tags[at]!] ??= emptyTally());
-    tally.lookCount++;
-    tally.wearCount += wears;
-  }
+const known = new WeakMap<object, Record<CalendarDate, TallyOf>>();
+
+/**
+ * Counts the lookbook's Looks and their wears since `start`. An archived Look is left out with its
+ * wears, so that both halves of a figure are about the same Looks.
+ */
+export function tallyTags(looks: readonly WornLook[], start: CalendarDate): TallyOf {
+  const byStart = known.get(looks) ?? {};
+  known.set(looks, byStart);
+  return (byStart[start] ??= count(looks, start));
 }

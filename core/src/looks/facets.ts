@@ -1,6 +1,6 @@
 import { foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { BUILT_IN_TAGS, LOOK_KINDS, TAG_CATEGORIES } from './tags';
+import { BUILT_IN_TAGS, LOOK_KINDS, type LookTags, TAG_CATEGORIES } from './tags';
 
 /** What Looks are chosen by. Choices combine as OR within a facet and AND across facets. */
 export const FACETS = [...TAG_CATEGORIES, 'kind', 'favourite', 'byStylist'] as const;
@@ -47,26 +47,29 @@ const BIT_OF: Record<string, number> = Object.fromEntries(
 );
 const [LOVED, BY_STYLIST] = [bitsOf('favourite'), bitsOf('byStylist')];
 
-function bitsOfTags(tags: readonly string[]): number {
+/** Built-in tags of any category, as bits. */
+export function bitsOfTags(tags: readonly string[]): number {
   let bits = 0;
   for (let at = 0; at < tags.length; at++) bits |= BIT_OF[tags[at]!]!;
   return bits;
 }
 
-const known = new WeakMap<WornLook, { bits: number; custom: string[] }>();
+export const tagBitsOf = (look: LookTags): number =>
+  bitsOfTags(look.occasionTags) | bitsOfTags(look.weatherTags) | bitsOfTags(look.moodTags);
+
+const known = new WeakMap<WornLook, { bits: number; custom: readonly string[] }>();
 
 /** The choices that a Look answers to, worked out once. Custom tags come folded. */
 export function choicesOf(look: WornLook) {
   let choices = known.get(look);
   if (!choices) {
+    const { customTags } = look;
     const bits =
-      bitsOfTags(look.occasionTags) |
-      bitsOfTags(look.weatherTags) |
-      bitsOfTags(look.moodTags) |
+      tagBitsOf(look) |
       BIT_OF[look.kind]! |
       (look.favourite ? LOVED : 0) |
       (look.authorId === look.ownerId ? 0 : BY_STYLIST);
-    choices = { bits, custom: look.customTags.map(foldName) };
+    choices = { bits, custom: customTags.length ? customTags.map(foldName) : customTags };
     known.set(look, choices);
   }
   return choices;

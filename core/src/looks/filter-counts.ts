@@ -34,11 +34,12 @@ export function countChoices(all: readonly WornLook[], filter: LookFilter): Filt
   const tallyByTag = new Map<string, number>();
   for (const look of all) {
     const obstacle = obstacleOf(look);
+    if (obstacle === 'several') continue;
     const { bits, custom } = choicesOf(look);
     increase(tallyByObstacle, obstacle);
     countBits(bits & (countedBits.get(obstacle) ?? 0), tallyByPlace);
-    if (obstacle === null || obstacle === 'custom')
-      for (const tag of custom) increase(tallyByTag, tag);
+    if (obstacle !== null && obstacle !== 'custom') continue;
+    for (let at = 0; at < custom.length; at++) increase(tallyByTag, custom[at]!);
   }
 
   const tallyOf = (facet: Facet, choice: string) =>

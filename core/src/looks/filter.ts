@@ -54,15 +54,17 @@ export function obstacleUnder(filter: LookFilter): (look: WornLook) => Obstacle 
 
   return look => {
     let found: Obstacle = look.archived === archived ? null : 'archived';
+    const bits = narrowed.length > 0 ? choicesOf(look).bits : 0;
     // Without a JIT, an iterator for each of thousands of Looks costs more than the test itself.
     for (let at = 0; at < narrowed.length; at++) {
       const { facet, wanted } = narrowed[at]!;
-      if (!(choicesOf(look).bits & wanted)) found = found ? 'several' : facet;
+      if (!(bits & wanted)) found = found ? 'several' : facet;
     }
     if (wantedTags.length > 0 && !choicesOf(look).custom.some(tag => wantedTags.includes(tag))) {
       found = found ? 'several' : 'custom';
     }
-    if (found !== 'several' && !hasWords(look, words)) found = found ? 'several' : 'search';
+    if (words.length > 0 && found !== 'several' && !hasWords(look, words))
+      found = found ? 'several' : 'search';
     return found;
   };
 }

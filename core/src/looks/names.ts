@@ -1,5 +1,5 @@
-import { compareNames, distinctNames, foldForSearch, foldName, LIST_SEPARATOR } from '../text';
-import { searchWords, textHasWords } from './search';
+import { compareNames, distinctNames, foldName, LIST_SEPARATOR } from '../text';
+import { nameHasWords, searchWords } from './search';
 
 /** Tags or pieces as a form holds them: the chips, and text that is not a chip yet. */
 export interface NameEntry {
@@ -39,15 +39,14 @@ export function namesByUse(names: readonly string[]): string[] {
 /** The known names that search would find for what is being typed, its own words first. */
 export function suggestNames(known: readonly string[], entry: NameEntry, most: number): string[] {
   const words = searchWords(splitNames(entry.typed).pop() ?? '');
-  const asTyped = words.map(forms => forms.slice(0, 1));
   const chosen = new Set(entry.names.map(foldName));
   const direct: string[] = [];
   const compounds: string[] = [];
   for (const name of known) {
     if (direct.length === most) break;
-    const text = foldForSearch(name);
-    if (!textHasWords(text, words) || chosen.has(foldName(name))) continue;
-    (textHasWords(text, asTyped) ? direct : compounds).push(name);
+    if (!nameHasWords(name, words) || chosen.has(foldName(name))) continue;
+    const asTyped = words.map(word => ({ ...word, forms: word.forms.slice(0, 1) }));
+    (nameHasWords(name, asTyped) ? direct : compounds).push(name);
   }
   return [...direct, ...compounds].slice(0, most);
 }

@@ -1,22 +1,35 @@
 import { compoundsOf } from '../garments/vocabulary';
 import type { Look } from '../records/look';
 import { foldForSearch, LIST_SEPARATOR } from '../text';
-import type { LookTags } from './tags';
+import { bitsOfTags, tagBitsOf } from './facets';
+import { BUILT_IN_TAGS, type LookTags } from './tags';
 
 type Searchable = LookTags & Pick<Look, 'notes' | 'pieces'>;
 
-/** One word that was typed, then the other words that will do for it. */
-export type SearchWord = readonly string[];
+export interface SearchWord {
+  /** As it was typed, then the other words that will do for it. */
+  forms: readonly string[];
+  /** The built-in tags that it begins, as bits. */
+  tagBits: number;
+}
 
 const BETWEEN_WORDS = new RegExp(`\\s|${LIST_SEPARATOR.source}`);
 const PUNCTUATION_AROUND = /^["'(#]+|["').!?:。]+$/g;
+
+const searchWord = (word: string): SearchWord => ({
+  forms: word.length < 3 ? [word] : [...new Set([word, ...compoundsOf(word)])],
+  tagBits: bitsOfTags(
+    Object.values(BUILT_IN_TAGS)
+      .flat()
+      .filter(tag => tag.startsWith(word)),
+  ),
+});
 
 export const searchWords = (query: string): SearchWord[] =>
   foldForSearch(query)
     .split(BETWEEN_WORDS)
     .filter(Boolean)
-    .map(typed => typed.replace(PUNCTUATION_AROUND, '') || typed)
-    .map(word => (word.length < 3 ? [word] : [...new Set([word, ...compoundsOf(word)])]));
+    .map(typed => searchWord(typed.replace(PUNCTUATION_AROUND, '') || typed));
 
 /** Folded Latin, Greek or Cyrillic. Other scripts leave out spaces, or join "the" to its noun. */
 const isSpacedLetter = (code: number) =>
@@ -29,34 +42,30 @@ function beginsAWord(text: string, word: string): boolean {
   return at >= 0;
 }
 
-/** Whether each word begins a word of this folded text: "red" is not in "tailored". */
-export function textHasWords(folded: string, words: readonly SearchWord[]): boolean {
-  for (let at = 0; at < words.length; at++) {
-    const forms = words[at]!;
-    let form = 0;
-    while (form < forms.length && !beginsAWord(folded, forms[form]!)) form++;
-    if (form === forms.length) return false;
-  }
-  return true;
+/** Whether one of these begins a word of the folded text: "red" is not in "tailored". */
+function hasAnyForm(folded: string, forms: readonly string[]): boolean {
+  for (let at = 0; at < forms.length; at++) if (beginsAWord(folded, forms[at]!)) return true;
+  return false;
 }
 
-export const nameHasWords = (name: string, words: readonly SearchWord[]): boolean =>
-  textHasWords(foldForSearch(name), words);
+export function nameHasWords(name: string, words: readonly SearchWord[]): boolean {
+  const folded = foldForSearch(name);
+  return words.every(({ forms }) => hasAnyForm(folded, forms));
+}
 
 const foldedTexts = new WeakMap<Searchable, string>();
 
-function foldedTextOf(look: Searchable): string {
+/** Whether each word is in the Look's notes, tags or pieces. */
+export function hasWords(look: Searchable, words: readonly SearchWord[]): boolean {
+  if (words.length === 0) return true;
   let text = foldedTexts.get(look);
   if (text === undefined) {
-    const builtIn = look.occasionTags.concat(look.weatherTags as [], look.moodTags as []).join();
-    text = foldForSearch(
-      `${look.pieces.join()},${look.customTags.join()},${look.notes},${builtIn}`,
-    );
-    foldedTexts.set(look, text);
+    const names = look.customTags.length ? look.pieces.concat(look.customTags) : look.pieces;
+    foldedTexts.set(look, (text = foldForSearch(`${names.join()},${look.notes}`)));
   }
-  return text;
+  for (let at = 0; at < words.length; at++) {
+    const { forms, tagBits } = words[at]!;
+    if (!hasAnyForm(text, forms) && !(tagBits && tagBits & tagBitsOf(look))) return false;
+  }
+  return true;
 }
-
-/** Whether each word is in the Look's notes, tags or pieces. */
-export const hasWords = (look: Searchable, words: readonly SearchWord[]): boolean =>
-  words.length === 0 || textHasWords(foldedTextOf(look), words);
