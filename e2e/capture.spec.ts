@@ -80,7 +80,8 @@ for (const [kind, camera] of [
     await shoot('look-form-camera', 1);
     await expect(shown).not.toHaveAttribute('src', first);
     await tap(page, 'look-form-tag-work', 'look-form-save');
-    expect(await savedLooks(client, 1)).toMatchObject([{ kind }]);
+    const lastWornAt = kind === 'selfie' ? daysAgo(0) : null;
+    await expect.poll(() => savedLooks(client, 1)).toMatchObject([{ kind, lastWornAt }]);
   });
 }
 

@@ -60,8 +60,6 @@ export default defineConfig(({ mode }) => {
         '/api': { target: process.env.LOOKBOOK_SERVER ?? 'http://127.0.0.1:4000', ws: true },
       },
     },
-    // The CMYK decoder's colour library names a Node module that it calls only under Node.
-    worker: { rolldownOptions: { external: ['http'] } },
     build: {
       outDir: 'dist/web',
       assetsInlineLimit: 0,

@@ -16,7 +16,7 @@ export const LIMITS = {
   specialties: 8,
   messageText: 4000,
   looksPerAccount: 20_000,
-  importPhotos: 100,
+  importPhotos: 1000,
   looksMerged: 500,
   batch: 100,
   page: 1000,

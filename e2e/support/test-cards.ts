@@ -50,7 +50,7 @@ export const asFile = async (name: string, image: Sharp): Promise<PhotoFile> => 
 });
 
 /** The colour in the middle of each quarter. */
-export async function quarterColours(image: Buffer): Promise<Colour[]> {
+async function quarterColours(image: Buffer): Promise<Colour[]> {
   const { data, info } = await sharp(image)
     .removeAlpha()
     .raw()

@@ -22,8 +22,6 @@ const DEVICE_LIBRARIES = [
   '@react-native-google-signin/*',
   'heic-to',
   'idb-keyval',
-  'jscolorengine',
-  'pdfjs-dist',
   'react-native-blob-util',
   'react-native-image-picker',
   'react-native-keychain',

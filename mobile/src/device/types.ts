@@ -21,6 +21,8 @@ export interface PhotoFolder {
   has(name: string): Promise<boolean>;
   /** Copies in the photo at `sourceUri`: a prepared photo, or any folder's `uri`. */
   keep(name: string, sourceUri: string): Promise<void>;
+  /** Like `keep`, but moves a picked photo in where the platform can, which needs no room. */
+  take(name: string, pickedUri: string): Promise<void>;
   /** Rejects, and keeps nothing, unless the answer is a 200 with an image. */
   download(name: string, request: DownloadRequest): Promise<void>;
   /** An address that `Image` can show, or null when there is no such file. */

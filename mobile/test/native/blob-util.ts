@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import { constants, existsSync, statSync } from 'node:fs';
-import { copyFile, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { disk } from './disk';
 import { network } from './network';
 
@@ -17,6 +18,15 @@ const fs = {
   async cp(from, to) {
     disk.assertRoom();
     await copyFile(from, to, constants.COPYFILE_EXCL);
+  },
+  readFile: (path, encoding) => readFile(path, encoding),
+  hash: async (path, algorithm) =>
+    createHash(algorithm)
+      .update(await readFile(path))
+      .digest('hex'),
+  async slice(from, to, start, end) {
+    disk.assertRoom();
+    await writeFile(to, (await readFile(from)).subarray(start, end));
   },
   async mv(from, to) {
     if (existsSync(to)) throw new Error(`An item named '${to}' already exists`);

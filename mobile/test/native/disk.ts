@@ -16,9 +16,9 @@ export const disk = {
   assertRoom() {
     if (disk.full) throw new Error('No space left on device');
   },
-  writeTemporary(bytes, extension) {
+  writeTemporary(bytes, extension, prefix = '') {
     disk.assertRoom();
-    const file = path.join(disk.cache, randomUUID() + extension);
+    const file = path.join(disk.cache, prefix + randomUUID() + extension);
     writeFileSync(file, bytes);
     return pathToFileURL(file).href;
   },

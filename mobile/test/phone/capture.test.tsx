@@ -160,7 +160,11 @@ test('a failed Save is shown and loses nothing', async () => {
 });
 
 test('an import leaves out a broken file and no temporary one behind', async () => {
-  phone.picker.choose(await drawPhoto(), Buffer.from('no picture'), await drawPhoto());
+  phone.picker.choose(
+    await drawPhoto(),
+    Buffer.from('no picture'),
+    await drawPhoto({ width: 500 }),
+  );
   await press('add-look-library');
   expect(await screen.findByText(/isn't a picture/)).toBeOnTheScreen();
   await press('import-tag-casual');

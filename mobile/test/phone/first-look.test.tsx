@@ -13,6 +13,7 @@ async function addWorkLook() {
   phone.picker.choose(await drawPhoto({ width: 3000, height: 4000 }));
   await press('lookbook-add-first');
   await press('add-look-selfie');
+  await press('look-form-wearing');
   await press('look-form-tag-work');
   await waitFor(() => expect(screen.getByTestId('look-form-save')).toBeEnabled());
   await press('look-form-save');

@@ -4,8 +4,8 @@ import path from 'node:path';
 import type { Plugin } from 'vite';
 
 const SOURCE = path.join(import.meta.dirname, '../service-worker.js');
-/** Large and seldom needed: the HEIC and CMYK decoders, and Inter beyond basic Latin. */
-const ON_DEMAND = /\/(heic-to-|cmyk-decoder|inter-(?!latin-\d))/;
+/** Large and seldom needed: the HEIC decoder, and Inter beyond basic Latin. */
+const ON_DEMAND = /\/(heic-to-|inter-(?!latin-\d))/;
 
 /** Emits the service worker with the list of this build's files. */
 export function offlineStart(): Plugin {

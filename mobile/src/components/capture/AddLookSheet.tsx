@@ -17,6 +17,7 @@ import { newLookDraft } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
+import { today } from '#/state/session/today';
 import { DraftOffers } from './DraftOffers';
 import { PickNotice } from './PickNotice';
 import { PICKER_NEEDS_TAP, usePhotoPicking } from './usePhotoPicking';
@@ -53,11 +54,13 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
   };
   const { closeThen, onClosed } = useAfterClose(close);
 
-  function begin(looks: DraftPhoto[], kind?: LookKind) {
+  function begin(photos: DraftPhoto[], kind?: LookKind) {
     const id = newId();
-    const isImport = looks.length > 1;
+    const isImport = photos.length > 1;
     const about = { id, kind: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
-    store.add(newLookDraft(about, startingFields(lookbook, userId, tags, kind), looks));
+    const fields = startingFields(lookbook, userId, tags, kind);
+    const wornOn = kind === 'selfie' ? today() : null;
+    store.add(newLookDraft({ ...about, userId }, { ...fields, wornOn }, photos));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
       drop: () => store.discard(about),
@@ -71,9 +74,9 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
 
   // The draft comes first, so that there is something to return to if the app is ended meanwhile.
   async function fromCamera(kind: LookKind) {
-    const look = draftPhoto();
-    const { open, drop } = begin([look], kind);
-    if (await pickFor(look.id, kind)) open();
+    const photo = draftPhoto();
+    const { open, drop } = begin([photo], kind);
+    if (await pickFor(photo.id, kind)) open();
     else drop();
   }
 

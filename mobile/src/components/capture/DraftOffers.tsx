@@ -12,6 +12,7 @@ import { useLook, useOwner } from '#/state/lookbook/lookbook';
 import { colors, radii, sizes, space } from '#/theme';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftPicture } from './DraftPicture';
+import { ImportProgress } from './ImportProgress';
 
 interface Props {
   ownerId?: string;
@@ -30,6 +31,7 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
     .drafts.filter(isLookDraft)
     .filter(draft => draft.ownerId === ownerId && holdsWork(draft));
   if (offered.length === 0) return null;
+  const underWay = offered.filter(draft => draft.value.saving);
 
   const resume = ({ id, kind }: LookDraft) => {
     const params = { ownerId: givenOwnerId, [kind === 'edit' ? 'lookId' : 'draftId']: id };
@@ -38,9 +40,15 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
   };
   return (
     <View style={[styles.offers, style]}>
-      {offered.slice(0, most).map(draft => (
-        <Offer key={draft.id} draft={draft} onContinue={() => resume(draft)} />
+      {underWay.map(draft => (
+        <ImportProgress key={draft.id} draft={draft} style={styles.offer} />
       ))}
+      {offered
+        .filter(draft => !draft.value.saving)
+        .slice(0, most)
+        .map(draft => (
+          <Offer key={draft.id} draft={draft} onContinue={() => resume(draft)} />
+        ))}
     </View>
   );
 }
@@ -50,7 +58,7 @@ function Offer({ draft, onContinue }: { draft: LookDraft; onContinue: () => void
   const store = useDraftStore();
   const discarding = useOverlay();
   const saved = useLook(draft.id, draft.ownerId)?.photo;
-  const name = t(`capture.draft.${draft.kind}`);
+  const name = t(`capture.draft.${draft.value.isRemainder ? 'remainder' : draft.kind}`);
   const [first] = draft.photos;
   return (
     <View style={styles.offer}>
@@ -62,7 +70,7 @@ function Offer({ draft, onContinue }: { draft: LookDraft; onContinue: () => void
             ? t('capture.draft.continuePhotos', { count: draft.photos.length })
             : t('capture.draft.continue')
         }
-        leading={first && <DraftPicture look={first} saved={saved} style={styles.photo} />}
+        leading={first && <DraftPicture photo={first} saved={saved} style={styles.photo} />}
         trailing={null}
         last
         onPress={onContinue}

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { pickPhotos } from '#/device/photos/photo-picker';
 import type { PhotoSource, PickedPhoto, PickOutcome } from '#/device/types';
+import { withPicked } from '#/state/drafts/draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
@@ -62,13 +63,12 @@ export function usePhotoPicking() {
     return outcome.photos;
   }
 
-  /** Gives a draft's Look a new photo. False means that none was picked. */
-  async function pickFor(lookId: string, source: PhotoSource): Promise<boolean> {
+  /** Gives one of a draft's photos a new file. False means that none was picked. */
+  async function pickFor(photoId: string, source: PhotoSource): Promise<boolean> {
     if (isOpen.current && !PICKER_NEEDS_TAP) return false;
-    store.updatePhoto(lookId, () => ({ atCamera: source !== 'library' }));
+    store.updatePhoto(photoId, { atCamera: source !== 'library' });
     const [picked] = await pick(source, 1);
-    const arrived = picked && { picked, name: picked.name, problem: undefined };
-    store.updatePhoto(lookId, () => ({ ...arrived, atCamera: false }));
+    store.updatePhoto(photoId, { ...(picked && withPicked(picked)), atCamera: false });
     return !!picked;
   }
 

@@ -195,6 +195,3 @@ const WEAR_PILL = (
     </Text>
   </View>
 );
-
-/** For tiles of photos that are not Looks yet. */
-export const tileStyles = styles;

@@ -18,6 +18,8 @@ interface Props extends OverlayState {
   title: string;
   subtitle?: string;
   value?: CalendarDate;
+  /** Without a value, the sheet opens at this day's month rather than today's. */
+  near?: CalendarDate;
   /** Days on which the Look was worn already. */
   worn?: readonly CalendarDate[];
   /** The caller closes the sheet, here and in `onClear`. */
@@ -27,21 +29,21 @@ interface Props extends OverlayState {
 }
 
 /** Picks today or an earlier date in one tap. */
-export function PastDateSheet({ value, worn, onPick, onClear, ...sheet }: Props) {
+export function PastDateSheet({ value, near, worn, onPick, onClear, ...sheet }: Props) {
   return (
     <Sheet {...sheet}>
-      <Picker {...{ testID: sheet.testID, value, worn, onPick, onClear }} />
+      <Picker {...{ testID: sheet.testID, value, near, worn, onPick, onClear }} />
     </Sheet>
   );
 }
 
-type PickerProps = Pick<Props, 'testID' | 'value' | 'worn' | 'onPick' | 'onClear'>;
+type PickerProps = Pick<Props, 'testID' | 'value' | 'near' | 'worn' | 'onPick' | 'onClear'>;
 
 // Mounted each time the sheet opens, so it starts at the chosen date's month.
-function Picker({ testID, value, worn = [], onPick, onClear }: PickerProps) {
+function Picker({ testID, value, near, worn = [], onPick, onClear }: PickerProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(value ?? today));
+  const [month, setMonth] = useState(monthOf(value ?? near ?? today));
 
   const renderDay = (date: CalendarDate) => {
     const isWorn = worn.includes(date);

@@ -2,14 +2,12 @@ import { LIMITS } from '@lookbook/core/limits';
 import { isHeic } from '@lookbook/core/photos';
 import { heldBlob, holdBlob } from '#/device/storage/blob-urls.web';
 import type { EncodedPhoto, PickedPhoto } from '#/device/types';
-import type { CmykRequest } from './cmyk-decoder.worker';
-import CmykWorker from './cmyk-decoder.worker?worker';
 import { isHeicCutShort } from './heic-length.web';
 import type { EncodeRequest } from './jpeg-encoder.worker';
 // Inlined, so that a photo can be added without a connection.
 import EncoderWorker from './jpeg-encoder.worker?worker&inline';
 import { PhotoError } from './photo-error';
-import { asText, isDisplayP3, readCmykHeader } from './photo-headers.web';
+import { asText, isDisplayP3 } from './photo-headers.web';
 import { askWorker, WorkerError } from './worker-calls.web';
 
 type Picture = Omit<EncodeRequest, 'quality'>;
@@ -37,21 +35,6 @@ async function decodeHeic(file: Blob): Promise<Picture> {
   };
 }
 
-/** Any file but a CMYK JPEG is left to the browser. */
-async function decodeIfCmyk(file: Blob): Promise<Picture> {
-  const header = await readCmykHeader(file);
-  if (!header) return { source: file };
-  const decoder = new CmykWorker();
-  try {
-    const request: CmykRequest = { file, profile: header.profile };
-    return { source: await askWorker(decoder, request), orientation: header.orientation };
-  } catch (error) {
-    throw error instanceof WorkerError ? new PhotoError('needsConnection', error) : error;
-  } finally {
-    decoder.terminate();
-  }
-}
-
 /** `preparePhoto` sends one photo at a time, so they can share a worker. */
 async function encodeInWorker(request: EncodeRequest): Promise<Blob> {
   const { source } = request;
@@ -70,7 +53,7 @@ export async function encodeJpeg({ uri }: PickedPhoto, quality: number): Promise
   if (await isHeicCutShort(file)) throw new PhotoError('unreadable');
   const pixels = await countPixels(uri);
   if (pixels !== null && pixels > LIMITS.uploadPixels) throw new PhotoError('tooLarge');
-  const picture = await (pixels === null ? decodeHeic(file) : decodeIfCmyk(file));
+  const picture = pixels === null ? await decodeHeic(file) : { source: file };
   const jpeg = await encodeInWorker({ ...picture, quality });
   return { uri: holdBlob(jpeg), bytes: jpeg.size };
 }

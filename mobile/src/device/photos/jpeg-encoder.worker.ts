@@ -8,8 +8,6 @@ export interface EncodeRequest {
   source: Blob | ImageBitmap;
   /** The pixels are Display P3 although they are labelled sRGB. */
   displayP3?: boolean;
-  /** The EXIF orientation that the pixels still need. */
-  orientation?: number;
   quality: number;
 }
 
@@ -24,8 +22,8 @@ const UPRIGHT: Record<number, [number, number, number, number]> = {
   8: [0, -1, 1, 0],
 };
 
-async function decode({ source, orientation = 1 }: EncodeRequest): Promise<[ImageBitmap, number]> {
-  if (!(source instanceof Blob)) return [source, orientation];
+async function decode({ source }: EncodeRequest): Promise<[ImageBitmap, number]> {
+  if (!(source instanceof Blob)) return [source, 1];
   const [file, ofWebp] = await takeWebpOrientation(source);
   // This applies the orientation and the colour profile of a JPEG or PNG.
   return [await createImageBitmap(file), ofWebp];

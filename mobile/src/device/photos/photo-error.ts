@@ -5,7 +5,7 @@ export const PHOTO_PROBLEMS = [
   'tooLarge',
   /** The picked file went away before it was read. */
   'missing',
-  /** A HEIC or CMYK photo in a browser that could not fetch the decoder. */
+  /** A HEIC photo in a browser that could not fetch the decoder. */
   'needsConnection',
 ] as const;
 

@@ -43,12 +43,25 @@ test.each([
   expect(await pickPhotos({ source, limit: 1 })).toEqual({ status: 'cancelled', mayBeDenied });
 });
 
-test('on Android the picker leaves the original alone', async () => {
-  Platform.OS = 'android';
-  await pickPhotos({ source: 'library', limit: 100 });
+test.each([
+  ['ios', 1000, 1000],
+  ['android', 1000, 0],
+  ['android', 1, 1],
+])('on %s the library leaves %d originals alone', async (os, limit, selectionLimit) => {
+  Platform.OS = os;
+  await pickPhotos({ source: 'library', limit });
   expect(launchImageLibrary).toHaveBeenCalledWith({
     mediaType: 'photo',
     assetRepresentationMode: 'current',
-    selectionLimit: 100,
+    selectionLimit,
   });
+});
+
+test("Android's second copies are deleted, and the photos of an earlier pick are not", async () => {
+  Platform.OS = 'android';
+  for (const picked of [1, 2]) {
+    phone.picker.choose(await drawPhoto());
+    await pickPhotos({ source: 'library', limit: 1 });
+    await expectTemporaryFiles(picked);
+  }
 });

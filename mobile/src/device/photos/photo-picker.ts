@@ -5,32 +5,36 @@ import {
   type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
-  type OptionsCommon,
 } from 'react-native-image-picker';
 import type { PickedPhoto, PickOutcome, PickRequest } from '#/device/types';
-import { releasePhoto } from './temporary-photos';
+import { pickerFiles, releasePhoto, sweepPickerFiles } from './temporary-photos';
 
-/** The iOS editor would otherwise draw each photo at full size. */
+/** The iOS editor would otherwise draw the camera's photo at full size. */
 const SHRUNK = { maxWidth: LIMITS.photoEdge, maxHeight: LIMITS.photoEdge };
-/** Android's picker would turn transparency black, and convert every HEIC before it returns. */
+/** Resizing or converting in the picker drops a photo's date, and decodes them all at once. */
 const UNTOUCHED = { assetRepresentationMode: 'current' } as const;
+/** Android throws at a limit above its own, which is usually 100. */
+const SYSTEM_LIMIT = 0;
 
 function launch({ source, limit }: PickRequest): Promise<ImagePickerResponse> {
-  const options: OptionsCommon = {
-    mediaType: 'photo',
-    ...(Platform.OS === 'ios' ? SHRUNK : UNTOUCHED),
-  };
-  return source === 'library'
-    ? launchImageLibrary({ ...options, selectionLimit: limit })
-    : launchCamera({ ...options, cameraType: source === 'selfie' ? 'front' : 'back' });
+  const isIos = Platform.OS === 'ios';
+  if (source === 'library') {
+    const selectionLimit = isIos || limit === 1 ? limit : SYSTEM_LIMIT;
+    return launchImageLibrary({ mediaType: 'photo', ...UNTOUCHED, selectionLimit });
+  }
+  const cameraType = source === 'selfie' ? 'front' : 'back';
+  return launchCamera({ mediaType: 'photo', ...(isIos ? SHRUNK : UNTOUCHED), cameraType });
 }
 
 function toPhoto({ uri = '', fileName = '', width = 0, height = 0 }: Asset): PickedPhoto {
-  return { uri, name: fileName, size: { width, height } };
+  // Only Android's library tells a photo's own name. Otherwise it is the temporary file's.
+  return { uri, name: uri.endsWith(fileName) ? '' : fileName, size: { width, height } };
 }
 
 export async function pickPhotos(request: PickRequest): Promise<PickOutcome> {
+  const earlier = await pickerFiles();
   const { errorCode, errorMessage, assets = [] } = await launch(request);
+  await sweepPickerFiles([...earlier, ...assets.flatMap(asset => asset.uri ?? [])]);
   if (errorCode === 'permission') return { status: 'denied' };
   if (errorCode === 'camera_unavailable') return { status: 'unavailable' };
   if (errorCode) return { status: 'failed', message: errorMessage ?? errorCode };

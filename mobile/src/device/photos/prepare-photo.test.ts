@@ -42,6 +42,7 @@ test('quality falls until the file fits, and only the result is left', async () 
   encodeOnceAs(LIMITS.photoBytes + 1);
   const prepared = await preparePhoto(picked);
   expect(ImageEditor.cropImage.mock.calls.map(([, { quality }]) => quality)).toEqual([0.85, 0.7]);
+  releasePhoto(picked);
   await expectTemporaryFiles(1);
   releasePhoto(prepared);
   await expectTemporaryFiles(0);

@@ -1,5 +1,6 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { JPEG_QUALITIES } from '@lookbook/core/photos';
+import pLimit from 'p-limit';
 import type { PhotoFolder, PickedPhoto, PreparedPhoto } from '#/device/types';
 import { encodeJpeg } from './jpeg-encoder';
 import { PhotoError } from './photo-error';
@@ -17,23 +18,18 @@ async function encodeWithinLimit(picked: PickedPhoto): Promise<PreparedPhoto> {
   throw new PhotoError('tooLarge');
 }
 
-let previous: Promise<unknown> = Promise.resolve();
+/** A decoded photo can take 200 MB, so they go one at a time however many are asked for. */
+const inTurn = pLimit(1);
 
 /**
  * Makes an upright JPEG on white, without metadata and within the limits, or throws a
- * `PhotoError`. Either way the picked file is used up. Release the result once it has been kept.
+ * `PhotoError`. Release the result once it has been kept.
  */
-export function preparePhoto(picked: PickedPhoto): Promise<PreparedPhoto> {
-  // A decoded photo can take 200 MB, so they go one at a time however many are asked for.
-  const prepared = previous
-    .then(() => encodeWithinLimit(picked))
-    .finally(() => releasePhoto(picked));
-  previous = prepared.catch(() => undefined);
-  return prepared;
-}
+export const preparePhoto = (picked: PickedPhoto): Promise<PreparedPhoto> =>
+  inTurn(() => encodeWithinLimit(picked));
 
 /** A failure that is no `PhotoError` comes from the device's storage. */
-export async function keepPickedPhoto(folder: PhotoFolder, name: string, picked: PickedPhoto) {
+export async function keepPreparedPhoto(folder: PhotoFolder, name: string, picked: PickedPhoto) {
   const prepared = await preparePhoto(picked);
   await folder.keep(name, prepared.uri).finally(() => releasePhoto(prepared));
 }

@@ -7,3 +7,6 @@ export async function photoExists({ uri }: { uri: string }): Promise<boolean> {
 export function releasePhoto({ uri }: { uri: string }): void {
   releaseBlob(uri);
 }
+
+/** A browser's picker copies nothing. */
+export async function sweepPickerFiles(_sparedUris: readonly string[]): Promise<void> {}

@@ -51,6 +51,10 @@ export function openFolder(folderName: string): PhotoFolder {
     list: async () => ((await fs.exists(directory)) ? fs.ls(directory) : []),
     has: name => fs.exists(pathOf(name)),
     keep: (name, sourceUri) => write(name, path => fs.cp(toFilePath(sourceUri), path)),
+    async take(name, pickedUri) {
+      await ensureDirectory(directory);
+      await fs.mv(toFilePath(pickedUri), pathOf(name));
+    },
     download: (name, request) => write(name, path => downloadTo(path, request)),
     uri,
     async uploadForm(name) {

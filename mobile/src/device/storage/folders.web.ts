@@ -39,16 +39,19 @@ function createFolder(folderName: string): PhotoFolder {
     }
   }
 
+  async function keep(name: string, sourceUri: string): Promise<void> {
+    const blob = heldBlob(sourceUri);
+    if (!blob) throw new Error('The photo is no longer there.');
+    // First, because an address asked for during the write already gets the new photo.
+    forget(name);
+    await set(name, blob, store);
+  }
+
   return {
     list: () => keys<string>(store),
     has: name => store('readonly', async files => (await promisifyRequest(files.count(name))) > 0),
-    async keep(name, sourceUri) {
-      const blob = heldBlob(sourceUri);
-      if (!blob) throw new Error('The photo is no longer there.');
-      // First, because an address asked for during the write already gets the new photo.
-      forget(name);
-      await set(name, blob, store);
-    },
+    keep,
+    take: keep,
     async download(name, { url, headers }) {
       const signal = AbortSignal.timeout(PHOTO_TIMEOUT_MS);
       // A second copy in the HTTP cache would outlive sign-out.

@@ -16,7 +16,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const lookbook = useLookbook(ownerId);
   const draft = useOpenDraft('import', draftId, id =>
     newLookDraft(
-      { id, kind: 'import', ownerId: lookbook.ownerId },
+      { id, kind: 'import', ownerId: lookbook.ownerId, userId },
       startingFields(lookbook, userId, tags),
       [],
     ),

@@ -21,7 +21,7 @@ export function LookFormScreen({ route }: ScreenProps<'LookForm'>) {
   const kind = lookId ? 'edit' : 'new';
   const draft = useOpenDraft(kind, lookId ?? draftId, id => {
     const fields = lookId ? look && fieldsOfLook(look) : startingFields(lookbook, userId, tags);
-    return fields && newLookDraft({ id, kind, ownerId }, fields, [draftPhoto()]);
+    return fields && newLookDraft({ id, kind, ownerId, userId }, fields, [draftPhoto()]);
   });
 
   if (draft) return <LookForm draft={draft} />;

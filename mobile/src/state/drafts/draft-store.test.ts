@@ -1,6 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { preparePhoto } from '#/device/photos/prepare-photo';
-import { releasePhoto } from '#/device/photos/temporary-photos';
 import { AccountSpace } from '#/device/storage/account-space';
 import { openFolder } from '#/device/storage/folders';
 import { openStorage } from '#/device/storage/key-value';
@@ -8,7 +6,7 @@ import { emptyView } from '#/sync/lookbook-view';
 import released from '../../../test/fixtures/drafts-0.1.json';
 import { phone } from '../../../test/native/phone';
 import { drawPhoto, expectTemporaryFiles } from '../../../test/support/photos';
-import { draftPhoto } from './draft';
+import { draftPhoto, withPicked } from './draft';
 import { DraftStore } from './draft-store';
 import { blankFields, contentOfFields } from './fields';
 import { followLookbooks } from './follow-lookbooks';
@@ -48,9 +46,6 @@ async function draftWith(photos, fields = {}) {
   const draft = newLookDraft(about, blankFields('selfie'), picked.map(draftPhoto));
   return { ...draft, value: { ...draft.value, fields: { ...draft.value.fields, ...fields } } };
 }
-
-/** Photos are prepared in turn, so one asked for now ends after any that is under way. */
-const preparerIsIdle = async () => releasePhoto(await preparePhoto(await pickedPhoto()));
 
 async function settled(store) {
   await waitFor(() => expect(store.photos.some(photo => photo.picked)).toBe(false));
@@ -98,7 +93,7 @@ test('a replaced photo leaves the folder', async () => {
   store.add(await draftWith(1));
   const [first] = (await settled(store)).photos;
   const picked = await pickedPhoto();
-  store.updatePhoto(first.id, () => ({ picked }));
+  store.updatePhoto(first.id, withPicked(picked));
 
   const [second] = (await settled(store)).photos;
   expect(second.file).not.toBe(first.file);
@@ -108,11 +103,10 @@ test('a replaced photo leaves the folder', async () => {
 test('discarding while photos are prepared leaves no file', async () => {
   const store = await startApp();
   store.add(await draftWith(3));
+  await waitFor(() => expect(store.photos[0].picked?.next).not.toBe('keep'), { interval: 1 });
   store.discard(DRAFT);
 
-  await preparerIsIdle();
-  await store.stored;
-  expect(await folder.list()).toEqual([]);
+  await waitFor(async () => expect(await folder.list()).toEqual([]));
   await expectTemporaryFiles(0);
 });
 
@@ -121,10 +115,10 @@ test('nothing is written once the account has signed out', async () => {
   store.add(await draftWith(3));
   store.close();
 
-  await preparerIsIdle();
-  await store.stored;
-  expect([await folder.list(), await storage.getAllKeys()]).toEqual([[], []]);
   await expectTemporaryFiles(0);
+  await store.stored;
+  await waitFor(async () => expect(await folder.list()).toEqual([]));
+  expect(await storage.getAllKeys()).toEqual([]);
 });
 
 test('on a full phone the draft stays in memory, and is stored once there is room', async () => {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { releasePhoto } from '#/device/photos/temporary-photos';
+import { releasePhoto, sweepPickerFiles } from '#/device/photos/temporary-photos';
 import type { AccountSpace } from '#/device/storage/account-space';
 import { logAs, logError } from '#/device/system/log';
 import type { PhotoFolder } from '#/device/types';
@@ -77,12 +77,20 @@ export class DraftStore {
       this.publish(this.drafts.map(each => (each === old ? { ...old, ...change(old) } : each)));
   }
 
-  updatePhoto(id: string, change: (photo: DraftPhoto) => Partial<DraftPhoto>): void {
-    const holder = this.drafts.find(draft => draft.photos.some(photo => photo.id === id));
-    if (!holder) return;
-    this.update(holder, ({ photos }) => ({
-      photos: photos.map(old => (old.id === id ? { ...old, ...change(old) } : old)),
-    }));
+  /** Changes every photo for which `change` gives something. */
+  updatePhotos(change: (photo: DraftPhoto) => Partial<DraftPhoto> | undefined): void {
+    const changed = (draft: Draft) => {
+      const photos = draft.photos.map(old => {
+        const changes = change(old);
+        return changes ? { ...old, ...changes } : old;
+      });
+      return photos.some((photo, at) => photo !== draft.photos[at]) ? { ...draft, photos } : draft;
+    };
+    this.publish(this.drafts.map(changed));
+  }
+
+  updatePhoto(id: string, changes: Partial<DraftPhoto>): void {
+    this.updatePhotos(photo => (photo.id === id ? changes : undefined));
   }
 
   discard(ref: DraftRef): void {
@@ -125,6 +133,10 @@ export class DraftStore {
         .filter(holdsWork)
         .sort((a, b) => b.startedAt - a.startedAt);
       this.readable = true;
+      // A kill can leave copies behind, and so did version 0.1.
+      await sweepPickerFiles(
+        photosIn([...this.drafts, ...found]).flatMap(one => one.picked?.uri ?? []),
+      );
     } catch (failure) {
       this.fail(failure);
     }
@@ -139,9 +151,9 @@ export class DraftStore {
   }
 
   private publish(drafts: readonly Draft[]): void {
-    const stillWanted = new Set(photosIn(drafts).map(photo => photo.picked));
+    const stillWanted = new Set(photosIn(drafts).map(photo => photo.picked?.uri));
     for (const { picked } of this.photos) {
-      if (picked && !stillWanted.has(picked)) releasePhoto(picked);
+      if (picked && !stillWanted.has(picked.uri)) releasePhoto(picked);
     }
     this.writeSoon();
     this.state.setState({ drafts });
@@ -157,7 +169,10 @@ export class DraftStore {
     // What could not be read may come from a newer version of the app, and is left untouched.
     if (this.closed || !this.readable) return;
     const unused = new Set(this.files);
-    for (const { file } of this.photos) if (file) unused.delete(file);
+    for (const { file, picked } of this.photos) {
+      if (file) unused.delete(file);
+      if (picked) unused.delete(picked.file);
+    }
     try {
       await this.storage.write(this.drafts);
       await this.eraseOlderForms?.();

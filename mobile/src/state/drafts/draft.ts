@@ -1,3 +1,4 @@
+import { dateField } from '@lookbook/core/api/fields';
 import { quizAnswersField } from '@lookbook/core/api/stylists';
 import * as z from 'zod';
 import { PHOTO_PROBLEMS } from '#/device/photos/photo-error';
@@ -21,8 +22,8 @@ export type DraftKind = keyof typeof VALUES;
 export type DraftValues = { [Kind in DraftKind]: z.infer<(typeof VALUES)[Kind]> };
 
 interface KindRules<Value> {
-  /** Whether the value alone would be a loss. Photos always are. */
-  holdsWork: (value: Value) => boolean;
+  /** Whether it would be a loss even without a usable photo. */
+  holdsWork: (value: Value, photos: readonly DraftPhoto[]) => boolean;
   /** It is the stylist's own work and shows nothing of the client's, so it stays when access ends. */
   outlivesAccess?: boolean;
 }
@@ -30,26 +31,41 @@ interface KindRules<Value> {
 const KINDS: { [Kind in DraftKind]: KindRules<DraftValues[Kind]> } = {
   new: { holdsWork: isChanged, outlivesAccess: true },
   edit: { holdsWork: isChanged },
-  import: { holdsWork: () => false, outlivesAccess: true },
+  import: {
+    holdsWork: ({ saving, isRemainder }, photos) =>
+      !!saving || (!!isRemainder && photos.length > 0),
+    outlivesAccess: true,
+  },
   notes: { holdsWork: ({ text, base }) => text !== base },
   message: { holdsWork: text => text.trim() !== '' },
   quiz: { holdsWork: ({ answers }) => Object.keys(answers).length > 0 },
   profile: { holdsWork: () => true },
 };
 
-export const draftPhotoSchema = z.object({
+const sourceSchema = z.object({
+  takenOn: dateField.optional(),
+  /** A hash of the file that was picked. */
+  fingerprint: z.string().optional(),
+});
+
+const originalFile = () => `${newId()}.original`;
+
+/** A picked photo on its way to being prepared. */
+const originalSchema = sourceSchema.extend({
+  uri: z.string(),
+  name: z.string(),
+  size: z.object({ width: z.number(), height: z.number() }).optional(),
+  /** Its name in the drafts folder, given before it is moved there so that no kill loses it. */
+  file: z.string().default(originalFile),
+  next: z.enum(['keep', 'read', 'convert']).default('keep'),
+});
+
+export const draftPhotoSchema = sourceSchema.extend({
   /** Of a new Look's photo, also the Look's id, so that saving twice after a crash adds nothing. */
   id: z.string(),
   /** The prepared photo in the drafts folder. It stays until a replacement is ready. */
   file: z.string().optional(),
-  /** A photo that waits to be prepared. */
-  picked: z
-    .object({
-      uri: z.string(),
-      name: z.string(),
-      size: z.object({ width: z.number(), height: z.number() }).optional(),
-    })
-    .optional(),
+  picked: originalSchema.optional(),
   /** The name of the last file that was picked. */
   name: z.string().optional(),
   /** Why the last photo could not be used. */
@@ -58,6 +74,7 @@ export const draftPhotoSchema = z.object({
   atCamera: z.boolean().optional(),
 });
 
+export type Original = z.infer<typeof originalSchema>;
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
 export interface DraftRef<Kind extends DraftKind = DraftKind> {
@@ -97,11 +114,20 @@ export function parseDraft(stored: unknown, photos: readonly DraftPhoto[]): Draf
   return head && value !== undefined ? { ...head, value, photos } : undefined;
 }
 
+/** The change that gives a draft's photo a new file. */
+export const withPicked = (picked: PickedPhoto): Partial<DraftPhoto> => ({
+  picked: { ...picked, file: originalFile(), next: 'keep' },
+  name: picked.name,
+  problem: undefined,
+});
+
 export const draftPhoto = (picked?: PickedPhoto): DraftPhoto => ({
   id: newId(),
-  picked,
-  name: picked?.name,
+  ...(picked && withPicked(picked)),
 });
+
+/** What is known of the file that was picked last, also before it has been prepared. */
+export const sourceOf = (photo: DraftPhoto): z.infer<typeof sourceSchema> => photo.picked ?? photo;
 
 export const isSameDraft = (a: DraftRef, b: DraftRef) => a.kind === b.kind && a.id === b.id;
 
@@ -114,4 +140,4 @@ const LOST_TO_A_KILL = new Set<DraftPhoto['problem']>(['interrupted', 'missing']
 /** Whether dropping the draft would lose anything, or hide that something was lost. */
 export const holdsWork = <Kind extends DraftKind>({ kind, value, photos }: Draft<Kind>): boolean =>
   photos.some(photo => !isUnusable(photo) || LOST_TO_A_KILL.has(photo.problem)) ||
-  KINDS[kind].holdsWork(value);
+  KINDS[kind].holdsWork(value, photos);

@@ -37,6 +37,14 @@ export const lookFormSchema = z.object({
   fields: fieldsSchema,
   /** By photo. */
   own: z.record(z.string(), adjustmentsSchema),
+  /** Dated selfies are logged as worn on their days. */
+  logsDays: z.boolean().optional(),
+  /** How many photos were left out because the lookbook has them. */
+  repeats: z.number().optional(),
+  /** The import has been saved, and this many of its Looks have been queued. */
+  saving: z.object({ added: z.number() }).optional(),
+  /** It holds what a saved import could not add. */
+  isRemainder: z.boolean().optional(),
 });
 
 type NameChanges = z.infer<typeof nameChangesSchema>;
@@ -80,12 +88,15 @@ function changedNames(shared: NameEntry, changes?: NameChanges): NameEntry {
   return { names: [...kept, ...added.names], typed: added.typed };
 }
 
-/** A name that was given to this photo stays its own, even if the whole batch has it for now. */
+/** A name given to this photo, or taken from it, stays so whatever the batch has for now. */
 function nameChanges(shared: NameEntry, wanted: NameEntry, earlier?: NameChanges): NameChanges {
   const inherited = namesWithout(enteredNames(shared), earlier?.added.names ?? []);
   return {
     added: { ...wanted, names: namesWithout(wanted.names, inherited) },
-    removed: namesWithout(enteredNames(shared), wanted.names),
+    removed: namesWithout(
+      distinctNames([...(earlier?.removed ?? []), ...enteredNames(shared)]),
+      wanted.names,
+    ),
   };
 }
 
@@ -97,16 +108,21 @@ export const adjustedFields = (shared: LookFields, own: Adjustments): LookFields
 });
 
 /** The adjustments after the user has changed some of one photo's fields. */
-export const adjust = (
+export function adjust(
   shared: LookFields,
   own: Adjustments,
   { tags, pieces, ...changes }: Partial<LookFields>,
-): Adjustments => ({
-  ...own,
-  ...changes,
-  ...(tags && { tags: nameChanges(shared.tags, tags, own.tags) }),
-  ...(pieces && { pieces: nameChanges(shared.pieces, pieces, own.pieces) }),
-});
+): Adjustments {
+  const adjusted = {
+    ...own,
+    ...changes,
+    ...(tags && { tags: nameChanges(shared.tags, tags, own.tags) }),
+    ...(pieces && { pieces: nameChanges(shared.pieces, pieces, own.pieces) }),
+  };
+  // Typing a note and deleting it again turns down nothing that the batch may be given later.
+  if (changes.notes === '' && shared.notes === '') delete adjusted.notes;
+  return adjusted;
+}
 
 /** A library photo is taken to be of the kind that the same person added last. */
 export function startingFields(

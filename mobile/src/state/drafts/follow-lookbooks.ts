@@ -1,6 +1,7 @@
 import type { LookbookView } from '#/state/lookbook/lookbook';
 import { type Draft, outlivesAccess } from './draft';
 import type { DraftStore } from './draft-store';
+import { isLookDraft } from './look-draft';
 
 type Lookbooks = Readonly<Record<string, LookbookView>>;
 
@@ -10,7 +11,7 @@ function isObsolete(draft: Draft, lookbook: LookbookView | undefined): boolean {
   const has = (id = '') => lookbook.lookById.has(id);
   const lookIsDeleted = !!draft.lookWasSeen && lookbook.status === 'ready' && !has(draft.lookId);
   // The app can be killed between queueing a draft's Looks and dropping the draft.
-  const wasSaved = has(draft.photos[0]?.id);
+  const wasSaved = isLookDraft(draft) && !draft.value.saving && has(draft.photos[0]?.id);
   return lookIsDeleted || wasSaved;
 }
 

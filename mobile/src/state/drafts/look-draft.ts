@@ -1,4 +1,6 @@
-import type { Draft, DraftPhoto } from './draft';
+import type { CalendarDate } from '@lookbook/core/dates';
+import { enteredNames, nameEntry, namesWithout } from '@lookbook/core/looks/names';
+import { type Draft, type DraftPhoto, isUnusable, sourceOf } from './draft';
 import { adjust, adjustedFields, changesIn, type LookFields, type LookForm } from './fields';
 
 const KINDS = ['new', 'edit', 'import'] as const;
@@ -11,19 +13,49 @@ export const isLookDraft = (draft: Draft): draft is LookDraft =>
 
 /** An edit has its Look's id. */
 export const newLookDraft = (
-  about: Pick<LookDraft, 'id' | 'kind' | 'ownerId'>,
+  { userId, ...about }: Pick<LookDraft, 'id' | 'kind' | 'ownerId'> & { userId: string },
   fields: LookFields,
   photos: readonly DraftPhoto[],
 ): LookDraft => ({
   ...about,
   lookId: about.kind === 'edit' ? about.id : undefined,
   startedAt: Date.now(),
-  value: { start: fields, fields, own: {} },
+  value: { start: fields, fields, own: {}, logsDays: about.ownerId === userId },
   photos,
 });
 
 export const fieldsOf = ({ fields, own }: LookForm, photo: DraftPhoto): LookFields =>
   adjustedFields(fields, own[photo.id] ?? {});
+
+const kindOf = ({ fields, own }: LookForm, { id }: DraftPhoto) => own[id]?.kind ?? fields.kind;
+
+/** The day on which the photo shows its outfit being worn, if it does. */
+export const selfieDay = (form: LookForm, photo: DraftPhoto): CalendarDate | undefined =>
+  kindOf(form, photo) === 'selfie' ? sourceOf(photo).takenOn : undefined;
+
+/** The day that saving logs for that photo. What the user set for it comes first, even "none". */
+export function wearOf(form: LookForm, photo: DraftPhoto): CalendarDate | undefined {
+  const given = form.own[photo.id]?.wornOn;
+  if (given !== undefined) return given ?? undefined;
+  return form.fields.wornOn ?? (form.logsDays ? selfieDay(form, photo) : undefined);
+}
+
+/** A selfie that would be logged, had its file told its day. */
+export function lacksDay(form: LookForm, photo: DraftPhoto): boolean {
+  const isRead = !photo.picked || photo.picked.next === 'convert';
+  const wantsDay = !!form.logsDays && kindOf(form, photo) === 'selfie' && !isUnusable(photo);
+  return isRead && wantsDay && !sourceOf(photo).takenOn && !wearOf(form, photo);
+}
+
+/** The tags that all of those photos have, and the kind of the first. */
+export function commonFields(form: LookForm, photos: readonly DraftPhoto[]) {
+  const [first = form.fields, ...others] = photos.map(photo => fieldsOf(form, photo));
+  const names = others.reduce(
+    (kept, { tags }) => namesWithout(kept, namesWithout(kept, enteredNames(tags))),
+    enteredNames(first.tags),
+  );
+  return { kind: first.kind, tags: nameEntry(names) };
+}
 
 /** The form after the user has changed some fields of those photos alone. */
 export function withAdjusted(
@@ -36,6 +68,12 @@ export function withAdjusted(
     own[photo.id] = adjust(form.fields, own[photo.id] ?? {}, change(fieldsOf(form, photo)));
   }
   return { ...form, own };
+}
+
+/** The form with every photo following the batch's notes again. */
+export function withSharedNotes(form: LookForm): LookForm {
+  const own = Object.entries(form.own).map(([id, { notes: _notes, ...rest }]) => [id, rest]);
+  return { ...form, own: Object.fromEntries(own) };
 }
 
 /** An edit left for later, laid over what the Look has become since. */

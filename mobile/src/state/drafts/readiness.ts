@@ -5,14 +5,14 @@ import { lookContentSchema } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import { t } from '#/translations';
 import { type DraftPhoto, isUnusable } from './draft';
-import { contentOfFields, type LookFields } from './fields';
+import { type Adjustments, contentOfFields, type LookFields, type LookForm } from './fields';
 import { fieldsOf, type LookDraft } from './look-draft';
 import type { Target } from './useTarget';
 
 export type Lack = 'tag' | 'notes' | 'overLimit';
 
 /** What keeps these fields from being saved, with the wording of a limit that they pass. */
-export function checkFields(fields: LookFields, byStylist: boolean) {
+function checkFields(fields: LookFields, byStylist: boolean) {
   const content = contentOfFields(fields);
   const overLimit = faultIn(lookContentSchema, content);
   const lacks: Lack[] = [];
@@ -52,37 +52,43 @@ export function formObstacle(draft: LookDraft, target: Target) {
     targetObstacle(target, isNew ? 1 : 0) ??
     (isGone ? t('capture.blocked.deleted') : undefined) ??
     fieldsObstacle(draft.value.fields, byStylist, isNew && draft.photos.some(isUnusable)) ??
-    (draft.photos.some(look => look.picked) ? t('capture.photo.preparing') : undefined)
+    (draft.photos.some(photo => photo.picked) ? t('capture.photo.preparing') : undefined)
   );
+}
+
+type Check = ReturnType<typeof checkFields>;
+
+/** A form outlasts the hundreds of redraws that preparing its photos causes. */
+const checksByForm = new WeakMap<LookForm, Map<Adjustments | undefined, Check>>();
+
+export function checkPhoto(form: LookForm, photo: DraftPhoto, byStylist: boolean): Check {
+  const checks = checksByForm.get(form) ?? new Map<Adjustments | undefined, Check>();
+  const own = form.own[photo.id];
+  const check = checks.get(own) ?? checkFields(fieldsOf(form, photo), byStylist);
+  checksByForm.set(form, checks.set(own, check));
+  return check;
 }
 
 /** Why an import's Save is disabled, if it is, and the first photo that needs something. */
 export function importObstacle(
   draft: LookDraft,
   target: Target,
-): { message: string; look?: DraftPhoto } | undefined {
-  const usable = draft.photos.filter(look => !isUnusable(look));
+): { message: string; photo?: DraftPhoto } | undefined {
+  const usable = draft.photos.filter(photo => !isUnusable(photo));
   const general = usable.length
     ? targetObstacle(target, usable.length)
     : t('capture.blocked.noPhotos');
   if (general) return { message: general };
 
-  // This runs on every keystroke, and most photos have nothing of their own to check.
-  const ofBatch = checkFields(draft.value.fields, target.byStylist);
-  const checked = usable.map(look => {
-    const isAdjusted = look.id in draft.value.own;
-    return {
-      look,
-      ...(isAdjusted ? checkFields(fieldsOf(draft.value, look), target.byStylist) : ofBatch),
-    };
-  });
+  const checkOf = (photo: DraftPhoto) => checkPhoto(draft.value, photo, target.byStylist);
   for (const lack of ['overLimit', 'tag', 'notes'] as const) {
-    const lacking = checked.filter(({ lacks }) => lacks.includes(lack));
+    const lacking = usable.filter(photo => checkOf(photo).lacks.includes(lack));
     const [first] = lacking;
     if (!first) continue;
-    const message = t(`capture.blocked.${lack}`, { count: lacking.length, limit: first.overLimit });
+    const limit = checkOf(first).overLimit;
+    const message = t(`capture.blocked.${lack}`, { count: lacking.length, limit });
     // What every photo lacks is mended for all at once.
-    return { message, look: lacking.length < usable.length ? first.look : undefined };
+    return { message, photo: lacking.length < usable.length ? first : undefined };
   }
-  return usable.some(look => look.picked) ? { message: t('capture.blocked.preparing') } : undefined;
+  return undefined;
 }

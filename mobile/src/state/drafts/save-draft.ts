@@ -1,39 +1,38 @@
 import { edits } from '#/state/lookbook/lookbook-actions';
-import { type DraftPhoto } from './draft';
+import type { DraftPhoto } from './draft';
 import type { DraftStore } from './draft-store';
 import { changesIn, contentOfFields } from './fields';
-import { fieldsOf, type LookDraft } from './look-draft';
+import { fieldsOf, type LookDraft, wearOf } from './look-draft';
 
-async function photoUri(store: DraftStore, look?: DraftPhoto): Promise<string | undefined> {
-  if (!look?.file) return undefined;
-  const uri = await store.folder.uri(look.file);
-  if (!uri) store.updatePhoto(look.id, () => ({ file: undefined, problem: 'missing' }));
+/** Undefined when its file has gone from the device, which the draft then says. */
+async function photoUri(store: DraftStore, { id, file }: DraftPhoto): Promise<string | undefined> {
+  const uri = file && (await store.folder.uri(file));
+  if (file && !uri) store.updatePhoto(id, { file: undefined, problem: 'missing' });
   return uri ?? undefined;
 }
 
-/**
- * Hands the draft to the queue and drops it. If a photo has gone from the device nothing is saved,
- * and the draft stays and names the photo.
- */
-export async function saveDraft(store: DraftStore, draft: LookDraft): Promise<void> {
-  const uris = await Promise.all(draft.photos.map(look => photoUri(store, look)));
-  if (draft.photos.some((look, index) => look.file && !uris[index])) return;
+export async function lookToAdd(store: DraftStore, draft: LookDraft, photo: DraftPhoto) {
+  const uri = await photoUri(store, photo);
+  if (!uri) return undefined;
+  const content = contentOfFields(fieldsOf(draft.value, photo));
+  const wornOn = wearOf(draft.value, photo);
+  // A day that the user gave a selfie corrects the file's.
+  const takenOn = (content.kind === 'selfie' ? wornOn : undefined) ?? photo.takenOn;
+  return { id: photo.id, photoUri: uri, content, wornOn, takenOn, fingerprint: photo.fingerprint };
+}
 
+/** Hands a new Look or an edit to the queue and drops the draft, unless its photo has gone. */
+export async function saveLook(store: DraftStore, draft: LookDraft): Promise<void> {
+  const [photo] = draft.photos;
   if (draft.kind === 'edit') {
-    const edit = {
-      changes: changesIn(draft.value),
-      baseNotes: draft.value.start.notes,
-      photoUri: uris[0],
-    };
-    await edits().editLooks(draft.ownerId, [{ lookId: draft.id, ...edit }]);
+    const uri = photo && (await photoUri(store, photo));
+    if (photo?.file && !uri) return;
+    const edit = { changes: changesIn(draft.value), baseNotes: draft.value.start.notes };
+    await edits().editLooks(draft.ownerId, [{ lookId: draft.id, ...edit, photoUri: uri }]);
   } else {
-    const looks = draft.photos.flatMap((look, index) => {
-      const fields = fieldsOf(draft.value, look);
-      const uri = uris[index];
-      const wornOn = fields.wornOn ?? undefined;
-      return uri ? [{ id: look.id, photoUri: uri, content: contentOfFields(fields), wornOn }] : [];
-    });
-    await edits().addLooks(draft.ownerId, looks);
+    const look = photo && (await lookToAdd(store, draft, photo));
+    if (!look) return;
+    await edits().addLooks(draft.ownerId, [look]);
   }
   store.discard(draft);
 }

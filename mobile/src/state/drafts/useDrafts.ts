@@ -7,15 +7,20 @@ import { session } from '#/state/session/session';
 import type { DraftKind, DraftPhoto, DraftValues } from './draft';
 import { DraftStore } from './draft-store';
 import { followLookbooks } from './follow-lookbooks';
+import { handOverImports, leaveOutRepeats } from './imports';
 import { saveLeftoverNotes } from './notes';
 import { preparePhotos } from './prepare-photos';
 
 function openStore(): DraftStore {
   const store = new DraftStore(session().space);
-  const follow = () => followLookbooks(store, useReplicaState.getState().lookbooks);
+  const follow = () => {
+    followLookbooks(store, useReplicaState.getState().lookbooks);
+    leaveOutRepeats(store);
+  };
   store.state.subscribe(follow);
   signInSignal().addEventListener('abort', useReplicaState.subscribe(follow));
   preparePhotos(store);
+  handOverImports(store);
   void saveLeftoverNotes(store);
   return store;
 }

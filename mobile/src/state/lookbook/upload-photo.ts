@@ -1,7 +1,8 @@
 import { api } from '#/api/http';
 import { uploadImage } from '#/api/images';
 import { PhotoError } from '#/device/photos/photo-error';
-import { keepPickedPhoto } from '#/device/photos/prepare-photo';
+import { keepPreparedPhoto } from '#/device/photos/prepare-photo';
+import { releasePhoto } from '#/device/photos/temporary-photos';
 import { newId } from '#/device/system/ids';
 import type { PhotoFolder, PickedPhoto } from '#/device/types';
 import { session } from '#/state/session/session';
@@ -17,9 +18,10 @@ export async function uploadPickedPhoto(picked: PickedPhoto): Promise<string> {
   const { outbox } = session().space.photoFolders;
   const file = `${newId()}.jpg`;
   try {
-    await keepPickedPhoto(outbox, file, picked);
+    await keepPreparedPhoto(outbox, file, picked);
     return await uploadStoredPhoto(outbox, file);
   } finally {
+    releasePhoto(picked);
     await outbox.remove(file);
   }
 }

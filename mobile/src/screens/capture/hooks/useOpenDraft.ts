@@ -2,9 +2,8 @@ import { useEffect, useState } from 'react';
 import { newId } from '#/device/system/ids';
 import { useAppNavigation } from '#/navigation/types';
 import { holdsWork, isUnusable } from '#/state/drafts/draft';
-import type { LookFields } from '#/state/drafts/fields';
+import type { LookFields, LookForm } from '#/state/drafts/fields';
 import { type LookDraft } from '#/state/drafts/look-draft';
-import { saveDraft } from '#/state/drafts/save-draft';
 import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
 import { attempt, showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
@@ -22,7 +21,9 @@ export function useOpenDraft(
   const store = useDraftStore();
   const { loaded } = useDrafts();
   const [id] = useState(() => givenId ?? newId());
-  const current = store.find({ kind, id });
+  const found = store.find({ kind, id });
+  const isSaved = !!found?.value.saving;
+  const current = isSaved ? undefined : found;
 
   // A draft that has been saved or discarded stays on the screen while that slides away.
   const [shown, setShown] = useState(current);
@@ -37,6 +38,11 @@ export function useOpenDraft(
   });
 
   useEffect(() => {
+    // A browser's history can lead back to an import that is under way.
+    if (isSaved && !shown) navigation.goBack();
+  }, [navigation, isSaved, shown]);
+
+  useEffect(() => {
     // With the id in the browser's address, a reload finds the same draft.
     if (!givenId) navigation.setParams({ draftId: id });
   }, [navigation, givenId, id]);
@@ -45,6 +51,7 @@ export function useOpenDraft(
     () =>
       navigation.addListener('beforeRemove', () => {
         const left = store.find({ kind, id });
+        if (left?.value.saving) return;
         if (!left || !holdsWork(left)) return store.discard({ kind, id });
         // The lookbook offers the draft at once, just where a toast would lie.
         if (navigation.getState().routes.at(-2)?.name === 'Lookbook') return;
@@ -66,22 +73,26 @@ export function useDraftActions(draft: LookDraft) {
   const [saving, setSaving] = useState(false);
   const leave = () => navigation.isFocused() && navigation.goBack();
 
+  const changeForm = (change: (form: LookForm) => LookForm) =>
+    store.update(draft, ({ value }) => ({ value: change(value) }));
+
   return {
     saving,
+    changeForm,
     change: (changes: Partial<LookFields>) =>
-      store.update(draft, ({ value }) => ({
-        value: { ...value, fields: { ...value.fields, ...changes } },
-      })),
+      changeForm(form => ({ ...form, fields: { ...form.fields, ...changes } })),
     discard: () => {
       store.discard(draft);
       leave();
     },
-    save: async (confirmation: string) => {
+    /** Leaves the screen once `handOver` has taken the draft. */
+    save: async (handOver: () => Promise<void>, confirmation?: string) => {
+      const wasImport = draft.kind === 'import';
       setSaving(true);
-      const queued = (await attempt(saveDraft(store, draft))) && !store.find(draft);
-      if (!queued) return setSaving(false);
+      const taken = (await attempt(handOver())) && (wasImport || !store.find(draft));
+      if (!taken) return setSaving(false);
       leave();
-      showToast(confirmation);
+      if (confirmation) showToast(confirmation);
     },
   };
 }

@@ -11,11 +11,19 @@ import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
 import { holdsWork } from '#/state/drafts/draft';
 import { fieldsOfLook } from '#/state/drafts/fields';
-import { caughtUp, type LookDraft } from '#/state/drafts/look-draft';
+import { lookWithPhoto } from '#/state/drafts/imports';
+import {
+  caughtUp,
+  type LookDraft,
+  selfieDay,
+  wearOf,
+  withAdjusted,
+} from '#/state/drafts/look-draft';
 import { formObstacle } from '#/state/drafts/readiness';
+import { saveLook } from '#/state/drafts/save-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
-import { today, useToday } from '#/state/session/today';
+import { useToday } from '#/state/session/today';
 import { DeleteLookButton } from './DeleteLookButton';
 import { DetailFields } from './DetailFields';
 import { PhotoPanel } from './PhotoPanel';
@@ -27,7 +35,7 @@ export function LookForm({ draft }: { draft: LookDraft }) {
   const { fields } = draft.value;
   const discarding = useOverlay();
   const target = useTarget(ownerId);
-  const { change, save, saving, discard } = useDraftActions(draft);
+  const { change, changeForm, save, saving, discard } = useDraftActions(draft);
   const currentDate = useToday();
 
   const isEdit = draft.kind === 'edit';
@@ -42,8 +50,13 @@ export function LookForm({ draft }: { draft: LookDraft }) {
     }));
   }, [store, resumedOn]);
 
-  const [look] = draft.photos;
-  const confirmation = isEdit ? 'edited' : fields.wornOn ? 'addedAndWorn' : 'added';
+  const [photo] = draft.photos;
+  const holder = photo && !isEdit && lookWithPhoto(target.lookbook, photo);
+  const isRepeat = !!holder && holder !== photo.id;
+  const wornOn = photo && wearOf(draft.value, photo);
+  // A draft from an earlier day keeps the day on which the switch was set.
+  const wearDay = wornOn ?? (photo && selfieDay(draft.value, photo)) ?? currentDate;
+  const confirmation = isEdit ? 'edited' : wornOn ? 'addedAndWorn' : 'added';
 
   return (
     <Screen
@@ -61,7 +74,7 @@ export function LookForm({ draft }: { draft: LookDraft }) {
           label={t('common.save')}
           obstacle={formObstacle(draft, target)}
           saving={saving}
-          onSave={() => void save(t(`capture.form.${confirmation}`))}
+          onSave={() => void save(() => saveLook(store, draft), t(`capture.form.${confirmation}`))}
         />
       }
     >
@@ -75,26 +88,30 @@ export function LookForm({ draft }: { draft: LookDraft }) {
         />
         <DiscardDialog overlay={discarding} onDiscard={discard} />
       </Notice>
-      {look && (
+      {photo && (
         <PhotoPanel
           testID="look-form"
-          look={look}
+          photo={photo}
           saved={edited?.photo}
           kind={fields.kind}
           onKindChange={kind => change({ kind })}
         />
       )}
-      {!target.byStylist && !isEdit && (
+      <Notice testID="look-form-repeat" message={isRepeat ? t('capture.form.repeat') : null} />
+      {photo && !target.byStylist && !isEdit && (
         <SwitchRow
           testID="look-form-wearing"
           title={
-            // A draft from an earlier day keeps the day on which the switch was set.
-            fields.wornOn && fields.wornOn !== currentDate
-              ? t('capture.form.woreOn', { day: formatDay(fields.wornOn, currentDate) })
-              : t('capture.form.wearingToday')
+            wearDay === currentDate
+              ? t('capture.form.wearingToday')
+              : t('capture.form.woreOn', { day: formatDay(wearDay, currentDate) })
           }
-          value={!!fields.wornOn}
-          onChange={wearing => change({ wornOn: wearing ? today() : null })}
+          value={!!wornOn}
+          onChange={worn =>
+            changeForm(form =>
+              withAdjusted(form, [photo], () => ({ wornOn: worn ? wearDay : null })),
+            )
+          }
         />
       )}
       <DetailFields testID="look-form" ownerId={ownerId} fields={fields} onChange={change} />

@@ -16,7 +16,7 @@ import { KindControl } from './KindControl';
 
 interface Props {
   testID: string;
-  look: DraftPhoto;
+  photo: DraftPhoto;
   /** The photo that an edited Look has now. */
   saved?: PhotoRef;
   kind: LookKind;
@@ -24,15 +24,15 @@ interface Props {
 }
 
 /** The photo beside its controls, which leaves the tags on the first screenful. */
-export function PhotoPanel({ testID, look, saved, kind, onKindChange }: Props) {
+export function PhotoPanel({ testID, photo, saved, kind, onKindChange }: Props) {
   const { t } = useTranslation();
   const { pickFor, problem } = usePhotoPicking();
-  const hasPhoto = !!saved || !isUnusable(look);
+  const hasPhoto = !!saved || !isUnusable(photo);
   return (
     <View style={styles.panel}>
       <View style={styles.row}>
         <DraftPicture
-          {...{ look, saved }}
+          {...{ photo, saved }}
           testID={`${testID}-photo`}
           label={t('capture.photo.label')}
           fit="contain"
@@ -47,7 +47,7 @@ export function PhotoPanel({ testID, look, saved, kind, onKindChange }: Props) {
               icon={Camera}
               variant="outline"
               compact
-              onPress={() => void pickFor(look.id, kind)}
+              onPress={() => void pickFor(photo.id, kind)}
             />
             <Button
               testID={`${testID}-library`}
@@ -55,12 +55,12 @@ export function PhotoPanel({ testID, look, saved, kind, onKindChange }: Props) {
               icon={Images}
               variant="outline"
               compact
-              onPress={() => void pickFor(look.id, 'library')}
+              onPress={() => void pickFor(photo.id, 'library')}
             />
           </View>
         </View>
       </View>
-      <Notice testID="photo-problem" message={describePhotoProblem(look)} danger />
+      <Notice testID="photo-problem" message={describePhotoProblem(photo)} danger />
       <PickNotice problem={problem} />
     </View>
   );

@@ -1,23 +1,26 @@
 import { enteredNames, namesWithout } from '@lookbook/core/looks/names';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from '@lookbook/core/looks/tags';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ListRow } from '#/components/design-system/ListRow';
+import { Notice } from '#/components/design-system/Notice';
 import { Card, Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
+import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { TagChips } from '#/components/looks/TagPicker';
 import { kindLabel, tagLabel } from '#/format/looks';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { KindControl } from '#/screens/capture/components/form/KindControl';
+import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
 import type { LookFields } from '#/state/drafts/fields';
-import { type LookDraft } from '#/state/drafts/look-draft';
+import { type LookDraft, wearOf, withSharedNotes } from '#/state/drafts/look-draft';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   draft: LookDraft;
-  onChange: (changes: Partial<LookFields>) => void;
+  byStylist: boolean;
 }
 
 /** What is set beyond the occasion, whose chips are in view. */
@@ -27,10 +30,18 @@ function summarise({ kind, tags, pieces, notes }: LookFields): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+function describeWears({ photos, value: form }: LookDraft): string {
+  const count = photos.filter(photo => wearOf(form, photo)).length;
+  const isFlatLay = count === 0 && form.logsDays && form.fields.kind === 'flatlay';
+  return isFlatLay ? t('capture.import.flatLaysNotLogged') : t('capture.import.wears', { count });
+}
+
 /** What every photo of the import shares. The occasion takes one tap, and the rest is in a sheet. */
-export function BatchCard({ draft: { value, ownerId }, onChange }: Props) {
-  const { fields } = value;
-  const { t } = useTranslation();
+export function BatchCard({ draft, byStylist }: Props) {
+  const { ownerId, photos, value: form } = draft;
+  const { fields } = form;
+  const { change: onChange, changeForm } = useDraftActions(draft);
+  const ownNotes = photos.filter(({ id }) => form.own[id]?.notes !== undefined).length;
   const sheet = useOverlay();
   return (
     <Card style={styles.card}>
@@ -42,6 +53,16 @@ export function BatchCard({ draft: { value, ownerId }, onChange }: Props) {
           onChange={tags => onChange({ tags })}
         />
       </Section>
+      {!byStylist && (
+        <SwitchRow
+          testID="import-log-days"
+          title={t('capture.import.logDays')}
+          subtitle={describeWears(draft)}
+          value={!!form.logsDays}
+          last
+          onChange={logsDays => changeForm(old => ({ ...old, logsDays }))}
+        />
+      )}
       <ListRow
         testID="import-all"
         title={t('capture.import.more')}
@@ -63,6 +84,18 @@ export function BatchCard({ draft: { value, ownerId }, onChange }: Props) {
           onChange={kind => onChange({ kind })}
         />
         <DetailFields testID="import-all" {...{ ownerId, fields, onChange }} />
+        <Notice
+          testID="import-own-notes"
+          message={ownNotes > 0 ? t('capture.import.ownNotes', { count: ownNotes }) : null}
+        >
+          <Button
+            testID="import-share-notes"
+            label={t('capture.import.shareNotes')}
+            variant="outline"
+            compact
+            onPress={() => changeForm(withSharedNotes)}
+          />
+        </Notice>
       </Sheet>
     </Card>
   );

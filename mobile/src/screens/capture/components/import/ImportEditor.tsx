@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useState } from 'react';
@@ -6,70 +7,81 @@ import { StyleSheet, View } from 'react-native';
 import { PickNotice } from '#/components/capture/PickNotice';
 import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
 import { Button } from '#/components/design-system/Button';
+import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
 import { Screen } from '#/components/design-system/Screen';
-import { Text } from '#/components/design-system/Text';
 import { useGridColumns } from '#/components/design-system/useGridColumns';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { GRID_INSET } from '#/components/looks/LookGrid';
+import { formatNumber } from '#/format/numbers';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { SaveBar } from '#/screens/capture/components/form/SaveBar';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
+import { usePhotoSelection } from '#/screens/capture/hooks/usePhotoSelection';
 import { type DraftPhoto, draftPhoto, isUnusable } from '#/state/drafts/draft';
-import { type LookDraft } from '#/state/drafts/look-draft';
+import { saveImport } from '#/state/drafts/imports';
+import { lacksDay, type LookDraft } from '#/state/drafts/look-draft';
 import { importObstacle } from '#/state/drafts/readiness';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
 import { grid, space } from '#/theme';
 import { BatchCard } from './BatchCard';
-import { PreparingProgress, UnusablePhotos } from './ImportStatus';
 import { ImportTile } from './ImportTile';
+import { LeftOutPhotos } from './LeftOutPhotos';
 import { PhotoSheet } from './PhotoSheet';
+import { SelectionFooter } from './SelectionFooter';
 import { WornDateSheet } from './WornDateSheet';
 
-const keyOf = (look: DraftPhoto) => look.id;
+const keyOf = (photo: DraftPhoto) => photo.id;
+
+/** A sheet about one photo. `openFor` keeps its identity, so that tiles need not redraw. */
+function usePhotoOverlay(choose: (photoId: string) => void) {
+  const { open, props } = useOverlay();
+  const openFor = useCallback(
+    (photoId: string) => {
+      choose(photoId);
+      open();
+    },
+    [choose, open],
+  );
+  return { openFor, props };
+}
 
 export function ImportEditor({ draft }: { draft: LookDraft }) {
   const { t } = useTranslation();
+  const { photos, value: form } = draft;
   const store = useDraftStore();
   const target = useTarget(draft.ownerId);
-  const { change, save, saving, discard } = useDraftActions(draft);
+  const { byStylist } = target;
+  const { save, saving, discard } = useDraftActions(draft);
   const { pick, problem } = usePhotoPicking();
   const columns = useGridColumns();
+  const selection = usePhotoSelection();
 
   const [chosenId, setChosenId] = useState<string>();
-  const { open: openAdjusting, ...adjusting } = useOverlay();
-  const { open: openDating, ...dating } = useOverlay();
-  const adjust = useCallback(
-    (id: string) => {
-      setChosenId(id);
-      openAdjusting();
-    },
-    [openAdjusting],
-  );
-  const date = useCallback(
-    (id: string) => {
-      setChosenId(id);
-      openDating();
-    },
-    [openDating],
-  );
-  const chosen = draft.photos.find(look => look.id === chosenId);
+  const chosen = photos.find(photo => photo.id === chosenId);
+  const adjusting = usePhotoOverlay(setChosenId);
+  const dating = usePhotoOverlay(setChosenId);
+  const [lastDay, setLastDay] = useState<CalendarDate>();
 
-  const room = LIMITS.importPhotos - draft.photos.length;
+  const undated = photos.filter(photo => lacksDay(form, photo));
+  const [wantsUndated, setWantsUndated] = useState(false);
+  const mayFilter = undated.length > 0 && undated.length < photos.length;
+  const shown = mayFilter && wantsUndated ? undated : photos;
+
+  const room = LIMITS.importPhotos - photos.length;
   const addPhotos = async () => {
     const added = (await pick('library', room)).map(draftPhoto);
-    store.update(draft, ({ photos }) => ({
-      photos: [...photos, ...added].slice(0, LIMITS.importPhotos),
-    }));
+    store.update(draft, old => ({ photos: [...old.photos, ...added] }));
   };
   const addButton = { testID: 'import-add', icon: Images, onPress: () => void addPhotos() };
 
-  if (draft.photos.length === 0) {
+  if (photos.length === 0) {
     return (
       <Screen testID="import" title={t('capture.import.title')} subtitle={target.caption}>
         <PickNotice problem={problem} />
+        <LeftOutPhotos draft={draft} />
         <EmptyState
           testID="import-empty"
           title={t('capture.import.emptyTitle')}
@@ -80,86 +92,113 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
     );
   }
 
-  const count = draft.photos.filter(look => !isUnusable(look)).length;
+  const selected = photos.filter(photo => selection.ids?.has(photo.id));
+  const allSelected = shown.every(photo => selection.ids?.has(photo.id));
   const obstacle = importObstacle(draft, target);
-  const lackingId = obstacle?.look?.id;
+  const lacking = obstacle?.photo;
+  const footer = selection.ids ? (
+    <SelectionFooter draft={draft} selected={selected} onDone={selection.end} />
+  ) : (
+    <SaveBar
+      testID="import"
+      label={t('capture.import.save', { count: photos.filter(one => !isUnusable(one)).length })}
+      obstacle={obstacle?.message}
+      remedy={
+        lacking && (
+          <Button
+            testID="import-show-lacking"
+            label={t('capture.import.show')}
+            variant="outline"
+            compact
+            onPress={() => adjusting.openFor(lacking.id)}
+          />
+        )
+      }
+      saving={saving}
+      onSave={() => void save(() => saveImport(store, draft.id))}
+    />
+  );
+
+  const header = (
+    <View style={styles.block}>
+      <BatchCard draft={draft} byStylist={byStylist} />
+      <ChipGroup>
+        {selection.ids ? (
+          <Chip
+            testID="import-select-all"
+            label={t('capture.import.selectAll')}
+            selected={allSelected}
+            onPress={() => selection.set(allSelected ? [] : shown.map(keyOf))}
+          />
+        ) : (
+          <Chip
+            testID="import-select"
+            label={t('capture.import.select')}
+            quiet
+            onPress={() => selection.set([])}
+          />
+        )}
+        {room > 0 && <Chip {...addButton} label={t('capture.import.addMore')} quiet />}
+        {mayFilter && (
+          <Chip
+            testID="import-undated"
+            label={t('capture.import.noDate')}
+            detail={formatNumber(undated.length)}
+            selected={wantsUndated}
+            onPress={() => setWantsUndated(!wantsUndated)}
+          />
+        )}
+      </ChipGroup>
+      <PickNotice problem={problem} />
+      <LeftOutPhotos draft={draft} />
+    </View>
+  );
+
   return (
     <Screen
       testID="import"
       title={t('capture.import.title')}
-      subtitle={target.caption ?? t('capture.import.photos', { count: draft.photos.length })}
+      subtitle={target.caption ?? t('capture.import.photos', { count: photos.length })}
       right={<DiscardButton testID="import-discard" onDiscard={discard} />}
       scroll={false}
-      footer={
-        <>
-          <PreparingProgress looks={draft.photos} />
-          <SaveBar
-            testID="import"
-            label={t('capture.import.save', { count })}
-            obstacle={obstacle?.message}
-            remedy={
-              lackingId && (
-                <Button
-                  testID="import-show-lacking"
-                  label={t('capture.import.show')}
-                  variant="outline"
-                  compact
-                  onPress={() => adjust(lackingId)}
-                />
-              )
-            }
-            saving={saving}
-            onSave={() => void save(t('capture.import.saved', { count }))}
-          />
-        </>
-      }
+      footer={footer}
     >
       <List
         testID="import-grid"
-        data={draft.photos}
+        data={shown}
         numColumns={columns}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <ImportTile
-            look={item}
-            form={draft.value}
-            position={index + 1}
-            total={draft.photos.length}
-            byStylist={target.byStylist}
-            onAdjust={adjust}
-            onDate={date}
+            {...{ form, byStylist }}
+            photo={item}
+            position={photos.indexOf(item) + 1}
+            total={photos.length}
+            selected={selection.ids?.has(item.id)}
+            onPress={selection.ids ? selection.toggle : adjusting.openFor}
+            onLongPress={selection.toggle}
+            onDate={dating.openFor}
           />
         )}
-        ListHeaderComponent={
-          <View style={styles.block}>
-            <BatchCard draft={draft} onChange={change} />
-            <UnusablePhotos looks={draft.photos} />
-            <Text variant="caption" tone="muted" centered>
-              {t(`capture.import.${target.byStylist ? 'stylistHint' : 'hint'}`)}
-            </Text>
-          </View>
-        }
-        ListFooterComponent={
-          <View style={styles.block}>
-            <PickNotice problem={problem} />
-            {room > 0 && (
-              <Button {...addButton} label={t('capture.import.addMore')} variant="text" />
-            )}
-          </View>
-        }
+        ListHeaderComponent={header}
       />
       {chosen && (
         <>
           <PhotoSheet
             {...adjusting.props}
-            draft={draft}
-            look={chosen}
-            byStylist={target.byStylist}
+            {...{ draft, byStylist, lastDay }}
+            photo={chosen}
             onChoose={setChosenId}
+            onDated={setLastDay}
           />
-          <WornDateSheet {...dating.props} draft={draft} look={chosen} />
+          <WornDateSheet
+            {...dating.props}
+            {...{ draft, lastDay }}
+            photo={chosen}
+            onDated={setLastDay}
+          />
         </>
       )}
     </Screen>
@@ -167,6 +206,6 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GRID_INSET },
-  block: { gap: space.md, paddingHorizontal: grid.gap / 2, paddingVertical: space.sm },
+  content: { paddingHorizontal: GRID_INSET, paddingBottom: space.md },
+  block: { gap: space.xs, paddingHorizontal: grid.gap / 2, paddingVertical: space.xs },
 });

@@ -1,68 +1,93 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DraftPicture } from '#/components/capture/DraftPicture';
 import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
 import { Tappable } from '#/components/design-system/Tappable';
-import { Disc, tileStyles } from '#/components/looks/LookTile';
+import { Disc } from '#/components/looks/LookTile';
 import { formatDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
-import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
-import { contentOfFields, type LookFields, type LookForm } from '#/state/drafts/fields';
-import { fieldsOf } from '#/state/drafts/look-draft';
-import { checkFields } from '#/state/drafts/readiness';
-import { grid } from '#/theme';
+import { type DraftPhoto, isUnusable, sourceOf } from '#/state/drafts/draft';
+import { contentOfFields, type LookForm } from '#/state/drafts/fields';
+import { fieldsOf, lacksDay, wearOf } from '#/state/drafts/look-draft';
+import { checkPhoto } from '#/state/drafts/readiness';
+import { grid, space } from '#/theme';
 import { t } from '#/translations';
 
 interface Props {
-  look: DraftPhoto;
+  photo: DraftPhoto;
   form: LookForm;
   position: number;
   total: number;
   byStylist: boolean;
-  onAdjust: (lookId: string) => void;
-  onDate: (lookId: string) => void;
+  /** Makes the tile a checkbox. */
+  selected?: boolean;
+  onPress: (photoId: string) => void;
+  onLongPress: (photoId: string) => void;
+  onDate: (photoId: string) => void;
 }
 
-function statusOf(
-  look: DraftPhoto,
-  fields: LookFields,
-  byStylist: boolean,
-): { label: string; variant: BadgeVariant } {
-  if (isUnusable(look)) return { label: t('capture.import.badge.unusable'), variant: 'danger' };
-  const [lack] = checkFields(fields, byStylist).lacks;
-  if (!lack) return { label: lookName(contentOfFields(fields)), variant: 'overPhoto' };
-  const variant = lack === 'overLimit' ? 'danger' : 'neutral';
-  return { label: t(`capture.import.badge.${lack}`), variant };
+type Mark = { label: string; variant: BadgeVariant } | undefined;
+
+/** Only what sets this photo apart from the batch. */
+function statusOf({ photo, form, byStylist }: Props): Mark {
+  if (isUnusable(photo)) return { label: t('capture.import.badge.unusable'), variant: 'danger' };
+  const own = form.own[photo.id];
+  const [lack] = checkPhoto(form, photo, byStylist).lacks;
+  const othersDiffer = Object.values(form.own).some(other => other.tags ?? other.notes);
+  if (lack && othersDiffer) {
+    const variant = lack === 'overLimit' ? 'danger' : 'neutral';
+    return { label: t(`capture.import.badge.${lack}`), variant };
+  }
+  if (lack || !own?.tags) return undefined;
+  return { label: lookName(contentOfFields(fieldsOf(form, photo))), variant: 'overPhoto' };
+}
+
+function dayOf({ photo, form }: Props): Mark {
+  const day = wearOf(form, photo) ?? sourceOf(photo).takenOn;
+  if (day) return { label: formatDate(day), variant: 'overPhoto' };
+  if (!lacksDay(form, photo)) return undefined;
+  return { label: t('capture.import.noDate'), variant: 'highlight' };
 }
 
 export const ImportTile = memo(function ImportTile(props: Props) {
-  const { look, form, position, total, byStylist, onAdjust, onDate } = props;
-  const fields = fieldsOf(form, look);
-  const status = statusOf(look, fields, byStylist);
-  const worn = fields.wornOn && formatDate(fields.wornOn);
+  const { photo, form, position, total, byStylist, selected } = props;
+  const selecting = selected !== undefined;
+  const marks = [statusOf(props), dayOf(props)].filter(mark => mark !== undefined);
+  const isWorn = !!wearOf(form, photo);
   const name = t('capture.import.photoTitle', { position, total });
+  const description = [name, ...marks.map(mark => mark.label), isWorn && t('capture.import.worn')];
   return (
     <View style={styles.cell}>
       <Tappable
         testID={`import-photo-${position}`}
-        label={[name, worn, status.label].filter(Boolean).join('. ')}
-        onPress={() => onAdjust(look.id)}
-        style={tileStyles.tile}
+        label={description.filter(Boolean).join('. ')}
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        onPress={() => props.onPress(photo.id)}
+        onLongPress={() => props.onLongPress(photo.id)}
+        style={styles.tile}
       >
-        <DraftPicture look={look} style={styles.photo} />
-        {!!worn && <Badge label={worn} variant="strong" style={tileStyles.badge} />}
-        <Badge {...status} style={tileStyles.badge} />
+        <DraftPicture photo={photo} style={styles.photo} />
+        {marks.map((mark, index) => (
+          <Badge key={index} {...mark} style={styles.badge} />
+        ))}
+        {selecting && (
+          <View style={[styles.corner, styles.checkbox]}>
+            <Disc glyph={selected ? Check : undefined} on={selected} />
+          </View>
+        )}
       </Tappable>
-      {!byStylist && !isUnusable(look) && (
+      {!selecting && !byStylist && !isUnusable(photo) && (
         <Tappable
           testID={`import-date-${position}`}
           label={t('capture.import.wornOnNamed', { name })}
-          onPress={() => onDate(look.id)}
-          style={tileStyles.corner}
+          onPress={() => props.onDate(photo.id)}
+          style={styles.corner}
         >
-          <Disc glyph={worn ? CalendarCheck : CalendarPlus} on={!!worn} />
+          <Disc glyph={isWorn ? CalendarCheck : CalendarPlus} on={isWorn} />
         </Tappable>
       )}
     </View>
@@ -71,5 +96,20 @@ export const ImportTile = memo(function ImportTile(props: Props) {
 
 const styles = StyleSheet.create({
   cell: { margin: grid.gap / 2 },
+  tile: {
+    aspectRatio: grid.tileRatio,
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    padding: space.xs,
+  },
   photo: { position: 'absolute', top: 0, left: 0, right: 0 },
+  badge: { paddingVertical: space.xxs, paddingHorizontal: space.sm - space.xxs },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  checkbox: { padding: space.xs },
 });

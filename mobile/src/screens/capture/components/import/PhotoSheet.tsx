@@ -1,46 +1,42 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
-import {
-  type OverlayState,
-  useAfterClose,
-  useOverlay,
-} from '#/components/design-system/useOverlay';
+import { useAfterClose, useOverlay } from '#/components/design-system/useOverlay';
 import { formatDate } from '#/format/dates';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { PhotoPanel } from '#/screens/capture/components/form/PhotoPanel';
 import { type DraftPhoto } from '#/state/drafts/draft';
 import { type LookFields } from '#/state/drafts/fields';
-import { fieldsOf, type LookDraft, withAdjusted } from '#/state/drafts/look-draft';
+import { fieldsOf, wearOf, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
-import { WornDateSheet } from './WornDateSheet';
+import { type DatingProps, WornDateSheet } from './WornDateSheet';
 
-interface Props extends OverlayState {
-  draft: LookDraft;
-  look: DraftPhoto;
+interface Props extends DatingProps {
   byStylist: boolean;
-  onChoose: (lookId: string) => void;
+  onChoose: (photoId: string) => void;
 }
 
 /** Adjusts one photo of an import, and steps through the others without closing. */
-export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose }: Props) {
+export function PhotoSheet(props: Props) {
+  const { draft, photo, byStylist, onChoose, lastDay, onDated, visible, onClose } = props;
   const { t } = useTranslation();
   const store = useDraftStore();
   const { closeThen, onClosed } = useAfterClose(onClose);
   const dating = useOverlay();
-  const index = draft.photos.indexOf(look);
-  const fields = fieldsOf(draft.value, look);
+  const index = draft.photos.indexOf(photo);
+  const fields = fieldsOf(draft.value, photo);
+  const wornOn = wearOf(draft.value, photo);
 
   const change = (changes: Partial<LookFields>) =>
-    store.update(draft, ({ value }) => ({ value: withAdjusted(value, [look], () => changes) }));
+    store.update(draft, ({ value }) => ({ value: withAdjusted(value, [photo], () => changes) }));
   const remove = () =>
-    store.update(draft, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== look.id) }));
+    store.update(draft, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photo.id) }));
   const step = (direction: 'previous' | 'next', neighbour?: DraftPhoto) => (
     <IconButton
       testID={`import-one-${direction}`}
@@ -55,6 +51,7 @@ export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose 
     <Sheet
       {...{ visible, onClose, onClosed }}
       testID="import-one-sheet"
+      scroll={false}
       title={t('capture.import.photoTitle', { position: index + 1, total: draft.photos.length })}
       footer={
         <View style={styles.footer}>
@@ -69,29 +66,41 @@ export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose 
         </View>
       }
     >
-      <PhotoPanel
-        key={look.id}
-        testID="import-one"
-        look={look}
-        kind={fields.kind}
-        onKindChange={kind => change({ kind })}
-      />
-      {!byStylist && (
-        <ListRow
-          testID="import-one-worn"
-          title={t('capture.import.wornOn')}
-          value={fields.wornOn ? formatDate(fields.wornOn) : t('capture.import.noDate')}
-          onPress={dating.open}
+      {/* A new one for each photo, so that each starts at the top. */}
+      <ScrollView
+        key={photo.id}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <PhotoPanel
+          testID="import-one"
+          photo={photo}
+          kind={fields.kind}
+          onKindChange={kind => change({ kind })}
         />
-      )}
-      <DetailFields testID="import-one" ownerId={draft.ownerId} fields={fields} onChange={change} />
-      <Button
-        testID="import-one-remove"
-        label={t('capture.import.remove')}
-        variant="dangerText"
-        onPress={() => closeThen(remove)}
-      />
-      <WornDateSheet {...dating.props} draft={draft} look={look} />
+        {!byStylist && (
+          <ListRow
+            testID="import-one-worn"
+            title={t('capture.import.wornOn')}
+            value={wornOn ? formatDate(wornOn) : t('capture.import.noDate')}
+            onPress={dating.open}
+          />
+        )}
+        <DetailFields
+          testID="import-one"
+          ownerId={draft.ownerId}
+          fields={fields}
+          onChange={change}
+        />
+        <Button
+          testID="import-one-remove"
+          label={t('capture.import.remove')}
+          variant="dangerText"
+          onPress={() => closeThen(remove)}
+        />
+      </ScrollView>
+      <WornDateSheet {...dating.props} {...{ draft, photo, lastDay, onDated }} />
     </Sheet>
   );
 }
@@ -99,4 +108,5 @@ export function PhotoSheet({ draft, look, byStylist, onChoose, visible, onClose 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: space.sm },
   done: { flex: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

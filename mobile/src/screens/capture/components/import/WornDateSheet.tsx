@@ -2,24 +2,27 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import { useTranslation } from 'react-i18next';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { PastDateSheet } from '#/components/looks/PastDateSheet';
-import { type DraftPhoto } from '#/state/drafts/draft';
-import { type LookDraft, withAdjusted } from '#/state/drafts/look-draft';
+import { type DraftPhoto, sourceOf } from '#/state/drafts/draft';
+import { type LookDraft, wearOf, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 
-interface Props extends OverlayState {
+export interface DatingProps extends OverlayState {
   draft: LookDraft;
-  look: DraftPhoto;
+  photo: DraftPhoto;
+  /** The day that was given to a photo last. The next is likely to be near it. */
+  lastDay?: CalendarDate;
+  onDated: (day: CalendarDate) => void;
 }
 
-export function WornDateSheet({ draft, look, ...overlay }: Props) {
-  const looks = draft.photos;
-  const day = draft.value.own[look.id]?.wornOn;
+export function WornDateSheet({ draft, photo, lastDay, onDated, ...overlay }: DatingProps) {
   const { t } = useTranslation();
   const store = useDraftStore();
+  const day = wearOf(draft.value, photo);
   const set = (wornOn: CalendarDate | null) => {
     store.update(draft, ({ value }) => ({
-      value: withAdjusted(value, [look], () => ({ wornOn })),
+      value: withAdjusted(value, [photo], () => ({ wornOn })),
     }));
+    if (wornOn) onDated(wornOn);
     overlay.onClose();
   };
   return (
@@ -28,10 +31,11 @@ export function WornDateSheet({ draft, look, ...overlay }: Props) {
       testID="import-worn"
       title={t('capture.import.wornOn')}
       subtitle={t('capture.import.photoTitle', {
-        position: looks.indexOf(look) + 1,
-        total: looks.length,
+        position: draft.photos.indexOf(photo) + 1,
+        total: draft.photos.length,
       })}
-      value={day ?? undefined}
+      value={day}
+      near={sourceOf(photo).takenOn ?? lastDay}
       onPick={set}
       onClear={day ? () => set(null) : undefined}
     />
