@@ -133,7 +133,12 @@ test("a forgotten password is reset with the operator's code", async ({ page, se
   expect((await caller(server).post('/auth/sign-in', credentials)).status).toBe(200);
 });
 
-test('the export downloads as one ZIP', async ({ page, client, openAs }) => {
+test('the export downloads as one ZIP, and says if it lacks photos', async ({
+  page,
+  server,
+  client,
+  openAs,
+}) => {
   const [look] = await addLooks(client, [{ notes: '=SUM(A1)' }]);
   await openAs(client, '/settings');
   const arriving = page.waitForEvent('download');
@@ -144,6 +149,10 @@ test('the export downloads as one ZIP', async ({ page, client, openAs }) => {
   expect(Object.keys(files)).toContain(`photos/${look!.imageKey}.jpg`);
   expect(String(files['looks.csv'])).toContain(`"'=SUM(A1)"`);
   await expect(page.getByTestId('toast')).toContainText('Saved to your downloads');
+
+  await server.context.blobs.remove(`${look!.imageKey}.jpg`);
+  await page.getByTestId('settings-export').click();
+  await expect(page.getByTestId('toast')).toContainText('without 1 photo that the server has lost');
 });
 
 test('a stylist signs out from Settings', async ({ page, stylist, openAs }) => {

@@ -17,6 +17,7 @@ async function exportOf(person: Person) {
   const files = await unzip(succeeded(answer));
   return {
     files,
+    missingPhotos: answer.headers.get('lookbook-missing-photos'),
     photos: Object.keys(files)
       .filter(path => path.startsWith('photos/'))
       .sort(),
@@ -114,6 +115,21 @@ test('a lookbook of several pages has each Look once, also when all share a time
   const { files, json } = await exportOf(client);
   expect(new Set(json('looks').map((look: { id: string }) => look.id)).size).toBe(2001);
   expect(String(files['looks.csv']).trim().split('\r\n')).toHaveLength(2002);
+});
+
+test('photos that storage has lost are named in the answer, the archive and the log', async () => {
+  const client = await signUp(server);
+  const [kept, lost] = [await client.addLook(), await client.addLook()];
+  const whole = await exportOf(client);
+  expect([whole.missingPhotos, whole.files['missing-photos.txt']]).toEqual(['0', undefined]);
+
+  await server.context.blobs.remove(`${lost.imageKey}.jpg`);
+  const logging = vi.spyOn(server.context.log, 'error');
+  onTestFinished(() => logging.mockRestore());
+  const { files, photos, missingPhotos } = await exportOf(client);
+  expect([missingPhotos, photos]).toEqual(['1', photosOf(kept)]);
+  expect(String(files['missing-photos.txt']).match(/photos\/.*/g)).toEqual(photosOf(lost));
+  expect(String(logging.mock.calls)).toContain(`missing from storage: 1, such as ${lost.imageKey}`);
 });
 
 test('a photo that cannot be read breaks the download, so that it never looks whole', async () => {

@@ -41,8 +41,11 @@ function config({ path }) {
     const bytes = Buffer.from(await answer.arrayBuffer());
     disk.assertRoom();
     await writeFile(path, bytes);
-    const contentType = { 'Content-Type': answer.headers.get('content-type') ?? undefined };
-    return { path: () => path, info: () => ({ status: answer.status, headers: contentType }) };
+    // The library leaves the case of a header's name to the server and the system.
+    const all = Object.fromEntries(
+      [...answer.headers].map(([name, value]) => [name.toUpperCase(), value]),
+    );
+    return { path: () => path, info: () => ({ status: answer.status, headers: all }) };
   }
   return {
     fetch(method, url, headers) {

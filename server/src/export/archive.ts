@@ -7,6 +7,7 @@ import { servicesOf } from '../styling/queries';
 import { SYNCED_TYPES } from '../sync/types';
 import { allWears } from '../wears/records';
 import { csvTable, jsonArray, LOOK_CSV_COLUMNS, photoPath, WEAR_CSV_COLUMNS } from './formats';
+import { isLost, reportLostPhotos } from './lost-photos';
 import { accountRecord } from './queries';
 import { streamZip } from './zip-writer';
 
@@ -35,10 +36,12 @@ export function accountArchive(context: Context, account: Account): Readable {
       csvTable(LOOK_CSV_COLUMNS, notingPhotos(allLooks(scope, account))),
     );
     await zip.addText('wears.csv', csvTable(WEAR_CSV_COLUMNS, allWears(scope, account)));
+    const lost: string[] = [];
     for (const key of imageKeys) {
-      // A photo is gone if its Look was deleted while the archive was being read.
       const bytes = await context.blobs.get(blobName(key, 'full'));
       if (bytes) await zip.addStored(photoPath(key), bytes);
+      else if (await isLost(context, key)) lost.push(key);
     }
+    await reportLostPhotos(context, zip, lost);
   });
 }

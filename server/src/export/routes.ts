@@ -1,5 +1,7 @@
+import { MISSING_PHOTOS_HEADER } from '@lookbook/core/photos';
 import type { Routes } from '../http/routes';
 import { accountArchive } from './archive';
+import { countLostPhotos } from './lost-photos';
 
 export const exportRoutes: Routes = (api, context) => {
   api.get(
@@ -7,12 +9,16 @@ export const exportRoutes: Routes = (api, context) => {
     {
       // A HEAD would build the whole archive only to drop it.
       exposeHeadRoute: false,
-      schema: { summary: "A ZIP of the account's photos and records, as JSON and CSV" },
+      schema: {
+        summary: "A ZIP of the account's photos and records, as JSON and CSV",
+        description: `The header \`${MISSING_PHOTOS_HEADER}\` counts the photos that the server has lost.`,
+      },
     },
-    ({ account }, reply) =>
+    async ({ account }, reply) =>
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="lookbook.zip"')
+        .header(MISSING_PHOTOS_HEADER, await countLostPhotos(context, account))
         .send(accountArchive(context, account)),
   );
 };

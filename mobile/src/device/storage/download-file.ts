@@ -7,7 +7,7 @@ export async function downloadFile(
   { url, headers }: DownloadRequest,
   timeoutMs: number,
   signal?: AbortSignal,
-): Promise<{ status: number; contentType: string | undefined }> {
+) {
   const task = BlobUtil.config({ path }).fetch('GET', url, headers);
   // The library's own timeout does not cover reading a file on Android.
   const deadline = setTimeout(() => task.cancel(), timeoutMs);
@@ -18,8 +18,7 @@ export async function downloadFile(
     signal?.removeEventListener('abort', cancel);
   });
   const answer = (await finished).info();
-  const contentType = Object.entries<string>(answer.headers).find(
-    ([header]) => header.toLowerCase() === 'content-type',
-  );
-  return { status: answer.status, contentType: contentType?.[1] };
+  const header = (wanted: string) =>
+    Object.entries<string>(answer.headers).find(([name]) => name.toLowerCase() === wanted)?.[1];
+  return { status: answer.status, contentType: header('content-type'), header };
 }

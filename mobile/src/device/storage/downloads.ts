@@ -1,5 +1,13 @@
+import type { ArchiveOutcome } from '#/device/types';
+
 export const PHOTO_TIMEOUT_MS = 30_000;
 export const ZIP_TYPE = 'application/zip';
+
+export interface SavedArchive {
+  outcome: ArchiveOutcome;
+  /** How many photos it lacks, because the server has lost them. */
+  missingPhotos: number;
+}
 
 /** A captive portal answers 200 with a web page, so the status alone proves nothing. */
 export function assertDownloaded(

@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { phone } from '../../../test/native/phone';
-import { createClient, serverUrl } from '../../../test/support/server';
+import { addLook, createClient, serverUrl } from '../../../test/support/server';
 import { saveArchive } from './save-archive';
 
 afterEach(() => {
@@ -31,7 +32,7 @@ test.each([
     expect(isZip(fileURLToPath(url))).toBe(true);
     return { action };
   });
-  expect(await exportWith((await createClient()).token)).toBe(outcome);
+  expect(await exportWith((await createClient()).token)).toEqual({ outcome, missingPhotos: 0 });
 });
 
 test('Android copies the ZIP to Downloads', async () => {
@@ -39,8 +40,20 @@ test('Android copies the ZIP to Downloads', async () => {
   BlobUtil.MediaCollection.copyToMediaStore.mockImplementationOnce(async (file, place, path) => {
     expect([file.name, place, isZip(path)]).toEqual(['lookbook.zip', 'Download', true]);
   });
-  expect(await exportWith((await createClient()).token)).toBe('downloaded');
+  expect(await exportWith((await createClient()).token)).toEqual({
+    outcome: 'downloaded',
+    missingPhotos: 0,
+  });
   expect(BlobUtil.MediaCollection.copyToMediaStore).toHaveBeenCalledTimes(1);
+});
+
+test('tells how many photos the server has lost', async () => {
+  const client = await createClient();
+  const { imageKey } = await addLook(client);
+  const images = join(process.env.LOOKBOOK_TEST_FOLDER, 'data/images');
+  rmSync(join(images, imageKey.slice(0, 2), `${imageKey}.jpg`));
+  jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+  expect(await exportWith(client.token)).toEqual({ outcome: 'shared', missingPhotos: 1 });
 });
 
 test('a refusal is never handed over as an archive', async () => {

@@ -1,9 +1,10 @@
+import { MISSING_PHOTOS_HEADER } from '@lookbook/core/photos';
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { logAs } from '#/device/system/log';
 import type { ArchiveOutcome, DownloadRequest } from '#/device/types';
 import { downloadFile } from './download-file';
-import { assertDownloaded, ZIP_TYPE } from './downloads';
+import { assertDownloaded, type SavedArchive, ZIP_TYPE } from './downloads';
 import { toFileUri } from './file-uris';
 
 /** The largest lookbook is several gigabytes. */
@@ -35,13 +36,15 @@ export async function saveArchive(
   name: string,
   request: DownloadRequest,
   signal: AbortSignal,
-): Promise<ArchiveOutcome> {
+): Promise<SavedArchive> {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   try {
-    const { status, contentType } = await downloadFile(path, request, TIMEOUT_MS, signal);
+    const { status, contentType, header } = await downloadFile(path, request, TIMEOUT_MS, signal);
     assertDownloaded(ZIP_TYPE, status, contentType);
-    if (signal.aborted) return 'cancelled';
-    return await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
+    const missingPhotos = Number(header(MISSING_PHOTOS_HEADER) ?? 0);
+    if (signal.aborted) return { outcome: 'cancelled', missingPhotos };
+    const outcome = await (Platform.OS === 'ios' ? share(path) : copyToDownloads(path, name));
+    return { outcome, missingPhotos };
   } finally {
     await discardArchives().catch(logAs('export.tidy'));
   }

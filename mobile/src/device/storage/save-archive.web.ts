@@ -1,6 +1,7 @@
-import type { ArchiveOutcome, DownloadRequest } from '#/device/types';
+import { MISSING_PHOTOS_HEADER } from '@lookbook/core/photos';
+import type { DownloadRequest } from '#/device/types';
 import { holdBlob, releaseBlob } from './blob-urls.web';
-import { assertDownloaded, ZIP_TYPE } from './downloads';
+import { assertDownloaded, type SavedArchive, ZIP_TYPE } from './downloads';
 
 /** A browser's download leaves no file of ours behind. */
 export async function discardArchives(): Promise<void> {}
@@ -10,7 +11,7 @@ export async function saveArchive(
   name: string,
   { url, headers }: DownloadRequest,
   signal: AbortSignal,
-): Promise<ArchiveOutcome> {
+): Promise<SavedArchive> {
   const answer = await fetch(url, { headers, cache: 'no-store', signal });
   assertDownloaded(ZIP_TYPE, answer.status, answer.headers.get('content-type'));
   const link = document.createElement('a');
@@ -18,5 +19,8 @@ export async function saveArchive(
   link.download = name;
   link.click();
   releaseBlob(link.href);
-  return 'downloaded';
+  return {
+    outcome: 'downloaded',
+    missingPhotos: Number(answer.headers.get(MISSING_PHOTOS_HEADER)),
+  };
 }

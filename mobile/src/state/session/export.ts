@@ -16,8 +16,13 @@ async function download(signal: AbortSignal): Promise<string | undefined> {
   await syncNow();
   if (signal.aborted) return undefined;
   const count = useReplicaState.getState().writes.length;
-  const outcome = await saveArchive(`lookbook-${today()}.zip`, exportRequest(), signal);
+  const { outcome, missingPhotos } = await saveArchive(
+    `lookbook-${today()}.zip`,
+    exportRequest(),
+    signal,
+  );
   if (outcome === 'cancelled') return undefined;
+  if (missingPhotos > 0) return t('settings.export.photosLost', { count: missingPhotos });
   return t(`settings.export.${count > 0 ? 'incomplete' : outcome}`, { count });
 }
 
