@@ -4,12 +4,13 @@ import '@fontsource/inter/600.css';
 import '@fontsource/inter/700.css';
 import './web/page.css';
 import { AppRegistry } from 'react-native';
+import * as z from 'zod';
 import { name } from './app.json';
 import { App } from './src/App';
 import { keepKeysWithLists, pressWithSpace } from './web/keys';
 
-// Zod loads later, and would try `eval`, which the page's security policy reports as an error.
-Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
+// Zod would try `eval`, which the page's security policy reports as an error.
+z.config({ jitless: true });
 
 keepKeysWithLists();
 pressWithSpace();
