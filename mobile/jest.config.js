@@ -13,7 +13,7 @@ const DOUBLES = {
 
 // These are published as ES modules, Flow or TypeScript.
 const UNCOMPILED =
-  'react-native|@react-native|@react-navigation|@shopify|lucide|uuid|standard-navigation|exifreader|quick-lru|p-limit|yocto-queue';
+  'react-native|@react-native|@react-navigation|@shopify|lucide|@noble|uuid|standard-navigation|exifreader|quick-lru|p-limit|yocto-queue';
 
 const onPlatform = (platform, roots) => ({
   displayName: platform,

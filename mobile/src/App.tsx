@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { UnreachableError } from './api/errors';
+import { Button } from './components/design-system/Button';
 import { EmptyState } from './components/design-system/EmptyState';
 import { ErrorBoundary } from './components/design-system/ErrorBoundary';
 import { InputRoot } from './components/design-system/input-views';
@@ -18,10 +19,9 @@ import { logAs } from './device/system/log';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
 import { isOffline } from './state/lookbook/sync-status';
-import { restoreAccount, useAccount } from './state/session/account';
-import { endSignIn } from './state/session/lifetime';
-import { hideToast } from './state/session/toasts';
+import { restoreAccount, signInAfresh, useAccount } from './state/session/account';
 import { showErrorToast } from './state/session/toasts';
+import { keepRevoking } from './state/session/tokens';
 import { colors } from './theme';
 
 /** Leaves the first screen time to draw its photos before other code competes with it. */
@@ -36,12 +36,6 @@ const ToastHost = lazyComponent(
   },
 );
 
-useAccount.subscribe((now, before) => {
-  if (before.status !== 'signedIn' || now.status === 'signedIn') return;
-  endSignIn();
-  hideToast();
-});
-
 export function App() {
   const hasPainted = useValueAfterPaint(useAccount(state => state.status !== 'loading'));
   useEffect(() => {
@@ -50,6 +44,7 @@ export function App() {
     const timer = setTimeout(preloadComponents, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
+  useEffect(keepRevoking, []);
 
   return (
     <InputRoot style={styles.app}>
@@ -91,7 +86,14 @@ function Account() {
           title={t('app.storageTitle')}
           message={t('app.storageMessage')}
           action={{ testID: 'storage-retry', label: t('common.retry'), onPress: restoreAccount }}
-        />
+        >
+          <Button
+            testID="storage-sign-in"
+            label={t('welcome.signInAgain')}
+            variant="text"
+            onPress={() => void signInAfresh()}
+          />
+        </EmptyState>
       );
   }
 }

@@ -1,8 +1,17 @@
+import type { About } from '@lookbook/core/api/about';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/database';
 import type { Db } from './database/tables';
 import type { EventBus } from './events/bus';
 import type { BlobStore } from './media/blob-store';
+import type { PlatformSignInOptions } from './platform-sign-in/settings';
+
+/** The operator's settings that rules and jobs go by. */
+export interface Policy extends Pick<PlatformSignInOptions, 'apple'> {
+  /** Open unless set. */
+  signUp?: About['signUp'];
+  storagePerAccountMb?: number;
+}
 
 /** Everything that the rules need from outside. Routes, jobs and commands all work through one. */
 export interface Context {
@@ -15,8 +24,7 @@ export interface Context {
   dataDir: string;
   /** A private folder where an upload waits for its turn to be decoded. */
   incomingDir: string;
-  /** Each runs while the account's rows still exist. A failure does not stop the deletion. */
-  beforeAccountDeletion: ((userId: string) => Promise<void>)[];
+  policy: Policy;
 }
 
 /** One moment's view of the data, inside or outside a transaction. */

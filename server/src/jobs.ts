@@ -1,15 +1,26 @@
+import { finishDeletions } from './accounts/deletion';
+import { forgetIdleSessions } from './accounts/sessions';
 import { sweepNotedDrafts } from './backup/drafts';
 import { forgetReplacedData } from './backup/replaced-data';
 import type { Context } from './context';
 import { forgetPastForecasts } from './forecast/prune';
+import { measureImages } from './images/measure';
 import { sweepImages, sweepIncoming } from './images/sweep';
+import { revokeLooseGrants } from './platform-sign-in/apple-grants';
 import { recordDeadlines } from './styling/deadlines';
 import { forgetOldWrites } from './sync/lookbook-write';
 
 const INTERVAL_MS = 2 * 60_000;
+const EXPIRING = [
+  'invites',
+  'resetCodes',
+  'runningBackups',
+  'deletedSignIns',
+  'looseGrants',
+] as const;
 
 async function forgetExpired({ db, now }: Context): Promise<void> {
-  for (const table of ['invites', 'resetCodes', 'runningBackups'] as const) {
+  for (const table of EXPIRING) {
     await db.deleteFrom(table).where('expiresAt', '<=', now().toISOString()).execute();
   }
 }
@@ -17,10 +28,14 @@ async function forgetExpired({ db, now }: Context): Promise<void> {
 /** Each may run twice, or on two instances at once, with the same result. */
 const JOBS = [
   recordDeadlines,
+  finishDeletions,
   sweepImages,
   sweepIncoming,
   forgetOldWrites,
   forgetExpired,
+  forgetIdleSessions,
+  revokeLooseGrants,
+  measureImages,
   forgetPastForecasts,
   sweepNotedDrafts,
   forgetReplacedData,

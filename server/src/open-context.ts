@@ -1,9 +1,9 @@
-import type { Context } from './context';
+import type { Context, Policy } from './context';
 import { migrate } from './database/migrate';
 import type { EventBus } from './events/bus';
 import { incomingFolder, openStorage, type StorageOptions } from './storage';
 
-export interface ContextOptions extends StorageOptions {
+export interface ContextOptions extends Policy, StorageOptions {
   now?: () => Date;
   log?: Context['log'];
 }
@@ -18,7 +18,7 @@ export async function openContext(options: ContextOptions, open = openStorage): 
   try {
     events = await database.openEvents(log);
     await database.changeSchema(migrate);
-    return { ...storage, db, events, now, log, incomingDir, beforeAccountDeletion: [] };
+    return { ...storage, db, events, now, log, incomingDir, policy: options };
   } catch (error) {
     await events?.close();
     await db.destroy();

@@ -22,7 +22,10 @@ export class Refusal extends Error {
 export const invalid = (message: string, field?: string) =>
   new Refusal(400, 'invalid', message, { field });
 
-export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue.');
+export const signedOut = (accountDeleted = false) =>
+  accountDeleted
+    ? new Refusal(401, 'signed_out', 'This account has been deleted.', { accountDeleted })
+    : new Refusal(401, 'signed_out', 'Sign in to continue.');
 
 export const forbidden = (message: string) => new Refusal(403, 'forbidden', message);
 

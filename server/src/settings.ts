@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { SIGN_UP_MODES } from '@lookbook/core/api/about';
 import * as z from 'zod';
 import { DEFAULT_RATES } from './http/rate-limits';
 import type { ServerOptions } from './start';
@@ -19,6 +20,9 @@ export const wholeNumber = (lowest: number, highest: number) => {
 
 const rate = (standard: number) => wholeNumber(1, 1_000_000_000).default(standard);
 const text = z.string().optional();
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must look like https://example.com' });
+const link = webAddress.transform(address => new URL(address).href).optional();
 
 const network = z.union([z.enum(NAMED_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const proxies = z
@@ -60,6 +64,17 @@ const environmentSchema = z.object({
   FAILED_SIGN_INS_PER_MINUTE: rate(DEFAULT_RATES.failedSignInsPerMinute),
   SIGN_UPS_PER_HOUR: rate(DEFAULT_RATES.signUpsPerHour),
   CALLS_PER_MINUTE: rate(DEFAULT_RATES.callsPerMinute),
+  SIGN_UP: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(SIGN_UP_MODES, `must be ${SIGN_UP_MODES.join(' or ')}`))
+    .optional(),
+  STORAGE_PER_ACCOUNT_MB: wholeNumber(1, 1_000_000_000).optional(),
+  PUBLIC_URL: webAddress.transform(address => address.replace(/\/+$/, '')).optional(),
+  SUPPORT_EMAIL: z.email('must look like name@example.com').optional(),
+  PRIVACY_URL: link,
+  TERMS_URL: link,
+  SUPPORT_URL: link,
   APPLE_CLIENT_ID: text,
   APPLE_TEAM_ID: text,
   APPLE_KEY_ID: text,
@@ -138,6 +153,13 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
       signUpsPerHour: values.SIGN_UPS_PER_HOUR,
       callsPerMinute: values.CALLS_PER_MINUTE,
     },
+    signUp: values.SIGN_UP,
+    storagePerAccountMb: values.STORAGE_PER_ACCOUNT_MB,
+    publicUrl: values.PUBLIC_URL,
+    supportEmail: values.SUPPORT_EMAIL,
+    privacyUrl: values.PRIVACY_URL,
+    termsUrl: values.TERMS_URL,
+    supportUrl: values.SUPPORT_URL,
     apple: appleSettings(values),
     google: googleSettings(values),
   } satisfies Partial<ServerOptions>;

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context } from './context';
+import type { Context, Policy } from './context';
 import { type AppOptions, buildApp, createFastify, type FastifyOptions } from './http/app';
 import { scheduleJobs } from './jobs';
 import { closeContext, openContext } from './open-context';
 import type { StorageOptions } from './storage';
 
-export interface ServerOptions extends AppOptions, FastifyOptions, StorageOptions {
+export interface ServerOptions extends AppOptions, FastifyOptions, Policy, StorageOptions {
   host?: string;
   /** 0 takes any free port. */
   port?: number;

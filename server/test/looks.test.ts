@@ -44,11 +44,11 @@ describe('adding a Look', () => {
 
   it.each([
     ['2024-03-01T01:00:00+02:00', '2024-02-29T23:00:00.000Z'],
-    ['2999-01-01T00:00:00Z', '2030-01-01T00:00:00.000Z'],
+    ['2999-01-01T00:00:00Z', '2025-01-01T00:00:00.000Z'],
     ['0000-01-01T00:00:00+14:00', '1970-01-01T00:00:00.000Z'],
-    [null, '2030-01-01T00:00:00.000Z'],
+    [null, '2025-01-01T00:00:00.000Z'],
   ])('stores a createdAt of %s as %s', async (createdAt, stored) => {
-    server.clock.set('2030-01-01T00:00:00Z');
+    server.clock.set('2025-01-01T00:00:00Z');
     expect((await client.addLook({ createdAt })).createdAt).toBe(stored);
   });
 

@@ -142,11 +142,49 @@ describe('deleting an Apple account', () => {
     expect((await signIn(account.proof)).body.error.code).toBe('role_needed');
   });
 
-  test('goes ahead while Apple is down', async () => {
+  test('goes ahead while Apple is down, and the jobs revoke the token later', async () => {
     const account = await appleAccount();
     provider.state.isDown = true;
     expect((await account.delete('/me')).status).toBe(204);
     expect((await account.get('/me')).status).toBe(401);
+    await server.runJobs();
+    provider.state.isDown = false;
+    await server.runJobs();
+    await server.runJobs();
+    expect(provider.state.revoked.filter(token => token.includes(account.subject))).toHaveLength(1);
+  });
+
+  test("revokes it also after a sign-up that outlasted Apple's code", async () => {
+    const subject = randomUUID();
+    const proof = await provider.apple(subject);
+    expect((await signIn(proof)).status).toBe(409);
+    provider.state.isDown = true;
+    const { token } = succeeded(await signIn(proof, CLIENT));
+    provider.state.isDown = false;
+    await caller(server, token).delete('/me');
+    expect(provider.state.revoked).toContain(`refresh-of-${subject}`);
+  });
+
+  test("needs the account's own provider again after ten minutes", async () => {
+    const other = await otherServer(provider.settings);
+    const subject = randomUUID();
+    const { token } = succeeded(await signIn(await provider.apple(subject), CLIENT, other));
+    const account = caller(other, token);
+    const abandoned = randomUUID();
+    await signIn(await provider.apple(abandoned), undefined, other);
+    other.clock.advance({ days: 1 });
+    await other.runJobs();
+    expect(provider.state.revoked).toContain(`refresh-of-${abandoned}`);
+    expect(provider.state.revoked).not.toContain(`refresh-of-${subject}`);
+
+    const confirm = async proof =>
+      (await account.post('/me/confirm', { proof: await proof })).status;
+    const fresh = { exp: 4e9 };
+    expect(await confirm(provider.apple(subject))).toBe(403);
+    expect(await confirm(provider.apple('another', fresh))).toBe(403);
+    expect((await account.delete('/me')).status).toBe(403);
+    expect(await confirm(provider.apple(subject, fresh))).toBe(204);
+    expect((await account.delete('/me')).status).toBe(204);
   });
 
   test("never revokes someone else's token", async () => {

@@ -105,7 +105,11 @@ describe('sync', () => {
     const client = await signUp(server);
     await client.addLook();
     const { cursor } = await sync(client);
-    server.clock.advance({ days: 365 });
+    // In steps, so that the sign-in stays in use.
+    for (const days of [150, 150, 65]) {
+      server.clock.advance({ days });
+      await client.get('/me');
+    }
     const look = await client.addLook();
     await server.runJobs();
     expect(await sync(client, cursor)).toMatchObject({ reset: false, looks: [look] });

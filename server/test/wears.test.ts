@@ -66,10 +66,10 @@ describe('wears', () => {
   });
 
   it('take any day that has begun somewhere on Earth', async () => {
-    server.clock.set('2030-06-01T09:59:59.999Z');
-    expect((await wear('2030-06-02')).status).toBe(400);
+    server.clock.set('2025-06-01T09:59:59.999Z');
+    expect((await wear('2025-06-02')).status).toBe(400);
     server.clock.advance({ ms: 1 });
-    expect((await wear('2030-06-02')).status).toBe(201);
+    expect((await wear('2025-06-02')).status).toBe(201);
     expect((await wear('2023-02-29')).status).toBe(400);
   });
 

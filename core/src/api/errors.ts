@@ -4,6 +4,7 @@ import { wearSchema } from '../records/wear';
 /** The codes that the app acts on. Any other refusal is shown by its message. */
 export type HandledErrorCode =
   | 'already_logged'
+  | 'confirmation_needed'
   | 'notes_changed'
   | 'image_missing'
   | 'look_deleted'
@@ -20,6 +21,10 @@ export const errorAnswerSchema = z.object({
   }),
   wear: wearSchema.optional().describe('With `already_logged`: the entry that stands.'),
   notes: z.string().optional().describe('With `notes_changed`: the current text.'),
+  accountDeleted: z
+    .boolean()
+    .optional()
+    .describe("With `signed_out`: the token's account is gone."),
   epoch: z.string().optional().describe("With a 401: the server's data epoch, as in `/sync`."),
 });
 

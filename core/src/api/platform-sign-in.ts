@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { signUpSchema } from './accounts';
+import { passwordSchema, signUpSchema } from './accounts';
 
 const opaqueField = z.string().min(1).max(8000);
 
@@ -25,6 +25,12 @@ export const platformSignInSchema = z.object({
   newUser: newPlatformUserSchema.optional().describe('Needed after a 409 `role_needed`.'),
 });
 
+/** Shows again, to a signed-in device, that its user is the account's owner. */
+export const confirmationSchema = passwordSchema
+  .extend({ proof: identityProofSchema })
+  .partial()
+  .refine(({ password, proof }) => !password !== !proof, 'Send a password or a proof.');
+
 export const providersSchema = z.object({
   apple: z.boolean(),
   google: z.object({ webClientId: z.string(), iosClientId: z.string().nullable() }).nullable(),
@@ -35,3 +41,4 @@ export type Provider = IdentityProof['provider'];
 export type NewPlatformUser = z.infer<typeof newPlatformUserSchema>;
 export type PlatformSignIn = z.infer<typeof platformSignInSchema>;
 export type Providers = z.infer<typeof providersSchema>;
+export type Confirmation = z.infer<typeof confirmationSchema>;

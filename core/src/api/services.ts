@@ -17,6 +17,7 @@ export const serviceSchema = z.object({
   createdAt: timeField,
   deliveredAt: timeField.nullable(),
   endedAt: timeField.nullable().describe('When it was closed or declined.'),
+  revokedAt: timeField.nullish().describe("When a block ended the stylist's access early."),
 });
 
 /** The caller's services, newest first. */

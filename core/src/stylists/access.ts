@@ -22,9 +22,10 @@ const LEVEL_BY_STATUS: Record<ServiceStatus, AccessLevel> = {
   declined: 'none',
 };
 
-/** When reading ends, once that is known: from delivery or from the close. */
+/** When reading ends, once that is known: from delivery, from the close, or at a block. */
 export function accessEndsAt(service: ServiceTimeline): string | null {
-  const { status } = service;
+  const { status, revokedAt } = service;
+  if (revokedAt) return revokedAt;
   const closesAt =
     status === 'closed' ? service.endedAt : status === 'delivered' && serviceDeadline(service);
   return closesAt ? daysAfter(closesAt, DAYS_READABLE_AFTER_CLOSE) : null;
@@ -32,7 +33,7 @@ export function accessEndsAt(service: ServiceTimeline): string | null {
 
 export function accessLevel(service: ServiceTimeline, now: Date): AccessLevel {
   const endsAt = accessEndsAt(service);
-  if (endsAt && endsAt <= now.toISOString()) return 'none';
+  if (service.revokedAt || (endsAt && endsAt <= now.toISOString())) return 'none';
   return LEVEL_BY_STATUS[serviceAt(service, now).status];
 }
 

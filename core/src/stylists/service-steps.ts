@@ -27,7 +27,7 @@ export const STEP_RULES: Record<
 
 export type ServiceTimeline = Pick<
   StylingService,
-  'status' | 'createdAt' | 'deliveredAt' | 'endedAt'
+  'status' | 'createdAt' | 'deliveredAt' | 'endedAt' | 'revokedAt'
 >;
 
 export const isActive = (status: ServiceStatus): boolean =>

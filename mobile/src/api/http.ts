@@ -7,8 +7,8 @@ const TIMEOUT_MS = 20_000;
 
 export interface Credentials {
   token(): string;
-  /** Called with the token that the server turned down, and the server's data epoch. */
-  onRejected(token: string, epoch?: string): void;
+  /** Called with the token that the server turned down, and what its answer says of why. */
+  onRejected(token: string, epoch?: string, accountDeleted?: boolean): void;
 }
 
 /** One server, as one user or as nobody yet. */
@@ -16,6 +16,8 @@ export interface Connection {
   http: AxiosInstance;
   /** A call for code that fetches without axios, such as a download to a file. */
   request(path: string): DownloadRequest;
+  /** Later calls go to the same server at its new address. */
+  moveTo(serverUrl: string): void;
   /** Fails every call in flight and every later one, so that no late answer is acted on. */
   close(): void;
 }
@@ -52,7 +54,7 @@ export function connect(serverUrl: string, credentials?: Credentials): Connectio
       if (!isErrorAnswer(response?.data)) throw new UnreachableError(response?.status);
       if (response.status === 401) {
         const sentToken = String(response.config.headers.Authorization).replace('Bearer ', '');
-        credentials?.onRejected(sentToken, response.data.epoch);
+        credentials?.onRejected(sentToken, response.data.epoch, response.data.accountDeleted);
       }
       throw new ApiError(response.status, response.data);
     },
@@ -61,6 +63,10 @@ export function connect(serverUrl: string, credentials?: Credentials): Connectio
   return {
     http,
     request: path => ({ url: apiUrl(serverUrl, path), headers: headers() }),
+    moveTo(address) {
+      serverUrl = address;
+      http.defaults.baseURL = apiUrl(address);
+    },
     close: () => closing.abort(),
   };
 }

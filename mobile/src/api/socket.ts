@@ -17,7 +17,7 @@ export class LiveSocket {
   private closed = false;
 
   constructor(
-    private readonly serverUrl: string,
+    private serverUrl: string,
     private readonly token: () => string,
     private readonly onEvent: (event: SocketEvent) => void,
   ) {}
@@ -40,6 +40,11 @@ export class LiveSocket {
     socket.onerror = () => this.retryLater();
     this.socket = socket;
     this.expectAnswer();
+  }
+
+  moveTo(serverUrl: string): void {
+    this.serverUrl = serverUrl;
+    this.reconnect();
   }
 
   close(): void {

@@ -27,7 +27,7 @@ export type AppParams = {
   SignIn: undefined;
   SignUp: undefined;
   PickRole: undefined;
-  ResetPassword: undefined;
+  ResetPassword: { email?: string } | undefined;
   Server: { next?: 'SignIn' | 'SignUp' } | undefined;
 
   Lookbook: undefined;

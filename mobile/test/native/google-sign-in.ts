@@ -1,3 +1,10 @@
+import { NativeModules } from 'react-native';
+
+// The build's URL scheme, as AppDelegate hands it over, suits the test server's iOS client.
+NativeModules.SettingsManager = {
+  getConstants: () => ({ settings: { urlSchemes: ['ios-client'] } }),
+};
+
 export const statusCodes = {
   IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
   PLAY_SERVICES_NOT_AVAILABLE: 'PLAY_SERVICES_NOT_AVAILABLE',

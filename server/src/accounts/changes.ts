@@ -1,15 +1,14 @@
 import type { AccountChanges, User } from '@lookbook/core/api/accounts';
 import type { Context } from '../context';
 import { nudge, transact, type Write } from '../database/transaction';
-import { discardImagesOf } from '../images/attachments';
 import { renameAuthor } from '../looks/authors';
-import { announceService, endService, servicesOf } from '../styling/queries';
+import { servicesOf } from '../styling/queries';
 import { lockCaller, lockUser } from './lock';
-import { type Account, endSessions } from './sessions';
-import { getUser } from './users';
+import type { Account } from './sessions';
+import { emailTaken, findUserBy, getUser } from './users';
 
 /** Locks a user and, for a stylist, every client whose data names them. */
-async function lockWithClients(write: Write, account: Account) {
+export async function lockWithClients(write: Write, account: Pick<Account, 'id' | 'role'>) {
   await lockCaller(write, account.id);
   if (account.role !== 'stylist') return;
   const clientIds = (await servicesOf(write, account)).map(service => service.clientId);
@@ -31,20 +30,14 @@ export const changeAccount = (context: Context, account: Account, changes: Accou
     return { ...user, displayName, units };
   });
 
-/** Erases the rows at once. The image files, unreachable from then on, go with the next job. */
-export async function deleteAccount(context: Context, account: Account): Promise<void> {
-  for (const hook of context.beforeAccountDeletion) {
-    await hook(account.id).catch((error: unknown) => context.log.error(error));
-  }
-  await transact(context, async write => {
-    await lockWithClients(write, account);
-    await endSessions(write, account.id);
-    for (const service of await servicesOf(write, account)) {
-      await endService(write, service);
-      announceService(write, service);
-    }
-    await renameAuthor(write, account.id, null);
-    await discardImagesOf(write, account.id);
-    await write.db.deleteFrom('users').where('id', '=', account.id).execute();
+/** Also for the operator, who needs no password. A reset code made for the old address goes. */
+export const setEmail = (context: Context, userId: string, email: string) =>
+  transact(context, async (write): Promise<User> => {
+    await lockCaller(write, userId);
+    const holder = await findUserBy(write.db, 'email', email);
+    if (holder && holder.id !== userId) throw emailTaken();
+    await write.db.updateTable('users').set({ email }).where('id', '=', userId).execute();
+    await write.db.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+    nudge(write, [userId], { type: 'account_changed' });
+    return getUser(write, userId);
   });
-}

@@ -14,7 +14,7 @@ import { invalid, notFound, Refusal } from '../refusal';
 import { hashCode, newCode } from '../secrets';
 import { lockCaller, lockUser } from './lock';
 import { endSessions, startSession } from './sessions';
-import { createUser, findUserBy } from './users';
+import { createUser, findUserBy, findUserByEmail } from './users';
 
 const RESET_CODE_DAYS = 1;
 
@@ -33,13 +33,13 @@ const matches = (password: string, passwordHash: string | null | undefined) =>
 export async function signUp(context: Context, { password, ...user }: SignUp): Promise<SignedIn> {
   const passwordHash = await hashPassword(password);
   return transact(context, async write =>
-    startSession(write, await createUser(write, { ...user, passwordHash })),
+    startSession(write, await createUser(write, { ...user, passwordHash }, context.policy.signUp)),
   );
 }
 
 export async function signIn(context: Context, { email, password }: SignIn): Promise<SignedIn> {
   const wrong = new Refusal(401, 'wrong_credentials', 'That email or password is not right.');
-  const user = await findUserBy(context.db, 'email', email);
+  const user = await findUserByEmail(context.db, email);
   if (!(await matches(password, user?.passwordHash)) || !user) throw wrong;
   return transact(context, async write => {
     await lockUser(write, user.id);
@@ -58,13 +58,19 @@ async function replacePassword(write: Write, userId: string, passwordHash: strin
   return startSession(write, userId);
 }
 
+export async function requirePassword(
+  { db }: Context,
+  userId: string,
+  password: string,
+  field = 'password',
+) {
+  const user = await findUserBy(db, 'id', userId);
+  if (await matches(password, user?.passwordHash)) return;
+  throw new Refusal(403, 'wrong_password', 'That is not your current password.', { field });
+}
+
 export async function changePassword(context: Context, userId: string, change: ChangePassword) {
-  const user = await findUserBy(context.db, 'id', userId);
-  if (!(await matches(change.currentPassword, user?.passwordHash))) {
-    throw new Refusal(403, 'wrong_password', 'That is not your current password.', {
-      field: 'currentPassword',
-    });
-  }
+  await requirePassword(context, userId, change.currentPassword, 'currentPassword');
   const passwordHash = await hashPassword(change.newPassword);
   return transact(context, async write => {
     await lockCaller(write, userId);
@@ -74,7 +80,7 @@ export async function changePassword(context: Context, userId: string, change: C
 
 /** For the operator to pass on. It replaces any earlier code and works once, within a day. */
 export async function issueResetCode(context: Context, email: string): Promise<string> {
-  const user = await findUserBy(context.db, 'email', email.trim().toLowerCase());
+  const user = await findUserByEmail(context.db, email.trim().toLowerCase());
   if (!user) throw notFound('account');
   const code = newCode();
   const issued = { codeHash: hashCode(code), expiresAt: daysAfter(context.now(), RESET_CODE_DAYS) };
@@ -90,7 +96,7 @@ export async function resetPassword(context: Context, reset: ResetPassword): Pro
   const wrong = invalid('That code is wrong or has expired.', 'code');
   const passwordHash = await hashPassword(reset.newPassword);
   return transact(context, async write => {
-    const user = await findUserBy(write.db, 'email', reset.email);
+    const user = await findUserByEmail(write.db, reset.email);
     if (!user) throw wrong;
     await lockUser(write, user.id);
     const issued = await write.db

@@ -1,7 +1,9 @@
 import {
   accountChangesSchema,
+  changeEmailSchema,
   changePasswordSchema,
   resetPasswordSchema,
+  revocationSchema,
   signedInSchema,
   signInSchema,
   signUpSchema,
@@ -10,9 +12,10 @@ import {
 import { reading } from '../context';
 import { transact } from '../database/transaction';
 import { NO_CONTENT, PUBLIC, type Routes } from '../http/routes';
-import { changeAccount, deleteAccount } from './changes';
-import { changePassword, resetPassword, signIn, signUp } from './passwords';
-import { endSessions } from './sessions';
+import { changeAccount, setEmail } from './changes';
+import { deleteAccount } from './deletion';
+import { changePassword, requirePassword, resetPassword, signIn, signUp } from './passwords';
+import { endSessions, requireConfirmed, revokeSession } from './sessions';
 import { getUser } from './users';
 
 export const accountRoutes: Routes = (api, context) => {
@@ -63,6 +66,22 @@ export const accountRoutes: Routes = (api, context) => {
     },
   );
 
+  api.post(
+    '/auth/revoke',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'End a session whose token the device has dropped',
+        body: revocationSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ body }, reply) => {
+      await revokeSession(context, body.tokenHash);
+      return reply.code(204).send();
+    },
+  );
+
   api.get(
     '/me',
     { schema: { summary: 'The signed-in user', response: { 200: userSchema } } },
@@ -94,10 +113,34 @@ export const accountRoutes: Routes = (api, context) => {
       api.limits.guardSecret(reply, () => changePassword(context, account.id, body)),
   );
 
+  api.post(
+    '/me/email',
+    {
+      schema: {
+        summary: 'Correct the email address',
+        body: changeEmailSchema,
+        response: { 200: userSchema },
+      },
+    },
+    async ({ account, body }, reply) => {
+      await api.limits.guardSecret(reply, () =>
+        requirePassword(context, account.id, body.password),
+      );
+      return setEmail(context, account.id, body.email);
+    },
+  );
+
   api.delete(
     '/me',
-    { schema: { summary: 'Delete the account and all its data', response: NO_CONTENT } },
+    {
+      schema: {
+        summary: 'Delete the account and all its data',
+        description: 'Needs a sign-in, or `POST /me/confirm`, within the last ten minutes.',
+        response: NO_CONTENT,
+      },
+    },
     async ({ account }, reply) => {
+      await requireConfirmed(context, account);
       await deleteAccount(context, account);
       return reply.code(204).send();
     },

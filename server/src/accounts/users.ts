@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@lookbook/core/api/accounts';
-import type { Scope } from '../context';
+import { tidyEmail } from '@lookbook/core/email';
+import type { Policy, Scope } from '../context';
 import type { Db } from '../database/tables';
 import type { Write } from '../database/transaction';
 import { conflict, signedOut } from '../refusal';
@@ -16,8 +17,15 @@ export interface NewUser {
   inviteCode?: string | null;
 }
 
-/** Returns the new user's id. A stylist uses up an invite. */
-export async function createUser(write: Write, user: NewUser): Promise<string> {
+export const emailTaken = () =>
+  conflict('email_taken', 'That email address already has an account.', { field: 'email' });
+
+/** Returns the new user's id. A stylist uses up an invite, as all do where sign-up is by invite. */
+export async function createUser(
+  write: Write,
+  user: NewUser,
+  signUp?: Policy['signUp'],
+): Promise<string> {
   const { role, displayName, email = null, passwordHash = null } = user;
   const id = randomUUID();
   const createdAt = write.now.toISOString();
@@ -27,19 +35,22 @@ export async function createUser(write: Write, user: NewUser): Promise<string> {
     .onConflict(clash => clash.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) {
-    throw conflict('email_taken', 'That email address already has an account.', { field: 'email' });
-  }
+  if (!created) throw emailTaken();
   await write.db
     .insertInto('lookbooks')
     .values({ ownerId: id, position: 0, changedAt: createdAt })
     .execute();
-  if (role === 'stylist') await redeemInvite(write, id, user.inviteCode);
+  if (role === 'stylist' || signUp === 'invite')
+    await redeemInvite(write, id, role, user.inviteCode);
   return id;
 }
 
 export const findUserBy = (db: Db, column: 'id' | 'email', value: string) =>
   db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
+
+/** As typed comes first: an address from version 0.1 may differ from another's only by its spelling. */
+export const findUserByEmail = async (db: Db, typed: string) =>
+  (await findUserBy(db, 'email', typed)) ?? findUserBy(db, 'email', tidyEmail(typed));
 
 export async function getUser(scope: Scope, id: string): Promise<User> {
   const row = await findUserBy(scope.db, 'id', id);

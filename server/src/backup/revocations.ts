@@ -1,5 +1,6 @@
 // A restore must not let anybody back in who has been shut out since the backup was made.
 import type { Db } from '../database/tables';
+import { noteDeletionsAndBlocks } from './deletions';
 
 /** Reads from the data about to be replaced. Resolves with how to apply it to the restored data. */
 export async function noteRevocations(old: Db): Promise<(db: Db) => Promise<void>> {
@@ -9,6 +10,7 @@ export async function noteRevocations(old: Db): Promise<(db: Db) => Promise<void
     .select(['id', 'passwordHash', 'passwordChangedAt'])
     .execute();
   const invites = await old.selectFrom('invites').select('codeHash').execute();
+  const deleteAndBlockAgain = await noteDeletionsAndBlocks(old);
 
   // The data may be older than the backup, as after a machine was rolled back.
   async function keepLaterPasswords(db: Db) {
@@ -38,6 +40,7 @@ export async function noteRevocations(old: Db): Promise<(db: Db) => Promise<void
   }
 
   return async db => {
+    await deleteAndBlockAgain(db);
     await db.deleteFrom('sessions').execute();
     await db.deleteFrom('resetCodes').execute();
     await keepLaterPasswords(db);

@@ -3,6 +3,7 @@ import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backups';
 import { explain } from './explain';
 import { addForecastCommands } from './forecasts';
+import { addReportCommands } from './reports';
 import { addServeCommand } from './serve';
 import { addStylistCommands } from './stylists';
 
@@ -18,6 +19,7 @@ const program = new Command('lookbook')
 addServeCommand(program);
 addStylistCommands(program);
 addAccountCommands(program);
+addReportCommands(program);
 addForecastCommands(program);
 addBackupCommands(program);
 

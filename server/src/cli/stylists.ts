@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { createInvite } from '../stylists/invites';
 import { changeTerms, type ListedStylist, listStylists } from '../stylists/terms';
 import { addCommand, type DataFlag, withExistingData } from './command';
+import { printTable } from './print';
 import { readPrice, type TermsFlags, termsOptions } from './terms-flags';
 
 const HEADINGS = ['ID', 'EMAIL', 'PRICE', 'LOOKS', 'STATUS', 'NAME'];
@@ -16,25 +17,11 @@ function cellsOf(stylist: ListedStylist): string[] {
     `${priceAsTyped(stylist.priceCents)} ${stylist.currency}`,
     String(stylist.looksPromised),
     stylist.quizTakenAt ? availability : 'no quiz yet',
-    // A name is its owner's text, and must not steer the operator's terminal.
-    stylist.displayName.replace(/\p{Cc}/gu, '\uFFFD'),
+    stylist.displayName,
   ];
 }
 
-function printTable(stylists: ListedStylist[]): void {
-  const rows = [HEADINGS, ...stylists.map(cellsOf)];
-  const widths = HEADINGS.map((_, column) =>
-    Math.max(...rows.map(row => row[column]?.length ?? 0)),
-  );
-  for (const row of rows) {
-    console.log(
-      row
-        .map((cell, column) => cell.padEnd(widths[column] ?? 0))
-        .join('  ')
-        .trimEnd(),
-    );
-  }
-}
+const printStylists = (stylists: ListedStylist[]) => printTable(HEADINGS, stylists.map(cellsOf));
 
 async function findStylist({ db }: Context, emailOrId: string): Promise<ListedStylist> {
   const wanted = emailOrId.trim().toLowerCase();
@@ -43,8 +30,19 @@ async function findStylist({ db }: Context, emailOrId: string): Promise<ListedSt
   throw new Error(`No stylist has the email or id ${emailOrId}. See "lookbook stylists list".`);
 }
 
-async function invite(flags: DataFlag & TermsFlags): Promise<void> {
-  const terms = { ...readPrice(flags.price, flags.currency), looksPromised: flags.looks };
+type InviteFlags = DataFlag & Partial<TermsFlags> & { client?: boolean };
+
+function termsOf({ client, price, currency, looks }: InviteFlags) {
+  if (client) return undefined;
+  if (price !== undefined && currency && looks) {
+    return { ...readPrice(price, currency), looksPromised: looks };
+  }
+  const missing = price === undefined ? '--price' : currency ? '--looks' : '--currency';
+  throw new Error(`A stylist's invite needs ${missing}. For a client's, give --client.`);
+}
+
+async function invite(flags: InviteFlags): Promise<void> {
+  const terms = termsOf(flags);
   console.log(await withExistingData(flags, context => createInvite(context, terms)));
 }
 
@@ -56,18 +54,21 @@ async function setTerms(emailOrId: string, flags: DataFlag & Partial<TermsFlags>
     const stylist = await findStylist(context, emailOrId);
     const newPrice = price === undefined ? {} : readPrice(price, currency ?? stylist.currency);
     await changeTerms(context.db, stylist.id, { ...newPrice, looksPromised: looks });
-    printTable([await findStylist(context, stylist.id)]);
+    printStylists([await findStylist(context, stylist.id)]);
   });
 }
 
 export function addStylistCommands(program: Command): void {
-  const inviteCommand = addCommand(program, 'invite', "print a stylist's single-use invite code");
-  for (const option of termsOptions()) inviteCommand.addOption(option.makeOptionMandatory());
+  const inviteCommand = addCommand(program, 'invite', 'print a single-use invite code').option(
+    '--client',
+    'for a client, where SIGN_UP is invite; otherwise for a stylist',
+  );
+  for (const option of termsOptions()) inviteCommand.addOption(option.conflicts('client'));
   inviteCommand.action(invite);
 
   const stylists = program.command('stylists').description('list stylists, or change their terms');
   addCommand(stylists, 'list', 'list every stylist with their price and Look count').action(
-    (flags: DataFlag) => withExistingData(flags, ({ db }) => listStylists(db).then(printTable)),
+    (flags: DataFlag) => withExistingData(flags, ({ db }) => listStylists(db).then(printStylists)),
   );
   const setCommand = addCommand(
     stylists,

@@ -10,6 +10,8 @@ export type Snapshot = (table: string) => AsyncIterable<Row> | Iterable<Row>;
 /** The little that SQLite and PostgreSQL do differently. Every other query is written once. */
 export interface Database {
   db: Db;
+  /** The hidden column that names a row of any table, for the length of one statement. */
+  rowId: 'rowid' | 'ctid';
   /** Joins the other users of this database, and counts as one of them until the bus is closed. */
   openEvents(log: Context['log']): Promise<EventBus>;
   /** A transaction that no other change of the schema overlaps. */

@@ -9,6 +9,8 @@ import * as platformIdentities from './migrations/07-platform-identities';
 import * as backups from './migrations/08-backups';
 import * as recordTypes from './migrations/09-record-types';
 import * as restores from './migrations/10-restores';
+import * as accountLimits from './migrations/11-accounts';
+import * as safety from './migrations/12-safety';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -23,6 +25,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '08-backups': backups,
   '09-record-types': recordTypes,
   '10-restores': restores,
+  '11-accounts': accountLimits,
+  '12-safety': safety,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

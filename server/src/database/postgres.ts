@@ -37,6 +37,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
 
   return {
     db,
+    rowId: 'ctid',
     openEvents: log => postgresEventBus({ pool, config, sharedLock: LOCKS.inUse, log }),
     changeSchema: work =>
       db.transaction().execute(async transaction => {

@@ -101,6 +101,7 @@ export function openSqlite(dataDir: string): Database {
   let alone = false;
   return {
     db,
+    rowId: 'rowid',
     openEvents: () => Promise.resolve(localEventBus()),
     changeSchema: work => db.transaction().execute(work),
     async takeOver(work) {

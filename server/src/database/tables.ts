@@ -42,7 +42,34 @@ export interface Tables {
     units: Units;
     createdAt: string;
   };
-  sessions: { tokenHash: string; userId: string; createdAt: string };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    createdAt: string;
+    lastUsedAt: string;
+    /** When the password or the provider last vouched for it. */
+    confirmedAt: string;
+  };
+  deletedAccounts: { idHash: string; deletedAt: string };
+  /** The sessions that ended with their account. */
+  deletedSignIns: { tokenHash: string; expiresAt: string };
+  /** Apple's tokens that no account holds. */
+  looseGrants: {
+    subjectHash: string;
+    codeHash: string | null;
+    refreshToken: string;
+    revokeAt: string;
+    expiresAt: string;
+  };
+  reports: {
+    id: string;
+    reporterId: string;
+    userId: string;
+    messageId: string | null;
+    reason: string;
+    createdAt: string;
+  };
+  blocks: { blockerId: string; userId: string; createdAt: string };
   resetCodes: { userId: string; codeHash: string; expiresAt: string };
   platformIdentities: {
     provider: Provider;
@@ -58,6 +85,8 @@ export interface Tables {
     state: 'uploaded' | 'look' | 'message' | 'profile' | 'discarded';
     /** The id of the Look, message or stylist that `state` names. */
     holderId: string | null;
+    /** Of both sizes together. Null until a job has measured one from version 0.1. */
+    bytes: number | null;
     createdAt: string;
   };
   lookbooks: { ownerId: string; position: number; changedAt: string };
@@ -100,7 +129,7 @@ export interface Tables {
     /** Set where only this one of the lookbook's stylists may hear of it. */
     stylistId: string | null;
   };
-  invites: ServiceTerms & { codeHash: string; expiresAt: string };
+  invites: ServiceTerms & { role: Role; codeHash: string; expiresAt: string };
   stylistProfiles: ServiceTerms & {
     userId: string;
     bio: string;
@@ -136,6 +165,11 @@ const PARENTS_FIRST: Record<keyof Tables, true> = {
   runningBackups: true,
   users: true,
   sessions: true,
+  deletedAccounts: true,
+  deletedSignIns: true,
+  looseGrants: true,
+  reports: true,
+  blocks: true,
   resetCodes: true,
   platformIdentities: true,
   images: true,

@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/sessions';
 import { getUser } from '../accounts/users';
 import type { Scope } from '../context';
+import { blocksBy, reportsBy } from '../safety/queries';
 import { findProfiles } from '../stylists/profiles';
 import { findQuizResponse } from '../stylists/quiz';
 
@@ -15,6 +16,8 @@ export async function accountRecord(scope: Scope, { id }: Account) {
       .where('userId', '=', id)
       .execute(),
     stylistProfile,
+    reports: await reportsBy(db, id),
+    blocks: await blocksBy(db, id),
     quizResponse: (await findQuizResponse(db, id)) ?? null,
   };
 }

@@ -3,8 +3,10 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
+import { aboutRoutes } from '../about/routes';
+import { wasDeleted } from '../accounts/deletion';
 import { accountRoutes } from '../accounts/routes';
-import { findAccount } from '../accounts/sessions';
+import { authenticate } from '../accounts/sessions';
 import { chatRoutes } from '../chat/routes';
 import type { Context } from '../context';
 import { exportRoutes } from '../export/routes';
@@ -15,7 +17,7 @@ import { photoRoutes } from '../photos/routes';
 import { pieceRoutes } from '../pieces/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { invalid, notFound, signedOut } from '../refusal';
-import { hashSecret } from '../secrets';
+import { safetyRoutes } from '../safety/routes';
 import { socketRoutes } from '../socket/routes';
 import { serviceRoutes } from '../styling/routes';
 import { stylistRoutes } from '../stylists/routes';
@@ -38,6 +40,7 @@ const healthRoutes: Routes = api =>
 
 const FEATURES = [
   healthRoutes,
+  aboutRoutes,
   accountRoutes,
   platformSignInRoutes,
   imageRoutes,
@@ -49,6 +52,7 @@ const FEATURES = [
   stylistRoutes,
   serviceRoutes,
   chatRoutes,
+  safetyRoutes,
   socketRoutes,
   forecastRoutes,
   exportRoutes,
@@ -85,8 +89,8 @@ function requireSignIn(app: FastifyInstance, context: Context) {
     const { config } = request.routeOptions;
     if (!config.public && !request.is404) {
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      const account = token && (await findAccount(context.db, hashSecret(token)));
-      if (!account) throw signedOut();
+      const account = token && (await authenticate(context, token));
+      if (!account) throw signedOut(!!token && (await wasDeleted(context.db, token)));
       request.account = account;
     }
     if (!config.uncounted) await app.limits.countCall(request, reply);

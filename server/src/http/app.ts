@@ -1,5 +1,6 @@
 import { LIMITS } from '@lookbook/core/limits';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { registerPages } from '../about/pages';
 import type { Context } from '../context';
 import { registerSockets } from '../socket/plugin';
 import { registerApi } from './api';
@@ -48,5 +49,6 @@ export async function buildApp(app: FastifyInstance, context: Context, options: 
   app.setErrorHandler(errorHandler(context));
   await registerSockets(app);
   await app.register(api => registerApi(api, context, rates, options), { prefix: API_PREFIX });
+  await app.register(pages => registerPages(pages, context.dataDir, options));
   await app.register(web => registerWebApp(web, options.webRoot ?? DEFAULT_WEB_ROOT));
 }

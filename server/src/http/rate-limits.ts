@@ -1,4 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
+import { tidyEmail } from '@lookbook/core/email';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
@@ -27,7 +28,8 @@ const callerOf = (request: FastifyRequest) => request.account?.id ?? request.ip;
 
 function guessedAccountOf(request: FastifyRequest) {
   const { email } = request.body as { email?: string };
-  return `${email ?? callerOf(request)} ${request.ip}`;
+  // Every spelling of an address shares one count.
+  return `${request.account?.id ?? tidyEmail(email ?? '')} ${request.ip}`;
 }
 
 export async function createRateLimits(app: FastifyInstance, rates: Rates): Promise<RateLimits> {

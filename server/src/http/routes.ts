@@ -7,6 +7,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import type { AboutOptions } from '../about/settings';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { ForecastSource } from '../forecast/sources';
@@ -39,7 +40,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export interface FeatureOptions extends PlatformSignInOptions {
+export interface FeatureOptions extends AboutOptions, PlatformSignInOptions {
   /** Takes the place of the imported forecasts. */
   forecasts?: ForecastSource;
 }

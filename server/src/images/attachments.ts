@@ -47,6 +47,11 @@ export async function discardImagesOf({ db }: Write, userId: string): Promise<vo
       .where('state', '=', 'uploaded'),
   ];
   for (const keys of holders) {
-    await db.updateTable('images').set(DISCARDED).where('key', 'in', keys).execute();
+    await db
+      .updateTable('images')
+      .set(DISCARDED)
+      .where('key', 'in', keys)
+      .where('state', '!=', 'discarded')
+      .execute();
   }
 }

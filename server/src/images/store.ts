@@ -7,6 +7,7 @@ import { isBackupRunning } from '../backup/running';
 import { type Context, reading } from '../context';
 import { transact } from '../database/transaction';
 import { notFound } from '../refusal';
+import { requireRoomFor } from './quota';
 
 export const IMAGE_FORMATS = {
   full: { suffix: '.jpg', type: 'image/jpeg' },
@@ -27,10 +28,12 @@ export async function storeImage(
   const key = randomUUID();
   await transact(context, async write => {
     await lockCaller(write, uploaderId);
+    const bytes = photo.full.length + photo.thumb.length;
+    await requireRoomFor(context, write.db, uploaderId, bytes);
     const createdAt = write.now.toISOString();
     await write.db
       .insertInto('images')
-      .values({ key, uploaderId, state: 'uploaded', holderId: null, createdAt })
+      .values({ key, uploaderId, state: 'uploaded', holderId: null, createdAt, bytes })
       .execute();
   });
   await Promise.all(IMAGE_SIZES.map(size => context.blobs.put(blobName(key, size), photo[size])));

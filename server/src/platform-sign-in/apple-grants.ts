@@ -1,74 +1,82 @@
-import { createPrivateKey } from 'node:crypto';
-import { decodeJwt, SignJWT } from 'jose';
-import * as z from 'zod';
-import type { Context } from '../context';
-import { APPLE_ORIGIN, type AppleSettings } from './settings';
+/**
+ * Apple asks that deleting an account also ends what the person granted to the app. A grant is
+ * loose while no account holds it: before sign-up is finished, and after deletion.
+ */
+import { daysAfter } from '@lookbook/core/dates';
+import { type Context, reading, type Scope } from '../context';
+import type { Tables } from '../database/tables';
+import type { Write } from '../database/transaction';
+import { hashSecret } from '../secrets';
+import { appleApi } from './apple-api';
 
-const TIMEOUT_MS = 5000;
-const CLIENT_SECRET_SECONDS = 300;
+const DAYS_TO_SIGN_UP = 1;
+const DAYS_OF_TRYING = 29;
 
-const tokenAnswerSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
-
-/** Apple asks that deleting an account also ends what the person granted to the app. */
-export interface AppleGrants {
-  /** Trades the code of a sign-in for the token that `revokeFor` needs, and stores it. */
-  keep(subject: string, authorizationCode: string): Promise<void>;
-  revokeFor(userId: string): Promise<void>;
+async function holdLoose({ db, now }: Scope, grant: Omit<Tables['looseGrants'], 'expiresAt'>) {
+  const row = { ...grant, expiresAt: daysAfter(now, DAYS_OF_TRYING) };
+  await db
+    .insertInto('looseGrants')
+    .values(row)
+    .onConflict(clash => clash.column('subjectHash').doUpdateSet(row))
+    .execute();
 }
 
-export function appleGrants(
-  { db, now }: Context,
-  settings?: AppleSettings,
-): AppleGrants | undefined {
-  if (!settings?.key) return undefined;
-  const { clientId, key, origin = APPLE_ORIGIN } = settings;
-  const privateKey = createPrivateKey(key.privateKeyPem);
+/** Trades the code at once, since choosing a role can take longer than it lasts. */
+export async function receiveGrant(context: Context, subject: string, code: string) {
+  const apple = appleApi(context);
+  const known = { subjectHash: hashSecret(subject), codeHash: hashSecret(code) };
+  const traded = context.db
+    .selectFrom('looseGrants')
+    .selectAll()
+    .where(({ and }) => and(known));
+  if (!apple || (await traded.executeTakeFirst())) return;
+  const refreshToken = await apple.trade(subject, code);
+  const revokeAt = daysAfter(context.now(), DAYS_TO_SIGN_UP);
+  await holdLoose(reading(context), { ...known, refreshToken, revokeAt });
+}
 
-  function clientSecret(): Promise<string> {
-    const issuedAt = Math.floor(now().getTime() / 1000);
-    return new SignJWT({ iss: key.teamId, sub: clientId, aud: APPLE_ORIGIN })
-      .setProtectedHeader({ alg: 'ES256', kid: key.keyId })
-      .setIssuedAt(issuedAt)
-      .setExpirationTime(issuedAt + CLIENT_SECRET_SECONDS)
-      .sign(privateKey);
-  }
+/** Also calls off a revocation that still waits, which would end the new account's grant too. */
+export async function adoptGrant({ db }: Scope, subject: string): Promise<void> {
+  const loose = await db
+    .deleteFrom('looseGrants')
+    .where('subjectHash', '=', hashSecret(subject))
+    .returning('refreshToken')
+    .executeTakeFirst();
+  if (!loose) return;
+  await db
+    .updateTable('platformIdentities')
+    .set(loose)
+    .where(({ and }) => and({ provider: 'apple', subject }))
+    .execute();
+}
 
-  async function post(path: string, fields: Record<string, string>): Promise<string> {
-    const credentials = { client_id: clientId, client_secret: await clientSecret() };
-    const answer = await fetch(origin + path, {
-      method: 'POST',
-      body: new URLSearchParams({ ...credentials, ...fields }),
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    const text = await answer.text();
-    if (!answer.ok) throw new Error(`Apple answered ${path} with ${answer.status}: ${text}`);
-    return text;
-  }
+export async function releaseGrantOf(write: Write, userId: string): Promise<void> {
+  const identity = await write.db
+    .selectFrom('platformIdentities')
+    .select(['subject', 'refreshToken'])
+    .where(({ and }) => and({ provider: 'apple', userId }))
+    .executeTakeFirst();
+  if (!identity?.refreshToken) return;
+  await holdLoose(write, {
+    subjectHash: hashSecret(identity.subject),
+    codeHash: null,
+    refreshToken: identity.refreshToken,
+    revokeAt: write.now.toISOString(),
+  });
+}
 
-  return {
-    async keep(subject, code) {
-      const answer = await post('/auth/token', { code, grant_type: 'authorization_code' });
-      const tokens = tokenAnswerSchema.parse(JSON.parse(answer));
-      if (decodeJwt(tokens.id_token).sub !== subject) {
-        throw new Error('An Apple authorization code belonged to someone else.');
-      }
-      await db
-        .updateTable('platformIdentities')
-        .set({ refreshToken: tokens.refresh_token })
-        .where(({ and }) => and({ provider: 'apple', subject }))
-        .execute();
-    },
-    async revokeFor(userId) {
-      const identity = await db
-        .selectFrom('platformIdentities')
-        .select('refreshToken')
-        .where(({ and }) => and({ provider: 'apple', userId }))
-        .executeTakeFirst();
-      if (!identity?.refreshToken) return;
-      await post('/auth/revoke', {
-        token: identity.refreshToken,
-        token_type_hint: 'refresh_token',
-      });
-    },
+/** One that fails stays for the next job. */
+export async function revokeLooseGrants(context: Context): Promise<void> {
+  const { db } = context;
+  const apple = appleApi(context);
+  if (!apple) return;
+  const due = db.selectFrom('looseGrants').where('revokeAt', '<=', context.now().toISOString());
+  const revoke = async ({ refreshToken }: { refreshToken: string }) => {
+    await apple.revoke(refreshToken);
+    await db.deleteFrom('looseGrants').where('refreshToken', '=', refreshToken).execute();
   };
+  const grants = await due.select('refreshToken').execute();
+  await Promise.all(
+    grants.map(grant => revoke(grant).catch((error: unknown) => context.log.error(error))),
+  );
 }

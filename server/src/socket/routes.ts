@@ -1,6 +1,6 @@
 import { type DeviceEvent, deviceEventSchema, type ServerEvent } from '@lookbook/core/api/socket';
 import type { FastifyRequest } from 'fastify';
-import { type Account, findAccount } from '../accounts/sessions';
+import { type Account, authenticate, findAccount } from '../accounts/sessions';
 import { postMessage } from '../chat/messages';
 import { requireThread } from '../chat/threads';
 import { reading } from '../context';
@@ -8,7 +8,6 @@ import { serverFault } from '../http/errors';
 import { PUBLIC, type Routes } from '../http/routes';
 import { validate } from '../http/validation';
 import { invalid, Refusal } from '../refusal';
-import { hashSecret } from '../secrets';
 import { Connection } from './connection';
 import { createHub } from './hub';
 
@@ -33,9 +32,9 @@ export const socketRoutes: Routes = (api, context) => {
   const hub = createHub(context);
   api.addHook('onClose', () => hub.close());
 
-  async function authenticate(connection: Connection, event: DeviceEvent) {
+  async function admit(connection: Connection, event: DeviceEvent) {
     if (event.type !== 'authenticate') return connection.signOut();
-    const account = await findAccount(context.db, hashSecret(event.token));
+    const account = await authenticate(context, event.token);
     if (!account || !connection.isOpen) return connection.signOut();
     connection.account = account;
     hub.add(account.id, connection);
@@ -80,7 +79,7 @@ export const socketRoutes: Routes = (api, context) => {
       const parsed = validate(deviceEventSchema, input);
       if ('error' in parsed) throw parsed.error;
       if (account) await act(connection, account, parsed.value);
-      else await authenticate(connection, parsed.value);
+      else await admit(connection, parsed.value);
     } catch (error) {
       if (!(error instanceof Refusal)) context.log.error(error);
       const refusal = error instanceof Refusal ? error : serverFault();

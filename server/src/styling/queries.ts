@@ -17,6 +17,7 @@ export const SERVICE_COLUMNS = [
   'services.createdAt',
   'services.deliveredAt',
   'services.endedAt',
+  'services.revokedAt',
 ] as const;
 
 export const PARTY_COLUMN = { client: 'clientId', stylist: 'stylistId' } as const;

@@ -13,6 +13,7 @@ import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
 import { transact } from '../database/transaction';
 import { conflict, notFound } from '../refusal';
+import { keptApartFrom } from '../safety/queries';
 import { findProfiles, toCard } from '../stylists/profiles';
 import { announceService, findServices, saveProgress, servicesOf } from './queries';
 
@@ -47,7 +48,8 @@ export const requestService = (context: Context, account: Account, stylistId: st
     if ((await servicesOf(write, account)).some(({ status }) => isActive(status))) {
       throw conflict('service_active', 'You already have an active service.');
     }
-    if (!named.available) {
+    // A block is not told apart from any other reason.
+    if (!named.available || (await keptApartFrom(write.db, account.id)).includes(stylistId)) {
       throw conflict('stylist_unavailable', 'That stylist is not available right now.');
     }
     const service: StylingService = {
@@ -62,6 +64,7 @@ export const requestService = (context: Context, account: Account, stylistId: st
       createdAt: write.now.toISOString(),
       deliveredAt: null,
       endedAt: null,
+      revokedAt: null,
     };
     await write.db
       .insertInto('services')

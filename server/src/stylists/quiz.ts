@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { transact } from '../database/transaction';
 import { invalid } from '../refusal';
+import { keptApartFrom } from '../safety/queries';
 import { findProfiles, toCard } from './profiles';
 
 export const QUIZ: Quiz = {
@@ -29,8 +30,11 @@ export async function findQuizResponse(db: Db, userId: string) {
 }
 
 async function matchStylists(db: Db, clientId: string, vector: number[]): Promise<Match[]> {
+  const blocked = await keptApartFrom(db, clientId);
   const candidates = (await findProfiles(db)).flatMap(({ quizVector, ...profile }) =>
-    profile.available && quizVector ? [{ ...profile, quizVector }] : [],
+    profile.available && quizVector && !blocked.includes(profile.userId)
+      ? [{ ...profile, quizVector }]
+      : [],
   );
   return bestMatches(vector, candidates).map(({ stylist, score, rank }) => ({
     clientId,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { drawPhoto } from '../support/photos';
 import { quizAnswers } from '../support/services';
-import { CLIENTS, DISCUSSING, each, READING, type Row } from './scene';
+import { CLIENTS, DISCUSSING, each, HAS_MET, READING, type Row } from './scene';
 
 const OPEN = status => ({ visitor: status, otherwise: status });
 const READERS = { owner: 200, ...each(READING, 200), otherwise: 404 };
@@ -199,5 +199,17 @@ export const DESTRUCTIVE_ROWS: Row[] = [
     call: actor => actor.post('/auth/sign-out'),
     statuses: { otherwise: 204 },
   },
-  { route: 'DELETE /me', call: actor => actor.delete('/me'), statuses: { otherwise: 204 } },
+  {
+    route: 'PUT /blocks/{userId}',
+    call: (actor, { client }) => actor.put(`/blocks/${client.id}`),
+    statuses: HAS_MET(204),
+  },
+  {
+    route: 'DELETE /me',
+    async call(actor) {
+      await actor.post('/me/confirm', { password: actor.password });
+      return actor.delete('/me');
+    },
+    statuses: { otherwise: 204 },
+  },
 ];

@@ -70,3 +70,11 @@ export async function buildScene(server: TestServer, actorName: Actor) {
   const actor: Person = isOwnStylist ? stylist : await others[actorName]();
   return { actor, client, stylist, service, look, stylistLook, wear, message, unattachedKey };
 }
+
+/** For what only a stylist whom the client has requested may do. */
+export const HAS_MET = status => ({
+  owner: 404,
+  stranger: 404,
+  otherStylist: 404,
+  otherwise: status,
+});

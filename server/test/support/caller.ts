@@ -44,6 +44,7 @@ export function caller(server: { url: string }, token?: string) {
     call,
     get: (path: string) => call('GET', path),
     post: (path: string, body?: unknown) => call('POST', path, body),
+    put: (path: string) => call('PUT', path),
     patch: (path: string, body?: unknown) => call('PATCH', path, body),
     delete: (path: string) => call('DELETE', path),
     upload,

@@ -22,8 +22,10 @@ interface Props extends OverlayState {
 
 export function Dialog({ testID, title, message, visible, onClose, onClosed, ...props }: Props) {
   const { t } = useTranslation();
+  // What is under way cannot be called off, so closing must not suggest that it was.
+  const close = () => props.busy || onClose();
   return (
-    <Overlay {...{ visible, onClose, onClosed }} label={title} placement="centre">
+    <Overlay {...{ visible, onClosed }} onClose={close} label={title} placement="centre">
       <ScrollView
         testID={testID}
         keyboardShouldPersistTaps="handled"
@@ -41,6 +43,7 @@ export function Dialog({ testID, title, message, visible, onClose, onClosed, ...
             label={props.cancelLabel ?? t('common.cancel')}
             variant="outline"
             compact
+            disabled={props.busy}
             onPress={onClose}
             style={styles.button}
           />

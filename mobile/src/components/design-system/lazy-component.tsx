@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use, useEffect, useState } from 'react';
 import { backoffDelay } from '#/api/backoff';
+import { logAs } from '#/device/system/log';
 
 /** How the app tells the user that a part's code is late, and whether it may yet come. */
 export const LateCode = createContext<{ announce: () => void; isOffline: () => boolean }>({
@@ -78,6 +79,6 @@ export function lazyOverlay<Props extends { visible: boolean }>(
 export async function preloadComponents() {
   for (let next = notYetLoaded.shift(); next; next = notYetLoaded.shift()) {
     // A failure here shows when the component is needed and fails again.
-    await next().catch(() => undefined);
+    await next().catch(logAs('preload'));
   }
 }

@@ -6,6 +6,7 @@ import { Badge } from '#/components/design-system/Badge';
 import { Text } from '#/components/design-system/Text';
 import { Photo } from '#/components/looks/Photo';
 import { space } from '#/theme';
+import { ReportOrBlock } from './ReportOrBlock';
 
 export function StylistAvatar({ stylist, large }: { stylist: StylistCard; large?: boolean }) {
   const { userId: ownerId, photoKey: imageKey } = stylist;
@@ -39,6 +40,7 @@ export function StylistIntro({ stylist, subtitle, badge }: Props) {
             {badge}
           </View>
         </View>
+        <ReportOrBlock userId={stylist.userId} name={stylist.displayName} />
       </View>
       {!!stylist.bio && <Text variant="small">{stylist.bio}</Text>}
       {stylist.specialties.length > 0 && (

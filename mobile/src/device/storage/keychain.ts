@@ -4,6 +4,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import { logAs } from '#/device/system/log';
 import { openStorage } from './key-value';
 
 const ITEM = { service: 'app.stylelookbook.session' };
@@ -15,7 +16,7 @@ export async function readSecret(): Promise<string | null> {
   // without its mark there belongs to an earlier installation.
   const marks = await installation.getMany([SECRET_WRITTEN]);
   if (!marks[SECRET_WRITTEN]) {
-    await clearSecret();
+    await resetGenericPassword(ITEM).catch(logAs('keychain.reset'));
     return null;
   }
   const item = await getGenericPassword(ITEM);
@@ -28,6 +29,8 @@ export async function writeSecret(value: string): Promise<void> {
   await installation.setMany({ [SECRET_WRITTEN]: 'yes' });
 }
 
+/** Without its mark the secret is never read again, even if the keychain fails to drop it. */
 export async function clearSecret(): Promise<void> {
-  await resetGenericPassword(ITEM);
+  await installation.removeMany([SECRET_WRITTEN]).catch(logAs('keychain.unmark'));
+  await resetGenericPassword(ITEM).catch(logAs('keychain.reset'));
 }

@@ -2,3 +2,6 @@ import { openStorage } from './key-value';
 
 /** What belongs to the device and not to an account, and so outlasts a sign-out. */
 export const deviceSettings = () => openStorage('settings');
+
+export const readSetting = async (key: string): Promise<string | null> =>
+  (await deviceSettings().getMany([key]))[key] ?? null;

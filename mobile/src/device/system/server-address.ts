@@ -1,4 +1,4 @@
-import { type TurboModule, TurboModuleRegistry } from 'react-native';
+import { Platform, type TurboModule, TurboModuleRegistry } from 'react-native';
 import { serverUrl } from '../../../app.json';
 
 const DEVELOPMENT_PORT = 4000;
@@ -18,3 +18,6 @@ function developmentServerUrl(): string {
 export const defaultServerUrl: string = serverUrl || (__DEV__ ? developmentServerUrl() : '');
 
 export const canChangeServer: boolean = true;
+
+/** An Android release build forbids plain HTTP unless it was built with `lookbookAllowHttp`. */
+export const needsHttps = (): boolean => Platform.OS === 'android' && !__DEV__;

@@ -2,3 +2,5 @@
 export const defaultServerUrl: string = window.location.origin;
 
 export const canChangeServer: boolean = false;
+
+export const needsHttps = (): boolean => false;

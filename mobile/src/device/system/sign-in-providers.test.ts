@@ -10,7 +10,8 @@ afterEach(() => {
 const google = iosClientId => ({ webClientId: 'web', iosClientId });
 
 test.each([
-  ['ios', { apple: true, google: google('ios') }, ['apple', 'google']],
+  ['ios', { apple: true, google: google('ios-client') }, ['apple', 'google']],
+  ['ios', { apple: true, google: google('client-of-another-build') }, ['apple']],
   ['ios', { apple: true, google: google(null) }, ['apple']],
   ['ios', { apple: false, google: null }, []],
   ['android', { apple: true, google: google(null) }, ['google']],

@@ -1,7 +1,7 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import type { IdentityProof, Provider, Providers } from '@lookbook/core/api/platform-sign-in';
 import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 import { newId } from './ids';
 
 export interface PlatformIdentity {
@@ -52,13 +52,23 @@ async function identifyWithGoogle(
   return { proof: { provider: 'google', identityToken: idToken }, name: user.name ?? '' };
 }
 
+/**
+ * Google's library quits an iOS release build whose URL scheme is not the client id reversed.
+ * AppDelegate hands over the schemes that the build has.
+ */
+function isBuiltFor(iosClientId: string | null): boolean {
+  const schemes: string[] = Settings.get('urlSchemes') ?? [];
+  const needed = iosClientId?.split('.').reverse().join('.').toLowerCase();
+  return schemes.some(scheme => scheme.toLowerCase() === needed);
+}
+
 /** The providers that both the server and this phone are set up for. */
 export function signInOffers({ apple, google }: Providers): SignInOffer[] {
   const offers: SignInOffer[] = [];
   if (apple && appleAuth.isSupported) {
     offers.push({ provider: 'apple', identify: identifyWithApple });
   }
-  if (google && (Platform.OS !== 'ios' || google.iosClientId)) {
+  if (google && (Platform.OS !== 'ios' || isBuiltFor(google.iosClientId))) {
     offers.push({ provider: 'google', identify: () => identifyWithGoogle(google) });
   }
   return offers;

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { changePasswordSchema } from '@lookbook/core/api/accounts';
+import { type ChangePassword, changePasswordSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { signIn } from '#/api/account';
+import { UnreachableError } from '#/api/errors';
 import { changePassword } from '#/api/settings';
 import { NewPasswordField } from '#/components/account/NewPasswordField';
 import { submitWith } from '#/components/design-system/form-errors';
@@ -9,21 +11,41 @@ import { PasswordField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { describeError } from '#/format/errors';
 import type { ScreenProps } from '#/navigation/types';
-import { renewSession } from '#/state/session/account';
+import { renewSession, useUser } from '#/state/session/account';
+import { signInSignal } from '#/state/session/lifetime';
 import { showToast } from '#/state/session/toasts';
+
+/** When the answer is lost, signing in with the new password tells whether it is in force. */
+const changeOrFindOut = (email: string | null, change: ChangePassword) =>
+  changePassword(change).catch((error: unknown) => {
+    if (!(error instanceof UnreachableError) || !email) throw error;
+    return signIn({ email, password: change.newPassword }).catch(() => Promise.reject(error));
+  });
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
+  const { email } = useUser();
   const title = t('settings.password.change');
   const form = useForm({
     resolver: zodResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const submit = submitWith(form, async values => {
-    await renewSession(() => changePassword(values));
-    navigation.popTo('Settings');
-    showToast(t('settings.password.changed'));
+    const signal = signInSignal();
+    try {
+      await renewSession(() => changeOrFindOut(email, values));
+      if (navigation.isFocused()) navigation.popTo('Settings');
+      showToast(t('settings.password.changed'));
+    } catch (error) {
+      const isUnsure = error instanceof UnreachableError;
+      const message = isUnsure ? t('settings.password.unsure') : describeError(error);
+      if (signal.aborted) return;
+      if (!navigation.isFocused()) showToast(message);
+      else if (isUnsure) form.setError('root', { message });
+      else throw error;
+    }
   });
 
   return (

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AboutLinks } from '#/components/account/AboutLinks';
 import { SignOutDialog } from '#/components/account/SignOutDialog';
 import { Avatar } from '#/components/design-system/Avatar';
 import { Icon } from '#/components/design-system/Icon';
@@ -9,19 +10,24 @@ import { ListRow } from '#/components/design-system/ListRow';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { canChangeServer } from '#/device/system/server-address';
 import type { ScreenProps } from '#/navigation/types';
 import { useUser } from '#/state/session/account';
 import { space } from '#/theme';
+import { BlockedRow } from './components/BlockedRow';
 import { DeleteAccountDialog } from './components/DeleteAccountDialog';
+import { EmailDialog } from './components/EmailDialog';
 import { ExportRow } from './components/ExportRow';
 import { LocationRow } from './components/LocationRow';
 import { NameDialog } from './components/NameDialog';
+import { ServerRow } from './components/ServerRow';
 import { UnitsRow } from './components/UnitsRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const user = useUser();
   const renaming = useOverlay();
+  const readdressing = useOverlay();
   const signingOut = useOverlay();
   const deleting = useOverlay();
 
@@ -44,11 +50,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <View>
         {user.hasPassword && (
           <ListRow
+            testID="settings-change-email"
+            title={t('settings.changeEmail')}
+            onPress={readdressing.open}
+          />
+        )}
+        {user.hasPassword && (
+          <ListRow
             testID="settings-change-password"
             title={t('settings.password.change')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
         )}
+        <BlockedRow />
+        {canChangeServer && <ServerRow />}
         <ExportRow />
       </View>
       <View>
@@ -67,7 +82,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={deleting.open}
         />
       </View>
+      <AboutLinks testID="settings" />
       <NameDialog {...renaming.props} />
+      <EmailDialog {...readdressing.props} />
       <SignOutDialog {...signingOut.props} />
       <DeleteAccountDialog {...deleting.props} />
     </Screen>

@@ -20,6 +20,7 @@ import { Composer } from './components/Composer';
 import { LeftInComposer } from './components/LeftInComposer';
 import { MessageList } from './components/MessageList';
 import { PinnedLook } from './components/PinnedLook';
+import { ReportInThread } from './components/ReportInThread';
 import { useDiscussion } from './hooks/useDiscussion';
 
 const NONE: Message[] = [];
@@ -70,6 +71,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
     <Screen
       testID="thread"
       title={title}
+      right={thread && <ReportInThread thread={thread} messages={messages} />}
       scroll={false}
       footer={
         readOnly ? (

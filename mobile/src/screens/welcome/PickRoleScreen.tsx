@@ -11,8 +11,9 @@ import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import type { ScreenProps } from '#/navigation/types';
 import { beginSession } from '#/state/session/account';
-import { type Newcomer, useNewcomer } from '#/state/session/newcomer';
+import { forgetKeptName, type Newcomer, useNewcomer } from '#/state/session/newcomer';
 import { RoleFields } from './components/RoleFields';
+import { TermsNote } from './components/TermsNote';
 
 /** Apple's token lasts ten minutes, which finding an invite code can outlast. */
 async function signUp({ offer, identity }: Newcomer, newUser: NewPlatformUser) {
@@ -34,7 +35,9 @@ export function PickRoleScreen({ navigation }: ScreenProps<'PickRole'>) {
     defaultValues: { role: 'client', inviteCode: '', displayName: newcomer?.identity.name ?? '' },
   });
   const submit = submitWith(form, async newUser => {
-    if (newcomer) await beginSession(await signUp(newcomer, newUser));
+    if (!newcomer) return;
+    await beginSession(await signUp(newcomer, newUser));
+    await forgetKeptName();
   });
 
   useEffect(() => {
@@ -64,6 +67,7 @@ export function PickRoleScreen({ navigation }: ScreenProps<'PickRole'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      <TermsNote testID="pick-role" />
     </Screen>
   );
 }

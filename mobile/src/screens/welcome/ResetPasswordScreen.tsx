@@ -9,13 +9,14 @@ import { EmailField, FormField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import type { ScreenProps } from '#/navigation/types';
 import { beginSession } from '#/state/session/account';
 
-export function ResetPasswordScreen() {
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
-    defaultValues: { email: '', code: '', newPassword: '' },
+    defaultValues: { email: route.params?.email ?? '', code: '', newPassword: '' },
   });
   const { control, setFocus } = form;
   const submit = submitWith(form, async values => beginSession(await resetPassword(values)));

@@ -1,28 +1,24 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { serverAnswers } from '#/api/health';
+import { ServerAddressField } from '#/components/account/ServerAddressField';
 import { submitWith } from '#/components/design-system/form-errors';
-import { FormField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { watchForeground } from '#/device/system/connectivity';
 import type { ScreenProps } from '#/navigation/types';
 import { changeServer, useAccount } from '#/state/session/account';
-import { serverUrlFrom } from '#/state/session/server-url';
+import { findServer } from '#/state/session/server-url';
 
 export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { address: useAccount(state => state.serverUrl) } });
-  const refuse = (message: string) => form.setError('address', { message });
 
   const submit = submitWith(form, async values => {
-    const address = serverUrlFrom(values.address);
-    if (!address) return refuse(t('welcome.server.invalid'));
-    if (!(await serverAnswers(address)))
-      return refuse(t('welcome.server.unreachable', { address }));
-    await changeServer(address);
+    const found = await findServer(values.address);
+    if ('problem' in found) return form.setError('address', { message: found.problem });
+    await changeServer(found.url);
     if (!navigation.isFocused()) return;
     if (route.params?.next) navigation.replace(route.params.next);
     else navigation.goBack();
@@ -45,18 +41,7 @@ export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
       }
     >
       <Text tone="muted">{t('welcome.server.about')}</Text>
-      <FormField
-        testID="server-address"
-        control={form.control}
-        name="address"
-        label={t('welcome.server.address')}
-        hint={t('welcome.server.example')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <ServerAddressField testID="server-address" control={form.control} onSubmitEditing={submit} />
     </Screen>
   );
 }

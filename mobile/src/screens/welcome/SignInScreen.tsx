@@ -52,7 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         testID="sign-in-forgot-password"
         label={t('welcome.forgotPassword')}
         variant="text"
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { beginSession } from '#/state/session/account';
 import { RoleFields } from './components/RoleFields';
+import { TermsNote } from './components/TermsNote';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
@@ -17,9 +18,7 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { role: 'client', inviteCode: '', displayName: '', email: '', password: '' },
   });
-  const submit = submitWith(form, async ({ inviteCode, ...values }) =>
-    beginSession(await signUp(values.role === 'stylist' ? { ...values, inviteCode } : values)),
-  );
+  const submit = submitWith(form, async values => beginSession(await signUp(values)));
 
   return (
     <Screen
@@ -59,6 +58,7 @@ export function SignUpScreen() {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      <TermsNote testID="sign-up" />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AboutLinks } from '#/components/account/AboutLinks';
 import { Button } from '#/components/design-system/Button';
 import { lazyComponent } from '#/components/design-system/lazy-component';
 import { Notice } from '#/components/design-system/Notice';
@@ -62,6 +63,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('Server')}
           />
         )}
+        <AboutLinks testID="welcome" />
       </View>
     </Screen>
   );

@@ -37,6 +37,11 @@ test('a new Apple user picks a role, and later goes straight in', async () => {
   await renderApp();
   approveApple(sub, { givenName: 'Sample', familyName: 'Client' });
   await press('welcome-apple');
+  await screen.findByTestId('pick-role-name');
+  // Apple gives no name the second time.
+  await press('header-back');
+  approveApple(sub);
+  await press('welcome-apple');
   expect(await screen.findByTestId('pick-role-name')).toHaveDisplayValue('Sample Client');
   await press('pick-role-submit');
   const user = await signedInUser();

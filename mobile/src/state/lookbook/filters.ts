@@ -7,7 +7,7 @@ import type { LookOrder } from '@lookbook/core/looks/order';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { keepForReload, takeKept } from '#/device/system/reload';
-import { useAccount } from '#/state/session/account';
+import { onSignInEnd } from '#/state/session/lifetime';
 import { today, useToday } from '#/state/session/today';
 import { type LookbookView, type LookView, useLookbookAfterPaint } from './lookbook';
 import { useReplicaState } from './replica-state';
@@ -125,8 +125,7 @@ export function shownLooks({ ownerId, looks }: LookbookView): LookView[] {
   return filterLooks(arrangeLooks(looks, order, held), filter);
 }
 
-useAccount.subscribe(({ status }) => {
-  if (status !== 'signedOut') return;
+onSignInEnd(() => {
   held.clear();
   useBrowsing.setState({}, true);
 });

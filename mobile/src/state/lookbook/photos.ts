@@ -1,5 +1,6 @@
 import type { ImageSize } from '@lookbook/core/api/images';
 import { useEffect, useState } from 'react';
+import { logError } from '#/device/system/log';
 import { session, sessionIfAny } from '#/state/session/session';
 import type { LookView, PhotoRef } from '#/sync/lookbook-view';
 import { readyThumbnails } from './ready-thumbnails';
@@ -29,7 +30,10 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
     let wanted = true;
     const find = async () => session().replica.photos.uri(photo, size);
     void find()
-      .catch(() => null)
+      .catch((error: unknown) => {
+        logError(error, 'photos.find');
+        return null;
+      })
       .then(uri => wanted && uri !== known && setFound({ key, uri }));
     return () => {
       wanted = false;

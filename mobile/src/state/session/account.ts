@@ -1,16 +1,24 @@
 import type { SignedIn, User } from '@lookbook/core/api/accounts';
 import { create } from 'zustand';
-import { fetchUser, revokeToken } from '#/api/account';
+import { fetchUser } from '#/api/account';
+import { UnreachableError } from '#/api/errors';
 import { activateConnection, connect } from '#/api/http';
+import { deleteAccount } from '#/api/settings';
 import { clearSecret, readSecret, writeSecret } from '#/device/storage/keychain';
-import { deviceSettings } from '#/device/storage/settings';
+import { askForLastingStorage } from '#/device/storage/persistence';
+import { discardArchives } from '#/device/storage/save-archive';
+import { deviceSettings, readSetting } from '#/device/storage/settings';
 import { setCrashUser } from '#/device/system/crash-reports';
+import { logAs, logError } from '#/device/system/log';
 import { canChangeServer, defaultServerUrl } from '#/device/system/server-address';
 import { claimInstance } from '#/device/system/single-instance';
+import { onSignInEnd, signInSignal } from './lifetime';
 import { onServerEvent } from './server-events';
-import { closeSession, openSession, type Session } from './session';
+import { closeSession, openSession, type Session, session } from './session';
+import { provesItself, revoke } from './tokens';
 
-type Ending = 'expired' | 'deleted';
+/** `passwordUnsure`: a change of password got no answer, and then the sign-in ended. */
+type Ending = 'expired' | 'deleted' | 'passwordUnsure';
 
 interface AccountState {
   status: 'loading' | 'openElsewhere' | 'storageFailed' | 'signedOut' | 'signedIn';
@@ -27,6 +35,7 @@ interface Secret extends SignedIn {
 }
 
 const SERVER_URL_KEY = 'serverUrl';
+const storedUnderKey = (userId: string) => `storedUnder.${userId}`;
 
 export const useAccount = create<AccountState>(() => ({
   status: 'loading',
@@ -37,7 +46,10 @@ export const useAccount = create<AccountState>(() => ({
 let secret: Secret | null = null;
 let instanceClaim: Promise<unknown> | undefined;
 let expectingRejection = false;
+let renewalUnanswered = false;
 let leaving: Promise<void> = Promise.resolve();
+
+onSignInEnd(() => (renewalUnanswered = false));
 
 /** For screens behind sign-in. */
 export function useUser(): User {
@@ -55,33 +67,55 @@ export async function restoreAccount(): Promise<void> {
   try {
     const stored = await readSecret();
     if (stored) return await enter(JSON.parse(stored));
-    const settings = canChangeServer ? await deviceSettings().getMany([SERVER_URL_KEY]) : {};
-    showSignedOut(settings[SERVER_URL_KEY] ?? defaultServerUrl);
-  } catch {
-    useAccount.setState({ status: 'storageFailed' });
+    showSignedOut(await chosenServer());
+  } catch (error) {
+    failStorage(error);
   }
 }
 
+/** The way out when the saved sign-in cannot be read. What the device holds of it stays. */
+export async function signInAfresh(): Promise<void> {
+  await clearSecret();
+  showSignedOut((await chosenServer().catch(logAs('account.server'))) ?? defaultServerUrl);
+}
+
+/** While signed out. */
 export async function changeServer(serverUrl: string): Promise<void> {
   await deviceSettings().setMany({ [SERVER_URL_KEY]: serverUrl });
   showSignedOut(serverUrl);
+}
+
+/** While signed in. False, with nothing changed, unless it is the same server that answers there. */
+export async function followServer(serverUrl: string): Promise<boolean> {
+  const signal = signInSignal();
+  if (!secret || !(await provesItself(serverUrl, secret.token)) || signal.aborted) return false;
+  session().moveTo(serverUrl);
+  useAccount.setState({ serverUrl });
+  await remember({ serverUrl });
+  await deviceSettings().setMany({ [SERVER_URL_KEY]: serverUrl });
+  return true;
 }
 
 /** Takes the answer of any kind of sign-in or sign-up. */
 export async function beginSession(signedIn: SignedIn): Promise<void> {
   await leaving;
   const next = { ...signedIn, serverUrl: useAccount.getState().serverUrl };
-  await writeSecret(JSON.stringify(next));
+  await keepSecret(next);
   await enter(next);
 }
 
-/** For a call that ends the token and answers with a new one, such as a change of password. */
+/** For a change of password, which ends the token and answers with a new one. */
 export async function renewSession(call: () => Promise<SignedIn>): Promise<void> {
   expectingRejection = true;
   try {
     await remember(await call());
+    renewalUnanswered = false;
+  } catch (error) {
+    renewalUnanswered ||= error instanceof UnreachableError;
+    throw error;
   } finally {
     expectingRejection = false;
+    refreshUser();
   }
 }
 
@@ -89,64 +123,93 @@ export const rememberUser = (user: User): Promise<void> => remember({ user });
 
 /** Erases the account from the device, waiting writes too: ask the user first if there are any. */
 export async function signOut(): Promise<void> {
-  await endSessionWith(() => revokeToken().catch(() => {}));
+  if (!secret) return;
+  expectingRejection = true;
+  await revoke(secret.serverUrl, secret.token);
+  expectingRejection = false;
+  await leave(eraseEverything);
 }
 
-/** For a call that ends the sign-in for good, such as deleting the account. */
-export async function endSessionWith(call: () => Promise<unknown>, ending?: Ending): Promise<void> {
-  expectingRejection = true;
-  try {
-    await call();
-    await leave(({ space }) => space.clearAll(), ending);
-  } finally {
-    expectingRejection = false;
-  }
+export async function deleteOwnAccount(): Promise<void> {
+  await deleteAccount();
+  await leave(eraseEverything, 'deleted');
+}
+
+const chosenServer = async () =>
+  (canChangeServer && (await readSetting(SERVER_URL_KEY))) || defaultServerUrl;
+
+function failStorage(error: unknown): void {
+  logError(error, 'account.storage');
+  useAccount.setState({ status: 'storageFailed' });
+}
+
+/** Where the keychain fails, the sign-in still lasts until the app is closed. */
+const keepSecret = (next: Secret) =>
+  writeSecret(JSON.stringify(next)).catch(logAs('keychain.write'));
+
+/** The address at which this device first stored the account. */
+async function findStores({ user, serverUrl }: Secret): Promise<string> {
+  const known = await readSetting(storedUnderKey(user.id));
+  if (known) return known;
+  const first = { [storedUnderKey(user.id)]: serverUrl };
+  await deviceSettings().setMany(first).catch(logAs('account.noteStores'));
+  return serverUrl;
 }
 
 async function enter(next: Secret): Promise<void> {
   await closeSession();
   secret = next;
   const { user, serverUrl } = next;
-  await openSession(serverUrl, user, {
-    token: () => secret?.token ?? '',
-    onRejected,
-  });
+  const place = { serverUrl, storedUnder: await findStores(next) };
+  await openSession(place, user, { token: () => secret?.token ?? '', onRejected });
   setCrashUser(user.id);
   useAccount.setState({ status: 'signedIn', user, serverUrl, ending: undefined });
+  askForLastingStorage().catch(logAs('account.persist'));
 }
 
-async function remember(changes: Partial<SignedIn>): Promise<void> {
+async function remember(changes: Partial<Secret>): Promise<void> {
   if (!secret) return;
   const next = { ...secret, ...changes };
   if (JSON.stringify(next) === JSON.stringify(secret)) return;
   secret = next;
   useAccount.setState({ user: next.user });
-  await writeSecret(JSON.stringify(next));
+  await keepSecret(next);
 }
 
-function onRejected(token: string, serverEpoch?: string): void {
+async function eraseEverything({ space }: Session, userId: string): Promise<void> {
+  await space.clearAll();
+  await deviceSettings().removeMany([storedUnderKey(userId)]);
+}
+
+function onRejected(token: string, serverEpoch?: string, accountDeleted?: boolean): void {
   if (expectingRejection || token !== secret?.token) return;
-  leave(async ({ replica, space }) => {
+  if (accountDeleted) return void leave(eraseEverything, 'deleted').catch(failStorage);
+  const eraseCopies = async ({ replica, space }: Session) => {
     // A server that went back to an older copy forgets sign-ins, and may need what is saved here.
     const serverWentBack = replica.epoch && serverEpoch && replica.epoch !== serverEpoch;
     if (!serverWentBack) await space.clearCopies();
-  }, 'expired').catch(() => useAccount.setState({ status: 'storageFailed' }));
+  };
+  leave(eraseCopies, renewalUnanswered ? 'passwordUnsure' : 'expired').catch(failStorage);
 }
 
-function leave(erase: (ended: Session) => Promise<void>, ending?: Ending): Promise<void> {
+/** The one way in which a sign-in ends. */
+function leave(erase: typeof eraseEverything, ending?: Ending): Promise<void> {
+  if (!secret) return leaving;
+  const { user, serverUrl } = secret;
   secret = null;
   setCrashUser(null);
   const closing = closeSession();
-  showSignedOut(useAccount.getState().serverUrl, ending);
+  showSignedOut(serverUrl, ending);
   const left = closing.then(async ended => {
     // The token goes last: if the app is killed first, its next 401 repeats the clean-up.
     try {
-      if (ended) await erase(ended);
+      await discardArchives().catch(logAs('export.tidy'));
+      if (ended) await erase(ended, user.id);
     } finally {
       await clearSecret();
     }
   });
-  leaving = left.catch(() => {});
+  leaving = left.catch(logAs('account.leave'));
   return left;
 }
 
@@ -155,11 +218,11 @@ function showSignedOut(serverUrl: string, ending?: Ending): void {
   useAccount.setState({ status: 'signedOut', serverUrl, ending });
 }
 
+function refreshUser(): void {
+  if (secret) fetchUser().then(rememberUser).catch(logAs('account.refresh'));
+}
+
 onServerEvent(({ type }) => {
   // After `signed_out` this call meets the 401, so there is one way to be signed out.
-  if (type === 'ready' || type === 'account_changed' || type === 'signed_out') {
-    fetchUser()
-      .then(rememberUser)
-      .catch(() => {});
-  }
+  if (type === 'ready' || type === 'account_changed' || type === 'signed_out') refreshUser();
 });

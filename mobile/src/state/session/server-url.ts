@@ -1,3 +1,7 @@
+import { serverAnswers } from '#/api/health';
+import { needsHttps } from '#/device/system/server-address';
+import { t } from '#/translations';
+
 const ADDRESS = /^(?:(https?):\/\/)?(\[[\da-f:.]+\]|[^\s/:?#@[\]]+)(:\d{1,5})?(\/[^\s?#]*)?$/i;
 const LOCAL_HOST =
   /^(localhost|.+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
@@ -12,4 +16,13 @@ export function serverUrlFrom(typed: string): string | null {
   const host = name.toLowerCase();
   const protocol = scheme?.toLowerCase() ?? (LOCAL_HOST.test(host) ? 'http' : 'https');
   return `${protocol}://${host}${port}${path.replace(/(\/api\/v1)?\/*$/, '')}`;
+}
+
+/** The base URL of the server that answers at a typed address, or what to tell the user. */
+export async function findServer(typed: string): Promise<{ url: string } | { problem: string }> {
+  const address = serverUrlFrom(typed);
+  if (!address) return { problem: t('welcome.server.invalid') };
+  if (await serverAnswers(address)) return { url: address };
+  const cause = needsHttps() && address.startsWith('http:') ? 'needsHttps' : 'unreachable';
+  return { problem: t(`welcome.server.${cause}`, { address }) };
 }

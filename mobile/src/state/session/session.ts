@@ -10,7 +10,9 @@ import type { SyncDevice } from '#/device/types';
 import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
 import { Replica } from '#/sync/replica';
+import { endSignIn } from './lifetime';
 import { announceServerEvent } from './server-events';
+import { hideToast } from './toasts';
 
 const device: SyncDevice = { openStorage, openFolder, newId, now: () => new Date() };
 
@@ -19,9 +21,17 @@ export interface Session {
   replica: Replica;
   socket: LiveSocket;
   space: AccountSpace;
+  /** Carries on with the same server at its new address. */
+  moveTo(serverUrl: string): void;
 }
 
-let running: { session: Session; stopWatching: (() => void)[] } | null = null;
+export interface ServerPlace {
+  serverUrl: string;
+  /** The address after which the device's stores are named. It stays when the server moves. */
+  storedUnder: string;
+}
+
+let running: { session: Session; stopWatching: () => void } | null = null;
 
 /** For screens on their way out, which still render after sign-out. */
 export const sessionIfAny = (): Session | undefined => running?.session;
@@ -42,10 +52,26 @@ function syncOn(event: SocketEvent, replica: Replica): void {
   if (SYNC_EVERYTHING_ON.includes(event.type)) void replica.sync();
 }
 
+/** Calls `resume` whenever the server may have come within reach. Returns how to stop. */
+function watchReach(serverUrl: string, resume: () => void, replica: Replica): () => void {
+  let wasOnline = true;
+  const stops = [
+    watchForeground(resume),
+    watchConnectivity(apiUrl(serverUrl, '/health'), online => {
+      if (online && !wasOnline) resume();
+      // A failed attempt is what tells screens that the server is out of reach.
+      else if (!online) void replica.sync();
+      wasOnline = online;
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
 /** Resolves once the saved lookbook is read and its first photos are ready to draw. */
-export async function openSession(serverUrl: string, user: User, credentials: Credentials) {
+export async function openSession(place: ServerPlace, user: User, credentials: Credentials) {
+  const { serverUrl, storedUnder } = place;
   const connection = connect(serverUrl, credentials);
-  const space = new AccountSpace(device, serverUrl, user.id);
+  const space = new AccountSpace(device, storedUnder, user.id);
   const onChange = useReplicaState.setState;
   const replica = await Replica.open({ user, device, space, connection, onChange });
   const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
@@ -60,18 +86,16 @@ export async function openSession(serverUrl: string, user: User, credentials: Cr
     if (replica.hasUrgentWork) void replica.sync();
   };
 
-  let wasOnline = true;
-  const stopWatching = [
-    watchForeground(resume),
-    watchConnectivity(apiUrl(serverUrl, '/health'), online => {
-      if (online && !wasOnline) resume();
-      // A failed attempt is what tells screens that the server is out of reach.
-      else if (!online) void replica.sync();
-      wasOnline = online;
-    }),
-  ];
+  let stopWatching = watchReach(serverUrl, resume, replica);
+  const moveTo = (address: string) => {
+    stopWatching();
+    connection.moveTo(address);
+    socket.moveTo(address);
+    stopWatching = watchReach(address, resume, replica);
+  };
+
   activateConnection(connection);
-  running = { session: { replica, socket, space }, stopWatching };
+  running = { session: { replica, socket, space, moveTo }, stopWatching: () => stopWatching() };
   resume();
 }
 
@@ -80,9 +104,12 @@ export async function closeSession(): Promise<Session | null> {
   if (!running) return null;
   const { session: ended, stopWatching } = running;
   running = null;
-  for (const stop of stopWatching) stop();
+  stopWatching();
+  endSignIn();
   ended.socket.close();
   await ended.replica.close();
   useReplicaState.setState(NO_REPLICA);
+  // Last, since the calls that were cut short may each have shown one.
+  hideToast();
   return ended;
 }

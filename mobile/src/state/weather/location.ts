@@ -1,5 +1,5 @@
 import { choiceKey } from '#/device/storage/account-space';
-import { deviceSettings } from '#/device/storage/settings';
+import { deviceSettings, readSetting } from '#/device/storage/settings';
 import { askAndLocate, locateSilently } from '#/device/system/location';
 import type { LocationOutcome } from '#/device/system/location-outcome';
 import { createForSignIn, onSignInEnd } from '#/state/session/lifetime';
@@ -29,7 +29,7 @@ async function settle(work: Promise<LocationState>): Promise<LocationState> {
 
 async function check(): Promise<LocationState> {
   const { preferences } = session().space;
-  if ((await deviceSettings().getMany([DEVICE_SWITCHED_OFF]))[DEVICE_SWITCHED_OFF]) {
+  if (await readSetting(DEVICE_SWITCHED_OFF)) {
     await preferences.setMany({ [SWITCHED_OFF]: 'yes' });
     await deviceSettings().removeMany([DEVICE_SWITCHED_OFF]);
   }

@@ -1,16 +1,45 @@
+import type { Confirmation } from '@lookbook/core/api/platform-sign-in';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { deleteAccount } from '#/api/settings';
+import { ApiError } from '#/api/errors';
+import { confirmIdentity } from '#/api/settings';
+import { Button } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
+import { submitWith } from '#/components/design-system/form-errors';
+import { PasswordField } from '#/components/design-system/FormField';
 import { Notice } from '#/components/design-system/Notice';
+import { Text } from '#/components/design-system/Text';
 import type { OverlayState } from '#/components/design-system/useOverlay';
-import { describeError } from '#/format/errors';
-import { endSessionWith, useUser } from '#/state/session/account';
-import { useOnlineAction } from '#/state/session/queries';
+import type { SignInOffer } from '#/device/system/sign-in-providers';
+import { useSignInOffers } from '#/state/session/about';
+import { deleteOwnAccount, useUser } from '#/state/session/account';
 
+/** The server says when the sign-in is too old to go by, and only then is the user asked again. */
 export function DeleteAccountDialog(overlay: OverlayState) {
   const { t } = useTranslation();
-  const { role } = useUser();
-  const deletion = useOnlineAction({ mutationFn: () => endSessionWith(deleteAccount, 'deleted') });
+  const { role, hasPassword } = useUser();
+  const offers = useSignInOffers();
+  const [mustConfirm, setMustConfirm] = useState(false);
+  const form = useForm({ defaultValues: { password: '' } });
+  const { errors, isSubmitting } = form.formState;
+  const needsProvider = mustConfirm && !hasPassword;
+
+  async function erase(confirmation?: Confirmation) {
+    if (confirmation) await confirmIdentity(confirmation);
+    await deleteOwnAccount().catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.is('confirmation_needed'))) throw error;
+      setMustConfirm(true);
+    });
+  }
+
+  const submit = submitWith(form, ({ password }) => erase(mustConfirm ? { password } : undefined));
+  const submitThrough = (offer: SignInOffer) =>
+    submitWith(form, async () => {
+      const identity = await offer.identify();
+      if (identity) await erase({ proof: identity.proof });
+    });
+
   return (
     <Dialog
       {...overlay}
@@ -19,15 +48,36 @@ export function DeleteAccountDialog(overlay: OverlayState) {
       message={t(`settings.delete.${role}`)}
       confirmLabel={t('settings.delete.action')}
       danger
-      busy={deletion.isPending}
-      onConfirm={() => deletion.mutate()}
-      onClosed={deletion.reset}
+      busy={isSubmitting}
+      confirmDisabled={needsProvider}
+      onConfirm={submit}
+      onClosed={() => form.reset()}
     >
-      <Notice
-        testID="delete-account-error"
-        message={deletion.error && describeError(deletion.error)}
-        danger
-      />
+      {mustConfirm && hasPassword && (
+        <PasswordField
+          testID="delete-account-password"
+          control={form.control}
+          name="password"
+          label={t('settings.delete.password')}
+          autoComplete="current-password"
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+      )}
+      {needsProvider && <Text variant="smallStrong">{t('settings.delete.provider')}</Text>}
+      {needsProvider &&
+        offers.map(offer => (
+          <Button
+            key={offer.provider}
+            testID={`delete-account-${offer.provider}`}
+            label={t(`platformSignIn.${offer.provider}`)}
+            variant="outline"
+            compact
+            onPress={submitThrough(offer)}
+          />
+        ))}
+      <Notice testID="delete-account-error" message={errors.root?.message} danger />
     </Dialog>
   );
 }

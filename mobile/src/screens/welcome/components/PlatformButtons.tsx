@@ -1,39 +1,18 @@
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ApiError } from '#/api/errors';
-import { fetchProviders, signInWithPlatform } from '#/api/platform-sign-in';
+import { signInWithPlatform } from '#/api/platform-sign-in';
 import { Tappable } from '#/components/design-system/Tappable';
-import { watchForeground } from '#/device/system/connectivity';
 import { ProviderArtwork } from '#/device/system/ProviderArtwork';
-import {
-  hasSignInProviders,
-  type SignInOffer,
-  signInOffers,
-} from '#/device/system/sign-in-providers';
+import type { SignInOffer } from '#/device/system/sign-in-providers';
 import { useAppNavigation } from '#/navigation/types';
-import { beginSession, useAccount } from '#/state/session/account';
-import { useNewcomer } from '#/state/session/newcomer';
+import { useSignInOffers } from '#/state/session/about';
+import { beginSession } from '#/state/session/account';
+import { forgetKeptName, useNewcomer, withKeptName } from '#/state/session/newcomer';
 import { showErrorToast } from '#/state/session/toasts';
 import { colors, radii } from '#/theme';
-
-function useOffers(): SignInOffer[] {
-  const serverUrl = useAccount(state => state.serverUrl);
-  const [found, setFound] = useState<{ serverUrl: string; offers: SignInOffer[] }>();
-  useEffect(() => {
-    if (!hasSignInProviders || !serverUrl) return;
-    // A server that cannot be reached has no buttons, and is asked again when the app returns.
-    const ask = () =>
-      fetchProviders().then(
-        providers => setFound({ serverUrl, offers: signInOffers(providers) }),
-        () => undefined,
-      );
-    void ask();
-    return watchForeground(ask);
-  }, [serverUrl]);
-  return found?.serverUrl === serverUrl ? found.offers : [];
-}
 
 /** One button for each provider that both the server and the phone are set up for. */
 export function PlatformButtons() {
@@ -42,10 +21,12 @@ export function PlatformButtons() {
   const [busyWith, setBusyWith] = useState<Provider>();
 
   async function signIn(offer: SignInOffer) {
-    const identity = await offer.identify();
-    if (!identity) return;
+    const given = await offer.identify();
+    if (!given) return;
+    const identity = await withKeptName(given);
     try {
       await beginSession(await signInWithPlatform({ proof: identity.proof }));
+      await forgetKeptName();
     } catch (error) {
       if (!(error instanceof ApiError && error.is('role_needed'))) throw error;
       useNewcomer.setState({ offer, identity });
@@ -61,7 +42,7 @@ export function PlatformButtons() {
       .finally(() => setBusyWith(undefined));
   }
 
-  return useOffers().map(offer => (
+  return useSignInOffers().map(offer => (
     <Tappable
       key={offer.provider}
       testID={`welcome-${offer.provider}`}

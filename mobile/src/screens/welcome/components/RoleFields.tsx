@@ -5,6 +5,7 @@ import { FormField } from '#/components/design-system/FormField';
 import { Section } from '#/components/design-system/Section';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
 import { Text } from '#/components/design-system/Text';
+import { useAbout } from '#/state/session/about';
 
 interface RoleValues {
   role: Role;
@@ -16,12 +17,13 @@ interface Props<Values extends RoleValues, Output> {
   control: Control<Values, unknown, Output>;
 }
 
-/** Client or stylist, and the invite code that a stylist needs. */
+/** Client or stylist, and an invite code where one is needed. */
 export function RoleFields<Values extends RoleValues, Output>(props: Props<Values, Output>) {
   const { testID, control } = props;
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'role' as FieldPath<Values> });
   const role = field.value as Role;
+  const isByInvite = useAbout()?.signUp === 'invite';
   return (
     <>
       <Section title={t('welcome.role')}>
@@ -36,7 +38,7 @@ export function RoleFields<Values extends RoleValues, Output>(props: Props<Value
           {t(`welcome.roleHints.${role}`)}
         </Text>
       </Section>
-      {role === 'stylist' && (
+      {(role === 'stylist' || isByInvite) && (
         <FormField
           testID={`${testID}-invite-code`}
           control={control}

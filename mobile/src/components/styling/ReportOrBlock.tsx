@@ -1,0 +1,146 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { reportReasonSchema } from '@lookbook/core/api/safety';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sendReport } from '#/api/safety';
+import { Button } from '#/components/design-system/Button';
+import { submitWith } from '#/components/design-system/form-errors';
+import { FormField } from '#/components/design-system/FormField';
+import { FormFooter } from '#/components/design-system/FormFooter';
+import { IconButton } from '#/components/design-system/IconButton';
+import { ListRow } from '#/components/design-system/ListRow';
+import { Notice } from '#/components/design-system/Notice';
+import { Sheet } from '#/components/design-system/Sheet';
+import { Text } from '#/components/design-system/Text';
+import { useOverlay } from '#/components/design-system/useOverlay';
+import { newId } from '#/device/system/ids';
+import { logAs } from '#/device/system/log';
+import { describeError } from '#/format/errors';
+import { useUser } from '#/state/session/account';
+import { showToast } from '#/state/session/toasts';
+import { useBlock } from '#/state/styling/safety';
+
+interface Props {
+  userId: string;
+  name: string;
+  /** Their message that a report shows to the operator, usually the latest. */
+  messageId?: string;
+  /** For a screen's header. */
+  raised?: boolean;
+}
+
+/** A button, and the sheet that it opens. */
+export function ReportOrBlock({ userId, name, messageId, raised }: Props) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const sheet = useOverlay();
+  const [step, setStep] = useState<'choose' | 'report' | 'block'>('choose');
+  // Kept until it has arrived, so that a second try is the same report.
+  const [reportId, setReportId] = useState(newId);
+  const form = useForm({
+    resolver: zodResolver(reportReasonSchema),
+    defaultValues: { reason: '' },
+  });
+  const blocking = useBlock();
+
+  const open = () => {
+    setStep('choose');
+    blocking.reset();
+    sheet.open();
+  };
+
+  const report = submitWith(form, async ({ reason }) => {
+    await sendReport({ id: reportId, userId, messageId, reason });
+    setReportId(newId());
+    form.reset();
+    sheet.closeThen(() => showToast(t('settings.safety.reported')));
+  });
+
+  // The card or thread that holds this sheet may go with the block, so the toast cannot wait for it.
+  const block = () =>
+    void blocking.mutateAsync(userId).then(() => {
+      sheet.close();
+      showToast(t('settings.safety.blocked', { name }));
+    }, logAs('block'));
+
+  const footers = {
+    choose: undefined,
+    report: (
+      <FormFooter
+        testID="report"
+        label={t('settings.safety.send')}
+        control={form.control}
+        onSubmit={report}
+      />
+    ),
+    block: (
+      <>
+        <Notice
+          testID="block-error"
+          message={blocking.error && describeError(blocking.error)}
+          danger
+        />
+        <Button
+          testID="block-confirm"
+          label={t('settings.safety.block')}
+          variant="danger"
+          busy={blocking.isPending}
+          onPress={block}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <>
+      <IconButton
+        testID={`safety-open-${userId}`}
+        label={t('settings.safety.titles.choose', { name })}
+        icon={Ellipsis}
+        variant={raised ? 'raised' : 'plain'}
+        onPress={open}
+      />
+      <Sheet
+        {...sheet.props}
+        testID="safety"
+        title={t(`settings.safety.titles.${step}`, { name })}
+        footer={footers[step]}
+      >
+        {step === 'choose' && (
+          <View>
+            <ListRow
+              testID="safety-report"
+              icon={Flag}
+              title={t('settings.safety.report')}
+              onPress={() => setStep('report')}
+            />
+            <ListRow
+              testID="safety-block"
+              icon={Ban}
+              title={t('settings.safety.block')}
+              danger
+              last
+              onPress={() => setStep('block')}
+            />
+          </View>
+        )}
+        {step === 'report' && (
+          <FormField
+            testID="report-reason"
+            control={form.control}
+            name="reason"
+            label={t('settings.safety.reason')}
+            hint={t(messageId ? 'settings.safety.readWithMessage' : 'settings.safety.read')}
+            multiline
+          />
+        )}
+        {step === 'block' && <Text>{t(`settings.safety.effect.${role}`)}</Text>}
+      </Sheet>
+    </>
+  );
+}

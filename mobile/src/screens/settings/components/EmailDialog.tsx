@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { changeEmailSchema } from '@lookbook/core/api/accounts';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { changeEmail } from '#/api/settings';
+import { Dialog } from '#/components/design-system/Dialog';
+import { submitWith } from '#/components/design-system/form-errors';
+import { EmailField, PasswordField } from '#/components/design-system/FormField';
+import { Notice } from '#/components/design-system/Notice';
+import type { OverlayState } from '#/components/design-system/useOverlay';
+import { rememberUser, useUser } from '#/state/session/account';
+
+export function EmailDialog(overlay: OverlayState) {
+  const { t } = useTranslation();
+  const values = { email: useUser().email ?? '', password: '' };
+  const form = useForm({ resolver: zodResolver(changeEmailSchema), values });
+  const { errors, isSubmitting } = form.formState;
+  const save = submitWith(form, async change => {
+    await rememberUser(await changeEmail(change));
+    overlay.onClose();
+  });
+
+  return (
+    <Dialog
+      {...overlay}
+      testID="email-dialog"
+      title={t('settings.changeEmail')}
+      confirmLabel={t('common.save')}
+      busy={isSubmitting}
+      onConfirm={save}
+      onClosed={() => form.reset(values)}
+    >
+      <EmailField
+        testID="email-dialog-email"
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        testID="email-dialog-password"
+        control={form.control}
+        name="password"
+        label={t('common.password')}
+        autoComplete="current-password"
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <Notice testID="email-dialog-error" message={errors.root?.message} danger />
+    </Dialog>
+  );
+}
