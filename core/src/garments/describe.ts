@@ -49,9 +49,15 @@ function tokensOf(words: readonly string[]): Token[] {
       break;
     }
   }
-  return tokens.map((token, at) =>
-    AFTER_A_DESCRIPTION.has(tokens[at + 1]?.stem ?? '') ? { ...token, garment: undefined } : token,
-  );
+  let named = false;
+  return tokens.map((token, at) => {
+    if (!AFTER_A_DESCRIPTION.has(tokens[at + 1]?.stem ?? '')) {
+      named ||= !!token.garment;
+      return token;
+    }
+    // In "blazer gold buttons" it is the buttons that are gold.
+    return named ? { stem: token.stem } : { ...token, garment: undefined };
+  });
 }
 
 /** The text's clauses, each with the word that led into it. */

@@ -1,5 +1,6 @@
 import { type Description, UNSPACED } from './describe';
-import { isSortOf, type Term } from './vocabulary';
+import { ALSO_DESCRIBES } from './table';
+import { isSortOf, stemOf, type Term } from './vocabulary';
 
 /** `same` is like it, `similar` is of its kind, and `named` only has the words that were typed. */
 export type Likeness = 'same' | 'similar' | 'named';
@@ -23,11 +24,14 @@ const isSpeltOutBy = (owned: Description, wanted: Description) =>
 /** How a piece compares with something to be bought. Where in doubt it claims the lesser. */
 export function likeness(owned: Description, wanted: Description): Likeness | null {
   if (!wanted.garment) return likenessOfWords(owned, wanted);
-  if (!owned.garment) return null;
   if (!isSortOf(owned.garment, wanted.garment)) {
     const related =
-      owned.garment.kind === wanted.garment.kind || isSortOf(wanted.garment, owned.garment);
-    return related ? 'similar' : null;
+      owned.garment &&
+      (owned.garment.kind === wanted.garment.kind || isSortOf(wanted.garment, owned.garment));
+    if (related) return 'similar';
+    // A brand or a cloth, typed alone, is also in the names of other garments.
+    const stem = stemOf(wanted.garment.names[0]!);
+    return ALSO_DESCRIBES.has(stem) && owned.words.includes(stem) ? 'named' : null;
   }
   const described = hasAll(owned.words, wanted.words) || isSpeltOutBy(owned, wanted);
   return described && hasLookOf(owned, wanted) ? 'same' : 'similar';

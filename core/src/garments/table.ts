@@ -39,7 +39,7 @@ export const SHELVES: Shelf[] = [
     category: 'bottom',
     any: 'bottoms',
     kinds: [
-      'trousers/pants/slacks: chinos/khakis, culottes, cargos, cords/corduroys, palazzos, flares, capris | jeans/denims: jeggings',
+      'trousers/pants/slacks: chinos/khakis, culottes, cargos, cords/corduroys, palazzos, flares, capris | jeans/denims: jeggings, levis',
       'joggers/sweatpants/sweats/track pants/tracksuit bottoms/jogging bottoms | leggings/yoga pants',
       'shorts: bermudas, cutoffs/jorts, hot pants',
       'skirt: miniskirt, midi skirt, maxi skirt, kilt, sarong | skort',
@@ -58,9 +58,9 @@ export const SHELVES: Shelf[] = [
     category: 'outerwear',
     any: 'outerwear',
     kinds: [
-      'jacket: blazer/suit jacket/sport coat/sports coat, bomber, biker/moto, windbreaker/windcheater, harrington, trucker | ' +
-        'coat: overcoat/topcoat, trench, peacoat, duffle coat/duffel coat, parka, raincoat/rain jacket/mac/mackintosh/waterproof/cagoule | ' +
-        'puffer/puffa/down jacket/padded jacket | anorak',
+      'jacket: blazer/suit jacket/sport coat/sports coat, bomber, biker/moto, windbreaker/windcheater, harrington, trucker, ' +
+        'puffer/puffa/puffer coat/down jacket/padded jacket, anorak | ' +
+        'coat: overcoat/topcoat, trench, peacoat, duffle coat/duffel coat, parka, raincoat/rain jacket/mac/mackintosh/waterproof/cagoule',
       'gilet/body warmer/puffer vest',
       'cape/cloak | poncho',
       'kimono',
@@ -70,9 +70,9 @@ export const SHELVES: Shelf[] = [
     category: 'shoes',
     any: 'shoes/footwear',
     kinds: [
-      'trainers/sneakers: running shoes/runners, tennis shoes, high tops, plimsolls, converse',
-      'boots: ankle boots/booties, chelsea boots, knee boots/knee high boots, cowboy boots, combat boots, hiking boots/walking boots, snow boots, wellies/wellingtons/wellington boots/rain boots, uggs',
-      'flats: loafers/moccasins, ballet flats/ballerinas/ballet pumps, mary janes, boat shoes | dress shoes: brogues, oxfords/oxford shoes, derbies',
+      'trainers/sneakers: running shoes/runners, tennis shoes, high tops, plimsolls, converse, vans, air max, air force',
+      'boots: ankle boots/booties, chelsea boots, knee boots/knee high boots, cowboy boots, combat boots, hiking boots/walking boots, snow boots, wellies/wellingtons/wellington boots/rain boots, uggs, doc martens/dr martens',
+      'flats/flat shoes: loafers/moccasins, ballet flats/ballerinas/ballet pumps, mary janes, boat shoes | dress shoes: brogues, oxfords/oxford shoes, derbies',
       'heels/high heels: pumps/court shoes, stilettos, slingbacks, wedges, platforms',
       'sandals: flip flops, slides/sliders, birkenstocks | espadrilles | mules | clogs/crocs',
       'slippers',
@@ -181,16 +181,16 @@ export const ONLY_PLURAL = words(
 /** Garments only where no other is named: "a grey knit", but "jumper, cable knit". */
 export const ALSO_DESCRIBES = words(
   'knit jersey flannel fleece waterproof breton halter chain basket longsleeve crewneck ' +
-    'buttondown buttonup biker moto converse',
+    'buttondown buttonup biker moto converse levi van airmax airforce docmarten drmarten',
 );
 
 /** After one of these a garment's name only describes: "boot cut", "coat hanger", "dress it up". */
 export const AFTER_A_DESCRIPTION = words(
   'sleeve neck cut strap waist leg length collar toe hem front style detail print button loop ' +
-    'buckle charm hanger rack polish tree box case liner clip pin light it up down',
+    'buckle zip trim lining hardware charm hanger rack polish tree box case liner clip pin light it up down',
 );
 
 export const FILLERS = words(
   'a an the my some another this these new pair of i im m want need looking thinking about buy ' +
-    'buying nice cute lovely women womens woman men mens ladies unisex colour color coloured colored',
+    'buying little plain basic classic simple nice cute lovely women womens woman men mens ladies unisex colour color coloured colored',
 );

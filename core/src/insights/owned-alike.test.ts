@@ -41,6 +41,9 @@ const ANSWERS = {
     short sleeved shirt = short sleeve shirt; maroon dress = burgundy wrap dress
     black and white shirt = white and black shirt; off-white jeans = ecru jeans
     oversized linen blazer = linen blazer; wellingtons = green wellies; cami = ivory camisole
+    black blazer gold buttons = black blazer; little black dress = black slip dress
+    jeans = Levi’s 501; boots = Doc Martens; jacket = green puffer; puffer = puffer jacket
+    flat shoes = tan loafers; black dress = Dress (black)
     白衬衫 = 白色衬衫; 衬衫 = 白色衬衫; ジャケット = 黒いジャケット; 外套 = 黑色Zara外套
     robe noire = Robe noire; dirndl = green dirndl; قميص ابيض = قميص أبيض`,
   similar: `
@@ -58,6 +61,7 @@ const ANSWERS = {
     red dirndl = green dirndl; 黑衬衫 = 白色衬衫`,
   named: `
     zara = 黑色Zara外套; zara = Zara blazer; black je = black jeans; white train = white trainers
+    Levi's = Levi’s jacket; fleece = fleece jacket
     linen = linen shorts; red = red jumper; 衬衫 = 衬衫裙; noire = veste noire`,
   none: `
     bag = baggy jeans; belt = belted coat; belt = coat with belt; belt = belt bag
@@ -73,6 +77,7 @@ const ANSWERS = {
     skirt = black trousers; hat = that shirt; necklace = chain bag; scarf = scarf print blouse
     shoe rack = black shoes; coat hanger = camel coat; watch strap = watch; key ring = gold ring
     bag for shoes = black shoes; something to wear with jeans = black jeans; red = tailored coat
+    jeans = Levi’s jacket; bag = paper bag trousers; top = top handle bag; shoes = shoe bag
     jupe noire = veste noire; 白裙子 = 白色衬衫; .* = black jeans; the = the blazer`,
 };
 

@@ -38,7 +38,8 @@ export function piecesAlike<L extends WornLook>(
   for (const piece of piecesOf(looks).values()) {
     const owned = descriptionOf(piece);
     const how = likeness(owned, wanted);
-    const isRelative = wanted.garment && !isSortOf(owned.garment, wanted.garment);
+    const isRelative =
+      how === 'similar' && wanted.garment && !isSortOf(owned.garment, wanted.garment);
     if (how) (isRelative ? relatives : found[how]).push(withWears(piece));
   }
   for (const how of NEAREST_FIRST) found[how].sort(comparePieces.mostWorn);
