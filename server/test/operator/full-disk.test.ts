@@ -1,4 +1,5 @@
-import { statfs } from 'node:fs/promises';
+import files from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { backUp } from '../../src/backup/back-up';
@@ -8,10 +9,16 @@ import { newInstallation } from '../support/command';
 import { contentsOf, signedOut } from '../support/contents';
 import { drawPhoto } from '../support/photos';
 
-vi.mock('node:fs/promises', async original => {
-  const files = await original<typeof import('node:fs/promises')>();
-  return { ...files, statfs: vi.fn(files.statfs) };
-});
+/** `vi.mock` would miss the server's modules where an earlier test file has loaded them. */
+function leaveFree(megabytes) {
+  const disk = { bsize: 2 ** 20, blocks: 10_000, bavail: megabytes };
+  const statfs = vi.spyOn(files, 'statfs').mockResolvedValue(disk as never);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
+}
 
 async function serverWithLog() {
   const log = [];
@@ -23,8 +30,7 @@ async function serverWithLog() {
 
 it('a nearly full disk refuses photos, while wears, sign-ins and deletions go on', async () => {
   const { server, client, look, log } = await serverWithLog();
-  vi.mocked(statfs).mockResolvedValue({ bsize: 2 ** 20, blocks: 10_000, bavail: 200 } as never);
-  onTestFinished(() => void vi.mocked(statfs).mockReset());
+  leaveFree(200);
 
   const { status, body } = await client.upload(await drawPhoto());
   expect([status, body.error.code]).toEqual([507, 'disk_full']);
