@@ -196,6 +196,20 @@ describe('photos', () => {
   });
 });
 
+test('deleting an unsent Look spares a photo that was split off it', async () => {
+  const { phone } = await clientWithPhones(server);
+  const splitId = await whileOffline(phone, async () => {
+    const lookId = await phone.addLook();
+    await phone.addPhoto(lookId, { fingerprint: 'kept' });
+    const id = await phone.editor.splitPhoto(lookId, phone.look(lookId).photos[1].id);
+    await phone.deleteLook(lookId);
+    return id;
+  });
+  await phone.sync();
+  expect([phone.writes, phone.lookbook.looks.length]).toEqual([[], 2]);
+  expect(fingerprints(phone.look(splitId))).toEqual(['kept']);
+});
+
 describe('merging', () => {
   const twin = async phone => {
     const id = await phone.addLook({

@@ -109,8 +109,7 @@ export class Puller {
     };
     await local.change(async () => {
       if (!local.copies.includes(copy)) return;
-      if (lostAfter)
-        await offerWhatWasLost(local, local, { saved, server, deleted, lostAfter, newId });
+      await offerWhatWasLost(local, { saved, server, deleted, lostAfter, newId });
       await local.save(
         copy,
         new Map(feed.types.map(type => [type, replacing(type)])),

@@ -44,17 +44,16 @@ export interface Draft extends Records {
 
 /** A server that has gone back to an older copy, beside what this device had saved. */
 export interface Loss {
-  /** Whose lookbook the saved records are of, and whose device saved them. */
   ownerId: string;
   userId: string;
   saved: Records;
   server: Records;
   /** Whether the server knows that the record with this id was deleted. */
   isDeleted(id: string): boolean;
-  /** What was saved up to this time is still on the server. */
-  lostAfter: string;
-  /** The waiting writes of one type. */
-  waiting<W extends Write>(type: W['type']): Queued<W>[];
+  /** Changes up to this time are still on the server. Null if all are: what differs is newer there. */
+  lostAfter: string | null;
+  /** Whether the queue has a write of that type with this value in that field. */
+  isWaiting(type: string, field: string, value: string): boolean;
   newId(): string;
 }
 

@@ -5,6 +5,7 @@ import type { LookContent } from '@lookbook/core/records/look';
 import type { Records } from '#/sync/engine/records';
 import type { Writer } from '#/sync/engine/writer';
 import type { Queued, StagedPhoto, Write } from '#/sync/engine/writes';
+import { lookIdOf } from '#/sync/lookbook-view';
 import { LOOKS, subjectOf } from './look';
 import type { AddLook, DeleteLook, EditLook } from './look-writes';
 import { LOOKBOOK } from './lookbook';
@@ -36,6 +37,15 @@ export interface WantedEdit extends PhotoFacts {
 }
 
 const isAddLook = (write: Queued): write is Queued<AddLook> => write.type === 'addLook';
+
+const sharedLookIds = (write: Queued): string[] => {
+  const {
+    type,
+    lookId = '',
+    lookIds = [],
+  } = write as Queued & { lookId?: string; lookIds?: string[] };
+  return type === 'splitPhoto' ? [lookId] : lookIds;
+};
 
 /** Notes travel in a write of their own, so that a clash over them holds up nothing else. */
 function editWrites(wanted: WantedEdit, records: Records, newId: () => string) {
@@ -120,8 +130,13 @@ export const lookEdits = (writer: Writer) => ({
       const records = writer.records(LOOKBOOK, ownerId);
       const waiting = writer.dependents(lookIds.map(id => lookName(id)));
       const unsent = new Map(waiting.filter(isAddLook).map(write => [write.lookId, write]));
-      const isPointless = (write: Queued) =>
-        'lookId' in write && (write.problem || write.photo || unsent.has(String(write.lookId)));
+      // A merge or split that waits has given some of the Look to another, or taken some of it.
+      const shared = new Set(waiting.flatMap(sharedLookIds));
+      const isPointless = (write: Queued) => {
+        const id = lookIdOf(write);
+        if (!id || (shared.has(id) && !unsent.get(id)?.problem)) return false;
+        return Boolean(write.problem ?? write.photo ?? unsent.has(id));
+      };
       // Even a Look that seems unsent is deleted on the server: its answer may have been lost.
       const added = lookIds
         .filter(lookId => !unsent.get(lookId)?.problem)

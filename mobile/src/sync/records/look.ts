@@ -4,7 +4,7 @@ import { LOOK, type Look } from '@lookbook/core/records/look';
 import type { PhotoRef } from '#/sync/engine/photo-store';
 import type { Loss, Offer, StoredType } from '#/sync/engine/records';
 import type { StagedPhoto } from '#/sync/engine/writes';
-import type { AddLook, DeleteLook, EditLook } from './look-writes';
+import type { AddLook, EditLook } from './look-writes';
 
 /** The device counts wears itself, so it does not keep the server's tally. */
 export type SavedLook = Omit<Look, 'wearCount' | 'lastWornAt'>;
@@ -67,9 +67,8 @@ const lookIn = (row: ReturnType<typeof lookRow>, ownerId: string): SavedLook => 
 export function isRecoverable(lookId: string, loss: Loss): boolean {
   const { saved, ownerId, userId } = loss;
   const look = saved.get(LOOKS, lookId);
-  const waiting = [...loss.waiting<AddLook>('addLook'), ...loss.waiting<DeleteLook>('deleteLook')];
-  if (!look || loss.isDeleted(lookId) || waiting.some(write => write.lookId === lookId))
-    return false;
+  const isWaiting = ['addLook', 'deleteLook'].some(type => loss.isWaiting(type, 'lookId', lookId));
+  if (!look || loss.isDeleted(lookId) || isWaiting) return false;
   return ownerId === userId || look.authorId === userId;
 }
 
@@ -83,7 +82,7 @@ function recover(look: SavedLook, loss: Loss): Offer<AddLook | EditLook>[] {
     return [{ write: { type: 'addLook', lookId, content, createdAt, photo }, imageKey }];
   }
   // Both times are the server's own. They only choose what to offer, and the user decides.
-  if (look.updatedAt <= loss.lostAfter) return [];
+  if (!loss.lostAfter || look.updatedAt <= loss.lostAfter) return [];
   // What only the server has may have been added since it went back, so nothing is removed.
   const { notes, remove: _remove, ...rest } = editBetween(standing, contentOf(look));
   const edits = [

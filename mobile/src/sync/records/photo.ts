@@ -3,7 +3,7 @@ import { type LookPhoto, PHOTO } from '@lookbook/core/records/photo';
 import type { Loss, Offer, Records, StoredType } from '#/sync/engine/records';
 import type { StagedPhoto } from '#/sync/engine/writes';
 import { isRecoverable, LOOKS, type SavedLook, stagedKey } from './look';
-import type { AddPhoto, RemovePhoto } from './photo-writes';
+import type { AddPhoto } from './photo-writes';
 
 /** What the device read from the original file. */
 export type PhotoFacts = Partial<Pick<LookPhoto, 'takenOn' | 'fingerprint'>>;
@@ -39,7 +39,7 @@ const photoRow = ({ id, lookId, imageKey, takenOn, fingerprint }: LookPhoto) =>
 
 function recover(photo: LookPhoto, loss: Loss): Offer<AddPhoto>[] {
   const { id, lookId, imageKey, takenOn, fingerprint } = photo;
-  const isRemoved = loss.waiting<RemovePhoto>('removePhoto').some(write => write.photoId === id);
+  const isRemoved = loss.isWaiting('removePhoto', 'photoId', id);
   if (loss.server.get(PHOTOS, id) || loss.isDeleted(id) || isRemoved) return [];
   const cover = loss.saved.get(LOOKS, lookId)?.imageKey === imageKey;
   const isLookLost = !loss.server.get(LOOKS, lookId);

@@ -23,7 +23,7 @@ export function takeNamesBack(draft: Draft, names: readonly string[]): void {
 function recover({ name, priceCents, currency }: Piece, loss: Loss): Offer<EditPiece>[] {
   const standing = loss.server.get(PIECES, foldName(name));
   const isKept = standing?.priceCents === priceCents && standing.currency === currency;
-  if (priceCents === null || isKept) return [];
+  if (priceCents === null || isKept || !loss.lostAfter) return [];
   const changes = { priceCents, currency };
   return [{ write: { type: 'editPiece', name, editId: loss.newId(), changes } }];
 }

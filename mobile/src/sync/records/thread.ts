@@ -17,7 +17,7 @@ export interface ChatView {
 function recover(message: Message, loss: Loss): Offer<SendMessage>[] {
   const { id: messageId, text, imageKey, sentAt: writtenAt } = message;
   const thread = loss.saved.get(THREADS, message.threadId);
-  const isWaiting = loss.waiting<SendMessage>('sendMessage').some(w => w.messageId === messageId);
+  const isWaiting = loss.isWaiting('sendMessage', 'messageId', messageId);
   const isKept = loss.server.get(MESSAGES, messageId) || loss.isDeleted(messageId) || isWaiting;
   if (!thread || isKept || message.senderId !== loss.userId) return [];
   const { lookId, stylistId } = thread;

@@ -1,7 +1,7 @@
 import { WEAR, type WearEntry } from '@lookbook/core/records/wear';
 import type { Loss, Offer, StoredType } from '#/sync/engine/records';
 import { isRecoverable, LOOKS } from './look';
-import type { AddWear, RemoveWear } from './wear-writes';
+import type { AddWear } from './wear-writes';
 
 export interface WearView extends WearEntry {
   pending?: boolean;
@@ -15,7 +15,7 @@ function recover(wear: WearEntry, loss: Loss): Offer<AddWear>[] {
   const isSettled =
     server.get(WEARS, wearId) ??
     server.childrenOf(WEARS, lookId).find(other => other.wornOn === wornOn) ??
-    loss.waiting<RemoveWear>('removeWear').find(write => write.wearId === wearId);
+    loss.isWaiting('removeWear', 'wearId', wearId);
   if (loss.ownerId !== loss.userId || isSettled || loss.isDeleted(wearId)) return [];
   if (!isRecoverable(lookId, loss)) return [];
   const write: AddWear = { type: 'addWear', wearId, lookId, wornOn, createdAt };

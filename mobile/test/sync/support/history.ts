@@ -95,7 +95,10 @@ class Household {
       const both = keepBothNotes(theirNotes, write.changes.notes, write.baseNotes);
       return phone.editor.chooseNotes(write.id, both);
     }
-    if (kind === 'refused') expect(message).toMatch(FAIR_REFUSALS);
+    // A Look that was to be split off does not exist if the split was refused.
+    const wasSplit = this.intents.some(intent => intent.kinds.includes('split') && !intent.holds);
+    if (wasSplit && message === 'That Look could not be found.') expect(kind).toBe('refused');
+    else if (kind === 'refused') expect(message).toMatch(FAIR_REFUSALS);
     else expect(['lookDeleted', 'newPhotos']).toContain(kind);
     const before = phone.writes.map(({ id }) => id);
     await phone.editor.discard(write);

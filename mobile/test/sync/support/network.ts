@@ -26,6 +26,10 @@ const FAULTS = {
     network.late.push(deliver);
     return deliver();
   },
+  withoutPhotos: async (config, deliver) => {
+    const { photos: _photos, ...page } = JSON.parse((await deliver()).data);
+    return answerWith(config, 200, JSON.stringify(page));
+  },
   portal: config => answerWith(config, 200, '<html>Accept the terms to go online</html>'),
   portalRefusal: config => answerWith(config, 401, '<html>Sign in to the Wi-Fi</html>'),
   proxyLimit: config => answerWith(config, 413, '<html>Request Entity Too Large</html>'),
