@@ -10,7 +10,7 @@ export const LIMITS = {
   customTagsPerLook: 10,
   pieceNameLength: 40,
   piecesPerLook: 12,
-  priceCents: 2_000_000_000,
+  priceCents: 1_000_000_000_000,
   bio: 600,
   specialtyLength: 30,
   specialties: 8,

@@ -42,6 +42,7 @@ describe('parsePrice', () => {
     ['499 kr.', 'NOK', 49900, 'NOK'],
     ['Rs.499', 'INR', 49900, 'INR'],
     ['¥5,000', 'USD', 500000, 'JPY'],
+    ['25,000,000', 'IRR', 2_500_000_000, 'IRR'],
     ['250.000', 'VND', 25000000, 'VND'],
     ['5000.00', 'JPY', 500000, 'JPY'],
   ])('takes the currency of %s with %s in hand', (typed, inHand, priceCents, currency) => {
@@ -66,7 +67,7 @@ describe('parsePrice', () => {
     ['0.999', 'tooPrecise'],
     ['49.9999', 'tooPrecise'],
     ['¥49.50', 'wholeOnly'],
-    ['20,000,000.01', 'tooLarge'],
+    ['10,000,000,000.01', 'tooLarge'],
   ])('refuses case %#', (typed, problem) => {
     expect(parsePrice(typed, 'USD', 'en')).toEqual({ ok: false, problem });
   });

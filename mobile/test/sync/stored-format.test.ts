@@ -1,3 +1,4 @@
+import { piecesOf } from '@lookbook/core/insights/pieces';
 import { expect, onTestFinished, test } from 'vitest';
 import { Phone } from './support/phone';
 
@@ -91,4 +92,29 @@ test('a saved copy and queue in format 1 open whole', async () => {
     priceCents: 4990,
     currency: 'EUR',
   });
+});
+
+test('a format 1 copy opens with two spellings that now fold alike as one priced piece', async () => {
+  const user = { id: 'owner', role: 'client' };
+  const phone = new Phone('https://lookbook.example', { user, token: '' });
+  phone.network.offline = true;
+  const name = `${PREFIX}.copy.owner`;
+  const prices = ["Levi's", 'Levi’s'].map((name, at) => ({
+    name,
+    priceCents: at + 1,
+    currency: 'EUR',
+  }));
+  const values = {
+    ...FORMAT_1[name],
+    'looks.0': FORMAT_1[name]['looks.0'].replace('"Scarf"', `"Levi's","Levi’s"`),
+    'prices.0': JSON.stringify(prices),
+  };
+  phone.disk.stores.set(name, new Map(Object.entries(values)));
+  await phone.start();
+  onTestFinished(() => phone.kill());
+
+  expect([...piecesOf(phone.lookbook.looks).values()]).toMatchObject([
+    { key: "levi's", looks: [{ id: 'saved' }] },
+  ]);
+  expect([...phone.lookbook.prices]).toEqual([["levi's", prices[1]]]);
 });

@@ -11,6 +11,7 @@ import * as recordTypes from './migrations/09-record-types';
 import * as restores from './migrations/10-restores';
 import * as accountLimits from './migrations/11-accounts';
 import * as safety from './migrations/12-safety';
+import * as namesAndPrices from './migrations/14-names-and-prices';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '10-restores': restores,
   '11-accounts': accountLimits,
   '12-safety': safety,
+  '14-names-and-prices': namesAndPrices,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

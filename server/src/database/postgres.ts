@@ -9,6 +9,9 @@ const LOCKS = { schema: 0x4c4b01, inUse: 0x4c4b02 };
 const ROWS_A_FETCH = 500;
 const WAIT_FOR_CONNECTION_MS = 20_000;
 
+// Prices are 64-bit and far below 2^53. The driver would hand them over as text, unlike SQLite's.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
 async function* rowsOf(db: Db, table: string): AsyncIterable<Row> {
   await sql`declare reader no scroll cursor for select * from ${sql.table(table)}`.execute(db);
   for (;;) {
