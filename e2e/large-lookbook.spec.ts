@@ -57,7 +57,7 @@ test('turning the phone keeps the place in the grid', async ({ page, client, ope
   const looks = await addLooks(client, Array(120).fill({}));
   await openAs(client);
   await expect(page.getByTestId('lookbook-count')).toHaveText('120 Looks');
-  await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 4800));
+  await page.getByTestId('lookbook-grid').evaluate(grid => (grid.scrollTop = 6300));
   await tile(page, looks[90]).evaluate(element => element.scrollIntoView());
   for (const [width, height] of [
     [1180, 500],

@@ -10,7 +10,7 @@ import { GRID_INSET } from '#/components/looks/LookGrid';
 import { categoryLabel } from '#/format/looks';
 import { type FilteredLooks, useFilter } from '#/state/lookbook/filters';
 import { useToday } from '#/state/session/today';
-import { sizes, space } from '#/theme';
+import { sizes } from '#/theme';
 import { FilterChip } from './FilterChip';
 
 const WeatherShortcut = lazyComponent(
@@ -74,7 +74,7 @@ export function ChipRows({ shown, withWeatherShortcut }: Props) {
 const SLACK = (sizes.target - sizes.chip) / 2;
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -GRID_INSET, marginTop: -space.xs },
-  row: { flexDirection: 'row', marginBottom: -SLACK + space.xxs / 2 },
+  rows: { marginHorizontal: -GRID_INSET },
+  row: { flexDirection: 'row', marginBottom: -SLACK },
   noChips: { justifyContent: 'flex-end', marginBottom: 0 },
 });
