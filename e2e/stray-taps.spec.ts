@@ -37,9 +37,9 @@ test('a double tap on a low wear button does not undo, but Wear today takes two'
   await doubleTap(page.getByTestId('look-wear-today'), page.getByTestId('toast'));
   await expect(page.getByTestId('toast')).toContainText('Already logged today');
 
-  await page.setViewportSize({ width: 390, height: 736 });
+  await page.setViewportSize({ width: 390, height: 698 });
   await page.goto('/');
-  const underUndo = { x: 352, y: 630 };
+  const underUndo = { x: 352, y: 592 };
   await doubleTap(page.getByTestId('filter-summary'), page.getByTestId('toast-undo'), underUndo);
   const { x, y } = await page.getByTestId('toast-undo').boundingBox();
   expect(Math.hypot(x + 22 - underUndo.x, y + 22 - underUndo.y)).toBeLessThan(20);

@@ -8,6 +8,8 @@ const USUAL_SHARE = 0.7;
 interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayout'> {
   count: number;
   rowHeight: number;
+  /** How many items a row holds. */
+  columns?: number;
   renderRow: (row: number) => ReactNode;
   onRowWidth: (width: number) => void;
   header?: ReactNode;
@@ -19,20 +21,21 @@ interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayou
  * pass, and it keeps them in reading order for the keyboard and screen readers.
  */
 export function EvenRows(props: Props) {
-  const { count, rowHeight, renderRow, onRowWidth, header, empty, ...rest } = props;
+  const { count, rowHeight, columns = 1, renderRow, onRowWidth, header, empty, ...rest } = props;
   const rows = useDrawnRows({ count, rowHeight, usualShare: USUAL_SHARE });
   const { scroll, headerHeight } = rows;
 
   // The same part stays in view when the rows change height, as when a tablet is turned.
   const rowsAbove = useRef(0);
-  const laidOut = useRef({ count, rowHeight });
+  const laidOut = useRef({ columns, rowHeight });
   useLayoutEffect(() => {
     const before = laidOut.current;
-    laidOut.current = { count, rowHeight };
-    if (rowHeight === before.rowHeight || !before.count || rowsAbove.current <= 0) return;
-    rowsAbove.current *= count / before.count;
+    laidOut.current = { columns, rowHeight };
+    if (rowHeight === before.rowHeight || rowsAbove.current <= 0) return;
+    if (columns !== before.columns)
+      rowsAbove.current = Math.floor((rowsAbove.current * before.columns) / columns);
     scroll.current?.scrollTo({ y: headerHeight + rowsAbove.current * rowHeight, animated: false });
-  }, [scroll, headerHeight, count, rowHeight]);
+  }, [scroll, headerHeight, columns, rowHeight]);
 
   function measureHeader(event: LayoutChangeEvent) {
     rows.onHeaderLayout(event);

@@ -64,6 +64,7 @@ export function LookGrid(props: LookGridProps) {
       {...rest}
       count={Math.ceil(looks.length / columns)}
       rowHeight={tileWidth / grid.tileRatio + sizes.tileCaption + grid.gap}
+      columns={columns}
       renderRow={renderRow}
       onRowWidth={setRowWidth}
       refreshControl={

@@ -13,7 +13,7 @@ import { t } from '#/translations';
 /** Most writes are confirmed sooner than this, and the line need not flicker for them. */
 const QUIET_MS = 600;
 
-function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): string {
+function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): string | false {
   const { needAttention, failure, waiting, waitingPhotos, loading } = status;
   if (needAttention) return t('sync.line.attention', { count: needAttention });
   if (failure instanceof StorageError) return t('sync.line.storage');
@@ -24,7 +24,7 @@ function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): stri
   if (waitingPhotos) return t('sync.line.uploading', { count: waitingPhotos });
   if (slow && waiting > 1) return t('sync.line.sendingMany', { count: waiting });
   if (loading) return t('sync.line.loading');
-  return t(waiting && slow ? 'sync.line.sending' : 'sync.line.upToDate');
+  return waiting > 0 && slow && t('sync.line.sending');
 }
 
 function useHasLasted(condition: boolean): boolean {
@@ -42,13 +42,14 @@ interface Props {
   screenFailure?: unknown;
 }
 
-/** Lies under a header's title, so that a change of state moves nothing on the page. */
+/** Shows only with something to say, under a header's title, where it moves nothing on the page. */
 export function SyncLine({ screenFailure }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   const failure = status.failure ?? screenFailure;
   const text = describe({ ...status, failure }, useHasLasted(status.waiting > 0));
+  if (!text) return null;
   const urgent = status.needAttention > 0 || status.failure instanceof StorageError;
   return (
     <Tappable

@@ -115,7 +115,8 @@ export function useFilteredLooks(ownerId: string): FilteredLooks {
 export function hiddenArrivals(before: LookbookView, { ownerId, looks }: LookbookView): number {
   const { filter } = browsingOf(ownerId);
   if (activeParts(filter).length === 0) return 0;
-  const added = looks.filter(look => !look.archived && !before.lookById.has(look.id));
+  const known = new Set(before.looks.map(look => look.id));
+  const added = looks.filter(look => !look.archived && !known.has(look.id));
   return added.length - filterLooks(added, filter).length;
 }
 
