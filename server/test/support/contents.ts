@@ -5,7 +5,7 @@ import { TABLE_NAMES } from '../../src/database/tables';
 import { importForecasts } from '../../src/forecast/import';
 import { blobName, IMAGE_SIZES } from '../../src/images/store';
 import { createInvite } from '../../src/stylists/invites';
-import { succeeded } from './caller';
+import { signUp, signUpStylist, succeeded } from './caller';
 import type { TestServer } from './server';
 import { pair, takeQuiz } from './services';
 
@@ -29,6 +29,14 @@ export async function fillEveryTable(server: TestServer) {
   succeeded(await client.delete(`/wears/${randomUUID()}`));
   succeeded(await client.patch('/pieces/scarf', { priceCents: 2_000_000_000, currency: 'EUR' }));
   succeeded(await stylist.post(`/looks/${look.id}/messages`, { id: randomUUID(), text: '007' }));
+  const [other, leaver] = [await signUpStylist(server), await signUp(server)];
+  succeeded(await client.post('/reports', { id: randomUUID(), userId: other.id, reason: 'Spam' }));
+  succeeded(await client.put(`/blocks/${other.id}`));
+  await context.db
+    .insertInto('platformIdentities')
+    .values({ provider: 'apple', subject: 'leaver', userId: leaver.id, refreshToken: 'sample' })
+    .execute();
+  succeeded(await leaver.delete('/me'));
   await takeQuiz(client);
   await issueResetCode(context, client.email);
   await createInvite(context, { priceCents: 0, currency: 'JPY', looksPromised: 3 });
