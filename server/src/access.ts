@@ -143,12 +143,17 @@ export async function requireMayRemovePhotos(
 
 // Services
 
+export function requireParty(account: Account, service: StylingService | undefined) {
+  if (service?.[PARTY_COLUMN[account.role]] !== account.id) throw notFound('service');
+  return service;
+}
+
 export function requireStepTaker(
   account: Account,
-  service: StylingService | undefined,
+  found: StylingService | undefined,
   step: ServiceStep,
 ): StylingService {
-  if (service?.[PARTY_COLUMN[account.role]] !== account.id) throw notFound('service');
+  const service = requireParty(account, found);
   if (STEP_RULES[step][account.role].length === 0) {
     throw forbidden('Only the stylist can take that step.');
   }
@@ -172,16 +177,17 @@ export async function maySeeThread(scope: Scope, account: Account, thread: Threa
   return seesThread(scope, account, thread, await findServices(scope, { clientId, stylistId }));
 }
 
-/** The service under which a viewer of this client's lookbook may write in its threads. */
+/** The service under which a viewer of this client's lookbook may write, if it is the one meant. */
 export async function requireMayDiscuss(
   scope: Scope,
   account: Account,
   clientId: string,
-  stylistId?: string,
+  { id, stylistId }: { id?: string; stylistId?: string },
 ) {
   const service = await linkedService(scope, clientId);
   const isParty = service && [service.clientId, service.stylistId].includes(account.id);
-  if (isParty && service.stylistId === (stylistId ?? service.stylistId)) return service;
+  const isMeant = (!id || id === service?.id) && (!stylistId || stylistId === service?.stylistId);
+  if (isParty && isMeant) return service;
   throw forbidden('Messages can be sent only while a styling service is open.');
 }
 

@@ -24,6 +24,7 @@ describe('threads', () => {
     expect(await threadsOf(stylist)).toEqual([
       {
         id: first.threadId,
+        serviceId: null,
         lookId: look.id,
         clientId: client.id,
         stylistId: stylist.id,

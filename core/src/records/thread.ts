@@ -15,11 +15,12 @@ export const messageSchema = z.object({
 /** A thread as one of its two sides sees it. It outlives its Look. */
 export const threadSchema = z.object({
   id: idField,
-  lookId: idField,
+  lookId: idField.nullable().describe("Null for a service's own thread."),
+  serviceId: idField.nullable().describe("Null for a Look's thread."),
   clientId: idField,
   stylistId: idField,
   lastMessageAt: timeField,
-  lookImageKey: imageKeyField.nullable().describe('Null once the Look is removed.'),
+  lookImageKey: imageKeyField.nullable().describe('Null without a Look, or once it is removed.'),
   partnerName: z.string().nullable().describe('Null once that account is deleted.'),
   lastMessage: messageSchema.nullable(),
   readUpTo: timeField.nullable().describe('The `sentAt` up to which the caller has read.'),

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ComponentType, useMemo } from 'react';
 import { prefersReducedMotion } from '#/components/design-system/animation';
 import { MainScreenContext } from '#/components/design-system/main-screen';
-import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { useHasUnreadThreads } from '#/state/threads/chats';
 import { colors } from '#/theme';
 import { t } from '#/translations';
 import { isMainScreen } from './destinations';

@@ -7,7 +7,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
-import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { useHasUnreadThreads } from '#/state/threads/chats';
 import { colors, motion, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 import { type MainScreen } from './destinations';
 

@@ -14,7 +14,7 @@ import { Tappable, type TappableProps } from '#/components/design-system/Tappabl
 import { Text } from '#/components/design-system/Text';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
 import { useOverlay } from '#/components/design-system/useOverlay';
-import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { useHasUnreadThreads } from '#/state/threads/chats';
 import { colors, radii, sizes, space } from '#/theme';
 import { MENU } from './destinations';
 

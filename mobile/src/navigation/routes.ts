@@ -20,6 +20,10 @@ const ThreadsScreen = lazyComponent(
   async () => (await import('#/screens/threads/ThreadsScreen')).ThreadsScreen,
 );
 
+const ThreadScreen = lazyComponent(
+  async () => (await import('#/screens/threads/ThreadScreen')).ThreadScreen,
+);
+
 const ROUTES: Record<RouteName, Route> = {
   Welcome: {
     path: '',
@@ -185,12 +189,8 @@ const ROUTES: Record<RouteName, Route> = {
 
   Threads: { path: 'threads', screen: ThreadsScreen },
   ClientThreads: { path: 'clients/:ownerId/threads', audience: 'stylist', screen: ThreadsScreen },
-  Thread: {
-    path: 'threads/:lookId',
-    screen: lazyComponent(
-      async () => (await import('#/screens/threads/ThreadScreen')).ThreadScreen,
-    ),
-  },
+  Thread: { path: 'threads/:lookId', screen: ThreadScreen },
+  ServiceThread: { path: 'services/:serviceId/thread', screen: ThreadScreen },
 
   Settings: {
     path: 'settings',

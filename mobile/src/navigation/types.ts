@@ -22,6 +22,12 @@ interface DraftParams extends OwnerParams {
   tags?: string;
 }
 
+/** Without these: the thread with the present stylist, which may not exist yet. */
+interface ThreadParams extends OwnerParams {
+  threadId?: string;
+  stylistId?: string;
+}
+
 export type AppParams = {
   Welcome: undefined;
   SignIn: undefined;
@@ -64,8 +70,8 @@ export type AppParams = {
 
   Threads: undefined;
   ClientThreads: { ownerId: string };
-  /** Without `threadId`: the Look's thread with the present stylist, which may not exist yet. */
-  Thread: OwnerParams & { lookId: string; threadId?: string };
+  Thread: ThreadParams & { lookId: string };
+  ServiceThread: ThreadParams & { serviceId: string };
 
   Settings: undefined;
   ChangePassword: undefined;

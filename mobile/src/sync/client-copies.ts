@@ -43,6 +43,19 @@ export class ClientCopies {
     );
   }
 
+  trackedIds(): Promise<string[]> {
+    return this.deadlines.getAllKeys();
+  }
+
+  /** The server has just said that these clients' services are open, which counts as a sync. */
+  confirm(ownerIds: readonly string[]): Promise<void> {
+    return this.local.change(async () => {
+      const known = (await this.trackedIds()).filter(id => ownerIds.includes(id));
+      const renewed = Object.fromEntries(known.map(id => [id, this.latestDeadline]));
+      if (known.length > 0) await this.deadlines.setMany(renewed).catch(asStorageError);
+    });
+  }
+
   /** Threads bring a client's photos to the device even if their lookbook is never opened. */
   track(ownerIds: readonly string[]): Promise<void> {
     return this.local.change(async () => {

@@ -1,4 +1,5 @@
 import type { User } from '@lookbook/core/api/accounts';
+import type { Thread } from '@lookbook/core/records/thread';
 import type { Connection } from '#/api/http';
 import type { AccountSpace } from '#/device/storage/account-space';
 import { logAs } from '#/device/system/log';
@@ -13,10 +14,11 @@ import type { Feed } from './engine/records';
 import { WriteQueue } from './engine/write-queue';
 import { Writer } from './engine/writer';
 import { type LookbookView, storedPhotosOf } from './lookbook-view';
+import { takeOverOlderMessages } from './older-messages';
 import { type Editor, editorFor, MODEL, type QueuedWrite } from './records';
 import { LOOKBOOK } from './records/lookbook';
 import { PHOTOS } from './records/photo';
-import { CHAT, type ChatView } from './records/thread';
+import { CHAT, type ChatView, THREADS } from './records/thread';
 
 export interface ReplicaState extends EngineState {
   /** By owner. */
@@ -36,6 +38,16 @@ export interface ReplicaOptions {
   connection: Connection;
   onChange(state: Partial<ReplicaState>): void;
 }
+
+/** So that a first sync of many clients' threads holds up nothing else for long. */
+const CHATS_A_TURN = 10;
+
+/** Equal for two lists of the same threads in the same state. */
+const outline = (threads: readonly Thread[]) =>
+  threads
+    .map(thread => JSON.stringify(thread, Object.keys(thread).sort()))
+    .sort()
+    .join();
 
 /** One account's lookbooks and threads on one device. */
 export class Replica {
@@ -76,7 +88,7 @@ export class Replica {
     const replica = new Replica(options, queue);
     if (user.role === 'stylist') await replica.clients.dropExpired();
     // A lookbook is pulled before anything is sent to it, so those with waiting writes open too.
-    const tracked = user.role === 'stylist' ? await space.clientDeadlines.getAllKeys() : [];
+    const tracked = user.role === 'stylist' ? await replica.clients.trackedIds() : [];
     const busy = tracked.filter(id => queue.writes.some(write => write.ownerId === id));
     await replica.read(LOOKBOOK, user.role === 'client' ? [user.id] : busy);
     onChange({ unreadableWrites: queue.unreadableCount });
@@ -109,6 +121,31 @@ export class Replica {
     await this.local.change(async () => {
       for (const clientId of clientIds) await this.local.openCopy(CHAT, clientId);
     });
+  }
+
+  /** Shows every thread and unsent message that the device holds. */
+  async openSavedChats(): Promise<void> {
+    const { user, space } = this.options;
+    await this.openChats(user.role === 'client' ? [user.id] : await this.clients.trackedIds());
+    await takeOverOlderMessages(this.writer, space, user);
+  }
+
+  /** Given all of a stylist's threads, opens and pulls the chats that differ, latest first. */
+  async followThreads(index: readonly Thread[], isWanted = () => true): Promise<void> {
+    await this.clients.confirm(index.filter(each => !each.readOnly).map(each => each.clientId));
+    const saved = new Map(this.copiesOf(CHAT).map(copy => [copy.saved.ownerId, copy.saved]));
+    const stale = [...new Set([...index.map(each => each.clientId), ...saved.keys()])].filter(
+      id => {
+        const copy = saved.get(id);
+        const listed = index.filter(thread => thread.clientId === id);
+        return !copy?.progress?.complete || outline(copy.all(THREADS)) !== outline(listed);
+      },
+    );
+    for (let at = 0; at < stale.length && isWanted(); at += CHATS_A_TURN) {
+      const clientIds = stale.slice(at, at + CHATS_A_TURN);
+      await this.openChats(clientIds.filter(id => !saved.has(id)));
+      await this.syncChats(clientIds);
+    }
   }
 
   /** Pulls those lookbooks, or all, and sends what waits. It never rejects: see `failure`. */

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { signUpStylist, succeeded } from '../../../server/test/support/caller';
+import { expect, test, vi } from 'vitest';
+import { signUp, signUpStylist, succeeded } from '../../../server/test/support/caller';
 import { book, pair, takeStep } from '../../../server/test/support/services';
 import { useServer } from '../../../server/test/support/use-server';
 import { phoneOf, whileOffline } from './support/account';
@@ -113,4 +113,71 @@ test("the client's threads leave the stylist's device when access ends", async (
   await stylistPhone.replica.syncChats();
   expect(stylistPhone.state.chats[client.id]).toMatchObject({ status: 'ended', threads: [] });
   expect(stylistPhone.disk.dump()).not.toContain('Private question');
+});
+
+test("a stylist's device pulls only the chats that the list of threads shows to differ", async () => {
+  const { client, stylist, reply } = await discussion();
+  const other = await signUp(server);
+  const { id: serviceId } = await book(other, stylist, 'accepted');
+  await other.post(`/services/${serviceId}/messages`, { id: crypto.randomUUID(), text: 'Hi' });
+  await reply('One');
+  const phone = await phoneOf(server, stylist);
+  async function pulledAfterRestart() {
+    await phone.restart();
+    const syncChats = vi.spyOn(phone.replica, 'syncChats');
+    await phone.replica.openSavedChats();
+    await phone.replica.followThreads(succeeded(await stylist.get('/threads')).threads);
+    return syncChats.mock.calls.flat(2);
+  }
+
+  expect(await pulledAfterRestart()).toHaveLength(2);
+  expect(await pulledAfterRestart()).toEqual([]);
+  await reply('Two');
+  expect(await pulledAfterRestart()).toEqual([client.id]);
+  expect(texts(phone.state.chats[client.id])).toEqual([['One', 'Two']]);
+  succeeded(await other.delete('/me'));
+  expect(await pulledAfterRestart()).toEqual([other.id]);
+  expect(phone.state.chats[other.id].status).toBe('ended');
+});
+
+/** As version 0.1 stored it, and then opened offline by today's app. */
+async function upgradeWithUnsent(phone, lookId, writtenAt) {
+  const message = { id: crypto.randomUUID(), lookId, text: 'Old', hasPhoto: true, writtenAt };
+  await phone.space.messagePhotos.keep(message.id, phone.draft().photoUri);
+  await phone.space.unsentMessages.setMany({ format: '1', [message.id]: JSON.stringify(message) });
+  await whileOffline(phone, async () => {
+    for (let starts = 0; starts < 2; starts++)
+      await (await phone.restart()).replica.openSavedChats();
+  });
+  expect(phone.writes).toMatchObject([{ text: 'Old', problem: { kind: 'olderMessage' } }]);
+  expect(await phone.space.messagePhotos.list()).toEqual([]);
+  await phone.editor.retry([phone.writes[0].id]);
+  await phone.sync();
+  return message.id;
+}
+
+test.each(['client', 'stylist'])(
+  'a message that version 0.1 left unsent for a %s goes with its id and photo',
+  async role => {
+    const { lookId, ...people } = await discussion();
+    const phone = await phoneOf(server, people[role]);
+    const id = await upgradeWithUnsent(phone, lookId, server.clock.now().toISOString());
+    expect(phone.writes).toEqual([]);
+    expect(succeeded(await people.client.get('/threads')).threads).toMatchObject([
+      { lastMessage: { id, text: 'Old', imageKey: expect.any(String) } },
+    ]);
+  },
+);
+
+test('a message that version 0.1 left unsent never reaches a later stylist', async () => {
+  const { client, service, lookId, phone } = await discussion();
+  await takeStep(client, service.id, 'close');
+  server.clock.advance({ days: 1 });
+  // The device was offline, and did not know of the close.
+  const writtenAt = server.clock.now().toISOString();
+  const next = await signUpStylist(server);
+  await book(client, next, 'in_progress');
+  await upgradeWithUnsent(phone, lookId, writtenAt);
+  expect(phone.writes).toMatchObject([{ text: 'Old', problem: { kind: 'refused' } }]);
+  expect(succeeded(await next.get('/threads')).threads).toEqual([]);
 });

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import type { StylingService } from '@lookbook/core/api/services';
 import type { NewMessage } from '@lookbook/core/api/threads';
-import type { Look } from '@lookbook/core/records/look';
 import type { Message } from '@lookbook/core/records/thread';
-import { requireMayDiscuss } from '../access';
+import { requireMayDiscuss, requireParty } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
-import type { Db } from '../database/tables';
-import { nudge, publish } from '../database/transaction';
+import type { Db, Tables } from '../database/tables';
+import { nudge, publish, transact, type Write } from '../database/transaction';
 import { attachImage } from '../images/attachments';
 import { actAtLook, requireLook } from '../looks/locate';
 import { idTaken } from '../refusal';
-import type { LookbookWrite } from '../sync/lookbook-write';
+import { findServices } from '../styling/queries';
+import { type LookbookWrite, withLookbook } from '../sync/lookbook-write';
 import { storedTime } from '../time';
 import { READ_MARK, requireThread, selectMessages, timeAfter } from './threads';
 
@@ -27,8 +28,16 @@ export async function listMessages(scope: Scope, account: Account, id: string, s
     .execute();
 }
 
-async function openThread({ db, ownerId }: LookbookWrite, look: Look, stylistId: string) {
-  const parties = { lookId: look.id, clientId: look.ownerId, stylistId };
+type Subject = Pick<Tables['threads'], 'lookId' | 'serviceId' | 'stylistId'>;
+
+const subjectOf = ({ id, stylistId }: StylingService): Subject => ({
+  lookId: id,
+  serviceId: id,
+  stylistId,
+});
+
+async function openThread({ db, ownerId }: LookbookWrite, { serviceId, ...subject }: Subject) {
+  const parties = { ...subject, clientId: ownerId };
   const standing = await db
     .selectFrom('threads')
     .selectAll()
@@ -36,43 +45,81 @@ async function openThread({ db, ownerId }: LookbookWrite, look: Look, stylistId:
     .executeTakeFirst();
   if (standing) return standing;
   const empty = { lastMessageAt: '', clientReadAt: '', stylistReadAt: '', position: 0 };
-  const thread = { id: randomUUID(), ownerId, ...parties, ...empty };
+  const thread = { id: randomUUID(), ownerId, serviceId, ...parties, ...empty };
   await db.insertInto('threads').values(thread).execute();
   return thread;
 }
 
-export const postMessage = (context: Context, account: Account, lookId: string, sent: NewMessage) =>
-  actAtLook(context, account, lookId, async write => {
-    const { ownerId } = write;
-    const { id, text, imageKey = null } = sent;
-    const own = selectMessages(write.db).where(({ and }) => and({ id, ownerId }));
-    const replayed = await own.where('senderId', '=', account.id).executeTakeFirst();
-    if (replayed) return { message: replayed, isNew: false };
+async function addMessage(
+  write: LookbookWrite,
+  subject: Subject,
+  senderId: string,
+  { id, text, imageKey = null }: NewMessage,
+): Promise<Message> {
+  const { ownerId } = write;
+  const thread = await openThread(write, subject);
+  const readMark = READ_MARK[senderId === ownerId ? 'client' : 'stylist'];
+  const sentAt = timeAfter(thread.lastMessageAt, write.now);
+  const message = { id, threadId: thread.id, senderId, text, imageKey, sentAt };
+  await write.db
+    .insertInto('messages')
+    .values({ ...message, ownerId, position: write.nextThreadPosition() })
+    .onConflict(clash => clash.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
+  if (imageKey) await attachImage(write, senderId, imageKey, { kind: 'message', id });
+  await write.db
+    .updateTable('threads')
+    .set({
+      lastMessageAt: sentAt,
+      // Writing reads nothing: a reply that came in meanwhile stays unread.
+      [readMark]: thread[readMark] < thread.lastMessageAt ? thread[readMark] : sentAt,
+      position: write.nextThreadPosition(),
+    })
+    .where('id', '=', thread.id)
+    .execute();
+  const userIds = [ownerId, subject.stylistId];
+  publish(write, { type: 'message_posted', userIds, messageId: id });
+  nudge(write, userIds, { type: 'threads_changed' });
+  return message;
+}
 
-    const { stylistId } = await requireMayDiscuss(write, account, ownerId, sent.stylistId);
-    const thread = await openThread(write, await requireLook(write, lookId), stylistId);
-    const readMark = READ_MARK[account.role];
-    const sentAt = timeAfter(thread.lastMessageAt, write.now);
-    const message = { id, threadId: thread.id, senderId: account.id, text, imageKey, sentAt };
-    await write.db
-      .insertInto('messages')
-      .values({ ...message, ownerId, position: write.nextThreadPosition() })
-      .onConflict(clash => clash.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(idTaken);
-    if (imageKey) await attachImage(write, account.id, imageKey, { kind: 'message', id });
-    await write.db
-      .updateTable('threads')
-      .set({
-        lastMessageAt: sentAt,
-        // Writing reads nothing: a reply that came in meanwhile stays unread.
-        [readMark]: thread[readMark] < thread.lastMessageAt ? thread[readMark] : sentAt,
-        position: write.nextThreadPosition(),
-      })
-      .where('id', '=', thread.id)
-      .execute();
-    const userIds = [thread.clientId, stylistId];
-    publish(write, { type: 'message_posted', userIds, messageId: id });
-    nudge(write, userIds, { type: 'threads_changed' });
-    return { message, isNew: true };
+/** A replay is answered before `permit` is asked, since the thread may have closed meanwhile. */
+async function postOnce(
+  write: LookbookWrite,
+  account: Account,
+  sent: NewMessage,
+  permit: () => Promise<Subject>,
+) {
+  const own = { id: sent.id, ownerId: write.ownerId, senderId: account.id };
+  const replayed = await selectMessages(write.db)
+    .where(({ and }) => and(own))
+    .executeTakeFirst();
+  const message = replayed ?? (await addMessage(write, await permit(), account.id, sent));
+  return { message, isNew: !replayed };
+}
+
+export const postMessage = (context: Context, account: Account, lookId: string, sent: NewMessage) =>
+  actAtLook(context, account, lookId, write =>
+    postOnce(write, account, sent, async () => {
+      const meant = { stylistId: sent.stylistId };
+      const { stylistId } = await requireMayDiscuss(write, account, write.ownerId, meant);
+      return { lookId: (await requireLook(write, lookId)).id, serviceId: null, stylistId };
+    }),
+  );
+
+export const postToService = (context: Context, account: Account, id: string, sent: NewMessage) =>
+  transact(context, async write => {
+    const { clientId } = requireParty(account, (await findServices(write, { id }))[0]);
+    return withLookbook(write, clientId, lookbook =>
+      postOnce(lookbook, account, sent, async () =>
+        subjectOf(await requireMayDiscuss(lookbook, account, clientId, { id })),
+      ),
+    );
   });
+
+/** Opens a service's thread with the note of its request. */
+export const postRequestNote = (write: Write, service: StylingService, text: string) =>
+  withLookbook(write, service.clientId, lookbook =>
+    addMessage(lookbook, subjectOf(service), service.clientId, { id: randomUUID(), text }),
+  );

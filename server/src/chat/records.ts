@@ -62,8 +62,8 @@ export const SYNCED_THREADS: SyncedType<Thread> = {
     file: 'threads.json',
     async *records(scope, account) {
       for (const thread of (await listThreads(scope, account, sql`true`)).reverse()) {
-        const { id, lookId, clientId, stylistId, lastMessageAt } = thread;
-        yield { id, lookId, clientId, stylistId, lastMessageAt };
+        const { id, lookId, serviceId, clientId, stylistId, lastMessageAt } = thread;
+        yield { id, lookId, serviceId, clientId, stylistId, lastMessageAt };
       }
     },
   },

@@ -11,7 +11,7 @@ import { messageSchema } from '@lookbook/core/records/thread';
 import { sql } from 'kysely';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
-import { listMessages, postMessage } from './messages';
+import { listMessages, postMessage, postToService } from './messages';
 import { listThreads, markRead } from './threads';
 
 export const chatRoutes: Routes = (api, context) => {
@@ -27,6 +27,22 @@ export const chatRoutes: Routes = (api, context) => {
     },
     async ({ account, params, body }, reply) => {
       const { message, isNew } = await postMessage(context, account, params.id, body);
+      return reply.code(isNew ? 201 : 200).send(message);
+    },
+  );
+
+  api.post(
+    '/services/:id/messages',
+    {
+      schema: {
+        summary: "Send a message in a service's own thread; a replay answers 200",
+        params: idParams,
+        body: newMessageSchema,
+        response: { 200: messageSchema, 201: messageSchema },
+      },
+    },
+    async ({ account, params, body }, reply) => {
+      const { message, isNew } = await postToService(context, account, params.id, body);
       return reply.code(isNew ? 201 : 200).send(message);
     },
   );

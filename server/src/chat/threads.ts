@@ -78,19 +78,21 @@ export async function listThreads(scope: Scope, account: Account, which: Which) 
   const services = await servicesOf(scope, account);
   const latest = await lastMessages(scope, account, which);
   return rows.flatMap((row): Thread[] => {
-    const { id, lookId, clientId, stylistId, lastMessageAt, lookImageKey, partnerName } = row;
+    const { id, serviceId, clientId, stylistId, lastMessageAt, lookImageKey, partnerName } = row;
     const between = services.filter(s => s.clientId === clientId && s.stylistId === stylistId);
     if (!seesThread(scope, account, row, between)) return [];
     const lastMessage = latest.get(id) ?? null;
     const readUpTo = row[READ_MARK[account.role]] || null;
     const unread = lastMessage !== null && lastMessageAt > (readUpTo ?? '');
-    const readOnly = lookImageKey === null || !serviceAllowing(between, 'discuss', scope.now);
-    const record = { id, lookId, clientId, stylistId, lastMessageAt, lookImageKey, partnerName };
+    const under = between.filter(service => (serviceId ? service.id === serviceId : lookImageKey));
+    const readOnly = !serviceAllowing(under, 'discuss', scope.now);
+    const subject = { lookId: serviceId ? null : row.lookId, serviceId, lookImageKey };
+    const record = { id, ...subject, clientId, stylistId, lastMessageAt, partnerName };
     return [{ ...record, lastMessage, readUpTo, unread, readOnly }];
   });
 }
 
-/** A mark never moves back, nor past the last message. */
+/** A mark never moves back. It passes the caller's own messages, if only those follow. */
 export const markRead = (context: Context, account: Account, id: string, upTo: string) =>
   transact(context, async write => {
     const { clientId } = await requireThread(write, account, id);
@@ -98,8 +100,15 @@ export const markRead = (context: Context, account: Account, id: string, upTo: s
       // Read again: a message may have come before the lock was free.
       const thread = await requireThread(write, account, id);
       const column = READ_MARK[account.role];
-      const mark = storedTime(upTo, Date.parse(thread.lastMessageAt));
-      if (mark <= thread[column]) return;
+      const seen = storedTime(upTo, Date.parse(thread.lastMessageAt));
+      if (seen <= thread[column]) return;
+      const unseen = await selectMessages(write.db)
+        .where('threadId', '=', id)
+        .where('sentAt', '>', seen)
+        .where('senderId', '!=', account.id)
+        .limit(1)
+        .executeTakeFirst();
+      const mark = unseen ? seen : thread.lastMessageAt;
       await write.db
         .updateTable('threads')
         .set({ [column]: mark, position: lookbook.nextThreadPosition() })

@@ -12,6 +12,7 @@ import * as restores from './migrations/10-restores';
 import * as accountLimits from './migrations/11-accounts';
 import * as safety from './migrations/12-safety';
 import * as namesAndPrices from './migrations/14-names-and-prices';
+import * as serviceThreads from './migrations/15-service-threads';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '11-accounts': accountLimits,
   '12-safety': safety,
   '14-names-and-prices': namesAndPrices,
+  '15-service-threads': serviceThreads,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

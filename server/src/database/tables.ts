@@ -141,7 +141,9 @@ export interface Tables {
   services: StylingService & { updatedAt: string };
   threads: Synced & {
     id: string;
+    /** A service's own thread repeats the service's id here, so that it too is unique. */
     lookId: string;
+    serviceId: string | null;
     clientId: string;
     stylistId: string;
     lastMessageAt: string;

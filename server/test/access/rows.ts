@@ -154,6 +154,16 @@ export const ROWS: Row[] = [
     statuses: { ...ownerOnly(201), ...each(DISCUSSING, 201) },
   },
   {
+    route: 'POST /services/{id}/messages',
+    call: (actor, { service }) =>
+      actor.post(`/services/${service.id}/messages`, { id: randomUUID(), text: 'Hello' }),
+    statuses: {
+      ...each(['owner', ...DISCUSSING], 201),
+      ...each(['stranger', 'otherStylist'], 404),
+      otherwise: 403,
+    },
+  },
+  {
     route: 'POST /threads/{id}/read',
     call: (actor, { message }) =>
       actor.post(`/threads/${message.threadId}/read`, { upTo: message.sentAt }),

@@ -6,13 +6,12 @@ import { useDrafts } from '#/state/drafts/useDrafts';
 import { useSyncStatus } from '#/state/lookbook/sync-status';
 import { signOut, useUser } from '#/state/session/account';
 import { attempt } from '#/state/session/toasts';
-import { useUnsentMessages } from '#/state/threads/unsent-messages';
 
 export function SignOutDialog({ visible, onClose }: OverlayState) {
   const { t } = useTranslation();
   const { role } = useUser();
   const drafts = useDrafts().drafts.filter(holdsWork);
-  const unsent = useSyncStatus().unsent + useUnsentMessages().length + drafts.length;
+  const unsent = useSyncStatus().unsent + drafts.length;
   const { closeThen, onClosed } = useAfterClose(onClose);
   const wording = unsent
     ? {

@@ -3,7 +3,7 @@ import { reportReasonSchema } from '@lookbook/core/api/safety';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState } from 'react';
+import { type Ref, useImperativeHandle, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,12 @@ import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { useBlock } from '#/state/styling/safety';
 
+export interface SafetySheet {
+  openAbout(messageId: string): void;
+}
+
 interface Props {
+  ref?: Ref<SafetySheet>;
   userId: string;
   name: string;
   /** Their message that a report shows to the operator, usually the latest. */
@@ -35,7 +40,7 @@ interface Props {
 }
 
 /** A button, and the sheet that it opens. */
-export function ReportOrBlock({ userId, name, messageId, raised }: Props) {
+export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
   const { t } = useTranslation();
   const { role } = useUser();
   const sheet = useOverlay();
@@ -48,11 +53,14 @@ export function ReportOrBlock({ userId, name, messageId, raised }: Props) {
   });
   const blocking = useBlock();
 
-  const open = () => {
+  const [messageId, setMessageId] = useState<string>();
+  const openAbout = (id: string | undefined) => {
+    setMessageId(id);
     setStep('choose');
     blocking.reset();
     sheet.open();
   };
+  useImperativeHandle(ref, () => ({ openAbout }));
 
   const report = submitWith(form, async ({ reason }) => {
     await sendReport({ id: reportId, userId, messageId, reason });
@@ -103,7 +111,7 @@ export function ReportOrBlock({ userId, name, messageId, raised }: Props) {
         label={t('settings.safety.titles.choose', { name })}
         icon={Ellipsis}
         variant={raised ? 'raised' : 'plain'}
-        onPress={open}
+        onPress={() => openAbout(given.messageId)}
       />
       <Sheet
         {...sheet.props}

@@ -60,6 +60,7 @@ export class AccountSpace {
     return this.folder('drafts');
   }
 
+  /** This and the next are version 0.1's. The queue and the drafts take over what they hold. */
   get unsentMessages(): KeyValueStorage {
     return this.storage('messages');
   }

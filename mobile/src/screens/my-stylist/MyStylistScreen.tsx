@@ -9,7 +9,7 @@ import { Skeleton } from '#/components/design-system/Skeleton';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
 import type { ScreenProps } from '#/navigation/types';
 import { useMatches, useServices } from '#/state/styling/services';
-import { useHasUnreadThreads } from '#/state/threads/unread-threads';
+import { useHasUnreadThreads } from '#/state/threads/chats';
 import { CurrentService } from './components/CurrentService';
 import { EarlierServices } from './components/EarlierServices';
 import { Invitation } from './components/Invitation';

@@ -1,79 +1,79 @@
-import type { Thread } from '@lookbook/core/records/thread';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
-import { OnlineData } from '#/components/design-system/OnlineData';
+import { LoadFailure } from '#/components/design-system/OnlineData';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
+import { SyncLine } from '#/components/sync/SyncLine';
 import { HOME, type ScreenProps, useAppNavigation } from '#/navigation/types';
+import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
-import { useThreads } from '#/state/threads/threads';
-import { useUnsentMessages } from '#/state/threads/unsent-messages';
+import { refreshChats, useChatIndex } from '#/state/threads/chats';
+import type { Conversation } from '#/state/threads/conversations';
 import { StrandedMessages } from './components/StrandedMessages';
 import { ThreadRow } from './components/ThreadRow';
+import { useConversations } from './hooks/useConversations';
 
-const keyOf = (thread: Thread) => thread.id;
+const keyOf = (conversation: Conversation) => conversation.key;
 
 export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThreads'>, 'route'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const ownerId = route.params?.ownerId;
   const { role } = useUser();
-  const query = useThreads();
-  const threads = query.data?.filter(thread => !ownerId || thread.clientId === ownerId) ?? [];
   const today = useToday();
-  const unsent = useUnsentMessages();
-  const failed = unsent.filter(message => !message.sending);
-  const stranded = ownerId
-    ? []
-    : unsent.filter(({ lookId }) => !threads.some(thread => thread.lookId === lookId));
+  const index = useChatIndex();
+  const chats = useReplicaState(state => state.chats);
+  const failure = useReplicaState(state => state.failure) ?? index.failure;
+  const isLoading = !index.isKnown || Object.values(chats).some(chat => chat.status === 'loading');
 
-  const renderItem = ({ item: thread }: { item: Thread }) => (
-    <ThreadRow
-      thread={thread}
-      today={today}
-      hasUnsent={failed.some(message => message.lookId === thread.lookId)}
-      onPress={() =>
-        navigation.navigate('Thread', {
-          lookId: thread.lookId,
-          threadId: thread.id,
-          ownerId: thread.clientId,
-        })
-      }
-    />
-  );
+  const all = useConversations().filter(each => !ownerId || each.clientId === ownerId);
+  const hasNoPartner = ({ clientId, stylistId }: Conversation) =>
+    !stylistId || (role === 'stylist' && (chats[clientId]?.status ?? 'ended') === 'ended');
+  const stranded = all.filter(hasNoPartner).flatMap(each => each.unsent);
+  const rows = all.filter(each => !hasNoPartner(each) || each.draft);
+
+  function content() {
+    if (all.length > 0) {
+      return (
+        <List
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => <ThreadRow conversation={item} today={today} />}
+          ListHeaderComponent={<StrandedMessages messages={stranded} />}
+        />
+      );
+    }
+    if (isLoading && !failure) return <Skeleton shape="list" />;
+    if (isLoading) return <LoadFailure error={failure} onRetry={refreshChats} />;
+    return (
+      <EmptyState
+        testID="threads-empty"
+        icon={MessageCircle}
+        title={t('threads.empty.title')}
+        message={t(`threads.empty.${role}`)}
+        action={{
+          testID: 'threads-empty-action',
+          label: t(ownerId ? 'threads.empty.inWorkspace' : `threads.empty.action.${role}`),
+          onPress: () =>
+            ownerId
+              ? navigation.popTo('Workspace', { ownerId, view: 'lookbook' })
+              : navigation.popTo(HOME[role]),
+        }}
+      />
+    );
+  }
 
   return (
-    <Screen testID="threads" title={t('menu.Threads')} scroll={false}>
-      <OnlineData query={query} loading={<Skeleton shape="list" />}>
-        {() =>
-          threads.length + stranded.length > 0 ? (
-            <List
-              data={threads}
-              keyExtractor={keyOf}
-              renderItem={renderItem}
-              ListHeaderComponent={<StrandedMessages messages={stranded} />}
-            />
-          ) : (
-            <EmptyState
-              testID="threads-empty"
-              icon={MessageCircle}
-              title={t('threads.empty.title')}
-              message={t(`threads.empty.${role}`)}
-              action={{
-                testID: 'threads-empty-action',
-                label: t(ownerId ? 'threads.empty.inWorkspace' : `threads.empty.action.${role}`),
-                onPress: () =>
-                  ownerId
-                    ? navigation.popTo('Workspace', { ownerId, view: 'lookbook' })
-                    : navigation.popTo(HOME[role]),
-              }}
-            />
-          )
-        }
-      </OnlineData>
+    <Screen
+      testID="threads"
+      title={t('menu.Threads')}
+      underTitle={<SyncLine screenFailure={index.failure} />}
+      scroll={false}
+    >
+      {content()}
     </Screen>
   );
 }

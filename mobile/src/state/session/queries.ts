@@ -3,7 +3,7 @@ import { onSignInEnd } from './lifetime';
 import { onServerEvent } from './server-events';
 
 /** The first part of a key says which of the server's nudges makes the data stale. */
-export type OnlineKey = readonly ['services' | 'threads' | 'other', ...unknown[]];
+export type OnlineKey = readonly ['services' | 'other', ...unknown[]];
 
 // The socket says when to fetch again, and a failed call shows Retry, so neither is automatic.
 export const queryClient = new QueryClient({
@@ -16,7 +16,7 @@ export const queryClient = new QueryClient({
 export const refetchAll = (topic: OnlineKey[0]) =>
   queryClient.invalidateQueries({ queryKey: [topic] });
 
-/** Data that only the server has, such as services and threads. */
+/** Data that only the server has, such as services. */
 export const useOnlineData = <Data>(key: OnlineKey, fetch: () => Promise<Data>, enabled = true) =>
   useQuery({ queryKey: key, queryFn: fetch, enabled }, queryClient);
 
@@ -26,11 +26,8 @@ export const useOnlineAction = <Data, Input = void>(
 
 onServerEvent(({ type }) => {
   if (type === 'ready') void queryClient.invalidateQueries();
-  if (type === 'services_changed' || type === 'threads_changed') {
-    // Each shows something of the other: unread marks on clients, read-only on threads.
-    void refetchAll('services');
-    void refetchAll('threads');
-  }
+  // The client list counts unread threads.
+  if (type === 'services_changed' || type === 'threads_changed') void refetchAll('services');
 });
 
 onSignInEnd(() => queryClient.clear());

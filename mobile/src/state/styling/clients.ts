@@ -38,15 +38,29 @@ async function fetchAndPruneClients(): Promise<ClientSummary[]> {
   return clients;
 }
 
+/** Offline, no answer from the server would take a former client off the list. */
+useReplicaState.subscribe(({ lookbooks }, before) => {
+  const hasJustEnded = (id: string) =>
+    lookbooks[id]?.status === 'ended' && lookbooks[id] !== before.lookbooks[id];
+  if (lookbooks === before.lookbooks) return;
+  const listed = queryClient.getQueryData<ClientSummary[]>(CLIENTS) ?? [];
+  const left = listed.filter(client => !isReadable(client) || !hasJustEnded(client.clientId));
+  if (left.length === listed.length) return;
+  queryClient.setQueryData(CLIENTS, left);
+  void queryClient.invalidateQueries({ queryKey: CLIENTS }, { cancelRefetch: false });
+});
+
 /** The stylist's clients. While the server cannot be asked, `saved` has those on this device. */
 export function useClients() {
   const query = useOnlineData(CLIENTS, fetchAndPruneClients);
+  const lookbooks = useReplicaState(state => state.lookbooks);
   const [saved, setSaved] = useState<Client[]>();
   const failed = query.isError;
   useEffect(() => {
     if (failed) void readSavedClients().then(setSaved);
   }, [failed]);
-  return { query, saved: query.data ? undefined : saved };
+  const remaining = saved?.filter(({ clientId }) => lookbooks[clientId]?.status !== 'ended');
+  return { query, saved: query.data ? undefined : remaining };
 }
 
 /** Reads a client's saved lookbook into memory, without waiting for their workspace to ask. */

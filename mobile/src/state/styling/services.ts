@@ -18,7 +18,8 @@ const PROFILE = ['other', 'profile'] as const;
 const showCurrentServices = () => refetchAll('services');
 
 /** The user's own services, newest first. */
-export const useServices = () => useOnlineData(['services', 'own'], fetchServices);
+export const useServices = (enabled = true) =>
+  useOnlineData(['services', 'own'], fetchServices, enabled);
 
 /** The user's latest quiz answers and, for a client, the stylists who suit them. */
 export const useMatches = () => useOnlineData(MATCHES, fetchMatches);

@@ -14,19 +14,21 @@ export interface ChatView {
   messages: ReadonlyMap<string, readonly Message[]>;
 }
 
+export const subjectOfThread = ({ lookId, serviceId }: Thread) =>
+  lookId ? { lookId } : { serviceId: serviceId ?? undefined };
+
 function recover(message: Message, loss: Loss): Offer<SendMessage>[] {
   const { id: messageId, text, imageKey, sentAt: writtenAt } = message;
   const thread = loss.saved.get(THREADS, message.threadId);
   const isWaiting = loss.isWaiting('sendMessage', 'messageId', messageId);
   const isKept = loss.server.get(MESSAGES, messageId) || loss.isDeleted(messageId) || isWaiting;
   if (!thread || isKept || message.senderId !== loss.userId) return [];
-  const { lookId, stylistId } = thread;
   const photo = imageKey ? { file: `${loss.newId()}.jpg` } : undefined;
   const write: SendMessage = {
     type: 'sendMessage',
     messageId,
-    lookId,
-    stylistId,
+    ...subjectOfThread(thread),
+    stylistId: thread.stylistId,
     text,
     writtenAt,
     photo,

@@ -18,12 +18,12 @@ beforeAll(async () => {
   people = await createPair();
   const { client, stylist } = people;
   const fields = { ownerId: client.user.id, notes: 'Roll the sleeves.', pieces: ['Blue shirt'] };
-  const { id: lookId } = await addLook(stylist, fields);
+  const { id: lookId, serviceId } = await addLook(stylist, fields);
   const wornOn = new Date(Date.now() - 3 * 86_400_000).toISOString().slice(0, 10);
   await call(client.token, 'POST', '/wears', { id: randomUUID(), lookId, wornOn });
   const message = { id: randomUUID(), text: 'Which shoes?' };
   await call(client.token, 'POST', `/looks/${lookId}/messages`, message);
-  pathParams = { lookId, ownerId: client.user.id, figure: 'mostWorn' };
+  pathParams = { lookId, serviceId, ownerId: client.user.id, figure: 'mostWorn' };
 });
 
 afterEach(() => jest.restoreAllMocks());

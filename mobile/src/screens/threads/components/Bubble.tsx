@@ -1,10 +1,12 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
-import { colors, radii, space } from '#/theme';
+import { colors, radii, sizes, space } from '#/theme';
 import { MessagePhoto } from './MessagePhoto';
 
 interface Props {
@@ -16,14 +18,19 @@ interface Props {
   note: string;
   failed?: boolean;
   onOpenPhoto?: () => void;
+  onReport?: () => void;
   children?: ReactNode;
 }
 
-export function Bubble({ id, text, photo, isOwn, note, failed, onOpenPhoto, children }: Props) {
+export function Bubble(props: Props) {
+  const { id, text, photo, isOwn, note, failed, onOpenPhoto, onReport, children } = props;
   const { t } = useTranslation();
   const picture = photo && <MessagePhoto photo={photo} />;
   return (
-    <View testID={`message-${id}`} style={[styles.message, isOwn && styles.ownMessage]}>
+    <View
+      testID={`message-${id}`}
+      style={[styles.message, isOwn ? styles.ownMessage : styles.theirMessage]}
+    >
       {picture && onOpenPhoto ? (
         <Tappable testID={`photo-of-${id}`} label={t('threads.openPhoto')} onPress={onOpenPhoto}>
           {picture}
@@ -47,12 +54,24 @@ export function Bubble({ id, text, photo, isOwn, note, failed, onOpenPhoto, chil
         {note}
       </Text>
       {children}
+      {onReport && (
+        <Tappable
+          testID={`report-message-${id}`}
+          label={t('threads.report')}
+          onPress={onReport}
+          style={styles.report}
+        >
+          <Icon glyph={Ellipsis} tone="muted" small />
+        </Tappable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   message: { width: '85%', alignItems: 'flex-start', gap: space.xs, paddingVertical: space.xs },
+  theirMessage: { width: '100%', paddingRight: sizes.target },
+  report: { position: 'absolute', right: 0, alignItems: 'center', justifyContent: 'center' },
   ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: {
     maxWidth: '100%',

@@ -12,15 +12,15 @@ import { GROW_WITH_TEXT } from '#/components/design-system/Field';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Notice } from '#/components/design-system/Notice';
 import { Thumbnail } from '#/components/looks/Photo';
-import { type MessagePlace, useMessageDraft } from '#/screens/threads/hooks/useMessageDraft';
+import { useMessageDraft } from '#/screens/threads/hooks/useMessageDraft';
+import { edits } from '#/state/lookbook/lookbook-actions';
 import { attempt } from '#/state/session/toasts';
-import { sendMessage } from '#/state/threads/send-message';
-import { storeMessage } from '#/state/threads/unsent-messages';
+import type { Topic } from '#/state/threads/conversations';
 import { colors, radii, sizes, space, typography } from '#/theme';
 
-export function Composer(place: MessagePlace) {
+export function Composer(topic: Topic & { stylistId: string }) {
   const { t } = useTranslation();
-  const { typed, type, photo, preparing, problem, pick, dropPhoto } = useMessageDraft(place);
+  const { typed, type, photo, preparing, problem, pick, dropPhoto } = useMessageDraft(topic);
   const [storing, setStoring] = useState(false);
 
   const text = typed?.trim() ?? '';
@@ -31,7 +31,10 @@ export function Composer(place: MessagePlace) {
   async function send() {
     setStoring(true);
     type('');
-    if (await attempt(storeMessage(place.lookId, text, photo).then(sendMessage))) dropPhoto();
+    const { clientId, stylistId, lookId, serviceId } = topic;
+    const subject = lookId ? { lookId } : { serviceId };
+    const message = { ...subject, stylistId, text, photoUri: photo?.uri };
+    if (await attempt(edits().sendMessage(clientId, message))) dropPhoto();
     else type(text);
     setStoring(false);
   }

@@ -1,7 +1,7 @@
 import type { Thread } from '@lookbook/core/records/thread';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '#/components/design-system/Icon';
+import { type Glyph, Icon } from '#/components/design-system/Icon';
 import { Thumbnail } from '#/components/looks/Photo';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes } from '#/theme';
@@ -10,11 +10,17 @@ import { colors, grid, radii, sizes } from '#/theme';
 export const lookPhotoOf = ({ clientId, lookImageKey }: Thread): PhotoRef | null =>
   lookImageKey ? { ownerId: clientId, imageKey: lookImageKey } : null;
 
-export function LookThumbnail({ photo }: { photo: PhotoRef | null }) {
+interface Props {
+  photo: PhotoRef | null;
+  /** Shown without a photo. */
+  otherwise?: Glyph;
+}
+
+export function LookThumbnail({ photo, otherwise = ImageOff }: Props) {
   if (photo) return <Thumbnail photo={photo} width={sizes.button} />;
   return (
     <View style={styles.removed}>
-      <Icon glyph={ImageOff} tone="muted" />
+      <Icon glyph={otherwise} tone="muted" />
     </View>
   );
 }

@@ -1,18 +1,21 @@
-import type { Message } from '@lookbook/core/records/thread';
+import type { Message, Thread } from '@lookbook/core/records/thread';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
 import { List } from '#/components/design-system/List';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { useSpoken } from '#/components/design-system/useSpoken';
 import { dateOf, formatDate, formatTime } from '#/format/dates';
+import { useReading } from '#/screens/threads/hooks/useReading';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
-import type { UnsentMessage } from '#/state/threads/unsent-messages';
+import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
 import { Bubble } from './Bubble';
 import { MessagePhoto } from './MessagePhoto';
@@ -21,19 +24,21 @@ import { UnsentBubble } from './UnsentBubble';
 type Row = Message | UnsentMessage;
 
 interface Props {
+  thread: Thread | undefined;
   messages: readonly Message[];
   unsent: readonly UnsentMessage[];
   /** The client, whose photos these count as on the device. */
   ownerId: string;
   canSend: boolean;
+  onReport: (messageId: string) => void;
 }
 
 const isSent = (row: Row | undefined): row is Message => !!row && 'sentAt' in row;
-const keyOf = (row: Row) => row.id;
+const keyOf = (row: Row) => (isSent(row) ? row.id : row.messageId);
 const typeOf = (row: Row) => (isSent(row) ? (row.imageKey ? 'photo' : 'text') : 'unsent');
 const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
+export function MessageList({ thread, messages, unsent, ownerId, canSend, onReport }: Props) {
   const { t } = useTranslation();
   const userId = useUser().id;
   const today = useToday();
@@ -41,9 +46,13 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   const rows = useMemo((): Row[] => [...messages, ...unsent], [messages, unsent]);
   const viewer = useOverlay();
   const [opened, setOpened] = useState<PhotoRef>();
+  const { unseen, checkSoon } = useReading(list, thread, messages);
+  const [firstUnseen] = unseen;
+  const cue = firstUnseen === undefined ? null : t('threads.unseen', { count: unseen.length });
+  useSpoken(cue);
 
-  // One's own new message comes into view from anywhere in the thread, and so does its Retry.
-  const lastUnsent = unsent.at(-1);
+  // One's own new message comes into view from anywhere in the thread.
+  const lastUnsent = unsent.at(-1)?.id;
   useEffect(() => {
     if (lastUnsent) list.current?.scrollToEnd();
   }, [lastUnsent]);
@@ -51,6 +60,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
   // The keyboard and a growing draft take room from the bottom, where the latest messages are.
   const height = useRef(0);
   function keepBottomInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    checkSoon();
     const lost = height.current - layout.height;
     height.current = layout.height;
     if (lost <= 0 || layout.height === 0 || !list.current) return;
@@ -79,6 +89,7 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
           isOwn={isOwn}
           note={isOwn ? t('threads.sentAt', { time }) : time}
           onOpenPhoto={openPhoto}
+          onReport={isOwn ? undefined : () => onReport(id)}
         />
       </>
     );
@@ -104,7 +115,18 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
         )}
         maintainVisibleContentPosition={FOLLOW_THE_END}
         keyboardShouldPersistTaps="handled"
+        onScroll={checkSoon}
+        onLoad={checkSoon}
       />
+      {cue && (
+        <Button
+          testID="thread-unseen"
+          label={cue}
+          compact
+          onPress={() => void list.current?.scrollToIndex({ index: firstUnseen ?? 0 })}
+          style={styles.cue}
+        />
+      )}
       <Sheet {...viewer.props} testID="thread-photo" title={t('threads.photo')} scroll={false}>
         {opened && <MessagePhoto photo={opened} whole />}
       </Sheet>
@@ -114,5 +136,6 @@ export function MessageList({ messages, unsent, ownerId, canSend }: Props) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  cue: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
   day: { paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Section } from '#/components/design-system/Section';
-import type { UnsentMessage } from '#/state/threads/unsent-messages';
+import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
 import { UnsentBubble } from './UnsentBubble';
 
-/** Unsent messages with no thread to show in: a first one, or one to a former client. */
+/** Unsent messages with nobody to list them under, such as those to a former client. */
 export function StrandedMessages({ messages }: { messages: readonly UnsentMessage[] }) {
   const { t } = useTranslation();
   if (messages.length === 0) return null;

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import type { Message, Thread } from '@lookbook/core/records/thread';
+import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
@@ -7,37 +7,75 @@ import { ListRow } from '#/components/design-system/ListRow';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { dateOf, formatAgo, formatTime } from '#/format/dates';
+import { useAppNavigation } from '#/navigation/types';
+import { usePartnerName } from '#/screens/threads/hooks/useConversations';
+import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
+import type { Conversation } from '#/state/threads/conversations';
 import { space } from '#/theme';
+import { t as translate } from '#/translations';
 import { lookPhotoOf, LookThumbnail } from './LookThumbnail';
 
 const PREVIEW_CHARACTERS = 120;
 
 interface Props {
-  thread: Thread;
+  conversation: Conversation;
   today: CalendarDate;
-  hasUnsent: boolean;
-  onPress: () => void;
 }
 
-function oneLine({ text }: Message): string {
+function oneLine(text: string): string {
   const characters = Array.from(text.trim().replace(/\s+/g, ' '));
   const isCut = characters.length > PREVIEW_CHARACTERS;
   return characters.slice(0, PREVIEW_CHARACTERS).join('') + (isCut ? '…' : '');
 }
 
-export function ThreadRow({ thread, today, hasUnsent, onPress }: Props) {
+/** What the user has not sent comes first, unless a reply waits to be read. */
+function previewOf({ thread, unsent, draft }: Conversation, userId: string): string {
+  const line = (text: string) => ({ text: oneLine(text) || translate('threads.photo') });
+  const [last, waiting] = [thread?.lastMessage, unsent.at(-1)];
+  if (draft && !thread?.unread) return translate('threads.draft', line(draft.value));
+  if (waiting && !thread?.unread) return translate('threads.fromYou', line(waiting.text));
+  if (last?.senderId === userId) return translate('threads.fromYou', line(last.text));
+  return last ? line(last.text).text : '';
+}
+
+export function ThreadRow({ conversation, today }: Props) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const userId = useUser().id;
-  const { id, lastMessage, lastMessageAt, unread } = thread;
-  const photo = lookPhotoOf(thread);
-  const title = thread.partnerName ?? t('threads.deletedPartner');
-  const text = lastMessage && (oneLine(lastMessage) || t('threads.photo'));
-  const preview = lastMessage?.senderId === userId ? t('threads.fromYou', { text }) : text;
-  const subtitle = [!photo && t('threads.lookRemoved'), preview].filter(Boolean).join('\n');
-  const date = dateOf(lastMessageAt);
-  const when = date === today ? formatTime(lastMessageAt) : formatAgo(date, today);
-  const marks = [unread && t('threads.unread'), hasUnsent && t('threads.notSent')];
+  const {
+    thread,
+    unsent,
+    latestAt,
+    clientId: ownerId,
+    stylistId,
+    lookId,
+    serviceId,
+  } = conversation;
+  const id = thread?.id ?? conversation.key;
+  const unread = thread?.unread;
+  const lookPhoto = useReplicaState(
+    state => state.lookbooks[ownerId]?.lookById.get(lookId ?? '')?.photo,
+  );
+  const photo = thread ? lookPhotoOf(thread) : (lookPhoto ?? null);
+  const knownName = usePartnerName(thread ? undefined : conversation);
+  const title = thread
+    ? (thread.partnerName ?? t('threads.deletedPartner'))
+    : (knownName ?? t('threads.thread'));
+  const about = lookId ? thread && !photo && t('threads.lookRemoved') : t('threads.aboutService');
+  const subtitle = [about, previewOf(conversation, userId)].filter(Boolean).join('\n');
+  const date = dateOf(latestAt);
+  const time = date === today ? formatTime(latestAt) : formatAgo(date, today);
+  // A draft of version 0.1 has no time.
+  const when = Date.parse(latestAt) > 0 ? time : '';
+  const hasFailed = unsent.some(message => message.problem);
+  const marks = [unread && t('threads.unread'), hasFailed && t('threads.notSent')];
+
+  function open() {
+    const parties = { ownerId, stylistId, threadId: thread?.id };
+    if (lookId) navigation.navigate('Thread', { lookId, ...parties });
+    else if (serviceId) navigation.navigate('ServiceThread', { serviceId, ...parties });
+  }
 
   return (
     <View style={readableColumn}>
@@ -46,7 +84,7 @@ export function ThreadRow({ thread, today, hasUnsent, onPress }: Props) {
         title={title}
         subtitle={subtitle}
         name={[title, subtitle, when, ...marks].filter(Boolean).join(', ')}
-        leading={<LookThumbnail photo={photo} />}
+        leading={<LookThumbnail photo={photo} otherwise={lookId ? undefined : Handshake} />}
         trailing={
           <View style={styles.marks}>
             <Text variant="caption" tone="muted">
@@ -60,12 +98,12 @@ export function ThreadRow({ thread, today, hasUnsent, onPress }: Props) {
                 style={styles.badge}
               />
             )}
-            {hasUnsent && (
+            {hasFailed && (
               <Badge label={t('threads.notSent')} variant="danger" style={styles.badge} />
             )}
           </View>
         }
-        onPress={onPress}
+        onPress={open}
       />
     </View>
   );

@@ -1,44 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
-import { describeError } from '#/format/errors';
-import { attempt } from '#/state/session/toasts';
-import { sendMessage } from '#/state/threads/send-message';
-import { dropMessage, type UnsentMessage, useUnsentPhoto } from '#/state/threads/unsent-messages';
+import { edits } from '#/state/lookbook/lookbook-actions';
+import { useReplicaState } from '#/state/lookbook/replica-state';
+import { describeProblem } from '#/state/lookbook/sync-status';
+import { attempt, showErrorToast, showToast } from '#/state/session/toasts';
+import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
 import { Bubble } from './Bubble';
 
 export function UnsentBubble({ message, canSend }: { message: UnsentMessage; canSend: boolean }) {
   const { t } = useTranslation();
-  const { id, text, hasPhoto, sending, failure } = message;
-  const photo = useUnsentPhoto(hasPhoto ? id : null);
+  const { messageId: id, text, photo, problem } = message;
+  const isHeldUp = useReplicaState(state => !!(state.failure ?? state.uploadFailure));
+  const note = problem
+    ? t('threads.notSentBecause', { reason: describeProblem(problem) })
+    : t(isHeldUp ? 'threads.waiting' : 'threads.sending');
 
-  const notSent = failure
-    ? t('threads.notSentBecause', { reason: describeError(failure) })
-    : t('threads.notSent');
+  async function discard() {
+    const outcome = await edits().discard(message).catch(showErrorToast);
+    if (outcome === 'alreadySent') showToast(t('sync.discard.alreadySent'));
+  }
+
   return (
-    <Bubble
-      {...{ id, text, photo }}
-      isOwn
-      note={sending ? t('threads.sending') : notSent}
-      failed={!sending}
-    >
-      {!sending && (
+    <Bubble {...{ id, text, note }} photo={photo && { file: photo.file }} isOwn failed={!!problem}>
+      {(problem ?? isHeldUp) && (
         <View style={styles.actions}>
           <Button
             testID={`unsent-discard-${id}`}
             label={t('common.discard')}
             variant="dangerText"
             compact
-            onPress={() => void attempt(dropMessage(id))}
+            onPress={() => void discard()}
           />
-          {canSend && (
+          {problem && canSend && (
             <Button
               testID={`unsent-retry-${id}`}
               label={t('common.retry')}
               variant="outline"
               compact
-              onPress={() => sendMessage(message)}
+              onPress={() => void attempt(edits().retry([message.id]))}
             />
           )}
         </View>

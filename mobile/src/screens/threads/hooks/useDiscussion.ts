@@ -1,54 +1,85 @@
 import type { User } from '@lookbook/core/api/accounts';
-import type { Thread } from '@lookbook/core/records/thread';
+import type { Message } from '@lookbook/core/records/thread';
+import { useEffect } from 'react';
+import { logAs } from '#/device/system/log';
 import type { AppParams } from '#/navigation/types';
 import { lookPhotoOf } from '#/screens/threads/components/LookThumbnail';
 import { useLookbook } from '#/state/lookbook/lookbook';
+import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { serviceAllows, useClient } from '#/state/styling/clients';
 import { useServices } from '#/state/styling/services';
-import { useThreads } from '#/state/threads/threads';
+import { openChat } from '#/state/threads/chats';
+import { type Conversation, type Topic, topicKey } from '#/state/threads/conversations';
+import { useConversations, usePartnerName } from './useConversations';
 
-type Params = AppParams['Thread'];
+type Params = Partial<AppParams['Thread'] & AppParams['ServiceThread']>;
 
 export type ReadOnlyReason = 'removed' | 'closed' | 'noService';
 
+const NO_MESSAGES: readonly Message[] = [];
+
 /** A Look has one thread with each stylist that its owner has worked with. */
-function findThread(threads: Thread[], { lookId, threadId }: Params, { linkedStylistId }: User) {
-  if (threadId) return threads.find(thread => thread.id === threadId);
-  return threads.find(
-    thread =>
-      thread.lookId === lookId && (!linkedStylistId || thread.stylistId === linkedStylistId),
-  );
+function topicFor(params: Params, user: User, all: readonly Conversation[]): Topic {
+  const { lookId, serviceId, threadId } = params;
+  const about = all.filter(each => each.lookId === lookId && each.serviceId === serviceId);
+  // A merge moves a thread to another Look.
+  const named = threadId ? all.find(each => each.thread?.id === threadId) : undefined;
+  if (named) return named;
+  if (user.role === 'stylist') {
+    const clientId = params.ownerId ?? about[0]?.clientId ?? user.id;
+    return { clientId, stylistId: user.id, lookId, serviceId };
+  }
+  const earlier = about.find(each => each.stylistId)?.stylistId;
+  const present = user.linkedStylistId ?? undefined;
+  const stylistId = params.stylistId ?? (serviceId ? (earlier ?? present) : (present ?? earlier));
+  return { clientId: user.id, stylistId, lookId, serviceId };
 }
 
-/** Who is talking about which Look: from the thread, or from the device before there is one. */
+/** Who is talking about what: from the thread, or from the device before there is one. */
 export function useDiscussion(params: Params) {
   const user = useUser();
-  const threads = useThreads();
-  const thread = findThread(threads.data ?? [], params, user);
-  const lookbook = useLookbook(thread?.clientId ?? params.ownerId);
-  const { ownerId } = lookbook;
-  const look = lookbook.lookById.get(params.lookId);
-  const client = useClient(ownerId).data;
-  const stylist = useServices().data?.find(
-    each => each.stylistId === user.linkedStylistId,
-  )?.stylist;
+  const all = useConversations();
+  const topic = topicFor(params, user, all);
+  const { clientId, stylistId, lookId, serviceId } = topic;
+  const { thread, unsent = [] } = all.find(each => each.key === topicKey(topic)) ?? {};
+  const chat = useReplicaState(state => state.chats[clientId]);
+  const lookbook = useLookbook(clientId);
+  const look = lookbook.lookById.get(lookId ?? '');
+  const client = useClient(clientId).data;
+  const service = useServices(!!serviceId).data?.find(({ id }) => id === serviceId);
+  const knownName = usePartnerName(thread ? undefined : topic);
 
-  // A stylist's access ends with the service's last days, or when the client deletes their account.
-  const isOutOfReach =
-    lookbook.status === 'ended' || (!!params.threadId && !!threads.data && !thread);
+  const isStylist = user.role === 'stylist';
+  const isOutOfReach = lookbook.status === 'ended' || (isStylist && clientId === user.id);
+  const needsChat = isStylist && !isOutOfReach && (chat?.status ?? 'ended') === 'ended';
+  useEffect(() => {
+    if (needsChat) openChat(clientId).catch(logAs('chats.open'));
+  }, [needsChat, clientId]);
+
+  const isLookGone = lookId && lookbook.status === 'ready' ? null : undefined;
+  /** Null once the Look is removed; undefined until that is known, and for a service's thread. */
+  const photo = thread?.lookId ? lookPhotoOf(thread) : (look?.photo ?? isLookGone);
 
   function whyReadOnly(): ReadOnlyReason | undefined {
-    if (thread) return thread.readOnly ? (thread.lookImageKey ? 'closed' : 'removed') : undefined;
-    if (isOutOfReach) return 'closed';
-    if (user.role === 'client' && !user.linkedStylistId) return 'noService';
-    if (client && !serviceAllows(client.service, 'discuss')) return 'closed';
-    return photo === null ? 'removed' : undefined;
+    if (photo === null) return 'removed';
+    if (thread) return thread.readOnly ? 'closed' : undefined;
+    if (!stylistId || service?.status === 'requested') return 'noService';
+    const isOpen = isStylist
+      ? !isOutOfReach && (!client || serviceAllows(client.service, 'discuss'))
+      : stylistId === user.linkedStylistId;
+    return isOpen && (!service || serviceAllows(service, 'discuss')) ? undefined : 'closed';
   }
 
-  const isKnown = threads.data !== undefined && lookbook.status === 'ready' && !isOutOfReach;
-  /** Null once the Look is removed; undefined until that is known. */
-  const photo = thread ? lookPhotoOf(thread) : (look?.photo ?? (isKnown ? null : undefined));
-  const partnerName = thread ? thread.partnerName : (client ?? stylist)?.displayName;
-  return { threads, thread, ownerId, look, photo, partnerName, readOnly: whyReadOnly() };
+  return {
+    topic: { clientId, stylistId, lookId, serviceId },
+    thread,
+    messages: chat?.messages.get(thread?.id ?? '') ?? NO_MESSAGES,
+    unsent,
+    isLoading: (chat?.status ?? 'loading') === 'loading',
+    look,
+    photo,
+    partnerName: thread ? thread.partnerName : knownName,
+    readOnly: whyReadOnly(),
+  };
 }

@@ -4,14 +4,11 @@ import type { PhotoSource } from '#/device/types';
 import { draftPhoto } from '#/state/drafts/draft';
 import { useFolderPhoto } from '#/state/drafts/folder-photo';
 import { useDraft, useDraftStore } from '#/state/drafts/useDrafts';
-
-export interface MessagePlace {
-  ownerId: string;
-  lookId: string;
-}
+import { type Topic, topicKey } from '#/state/threads/conversations';
 
 /** The text and the photo that wait in the composer, or why the photo picked could not be used. */
-export function useMessageDraft(place: MessagePlace) {
+export function useMessageDraft(topic: Topic) {
+  const place = { id: topicKey(topic), ownerId: topic.clientId, lookId: topic.lookId };
   const picking = usePhotoPicking();
   const { loaded, value = '', photos, keep, keepPhotos, discard } = useDraft('message', place);
   const [attached] = photos;
