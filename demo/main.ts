@@ -3,7 +3,7 @@ import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { ensureWebBuild } from '../scripts/setup.js';
+import { ensureServerBuild, ensureWebBuild } from '../scripts/setup.js';
 import { fixedForecast } from '../server/src/forecast/sources';
 import { startServer } from '../server/src/start';
 import { createClock } from '../server/test/support/server';
@@ -20,6 +20,8 @@ async function start(dataDir: string) {
   const { host, port } = parseArgs({
     options: { host: { type: 'string' }, port: { type: 'string', default: '4000' } },
   }).values;
+  // The photo reader runs from the server's build.
+  ensureServerBuild();
   ensureWebBuild();
   const clock = createClock();
   const options = { dataDir, host, port: Number(port), now: clock.now, forecasts: fixedForecast() };

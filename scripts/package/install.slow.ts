@@ -68,4 +68,10 @@ it.each(Object.entries(SOURCES))('installs from %s and serves', async (_name, so
   for (const path of [`/images/${imageKey}`, '/openapi.json']) {
     expect((await client.get(path)).status).toBe(200);
   }
+
+  expect(installed).toContainEqual(expect.stringMatching(/reader\/NOTICES\.txt$/));
+  const similar = async () => (await client.get(`/images/${imageKey}/similar`)).body;
+  await expect
+    .poll(similar, { timeout: 120_000, interval: 500 })
+    .toMatchObject({ hasPerson: false });
 });

@@ -7,6 +7,7 @@ import { forgetPastForecasts } from './forecast/prune';
 import { measureImages } from './images/measure';
 import { sweepImages, sweepIncoming } from './images/sweep';
 import { revokeLooseGrants } from './platform-sign-in/apple-grants';
+import { scheduleReading } from './recognition/job';
 import { recordDeadlines } from './styling/deadlines';
 import { forgetOldWrites } from './sync/lookbook-write';
 
@@ -47,7 +48,7 @@ export async function runJobs(context: Context): Promise<void> {
   if (failures.length > 0) throw new AggregateError(failures, 'A periodic job failed');
 }
 
-/** Runs the jobs now and then periodically. Returns how to stop them. */
+/** Runs the jobs now and then periodically, and reads photos as they come. Returns how to stop. */
 export function scheduleJobs(context: Context): () => Promise<void> {
   let running = Promise.resolve();
   const run = () => {
@@ -57,8 +58,9 @@ export function scheduleJobs(context: Context): () => Promise<void> {
   };
   run();
   const timer = setInterval(run, INTERVAL_MS).unref();
-  return () => {
+  const stopReading = scheduleReading(context);
+  return async () => {
     clearInterval(timer);
-    return running;
+    await Promise.all([running, stopReading()]);
   };
 }

@@ -49,6 +49,7 @@ async function* entriesOf(
     const rows: Row[] = [];
     for await (const row of snapshot(table)) {
       if (table === 'images' && unfinishedUploads.has(row.key)) continue;
+      if (table === 'readings' && unfinishedUploads.has(row.imageKey)) continue;
       if (rows.push(row) === ROWS_AN_ENTRY) yield { type: 'rows', table, rows: rows.splice(0) };
     }
     if (rows.length > 0) yield { type: 'rows', table, rows };

@@ -11,6 +11,7 @@ import * as recordTypes from './migrations/09-record-types';
 import * as restores from './migrations/10-restores';
 import * as accountLimits from './migrations/11-accounts';
 import * as safety from './migrations/12-safety';
+import * as recognition from './migrations/13-recognition';
 import * as namesAndPrices from './migrations/14-names-and-prices';
 import * as serviceThreads from './migrations/15-service-threads';
 import type { Db } from './tables';
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '10-restores': restores,
   '11-accounts': accountLimits,
   '12-safety': safety,
+  '13-recognition': recognition,
   '14-names-and-prices': namesAndPrices,
   '15-service-threads': serviceThreads,
 };

@@ -5,7 +5,7 @@ import type { StylingService } from '@lookbook/core/api/services';
 import type { LookPhoto } from '@lookbook/core/records/photo';
 import type { Message } from '@lookbook/core/records/thread';
 import type { WearEntry } from '@lookbook/core/records/wear';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 /** SQLite binds no booleans. */
 type Flag = 0 | 1;
@@ -89,6 +89,20 @@ export interface Tables {
     bytes: number | null;
     createdAt: string;
   };
+  readings: {
+    imageKey: string;
+    state: Generated<'waiting' | 'failed' | 'person' | 'no_person'>;
+    priority: number;
+    attempts: Generated<number>;
+    /** When an instance may next take the photo. Null once it is read, or given up on. */
+    dueAt: string | null;
+    /** In base64, as the mask is. */
+    signature: string | null;
+    regions: JsonText | null;
+    mask: string | null;
+  };
+  /** Two photos whose Looks the owner has called "Not the same". */
+  differentOutfits: { ownerId: string; imageKey: string; otherKey: string };
   lookbooks: { ownerId: string; position: number; changedAt: string };
   lookbookWrites: {
     ownerId: string;
@@ -175,6 +189,8 @@ const PARENTS_FIRST: Record<keyof Tables, true> = {
   resetCodes: true,
   platformIdentities: true,
   images: true,
+  readings: true,
+  differentOutfits: true,
   lookbooks: true,
   lookbookWrites: true,
   looks: true,

@@ -5,7 +5,8 @@ import type { Nudge } from '@lookbook/core/api/socket';
 export type BusEvent =
   | { type: 'nudge'; userIds: string[]; nudge: Nudge }
   | { type: 'message_posted'; userIds: string[]; messageId: string }
-  | { type: 'sessions_ended'; userIds: string[] };
+  | { type: 'sessions_ended'; userIds: string[] }
+  | { type: 'photos_queued' };
 
 /** Stands in for whatever other instances published while this one could not hear them. */
 export const GAP = { type: 'gap' } as const;

@@ -84,10 +84,17 @@ export async function postgresEventBus({
     subscribe: local.subscribe,
     async publish(event) {
       await local.publish(event);
+      const notify = (part: object) =>
+        pool.query('select pg_notify($1, $2)', [
+          CHANNEL,
+          JSON.stringify({ from: instanceId, event: part }),
+        ]);
+      if (!('userIds' in event)) return void (await notify(event));
       for (let start = 0; start < event.userIds.length; start += USERS_A_NOTIFICATION) {
-        const userIds = event.userIds.slice(start, start + USERS_A_NOTIFICATION);
-        const payload = JSON.stringify({ from: instanceId, event: { ...event, userIds } });
-        await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+        await notify({
+          ...event,
+          userIds: event.userIds.slice(start, start + USERS_A_NOTIFICATION),
+        });
       }
     },
     close() {

@@ -3,6 +3,7 @@ import type { Account } from '../accounts/sessions';
 import { type Context, reading } from '../context';
 import { blobName } from '../images/store';
 import { allLooks } from '../looks/records';
+import { notTheSamePairs } from '../recognition/queries';
 import { servicesOf } from '../styling/queries';
 import { SYNCED_TYPES } from '../sync/types';
 import { allWears } from '../wears/records';
@@ -28,6 +29,7 @@ export function accountArchive(context: Context, account: Account): Readable {
     if (record.stylistProfile?.photoKey) imageKeys.add(record.stylistProfile.photoKey);
     await zip.addText('account.json', [JSON.stringify(record, null, 2)]);
     await zip.addText('services.json', jsonArray(await servicesOf(scope, account)));
+    await zip.addText('not-the-same.json', jsonArray(await notTheSamePairs(scope.db, account.id)));
     for (const { exported } of SYNCED_TYPES) {
       await zip.addText(exported.file, jsonArray(notingPhotos(exported.records(scope, account))));
     }

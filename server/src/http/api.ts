@@ -16,6 +16,7 @@ import { lookRoutes } from '../looks/routes';
 import { photoRoutes } from '../photos/routes';
 import { pieceRoutes } from '../pieces/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
+import { recognitionRoutes } from '../recognition/routes';
 import { invalid, notFound, signedOut } from '../refusal';
 import { safetyRoutes } from '../safety/routes';
 import { socketRoutes } from '../socket/routes';
@@ -44,6 +45,7 @@ const FEATURES = [
   accountRoutes,
   platformSignInRoutes,
   imageRoutes,
+  recognitionRoutes,
   lookRoutes,
   photoRoutes,
   wearRoutes,

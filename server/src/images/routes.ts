@@ -1,6 +1,7 @@
 import { imageKeyField, imageQuery, uploadedImageSchema } from '@lookbook/core/api/images';
 import * as z from 'zod';
-import type { Routes } from '../http/routes';
+import { NO_CONTENT, type Routes } from '../http/routes';
+import { discardUpload } from './discard-upload';
 import { receivePhoto } from './receive';
 import { IMAGE_FORMATS, readImage, storeImage } from './store';
 
@@ -34,6 +35,21 @@ export const imageRoutes: Routes = (api, context) => {
     async ({ account, params, query }, reply) => {
       const bytes = await readImage(context, account, params.imageKey, query.size);
       return reply.type(IMAGE_FORMATS[query.size].type).send(bytes);
+    },
+  );
+
+  api.delete(
+    '/images/:imageKey',
+    {
+      schema: {
+        summary: "Erase one of the caller's uploads that has not been attached",
+        params: z.object({ imageKey: imageKeyField }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ account, params }, reply) => {
+      await discardUpload(context, account.id, params.imageKey);
+      return reply.code(204).send();
     },
   );
 };

@@ -25,7 +25,7 @@ export function startReader(program = READER_PROGRAM): Reader {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     // A small young heap is collected often, and with it the models' large arrays.
-    execArgv: ['--max-semi-space-size=2'],
+    execArgv: ['--max-semi-space-size=8'],
     // None of the server's secrets, and no pool of freed memory for each of sharp's threads.
     env: { MALLOC_ARENA_MAX: '1' },
   });

@@ -35,6 +35,7 @@ export function createHub(context: Context) {
 
   const unsubscribe = context.events.subscribe(event => {
     if (event.type === 'gap') return everyConnection().forEach(each => each.askToReconnect());
+    if (!('userIds' in event)) return;
     for (const connection of event.userIds.flatMap(id => [...(connections.get(id) ?? [])])) {
       connection.enqueue(() => deliver(connection, event));
     }

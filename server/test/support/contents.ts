@@ -4,6 +4,8 @@ import type { Context } from '../../src/context';
 import { TABLE_NAMES } from '../../src/database/tables';
 import { importForecasts } from '../../src/forecast/import';
 import { blobName, IMAGE_SIZES } from '../../src/images/store';
+import { CELL_BYTES, CELLS } from '../../src/recognition/matching/signature';
+import { catchUp, saveReading } from '../../src/recognition/queue';
 import { createInvite } from '../../src/stylists/invites';
 import { signUp, signUpStylist, succeeded } from './caller';
 import type { TestServer } from './server';
@@ -18,6 +20,19 @@ export const FORECAST = {
   tempMin: 3,
   conditions: 'rain',
 };
+
+/** The readings are made up, which spares each of these tests a reader's process. */
+async function fillRecognition(context: Context, client, look) {
+  const photo = { id: randomUUID(), imageKey: await client.newImageKey() };
+  succeeded(await client.post(`/looks/${look.id}/photos`, photo));
+  const keys = [look.imageKey, photo.imageKey];
+  succeeded(await client.post('/duplicates/not-the-same', { pairs: [keys] }));
+  await catchUp(context);
+  const cells = new Uint8Array(CELLS * CELL_BYTES).fill(255);
+  const regions = { torso: null, legs: null, feet: null, body: null };
+  for (const key of keys)
+    await saveReading(context, key, { hasPerson: false, cells, regions, mask: null });
+}
 
 /** Puts something in every table that a backup covers. */
 export async function fillEveryTable(server: TestServer) {
@@ -37,6 +52,7 @@ export async function fillEveryTable(server: TestServer) {
     .values({ provider: 'apple', subject: 'leaver', userId: leaver.id, refreshToken: 'sample' })
     .execute();
   succeeded(await leaver.delete('/me'));
+  await fillRecognition(context, client, look);
   await takeQuiz(client);
   await issueResetCode(context, client.email);
   await createInvite(context, { priceCents: 0, currency: 'JPY', looksPromised: 3 });

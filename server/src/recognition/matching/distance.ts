@@ -1,5 +1,14 @@
 import type { BodyPart } from '@lookbook/core/api/recognition';
-import { AT, CELL_BYTES, HALVES, MEDIAN, PART_CELLS, QUANTILES, type Signature } from './signature';
+import {
+  AT,
+  bodyIn,
+  CELL_BYTES,
+  HALVES,
+  MEDIAN,
+  PART_CELLS,
+  QUANTILES,
+  type Signature,
+} from './signature';
 
 /** Colour tells clothes apart better than brightness, which every fold and shadow changes. */
 export const COLOUR_WEIGHT = 2.5;
@@ -76,9 +85,17 @@ function distanceOver(cells: number[], sections: number[][], a: Uint8Array, b: U
 /** Roughly how far apart two outfits are that nobody would mistake for each other. */
 export const UNRELATED = 80;
 
-/** 0 for the same picture, and infinite between a body and a flat-lay. */
-export const outfitDistance = (a: Signature, b: Signature): number =>
-  a.hasPerson === b.hasPerson ? distanceOver(PART_CELLS.body, HALVES, a.cells, b.cells) : Infinity;
+/** Most of a frame may be the same bed, so no cell's difference is played down. */
+const EACH_CELL = PART_CELLS.body.map(cell => [cell]);
+
+/** 0 for the same picture. A body is infinitely far from a frame with nothing like a body in it. */
+export function outfitDistance(a: Signature, b: Signature): number {
+  if (!a.hasPerson && !b.hasPerson)
+    return distanceOver(PART_CELLS.body, EACH_CELL, a.cells, b.cells);
+  const first = bodyIn(a);
+  const second = bodyIn(b);
+  return first && second ? distanceOver(PART_CELLS.body, HALVES, first, second) : Infinity;
+}
 
 /** Infinite unless both photos show that part of a body. */
 export function partDistance(part: BodyPart, a: Signature, b: Signature): number {

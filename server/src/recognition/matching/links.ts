@@ -10,6 +10,7 @@ export interface Link {
   a: string;
   b: string;
   distance: number;
+  /** Whether both photos have one. */
   hasPerson: boolean;
 }
 
@@ -90,7 +91,7 @@ export async function findLinks(photos: LookPhoto[]): Promise<Link[]> {
         a: lookId,
         b: photos[other]!.lookId,
         distance,
-        hasPerson: signature.hasPerson,
+        hasPerson: signature.hasPerson && photos[other]!.signature.hasPerson,
       });
     }
   }

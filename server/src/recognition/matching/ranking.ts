@@ -11,14 +11,14 @@ export interface LookPhoto {
 }
 
 /** A whole frame is mostly the bed or the floor, so its nearest may be nothing like it. */
-export const CLOSE_FRAMES = 0.55 * UNRELATED;
+export const CLOSE_FRAMES = 0.6 * UNRELATED;
 
 /** Each Look by its nearest photo, best first. */
-function rank(photos: LookPhoto[], distances: ArrayLike<number>, limit = Infinity): RankedLook[] {
+function rank(photos: LookPhoto[], distances: ArrayLike<number>): RankedLook[] {
   const nearest = new Map<string, { photo: LookPhoto; distance: number }>();
   photos.forEach((photo, index) => {
     const distance = distances[index]!;
-    if (distance < (nearest.get(photo.lookId)?.distance ?? limit))
+    if (distance < (nearest.get(photo.lookId)?.distance ?? Infinity))
       nearest.set(photo.lookId, { photo, distance });
   });
   return [...nearest.values()]
@@ -31,8 +31,13 @@ function rank(photos: LookPhoto[], distances: ArrayLike<number>, limit = Infinit
 }
 
 export function rankByOutfit(signature: Signature, photos: LookPhoto[]): RankedLook[] {
-  const distances = photos.map(photo => outfitDistance(signature, photo.signature));
-  return rank(photos, distances, signature.hasPerson ? Infinity : CLOSE_FRAMES);
+  const distances = photos.map(({ signature: other }) => {
+    const distance = outfitDistance(signature, other);
+    return (signature.hasPerson && other.hasPerson) || distance < CLOSE_FRAMES
+      ? distance
+      : Infinity;
+  });
+  return rank(photos, distances);
 }
 
 /** By the nearest of the examples, since one jacket is worn both open and closed. */

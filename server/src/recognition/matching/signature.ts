@@ -33,7 +33,7 @@ export const PART_CELLS: Record<BodyPart, number[]> = {
   body: cellsFrom(0, CELLS),
 };
 
-/** Above the hips and below them, or the halves of a frame. */
+/** Above the hips and below them. */
 export const HALVES = [cellsFrom(0, LIMBS.thigh.first), cellsFrom(LIMBS.thigh.first, CELLS)];
 
 export const QUANTILES = [0.1, 0.3, 0.5, 0.7, 0.9];
@@ -51,5 +51,11 @@ export const STEPS = 80;
 
 export interface Signature {
   hasPerson: boolean;
+  /** Of the body, or else of the frame. A shape that might be a body follows its frame. */
   cells: Uint8Array;
+}
+
+export function bodyIn({ hasPerson, cells }: Signature): Uint8Array | undefined {
+  if (hasPerson) return cells;
+  return cells.length > CELLS * CELL_BYTES ? cells.subarray(CELLS * CELL_BYTES) : undefined;
 }

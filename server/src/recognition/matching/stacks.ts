@@ -1,29 +1,34 @@
 // No distance says "the same outfit" in every wardrobe and every light. So a stack is judged by how
 // much nearer its Looks are to each other than to the nearest Look outside it.
 import type { Stack } from '@lookbook/core/api/recognition';
-import { UNRELATED } from './distance';
+import { outfitDistance, UNRELATED } from './distance';
 import type { Link } from './links';
 import { CLOSE_FRAMES, type LookPhoto } from './ranking';
+import type { Signature } from './signature';
 
 /** A sure stack's longest link is at most this share of its gap to the outside. */
 const SURE_SHARE = 0.65;
-/** Beyond this nothing is suggested. It is also the gap where no other Look is near. */
-const FARTHEST = 0.8 * UNRELATED;
+/** Two stacks that are each sure may be two outfits that are alike, so joining them takes more. */
+const JOINED_SHARE = 0.5;
 /** Nearer than this is one picture twice, whatever else is near. */
 const SAME_PICTURE = 5;
 const MOST_MAYBES = 3;
+
+/** Beyond this nothing is suggested. It is also the gap where no other Look is near. */
+const farthest = ({ hasPerson }: Link) => (hasPerson ? 0.8 * UNRELATED : CLOSE_FRAMES);
 
 export interface PhotoPair {
   imageKey: string;
   otherKey: string;
 }
 
-/** Looks that links have joined, and the largest sure stacks among them. */
+/** Looks that links have joined. */
 interface Cluster {
   lookIds: string[];
   /** The longest link that holds it together. */
-  span: number;
-  sure: string[][];
+  longest?: Link;
+  /** The largest clusters within it that stand apart. */
+  parts: Cluster[];
 }
 
 /** Whether two sets of Looks may be shown as one outfit. */
@@ -37,46 +42,73 @@ function mayJoinRule(photos: LookPhoto[], different: PhotoPair[]) {
     refused.set(b, (refused.get(b) ?? new Set()).add(a));
   }
   const hasStylists = (ids: string[]) => ids.some(id => byStylist.has(id));
-  return (some: string[], others: string[]) =>
-    !(hasStylists(some) && hasStylists(others)) &&
-    !some.some(id => refused.has(id) && others.some(other => refused.get(id)?.has(other)));
+  return (some: string[], others: string[]) => {
+    const [few, many] = some.length < others.length ? [some, others] : [others, some];
+    const isRefused = (id: string) =>
+      refused.has(id) && many.some(other => refused.get(id)?.has(other));
+    return !(hasStylists(few) && hasStylists(many)) && !few.some(isRefused);
+  };
 }
 
-type MayJoin = ReturnType<typeof mayJoinRule>;
+function standingApart(cluster: Cluster, gap: number): Cluster[] {
+  const { longest, parts } = cluster;
+  if (!longest) return [];
+  const share = parts.length > 1 ? JOINED_SHARE : SURE_SHARE;
+  const limit = Math.max(share * Math.min(gap, farthest(longest)), SAME_PICTURE);
+  return longest.distance < limit ? [{ ...cluster }] : parts;
+}
 
 /** Joins Looks along ever longer links. The link that ends a cluster is its gap to the outside. */
-function sureStacks(links: Link[], mayJoin: MayJoin): string[][] {
+function clusterLooks(links: Link[], mayJoin: ReturnType<typeof mayJoinRule>): Cluster[] {
   const clusters = new Map<string, Cluster>();
-  const clusterOf = (id: string) => clusters.get(id) ?? { lookIds: [id], span: 0, sure: [] };
-  const sureIn = ({ lookIds, span, sure }: Cluster, gap: number) =>
-    lookIds.length > 1 && span < Math.max(SURE_SHARE * Math.min(gap, FARTHEST), SAME_PICTURE)
-      ? [lookIds]
-      : sure;
-
-  for (const { a, b, distance } of links) {
-    if (distance >= FARTHEST) break;
-    const [first, second] = [clusterOf(a), clusterOf(b)];
-    if (first === second || !mayJoin(first.lookIds, second.lookIds)) continue;
-    const joined = {
-      lookIds: [...first.lookIds, ...second.lookIds],
-      span: distance,
-      sure: [...sureIn(first, distance), ...sureIn(second, distance)],
-    };
-    for (const id of joined.lookIds) clusters.set(id, joined);
+  const clusterOf = (id: string): Cluster => clusters.get(id) ?? { lookIds: [id], parts: [] };
+  for (const link of links) {
+    const [a, b] = [clusterOf(link.a), clusterOf(link.b)];
+    if (a === b || !mayJoin(a.lookIds, b.lookIds)) continue;
+    const parts = standingApart(a, link.distance).concat(standingApart(b, link.distance));
+    const [larger, smaller] = a.lookIds.length < b.lookIds.length ? [b, a] : [a, b];
+    Object.assign(larger, {
+      lookIds: larger.lookIds.concat(smaller.lookIds),
+      longest: link,
+      parts,
+    });
+    for (const id of [link.a, link.b, ...smaller.lookIds]) clusters.set(id, larger);
   }
-  return [...new Set(clusters.values())].flatMap(cluster => sureIn(cluster, Infinity));
+  return [...new Set(clusters.values())].flatMap(cluster => standingApart(cluster, Infinity));
+}
+
+/** Short links can lead from black through grey to white. Such a chain falls into its parts. */
+function withoutChains(clusters: Cluster[], photos: LookPhoto[]): string[][] {
+  const shownIn = new Map<string, Signature[]>();
+  for (const { lookId, signature } of photos)
+    shownIn.set(lookId, [...(shownIn.get(lookId) ?? []), signature]);
+  const apart = (a: string, b: string) =>
+    Math.min(
+      ...shownIn
+        .get(a)!
+        .map(one => Math.min(...shownIn.get(b)!.map(other => outfitDistance(one, other)))),
+    );
+  const farthestFrom = (id: string, lookIds: string[]) =>
+    lookIds
+      .map(other => ({ id: other, distance: apart(id, other) }))
+      .reduce((far, each) => (each.distance > far.distance ? each : far));
+  const unchained = ({ lookIds, parts }: Cluster): string[][] => {
+    const oneEnd = farthestFrom(lookIds[0]!, lookIds).id;
+    return farthestFrom(oneEnd, lookIds).distance < UNRELATED
+      ? [lookIds]
+      : parts.flatMap(unchained);
+  };
+  return clusters.flatMap(unchained);
 }
 
 /** The sure stacks, then pairs in doubt, each with the loose Looks that are nearest to it. */
-export function stackLooks(photos: LookPhoto[], links: Link[], different: PhotoPair[]): Stack[] {
+export function stackLooks(photos: LookPhoto[], allLinks: Link[], different: PhotoPair[]): Stack[] {
+  const links = allLinks.filter(link => link.distance < farthest(link));
   const mayJoin = mayJoinRule(photos, different);
-  const stacks: Stack[] = sureStacks(links, mayJoin).map(lookIds => ({
-    lookIds,
-    maybeLookIds: [],
-  }));
+  const sure = withoutChains(clusterLooks(links, mayJoin), photos);
+  const stacks = sure.map((lookIds): Stack => ({ lookIds, maybeLookIds: [] }));
   const stackOf = new Map(stacks.flatMap(stack => stack.lookIds.map(id => [id, stack] as const)));
-  for (const { a, b, distance, hasPerson } of links) {
-    if (distance >= (hasPerson ? FARTHEST : CLOSE_FRAMES)) continue;
+  for (const { a, b } of links) {
     if (stackOf.has(a) && stackOf.has(b)) continue;
     const [anchor, loose] = stackOf.has(b) ? [b, a] : [a, b];
     const stack = stackOf.get(anchor) ?? { lookIds: [anchor], maybeLookIds: [] };

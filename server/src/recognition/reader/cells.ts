@@ -1,5 +1,5 @@
 import { CELLS, GRID, LIMBS } from '../matching/signature';
-import { type Body, JOINTS } from './find-body';
+import { between, type Body, JOINTS } from './find-body';
 import type { Picture, Point } from './picture';
 
 /** A picture cut into the cells of a signature. */
@@ -31,11 +31,7 @@ const noCells = () => Array.from({ length: CELLS }, (): number[] => []);
 function skeletonOf(body: Body) {
   type Joint = keyof typeof JOINTS;
   const at = (joint: Joint, side: 0 | 1) => body.landmark(JOINTS[joint][side]);
-  const between = (joint: Joint): Point => {
-    const [left, right] = [at(joint, 0), at(joint, 1)];
-    return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
-  };
-  const trunk = { from: between('shoulder'), to: between('hip') };
+  const trunk = { from: between(body, 'shoulder'), to: between(body, 'hip') };
   const length = distance(trunk.from, trunk.to);
   const pair = (from: Joint, to: Joint, radius: number, limb?: Bone['limb']) =>
     ([0, 1] as const).map(side => ({
@@ -61,7 +57,8 @@ function skeletonOf(body: Body) {
 
 /** 0 level with the bone's start, and 1 level with its end. */
 function along({ from, to }: Pick<Bone, 'from' | 'to'>, x: number, y: number): number {
-  const [across, down] = [to.x - from.x, to.y - from.y];
+  const across = to.x - from.x;
+  const down = to.y - from.y;
   return ((x - from.x) * across + (y - from.y) * down) / (across * across + down * down || 1);
 }
 
@@ -72,10 +69,8 @@ function cellAt(bones: Bone[], x: number, y: number): number | undefined {
   for (const bone of bones) {
     const { from, to, radius, limb } = bone;
     const share = Math.min(Math.max(along(bone, x, y), 0), 0.999);
-    const [across, down] = [
-      from.x + (to.x - from.x) * share - x,
-      from.y + (to.y - from.y) * share - y,
-    ];
+    const across = from.x + (to.x - from.x) * share - x;
+    const down = from.y + (to.y - from.y) * share - y;
     const away = (across * across + down * down) / (radius * radius);
     if (away >= nearest) continue;
     nearest = away;
@@ -105,7 +100,8 @@ export function cutFrame({ width, height }: Picture): Cut {
   const cells = noCells();
   for (let y = 0, at = 0; y < height; y++) {
     for (let x = 0; x < width; x++, at++) {
-      const [column, row] = [step(x, width), step(y, height)];
+      const column = step(x, width);
+      const row = step(y, height);
       if (column >= 0 && column < GRID && row >= 0 && row < GRID)
         cells[row * GRID + column]!.push(at);
     }

@@ -12,10 +12,10 @@ const NEUTRAL = 128;
 /** A cell's quantiles are as good from this many pixels as from all. */
 const MOST_SAMPLES = 2000;
 
-const quantilesOf = (values: Float32Array) => {
-  values.sort();
+function quantilesOf(places: number[], channel: (at: number) => number): number[] {
+  const values = new Float32Array(places.map(channel)).sort();
   return QUANTILES.map(share => values[Math.floor(share * values.length)]!);
-};
+}
 
 /** The bytes of a signature. */
 export function describe({ pixels, width }: Picture, { cells, enough, grain }: Cut): Uint8Array {
@@ -41,9 +41,9 @@ export function describe({ pixels, width }: Picture, { cells, enough, grain }: C
     const places = all.filter((_, order) => order % stride === 0);
     const cell = bytes.subarray(index * CELL_BYTES);
     cell[AT.seen] = seen * 255;
-    cell.set(quantilesOf(Float32Array.from(places, brightness)), AT.brightness);
-    cell.set(quantilesOf(Float32Array.from(places, redness)), AT.redness);
-    cell.set(quantilesOf(Float32Array.from(places, yellowness)), AT.yellowness);
+    cell.set(quantilesOf(places, brightness), AT.brightness);
+    cell.set(quantilesOf(places, redness), AT.redness);
+    cell.set(quantilesOf(places, yellowness), AT.yellowness);
     cell.set([texture(places, reach), texture(places, reach * width)], AT.texture);
   });
   return new Uint8Array(bytes.buffer);

@@ -1,3 +1,4 @@
+import { headContrast } from './head';
 import { type Models, SIDE } from './models';
 import {
   cutSquare,
@@ -30,10 +31,17 @@ const MOST_PASSES = 3;
 const LEAST_PERSON_SHARE = 0.01;
 /** The model says "present" of a jacket on a bed too, but cannot tell where its joints are. */
 const LEAST_SHARPNESS = 0.5;
+/** It half can on an outfit that is laid out like a body, so short of this there must be a head. */
+const SURE_SHARPNESS = 0.7;
+const LEAST_HEAD_CONTRAST = 0.15;
+/** Below `LEAST_SHARPNESS` and down to this, it may yet be a person in poor light. */
+const DOUBTFUL_SHARPNESS = 0.4;
 /** A body is about this many times as tall as it is wide at the chest, arms included. */
 const TALLNESS = 3.6;
 
 export interface Body {
+  /** False for a shape that is more likely clothes laid out. */
+  isPerson: boolean;
   /** In pixels of the picture. One that the photo does not show is the model's guess. */
   landmark: (index: number) => Point;
   /** For each pixel of the picture, from 0 to 255, how surely it is the person. */
@@ -111,6 +119,20 @@ async function lookAt({ pose }: Models, picture: Picture, square: Square) {
 
 type Sighting = Awaited<ReturnType<typeof lookAt>>;
 
+/** The middle between a left and a right joint. */
+export function between({ landmark }: Pick<Body, 'landmark'>, joint: keyof typeof JOINTS): Point {
+  const [left, right] = [landmark(JOINTS[joint][0]), landmark(JOINTS[joint][1])];
+  return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
+}
+
+function isPerson(picture: Picture, sighting: Sighting): boolean {
+  const { presence, sharpness } = sighting;
+  if (presence < 0.5 || sharpness < LEAST_SHARPNESS) return false;
+  if (sharpness > SURE_SHARPNESS) return true;
+  const contrast = headContrast(picture, between(sighting, 'shoulder'), between(sighting, 'hip'));
+  return contrast === null || contrast > LEAST_HEAD_CONTRAST;
+}
+
 function nextSquare({ landmark }: Sighting): Square {
   const [centre, top] = [landmark(NEXT.centre), landmark(NEXT.top)];
   const side = 2 * NEXT.margin * Math.hypot(top.x - centre.x, top.y - centre.y);
@@ -132,14 +154,19 @@ function maskOver({ width, height }: Picture, { square, mask }: Sighting): Uint8
 export async function findBody(models: Models, picture: Picture): Promise<Body | null> {
   let square = await roughSquare(models, picture);
   let best: Sighting | undefined;
+  let guess: Sighting | undefined;
   for (let pass = 1; pass <= MOST_PASSES; pass++) {
     const sighting = await lookAt(models, picture, square);
-    const { presence, sharpness } = sighting;
-    if (presence > 0.5 && sharpness > LEAST_SHARPNESS) best = sighting;
+    // The first square is a guess, and what the model sees in it counts only when it is clear.
+    const counts = pass > 1 || sighting.sharpness > SURE_SHARPNESS;
+    if (counts && isPerson(picture, sighting)) best = sighting;
+    if (sighting.presence > 0.5 && sighting.sharpness > DOUBTFUL_SHARPNESS) guess = sighting;
     const next = nextSquare(sighting);
     const settled = best === sighting && Math.abs(next.side / square.side - 1) < 0.05;
     if (pass > 1 && settled) break;
     square = next;
   }
-  return best ? { landmark: best.landmark, mask: maskOver(picture, best) } : null;
+  const found = best ?? guess;
+  if (!found) return null;
+  return { isPerson: found === best, landmark: found.landmark, mask: maskOver(picture, found) };
 }

@@ -54,9 +54,12 @@ export function toSquare({ centre, side, angle }: Square) {
 export function sampler(values: ArrayLike<number>, width: number, height: number, channels = 1) {
   return (x: number, y: number, channel = 0): number => {
     if (!(x >= 0 && y >= 0 && x < width && y < height)) return 0;
-    const [fromLeft, fromTop] = [Math.max(x - 0.5, 0), Math.max(y - 0.5, 0)];
-    const [column, row] = [Math.floor(fromLeft), Math.floor(fromTop)];
-    const [across, down] = [fromLeft - column, fromTop - row];
+    const fromLeft = Math.max(x - 0.5, 0);
+    const fromTop = Math.max(y - 0.5, 0);
+    const column = Math.floor(fromLeft);
+    const row = Math.floor(fromTop);
+    const across = fromLeft - column;
+    const down = fromTop - row;
     const at = (row * width + column) * channels + channel;
     const right = column + 1 < width ? channels : 0;
     const below = row + 1 < height ? width * channels : 0;
