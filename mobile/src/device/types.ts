@@ -63,6 +63,13 @@ export interface PhotoSize {
   height: number;
 }
 
+/** Clockwise quarter turns, and then the rectangle to keep, in pixels of the turned photo. */
+export interface PhotoCut extends PhotoSize {
+  turns: number;
+  x: number;
+  y: number;
+}
+
 /** A temporary JPEG that is fit to upload. */
 export interface PreparedPhoto {
   uri: string;

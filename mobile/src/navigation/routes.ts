@@ -76,6 +76,25 @@ const ROUTES: Record<RouteName, Route> = {
       async () => (await import('#/screens/look-detail/LookDetailScreen')).LookDetailScreen,
     ),
   },
+  LookPhotos: {
+    path: 'looks/:lookId/photos',
+    screen: lazyComponent(
+      async () => (await import('#/screens/look-detail/LookPhotosScreen')).LookPhotosScreen,
+    ),
+  },
+  CropPhoto: {
+    path: 'looks/:lookId/crop',
+    screen: lazyComponent(
+      async () => (await import('#/screens/look-detail/CropPhotoScreen')).CropPhotoScreen,
+    ),
+  },
+  SameOutfit: {
+    path: 'same-outfit',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/same-outfit/SameOutfitScreen')).SameOutfitScreen,
+    ),
+  },
 
   LookForm: {
     path: 'look-form',

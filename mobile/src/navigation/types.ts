@@ -28,6 +28,12 @@ interface ThreadParams extends OwnerParams {
   stylistId?: string;
 }
 
+interface PhotoParams extends OwnerParams {
+  lookId: string;
+  /** Without it, the cover. */
+  photoId?: string;
+}
+
 export type AppParams = {
   Welcome: undefined;
   SignIn: undefined;
@@ -42,7 +48,12 @@ export type AppParams = {
     /** Opened from the grid, a Look has the grid's neighbours. */
     from?: 'grid';
     focus?: 'notes';
+    /** Shows the photo of that day, if the Look has one. */
+    day?: string;
   };
+  LookPhotos: PhotoParams;
+  CropPhoto: PhotoParams;
+  SameOutfit: undefined;
 
   LookForm: (DraftParams & { lookId?: string }) | undefined;
   Import: DraftParams | undefined;

@@ -7,6 +7,8 @@ import history from './en/history.json';
 import insights from './en/insights.json';
 import lookbook from './en/lookbook.json';
 import lookDetail from './en/lookDetail.json';
+import merging from './en/merging.json';
+import photos from './en/photos.json';
 import platformSignIn from './en/platformSignIn.json';
 import settings from './en/settings.json';
 import shared from './en/shared.json';
@@ -24,6 +26,8 @@ const en = {
   insights,
   lookDetail,
   lookbook,
+  merging,
+  photos,
   platformSignIn,
   settings,
   stylist,

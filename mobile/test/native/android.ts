@@ -21,9 +21,15 @@ async function encodeJpeg(path, longEdge, quality) {
   return { uri: disk.writeTemporary(bytes, '.jpg'), bytes: bytes.length };
 }
 
+async function cutJpeg(path, quarterTurns, left, top, width, height) {
+  const turned = sharp(path).rotate(90 * quarterTurns);
+  const bytes = await turned.extract({ left, top, width, height }).jpeg().toBuffer();
+  return { uri: disk.writeTemporary(bytes, '.jpg'), bytes: bytes.length };
+}
+
 export const androidModules = {
   DeviceEventManager: { invokeDefaultBackPressHandler: () => (android.hasLeftApp = true) },
   // Untold, the user has allowed nothing.
   PermissionsAndroid: { checkPermission: async () => false },
-  PhotoEncoderAndroid: { encodeJpeg },
+  PhotoEncoderAndroid: { encodeJpeg, cutJpeg },
 };

@@ -20,6 +20,10 @@ const fs = {
     await copyFile(from, to, constants.COPYFILE_EXCL);
   },
   readFile: (path, encoding) => readFile(path, encoding),
+  async writeFile(path, text, encoding) {
+    disk.assertRoom();
+    await writeFile(path, text, encoding);
+  },
   hash: async (path, algorithm) =>
     createHash(algorithm)
       .update(await readFile(path))

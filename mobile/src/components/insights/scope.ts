@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import type { Figure } from '@lookbook/core/insights/looks-behind';
 import { type Period, RECENT } from '@lookbook/core/insights/period';
 import { useMemo } from 'react';
@@ -20,6 +21,8 @@ export function useScope(givenOwnerId: string | undefined, period: Period = RECE
       /** The params that keep another screen on this lookbook. */
       owner,
       openLook: (look: LookView) => navigation.push('LookDetail', { lookId: look.id, ...owner }),
+      openWear: ({ id: lookId, photos }: LookView, day: CalendarDate) =>
+        navigation.push('LookDetail', { lookId, ...owner, ...(photos.length > 1 && { day }) }),
       openPiece: (name: string) => navigation.navigate('Piece', { name, ...owner }),
       openFigure: (figure: Figure) =>
         navigation.navigate('FigureLooks', { period, ...figure, ...owner }),

@@ -25,6 +25,12 @@ export function DeleteLooksDialog({ looks, onDone, visible, onClose }: Props) {
   const count = looks.length;
   const wearCount = looks.reduce((sum, look) => sum + look.wearCount, 0);
   const wears = t('common.wears', { count: wearCount });
+  const photos = looks[0]?.photos.length ?? 1;
+  const whose = {
+    count,
+    photos,
+    context: count === 1 && photos > 1 ? ('several' as const) : undefined,
+  };
 
   const remove = async () => {
     const lookIds = looks.map(look => look.id);
@@ -41,8 +47,8 @@ export function DeleteLooksDialog({ looks, onDone, visible, onClose }: Props) {
       title={t('lookDetail.delete.title', { count })}
       message={
         wearCount > 0
-          ? t('lookDetail.delete.photosAndWears', { count, wears })
-          : t('lookDetail.delete.photos', { count })
+          ? t('lookDetail.delete.photosAndWears', { ...whose, wears })
+          : t('lookDetail.delete.photos', whose)
       }
       confirmLabel={t('common.delete')}
       danger

@@ -7,6 +7,15 @@ export interface Spec extends TurboModule {
     longEdge: number,
     quality: number,
   ): Promise<{ uri: string; bytes: number }>;
+  /** Turns it clockwise, then keeps that rectangle, in pixels of the turned photo. */
+  cutJpeg(
+    path: string,
+    quarterTurns: number,
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+  ): Promise<{ uri: string; bytes: number }>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('PhotoEncoderAndroid');

@@ -29,6 +29,10 @@ const DraftOffers = lazyComponent(
   async () => (await import('#/components/capture/DraftOffers')).DraftOffers,
   AFTER_FIRST_PHOTOS,
 );
+const RepeatsLine = lazyComponent(
+  async () => (await import('./components/RepeatsLine')).RepeatsLine,
+  AFTER_FIRST_PHOTOS,
+);
 const SelectionBar = lazyComponent(
   async () => (await import('./components/SelectionBar')).SelectionBar,
 );
@@ -138,8 +142,9 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
           />
         }
       />
-      {/* It loads late, so it lies where its arrival moves no tile. */}
+      {/* They load late, so they lie where their arrival moves no tile. */}
       {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
+      <RepeatsLine lookbook={lookbook} hidden={!!selectedIds} style={styles.drafts} />
       <AddLookSheet {...adding.props} />
     </Screen>
   );

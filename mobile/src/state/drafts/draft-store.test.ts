@@ -26,7 +26,10 @@ async function startApp({ preparing = true } = {}) {
 }
 
 const lookbookWith = (ownerId, lookIds, status = 'ready') => ({
-  [ownerId]: { ...emptyView(ownerId, status), lookById: new Map(lookIds.map(id => [id, {}])) },
+  [ownerId]: {
+    ...emptyView(ownerId, status),
+    lookById: new Map(lookIds.map(id => [id, { id, photos: [{ id }] }])),
+  },
 });
 
 const typed = (kind, value, place = {}) => ({
@@ -191,6 +194,29 @@ test('a deleted Look takes its drafts along, but one that is not fetched yet doe
   followLookbooks(store, lookbookWith('client', []));
   await store.stored;
   expect((await startApp()).drafts).toEqual([]);
+});
+
+test("a merged Look's drafts go to the survivor, once the merge can no longer be undone", async () => {
+  const store = await startApp();
+  store.add(typed('notes', { text: 'Old, and new', base: 'Old' }));
+  store.add(typed('message', 'Which shoes?'));
+  store.add(typed('message', 'Hello', { id: 'kept', lookId: 'kept' }));
+  followLookbooks(store, lookbookWith('client', ['look', 'kept']));
+  followLookbooks(store, lookbookWith('client', ['look', 'kept']));
+
+  const kept = { id: 'kept', notes: 'Its own\n\nOld', photos: [{ id: 'kept' }, { id: 'look' }] };
+  const { client } = lookbookWith('client', []);
+  const merged = { client: { ...client, looks: [kept], lookById: new Map([['kept', kept]]) } };
+  followLookbooks(store, merged, [{ type: 'mergeLooks', lookIds: ['kept', 'look'] }]);
+  expect(store.drafts.map(({ id }) => id)).toEqual(['kept', 'look', 'look']);
+
+  followLookbooks(store, merged);
+  await store.stored;
+  const { drafts } = await startApp();
+  expect(Object.fromEntries(drafts.map(one => [`${one.kind} ${one.id}`, one.value]))).toEqual({
+    'notes kept': { text: 'Its own\n\nOld, and new', base: kept.notes },
+    'message kept': 'Hello\nWhich shoes?',
+  });
 });
 
 test.each([

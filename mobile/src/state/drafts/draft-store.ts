@@ -68,6 +68,11 @@ export class DraftStore {
     this.publish(firstOfEach([draft, ...this.drafts]));
   }
 
+  /** In one step, so that its photos are never without a draft. */
+  replace(old: DraftRef, draft: Draft): void {
+    this.publish(firstOfEach([draft, ...this.drafts.filter(each => !isSameDraft(each, old))]));
+  }
+
   update<Kind extends DraftKind>(
     ref: DraftRef<Kind>,
     change: (draft: Draft<Kind>) => Partial<Draft<Kind>>,

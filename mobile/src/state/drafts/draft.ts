@@ -91,6 +91,8 @@ export interface Draft<Kind extends DraftKind = DraftKind> extends DraftRef<Kind
   lookId?: string;
   /** The device has had that Look, so its absence means deleted rather than not yet fetched. */
   lookWasSeen?: boolean;
+  /** One of that Look's photos, by which it is found again after a merge. */
+  lookPhotoId?: string;
   startedAt: number;
   value: DraftValues[Kind];
   /** In the order picked. */
@@ -103,6 +105,7 @@ const headSchema = z.object({
   ownerId: z.string(),
   lookId: z.string().optional(),
   lookWasSeen: z.boolean().optional(),
+  lookPhotoId: z.string().optional(),
   startedAt: z.number(),
   value: z.unknown(),
 });

@@ -14,7 +14,8 @@ import { preparePhotos } from './prepare-photos';
 function openStore(): DraftStore {
   const store = new DraftStore(session().space);
   const follow = () => {
-    followLookbooks(store, useReplicaState.getState().lookbooks);
+    const { lookbooks, writes } = useReplicaState.getState();
+    followLookbooks(store, lookbooks, writes);
     leaveOutRepeats(store);
   };
   store.state.subscribe(follow);

@@ -5,7 +5,8 @@ import { session } from '#/state/session/session';
 import { emptyView, type LookbookView, type LookView } from '#/sync/lookbook-view';
 import { useReplicaState } from './replica-state';
 
-export type { LookbookView, LookView, PhotoRef, WearView } from '#/sync/lookbook-view';
+export type { LookbookView, LookView, PhotoRef, PhotoView, WearView } from '#/sync/lookbook-view';
+export { photoOn } from '#/sync/lookbook-view';
 
 /** Whose lookbook a screen shows, and whether it is the user's own. A client's is opened here. */
 export function useOwner(givenOwnerId?: string): { ownerId: string; isOwn: boolean } {

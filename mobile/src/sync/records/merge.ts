@@ -1,4 +1,5 @@
 import { type Merge, mergeSchema } from '@lookbook/core/api/looks';
+import { RECOGNITION_LIMITS } from '@lookbook/core/api/recognition';
 import { LIMITS } from '@lookbook/core/limits';
 import { inMergeOrder, mergedLook } from '@lookbook/core/looks/merge';
 import * as z from 'zod';
@@ -52,11 +53,41 @@ const mergeLooks = writeType<MergeLooks>({
   describe: write => ({ title: t('sync.writes.mergeLooks', { count: write.lookIds.length }) }),
 });
 
-export const MERGE_WRITES = { mergeLooks };
+const keepApartSchema = z.object({
+  type: z.literal('keepApart'),
+  pairs: z.array(z.tuple([z.string(), z.string()])),
+});
+
+type KeepApart = z.infer<typeof keepApartSchema>;
+
+/** The images of two Looks that the user has called different outfits. */
+export type PhotoPair = KeepApart['pairs'][number];
+
+const keepApart = writeType<KeepApart>({
+  schema: keepApartSchema,
+  feed: LOOKBOOK,
+  changes: () => [],
+  apply() {},
+  send: ({ pairs }, http) => http.post('/duplicates/not-the-same', { pairs }),
+  describe: () => ({ title: t('merging.keepApart') }),
+});
+
+function keepApartWrites(pairs: readonly PhotoPair[]): KeepApart[] {
+  const most = RECOGNITION_LIMITS.pairs;
+  return Array.from({ length: Math.ceil(pairs.length / most) }, (_, part) => ({
+    type: 'keepApart',
+    pairs: pairs.slice(part * most, (part + 1) * most),
+  }));
+}
+
+export const MERGE_WRITES = { mergeLooks, keepApart };
 
 export const mergeEdits = (writer: Writer) => ({
   /** It shows at once, and is sent on `release`: the server cannot take a merge back. */
-  mergeLooks: (merges: readonly WantedMerge[]): Promise<Undoable> =>
+  mergeLooks: (
+    merges: readonly WantedMerge[],
+    different: readonly PhotoPair[] = [],
+  ): Promise<Undoable> =>
     writer.writeUndoably(writer.userId, () => {
       const records = writer.records(LOOKBOOK, writer.userId);
       const added = merges.flatMap(({ lookIds, ...choices }) => {
@@ -76,6 +107,6 @@ export const mergeEdits = (writer: Writer) => ({
         }
         return writes;
       });
-      return { added };
+      return { added: [...added, ...keepApartWrites(different)] };
     }),
 });

@@ -33,7 +33,7 @@ export function WearList({ scope, looks, removable, editing, ...list }: Props) {
   const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
 
   const height = wearRowHeight(fontScale);
-  const row = { height, removable, editing, today: scope.today, onOpen: scope.openLook };
+  const row = { height, removable, editing, today: scope.today, onOpen: scope.openWear };
   return (
     <GroupedRows
       {...list}
@@ -54,7 +54,7 @@ interface RowProps extends Entry {
   today: CalendarDate;
   removable?: boolean;
   editing?: boolean;
-  onOpen: (look: LookView) => void;
+  onOpen: Scope['openWear'];
 }
 
 const Row = memo(function Row({ height, removable, editing, onOpen, ...entry }: RowProps) {
@@ -66,7 +66,7 @@ const Row = memo(function Row({ height, removable, editing, onOpen, ...entry }: 
       {wasSwiped => (
         <WearRow
           {...entry}
-          onOpen={look => !wasSwiped() && onOpen(look)}
+          onOpen={(look, day) => !wasSwiped() && onOpen(look, day)}
           onRemove={editing ? remove : undefined}
           style={style}
         />

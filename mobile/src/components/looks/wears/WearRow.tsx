@@ -7,7 +7,7 @@ import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { formatAgo, formatDay, formatFullDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
-import type { LookView } from '#/state/lookbook/lookbook';
+import { type LookView, photoOn } from '#/state/lookbook/lookbook';
 import { colors, grid, sizes, space, typography } from '#/theme';
 import { t } from '#/translations';
 
@@ -26,7 +26,7 @@ export function wearRowHeight(fontScale: number): number {
 
 interface Props extends Entry {
   today: CalendarDate;
-  onOpen: (look: LookView) => void;
+  onOpen: (look: LookView, day: CalendarDate) => void;
   onRemove?: (entry: Entry) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -43,10 +43,10 @@ export function WearRow({ look, wear, today, onOpen, onRemove, style }: Props) {
       <Tappable
         testID={`wear-row-${wear.id}`}
         label={[day, detail, wear.pending && t('look.pending')].filter(Boolean).join('. ')}
-        onPress={() => onOpen(look)}
+        onPress={() => onOpen(look, wornOn)}
         style={styles.entry}
       >
-        <Thumbnail photo={look.photo} width={sizes.rowPhoto} />
+        <Thumbnail photo={photoOn(look, wornOn)} width={sizes.rowPhoto} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {day}

@@ -11,6 +11,7 @@ import { Photo } from '#/components/looks/Photo';
 import type { Entry } from '#/components/looks/wears/WearRow';
 import { formatFullDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
+import { photoOn } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '#/theme';
 
 interface Props {
@@ -40,7 +41,7 @@ export function CalendarDay({ date, today, entries, onPress }: Props) {
         </Text>
       </View>
       <View style={[styles.frame, date <= today && styles.past]}>
-        {latest && <Photo photo={latest.look.photo} style={StyleSheet.absoluteFill} />}
+        {latest && <Photo photo={photoOn(latest.look, date)} style={StyleSheet.absoluteFill} />}
         {!latest && onPress && <Icon glyph={Plus} tone="muted" small />}
         {entries.length > 1 && (
           <View style={styles.more}>

@@ -48,7 +48,7 @@ export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: P
               key={keyOfEntry(entry)}
               {...entry}
               today={scope.today}
-              onOpen={look => closeThen(() => scope.openLook(look))}
+              onOpen={look => closeThen(() => scope.openWear(look, day))}
               onRemove={scope.isOwn ? remove : undefined}
             />
           ))}

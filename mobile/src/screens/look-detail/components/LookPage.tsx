@@ -21,19 +21,22 @@ import { sizes, space } from '#/theme';
 import { LastWorn, LookFacts } from './LookFacts';
 import { MoreActions } from './MoreActions';
 import { FinishNotes, Notes, useTypedNotes } from './Notes';
+import { PhotoCount, PhotosRow } from './PhotoLinks';
 import { PhotoPager } from './PhotoPager';
 import { WearDates } from './WearDates';
 import { WearPanel } from './WearPanel';
 
 interface Props {
   look: LookView;
+  /** The day whose photo is shown in place of the cover. */
+  day?: string;
   neighbours: Neighbours;
   notesOpen: boolean;
   /** Changes the Look on show, and whether its notes are open. */
   show: (lookId: string, focus?: 'notes') => void;
 }
 
-export function LookPage({ look, neighbours, notesOpen, show }: Props) {
+export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -59,6 +62,9 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
   }, [writing, notesTop]);
 
   const edit = () => navigation.navigate('LookForm', { lookId: look.id, ...owner });
+  const shown = look.photos.find(photo => photo.takenOn === day);
+  const openPhotos = () =>
+    navigation.navigate('LookPhotos', { lookId: look.id, photoId: shown?.id, ...owner });
   const discuss = () => navigation.navigate('Thread', { lookId: look.id, ...owner });
   const footer = () => {
     if (writing) return <FinishNotes look={look} onDone={() => show(look.id)} />;
@@ -125,7 +131,15 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
         </Notice>
       )}
       <View style={styles.top}>
-        <PhotoPager look={look} {...neighbours} onShow={({ id }) => show(id)} />
+        <View>
+          <PhotoPager
+            look={look}
+            photo={shown?.photo ?? look.photo}
+            {...neighbours}
+            onShow={({ id }) => show(id)}
+          />
+          {look.photos.length > 1 && <PhotoCount look={look} onPress={openPhotos} />}
+        </View>
         <LastWorn look={look} today={today} />
       </View>
       <Notes
@@ -160,7 +174,11 @@ export function LookPage({ look, neighbours, notesOpen, show }: Props) {
         </Section>
       )}
       <WearDates look={look} today={today} canRemove={rights.own} />
-      {rights.delete && <MoreActions look={look} isOwn={rights.own} />}
+      {rights.delete && (
+        <MoreActions look={look} isOwn={rights.own}>
+          <PhotosRow look={look} onPress={openPhotos} />
+        </MoreActions>
+      )}
     </Screen>
   );
 }

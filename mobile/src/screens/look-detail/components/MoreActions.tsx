@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -11,12 +12,20 @@ import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes } from '#/theme';
 
-export function MoreActions({ look, isOwn }: { look: LookView; isOwn: boolean }) {
+interface Props {
+  look: LookView;
+  isOwn: boolean;
+  /** Rows above its own. */
+  children: ReactNode;
+}
+
+export function MoreActions({ look, isOwn, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   return (
     <View style={styles.actions}>
+      {children}
       {isOwn && (
         <ListRow
           testID={look.archived ? 'look-restore' : 'look-archive'}

@@ -12,7 +12,7 @@ import { Photo } from '#/components/looks/Photo';
 import { kindLabel, lookName } from '#/format/looks';
 import type { Neighbours } from '#/screens/look-detail/hooks/useNeighbours';
 import { type Step, usePagerGestures } from '#/screens/look-detail/hooks/usePagerGestures';
-import type { LookView } from '#/state/lookbook/lookbook';
+import type { LookView, PhotoRef } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
 
 /** The photo leaves this much to the header, the last wear, two lines of notes and the buttons. */
@@ -21,10 +21,12 @@ const MIN_HEIGHT = 180;
 
 interface Props extends Neighbours {
   look: LookView;
+  /** The one of its photos to show. */
+  photo: PhotoRef;
   onShow: (look: LookView) => void;
 }
 
-export function PhotoPager({ look, previous, next, index, onShow }: Props) {
+export function PhotoPager({ look, photo, previous, next, index, onShow }: Props) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -66,7 +68,7 @@ export function PhotoPager({ look, previous, next, index, onShow }: Props) {
                   shown && (
                     <Photo
                       key={shown.id}
-                      photo={shown.photo}
+                      photo={shown === look ? photo : shown.photo}
                       size={shown === look ? 'full' : 'thumb'}
                       fit="contain"
                       style={[styles.page, { width, left: (page + slot - 1) * width }]}

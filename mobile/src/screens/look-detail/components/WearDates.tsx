@@ -11,10 +11,11 @@ import { readableColumn } from '#/components/design-system/Screen';
 import { Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { Thumbnail } from '#/components/looks/Photo';
 import { formatAgo, formatDate, formatWeekday } from '#/format/dates';
 import { removeWear } from '#/state/lookbook/look-actions';
-import type { LookView, WearView } from '#/state/lookbook/lookbook';
-import { space } from '#/theme';
+import { type LookView, photoOn, type PhotoRef, type WearView } from '#/state/lookbook/lookbook';
+import { sizes, space } from '#/theme';
 
 const LATEST_SHOWN = 5;
 
@@ -34,6 +35,7 @@ export function WearDates({ look, today, canRemove }: Props) {
     <WearRow
       key={wear.wornOn}
       wear={wear}
+      photo={look.photos.length > 1 ? photoOn(look, wear.wornOn) : undefined}
       today={today}
       onRemove={canRemove ? () => run(() => void removeWear(look.id, wear.wornOn)) : undefined}
     />
@@ -73,7 +75,14 @@ export function WearDates({ look, today, canRemove }: Props) {
   );
 }
 
-function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => void }) {
+interface RowProps {
+  wear: WearView;
+  photo?: PhotoRef;
+  today: CalendarDate;
+  onRemove?: () => void;
+}
+
+function WearRow(props: RowProps) {
   const { t } = useTranslation();
   const { wornOn, pending } = props.wear;
   const date = formatDate(wornOn);
@@ -82,6 +91,13 @@ function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => 
       testID={`look-worn-${wornOn}`}
       title={`${formatWeekday(wornOn)}, ${date}`}
       subtitle={formatAgo(wornOn, props.today)}
+      leading={
+        props.photo && (
+          <View style={styles.photo}>
+            <Thumbnail photo={props.photo} width={sizes.target} />
+          </View>
+        )
+      }
       style={styles.row}
       trailing={
         <>
@@ -103,5 +119,6 @@ function WearRow(props: { wear: WearView; today: CalendarDate; onRemove?: () => 
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingVertical: space.sm },
+  photo: { marginRight: space.sm },
   pending: { alignSelf: 'center' },
 });

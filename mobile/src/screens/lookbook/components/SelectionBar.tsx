@@ -1,7 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Tag from 'lucide-react-native/icons/tag';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
@@ -10,6 +6,7 @@ import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { MergeButton } from './MergeButton';
 import { TagSheet } from './TagSheet';
 
 interface Props {
@@ -30,14 +27,13 @@ export function SelectionBar({ looks, onDone }: Props) {
         {...shared}
         testID="selection-tag"
         label={t('lookbook.select.tag')}
-        icon={Tag}
         onPress={tagging.open}
       />
+      <MergeButton looks={looks} onDone={onDone} style={styles.action} />
       <Button
         {...shared}
         testID={restoring ? 'selection-restore' : 'selection-archive'}
         label={t(restoring ? 'lookDetail.archive.restore' : 'lookDetail.archive.action')}
-        icon={restoring ? ArchiveRestore : Archive}
         variant="outline"
         onPress={async () => (await setArchived(looks, !restoring)) && onDone()}
       />
@@ -45,7 +41,6 @@ export function SelectionBar({ looks, onDone }: Props) {
         {...shared}
         testID="selection-delete"
         label={t('common.delete')}
-        icon={Trash}
         variant="dangerText"
         onPress={deleting.open}
       />

@@ -1,0 +1,79 @@
+import Crop from 'lucide-react-native/icons/crop';
+import Split from 'lucide-react-native/icons/split';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from '#/components/design-system/Icon';
+import { Tappable, type TappableProps } from '#/components/design-system/Tappable';
+import { Text } from '#/components/design-system/Text';
+import { useAppNavigation } from '#/navigation/types';
+import type { LookView, PhotoView } from '#/state/lookbook/lookbook';
+import { chooseCover, removePhoto, splitPhoto } from '#/state/lookbook/photo-actions';
+import { space, TIGHT_FONT_SCALE, type Tone } from '#/theme';
+
+interface Props {
+  look: LookView;
+  photo: PhotoView;
+  isOwn: boolean;
+}
+
+export function PhotoActions({ look, photo, isOwn }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnly = look.photos.length === 1;
+  const isCover = photo === look.photos[0];
+  const params = { lookId: look.id, photoId: photo.id, ...(!isOwn && { ownerId: look.ownerId }) };
+  const open = (lookId: string) => navigation.push('LookDetail', { lookId });
+  return (
+    // New controls for each photo, so that a double tap does not also remove the next one.
+    <View key={photo.id} style={styles.row}>
+      <Action
+        testID="photo-cover"
+        label={t(isCover ? 'photos.cover' : 'photos.makeCover')}
+        icon={Star}
+        disabled={isCover}
+        onPress={() => void chooseCover(look, photo)}
+      />
+      <Action
+        testID="photo-crop"
+        label={t('photos.crop.action')}
+        icon={Crop}
+        onPress={() => navigation.navigate('CropPhoto', params)}
+      />
+      {isOwn && (
+        <Action
+          testID="photo-split"
+          disabled={isOnly}
+          label={t('photos.split')}
+          icon={Split}
+          onPress={() => void splitPhoto(look, photo, open)}
+        />
+      )}
+      <Action
+        testID="photo-remove"
+        disabled={isOnly}
+        label={t('common.remove')}
+        icon={Trash}
+        tone="danger"
+        onPress={() => void removePhoto(look, photo)}
+      />
+    </View>
+  );
+}
+
+function Action({ icon, tone, ...control }: TappableProps & { icon: Glyph; tone?: Tone }) {
+  return (
+    <Tappable {...control} style={styles.action}>
+      <Icon glyph={icon} tone={tone} />
+      <Text variant="captionStrong" tone={tone} centered maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+        {control.label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.xs },
+});

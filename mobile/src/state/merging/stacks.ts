@@ -1,0 +1,43 @@
+import type { Stack } from '@lookbook/core/api/recognition';
+import type { LookbookView, LookView } from '#/sync/lookbook-view';
+import type { PhotoPair } from '#/sync/records/merge';
+
+/** A suggestion of the server's, with the Looks of it that are still in the lookbook. */
+export interface StackView {
+  key: string;
+  /** The sure ones, then the next likeliest. */
+  looks: LookView[];
+  sureIds: ReadonlySet<string>;
+}
+
+export interface Verdict {
+  stack: StackView;
+  /** Those that are one outfit. Without any, all of them differ. */
+  same: readonly LookView[];
+}
+
+export const isSure = (stack: StackView): boolean => stack.sureIds.size > 1;
+
+export function viewStacks(stacks: readonly Stack[], { lookById }: LookbookView): StackView[] {
+  const present = (ids: string[]) => ids.flatMap(id => lookById.get(id) ?? []);
+  return stacks
+    .map(({ lookIds, maybeLookIds }) => {
+      const sure = present(lookIds);
+      return {
+        key: [...lookIds, ...maybeLookIds].sort().join(),
+        looks: [...sure, ...present(maybeLookIds)],
+        sureIds: new Set(sure.map(look => look.id)),
+      };
+    })
+    .filter(stack => stack.looks.length > 1);
+}
+
+const keyOf = ({ photo }: LookView) => ('imageKey' in photo ? [photo.imageKey] : []);
+
+/** What was left unticked differs from what was ticked, but may still be alike among itself. */
+export function differentPairs({ stack, same }: Verdict): PhotoPair[] {
+  const others = stack.looks.filter(look => !same.includes(look)).flatMap(keyOf);
+  const [kept] = same.flatMap(keyOf);
+  if (kept) return others.map(other => [kept, other]);
+  return others.flatMap((one, at) => others.slice(at + 1).map((other): PhotoPair => [one, other]));
+}
