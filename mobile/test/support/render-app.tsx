@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { App } from '#/App';
 import { preloadComponents } from '#/components/design-system/lazy-component';
 import { signOut, useAccount } from '#/state/session/account';
+import { queryClient } from '#/state/session/queries';
 import { closeSession } from '#/state/session/session';
 import { motion } from '#/theme';
 import { PASSWORD } from './server';
@@ -15,6 +16,13 @@ beforeAll(preloadComponents, TEN_MINUTES);
 
 // However long a step takes, its toast is still there to be read or pressed.
 Object.assign(motion, { toast: TEN_MINUTES });
+
+// The timer that drops an unused answer would keep Jest from exiting for five minutes.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 // A real server answers when it does, so updates cannot all happen inside `act`.
 beforeEach(() => {
