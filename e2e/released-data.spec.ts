@@ -73,7 +73,12 @@ for (const release of readdirSync(RELEASES)) {
     let isOffline = true;
     await page.goto('/');
     await expect(page.getByTestId(/^look-tile-/).locator('img')).toHaveCount(3);
-    await tap(page, 'draft-continue');
+    await tap(page, 'lookbook-add');
+    await page
+      .getByTestId('add-look-sheet')
+      .getByTestId('draft-continue')
+      .filter({ hasText: 'Unfinished Look' })
+      .click();
     await expect(page.getByTestId('look-form-notes')).toHaveValue('Drafted Look');
     await expect(page.getByTestId('look-form-photo')).toBeVisible();
     await page.goto(`/look-form?lookId=${saved.id}`);

@@ -1,6 +1,6 @@
 import type { Write } from '../database/transaction';
 import { Refusal } from '../refusal';
-import { eraseImage } from './store';
+import { eraseImages } from './store';
 
 interface Holder {
   kind: 'look' | 'message' | 'profile';
@@ -27,9 +27,7 @@ export async function attachImage(write: Write, uploaderId: string, key: string,
 export async function discardImages(write: Write, keys: readonly string[]): Promise<void> {
   if (keys.length === 0) return;
   await write.db.updateTable('images').set(DISCARDED).where('key', 'in', keys).execute();
-  write.afterCommit(async context => {
-    for (const key of keys) await eraseImage(context, key);
-  });
+  write.afterCommit(context => eraseImages(context, keys));
 }
 
 /** Marks every image that goes with an account, for the sweep to erase. */

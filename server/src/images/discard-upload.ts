@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { notFound } from '../refusal';
 import { DISCARDED } from './attachments';
-import { eraseImage } from './store';
+import { eraseImages } from './store';
 
 /** One statement decides, so a photo that a Look takes at this very moment is safe. */
 export async function discardUpload(context: Context, uploaderId: string, key: string) {
@@ -13,5 +13,5 @@ export async function discardUpload(context: Context, uploaderId: string, key: s
     .where('state', '=', 'uploaded')
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw notFound('upload');
-  await eraseImage(context, key);
+  await eraseImages(context, [key]);
 }

@@ -17,6 +17,8 @@ export const IMAGE_SIZES = ['full', 'thumb'] as const;
 
 export type ImageStorage = Pick<Context, 'db' | 'blobs' | 'now'>;
 
+const ERASED_AT_ONCE = 50;
+
 export const blobName = (key: string, size: ImageSize): string => key + IMAGE_FORMATS[size].suffix;
 
 /** The row goes first, so that a crash never leaves a file which no job knows of. */
@@ -52,10 +54,14 @@ export async function readImage(context: Context, account: Account, key: string,
   return bytes;
 }
 
-/** The row goes last, so that a job finishes what a crash interrupts or a backup holds up. */
-export async function eraseImage(context: ImageStorage, key: string): Promise<void> {
+/** The rows go last, so that a job finishes what a crash interrupts or a backup holds up. */
+export async function eraseImages(context: ImageStorage, keys: readonly string[]): Promise<void> {
   const { db, blobs } = context;
-  if (await isBackupRunning(context)) return;
-  await Promise.all(IMAGE_SIZES.map(size => blobs.remove(blobName(key, size))));
-  await db.deleteFrom('images').where('key', '=', key).execute();
+  for (let start = 0; start < keys.length; start += ERASED_AT_ONCE) {
+    if (await isBackupRunning(context)) return;
+    const some = keys.slice(start, start + ERASED_AT_ONCE);
+    const names = some.flatMap(key => IMAGE_SIZES.map(size => blobName(key, size)));
+    await Promise.all(names.map(name => blobs.remove(name)));
+    await db.deleteFrom('images').where('key', 'in', some).execute();
+  }
 }

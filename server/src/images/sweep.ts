@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { daysAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 import { DISCARDED } from './attachments';
-import { eraseImage, type ImageStorage } from './store';
+import { eraseImages, type ImageStorage } from './store';
 
 const DAYS_TO_ATTACH = 1;
 const ABANDONED_AFTER_MS = 3_600_000;
@@ -21,7 +21,10 @@ export async function sweepImages(context: ImageStorage): Promise<void> {
     .select('key')
     .where('state', '=', 'discarded')
     .execute();
-  for (const { key } of discarded) await eraseImage(context, key);
+  await eraseImages(
+    context,
+    discarded.map(image => image.key),
+  );
 }
 
 /** Removes what a crash left half received. File times follow the real clock. */

@@ -38,7 +38,7 @@ export class AccountSpace {
   private readonly folder: (name: string) => PhotoFolder;
 
   constructor(
-    device: SyncDevice,
+    device: Pick<SyncDevice, 'openStorage' | 'openFolder'>,
     serverUrl: string,
     readonly userId: string,
   ) {

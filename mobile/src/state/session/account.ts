@@ -7,18 +7,19 @@ import { deleteAccount } from '#/api/settings';
 import { clearSecret, readSecret, writeSecret } from '#/device/storage/keychain';
 import { askForLastingStorage } from '#/device/storage/persistence';
 import { discardArchives } from '#/device/storage/save-archive';
-import { deviceSettings, readSetting } from '#/device/storage/settings';
+import { deviceSettings, readSetting, storedUnderKey } from '#/device/storage/settings';
 import { setCrashUser } from '#/device/system/crash-reports';
 import { logAs, logError } from '#/device/system/log';
 import { canChangeServer, defaultServerUrl } from '#/device/system/server-address';
 import { claimInstance } from '#/device/system/single-instance';
 import { onSignInEnd, signInSignal } from './lifetime';
 import { onServerEvent } from './server-events';
-import { closeSession, openSession, type Session, session } from './session';
+import { closeSession, openSession, type Session, session, sessionIfAny } from './session';
+import { noteStranded, takeInStranded } from './stranded';
 import { provesItself, revoke } from './tokens';
 
 /** `passwordUnsure`: a change of password got no answer, and then the sign-in ended. */
-type Ending = 'expired' | 'deleted' | 'passwordUnsure';
+type Ending = 'expired' | 'restored' | 'deleted' | 'passwordUnsure';
 
 interface AccountState {
   status: 'loading' | 'openElsewhere' | 'storageFailed' | 'signedOut' | 'signedIn';
@@ -35,7 +36,6 @@ interface Secret extends SignedIn {
 }
 
 const SERVER_URL_KEY = 'serverUrl';
-const storedUnderKey = (userId: string) => `storedUnder.${userId}`;
 
 export const useAccount = create<AccountState>(() => ({
   status: 'loading',
@@ -100,6 +100,7 @@ export async function followServer(serverUrl: string): Promise<boolean> {
 export async function beginSession(signedIn: SignedIn): Promise<void> {
   await leaving;
   const next = { ...signedIn, serverUrl: useAccount.getState().serverUrl };
+  await takeInStranded(await placeOf(next), next.user);
   await keepSecret(next);
   await enter(next);
 }
@@ -156,12 +157,16 @@ async function findStores({ user, serverUrl }: Secret): Promise<string> {
   return serverUrl;
 }
 
+const placeOf = async (of: Secret) => ({
+  serverUrl: of.serverUrl,
+  storedUnder: await findStores(of),
+});
+
 async function enter(next: Secret): Promise<void> {
   await closeSession();
   secret = next;
   const { user, serverUrl } = next;
-  const place = { serverUrl, storedUnder: await findStores(next) };
-  await openSession(place, user, { token: () => secret?.token ?? '', onRejected });
+  await openSession(await placeOf(next), user, { token: () => secret?.token ?? '', onRejected });
   setCrashUser(user.id);
   useAccount.setState({ status: 'signedIn', user, serverUrl, ending: undefined });
   askForLastingStorage().catch(logAs('account.persist'));
@@ -184,12 +189,15 @@ async function eraseEverything({ space }: Session, userId: string): Promise<void
 function onRejected(token: string, serverEpoch?: string, accountDeleted?: boolean): void {
   if (expectingRejection || token !== secret?.token) return;
   if (accountDeleted) return void leave(eraseEverything, 'deleted').catch(failStorage);
-  const eraseCopies = async ({ replica, space }: Session) => {
+  const epoch = sessionIfAny()?.replica.epoch;
+  if (epoch && serverEpoch && epoch !== serverEpoch) {
     // A server that went back to an older copy forgets sign-ins, and may need what is saved here.
-    const serverWentBack = replica.epoch && serverEpoch && replica.epoch !== serverEpoch;
-    if (!serverWentBack) await space.clearCopies();
-  };
-  leave(eraseCopies, renewalUnanswered ? 'passwordUnsure' : 'expired').catch(failStorage);
+    const ended = secret;
+    const keep = async () => noteStranded(await placeOf(ended), ended.user);
+    return void leave(keep, 'restored').catch(failStorage);
+  }
+  const ending = renewalUnanswered ? 'passwordUnsure' : 'expired';
+  leave(({ space }) => space.clearCopies(), ending).catch(failStorage);
 }
 
 /** The one way in which a sign-in ends. */
