@@ -3,8 +3,10 @@ export type CalendarDate = string;
 
 export const DAY_MS = 86_400_000;
 const EARLIEST_ZONE_OFFSET_MS = 14 * 3_600_000;
+const LAST_ZONE_OFFSET_MS = -12 * 3_600_000;
 
-const utcDate = (epochMs: number): CalendarDate => new Date(epochMs).toISOString().slice(0, 10);
+export const utcDate = (epochMs: number): CalendarDate =>
+  new Date(epochMs).toISOString().slice(0, 10);
 
 /** The date that the device's own calendar shows at that moment. */
 export const localDate = (moment: Date): CalendarDate =>
@@ -13,6 +15,10 @@ export const localDate = (moment: Date): CalendarDate =>
 /** The latest date that it is anywhere on Earth, which is the date in UTC+14. */
 export const latestDateOnEarth = (moment: Date): CalendarDate =>
   utcDate(moment.getTime() + EARLIEST_ZONE_OFFSET_MS);
+
+/** The earliest date that it still is anywhere on Earth, which is the date in UTC-12. */
+export const earliestDateOnEarth = (moment: Date): CalendarDate =>
+  utcDate(moment.getTime() + LAST_ZONE_OFFSET_MS);
 
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   utcDate(Date.parse(date) + days * DAY_MS);

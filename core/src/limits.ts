@@ -6,6 +6,7 @@ export const LIMITS = {
   passwordMin: 8,
   passwordMax: 256,
   notes: 2000,
+  wearNote: 200,
   customTagLength: 30,
   customTagsPerLook: 10,
   pieceNameLength: 40,

@@ -22,11 +22,19 @@ export const lookbookOf = (plans: Record<string, Plan>): WornLook[] =>
         lookId: id,
         ownerId: 'owner',
         wornOn: ago(days),
+        note: '',
         createdAt,
       }));
       return {
         ...{ id, ownerId: 'owner', authorId: 'owner', authorName: null, serviceId: null },
-        ...{ kind: 'flatlay', notes: '', pieces: [], favourite: false, archived: false },
+        ...{
+          kind: 'flatlay',
+          notes: '',
+          pieces: [],
+          favourite: false,
+          archived: false,
+          restsUntil: null,
+        },
         ...{ createdAt, updatedAt: createdAt },
         ...tagsFromNames(tags.split(' ')),
         ...wearHistory(wears),

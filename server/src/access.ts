@@ -87,7 +87,7 @@ export const viewEndsAt = (viewer: Viewer) =>
 
 export const maySeePrices = (viewer: Viewer): boolean => viewer.isOwner;
 
-/** Wears, merges and piece prices are the client's alone to change. */
+/** Wears, plans, merges and piece prices are the client's alone to change. */
 export function requireWearer(account: Account, viewer: Viewer): void {
   if (!viewer.isOwner || account.role !== 'client') throw forbidden('Only the client can do that.');
 }
@@ -104,7 +104,8 @@ export function requireLookWriter({ now }: Scope, account: Account, viewer: View
 }
 
 export function requireMaySet(viewer: Viewer, content: Partial<LookContent>): void {
-  if (!viewer.isOwner && (content.favourite !== undefined || content.archived !== undefined)) {
+  const { favourite, archived, restsUntil } = content;
+  if (!viewer.isOwner && [favourite, archived, restsUntil].some(value => value !== undefined)) {
     throw forbidden('Only the client can love or archive a Look.');
   }
 }

@@ -10,6 +10,7 @@ export type HandledErrorCode =
   | 'look_deleted'
   | 'wear_deleted'
   | 'photo_deleted'
+  | 'plan_deleted'
   | 'new_photos'
   | 'role_needed';
 

@@ -2,12 +2,13 @@ import * as z from 'zod';
 import { LOOK } from '../records/look';
 import { PHOTO } from '../records/photo';
 import { PIECE } from '../records/piece';
+import { PLAN } from '../records/plan';
 import { deletionsField, type RecordType } from '../records/record-type';
 import { MESSAGE, THREAD } from '../records/thread';
 import { WEAR } from '../records/wear';
 import { cursorField, idField, ownerQuery, timeField } from './fields';
 
-const RECORD_TYPES = [LOOK, WEAR, PHOTO, PIECE, THREAD, MESSAGE];
+const RECORD_TYPES = [LOOK, WEAR, PHOTO, PIECE, PLAN, THREAD, MESSAGE];
 
 export type RecordName = (typeof RECORD_TYPES)[number]['name'];
 

@@ -7,6 +7,7 @@ import {
 } from '../records/look';
 import { distinctNames } from '../text';
 import { namesWithout } from './names';
+import { IN_USE, shelvingAfter } from './resting';
 import { allTags, hasAnyTag, NO_TAGS, tagsFromNames, tidyTags } from './tags';
 
 const CONTENT_FIELDS = lookContentSchema.keyof().options;
@@ -20,7 +21,7 @@ export const BLANK_CONTENT: LookContent = {
   pieces: [],
   notes: '',
   favourite: false,
-  archived: false,
+  ...IN_USE,
 };
 
 const pickFields = (source: Partial<LookContent>, fields: readonly (keyof LookContent)[]) =>
@@ -50,6 +51,7 @@ export function withChanges<L extends LookContent>(look: L, edit: LookEdit = {})
   const pieces = namesWithout(edited.pieces, remove?.pieces ?? []);
   return {
     ...edited,
+    ...shelvingAfter(look, edit),
     ...tagsFromNames([...tags, ...tagNames(add)]),
     pieces: distinctNames([...pieces, ...(add?.pieces ?? [])]),
   };
@@ -70,6 +72,7 @@ export function editBetween(from: LookContent, wanted: LookEdit): LookEdit {
   const [add, remove] = [namesOnlyIn(to, seen), namesOnlyIn(seen, to)];
   return {
     ...changedFields(seen, pickFields(to, SINGLE_VALUES)),
+    ...(to.restsUntil !== seen.restsUntil && { archived: to.archived }),
     ...(add && { add }),
     ...(remove && { remove }),
   };

@@ -3,6 +3,7 @@ import type { Look, LookContent } from '../records/look';
 import type { LookPhoto } from '../records/photo';
 import { compareText } from '../text';
 import { BLANK_CONTENT, withChanges } from './changes';
+import { sharedShelving } from './resting';
 import { tidyTags } from './tags';
 
 /** Several texts as one, with each line that an earlier text has left out of the later ones. */
@@ -50,7 +51,7 @@ export function mergedLook<L extends LookContent>(
   return withChanges(joined, {
     notes: chosen ?? notes,
     favourite: looks.some(look => look.favourite),
-    archived: looks.every(look => look.archived),
+    ...sharedShelving(looks),
     remove: choices.remove,
   });
 }

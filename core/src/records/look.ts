@@ -39,6 +39,9 @@ export const lookContentSchema = z.object({
   notes: notesField,
   favourite: z.boolean(),
   archived: z.boolean(),
+  restsUntil: dateField
+    .nullable()
+    .describe('The day on which an archived Look comes back. From then on it is not archived.'),
 });
 
 export const lookSchema = z.object({
@@ -62,7 +65,7 @@ export type Look = z.infer<typeof lookSchema>;
 export const LOOK = recordType({
   name: 'looks',
   kind: 'look',
-  version: 1,
+  version: 2,
   schema: lookSchema,
   keyOf: look => look.id,
 });

@@ -9,6 +9,7 @@ export const wearSchema = z.object({
   wornOn: dateField,
   ownerId: idField,
   createdAt: timeField,
+  note: z.string().describe("The owner's alone: a stylist always gets it empty."),
 });
 
 export type WearEntry = z.infer<typeof wearSchema>;
@@ -16,7 +17,7 @@ export type WearEntry = z.infer<typeof wearSchema>;
 export const WEAR = recordType<WearEntry, 'wears'>({
   name: 'wears',
   kind: 'wear',
-  version: 1,
+  version: 2,
   schema: wearSchema,
   keyOf: wear => wear.id,
   parent: OF_A_LOOK,

@@ -40,7 +40,7 @@ function outcomeOf<L extends WornLook>(
   const firstWear = look.wears[look.wears.length - 1];
   const verdict = (): Verdict => {
     if (clientHasAdopted(look)) return 'adopted';
-    if (look.archived) return 'ignored';
+    if (look.archived && !look.restsUntil) return 'ignored';
     if (daysBetween(addedOn, today) < DAYS_UNTIL_IGNORED) return 'fresh';
     return suitsSeason ? 'ignored' : 'outOfSeason';
   };

@@ -1,14 +1,18 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { compareLooks, mergeInOrder, removeInOrder } from '@lookbook/core/looks/order';
+import { asOn } from '@lookbook/core/looks/resting';
 import type { Piece } from '@lookbook/core/records/piece';
+import type { Plan } from '@lookbook/core/records/plan';
 import { foldName } from '@lookbook/core/text';
 import { wearHistory, type WornLook } from '@lookbook/core/wears/worn-look';
+import { shallow } from 'zustand/shallow';
 import type { PhotoRef, StoredPhoto } from './engine/photo-store';
 import type { Records, ViewSources } from './engine/records';
 import type { Queued } from './engine/writes';
 import { LOOKS, photoAt, type SavedLook } from './records/look';
 import { photosOf } from './records/photo';
 import { PIECES } from './records/piece';
+import { PLANS, plansIn } from './records/plan';
 import { WEARS, type WearView } from './records/wear';
 
 export type { PhotoRef, StoredPhoto, WearView };
@@ -41,6 +45,10 @@ export interface LookbookView {
   lookById: ReadonlyMap<string, LookView>;
   /** By folded name. */
   prices: ReadonlyMap<string, Piece>;
+  /** Earliest day first, and only in the user's own lookbook. */
+  plans: readonly Plan[];
+  /** The latest view, with the Looks whose rest is over on that day no longer archived. */
+  on?(day: CalendarDate): LookbookView;
 }
 
 export const emptyView = (ownerId: string, status: LookbookView['status']): LookbookView => ({
@@ -49,6 +57,7 @@ export const emptyView = (ownerId: string, status: LookbookView['status']): Look
   looks: [],
   lookById: new Map(),
   prices: new Map(),
+  plans: [],
 });
 
 export const storedPhotosOf = (looks: readonly LookView[]): StoredPhoto[] =>
@@ -84,6 +93,7 @@ function viewOf(look: SavedLook, records: Records, syncState: SyncState = 'saved
     notes: look.notes,
     favourite: look.favourite,
     archived: look.archived,
+    restsUntil: look.restsUntil,
     createdAt: look.createdAt,
     updatedAt: look.updatedAt,
     wears: history.wears,
@@ -120,34 +130,55 @@ const pricesIn = (records: Records) =>
 /** Keeps one lookbook's view current, and works out again only the Looks that changed. */
 export function watchLookbook(ownerId: string): (sources: ViewSources) => LookbookView {
   const lookById = new Map<string, LookView>();
-  let view: LookbookView = { ...emptyView(ownerId, 'loading'), lookById };
+  let view: LookbookView = { ...emptyView(ownerId, 'loading'), lookById, on };
   let states = new Map<string, SyncState>();
+  let latest: Records;
+  let today: CalendarDate = '';
+
+  function looksWith(current: readonly SavedLook[], staleIds: readonly string[]) {
+    const outdated = staleIds.flatMap(id => lookById.get(id) ?? []);
+    if (outdated.length + current.length === 0) return view.looks;
+    const changed = current.map(look => viewOf(asOn(look, today), latest, states.get(look.id)));
+    for (const { id } of outdated) lookById.delete(id);
+    for (const look of changed) lookById.set(look.id, look);
+    const order = compareLooks.leastRecentlyWorn;
+    return mergeInOrder(removeInOrder(view.looks, outdated, order), changed, order);
+  }
+
+  function show(parts: Partial<LookbookView>): LookbookView {
+    const next = { ...view, ...parts };
+    if (!shallow(view, next)) view = next;
+    return view;
+  }
+
+  function on(day: CalendarDate): LookbookView {
+    if (day === today) return view;
+    today = day;
+    const rested = latest.all(LOOKS).filter(look => look.restsUntil);
+    return show({
+      looks: looksWith(
+        rested,
+        rested.map(look => look.id),
+      ),
+    });
+  }
 
   return ({ records, touched, writes, isWhole }) => {
     const before = states;
     states = syncStatesIn(writes);
+    latest = records;
     const restated = [...before.keys(), ...states.keys()].filter(
       id => before.get(id) !== states.get(id),
     );
     const staleIds = touched ? [...new Set([...touched.of(LOOKS.record), ...restated])] : [];
-    const outdated = staleIds.flatMap(id => lookById.get(id) ?? []);
     const current = touched
       ? staleIds.flatMap(id => records.get(LOOKS, id) ?? [])
       : records.all(LOOKS);
-    const changed = current.map(look => viewOf(look, records, states.get(look.id)));
-    for (const { id } of outdated) lookById.delete(id);
-    for (const look of changed) lookById.set(look.id, look);
-
-    const order = compareLooks.leastRecentlyWorn;
-    const looks =
-      outdated.length + changed.length > 0
-        ? mergeInOrder(removeInOrder(view.looks, outdated, order), changed, order)
-        : view.looks;
-    const prices = touched?.of(PIECES.record).size === 0 ? view.prices : pricesIn(records);
-    const status = isWhole ? 'ready' : 'loading';
-    if (looks !== view.looks || prices !== view.prices || status !== view.status) {
-      view = { ...view, looks, prices, status };
-    }
-    return view;
+    return show({
+      looks: looksWith(current, staleIds),
+      prices: touched?.of(PIECES.record).size === 0 ? view.prices : pricesIn(records),
+      plans: touched?.of(PLANS.record).size === 0 ? view.plans : plansIn(records),
+      status: isWhole ? 'ready' : 'loading',
+    });
   };
 }

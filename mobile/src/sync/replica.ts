@@ -1,5 +1,7 @@
 import type { User } from '@lookbook/core/api/accounts';
+import type { CalendarDate } from '@lookbook/core/dates';
 import type { Thread } from '@lookbook/core/records/thread';
+import { shallow } from 'zustand/shallow';
 import type { Connection } from '#/api/http';
 import type { AccountSpace } from '#/device/storage/account-space';
 import { logAs } from '#/device/system/log';
@@ -36,6 +38,7 @@ export interface ReplicaOptions {
   device: SyncDevice;
   space: AccountSpace;
   connection: Connection;
+  today(): CalendarDate;
   onChange(state: Partial<ReplicaState>): void;
 }
 
@@ -58,6 +61,7 @@ export class Replica {
   private readonly engine: Engine;
   private readonly writer: Writer;
   private published?: LocalSnapshot;
+  private lookbooks: ReplicaState['lookbooks'] = {};
 
   private constructor(
     private readonly options: ReplicaOptions,
@@ -158,6 +162,11 @@ export class Replica {
     return this.engine.sync(this.copiesOf(CHAT, clientIds));
   }
 
+  /** Call it when the date changes: Looks come back from their rest by the device's own day. */
+  showToday(): Promise<void> {
+    return this.local.change(async () => {});
+  }
+
   /** Resolves once nothing more will be sent or stored. */
   close(): Promise<void> {
     this.engine.close();
@@ -187,14 +196,22 @@ export class Replica {
       waiting: listed(activeWrites(all, MODEL)),
     };
     this.published = snapshot;
-    this.options.onChange({ ...views, ...queue });
+    const today = this.options.today();
+    const lookbooks = Object.fromEntries(
+      Object.values((views[LOOKBOOK.name] ?? {}) as ReplicaState['lookbooks']).map(view => [
+        view.ownerId,
+        view.on?.(today) ?? view,
+      ]),
+    );
+    if (!shallow(lookbooks, this.lookbooks)) this.lookbooks = lookbooks;
+    this.options.onChange({ ...views, ...queue, lookbooks: this.lookbooks });
   }
 
   private async afterPass(pulled: readonly OpenCopy[], hasFailed: boolean): Promise<void> {
     if (hasFailed && this.options.user.role === 'stylist') await this.clients.dropExpired();
     for (const { saved } of hasFailed ? [] : pulled) {
       const { ownerId, feed } = saved;
-      const view = this.published?.views[LOOKBOOK.name]?.[ownerId] as LookbookView | undefined;
+      const view = this.lookbooks[ownerId];
       if (feed !== LOOKBOOK || !view) continue;
       const covers = storedPhotosOf(view.looks);
       const others = saved.all(PHOTOS).map(({ imageKey }) => ({ ownerId, imageKey }));

@@ -90,6 +90,28 @@ describe("the server's data goes back to an older copy", () => {
     expect(phone.lookbook.prices.size).toBe(0);
   });
 
+  test('restoring brings back plans and wear notes', async () => {
+    const server = await rewindableServer();
+    const { person, phone, lookId } = await clientWithPhones(server);
+    await phone.editor.logWear(lookId, '2026-03-01');
+    await phone.sync();
+    await server.copy();
+    await phone.editor.noteWear(lookId, '2026-03-01', 'Board meeting');
+    await phone.editor.logWear(lookId, '2026-03-02', 'Dinner');
+    await phone.editor.addPlan(lookId, '2099-01-01');
+    await synced(phone);
+    await server.goBack();
+    await synced(phone);
+    await phone.editor.retry(recovered(phone).map(write => write.id));
+    await synced(phone);
+
+    expect(await serverWears(person)).toMatchObject([
+      { note: 'Dinner' },
+      { note: 'Board meeting' },
+    ]);
+    expect((await person.get('/plans')).body.plans).toMatchObject([{ date: '2099-01-01' }]);
+  });
+
   test('restoring brings back the Look with its photo, and the wears, edits and price', async () => {
     const { person, phone, lookId, lostId } = await afterTheServerWentBack();
     await synced(phone);

@@ -65,6 +65,7 @@ test('a saved copy and queue in format 1 open whole', async () => {
     notes: 'Knot it',
     favourite: true,
     archived: false,
+    restsUntil: null,
     createdAt: '2026-01-01T08:00:00.000Z',
     updatedAt: '2026-01-02T08:00:00.000Z',
     wears: [
@@ -74,6 +75,7 @@ test('a saved copy and queue in format 1 open whole', async () => {
         lookId: 'saved',
         wornOn: '2026-01-03',
         createdAt: '2026-01-03T08:00:00.000Z',
+        note: '',
       },
     ],
     wearCount: 1,

@@ -14,6 +14,7 @@ import * as safety from './migrations/12-safety';
 import * as recognition from './migrations/13-recognition';
 import * as namesAndPrices from './migrations/14-names-and-prices';
 import * as serviceThreads from './migrations/15-service-threads';
+import * as plans from './migrations/16-plans';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '13-recognition': recognition,
   '14-names-and-prices': namesAndPrices,
   '15-service-threads': serviceThreads,
+  '16-plans': plans,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

@@ -3,6 +3,7 @@ import type { PlaceForecast } from '@lookbook/core/api/forecast';
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import type { StylingService } from '@lookbook/core/api/services';
 import type { LookPhoto } from '@lookbook/core/records/photo';
+import type { Plan } from '@lookbook/core/records/plan';
 import type { Message } from '@lookbook/core/records/thread';
 import type { WearEntry } from '@lookbook/core/records/wear';
 import type { Generated, Kysely } from 'kysely';
@@ -119,6 +120,7 @@ export interface Tables {
     serviceId: string | null;
     imageKey: string;
     archived: Flag;
+    restsUntil: string | null;
     tagIndex: string;
     pieceIndex: string;
     createdAt: string;
@@ -128,6 +130,7 @@ export interface Tables {
   wears: Synced & WearEntry;
   /** Other ids under which a wear's day was logged, so that each can be undone alone. */
   wearEchoes: { id: string; wearId: string };
+  plans: Synced & Plan;
   photos: Synced & LookPhoto;
   pieces: Synced & {
     foldedName: string;
@@ -196,6 +199,7 @@ const PARENTS_FIRST: Record<keyof Tables, true> = {
   looks: true,
   wears: true,
   wearEchoes: true,
+  plans: true,
   photos: true,
   pieces: true,
   tombstones: true,

@@ -28,6 +28,7 @@ export const LOOK_CSV_COLUMNS: Columns<Look> = {
   wearCount: look => look.wearCount,
   lastWornAt: look => look.lastWornAt,
   createdAt: look => look.createdAt,
+  restsUntil: look => look.restsUntil,
 };
 
 export const WEAR_CSV_COLUMNS: Columns<WearEntry> = {
@@ -35,6 +36,7 @@ export const WEAR_CSV_COLUMNS: Columns<WearEntry> = {
   lookId: wear => wear.lookId,
   wornOn: wear => wear.wornOn,
   createdAt: wear => wear.createdAt,
+  note: wear => wear.note,
 };
 
 // Every text is quoted, so a spreadsheet that splits at semicolons finds no formula inside one.

@@ -15,6 +15,7 @@ import { imageRoutes } from '../images/routes';
 import { lookRoutes } from '../looks/routes';
 import { photoRoutes } from '../photos/routes';
 import { pieceRoutes } from '../pieces/routes';
+import { planRoutes } from '../plans/routes';
 import { platformSignInRoutes } from '../platform-sign-in/routes';
 import { recognitionRoutes } from '../recognition/routes';
 import { invalid, notFound, signedOut } from '../refusal';
@@ -49,6 +50,7 @@ const FEATURES = [
   lookRoutes,
   photoRoutes,
   wearRoutes,
+  planRoutes,
   pieceRoutes,
   syncRoutes,
   stylistRoutes,

@@ -1,5 +1,7 @@
 import { dateField, idField, timeField } from '@lookbook/core/api/fields';
 import { looksQuery } from '@lookbook/core/api/looks';
+import { utcDate } from '@lookbook/core/dates';
+import { asOn } from '@lookbook/core/looks/resting';
 import { TAG_CATEGORIES } from '@lookbook/core/looks/tags';
 import { distinctNames } from '@lookbook/core/text';
 import * as z from 'zod';
@@ -17,6 +19,7 @@ export const listQuery = looksQuery.extend({
     .enum(['false', 'true', 'all'])
     .default('false')
     .describe('`true` lists only archived Looks, and `all` lists both.'),
+  today: dateField.optional().describe('The day by which a rest is over; by default, in UTC.'),
 });
 
 const cursorSchema = z.tuple([dateField.or(z.literal('')), timeField, idField]);
@@ -31,9 +34,16 @@ export async function listLooksAsJson(
   query: z.infer<typeof listQuery>,
 ): Promise<string> {
   const { ownerId = account.id, limit, cursor, archived } = query;
+  const today = query.today ?? utcDate(scope.now.getTime());
   await requireViewer(scope, account, ownerId);
-  let looks = selectLooks(scope.db, ownerId);
-  if (archived !== 'all') looks = looks.where('archived', '=', archived === 'true' ? 1 : 0);
+  let looks = selectLooks(scope.db, ownerId).select('restsUntil');
+  if (archived !== 'all') {
+    looks = looks.where(({ eb, not }) => {
+      const isAway = eb('restsUntil', 'is', null).or('restsUntil', '>', today);
+      const isArchived = eb('archived', '=', 1).and(isAway);
+      return archived === 'true' ? isArchived : not(isArchived);
+    });
+  }
   for (const category of TAG_CATEGORIES) {
     const tags = distinctNames(query[category]);
     if (tags.length > MOST_TAGS_A_FILTER) {
@@ -58,6 +68,8 @@ export async function listLooksAsJson(
     const { lastWornAt, createdAt, id } = toLook(row);
     return [lastWornAt ?? '', createdAt, id];
   });
-  const records = rows.map(row => row.record).join(',');
+  const records = rows
+    .map(row => (row.restsUntil ? JSON.stringify(asOn(toLook(row), today)) : row.record))
+    .join(',');
   return `{"looks":[${records}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

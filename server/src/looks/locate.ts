@@ -1,3 +1,5 @@
+import { utcDate } from '@lookbook/core/dates';
+import { asOn } from '@lookbook/core/looks/resting';
 import type { Look } from '@lookbook/core/records/look';
 import { findViewer, requireViewer, type Viewer } from '../access';
 import type { Account } from '../accounts/sessions';
@@ -27,7 +29,7 @@ async function requireOwnerId(scope: Scope, account: Account, lookId: string): P
 export async function getLook(scope: Scope, account: Account, lookId: string): Promise<Look> {
   const look = await findLook(scope.db, await requireOwnerId(scope, account, lookId), lookId);
   if (!look) throw deleted('look');
-  return look;
+  return asOn(look, utcDate(scope.now.getTime()));
 }
 
 /** The Look, or the one that it has been merged into. Nothing if it has been deleted. */

@@ -24,6 +24,7 @@ export const toLookRow = (look: Look, position: number): Tables['looks'] => ({
   serviceId: look.serviceId,
   imageKey: look.imageKey,
   archived: look.archived ? 1 : 0,
+  restsUntil: look.restsUntil,
   tagIndex: nameIndex(allTags(look)),
   pieceIndex: nameIndex(look.pieces),
   createdAt: look.createdAt,

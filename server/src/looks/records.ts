@@ -1,4 +1,6 @@
+import { utcDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
+import { asOn } from '@lookbook/core/looks/resting';
 import { LOOK, type Look } from '@lookbook/core/records/look';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
@@ -7,7 +9,7 @@ import { type SyncedType, within } from '../sync/synced-type';
 import { selectLooks, toLook } from './queries';
 
 /** Oldest first, archived ones too. */
-export const allLooks = ({ db }: Scope, account: Account) =>
+export const allLooks = ({ db, now }: Scope, account: Account) =>
   paged<Look>(async last => {
     let looks = selectLooks(db, account.id).orderBy('createdAt').orderBy('id').limit(LIMITS.page);
     if (last) {
@@ -15,7 +17,7 @@ export const allLooks = ({ db }: Scope, account: Account) =>
         eb(refTuple('createdAt', 'id'), '>', tuple(last.createdAt, last.id)),
       );
     }
-    return (await looks.execute()).map(toLook);
+    return (await looks.execute()).map(row => asOn(toLook(row), utcDate(now.getTime())));
   });
 
 export const SYNCED_LOOKS: SyncedType<Look> = {

@@ -62,7 +62,7 @@ export async function createLook(act: Act, draft: NewLook): Promise<Look> {
 export async function addLook(act: Act, draft: NewLook) {
   const { id, imageKey, takenOn, fingerprint } = draft;
   requireLookWriter(act, act.account, act.viewer);
-  if (draft.favourite || draft.archived) requireMaySet(act.viewer, draft);
+  if (draft.favourite || draft.archived || draft.restsUntil) requireMaySet(act.viewer, draft);
   await refuseIfDeleted(act, 'look', id);
   const standing = await findLook(act.db, act.ownerId, id);
   if (standing) return { look: standing, isNew: false };

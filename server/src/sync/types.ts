@@ -2,6 +2,7 @@ import { SYNCED_MESSAGES, SYNCED_THREADS } from '../chat/records';
 import { SYNCED_LOOKS } from '../looks/records';
 import { SYNCED_PHOTOS } from '../photos/records';
 import { SYNCED_PIECES } from '../pieces/records';
+import { SYNCED_PLANS } from '../plans/records';
 import { SYNCED_WEARS } from '../wears/records';
 import type { SyncedType } from './synced-type';
 
@@ -11,6 +12,7 @@ export const SYNCED_TYPES: readonly SyncedType[] = [
   SYNCED_WEARS,
   SYNCED_PHOTOS,
   SYNCED_PIECES,
+  SYNCED_PLANS,
   SYNCED_THREADS,
   SYNCED_MESSAGES,
 ];

@@ -3,7 +3,7 @@ import type { WearsPage } from '@lookbook/core/api/wears';
 import type { Look } from '@lookbook/core/records/look';
 import type { WearEntry } from '@lookbook/core/records/wear';
 import * as z from 'zod';
-import { requireViewer } from '../access';
+import { requireViewer, type Viewer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { decodeCursor, pageOf } from '../cursor';
@@ -13,7 +13,11 @@ import { idTaken } from '../refusal';
 import type { LookbookWrite } from '../sync/lookbook-write';
 import { leaveTombstone } from '../sync/tombstones';
 
-export const WEAR_COLUMNS = ['id', 'lookId', 'ownerId', 'wornOn', 'createdAt'] as const;
+export const WEAR_COLUMNS = ['id', 'lookId', 'ownerId', 'wornOn', 'createdAt', 'note'] as const;
+
+/** A note is the owner's alone. */
+export const wearsSeenBy = (viewer: Viewer, wears: WearEntry[]): WearEntry[] =>
+  viewer.isOwner ? wears : wears.map(wear => ({ ...wear, note: '' }));
 
 const cursorSchema = z.tuple([dateField, timeField, idField]);
 
@@ -45,13 +49,21 @@ export async function insertWear(lookbook: LookbookWrite, wear: WearEntry): Prom
     .executeTakeFirstOrThrow(idTaken);
 }
 
-/** Remembers that the wear's day was logged under these ids too. */
+export async function saveNote(lookbook: LookbookWrite, wear: WearEntry, note: string) {
+  if (note === wear.note) return wear;
+  const change = { note, position: lookbook.nextPosition() };
+  await lookbook.db.updateTable('wears').set(change).where('id', '=', wear.id).execute();
+  return { ...wear, note };
+}
+
+/** Remembers that the wear's day was logged under these ids too. Resolves with the new ones. */
 export async function addEchoes({ db }: LookbookWrite, wearId: string, ids: readonly string[]) {
-  if (ids.length === 0) return;
-  await db
+  if (ids.length === 0) return [];
+  return db
     .insertInto('wearEchoes')
     .values(ids.map(id => ({ id, wearId })))
     .onConflict(clash => clash.column('id').doNothing())
+    .returning('id')
     .execute();
 }
 
@@ -94,7 +106,7 @@ export async function listWears(
   account: Account,
   { ownerId = account.id, limit, cursor }: z.infer<typeof pageQuery>,
 ): Promise<WearsPage> {
-  await requireViewer(scope, account, ownerId);
+  const viewer = await requireViewer(scope, account, ownerId);
   let wears = scope.db.selectFrom('wears').select(WEAR_COLUMNS).where('ownerId', '=', ownerId);
   if (cursor) {
     const after = decodeCursor(cursor, cursorSchema);
@@ -109,5 +121,5 @@ export async function listWears(
     .limit(limit + 1)
     .execute();
   const { rows, nextCursor } = pageOf(found, limit, row => [row.wornOn, row.createdAt, row.id]);
-  return { wears: rows, nextCursor };
+  return { wears: wearsSeenBy(viewer, rows), nextCursor };
 }

@@ -1,9 +1,18 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { WEAR, type WearEntry } from '@lookbook/core/records/wear';
+import { joinWearNotes } from '@lookbook/core/wears/notes';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { type SyncedType, within } from '../sync/synced-type';
-import { addEchoes, deleteWear, insertWear, listWears, WEAR_COLUMNS } from './queries';
+import {
+  addEchoes,
+  deleteWear,
+  insertWear,
+  listWears,
+  saveNote,
+  WEAR_COLUMNS,
+  wearsSeenBy,
+} from './queries';
 
 export async function* allWears(scope: Scope, account: Account): AsyncGenerator<WearEntry> {
   let cursor: string | undefined;
@@ -17,20 +26,23 @@ export async function* allWears(scope: Scope, account: Account): AsyncGenerator<
 export const SYNCED_WEARS: SyncedType<WearEntry> = {
   record: WEAR,
   table: 'wears',
-  read: span =>
-    span.db.selectFrom('wears').where(within(span, 'wears')).select(WEAR_COLUMNS).execute(),
+  async read(span) {
+    const wears = span.db.selectFrom('wears').where(within(span, 'wears')).select(WEAR_COLUMNS);
+    return wearsSeenBy(span.viewer, await wears.execute());
+  },
 
   /** One a day: a second for that day stays as an echo of the first. */
   async merge(lookbook, from, into) {
     const wearsOf = (lookId: string) =>
       lookbook.db.selectFrom('wears').select(WEAR_COLUMNS).where('lookId', '=', lookId).execute();
     if (from.wearCount === 0) return;
-    const standing = new Map((await wearsOf(into.id)).map(wear => [wear.wornOn, wear.id]));
+    const standing = new Map((await wearsOf(into.id)).map(wear => [wear.wornOn, wear]));
     for (const wear of await wearsOf(from.id)) {
       const echoes = await deleteWear(lookbook, wear.id);
-      const standingId = standing.get(wear.wornOn);
-      if (!standingId) await insertWear(lookbook, { ...wear, lookId: into.id });
-      await addEchoes(lookbook, standingId ?? wear.id, standingId ? [wear.id, ...echoes] : echoes);
+      const first = standing.get(wear.wornOn);
+      if (first) await saveNote(lookbook, first, joinWearNotes(first.note, wear.note));
+      else await insertWear(lookbook, { ...wear, lookId: into.id });
+      await addEchoes(lookbook, (first ?? wear).id, first ? [wear.id, ...echoes] : echoes);
     }
   },
 

@@ -3,12 +3,16 @@ import {
   loggedWearSchema,
   newWearSchema,
   removeWearQuery,
+  wearNoteSchema,
   wearsPageSchema,
+  wornDayParams,
 } from '@lookbook/core/api/wears';
+import { wearSchema } from '@lookbook/core/records/wear';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
+import { actAtLook } from '../looks/locate';
 import { listWears } from './queries';
-import { logWear, removeWear } from './rules';
+import { logWear, noteWear, removeWear } from './rules';
 
 export const wearRoutes: Routes = (api, context) => {
   api.post(
@@ -36,6 +40,20 @@ export const wearRoutes: Routes = (api, context) => {
       },
     },
     ({ account, query }) => listWears(reading(context), account, query),
+  );
+
+  api.patch(
+    '/looks/:id/wears/:wornOn',
+    {
+      schema: {
+        summary: "Set the note on that day's wear",
+        params: wornDayParams,
+        body: wearNoteSchema,
+        response: { 200: wearSchema },
+      },
+    },
+    ({ account, params: { id, wornOn }, body }) =>
+      actAtLook(context, account, id, act => noteWear(act, id, wornOn, body)),
   );
 
   api.delete(

@@ -1,13 +1,14 @@
-import type { NewWear } from '@lookbook/core/api/wears';
+import type { NewWear, WearNote } from '@lookbook/core/api/wears';
 import { latestDateOnEarth } from '@lookbook/core/dates';
 import type { WearEntry } from '@lookbook/core/records/wear';
+import { joinWearNotes, noteAfter } from '@lookbook/core/wears/notes';
 import { requireViewer, requireWearer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
 import { type Act, actAtLook, requireLook } from '../looks/locate';
 import { conflict, invalid } from '../refusal';
 import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
-import { leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
 import {
   addEchoes,
   deleteEcho,
@@ -16,9 +17,11 @@ import {
   findWear,
   insertWear,
   recountWears,
+  saveNote,
 } from './queries';
 
-async function addWear(act: Act, { id, lookId, wornOn }: NewWear) {
+async function addWear(act: Act, { id, lookId, wornOn, ...given }: NewWear) {
+  const note = given.note ?? '';
   const { db, now, ownerId } = act;
   requireWearer(act.account, act.viewer);
   const look = await requireLook(act, lookId);
@@ -29,10 +32,11 @@ async function addWear(act: Act, { id, lookId, wornOn }: NewWear) {
   if (wornOn > latestDateOnEarth(now)) throw invalid('That day has not come yet.', 'wornOn');
   const standing = await findWear(db, { lookId: look.id, wornOn });
   if (standing) {
-    await addEchoes(act, standing.id, [id]);
-    return { standing };
+    const [isFirstTry] = await addEchoes(act, standing.id, [id]);
+    if (!isFirstTry || !note) return { standing };
+    return { standing: await saveNote(act, standing, joinWearNotes(standing.note, note)) };
   }
-  const wear = { id, lookId: look.id, ownerId, wornOn, createdAt: now.toISOString() };
+  const wear = { id, lookId: look.id, ownerId, wornOn, createdAt: now.toISOString(), note };
   await insertWear(act, wear);
   return { wear, look: await recountWears(act, look), isNew: true };
 }
@@ -44,6 +48,16 @@ export async function logWear(context: Context, account: Account, wear: NewWear)
     throw conflict('already_logged', 'Already logged today', { wear: logged.standing });
   }
   return logged;
+}
+
+/** By Look and day, since a merge or another device's Undo can give the day's entry another id. */
+export async function noteWear(act: Act, lookId: string, wornOn: string, edit: WearNote) {
+  requireWearer(act.account, act.viewer);
+  const look = await requireLook(act, lookId);
+  const wear = await findWear(act.db, { lookId: look.id, wornOn });
+  if (!wear) throw deleted('wear');
+  if (await act.isRepeat(edit.editId)) return wear;
+  return saveNote(act, wear, noteAfter(wear.note, edit.note, edit.baseNote));
 }
 
 /** Whoever else logged the day keeps it. */

@@ -5,6 +5,7 @@ import { caller } from '../support/caller';
 import { useServer } from '../support/use-server';
 import { EXTRA_ROWS } from './extra-rows';
 import { PHOTO_ROWS } from './photo-rows';
+import { PLAN_ROWS } from './plan-rows';
 import { RECOGNITION_ROWS } from './recognition-rows';
 import { DESTRUCTIVE_ROWS, ROWS } from './rows';
 import { ACTORS, buildScene, type Scene } from './scene';
@@ -19,7 +20,14 @@ subscribe('fastify.initialization', ({ fastify }) =>
 );
 
 const server = useServer();
-const TABLE = [...ROWS, ...EXTRA_ROWS, ...PHOTO_ROWS, ...RECOGNITION_ROWS, ...DESTRUCTIVE_ROWS];
+const TABLE = [
+  ...ROWS,
+  ...EXTRA_ROWS,
+  ...PHOTO_ROWS,
+  ...PLAN_ROWS,
+  ...RECOGNITION_ROWS,
+  ...DESTRUCTIVE_ROWS,
+];
 const operations = new Map();
 
 beforeAll(async () => {

@@ -40,7 +40,13 @@ export async function fillEveryTable(server: TestServer) {
   const { client, stylist } = await pair(server, 'in_progress');
   const look = await client.addLook({ notes: AWKWARD_NOTES, pieces: ['scarf'] });
   await client.logWear(look.id, '2024-02-29');
-  await client.post('/wears', { id: randomUUID(), lookId: look.id, wornOn: '2024-02-29' });
+  await client.post('/wears', {
+    id: randomUUID(),
+    lookId: look.id,
+    wornOn: '2024-02-29',
+    note: 'Leap day',
+  });
+  succeeded(await client.post('/plans', { id: randomUUID(), lookId: look.id, date: '2099-01-01' }));
   succeeded(await client.delete(`/wears/${randomUUID()}`));
   succeeded(await client.patch('/pieces/scarf', { priceCents: 2_000_000_000, currency: 'EUR' }));
   succeeded(await stylist.post(`/looks/${look.id}/messages`, { id: randomUUID(), text: '007' }));

@@ -73,6 +73,7 @@ export const contentOfFields = ({ kind, tags, pieces, notes }: LookFields): Look
   notes,
   favourite: false,
   archived: false,
+  restsUntil: null,
 });
 
 /** What the user has changed, and nothing else, so that edits from elsewhere survive. */

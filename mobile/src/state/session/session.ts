@@ -6,6 +6,7 @@ import { openFolder } from '#/device/storage/folders';
 import { openStorage } from '#/device/storage/key-value';
 import { watchConnectivity, watchForeground } from '#/device/system/connectivity';
 import { newId } from '#/device/system/ids';
+import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
 import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
@@ -13,6 +14,7 @@ import { Replica } from '#/sync/replica';
 import { endSignIn } from './lifetime';
 import { announceServerEvent } from './server-events';
 import { hideToast } from './toasts';
+import { today, watchDate } from './today';
 
 const device: SyncDevice = { openStorage, openFolder, newId, now: () => new Date() };
 
@@ -73,7 +75,7 @@ export async function openSession(place: ServerPlace, user: User, credentials: C
   const connection = connect(serverUrl, credentials);
   const space = new AccountSpace(device, storedUnder, user.id);
   const onChange = useReplicaState.setState;
-  const replica = await Replica.open({ user, device, space, connection, onChange });
+  const replica = await Replica.open({ user, device, space, connection, today, onChange });
   const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
   await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
 
@@ -95,7 +97,13 @@ export async function openSession(place: ServerPlace, user: User, credentials: C
   };
 
   activateConnection(connection);
-  running = { session: { replica, socket, space, moveTo }, stopWatching: () => stopWatching() };
+  let shownDay = today();
+  const stopWatchingDate = watchDate(() => {
+    if (shownDay !== today()) replica.showToday().catch(logAs('sync.today'));
+    shownDay = today();
+  });
+  const stop = () => [stopWatching, stopWatchingDate].forEach(each => each());
+  running = { session: { replica, socket, space, moveTo }, stopWatching: stop };
   resume();
 }
 

@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000;
 export const today = (): CalendarDate => deviceDate(new Date());
 
 // Checking on every minute catches midnight, and also a change of time zone or of the clock.
-function watchDate(onChange: () => void): () => void {
+export function watchDate(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = () => {
     onChange();

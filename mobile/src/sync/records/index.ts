@@ -8,6 +8,7 @@ import { MERGE_WRITES, mergeEdits } from './merge';
 import { stagedPhotoSchema } from './parts';
 import { PHOTO_WRITES, photoEdits } from './photo-writes';
 import { PIECE_WRITES, pieceEdits } from './piece-writes';
+import { PLAN_WRITES, planEdits } from './plan-writes';
 import { CHAT } from './thread';
 import { THREAD_WRITES, threadEdits } from './thread-writes';
 import { WEAR_WRITES, wearEdits } from './wear-writes';
@@ -18,6 +19,7 @@ const WRITE_TYPES = {
   ...WEAR_WRITES,
   ...PHOTO_WRITES,
   ...PIECE_WRITES,
+  ...PLAN_WRITES,
   ...THREAD_WRITES,
 };
 
@@ -36,6 +38,7 @@ export function editorFor(writer: Writer) {
     ...wearEdits(writer),
     ...photoEdits(writer),
     ...pieceEdits(writer),
+    ...planEdits(writer),
     ...threadEdits(writer),
     retry: (writeIds: readonly string[]) => writer.retry(writeIds),
 

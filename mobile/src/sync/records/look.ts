@@ -41,6 +41,7 @@ const lookRow = (look: SavedLook) =>
     look.authorId === look.ownerId ? null : look.authorId,
     look.authorName,
     look.serviceId,
+    look.restsUntil,
   ] as const;
 
 const lookIn = (row: ReturnType<typeof lookRow>, ownerId: string): SavedLook => ({
@@ -61,6 +62,7 @@ const lookIn = (row: ReturnType<typeof lookRow>, ownerId: string): SavedLook => 
   authorId: row[13] ?? ownerId,
   authorName: row[14],
   serviceId: row[15],
+  restsUntil: row[16] ?? null,
 });
 
 /** Whether the user may restore this Look or its parts, and has not dealt with it some other way. */

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import { joinWearNotes, noteAfter } from '@lookbook/core/wears/notes';
 import * as z from 'zod';
 import { formatDate } from '#/format/dates';
 import type { Writer } from '#/sync/engine/writer';
@@ -15,6 +16,16 @@ const addWearSchema = z.object({
   wearId: z.string(),
   wornOn: z.string(),
   createdAt: z.string(),
+  note: z.string().optional(),
+});
+
+const noteWearSchema = z.object({
+  type: z.literal('noteWear'),
+  lookId: z.string(),
+  wornOn: z.string(),
+  note: z.string(),
+  baseNote: z.string(),
+  editId: z.string(),
 });
 
 const removeWearSchema = z.object({
@@ -25,6 +36,7 @@ const removeWearSchema = z.object({
 });
 
 export type AddWear = z.infer<typeof addWearSchema>;
+export type NoteWear = z.infer<typeof noteWearSchema>;
 export type RemoveWear = z.infer<typeof removeWearSchema>;
 
 const ofItsLook = {
@@ -36,14 +48,37 @@ const ofItsLook = {
 const addWear = writeType<AddWear>({
   ...ofItsLook,
   schema: addWearSchema,
-  apply({ wearId: id, lookId, ownerId, wornOn, createdAt }, draft) {
+  apply({ wearId: id, lookId, ownerId, wornOn, createdAt, note = '' }, draft) {
     if (!draft.get(LOOKS, lookId) || draft.get(WEARS, id)) return;
-    draft.put(WEARS, { id, lookId, ownerId, wornOn, createdAt, pending: true });
+    draft.put(WEARS, { id, lookId, ownerId, wornOn, createdAt, note, pending: true });
   },
-  send: ({ wearId: id, lookId, wornOn }, http) => http.post('/wears', { id, lookId, wornOn }),
+  send: ({ wearId: id, lookId, wornOn, note }, http) =>
+    http.post('/wears', { id, lookId, wornOn, note }),
   doneOn: ['already_logged', 'wear_deleted'],
   refused: parkIfLookDeleted,
-  describe: write => ({ title: t('sync.writes.addWear', { date: formatDate(write.wornOn) }) }),
+  describe: write => ({
+    title: t('sync.writes.addWear', { date: formatDate(write.wornOn) }),
+    text: write.note,
+  }),
+});
+
+const noteWear = writeType<NoteWear>({
+  ...ofItsLook,
+  schema: noteWearSchema,
+  apply({ lookId, wornOn, note, baseNote }, draft) {
+    for (const wear of draft.childrenOf(WEARS, lookId)) {
+      if (wear.wornOn !== wornOn) continue;
+      draft.put(WEARS, { ...wear, note: noteAfter(wear.note, note, baseNote) });
+    }
+  },
+  send: ({ lookId, wornOn, note, baseNote, editId }, http) =>
+    http.patch(`/looks/${lookId}/wears/${wornOn}`, { note, baseNote, editId }),
+  refused: (write, refusal) =>
+    !write.note && refusal.error.is('wear_deleted') ? [] : parkIfLookDeleted(write, refusal),
+  describe: write => ({
+    title: t('sync.writes.noteWear', { date: formatDate(write.wornOn) }),
+    text: write.note,
+  }),
 });
 
 const removeWear = writeType<RemoveWear>({
@@ -54,7 +89,7 @@ const removeWear = writeType<RemoveWear>({
   describe: () => ({ title: t('sync.writes.removeWear') }),
 });
 
-export const WEAR_WRITES = { addWear, removeWear };
+export const WEAR_WRITES = { addWear, noteWear, removeWear };
 
 export const newWear = (writer: Writer, lookId: string, wornOn: CalendarDate): AddWear => ({
   type: 'addWear',
@@ -79,15 +114,35 @@ export function wearEdits(writer: Writer) {
     ...{ lookId, wearId, isUndo, subject: subjectFor(lookId) },
   });
 
+  const noting = (edit: Omit<NoteWear, 'type' | 'editId'>): (NoteWear & Write)[] =>
+    edit.note === edit.baseNote
+      ? []
+      : [{ type: 'noteWear', ...edit, editId: writer.newId(), subject: subjectFor(edit.lookId) }];
+
   return {
-    async logWear(lookId: string, wornOn: CalendarDate): Promise<'logged' | 'alreadyLogged'> {
-      const queued = await writer.write(userId, () => {
-        if (wearsOn(lookId, wornOn).length > 0) return {};
+    /** If the day is logged already, the note joins the one that it has. */
+    async logWear(
+      lookId: string,
+      wornOn: CalendarDate,
+      note = '',
+    ): Promise<'logged' | 'alreadyLogged'> {
+      const [queued] = await writer.write(userId, () => {
+        if (wearsOn(lookId, wornOn).length > 0) {
+          return { added: noting({ lookId, wornOn, note, baseNote: '' }) };
+        }
         const wear = newWear(writer, lookId, wornOn);
         ownWearIds.set(`${lookId} ${wornOn}`, wear.wearId);
-        return { added: [{ ...wear, subject: subjectFor(lookId) }] };
+        return { added: [{ ...wear, note, subject: subjectFor(lookId) }] };
       });
-      return queued.length ? 'logged' : 'alreadyLogged';
+      return queued?.type === 'addWear' ? 'logged' : 'alreadyLogged';
+    },
+
+    /** `baseNote` is the note as it was when the user began to type; by default, as it is now. */
+    async noteWear(lookId: string, wornOn: CalendarDate, note: string, baseNote?: string) {
+      await writer.write(userId, () => {
+        baseNote ??= joinWearNotes(...wearsOn(lookId, wornOn).map(wear => wear.note));
+        return { added: noting({ lookId, wornOn, note, baseNote }) };
+      });
     },
 
     /** Takes back this device's `logWear`. If another device logged that day too, it stays. */

@@ -1,31 +1,43 @@
 import { WEAR, type WearEntry } from '@lookbook/core/records/wear';
+import { joinWearNotes } from '@lookbook/core/wears/notes';
 import type { Loss, Offer, StoredType } from '#/sync/engine/records';
 import { isRecoverable, LOOKS } from './look';
-import type { AddWear } from './wear-writes';
+import type { AddWear, NoteWear } from './wear-writes';
 
 export interface WearView extends WearEntry {
   pending?: boolean;
 }
 
-const wearRow = (wear: WearEntry) => [wear.id, wear.lookId, wear.wornOn, wear.createdAt] as const;
+const wearRow = (wear: WearEntry) =>
+  [wear.id, wear.lookId, wear.wornOn, wear.createdAt, wear.note] as const;
 
-function recover(wear: WearEntry, loss: Loss): Offer<AddWear>[] {
-  const { id: wearId, lookId, wornOn, createdAt } = wear;
+/** It is offered as an addition, since the server's note may have been written after it went back. */
+function recoverNote({ note }: WearEntry, standing: WearEntry, loss: Loss): Offer<NoteWear>[] {
+  if (!loss.lostAfter || joinWearNotes(standing.note, note) === joinWearNotes(standing.note)) {
+    return [];
+  }
+  const { lookId, wornOn } = standing;
+  const editId = loss.newId();
+  return [{ write: { type: 'noteWear', lookId, wornOn, note, baseNote: '', editId } }];
+}
+
+function recover(wear: WearEntry, loss: Loss): Offer<AddWear | NoteWear>[] {
+  const { id: wearId, lookId, wornOn, createdAt, note } = wear;
   const { server } = loss;
-  const isSettled =
+  if (loss.ownerId !== loss.userId || loss.isWaiting('removeWear', 'wearId', wearId)) return [];
+  const standing =
     server.get(WEARS, wearId) ??
-    server.childrenOf(WEARS, lookId).find(other => other.wornOn === wornOn) ??
-    loss.isWaiting('removeWear', 'wearId', wearId);
-  if (loss.ownerId !== loss.userId || isSettled || loss.isDeleted(wearId)) return [];
-  if (!isRecoverable(lookId, loss)) return [];
-  const write: AddWear = { type: 'addWear', wearId, lookId, wornOn, createdAt };
+    server.childrenOf(WEARS, lookId).find(other => other.wornOn === wornOn);
+  if (standing) return recoverNote(wear, standing, loss);
+  if (loss.isDeleted(wearId) || !isRecoverable(lookId, loss)) return [];
+  const write: AddWear = { type: 'addWear', wearId, lookId, wornOn, createdAt, note };
   return [{ write, follows: !server.get(LOOKS, lookId) }];
 }
 
 export const WEARS: StoredType<WearView> = {
   record: WEAR,
   table: 'wears',
-  recordsPerShard: 1000,
+  recordsPerShard: 500,
   rows: {
     write: wearRow,
     read: (row: ReturnType<typeof wearRow>, ownerId) => ({
@@ -34,6 +46,7 @@ export const WEARS: StoredType<WearView> = {
       lookId: row[1],
       wornOn: row[2],
       createdAt: row[3],
+      note: row[4] ?? '',
     }),
   },
   recover,

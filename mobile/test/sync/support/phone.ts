@@ -20,12 +20,14 @@ const PLAIN_CONTENT = {
   notes: '',
   favourite: false,
   archived: false,
+  restsUntil: null,
 };
 
 /** The app's real queue, saved copy and sync on a phone whose disk and network can be made to fail. */
 export class Phone {
   disk = new Disk();
   network = new Network();
+  today = '2026-06-01';
   state = {};
   rejections = [];
 
@@ -53,6 +55,7 @@ export class Phone {
       device,
       connection,
       space: this.space,
+      today: () => this.today,
       onChange: change => life.dead || Object.assign(this.state, change),
     });
     return this;
