@@ -97,7 +97,7 @@ describe('a restore', () => {
     const before = await contentsOf(server);
     await server.close();
     const { stdout } = await target.run(['restore', source.file, '--force']);
-    expect(stdout).toMatch(/made at \d{4}-\d\d-\d\d.*Accounts: 2. Looks: 1. Wears: 1./);
+    expect(stdout).toMatch(/made at \d{4}-\d\d-\d\d.*Accounts: 3. Looks: 1. Wears: 1./);
 
     const [, saved] = /saved .* as (\S+)\. /.exec(stdout);
     const saveTo = join(source.folder, 'replaced');
