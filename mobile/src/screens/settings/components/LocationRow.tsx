@@ -15,7 +15,11 @@ export function LocationRow() {
     <SwitchRow
       testID="settings-location"
       title={t('settings.location.title')}
-      subtitle={t(`settings.location.${hasTrouble ? status : 'about'}`)}
+      subtitle={
+        status === 'insecure'
+          ? t('weather.hints.insecure.long')
+          : t(`settings.location.${hasTrouble ? status : 'about'}`)
+      }
       value={IN_USE.includes(status)}
       onChange={on => void attempt(on ? askForLocation() : turnLocationOff())}
     />
