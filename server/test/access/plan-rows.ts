@@ -27,8 +27,10 @@ export const PLAN_ROWS: Row[] = [
   },
   {
     route: 'PATCH /looks/{id}/wears/{wornOn}',
-    call: (actor, { wear }) =>
-      actor.patch(`/looks/${wear.lookId}/wears/${wear.wornOn}`, { note: 'Board meeting' }),
+    async call(actor, { client, look }) {
+      await client.logWear(look.id, '2023-07-07');
+      return actor.patch(`/looks/${look.id}/wears/2023-07-07`, { note: 'Board meeting' });
+    },
     statuses: ownerOnly(200),
   },
 ];
