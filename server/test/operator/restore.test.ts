@@ -103,7 +103,12 @@ describe('a restore', () => {
     const saveTo = join(source.folder, 'replaced');
     expect((await target.run(['restore', saved, '--force', '--save-to', saveTo])).status).toBe(0);
     const reopened = await target.open();
-    expect(await contentsOf(reopened)).toEqual(signedOut(before));
+    // Deletions outlast every restore, so those that the first backup brought are still known.
+    const deletions = {
+      deletedAccounts: [expect.any(String)],
+      deletedSignIns: [expect.any(String)],
+    };
+    expect(await contentsOf(reopened)).toEqual({ ...signedOut(before), ...deletions });
 
     await reopened.runJobs();
     expect(existsSync(saved)).toBe(true);
