@@ -205,6 +205,8 @@ export async function maySeeImage(scope: Scope, account: Account, image: Tables[
       const ownerId = image.holderId && (await ownerOfLook(scope.db, image.holderId));
       return !!ownerId && (await findViewer(scope, account, ownerId)) !== undefined;
     }
+    case 'piece':
+      return !!image.holderId && (await findViewer(scope, account, image.holderId)) !== undefined;
     case 'message': {
       const thread = await scope.db
         .selectFrom('messages')

@@ -45,6 +45,8 @@ test("a client's archive holds their records and photos, and no secret", async (
   const styled = await addStylistLook();
   const wear = await client.logWear(own.id, '2026-01-05');
   await client.patch('/pieces/blazer', { priceCents: 9900, currency: 'EUR' });
+  const picture = { imageKey: await client.newImageKey() };
+  await client.patch('/pieces/scarf', { standalone: true, picture });
   const messages = [await say(client, own.id, 'Too much?'), await say(stylist, own.id, 'No')];
   const stranger = await (await signUp(server)).addLook();
 
@@ -54,10 +56,11 @@ test("a client's archive holds their records and photos, and no secret", async (
   expect(json('looks')).toMatchObject([{ id: own.id, notes: 'Crème 👗', wearCount: 1 }, styled]);
   expect(json('wears')).toEqual([wear]);
   expect(json('piece-prices')).toEqual([{ name: 'Blazer', priceCents: 9900, currency: 'EUR' }]);
+  expect(json('pieces')).toMatchObject([{ name: 'Blazer' }, { name: 'scarf', ...picture }]);
   expect(json('services')).toMatchObject([{ id: service.id }]);
   expect(json('threads')).toMatchObject([{ lookId: own.id }]);
   expect(json('messages')).toEqual(messages);
-  expect(photos).toEqual(photosOf(own, styled, ...messages));
+  expect(photos).toEqual(photosOf(own, styled, picture, ...messages));
   expect(files[photosOf(own)[0]!]).toEqual((await client.get(`/images/${own.imageKey}`)).body);
   expect(String(files['wears.csv'])).toContain(`"${own.id}","2026-01-05"`);
   for (const secret of [stranger.id, client.token, '$argon2', stylist.email]) {

@@ -1,5 +1,6 @@
 import { foldForSearch, LIST_SEPARATOR } from '../text';
-import { AFTER_A_DESCRIPTION, ALSO_DESCRIBES, FILLERS, type PieceCategory } from './table';
+import type { PieceCategory } from './categories';
+import { AFTER_A_DESCRIPTION, ALSO_DESCRIBES, FILLERS } from './table';
 import { type Garment, isSortOf, stemOf, type Term, vocabulary } from './vocabulary';
 
 /** What a piece's name, or a shop's title, says. */

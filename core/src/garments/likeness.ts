@@ -1,6 +1,7 @@
+import type { PieceCategory } from './categories';
 import { type Description, UNSPACED } from './describe';
 import { ALSO_DESCRIBES } from './table';
-import { isSortOf, stemOf, type Term } from './vocabulary';
+import { isSortOf, stemOf, type Term, vocabulary } from './vocabulary';
 
 /** `same` is like it, `similar` is of its kind, and `named` only has the words that were typed. */
 export type Likeness = 'same' | 'similar' | 'named';
@@ -35,6 +36,22 @@ export function likeness(owned: Description, wanted: Description): Likeness | nu
   }
   const described = hasAll(owned.words, wanted.words) || isSpeltOutBy(owned, wanted);
   return described && hasLookOf(owned, wanted) ? 'same' : 'similar';
+}
+
+/** The word for anything in a category. An accessory may be a belt or a ring, so it has none. */
+const generalGarment = (category: PieceCategory | null) =>
+  category && category !== 'accessory' ? vocabulary().garments.get(stemOf(category)) : undefined;
+
+/** The same for a piece whose owner has chosen its category, which counts for more than its name. */
+export function likenessAs(
+  category: PieceCategory | null,
+  owned: Description,
+  wanted: Description,
+): Likeness | null {
+  const byName = likeness(owned, wanted);
+  const isAskedByName = !wanted.garment || wanted.garment === owned.garment;
+  if (owned.garment?.category === category || (isAskedByName && byName)) return byName;
+  return likeness({ ...owned, garment: generalGarment(category) }, wanted);
 }
 
 const HAN = /[\u3400-\u9fff]/;

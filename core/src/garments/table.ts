@@ -1,13 +1,4 @@
-export const PIECE_CATEGORIES = [
-  'top',
-  'bottom',
-  'dress',
-  'outerwear',
-  'shoes',
-  'bag',
-  'accessory',
-] as const;
-export type PieceCategory = (typeof PIECE_CATEGORIES)[number];
+import type { PieceCategory } from './categories';
 
 export interface Shelf {
   category: PieceCategory | null;

@@ -1,4 +1,5 @@
-import { COLOURS, ONLY_PLURAL, PATTERNS, type PieceCategory, SAME_WORDS, SHELVES } from './table';
+import type { PieceCategory } from './categories';
+import { COLOURS, ONLY_PLURAL, PATTERNS, SAME_WORDS, SHELVES } from './table';
 
 /** A garment or a colour. Each is made once, so they compare by identity. */
 export interface Term {

@@ -105,3 +105,17 @@ test.each([
 ])('"%s", with the note "%s": %s', (typed, notes, answer) => {
   expect(ownedAlike(lookbookOf({ a: { notes } }), typed).closest).toBe(answer);
 });
+
+test.each([
+  ['bag', 'the black Birkin', 'bag', 'same'],
+  ['red bag', 'the black Birkin', 'bag', 'similar'],
+  ['shoes', 'Sambas', 'shoes', 'same'],
+  ['dress', 'long shirt', 'dress', 'same'],
+  ['shirt', 'long shirt', 'dress', 'same'],
+  ['top', 'long shirt', 'dress', null],
+  ['belt', 'the Hermes', 'accessory', null],
+  ['navy blazer', 'navy blazer', undefined, 'same'],
+])('"%s" against a "%s" that is in no Look and filed as %s', (typed, name, category, answer) => {
+  const records = new Map([[name.toLowerCase(), { name, category, standalone: true }]]);
+  expect(ownedAlike([], typed, records).closest).toBe(answer);
+});

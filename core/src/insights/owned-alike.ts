@@ -1,9 +1,10 @@
 import { describeEach, describeGarment, type Description } from '../garments/describe';
-import { type Likeness, likeness } from '../garments/likeness';
+import { type Likeness, likeness, likenessAs } from '../garments/likeness';
 import { isSortOf, vocabulary } from '../garments/vocabulary';
+import { categoryOf, type PieceRecords, wardrobeOf } from '../pieces/wardrobe';
 import { foldForSearch } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { comparePieces, daysWorn, piecesOf, withWears, type WornPiece } from './pieces';
+import { comparePieces, daysWorn, withWears, type WornPiece } from './pieces';
 
 /** Wears are of all time, the most worn first. */
 type PiecesAlike<L> = Record<Likeness, WornPiece<L>[]>;
@@ -30,14 +31,17 @@ function descriptionOf(piece: { name: string }): Description {
 export function piecesAlike<L extends WornLook>(
   looks: readonly L[],
   query: string,
+  records: PieceRecords,
 ): PiecesAlike<L> {
   const found: PiecesAlike<L> = { same: [], similar: [], named: [] };
   if (!query.trim()) return found;
   const wanted = describeGarment(query);
   const relatives: WornPiece<L>[] = [];
-  for (const piece of piecesOf(looks).values()) {
+  for (const piece of wardrobeOf(looks, records)) {
     const owned = descriptionOf(piece);
-    const how = likeness(owned, wanted);
+    const how = records.get(piece.key)?.category
+      ? likenessAs(categoryOf(piece.name, records), owned, wanted)
+      : likeness(owned, wanted);
     const isRelative =
       how === 'similar' && wanted.garment && !isSortOf(owned.garment, wanted.garment);
     if (how) (isRelative ? relatives : found[how]).push(withWears(piece));
@@ -49,8 +53,12 @@ export function piecesAlike<L extends WornLook>(
 }
 
 /** What the lookbook already holds that is like something about to be bought. */
-export function ownedAlike<L extends WornLook>(looks: readonly L[], query: string): OwnedAlike<L> {
-  const found = piecesAlike(looks, query);
+export function ownedAlike<L extends WornLook>(
+  looks: readonly L[],
+  query: string,
+  records: PieceRecords = new Map(),
+): OwnedAlike<L> {
+  const found = piecesAlike(looks, query, records);
   const looksWith = (how: Likeness) => found[how].flatMap(piece => piece.looks);
   const nearest = NEAREST_FIRST.find(how => found[how].length > 0);
   const worn = nearest ? looksWith(nearest) : [];

@@ -31,7 +31,6 @@ describe('pieces', () => {
     expect(piecesOf(HISTORY).get('black blazer')).toMatchObject({
       name: 'Black blazer',
       looks: [{ id: 'knit' }, { id: 'suit' }],
-      cover: { id: 'suit' },
       lastWornAt: TODAY,
     });
   });
@@ -78,12 +77,15 @@ test('a Look is told of the garment that another wore since, but not of shoes or
     before: { pieces: ['black trousers'], worn: [2] },
     earlier: { pieces: ['white shirt', 'red dress'], worn: [9] },
   });
-  const toldOn = today => looks.map(look => wornElsewhere(look, looks, today));
+  const toldOn = (today, records = new Map()) =>
+    looks.map(look => wornElsewhere(look, looks, records, today));
   expect(toldOn(TODAY)).toEqual([
     { name: 'Black trousers', wornOn: ago(2) },
     { name: 'red dress', wornOn: ago(1) },
     undefined,
     undefined,
   ]);
+  const corrected = new Map([['tote', { category: 'top' }]]);
+  expect(toldOn(TODAY, corrected)[0]).toEqual({ name: 'tote', wornOn: ago(1) });
   expect(toldOn(ago(-29)).filter(Boolean)).toEqual([]);
 });

@@ -10,8 +10,6 @@ export interface OwnedPiece<L> {
   name: string;
   /** Archived ones too, in the order given. */
   looks: L[];
-  /** The Look whose photo stands for the piece: its most worn. */
-  cover: L;
   /** Every one of its Looks is archived. */
   archived: boolean;
   lastWornAt: CalendarDate | null;
@@ -62,16 +60,15 @@ export function pieceOf<L extends WornLook>(
   const found = looksByPiece(lookbook).get(key);
   if (!found) return undefined;
   const { spellings, looks } = found;
-  let [oldest, cover, archived, lastWornAt] = [looks[0]!, looks[0]!, true, ''];
+  let [oldest, archived, lastWornAt] = [looks[0]!, true, ''];
   for (let at = 0; at < looks.length; at++) {
     const look = looks[at]!;
     archived &&= look.archived;
-    if (look.wearCount > cover.wearCount) cover = look;
     if (look.lastWornAt && look.lastWornAt > lastWornAt) lastWornAt = look.lastWornAt;
     if (spellings.length > 1 && look.createdAt < oldest.createdAt) oldest = look;
   }
   const name = oldest.pieces.find(spelling => spellings.includes(spelling))!;
-  return { key, name, looks, cover, archived, lastWornAt: lastWornAt || null };
+  return { key, name, looks, archived, lastWornAt: lastWornAt || null };
 }
 
 /** Every piece that a Look names, by folded name. */

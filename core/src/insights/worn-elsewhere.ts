@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
-import { guessCategory } from '../garments/describe';
-import type { PieceCategory } from '../garments/table';
+import type { PieceCategory } from '../garments/categories';
+import { categoryOf, type PieceRecords } from '../pieces/wardrobe';
 import { foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { periodStart } from './period';
@@ -15,12 +15,13 @@ const NEVER_A_REPEAT: readonly (PieceCategory | null)[] = ['shoes', 'bag', 'acce
 export function wornElsewhere(
   look: WornLook,
   looks: readonly WornLook[],
+  records: PieceRecords,
   today: CalendarDate,
 ): { name: string; wornOn: CalendarDate } | undefined {
   const start = periodStart('30d', today);
   const garments = new Map(
     look.pieces
-      .filter(name => !NEVER_A_REPEAT.includes(guessCategory(name)))
+      .filter(name => !NEVER_A_REPEAT.includes(categoryOf(name, records)))
       .map(name => [foldName(name), name]),
   );
   for (let at = looks.length - 1; at >= 0 && garments.size > 0; at--) {

@@ -22,7 +22,7 @@ export function currentName(name: string, find: PieceFinder): string {
 }
 
 /** A name that the sender knew follows its piece. One that was new to them stands as written. */
-const meantName = (name: string, newPieces: readonly string[], find: PieceFinder) =>
+export const meantName = (name: string, newPieces: readonly string[], find: PieceFinder) =>
   namesWithout([name], newPieces).length ? currentName(name, find) : name;
 
 /** The edit, with each piece under the name that it has now. */
@@ -48,26 +48,6 @@ export const namesBackInUse = (names: readonly string[], find: PieceFinder): Pie
 /** The name that a change gives its piece, if it gives one. */
 export const nameGiven = ({ name, newPieces }: PieceChanges, find: PieceFinder) =>
   name !== undefined && newPieces ? meantName(name, newPieces, find) : name;
-
-/**
- * The piece after a change, and the record `left` under its old name. `merged` is the piece in use that it is
- * renamed into, which keeps its own price unless the change names one.
- */
-export function changedPieces(
-  source: Piece,
-  changes: PieceChanges,
-  find: PieceFinder,
-  merged?: Piece,
-) {
-  const { name = source.name, newPieces: _newPieces, editId: _editId, ...values } = changes;
-  const { renamedTo: _renamedTo, ...kept } = merged && merged.priceCents !== null ? merged : source;
-  const wasGivenUp = find(foldName(name))?.renamedTo !== undefined;
-  const piece: Piece = { ...kept, ...values, name, ...(wasGivenUp && { renamedTo: name }) };
-  if (piece.priceCents === null) piece.currency = null;
-  const hasMoved = foldName(piece.name) !== foldName(source.name);
-  const left: Piece[] = hasMoved ? [{ ...plainPiece(source.name), renamedTo: piece.name }] : [];
-  return { piece, left };
-}
 
 /** A Look's pieces after a rename; renaming to a piece that it has already merges the two. */
 export function withPieceRenamed(pieces: readonly string[], from: string, to: string): string[] {

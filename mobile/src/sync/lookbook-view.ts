@@ -45,6 +45,8 @@ export interface LookbookView {
   lookById: ReadonlyMap<string, LookView>;
   /** By folded name. */
   prices: ReadonlyMap<string, Piece>;
+  /** What has been said about pieces, by folded name. `wardrobeOf` gives the pieces themselves. */
+  pieces: ReadonlyMap<string, Piece>;
   /** Earliest day first, and only in the user's own lookbook. */
   plans: readonly Plan[];
   /** The latest view, with the Looks whose rest is over on that day no longer archived. */
@@ -57,6 +59,7 @@ export const emptyView = (ownerId: string, status: LookbookView['status']): Look
   looks: [],
   lookById: new Map(),
   prices: new Map(),
+  pieces: new Map(),
   plans: [],
 });
 
@@ -119,13 +122,14 @@ function syncStatesIn(writes: readonly Queued[]): Map<string, SyncState> {
   return states;
 }
 
-const pricesIn = (records: Records) =>
-  new Map(
-    records
-      .all(PIECES)
-      .filter(piece => piece.priceCents !== null)
-      .map(({ name, priceCents, currency }) => [foldName(name), { name, priceCents, currency }]),
-  );
+function piecesIn(records: Records): Pick<LookbookView, 'pieces' | 'prices'> {
+  const pieces = new Map(records.all(PIECES).map(piece => [foldName(piece.name), piece]));
+  const prices = new Map<string, Piece>();
+  for (const [key, { name, priceCents, currency }] of pieces) {
+    if (priceCents !== null) prices.set(key, { name, priceCents, currency });
+  }
+  return { pieces, prices };
+}
 
 /** Keeps one lookbook's view current, and works out again only the Looks that changed. */
 export function watchLookbook(ownerId: string): (sources: ViewSources) => LookbookView {
@@ -176,7 +180,7 @@ export function watchLookbook(ownerId: string): (sources: ViewSources) => Lookbo
       : records.all(LOOKS);
     return show({
       looks: looksWith(current, staleIds),
-      prices: touched?.of(PIECES.record).size === 0 ? view.prices : pricesIn(records),
+      ...(touched?.of(PIECES.record).size !== 0 && piecesIn(records)),
       plans: touched?.of(PLANS.record).size === 0 ? view.plans : plansIn(records),
       status: isWhole ? 'ready' : 'loading',
     });

@@ -84,6 +84,8 @@ export const sizes = {
   /** The line of text beneath a tile's photo. */
   tileCaption: 26,
   rowPhoto: 64,
+  pieceSuggestion: 72,
+  piecePicture: 120,
   tileButton: 28,
   icon: 24,
   iconSmall: 16,
@@ -108,6 +110,8 @@ export const grid = {
   margin: 12,
   /** Width over height. A standing figure fits from head to shoes. */
   tileRatio: 2 / 3,
+  /** A garment is squatter than the figure that wears it. */
+  pieceRatio: 3 / 4,
   minColumns: 3,
   /** Another column is added whenever tiles can stay this wide. */
   roomyTile: 150,

@@ -9,6 +9,7 @@ import lookbook from './en/lookbook.json';
 import lookDetail from './en/lookDetail.json';
 import merging from './en/merging.json';
 import photos from './en/photos.json';
+import pieces from './en/pieces.json';
 import platformSignIn from './en/platformSignIn.json';
 import settings from './en/settings.json';
 import shared from './en/shared.json';
@@ -28,6 +29,7 @@ const en = {
   lookbook,
   merging,
   photos,
+  pieces,
   platformSignIn,
   settings,
   stylist,

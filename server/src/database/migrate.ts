@@ -15,6 +15,7 @@ import * as recognition from './migrations/13-recognition';
 import * as namesAndPrices from './migrations/14-names-and-prices';
 import * as serviceThreads from './migrations/15-service-threads';
 import * as plans from './migrations/16-plans';
+import * as pieceDetails from './migrations/17-piece-details';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '14-names-and-prices': namesAndPrices,
   '15-service-threads': serviceThreads,
   '16-plans': plans,
+  '17-piece-details': pieceDetails,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

@@ -3,6 +3,7 @@ import type { PlaceForecast } from '@lookbook/core/api/forecast';
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import type { StylingService } from '@lookbook/core/api/services';
 import type { LookPhoto } from '@lookbook/core/records/photo';
+import type { Piece } from '@lookbook/core/records/piece';
 import type { Plan } from '@lookbook/core/records/plan';
 import type { Message } from '@lookbook/core/records/thread';
 import type { WearEntry } from '@lookbook/core/records/wear';
@@ -83,8 +84,8 @@ export interface Tables {
   images: {
     key: string;
     uploaderId: string | null;
-    state: 'uploaded' | 'look' | 'message' | 'profile' | 'discarded';
-    /** The id of the Look, message or stylist that `state` names. */
+    state: 'uploaded' | 'look' | 'piece' | 'message' | 'profile' | 'discarded';
+    /** The id of the Look, message or stylist that `state` names, or of a piece's owner. */
     holderId: string | null;
     /** Of both sizes together. Null until a job has measured one from version 0.1. */
     bytes: number | null;
@@ -137,7 +138,14 @@ export interface Tables {
     name: string;
     priceCents: number | null;
     currency: string | null;
+    category: NonNullable<Piece['category']> | null;
+    photoId: string | null;
+    imageKey: string | null;
+    crop: JsonText | null;
+    standalone: 1 | null;
     renamedTo: string | null;
+    /** The position at which anything but its price last changed. A stylist's pages go by it. */
+    sharedPosition: number | null;
   };
   tombstones: Synced & {
     kind: string;

@@ -3,6 +3,7 @@ import type { Account } from '../accounts/sessions';
 import { type Context, reading } from '../context';
 import { blobName } from '../images/store';
 import { allLooks } from '../looks/records';
+import { piecePrices } from '../pieces/records';
 import { notTheSamePairs } from '../recognition/queries';
 import { servicesOf } from '../styling/queries';
 import { SYNCED_TYPES } from '../sync/types';
@@ -30,6 +31,7 @@ export function accountArchive(context: Context, account: Account): Readable {
     await zip.addText('account.json', [JSON.stringify(record, null, 2)]);
     await zip.addText('services.json', jsonArray(await servicesOf(scope, account)));
     await zip.addText('not-the-same.json', jsonArray(await notTheSamePairs(scope.db, account.id)));
+    await zip.addText('piece-prices.json', jsonArray(await piecePrices(scope.db, account.id)));
     for (const { exported } of SYNCED_TYPES) {
       await zip.addText(exported.file, jsonArray(notingPhotos(exported.records(scope, account))));
     }

@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import { eraseImages } from './store';
 
 interface Holder {
-  kind: 'look' | 'message' | 'profile';
+  kind: 'look' | 'piece' | 'message' | 'profile';
   id: string;
 }
 
@@ -35,6 +35,7 @@ export async function discardImagesOf({ db }: Write, userId: string): Promise<vo
   const ownThreads = db.selectFrom('threads').select('id').where('clientId', '=', userId);
   const holders = [
     db.selectFrom('photos').select('imageKey as key').where('ownerId', '=', userId),
+    db.selectFrom('pieces').select('imageKey as key').where('ownerId', '=', userId),
     db.selectFrom('messages').select('imageKey as key').where('senderId', '=', userId),
     db.selectFrom('messages').select('imageKey as key').where('threadId', 'in', ownThreads),
     db.selectFrom('stylistProfiles').select('photoKey as key').where('userId', '=', userId),

@@ -7,12 +7,38 @@ import type { Db, Tables } from '../database/tables';
 import { indexHas, selectLooks, toLook } from '../looks/queries';
 import type { LookbookWrite } from '../sync/lookbook-write';
 
-const PIECE_COLUMNS = ['name', 'priceCents', 'currency', 'renamedTo'] as const;
+const DETAILS = ['category', 'photoId', 'imageKey', 'crop', 'standalone'] as const;
+/** All but the price. */
+const SHARED = [...DETAILS, 'renamedTo'] as const;
+const PIECE_COLUMNS = ['name', 'priceCents', 'currency', ...SHARED] as const;
 
 type PieceRow = Pick<Tables['pieces'], (typeof PIECE_COLUMNS)[number]>;
 
-export const toPiece = ({ renamedTo, ...piece }: PieceRow): Piece =>
-  renamedTo === null ? piece : { ...piece, renamedTo };
+export const hasDetails = (piece: Piece) => DETAILS.some(detail => piece[detail] !== undefined);
+
+export const toPiece = (row: PieceRow): Piece => ({
+  name: row.name,
+  priceCents: row.priceCents,
+  currency: row.currency,
+  ...(row.category && { category: row.category }),
+  ...(row.photoId && { photoId: row.photoId }),
+  ...(row.imageKey && { imageKey: row.imageKey }),
+  ...(row.crop && { crop: JSON.parse(row.crop) as Piece['crop'] }),
+  ...(row.standalone && { standalone: true }),
+  ...(row.renamedTo !== null && { renamedTo: row.renamedTo }),
+});
+
+const toRow = (piece: Piece): PieceRow => ({
+  ...{ category: null, photoId: null, imageKey: null, renamedTo: null, ...piece },
+  crop: piece.crop ? JSON.stringify(piece.crop) : null,
+  standalone: piece.standalone ? 1 : null,
+});
+
+/** What a stylist can tell of a piece. Of one that has only a price, that is nothing. */
+function sharedPart(piece: Piece | undefined): string {
+  if (!piece || (!hasDetails(piece) && piece.renamedTo === undefined)) return '';
+  return JSON.stringify([piece.name, ...SHARED.map(field => piece[field])]);
+}
 
 export const selectPieces = (db: Db, ownerId: string) =>
   db.selectFrom('pieces').select(PIECE_COLUMNS).where('ownerId', '=', ownerId);
@@ -47,7 +73,9 @@ export async function looksWithPiece(
 }
 
 export async function savePiece(lookbook: LookbookWrite, piece: Piece): Promise<void> {
-  const row = { renamedTo: null, ...piece, position: lookbook.nextPosition() };
+  const isNews = sharedPart(await findPiece(lookbook, piece.name)) !== sharedPart(piece);
+  const position = lookbook.nextPosition();
+  const row = { ...toRow(piece), position, ...(isNews && { sharedPosition: position }) };
   await lookbook.db
     .insertInto('pieces')
     .values({ ...row, ownerId: lookbook.ownerId, foldedName: foldName(piece.name) })

@@ -148,6 +148,12 @@ export const ROWS: Row[] = [
     statuses: { owner: 200, stranger: 404, otherwise: 403 },
   })),
   {
+    route: 'DELETE /pieces',
+    call: (actor, { client }) => actor.delete(`/pieces?name=coat&ownerId=${client.id}`),
+    // A client's call is always about their own lookbook, where only the owner's coat is in use.
+    statuses: { owner: 409, stranger: 204, otherwise: 403 },
+  },
+  {
     route: 'POST /looks/{id}/messages',
     call: (actor, { look }) =>
       actor.post(`/looks/${look.id}/messages`, { id: randomUUID(), text: 'Hello' }),

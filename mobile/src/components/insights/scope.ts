@@ -12,7 +12,7 @@ export type Scope = ReturnType<typeof useScope>;
 export function useScope(givenOwnerId: string | undefined, period: Period = RECENT) {
   const navigation = useAppNavigation();
   const { ownerId, isOwn } = useOwner(givenOwnerId);
-  const { looks, prices, status } = useLookbook(ownerId);
+  const { looks, prices, pieces, status } = useLookbook(ownerId);
   const today = useToday();
 
   const links = useMemo(() => {
@@ -32,10 +32,10 @@ export function useScope(givenOwnerId: string | undefined, period: Period = RECE
   return useMemo(
     () => ({
       ...links,
-      ...{ ownerId, isOwn, looks, prices, status, today, period },
+      ...{ ownerId, isOwn, looks, prices, pieces, status, today, period },
       /** The translation context that turns "you" into "they" for a stylist. */
       voice: isOwn ? undefined : ('their' as const),
     }),
-    [links, ownerId, isOwn, looks, prices, status, today, period],
+    [links, ownerId, isOwn, looks, prices, pieces, status, today, period],
   );
 }

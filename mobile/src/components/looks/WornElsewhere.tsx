@@ -8,9 +8,9 @@ import { useToday } from '#/state/session/today';
 /** Says so when a Look that seems rested has had one of its garments worn in another. */
 export function WornElsewhere({ look, centered }: { look: LookView; centered?: boolean }) {
   const { t } = useTranslation();
-  const { looks } = useLookbook(look.ownerId);
+  const { looks, pieces } = useLookbook(look.ownerId);
   const today = useToday();
-  const worn = wornElsewhere(look, looks, today);
+  const worn = wornElsewhere(look, looks, pieces, today);
   if (!worn) return null;
   return (
     <Text testID="look-worn-elsewhere" variant="small" tone="muted" centered={centered}>

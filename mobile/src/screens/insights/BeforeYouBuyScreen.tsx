@@ -30,7 +30,10 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
   const scope = useScope(undefined, 'all');
   const [typed, setTyped] = useState(String(route.params?.query ?? ''));
   const query = useValueAfterPaint(typed.trim());
-  const found = useMemo(() => ownedAlike(scope.looks, query), [scope.looks, query]);
+  const found = useMemo(
+    () => ownedAlike(scope.looks, query, scope.pieces),
+    [scope.looks, scope.pieces, query],
+  );
   const state = query ? 'nothing' : 'start';
   const { closest } = found;
 
@@ -62,7 +65,9 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
                 titled={name !== closest}
               />
             ))}
-            <Section title={t('insights.buy.looks', { count: found.looks.length })} />
+            {found.looks.length > 0 && (
+              <Section title={t('insights.buy.looks', { count: found.looks.length })} />
+            )}
           </LooksBelow>
         ) : (
           <EmptyState

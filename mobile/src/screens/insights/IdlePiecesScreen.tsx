@@ -38,7 +38,7 @@ export function IdlePiecesScreen() {
                   title={piece.name}
                   subtitle={formatLastWorn(piece.lastWornAt, scope.today)}
                   value={formatPrice(priceCents, currency)}
-                  leading={<PiecePicture piece={piece} style={styles.picture} />}
+                  leading={<PiecePicture piece={piece} small style={styles.picture} />}
                   onPress={() => scope.openPiece(piece.name)}
                   style={styles.row}
                 />

@@ -1,13 +1,15 @@
+import type { Regions } from '@lookbook/core/api/recognition';
 import type { Client } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
 import { logAs, logError } from '#/device/system/log';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { session, sessionIfAny } from '#/state/session/session';
 
-/** What a stylist's device remembers of a client. It is erased with that client's lookbook. */
+/** What the device remembers beside a lookbook, above all a client's. It is erased with that. */
 interface Notes {
   client: Client;
   visit: Visit;
+  regions: Record<string, Regions>;
 }
 
 /** Null when there is none. A note is a convenience, so one that cannot be read is no error. */

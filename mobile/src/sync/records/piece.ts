@@ -20,17 +20,31 @@ export function takeNamesBack(draft: Draft, names: readonly string[]): void {
   for (const piece of namesBackInUse(names, piecesIn(draft))) draft.put(PIECES, piece);
 }
 
-function recover({ name, priceCents, currency }: Piece, loss: Loss): Offer<EditPiece>[] {
+const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
+function recover(piece: Piece, loss: Loss): Offer<EditPiece>[] {
+  if (!loss.lostAfter) return [];
+  const { name, priceCents, currency, category, photoId, imageKey, crop, standalone } = piece;
   const standing = loss.server.get(PIECES, foldName(name));
-  const isKept = standing?.priceCents === priceCents && standing.currency === currency;
-  if (priceCents === null || isKept || !loss.lostAfter) return [];
-  const changes = { priceCents, currency };
-  return [{ write: { type: 'editPiece', name, editId: loss.newId(), changes } }];
+  const isLost = (...fields: (keyof Piece)[]) =>
+    fields.some(field => differ(piece[field], standing?.[field]));
+  const changes: EditPiece['changes'] = {
+    ...(priceCents !== null && isLost('priceCents', 'currency') && { priceCents, currency }),
+    ...(category && isLost('category') && { category }),
+    ...((photoId || imageKey) &&
+      isLost('photoId', 'imageKey', 'crop') && { picture: { photoId, crop } }),
+    ...(standalone && isLost('standalone') && { standalone }),
+  };
+  if (Object.keys(changes).length === 0) return [];
+  const write: EditPiece = { type: 'editPiece', name, editId: loss.newId(), changes };
+  if (!imageKey || !isLost('imageKey')) return [{ write }];
+  return [{ write: { ...write, photo: { file: `${loss.newId()}.jpg` } }, imageKey }];
 }
 
 export const PIECES: StoredType<Piece> = {
   record: PIECE,
   table: 'prices',
   recordsPerShard: 500,
+  imageOf: piece => piece.imageKey ?? null,
   recover,
 };

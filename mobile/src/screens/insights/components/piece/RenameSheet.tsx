@@ -1,7 +1,7 @@
 import { pieceParams } from '@lookbook/core/api/pieces';
 import { piecesAlike } from '@lookbook/core/insights/owned-alike';
-import { piecesOf } from '@lookbook/core/insights/pieces';
 import { LIMITS } from '@lookbook/core/limits';
+import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,21 +25,27 @@ interface Props extends PieceSheetProps {
 }
 
 /** A merge is a rename to the name of another piece, and says so before it happens. */
-export function RenameSheet({ scope: { looks }, piece, overlay, onRenaming, onRenamed }: Props) {
+export function RenameSheet({
+  scope: { looks, pieces },
+  piece,
+  overlay,
+  onRenaming,
+  onRenamed,
+}: Props) {
   const { t } = useTranslation();
   const [{ typed = piece.name, error }, setDraft] = useState<{ typed?: string; error?: string }>(
     {},
   );
   const { visible } = overlay.props;
   const key = foldName(typed);
-  const target = key === piece.key ? undefined : piecesOf(looks).get(key);
+  const target = key === piece.key ? undefined : wardrobePiece(looks, pieces, key);
   const suggestions = useMemo(() => {
     if (!visible) return [];
-    const { same, similar, named } = piecesAlike(looks, typed);
+    const { same, similar, named } = piecesAlike(looks, typed, pieces);
     return [...same, ...named, ...similar]
       .filter(other => other.key !== piece.key)
       .slice(0, SUGGESTED);
-  }, [visible, looks, typed, piece.key]);
+  }, [visible, looks, pieces, typed, piece.key]);
 
   const save = async () => {
     const { data, error: refusal } = pieceParams.safeParse({ name: target?.name ?? typed });

@@ -1,0 +1,84 @@
+import type { BodyPart, Regions } from '../api/recognition';
+import type { Crop } from '../crop';
+import type { PieceCategory } from '../garments/categories';
+import type { OwnedPiece } from '../insights/pieces';
+import type { WornLook } from '../wears/worn-look';
+import { categoryOf, type PieceRecords } from './wardrobe';
+
+/** A bag or an accessory can be anywhere on a body. */
+const WORN_ON: Partial<Record<PieceCategory, BodyPart>> = {
+  top: 'torso',
+  outerwear: 'torso',
+  bottom: 'legs',
+  dress: 'body',
+  shoes: 'feet',
+};
+
+export const partFor = (category: PieceCategory | null): BodyPart | undefined =>
+  category ? WORN_ON[category] : undefined;
+
+/** Where a garment of that category sits, if the photo shows it. */
+export function regionFor(category: PieceCategory | null, regions: Regions): Crop | null {
+  const part = partFor(category);
+  if (part !== 'body') return part ? regions[part] : null;
+  const { torso, legs } = regions;
+  if (!torso || !legs) return torso;
+  const [x, y] = [Math.min(torso.x, legs.x), Math.min(torso.y, legs.y)];
+  const right = Math.max(torso.x + torso.width, legs.x + legs.width);
+  const bottom = Math.max(torso.y + torso.height, legs.y + legs.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** The Looks likeliest to show it well: selfies, with no coat over it, the most worn first. */
+export function looksShowing<L extends WornLook>(
+  piece: OwnedPiece<L>,
+  records: PieceRecords,
+  limit: number,
+): L[] {
+  const category = categoryOf(piece.name, records);
+  const isUnderneath = category === 'top' || category === 'dress';
+  const layersOver = ({ pieces }: L) =>
+    pieces.reduce((layers, name) => {
+      const other = categoryOf(name, records);
+      return layers + Number(other === 'outerwear' || other === category);
+    }, 0);
+  return piece.looks
+    .map(look => ({
+      look,
+      isFlat: Number(look.kind !== 'selfie'),
+      layers: isUnderneath ? layersOver(look) : 0,
+    }))
+    .sort(
+      (a, b) =>
+        a.isFlat - b.isFlat ||
+        a.layers - b.layers ||
+        b.look.wearCount - a.look.wearCount ||
+        (a.look.id < b.look.id ? -1 : 1),
+    )
+    .slice(0, limit)
+    .map(({ look }) => look);
+}
+
+const within = (start: number, length: number) => Math.min(Math.max(start, 0), 1 - length);
+
+/** Of the height gained, the share that goes above. More would bring a chin into a shirt's picture. */
+const GROWN_UPWARDS = 0.2;
+
+/** Grows a part towards a frame's shape, as far as the photo goes. Ratios are width over height. */
+export function grownTo(crop: Crop, photoRatio: number, frameRatio: number): Crop {
+  const shape = frameRatio / photoRatio;
+  const width = Math.min(1, Math.max(crop.width, crop.height * shape));
+  const height = Math.min(1, Math.max(crop.height, crop.width / shape));
+  return {
+    x: within(crop.x - (width - crop.width) / 2, width),
+    y: within(crop.y - (height - crop.height) * GROWN_UPWARDS, height),
+    width,
+    height,
+  };
+}
+
+/** The same crop with its middle at that point, or as near as the photo allows. */
+export const centredOn = ({ width, height }: Crop, x: number, y: number): Crop => ({
+  ...{ x: within(x - width / 2, width), y: within(y - height / 2, height) },
+  ...{ width, height },
+});

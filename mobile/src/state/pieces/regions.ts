@@ -1,0 +1,97 @@
+import { RECOGNITION_LIMITS, type Regions } from '@lookbook/core/api/recognition';
+import { useEffect } from 'react';
+import { backoffDelay } from '#/api/backoff';
+import { ApiError } from '#/api/errors';
+import { fetchRegions } from '#/api/pieces';
+import { logError } from '#/device/system/log';
+import { useReplicaState } from '#/state/lookbook/replica-state';
+import { useIsOffline } from '#/state/lookbook/sync-status';
+import { createForSignIn, perSignIn, signInSignal } from '#/state/session/lifetime';
+import { readNote, writeNote } from '#/state/styling/client-notes';
+
+/** Where the parts of the body are in a lookbook's photos, by image key. */
+export type KnownRegions = Readonly<Record<string, Regions>>;
+
+const NONE: KnownRegions = {};
+/** Enough for every piece of a large wardrobe, and small enough to store as one value. */
+const REMEMBERED = 1500;
+const TRIES = 8;
+
+const useStore = createForSignIn<Record<string, KnownRegions | undefined>>(() => ({}));
+
+interface Asker {
+  /** Each photo is asked about once, unless the call fails. */
+  asked: Set<string>;
+  next: string[];
+  recalled: Promise<void>;
+}
+
+const askers = perSignIn(() => new Map<string, Asker>());
+
+function learn(ownerId: string, found: KnownRegions): KnownRegions {
+  const all = Object.entries({ ...useStore.getState()[ownerId], ...found });
+  const known = Object.fromEntries(all.slice(-REMEMBERED));
+  useStore.setState({ [ownerId]: known });
+  return known;
+}
+
+function askerFor(ownerId: string): Asker {
+  const signal = signInSignal();
+  const recall = async () => {
+    const saved = await readNote(ownerId, 'regions');
+    if (!signal.aborted) learn(ownerId, saved ?? NONE);
+  };
+  const asker = askers().get(ownerId) ?? { asked: new Set(), next: [], recalled: recall() };
+  askers().set(ownerId, asker);
+  return asker;
+}
+
+/** What is derived from a photo does not outlast it on the device. */
+function remember(ownerId: string, known: KnownRegions): void {
+  const looks = useReplicaState.getState().lookbooks[ownerId]?.looks ?? [];
+  const covers = new Set(looks.map(({ photo }) => 'imageKey' in photo && photo.imageKey));
+  const kept = Object.entries(known).filter(([imageKey]) => covers.has(imageKey));
+  writeNote(ownerId, 'regions', Object.fromEntries(kept));
+}
+
+async function ask(ownerId: string, wanted: string[], signal: AbortSignal): Promise<void> {
+  let imageKeys = wanted;
+  for (let tries = 1; !signal.aborted; tries++) {
+    const { photos, waiting } = await fetchRegions({ ownerId, imageKeys });
+    if (signal.aborted) return;
+    const found = Object.fromEntries(photos.map(photo => [photo.imageKey, photo.regions]));
+    if (photos.length > 0) remember(ownerId, learn(ownerId, found));
+    imageKeys = imageKeys.filter(imageKey => !found[imageKey]);
+    if (!waiting || !imageKeys.length) return;
+    if (tries === TRIES) return imageKeys.forEach(key => askerFor(ownerId).asked.delete(key));
+    await new Promise<void>(resume => setTimeout(resume, backoffDelay(tries)));
+  }
+}
+
+/** The pictures that appear together are asked about in one call. */
+async function wantRegions(ownerId: string, imageKeys: readonly string[]): Promise<void> {
+  const [asker, signal] = [askerFor(ownerId), signInSignal()];
+  const fresh = imageKeys.filter(key => !asker.asked.has(key) && asker.asked.add(key));
+  asker.next.push(...fresh);
+  await asker.recalled;
+  const known = useStore.getState()[ownerId] ?? NONE;
+  const unknown = asker.next.splice(0).filter(key => !known[key]);
+  for (let at = 0; at < unknown.length; at += RECOGNITION_LIMITS.photos) {
+    const batch = unknown.slice(at, at + RECOGNITION_LIMITS.photos);
+    ask(ownerId, batch, signal).catch((error: unknown) => {
+      logError(error, 'pieces.regions');
+      if (!(error instanceof ApiError && error.isFinal))
+        batch.forEach(key => asker.asked.delete(key));
+    });
+  }
+}
+
+/** What is known of this lookbook's photos. These are looked up if they are not among them. */
+export function useRegions(ownerId: string, imageKeys: readonly string[]): KnownRegions {
+  const offline = useIsOffline();
+  const wanted = imageKeys.join();
+  useEffect(() => {
+    if (wanted) void wantRegions(ownerId, wanted.split(','));
+  }, [ownerId, wanted, offline]);
+  return useStore(state => state[ownerId] ?? NONE);
+}
