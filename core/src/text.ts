@@ -4,8 +4,11 @@ const ASCII = /^[\0-~]*$/;
 /** Most names are such, and folding them takes no more than lower case. */
 const PLAIN_WORDS = /^[!-_a-~]+(?: [!-_a-~]+)*$/;
 
-/** Pasted along with text, and never seen: soft hyphens, zero-width spaces, direction marks. */
-const INVISIBLE = /[\u00ad\u061c\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g;
+/** Pasted along with text, and never seen: soft hyphens, zero-width spaces, direction overrides. */
+const INVISIBLE = /[\u00ad\u180e\u200b\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+/** Before a right-to-left letter such a mark can set the order of words, so it stays in view. */
+const LOOSE_MARKS = /[\u061c\u200e\u200f](?![\u05d0-\u05ea\u0620-\u06d3])/g;
 /** A joiner shapes Persian words and emoji, so it goes only where it joins nothing. */
 const LOOSE_JOINERS = /(^|\s)(?:\u200c|\u200d|\ufe0f)+|(?:\u200c|\u200d)+(?=\s|$)/g;
 
@@ -13,7 +16,11 @@ const LOOSE_JOINERS = /(^|\s)(?:\u200c|\u200d|\ufe0f)+|(?:\u200c|\u200d)+(?=\s|$
 export function tidyName(name: string): string {
   const visible = ASCII.test(name)
     ? name
-    : name.replace(INVISIBLE, '').replace(LOOSE_JOINERS, '$1').normalize('NFC');
+    : name
+        .replace(INVISIBLE, '')
+        .replace(LOOSE_MARKS, '')
+        .replace(LOOSE_JOINERS, '$1')
+        .normalize('NFC');
   return visible.trim().replace(/\s+/g, ' ');
 }
 
@@ -49,7 +56,7 @@ const withUsualForms = replacing({
 export function foldName(name: string): string {
   if (PLAIN_WORDS.test(name)) return name.toLowerCase();
   // Normalising first would turn the acute that people type for an apostrophe into a space and an accent.
-  const tidy = tidyName(name);
+  const tidy = tidyName(name.replace(DIRECTION_MARKS, ''));
   const lower = withUsualForms(withUsualForms(tidy).normalize('NFKD').toLowerCase());
   return tidyName(lower.replace(/i\u0307+/g, 'i')) || tidy;
 }

@@ -47,6 +47,7 @@ export class PhotoStore {
     const find = () =>
       size === 'thumb' ? this.findThumbnail(name) : this.folders.recent.uri(name);
     const saved = await find();
+    // Offline a download fails, and whatever the device has is shown.
     if (!saved) await this.download(photo, size).catch(() => {});
     const uri = saved ?? (await find());
     if (uri && size === 'full') await this.markRecent(name);
@@ -60,8 +61,9 @@ export class PhotoStore {
 
   /** The addresses of those thumbnails that are on the device, which are then known. */
   async findThumbnails(photos: readonly StoredPhoto[]): Promise<string[]> {
-    const find = (photo: StoredPhoto) => this.findThumbnail(fileName(photo)).catch(() => null);
-    return (await Promise.all(photos.map(find))).filter(uri => uri !== null);
+    const find = (photo: StoredPhoto) =>
+      this.findThumbnail(fileName(photo)).catch(logAs('photos.find'));
+    return (await Promise.all(photos.map(find))).flatMap(uri => uri ?? []);
   }
 
   /** The best copy that is on the device already. */
