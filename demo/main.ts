@@ -37,7 +37,7 @@ console.error('Drawing the sample Looks...');
 const { client, stylist, otherStylist, newcomer } = await seedDemo(server);
 
 const signIns = [
-  [client.email, 'a full lookbook, a year of wears and a service under way'],
+  [client.email, 'a year of wears, a few repeats and a service under way'],
   [newcomer.email, 'a client with nothing yet'],
   [stylist.email, 'a stylist with a client in each state of a service'],
   [otherStylist.email, 'a stylist who is one Look from delivering'],

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { flatLay } from './drawing/flat-lay';
+import { type Clothes, selfie } from './drawing/selfie';
 import { idOf, type Svg } from './drawing/svg';
 import type { Outfit } from './outfits';
 import { pieceNamed } from './wardrobe';
@@ -25,3 +26,6 @@ async function jpegOf(picture: Svg): Promise<Buffer> {
 
 export const photoOf = ({ pieces }: Outfit): Promise<Buffer> =>
   jpegOf(flatLay(pieces.map(pieceNamed), pieces.join().length));
+
+export const selfieOf = (clothes: Clothes, take: number): Promise<Buffer> =>
+  jpegOf(selfie(clothes, take));

@@ -3,6 +3,7 @@ import { takeQuiz } from '../server/test/support/services';
 import { yearOfWears } from './history';
 import { signUpSample, TASTES } from './people';
 import { type SampleServer, seedLookbook } from './seed-lookbook';
+import { seedSelfies } from './seed-selfies';
 import {
   CLASSIC_STYLIST,
   COLOURFUL_STYLIST,
@@ -37,6 +38,7 @@ export const seedSampleClient = (server: SampleServer) =>
 /** That client in the middle of a service, two stylists, and a client in every other state. */
 export async function seedDemo(server: SampleServer) {
   const client = await seedSampleClient(server);
+  await seedSelfies(client, localDate(server.clock.now()));
   const stylist = await seedStylist(server, CLASSIC_STYLIST);
   const stylists = { stylist, otherStylist: await seedStylist(server, COLOURFUL_STYLIST) };
 

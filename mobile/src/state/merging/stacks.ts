@@ -18,9 +18,14 @@ export interface Verdict {
 
 export const isSure = (stack: StackView): boolean => stack.sureIds.size > 1;
 
+const weightOf = ({ lookIds, maybeLookIds }: Stack) =>
+  lookIds.length > 1 ? lookIds.length + maybeLookIds.length : 0;
+
+/** The largest first, since they mend the most. The doubtful come last, the likeliest leading. */
 export function viewStacks(stacks: readonly Stack[], { lookById }: LookbookView): StackView[] {
   const present = (ids: string[]) => ids.flatMap(id => lookById.get(id) ?? []);
-  return stacks
+  return [...stacks]
+    .sort((a, b) => weightOf(b) - weightOf(a))
     .map(({ lookIds, maybeLookIds }) => {
       const sure = present(lookIds);
       return {

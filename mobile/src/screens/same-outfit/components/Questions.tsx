@@ -51,7 +51,9 @@ export function Questions({ stacks, onFinish }: Props) {
         }))}
         total={stacks.length}
         isFirst={pageNumber === 0}
-        onToggle={({ id }) => setChangedIds(before => toggled(before, id))}
+        onToggle={looks =>
+          setChangedIds(before => looks.reduce((ids, { id }) => toggled(ids, id), before))
+        }
         onConfirm={seen => answer(seen, turnPage)}
         onNotTheSame={stack => answer([{ stack, same: [] }])}
         onFinish={onFinish}

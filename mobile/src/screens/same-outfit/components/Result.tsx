@@ -12,7 +12,7 @@ import { forgetEndedImport } from '#/state/merging/put-away';
 
 interface Props {
   foundNone: boolean;
-  /** Merging brings further likenesses to light. */
+  /** Stacks that can still be checked. */
   more: number;
   onMore: () => void;
 }

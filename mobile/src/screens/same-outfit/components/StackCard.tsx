@@ -20,7 +20,7 @@ import { grid, radii, space } from '#/theme';
 const COLUMNS = { enlarged: 2, few: 3, many: 4 };
 
 interface Props extends Verdict {
-  onToggle: (look: LookView) => void;
+  onToggle: (looks: readonly LookView[]) => void;
   onNotTheSame: (stack: StackView) => void;
 }
 
@@ -31,6 +31,7 @@ export function StackCard({ stack, same, onToggle, onNotTheSame }: Props) {
   const [count, id] = [looks.length, looks[0]?.id];
   const usualColumns = count > COLUMNS.few ? COLUMNS.many : COLUMNS.few;
   const width = `${100 / (isLarge ? COLUMNS.enlarged : usualColumns)}%` as const;
+  const unticked = looks.filter(look => !same.includes(look));
   const title = isSure(stack) ? t('common.looks', { count }) : t('merging.stacks.unsure');
 
   return (
@@ -39,6 +40,13 @@ export function StackCard({ stack, same, onToggle, onNotTheSame }: Props) {
         <Text variant="smallStrong" style={styles.title}>
           {title}
         </Text>
+        {unticked.length > 1 && (
+          <HeaderWord
+            testID={`stack-all-${id}`}
+            label={t('merging.stacks.tickAll')}
+            onPress={() => onToggle(unticked)}
+          />
+        )}
         <HeaderWord
           testID={`stack-not-the-same-${id}`}
           label={t('merging.stacks.notTheSame')}
@@ -67,7 +75,7 @@ export function StackCard({ stack, same, onToggle, onNotTheSame }: Props) {
               label={t('merging.stacks.tile', { place: at + 1, count, name, when })}
               role="checkbox"
               aria-checked={isTicked}
-              onPress={() => onToggle(look)}
+              onPress={() => onToggle([look])}
               style={[styles.tile, { width }]}
             >
               <Photo photo={look.photo} size={isLarge ? 'full' : 'thumb'} style={styles.photo} />
@@ -93,7 +101,7 @@ const INSET = grid.gap / 2 + space.xs;
 
 const styles = StyleSheet.create({
   stack: { paddingBottom: space.xs },
-  heading: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1 },
   enlarge: { marginRight: -space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -grid.gap / 2 },

@@ -17,7 +17,7 @@ interface Props {
   verdicts: readonly Verdict[];
   total: number;
   isFirst: boolean;
-  onToggle: (look: LookView) => void;
+  onToggle: (looks: readonly LookView[]) => void;
   onConfirm: (verdicts: readonly Verdict[]) => void;
   onNotTheSame: (stack: StackView) => void;
   onFinish: () => void;

@@ -6,6 +6,7 @@ import type { AppParams } from '#/navigation/types';
 import { lookPhotoOf } from '#/screens/threads/components/LookThumbnail';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useReplicaState } from '#/state/lookbook/replica-state';
+import { useFollowedLook } from '#/state/merging/useFollowedLook';
 import { useUser } from '#/state/session/account';
 import { serviceAllows, useClient } from '#/state/styling/clients';
 import { useServices } from '#/state/styling/services';
@@ -40,7 +41,8 @@ function topicFor(params: Params, user: User, all: readonly Conversation[]): Top
 export function useDiscussion(params: Params) {
   const user = useUser();
   const all = useConversations();
-  const topic = topicFor(params, user, all);
+  const followed = useFollowedLook(useLookbook(params.ownerId), params.lookId);
+  const topic = topicFor({ ...params, lookId: followed?.id ?? params.lookId }, user, all);
   const { clientId, stylistId, lookId, serviceId } = topic;
   const { thread, unsent = [] } = all.find(each => each.key === topicKey(topic)) ?? {};
   const chat = useReplicaState(state => state.chats[clientId]);
