@@ -124,6 +124,11 @@ test('logs dated selfies on their days, tags some, and leaves out what it has', 
       { occasionTags: ['casual'], lastWornAt: earlier },
       { occasionTags: ['casual'], lastWornAt: null },
     ]);
+
+  await addFromLibrary(page, [...files, await taken(6, '2025:05:05 09:00:00')]);
+  await expect(page.getByTestId('import-repeats')).toContainText('5 photos are already');
+  await tap(page, 'import-log-days', 'import-tag-sport', 'import-save');
+  expect((await savedLooks(client, 6))[5]).toMatchObject({ lastWornAt: null });
 });
 
 test('tags all together, adjusts single photos, and dates their wears', async ({

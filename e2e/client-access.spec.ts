@@ -186,7 +186,7 @@ test('a service that ends during an upload keeps the Look, with the reason', asy
   });
 
   await page.getByTestId('workspace-add-look').click();
-  await pickFiles(page, 'add-look-library', [await photoFile()]);
+  await pickFiles(page, 'add-look-flatlay', [await photoFile()]);
   await page.getByTestId('look-form-tag-work').click();
   await page.getByTestId('look-form-notes').fill('Belt the coat.');
   await page.getByTestId('look-form-save').click();

@@ -60,7 +60,7 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
     const about = { id, kind: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
     const fields = startingFields(lookbook, userId, tags, kind);
     const wornOn = kind === 'selfie' ? today() : null;
-    store.add(newLookDraft({ ...about, userId }, { ...fields, wornOn }, photos));
+    store.add(newLookDraft({ ...about, userId }, { ...fields, wornOn }, photos, !!kind));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
       drop: () => store.discard(about),

@@ -37,6 +37,8 @@ export const lookFormSchema = z.object({
   fields: fieldsSchema,
   /** By photo. */
   own: z.record(z.string(), adjustmentsSchema),
+  /** By the user or by the camera that they opened, so it is not suggested. */
+  kindIsChosen: z.boolean().optional(),
   /** Dated selfies are logged as worn on their days. */
   logsDays: z.boolean().optional(),
   /** How many photos were left out because the lookbook has them. */
@@ -125,7 +127,7 @@ export function adjust(
   return adjusted;
 }
 
-/** A library photo is taken to be of the kind that the same person added last. */
+/** Until it has been read, a library photo is taken to be of the kind that the same person added last. */
 export function startingFields(
   lookbook: LookbookView,
   authorId: string,

@@ -10,7 +10,7 @@ import { lookToAdd } from './save-draft';
 
 type Import = Draft<'import'>;
 
-/** Each batch redraws the lookbook, so it waits for a few photos. */
+/** Each batch redraws the lookbook, so all but the first wait for a few photos. */
 const SMALLEST_BATCH = 5;
 const LARGEST_BATCH = 20;
 
@@ -26,9 +26,6 @@ export const useEndedImport = createForSignIn<{ ownerId: string; added: number }
 export const importsUnderWay = (drafts: readonly Draft[]): Import[] =>
   importsIn(drafts).filter(draft => draft.value.saving);
 
-const photosOf = (look: { id: string; photos?: readonly { fingerprint: string | null }[] }) =>
-  look.photos ?? [];
-
 const holdersByLooks = new WeakMap<LookbookView['looks'], Map<string | null, string>>();
 
 /** The id of the Look that already has a photo made from the same file. */
@@ -37,7 +34,7 @@ export function lookWithPhoto({ looks }: LookbookView, photo: DraftPhoto): strin
   if (!fingerprint) return undefined;
   const holders =
     holdersByLooks.get(looks) ??
-    new Map(looks.flatMap(look => photosOf(look).map(one => [one.fingerprint, look.id] as const)));
+    new Map(looks.flatMap(look => look.photos.map(one => [one.fingerprint, look.id] as const)));
   holdersByLooks.set(looks, holders);
   return holders.get(fingerprint);
 }
@@ -84,7 +81,8 @@ function nextBatch(store: DraftStore) {
     const ready = draft.photos
       .slice(0, waitingAt < 0 ? undefined : waitingAt)
       .filter(one => one.file);
-    if (waitingAt < 0 || ready.length >= SMALLEST_BATCH) {
+    const wanted = draft.value.saving?.added ? SMALLEST_BATCH : 1;
+    if (waitingAt < 0 || ready.length >= wanted) {
       return { draft, batch: ready.slice(0, LARGEST_BATCH) };
     }
   }

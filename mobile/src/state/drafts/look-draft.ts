@@ -16,11 +16,12 @@ export const newLookDraft = (
   { userId, ...about }: Pick<LookDraft, 'id' | 'kind' | 'ownerId'> & { userId: string },
   fields: LookFields,
   photos: readonly DraftPhoto[],
+  kindIsChosen = false,
 ): LookDraft => ({
   ...about,
   lookId: about.kind === 'edit' ? about.id : undefined,
   startedAt: Date.now(),
-  value: { start: fields, fields, own: {}, logsDays: about.ownerId === userId },
+  value: { start: fields, fields, own: {}, kindIsChosen, logsDays: about.ownerId === userId },
   photos,
 });
 
@@ -68,6 +69,18 @@ export function withAdjusted(
     own[photo.id] = adjust(form.fields, own[photo.id] ?? {}, change(fieldsOf(form, photo)));
   }
   return { ...form, own };
+}
+
+/** Takes, for each photo that was asked about, whether it shows a person. They have to agree. */
+export function withSuggestedKind(
+  form: LookForm,
+  hasPerson: (boolean | null | undefined)[],
+): LookForm {
+  const [first, ...others] = hasPerson;
+  const isClear = typeof first === 'boolean' && others.every(other => other === first);
+  if (!isClear || form.kindIsChosen || form.saving) return form;
+  const kind = first ? 'selfie' : 'flatlay';
+  return { ...form, start: { ...form.start, kind }, fields: { ...form.fields, kind } };
 }
 
 /** The form with every photo following the batch's notes again. */

@@ -18,7 +18,7 @@ export const olderLookDrafts = (rows: Rows): Draft[] =>
     if (!head) return [];
     const looks = head.lookIds.flatMap(id => lookSchema.safeParse(rows[`look.${id}`]).data ?? []);
     const own = Object.fromEntries(looks.map(look => [look.id, look.own]));
-    const value = { start: head.start, fields: head.fields, own };
+    const value = { start: head.start, fields: head.fields, own, kindIsChosen: true };
     const ofLook = head.type === 'edit' && { lookId: head.id, lookWasSeen: true };
     const photos = looks.map(look => draftPhotoSchema.parse(look));
     return parseDraft({ ...head, ...ofLook, kind: head.type, value }, photos) ?? [];

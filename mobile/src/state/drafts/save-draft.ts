@@ -27,8 +27,10 @@ export async function saveLook(store: DraftStore, draft: LookDraft): Promise<voi
   if (draft.kind === 'edit') {
     const uri = photo && (await photoUri(store, photo));
     if (photo?.file && !uri) return;
-    const edit = { changes: changesIn(draft.value), baseNotes: draft.value.start.notes };
-    await edits().editLooks(draft.ownerId, [{ lookId: draft.id, ...edit, photoUri: uri }]);
+    const from = contentOfFields(draft.value.start);
+    const { takenOn, fingerprint } = photo ?? {};
+    const edit = { from, changes: changesIn(draft.value), photoUri: uri, takenOn, fingerprint };
+    await edits().editLooks(draft.ownerId, [{ lookId: draft.id, ...edit }]);
   } else {
     const look = photo && (await lookToAdd(store, draft, photo));
     if (!look) return;

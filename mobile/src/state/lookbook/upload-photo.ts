@@ -4,18 +4,22 @@ import { PhotoError } from '#/device/photos/photo-error';
 import { keepPreparedPhoto } from '#/device/photos/prepare-photo';
 import { releasePhoto } from '#/device/photos/temporary-photos';
 import { newId } from '#/device/system/ids';
-import type { PickedPhoto } from '#/device/types';
+import type { PhotoFolder, PickedPhoto } from '#/device/types';
 import { session } from '#/state/session/session';
 
 /** Uploads a photo at once, outside the queue, and resolves with its key. */
+export async function uploadStoredPhoto(folder: PhotoFolder, file: string): Promise<string> {
+  const form = await folder.uploadForm(file);
+  if (!form) throw new PhotoError('missing');
+  return uploadImage(api(), form);
+}
+
 export async function uploadPickedPhoto(picked: PickedPhoto): Promise<string> {
   const { outbox } = session().space.photoFolders;
   const file = `${newId()}.jpg`;
   try {
     await keepPreparedPhoto(outbox, file, picked);
-    const form = await outbox.uploadForm(file);
-    if (!form) throw new PhotoError('missing');
-    return await uploadImage(api(), form);
+    return await uploadStoredPhoto(outbox, file);
   } finally {
     releasePhoto(picked);
     await outbox.remove(file);

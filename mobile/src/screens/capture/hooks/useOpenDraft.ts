@@ -80,7 +80,11 @@ export function useDraftActions(draft: LookDraft) {
     saving,
     changeForm,
     change: (changes: Partial<LookFields>) =>
-      changeForm(form => ({ ...form, fields: { ...form.fields, ...changes } })),
+      changeForm(form => ({
+        ...form,
+        fields: { ...form.fields, ...changes },
+        ...(changes.kind && { kindIsChosen: true }),
+      })),
     discard: () => {
       store.discard(draft);
       leave();

@@ -9,9 +9,9 @@ import { useOverlay } from '#/components/design-system/useOverlay';
 import { formatDay } from '#/format/dates';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
-import { holdsWork } from '#/state/drafts/draft';
+import { useRecognition } from '#/screens/capture/hooks/useRecognition';
+import { holdsWork, isUnusable } from '#/state/drafts/draft';
 import { fieldsOfLook } from '#/state/drafts/fields';
-import { lookWithPhoto } from '#/state/drafts/imports';
 import {
   caughtUp,
   type LookDraft,
@@ -26,6 +26,7 @@ import { useTarget } from '#/state/drafts/useTarget';
 import { useToday } from '#/state/session/today';
 import { DeleteLookButton } from './DeleteLookButton';
 import { DetailFields } from './DetailFields';
+import { KnownOutfit } from './KnownOutfit';
 import { PhotoPanel } from './PhotoPanel';
 import { SaveBar } from './SaveBar';
 
@@ -51,11 +52,12 @@ export function LookForm({ draft }: { draft: LookDraft }) {
   }, [store, resumedOn]);
 
   const [photo] = draft.photos;
-  const holder = photo && !isEdit && lookWithPhoto(target.lookbook, photo);
-  const isRepeat = !!holder && holder !== photo.id;
   const wornOn = photo && wearOf(draft.value, photo);
   // A draft from an earlier day keeps the day on which the switch was set.
   const wearDay = wornOn ?? (photo && selfieDay(draft.value, photo)) ?? currentDate;
+  const [hadLooks] = useState(target.lookbook.looks.length > 0);
+  const mayBeKnown = !isEdit && !target.byStylist && hadLooks && !!photo && !isUnusable(photo);
+  const likelyIds = useRecognition(draft, mayBeKnown);
   const confirmation = isEdit ? 'edited' : wornOn ? 'addedAndWorn' : 'added';
 
   return (
@@ -97,7 +99,7 @@ export function LookForm({ draft }: { draft: LookDraft }) {
           onKindChange={kind => change({ kind })}
         />
       )}
-      <Notice testID="look-form-repeat" message={isRepeat ? t('capture.form.repeat') : null} />
+      {mayBeKnown && <KnownOutfit {...{ draft, photo, likelyIds, save, saving }} />}
       {photo && !target.byStylist && !isEdit && (
         <SwitchRow
           testID="look-form-wearing"

@@ -19,6 +19,7 @@ import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { SaveBar } from '#/screens/capture/components/form/SaveBar';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
 import { usePhotoSelection } from '#/screens/capture/hooks/usePhotoSelection';
+import { useRecognition } from '#/screens/capture/hooks/useRecognition';
 import { type DraftPhoto, draftPhoto, isUnusable } from '#/state/drafts/draft';
 import { saveImport } from '#/state/drafts/imports';
 import { lacksDay, type LookDraft } from '#/state/drafts/look-draft';
@@ -58,6 +59,7 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
   const { pick, problem } = usePhotoPicking();
   const columns = useGridColumns();
   const selection = usePhotoSelection();
+  useRecognition(draft);
 
   const [chosenId, setChosenId] = useState<string>();
   const chosen = photos.find(photo => photo.id === chosenId);
