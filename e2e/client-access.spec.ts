@@ -12,6 +12,7 @@ import {
   storedOf,
   takeQuiz,
   takeStep,
+  tap,
   test,
 } from './support';
 import { draftHolds, storedDrafts } from './support/capture';
@@ -172,6 +173,26 @@ for (const { status, closedDaysAgo, lastsDays } of [
     expect(await storedOf(page, client.id)).toEqual(NOTHING);
   });
 }
+
+test("when access ends in an open, offline app, the client's row and the composer's text go", async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { client, stylist } = await pair(server, 'accepted');
+  await openAs(stylist);
+  await tap(page, `client-row-${client.id}`, 'workspace-threads', 'threads-write');
+  await page.getByTestId('composer-text').fill('About your sizes');
+  await draftHolds(page, 'About your sizes');
+  await page.context().setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
+
+  await expect(page.getByTestId('thread-read-only')).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByTestId('thread')).not.toContainText(/About your sizes|Sample Client/);
+  await page.evaluate(() => history.go(-3));
+  await expect(page.getByTestId('clients')).toBeVisible();
+  await expect(page.getByTestId(`client-row-${client.id}`)).toHaveCount(0);
+});
 
 test('a service that ends during an upload keeps the Look, with the reason', async ({
   page,

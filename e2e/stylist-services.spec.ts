@@ -54,9 +54,23 @@ test('acceptance check 9: the quiz lists both available stylists with scores, hi
 
   await page.getByTestId(`match-request-${alike.id}`).click();
   await expect(page.getByTestId('request')).toContainText('What your stylist can see');
+  await page.getByTestId('request-note').fill('A wedding in May');
+  await server.context.db.updateTable('stylistProfiles').set({ priceCents: 30_000 }).execute();
   await page.getByTestId('request-send').click();
+  await expect(page.getByTestId('request-error')).toContainText('has changed');
+  await expect(page.getByTestId('request')).toContainText('$300 for 1 Look');
+  await page.getByTestId('request-send').dblclick();
   await expect(page.getByTestId('service-status')).toHaveText('Requested');
+  await expect(page.getByTestId('request')).toBeHidden();
   await expect(stylistPage.getByTestId(`client-row-${client.id}`)).toContainText('7 days left');
+
+  await stylistPage.getByTestId(`client-row-${client.id}`).click();
+  await expect(stylistPage.getByTestId('request-note')).toContainText('A wedding in May');
+  await stylistPage.getByTestId('service-accept').click();
+  await page.getByTestId('service-write').click();
+  await page.getByTestId('composer-text').fill('How do I pay?');
+  await page.getByTestId('composer-send').click();
+  await expect(page.getByTestId(/^message-/)).toHaveText([/A wedding in May/, /I pay\?Sent/]);
 });
 
 test('acceptance check 10: Mark delivered waits for the fifth Look, and the client gets all five', async ({

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   photoFile,
   pickFiles,
+  plantIn,
   signIn,
   signUpStylist,
   storedIn,
@@ -250,6 +251,8 @@ test('a closed service leaves its thread read-only, and the next stylist starts 
   await page.getByTestId('composer-left-discard').click();
   await expect(page.getByTestId('composer-left')).toBeHidden();
   await expect(page.getByTestId('thread-read-only')).toContainText('This service has closed');
+  await page.goto(`/looks/${subject.lookId}`);
+  await page.getByTestId('look-discuss').click();
   await expect(bubble(page, 'Old advice')).toBeVisible();
 
   await book(client, await signUpStylist(server), 'accepted');
@@ -284,6 +287,39 @@ test('an unsent message and a draft stay with the first stylist, whose thread ne
   await expect(bubble(page, 'For the first')).toContainText('Not sent');
   await expect(page.getByTestId('composer-left')).toContainText('Half a thought');
   expect(await storedMessages(next)).toEqual([]);
+});
+
+test("version 0.1's message and draft open offline, and join no later stylist's thread", async ({
+  page,
+  context,
+  server,
+  client,
+  subject: { lookId, serviceId, path },
+  openAs,
+}) => {
+  await openAs(client, path);
+  await expect(page.getByTestId('thread-empty')).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const [id, writtenAt] = [randomUUID(), new Date().toISOString()];
+  await plantIn(page, 'messages', {
+    [id]: { id, lookId, text: 'Old', hasPhoto: false, writtenAt },
+  });
+  await plantIn(page, 'preferences', { [`form.message.${lookId}`]: 'Half written' });
+  await context.setOffline(true);
+  await page.goto('/threads');
+  await expect(page.getByTestId(`message-${id}`)).toContainText('Old');
+  await expect(page.getByTestId(/^thread-row-/)).toContainText('Draft: Half written');
+
+  await takeStep(client, serviceId, 'close');
+  await book(client, await signUpStylist(server), 'accepted');
+  await context.setOffline(false);
+  await page.getByTestId(`unsent-retry-${id}`).click();
+  await expect(page.getByTestId(`message-${id}`)).toContainText('only while a styling service');
+  await page.getByTestId(/^thread-row-/).click();
+  await expect(page.getByTestId('composer-left')).toContainText('Half written');
+  await expect(page.getByTestId('composer-text')).toHaveValue('');
+  await page.getByTestId('composer-left-continue').click();
+  await expect(page.getByTestId('composer-text')).toHaveValue('Half written');
 });
 
 test('an open thread empties when its client deletes their account', async ({

@@ -8,4 +8,4 @@ export { countTaps, doubleTap, idsOnScreen, longPress, swipe, tap } from './gest
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
 export { signIn } from './phone';
-export { storedIn, storedOf } from './storage';
+export { plantIn, storedIn, storedOf } from './storage';

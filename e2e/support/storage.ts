@@ -39,3 +39,23 @@ export const storedIn = (page: Page, place: string, store: 'rows' | 'photos' = '
     },
     { ending: `.${place}`, photos: store === 'photos' },
   );
+
+/** Adds rows to one of the account's places, as an earlier version of the app would have. */
+export const plantIn = (page: Page, place: string, rows: Record<string, unknown>) =>
+  page.evaluate(
+    async ({ ending, rows }) => {
+      const { name = '' } =
+        (await indexedDB.databases()).find(
+          ({ name = '' }) => name.endsWith(ending) && !name.startsWith('photos.'),
+        ) ?? {};
+      const opening = indexedDB.open(name);
+      await new Promise(opened => (opening.onsuccess = opened));
+      const writing = opening.result.transaction('entries', 'readwrite');
+      for (const [key, row] of Object.entries(rows)) {
+        writing.objectStore('entries').put(JSON.stringify(row), key);
+      }
+      await new Promise(written => (writing.oncomplete = written));
+      opening.result.close();
+    },
+    { ending: `.${place}`, rows },
+  );

@@ -176,7 +176,12 @@ describe('the client list', () => {
       displayName: 'Sample Client',
       service,
       lastActivityAt: service.createdAt,
+      earlierService: null,
       unreadThreads: 0,
+      looksWorn: 0,
+      looksToFollowUp: 0,
+      latestOutfit: null,
+      news: [],
       quizAnswers: quizAnswers(0),
     });
   });

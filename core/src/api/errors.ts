@@ -12,6 +12,7 @@ export type HandledErrorCode =
   | 'photo_deleted'
   | 'plan_deleted'
   | 'new_photos'
+  | 'terms_changed'
   | 'role_needed';
 
 export const errorAnswerSchema = z.object({

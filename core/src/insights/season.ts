@@ -3,7 +3,7 @@ import type { LookTags } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince } from './period';
 
-const SEASON_DAYS = 30;
+export const SEASON_DAYS = 30;
 /** With fewer wears of Looks that name a temperature, nothing is called out of season. */
 const ENOUGH_WEARS = 5;
 /** Less than this is one odd day, or the far end of a Look that suits most weather. */

@@ -1,4 +1,4 @@
-import type { StylingService } from '../api/services';
+import type { ClientSummary, StylingService } from '../api/services';
 import { daysAfter } from '../dates';
 import type { Look } from '../records/look';
 import {
@@ -39,6 +39,10 @@ export function accessLevel(service: ServiceTimeline, now: Date): AccessLevel {
 
 export const allows = (level: AccessLevel, needed: AccessLevel): boolean =>
   ACCESS_LEVELS.indexOf(level) >= ACCESS_LEVELS.indexOf(needed);
+
+/** Whether a listed client's lookbook is open. It reads no clock, so a wrong one erases nothing. */
+export const isReadable = (client: ClientSummary | null | undefined): boolean =>
+  !!client && (client.service.status !== 'requested' || !!client.earlierService);
 
 export const stylistMayEdit = (
   look: Pick<Look, 'serviceId'>,

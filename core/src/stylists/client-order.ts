@@ -27,12 +27,14 @@ export function daysLeft(service: ServiceTimeline, now: Date): number | null {
   return Math.max(1, Math.ceil((Date.parse(deadline) - from) / DAY_MS));
 }
 
-export const CLIENT_GROUPS = ['waiting', 'styling', 'finished'] as const;
+export const CLIENT_GROUPS = ['waiting', 'followUp', 'styling', 'finished'] as const;
 export type ClientGroup = (typeof CLIENT_GROUPS)[number];
 
 export function clientGroup(client: Ranked): ClientGroup {
   const need = clientNeed(client);
-  return need === null ? 'finished' : need === 'looks' ? 'styling' : 'waiting';
+  if (need !== null && need !== 'looks') return 'waiting';
+  if (client.looksToFollowUp > 0) return 'followUp';
+  return need === null ? 'finished' : 'styling';
 }
 
 function urgency(client: Ranked): number {

@@ -1,4 +1,10 @@
-import type { Client, ClientSummary, Services, StylingService } from '@lookbook/core/api/services';
+import type {
+  Client,
+  ClientSummary,
+  NewService,
+  Services,
+  StylingService,
+} from '@lookbook/core/api/services';
 import type {
   Matches,
   ProfileChanges,
@@ -17,8 +23,8 @@ export const changeProfile = (changes: ProfileChanges) =>
   api().patch<StylistProfile>('/me/profile', changes).then(dataOf);
 
 export const fetchServices = async () => (await api().get<Services>('/services')).data.services;
-export const requestService = (stylistId: string) =>
-  api().post<StylingService>('/services', { stylistId }).then(dataOf);
+export const requestService = (wanted: NewService) =>
+  api().post<StylingService>('/services', wanted).then(dataOf);
 export const takeServiceStep = (serviceId: string, step: ServiceStep) =>
   api().post<StylingService>(`/services/${serviceId}/${step}`, {}).then(dataOf);
 

@@ -1,5 +1,6 @@
 import { daysAfter } from '@lookbook/core/dates';
 import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps';
+import { chatKey } from '#/device/storage/account-space';
 import { asStorageError } from '#/device/storage/stored-format';
 import type { SyncDevice } from '#/device/types';
 import type { LocalState } from './engine/local-state';
@@ -33,38 +34,45 @@ export class ClientCopies {
     private readonly device: SyncDevice,
   ) {}
 
-  /** After a sync. The client could close the service this moment, which caps the deadline. */
-  async renew(ownerId: string, accessEndsAt: string | null): Promise<void> {
-    if (ownerId === this.local.user.id) return;
+  /**
+   * The server has just shown these clients, each with the end of access if that is known. They
+   * could close their services this moment, which caps the deadlines.
+   */
+  async renew(accessEnds: Readonly<Record<string, string | null>>): Promise<void> {
     const cap = this.latestDeadline;
-    const deadline = accessEndsAt && accessEndsAt < cap ? accessEndsAt : cap;
-    await this.local.change(() =>
-      this.deadlines.setMany({ [ownerId]: deadline }).catch(asStorageError),
-    );
+    const renewed = Object.entries(accessEnds)
+      .filter(([ownerId]) => ownerId !== this.local.user.id)
+      .map(([ownerId, endsAt]) => [ownerId, endsAt && endsAt < cap ? endsAt : cap] as const);
+    if (renewed.length === 0) return;
+    await this.local.change(async () => {
+      await this.deadlines.setMany(Object.fromEntries(renewed)).catch(asStorageError);
+      for (const [ownerId] of renewed) this.local.photos.admit(ownerId);
+    });
   }
 
   trackedIds(): Promise<string[]> {
     return this.deadlines.getAllKeys();
   }
 
-  /** The server has just said that these clients' services are open, which counts as a sync. */
-  confirm(ownerIds: readonly string[]): Promise<void> {
-    return this.local.change(async () => {
-      const known = (await this.trackedIds()).filter(id => ownerIds.includes(id));
-      const renewed = Object.fromEntries(known.map(id => [id, this.latestDeadline]));
-      if (known.length > 0) await this.deadlines.setMany(renewed).catch(asStorageError);
-    });
+  /** Those whose chats have been opened. Looking into every client's storage would take long. */
+  async idsWithChats(): Promise<string[]> {
+    const marks = new Set(await this.local.space.preferences.getAllKeys());
+    return (await this.trackedIds()).filter(id => marks.has(chatKey(id)));
   }
 
   /** Threads bring a client's photos to the device even if their lookbook is never opened. */
   track(ownerIds: readonly string[]): Promise<void> {
     return this.local.change(async () => {
       const tracked = new Set(await this.deadlines.getAllKeys());
-      const added = ownerIds.filter(id => id !== this.local.user.id && !tracked.has(id));
+      const clientIds = ownerIds.filter(id => id !== this.local.user.id);
+      const added = clientIds.filter(id => !tracked.has(id));
       for (const ownerId of new Set(added)) {
         await this.deadlines.setMany({ [ownerId]: this.latestDeadline }).catch(asStorageError);
         this.local.photos.admit(ownerId);
       }
+      const marks = Object.fromEntries(clientIds.map(id => [chatKey(id), 'saved']));
+      if (clientIds.length > 0)
+        await this.local.space.preferences.setMany(marks).catch(asStorageError);
     });
   }
 
@@ -82,6 +90,7 @@ export class ClientCopies {
           .map(setAside),
         ...editedIds.map((lookId, index) => this.erasedDraft(ownerId, lookId, index)),
       ]);
+      await space.preferences.removeMany([chatKey(ownerId)]);
       await this.deadlines.removeMany([ownerId]);
     });
   }

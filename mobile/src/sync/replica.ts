@@ -77,7 +77,7 @@ export class Replica {
       http: connection.http,
       device,
       onChange,
-      onPage: (ownerId, page) => this.clients.renew(ownerId, page.accessEndsAt),
+      onPage: (ownerId, page) => this.clients.renew({ [ownerId]: page.accessEndsAt }),
       onAccessEnded: ownerId => this.clients.drop(ownerId),
       afterPass: (pulled, hasFailed) => this.afterPass(pulled, hasFailed),
     });
@@ -130,13 +130,14 @@ export class Replica {
   /** Shows every thread and unsent message that the device holds. */
   async openSavedChats(): Promise<void> {
     const { user, space } = this.options;
-    await this.openChats(user.role === 'client' ? [user.id] : await this.clients.trackedIds());
+    await this.openChats(user.role === 'client' ? [user.id] : await this.clients.idsWithChats());
     await takeOverOlderMessages(this.writer, space, user);
   }
 
   /** Given all of a stylist's threads, opens and pulls the chats that differ, latest first. */
   async followThreads(index: readonly Thread[], isWanted = () => true): Promise<void> {
-    await this.clients.confirm(index.filter(each => !each.readOnly).map(each => each.clientId));
+    const open = index.filter(thread => !thread.readOnly);
+    await this.clients.renew(Object.fromEntries(open.map(thread => [thread.clientId, null])));
     const saved = new Map(this.copiesOf(CHAT).map(copy => [copy.saved.ownerId, copy.saved]));
     const stale = [...new Set([...index.map(each => each.clientId), ...saved.keys()])].filter(
       id => {

@@ -1,4 +1,5 @@
-import type { Client, ClientSummary } from '@lookbook/core/api/services';
+import { type Client, type ClientSummary, NO_WEAR } from '@lookbook/core/api/services';
+import { isReadable } from '@lookbook/core/stylists/access';
 import { serviceAt } from '@lookbook/core/stylists/service-steps';
 import { compareText } from '@lookbook/core/text';
 import { currentService, requireRole, serviceAllowing } from '../access';
@@ -6,6 +7,7 @@ import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { notFound } from '../refusal';
 import { findQuizResponse } from '../stylists/quiz';
+import { wearByClient } from './client-wear';
 import { SERVICE_COLUMNS } from './queries';
 
 /** Each of a stylist's services, newest first, with what the list shows of its client. */
@@ -40,27 +42,39 @@ function summarise(rows: ServiceRow[], now: Date): ClientSummary[] {
   if (!row) return [];
   const { displayName, updatedAt, changedAt, messagedAt, unread, ...service } = row;
   // A request alone does not show when the client last used their lookbook.
-  const mayRead = serviceAllowing(rows, 'read', now) !== undefined;
-  const activity = mayRead ? [updatedAt, changedAt, messagedAt ?? ''] : [updatedAt];
-  const lastActivityAt = activity.reduce((latest, time) => (time > latest ? time : latest));
-  const unreadThreads = mayRead ? Number(unread) : 0;
-  return [{ clientId: service.clientId, displayName, service, lastActivityAt, unreadThreads }];
+  const reading = serviceAllowing(rows, 'read', now);
+  const activity = reading ? [updatedAt, changedAt, messagedAt ?? ''] : [updatedAt];
+  const summary = {
+    clientId: service.clientId,
+    displayName,
+    service,
+    earlierService: (service.status === 'requested' && reading) || null,
+    lastActivityAt: activity.reduce((latest, time) => (time > latest ? time : latest)),
+    unreadThreads: reading ? Number(unread) : 0,
+  };
+  return [{ ...summary, ...NO_WEAR }];
 }
 
-/** Most recently active first, from one query. */
-export async function listClients(scope: Scope, account: Account): Promise<ClientSummary[]> {
-  requireRole(account, 'stylist');
+async function summaries(scope: Scope, stylistId: string, clientId?: string) {
   const byClient = new Map<string, ServiceRow[]>();
-  for (const row of await serviceRows(scope, account.id)) {
+  for (const row of await serviceRows(scope, stylistId, clientId)) {
     byClient.set(row.clientId, [...(byClient.get(row.clientId) ?? []), row]);
   }
-  return [...byClient.values()]
-    .flatMap(rows => summarise(rows, scope.now))
-    .sort((a, b) => compareText(b.lastActivityAt, a.lastActivityAt));
+  const clients = [...byClient.values()].flatMap(rows => summarise(rows, scope.now));
+  const readable = clients.filter(isReadable).map(client => client.service);
+  const wear = await wearByClient(scope, stylistId, readable);
+  return clients.map(client => ({ ...client, ...wear.get(client.clientId) }));
+}
+
+/** Most recently active first. */
+export async function listClients(scope: Scope, account: Account): Promise<ClientSummary[]> {
+  requireRole(account, 'stylist');
+  const clients = await summaries(scope, account.id);
+  return clients.sort((a, b) => compareText(b.lastActivityAt, a.lastActivityAt));
 }
 
 export async function getClient(scope: Scope, account: Account, id: string): Promise<Client> {
-  const [summary] = summarise(await serviceRows(scope, account.id, id), scope.now);
+  const [summary] = await summaries(scope, account.id, id);
   if (!summary) throw notFound('client');
   return { ...summary, quizAnswers: (await findQuizResponse(scope.db, id))?.answers ?? null };
 }

@@ -14,6 +14,7 @@ export const SERVICE_COLUMNS = [
   'services.looksDelivered',
   'services.priceCents',
   'services.currency',
+  'services.note',
   'services.createdAt',
   'services.deliveredAt',
   'services.endedAt',
@@ -61,7 +62,8 @@ export async function saveProgress(write: Write, service: StylingService): Promi
   const { status, deliveredAt, endedAt } = service;
   await write.db
     .updateTable('services')
-    .set({ status, deliveredAt, endedAt, updatedAt: endedAt ?? write.now.toISOString() })
+    // Whatever follows a request, its note has then become a message or is no longer wanted.
+    .set({ status, deliveredAt, endedAt, note: '', updatedAt: endedAt ?? write.now.toISOString() })
     .where('id', '=', service.id)
     .execute();
   await announceThreads(write, service.clientId, { stylistId: service.stylistId });

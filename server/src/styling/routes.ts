@@ -29,7 +29,7 @@ export const serviceRoutes: Routes = (api, context) => {
       },
     },
     async ({ account, body }, reply) =>
-      reply.code(201).send(await requestService(context, account, body.stylistId)),
+      reply.code(201).send(await requestService(context, account, body)),
   );
 
   for (const step of SERVICE_STEPS) {

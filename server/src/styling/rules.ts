@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Services, StylingService } from '@lookbook/core/api/services';
+import type { NewService, Services, StylingService } from '@lookbook/core/api/services';
 import {
   isActive,
   looksStillOwed,
@@ -10,6 +10,7 @@ import {
 import { requireRole, requireStepTaker } from '../access';
 import { lockCaller, lockUser } from '../accounts/lock';
 import type { Account } from '../accounts/sessions';
+import { postRequestNote } from '../chat/messages';
 import type { Context, Scope } from '../context';
 import { transact } from '../database/transaction';
 import { conflict, notFound } from '../refusal';
@@ -26,6 +27,8 @@ const STATUS_IN_WORDS: Record<ServiceStatus, string> = {
   declined: 'was declined',
 };
 
+const TERMS = ['priceCents', 'currency', 'looksPromised'] as const;
+
 export async function listServices(scope: Scope, account: Account): Promise<Services> {
   const services = await servicesOf(scope, account);
   const stylistIds = [...new Set(services.map(service => service.stylistId))];
@@ -39,8 +42,9 @@ export async function listServices(scope: Scope, account: Account): Promise<Serv
 }
 
 /** The client's lock is what keeps simultaneous requests to one active service. */
-export const requestService = (context: Context, account: Account, stylistId: string) =>
+export const requestService = (context: Context, account: Account, wanted: NewService) =>
   transact(context, async (write): Promise<StylingService> => {
+    const { stylistId, note } = wanted;
     requireRole(account, 'client');
     const [named] = await findProfiles(write.db, [stylistId]);
     if (!named || (await lockUser(write, stylistId)) === undefined) throw notFound('stylist');
@@ -52,6 +56,11 @@ export const requestService = (context: Context, account: Account, stylistId: st
     if (!named.available || (await keptApartFrom(write.db, account.id)).includes(stylistId)) {
       throw conflict('stylist_unavailable', 'That stylist is not available right now.');
     }
+    if (TERMS.some(term => (wanted[term] ?? named[term]) !== named[term])) {
+      const message =
+        "This stylist's price or number of Looks has changed. Check it and send again.";
+      throw conflict('terms_changed', message);
+    }
     const service: StylingService = {
       id: randomUUID(),
       clientId: account.id,
@@ -61,6 +70,7 @@ export const requestService = (context: Context, account: Account, stylistId: st
       looksDelivered: 0,
       priceCents: named.priceCents,
       currency: named.currency,
+      note: note.trim(),
       createdAt: write.now.toISOString(),
       deliveredAt: null,
       endedAt: null,
@@ -87,6 +97,7 @@ function afterStep(service: StylingService, account: Account, step: ServiceStep,
   return {
     ...service,
     status,
+    note: '',
     deliveredAt: status === 'delivered' ? now.toISOString() : service.deliveredAt,
     endedAt: isActive(status) ? null : now.toISOString(),
   };
@@ -98,8 +109,10 @@ export const takeStep = (context: Context, account: Account, id: string, step: S
       requireStepTaker(account, (await findServices(write, { id }))[0], step);
     await lockUser(write, (await permitted()).clientId);
     // Read again: another step may have finished before the lock was free.
-    const service = afterStep(await permitted(), account, step, write.now);
+    const before = await permitted();
+    const service = afterStep(before, account, step, write.now);
     await saveProgress(write, service);
+    if (step === 'accept' && before.note) await postRequestNote(write, service, before.note);
     announceService(write, service);
     return service;
   });

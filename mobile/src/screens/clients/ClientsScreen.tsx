@@ -11,10 +11,14 @@ import { Skeleton } from '#/components/design-system/Skeleton';
 import { QuizReminder } from '#/components/styling/QuizReminder';
 import { SyncLine } from '#/components/sync/SyncLine';
 import type { ScreenProps } from '#/navigation/types';
+import { onServerEvent } from '#/state/session/server-events';
 import { useClients } from '#/state/styling/clients';
 import { useProfile } from '#/state/styling/services';
 import { ClientList } from './components/ClientList';
 import { FormerClientDrafts } from './components/FormerClientDrafts';
+
+/** A client's import changes their lookbook many times a second. */
+const GATHER_CHANGES_MS = 3000;
 
 export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const { t } = useTranslation();
@@ -22,9 +26,24 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const profile = useProfile().data;
   const needsQuiz = profile?.quizVector === null;
 
-  // The server nudges about services and threads, but a client's last activity moves without either.
   const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const refresh = () => {
+        timer = undefined;
+        void refetch({ cancelRefetch: false });
+      };
+      const stopListening = onServerEvent(({ type }) => {
+        if (type === 'lookbook_changed') timer ??= setTimeout(refresh, GATHER_CHANGES_MS);
+      });
+      refresh();
+      return () => {
+        stopListening();
+        clearTimeout(timer);
+      };
+    }, [refetch]),
+  );
 
   const offline = (
     <Notice testID="clients-offline" message={t('clients.list.offline')}>

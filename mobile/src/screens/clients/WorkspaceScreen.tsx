@@ -13,12 +13,14 @@ export function WorkspaceScreen({ navigation, route }: ScreenProps<'Workspace'>)
   const query = useClient(route.params.ownerId);
   const client = query.data;
 
-  if (client?.service.status === 'requested') return <RequestView client={client} />;
-  if (client && client.service.status !== 'declined') {
+  // Beside a new request, the workspace of the earlier service is one step further.
+  const service = (route.params.view && client?.earlierService) || client?.service;
+  if (client && service?.status === 'requested') return <RequestView client={client} />;
+  if (client && service && service.status !== 'declined') {
     return (
       <Workspace
         key={client.clientId}
-        client={client}
+        client={{ ...client, service }}
         view={WORKSPACE_VIEWS.find(view => view === route.params.view) ?? 'brief'}
         onChangeView={view => navigation.setParams({ view })}
       />

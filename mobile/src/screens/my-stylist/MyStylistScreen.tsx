@@ -11,6 +11,7 @@ import type { ScreenProps } from '#/navigation/types';
 import { useMatches, useServices } from '#/state/styling/services';
 import { useHasUnreadThreads } from '#/state/threads/chats';
 import { CurrentService } from './components/CurrentService';
+import { DeliveredLooks } from './components/DeliveredLooks';
 import { EarlierServices } from './components/EarlierServices';
 import { Invitation } from './components/Invitation';
 
@@ -53,6 +54,12 @@ export function MyStylistScreen({ navigation }: ScreenProps<'MyStylist'>) {
                 <Notice
                   testID="service-declined"
                   message={t('stylist.service.declinedNotice', { name: declinedBy })}
+                />
+              )}
+              {latest?.status === 'closed' && (
+                <DeliveredLooks
+                  service={latest}
+                  name={latest.stylist?.displayName ?? t('stylist.service.formerStylist')}
                 />
               )}
               {current?.stylist ? (

@@ -1,5 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
 import { LoadFailure } from '#/components/design-system/OnlineData';
@@ -10,6 +11,7 @@ import { HOME, type ScreenProps, useAppNavigation } from '#/navigation/types';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
+import { serviceAllows, useClient } from '#/state/styling/clients';
 import { refreshChats, useChatIndex } from '#/state/threads/chats';
 import type { Conversation } from '#/state/threads/conversations';
 import { StrandedMessages } from './components/StrandedMessages';
@@ -34,6 +36,18 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
     !stylistId || (role === 'stylist' && (chats[clientId]?.status ?? 'ended') === 'ended');
   const stranded = all.filter(hasNoPartner).flatMap(each => each.unsent);
   const rows = all.filter(each => !hasNoPartner(each) || each.draft);
+
+  const client = useClient(ownerId).data;
+  const serviceId = client?.service.id;
+  const greeting = serviceId &&
+    serviceAllows(client.service, 'discuss') &&
+    !all.some(each => each.serviceId === serviceId) && (
+      <Button
+        testID="threads-write"
+        label={t('threads.writeTo', { name: client.displayName })}
+        onPress={() => navigation.navigate('ServiceThread', { serviceId, ownerId })}
+      />
+    );
 
   function content() {
     if (all.length > 0) {
@@ -72,6 +86,7 @@ export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThr
       title={t('menu.Threads')}
       underTitle={<SyncLine screenFailure={index.failure} />}
       scroll={false}
+      footer={greeting}
     >
       {content()}
     </Screen>

@@ -14,6 +14,7 @@ const VALUES = {
   /** `base` is the text that the typing started from. */
   notes: z.object({ text: z.string(), base: z.string() }),
   message: z.string(),
+  request: z.string(),
   quiz: z.object({ step: z.int().min(0), answers: quizAnswersField }),
   profile: z.object({ bio: z.string(), specialties: z.string() }),
 };
@@ -38,6 +39,7 @@ const KINDS: { [Kind in DraftKind]: KindRules<DraftValues[Kind]> } = {
   },
   notes: { holdsWork: ({ text, base }) => text !== base },
   message: { holdsWork: text => text.trim() !== '' },
+  request: { holdsWork: text => text.trim() !== '' },
   quiz: { holdsWork: ({ answers }) => Object.keys(answers).length > 0 },
   profile: { holdsWork: () => true },
 };

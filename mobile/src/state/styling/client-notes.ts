@@ -1,5 +1,5 @@
 import type { Regions } from '@lookbook/core/api/recognition';
-import type { Client } from '@lookbook/core/api/services';
+import { type Client, NO_WEAR } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
 import { logAs, logError } from '#/device/system/log';
 import { useReplicaState } from '#/state/lookbook/replica-state';
@@ -40,22 +40,28 @@ export function writeNote<Name extends keyof Notes>(
 }
 
 /** Those whose deadline has passed are erased first. */
-export async function savedOwnerIds(): Promise<string[]> {
+async function savedOwnerIds(): Promise<string[]> {
   try {
-    const { replica, space } = session();
+    const { replica } = session();
     await replica.clients.dropExpired();
-    return await space.clientDeadlines.getAllKeys();
+    return await replica.clients.trackedIds();
   } catch (error) {
     logError(error, 'clientNotes.list');
     return [];
   }
 }
 
+/** Version 0.1 noted nothing of wear. */
+async function readClientNote(ownerId: string): Promise<Client | null> {
+  const client = await readNote(ownerId, 'client');
+  return client && { ...NO_WEAR, ...client };
+}
+
 export const readSavedClient = async (ownerId: string): Promise<Client | null> =>
-  (await savedOwnerIds()).includes(ownerId) ? readNote(ownerId, 'client') : null;
+  (await savedOwnerIds()).includes(ownerId) ? readClientNote(ownerId) : null;
 
 /** The clients whose workspaces open without a connection. */
 export async function readSavedClients(): Promise<Client[]> {
-  const notes = (await savedOwnerIds()).map(ownerId => readNote(ownerId, 'client'));
+  const notes = (await savedOwnerIds()).map(readClientNote);
   return (await Promise.all(notes)).flatMap(client => client ?? []);
 }

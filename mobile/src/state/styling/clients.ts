@@ -1,5 +1,11 @@
 import type { Client, ClientSummary, StylingService } from '@lookbook/core/api/services';
-import { type AccessLevel, accessLevel, allows } from '@lookbook/core/stylists/access';
+import {
+  accessEndsAt,
+  type AccessLevel,
+  accessLevel,
+  allows,
+  isReadable,
+} from '@lookbook/core/stylists/access';
 import { neediestFirst } from '@lookbook/core/stylists/client-order';
 import { serviceAt } from '@lookbook/core/stylists/service-steps';
 import { useEffect, useState } from 'react';
@@ -10,7 +16,7 @@ import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { queryClient, useOnlineData } from '#/state/session/queries';
 import { session } from '#/state/session/session';
-import { readSavedClient, readSavedClients, savedOwnerIds, writeNote } from './client-notes';
+import { readNote, readSavedClient, readSavedClients, writeNote } from './client-notes';
 
 /** The quiz answers are undefined while only the client's row of the list is at hand. */
 export type KnownClient = ClientSummary & Partial<Client>;
@@ -23,18 +29,21 @@ const CLIENTS = ['services', 'clients'] as const;
 export const serviceAllows = (service: StylingService | undefined, needed: AccessLevel): boolean =>
   !!service && allows(accessLevel(service, new Date()), needed);
 
-// Goes by the server's word alone, so that a wrong clock on the device erases nothing.
-const isReadable = (client: ClientSummary | null | undefined): boolean =>
-  !!client && client.service.status !== 'requested';
-
 let listings = 0;
 
 async function fetchAndPruneClients(): Promise<ClientSummary[]> {
   const listing = ++listings;
   const clients = await fetchClients();
-  const readableIds = clients.filter(isReadable).map(client => client.clientId);
   // An answer that was overtaken may not know of a client who has been accepted since.
-  if (listing === listings) await keepOnlyClients(readableIds);
+  if (listing !== listings) return clients;
+  const readable = clients.filter(isReadable);
+  await keepOnlyClients(readable.map(client => client.clientId));
+  // The list shows their photos, which must leave the device when access ends.
+  const ends = readable.map(each => [
+    each.clientId,
+    accessEndsAt(each.earlierService ?? each.service),
+  ]);
+  await session().replica.clients.renew(Object.fromEntries(ends));
   return clients;
 }
 
@@ -69,14 +78,11 @@ export async function prepareWorkspace(client: ClientSummary): Promise<void> {
   if (status === 'ended' && isReadable(client)) await openClientLookbook(client.clientId);
 }
 
-/** Does that for the first few clients whose lookbooks this device has, and gives their ids. */
+/** Does that for those of the first few clients whose lookbooks this device has. */
 export async function prepareLikelyWorkspaces(clients: readonly ClientSummary[]): Promise<void> {
-  const saved = new Set(await savedOwnerIds());
-  const likely = clients
-    .filter(client => saved.has(client.clientId) && isReadable(client))
-    .sort(neediestFirst)
-    .slice(0, PREPARED_AHEAD);
-  for (const client of likely) await prepareWorkspace(client);
+  for (const client of clients.filter(isReadable).sort(neediestFirst).slice(0, PREPARED_AHEAD)) {
+    if (await readNote(client.clientId, 'client')) await prepareWorkspace(client);
+  }
 }
 
 const listedClient = (ownerId: string) =>

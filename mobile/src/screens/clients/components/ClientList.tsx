@@ -20,6 +20,7 @@ import { useToday } from '#/state/session/today';
 import { prepareLikelyWorkspaces, prepareWorkspace } from '#/state/styling/clients';
 import { space } from '#/theme';
 import { ClientRow } from './ClientRow';
+import { WearFeed } from './WearFeed';
 
 /** A shorter list is quicker to read than to search. */
 const SEARCH_FROM = 8;
@@ -55,7 +56,8 @@ export function ClientList({ clients, notice }: Props) {
   const open = useCallback(
     (client: ClientSummary) => {
       void prepareWorkspace(client);
-      navigation.navigate('Workspace', { ownerId: client.clientId });
+      const view = clientGroup(client) === 'followUp' ? 'mine' : undefined;
+      navigation.navigate('Workspace', { ownerId: client.clientId, view });
     },
     [navigation],
   );
@@ -97,6 +99,7 @@ export function ClientList({ clients, notice }: Props) {
               onChangeText={setSearch}
             />
           )}
+          {search === '' && <WearFeed clients={clients} today={today} />}
         </View>
       }
       ListEmptyComponent={

@@ -9,6 +9,7 @@ import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
 import { ProgressBar } from '#/components/design-system/ProgressBar';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { Thumbnail } from '#/components/looks/Photo';
 import { dateOf, formatAgo } from '#/format/dates';
 import { formatProgress, statusLabel } from '#/format/services';
 import { colors, sizes, space } from '#/theme';
@@ -27,10 +28,13 @@ interface Props {
 
 export const ClientRow = memo(function ClientRow({ client, today, onPress }: Props) {
   const { t } = useTranslation();
-  const { clientId, displayName, service } = client;
+  const { clientId, displayName, service, latestOutfit, looksWorn, looksToFollowUp } = client;
   const status = statusLabel(service.status);
-  const need = needLabel(client);
+  const unworn = looksToFollowUp > 0 && t('clients.list.unworn', { count: looksToFollowUp });
+  const need = [unworn, needLabel(client)].filter(Boolean).join(' · ');
   const progress = service.status === 'requested' ? '' : formatProgress(service);
+  const total = service.looksDelivered;
+  const tally = total > 0 ? t('clients.list.worn', { worn: looksWorn, total }) : progress;
   const activity = t('clients.list.lastActivity', {
     when: formatAgo(dateOf(client.lastActivityAt), today),
   });
@@ -39,11 +43,19 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
     <View style={styles.row}>
       {/* Beneath the control, so that its initial is no part of the label that people can speak. */}
       <View style={styles.avatar}>
-        <Avatar name={displayName} />
+        {latestOutfit ? (
+          <Thumbnail
+            testID={`client-outfit-${clientId}`}
+            photo={{ ownerId: clientId, imageKey: latestOutfit.imageKey }}
+            width={sizes.avatar}
+          />
+        ) : (
+          <Avatar name={displayName} />
+        )}
       </View>
       <Tappable
         testID={`client-row-${clientId}`}
-        label={[displayName, status, need, activity, progress].filter(Boolean).join('. ')}
+        label={[displayName, status, need, activity, tally].filter(Boolean).join('. ')}
         onPress={() => onPress(client)}
         style={styles.texts}
       >
@@ -67,8 +79,8 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
           <Text variant="caption" tone="muted" style={styles.grow}>
             {activity}
           </Text>
-          <Text variant="caption" tone="muted">
-            {progress}
+          <Text variant={looksWorn > 0 ? 'captionStrong' : 'caption'} tone="muted">
+            {tally}
           </Text>
         </View>
       </Tappable>

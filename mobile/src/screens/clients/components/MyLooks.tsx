@@ -14,9 +14,10 @@ import { List } from '#/components/design-system/List';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { Stat, StatRow } from '#/components/insights/Stat';
+import { ServiceResults } from '#/components/styling/ServiceResults';
 import { dateOf } from '#/format/dates';
 import { formatNumber } from '#/format/numbers';
-import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
+import type { LookView } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
@@ -29,7 +30,7 @@ const keyOf = ({ look }: LookOutcome<LookView>) => look.id;
 const renderRow = ({ item }: { item: LookOutcome<LookView> }) => <OutcomeRow outcome={item} />;
 
 /** How the stylist's own Looks have fared with this client. */
-export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
+export function MyLooks({ looks, serviceId }: { looks: readonly LookView[]; serviceId: string }) {
   const { t } = useTranslation();
   const stylistId = useUser().id;
   const today = useToday();
@@ -56,7 +57,12 @@ export function MyLooks({ lookbook: { looks } }: { lookbook: LookbookView }) {
       keyExtractor={keyOf}
       renderItem={renderRow}
       contentContainerStyle={readableColumn}
-      ListHeaderComponent={<Summary fared={fared} shown={shown} onShow={setShown} />}
+      ListHeaderComponent={
+        <View style={styles.part}>
+          <ServiceResults serviceId={serviceId} looks={looks} />
+          <Summary fared={fared} shown={shown} onShow={setShown} />
+        </View>
+      }
       ListFooterComponent={
         <Text variant="caption" tone="muted" style={styles.note}>
           {t('clients.mine.ignoredMeans', { days: DAYS_UNTIL_IGNORED })}

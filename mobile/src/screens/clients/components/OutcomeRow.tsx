@@ -21,7 +21,7 @@ export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
   const title = lookName(look);
   const wears =
     daysToFirstWear === null
-      ? t('clients.mine.notWornYet')
+      ? t('clients.mine.noWears')
       : t('clients.mine.firstWorn', {
           count: daysToFirstWear,
           wears: t('common.wears', { count: look.wearCount }),
@@ -69,7 +69,7 @@ const VARIANTS = {
   worn: 'neutral',
   fresh: 'highlight',
   outOfSeason: 'neutral',
-  ignored: 'danger',
+  ignored: 'neutral',
 } as const;
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
+import { Button } from '#/components/design-system/Button';
 import { Screen } from '#/components/design-system/Screen';
 import { Card, Section } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
@@ -14,11 +15,11 @@ import { space } from '#/theme';
 import { needLabel } from './need-label';
 import { StepButton } from './StepButton';
 
-/** A client who has only asked so far: their name and quiz answers are all there is to see. */
+/** A client who has only asked so far: their name, note and quiz answers. */
 export function RequestView({ client }: { client: KnownClient }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { displayName: name, service } = client;
+  const { clientId: ownerId, displayName: name, service, earlierService } = client;
   const answer = { serviceId: service.id, style: styles.answer };
   const leave = () => {
     if (navigation.isFocused()) navigation.popTo('Clients');
@@ -46,9 +47,23 @@ export function RequestView({ client }: { client: KnownClient }) {
         <Badge label={needLabel(client)} variant="highlight" />
         <Text variant="title">{formatTerms(service)}</Text>
         <Text variant="small" tone="muted">
-          {t('clients.request.locked', { name })}
+          {t(earlierService ? 'clients.request.returning' : 'clients.request.locked', { name })}
         </Text>
+        {earlierService && (
+          <Button
+            testID="request-open-workspace"
+            label={t('clients.request.openWorkspace')}
+            variant="outline"
+            compact
+            onPress={() => navigation.push('Workspace', { ownerId, view: 'brief' })}
+          />
+        )}
       </Card>
+      {!!service.note && (
+        <Section testID="request-note" title={t('clients.request.note')}>
+          <Text selectable>{service.note}</Text>
+        </Section>
+      )}
       <Section title={t('clients.request.answers')}>
         <QuizAnswerList answers={client.quizAnswers} />
       </Section>

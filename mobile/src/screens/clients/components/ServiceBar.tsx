@@ -19,7 +19,6 @@ export function ServiceBar({ client }: { client: KnownClient }) {
   const { t } = useTranslation();
   const { clientId, displayName, service } = client;
   const { id: serviceId, status } = service;
-  const adding = useOverlay();
   // Delivery ends the right to write, which would strand whatever is still on its way.
   const waiting = useWaitingWrites(clientId);
   const mayDeliver = looksStillOwed(service) === 0 && waiting === 0;
@@ -54,13 +53,7 @@ export function ServiceBar({ client }: { client: KnownClient }) {
             compact
             disabled={!mayDeliver}
           />
-          <IconButton
-            testID="workspace-add-look"
-            label={t('clients.service.addLook')}
-            icon={Plus}
-            variant={mayDeliver ? 'raised' : 'primary'}
-            onPress={adding.open}
-          />
+          <AddLookButton ownerId={clientId} variant={mayDeliver ? 'raised' : 'primary'} />
         </View>
       )}
       {status === 'delivered' && (
@@ -72,8 +65,30 @@ export function ServiceBar({ client }: { client: KnownClient }) {
           compact
         />
       )}
-      <AddLookSheet {...adding.props} ownerId={clientId} />
     </View>
+  );
+}
+
+export function AddLookButton({
+  ownerId,
+  variant,
+}: {
+  ownerId: string;
+  variant: 'primary' | 'raised';
+}) {
+  const { t } = useTranslation();
+  const adding = useOverlay();
+  return (
+    <>
+      <IconButton
+        testID="workspace-add-look"
+        label={t('clients.service.addLook')}
+        icon={Plus}
+        variant={variant}
+        onPress={adding.open}
+      />
+      <AddLookSheet {...adding.props} ownerId={ownerId} />
+    </>
   );
 }
 

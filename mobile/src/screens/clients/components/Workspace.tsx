@@ -14,11 +14,11 @@ import { SyncLine } from '#/components/sync/SyncLine';
 import { useAppNavigation } from '#/navigation/types';
 import { useLastVisit } from '#/screens/clients/hooks/useLastVisit';
 import { useLookbook } from '#/state/lookbook/lookbook';
-import type { KnownClient } from '#/state/styling/clients';
+import { type KnownClient, serviceAllows } from '#/state/styling/clients';
 import { space } from '#/theme';
 import { Brief } from './brief/Brief';
 import { MyLooks } from './MyLooks';
-import { ServiceBar } from './ServiceBar';
+import { AddLookButton, ServiceBar } from './ServiceBar';
 
 export const WORKSPACE_VIEWS = ['brief', 'lookbook', 'mine'] as const;
 type WorkspaceView = (typeof WORKSPACE_VIEWS)[number];
@@ -37,6 +37,11 @@ export function Workspace({ client, view, onChangeView }: Props) {
   const lookbook = useLookbook(ownerId);
   const lastVisit = useLastVisit(lookbook);
 
+  // Once styling has started, the grid gives the service's bar up for photos.
+  const hidesBar =
+    view === 'lookbook' && lookbook.looks.length > 0 && client.service.status !== 'accepted';
+  const mayStyle = serviceAllows(client.service, 'style');
+
   const noLooks = (
     <EmptyState
       testID="lookbook-empty"
@@ -50,7 +55,7 @@ export function Workspace({ client, view, onChangeView }: Props) {
     const isEmpty = lookbook.status === 'ready' && lookbook.looks.length === 0;
     if (view === 'lookbook') return isEmpty ? noLooks : <LookBrowser ownerId={ownerId} />;
     if (lookbook.status !== 'ready') return <FirstSync shape="rows" />;
-    if (view === 'mine') return <MyLooks lookbook={lookbook} />;
+    if (view === 'mine') return <MyLooks looks={lookbook.looks} serviceId={client.service.id} />;
     return <Brief ownerId={ownerId} quizAnswers={client.quizAnswers} lastVisit={lastVisit} />;
   };
 
@@ -71,7 +76,8 @@ export function Workspace({ client, view, onChangeView }: Props) {
           {count > 0 && <UnreadDot />}
         </IconButton>
       }
-      footer={<ServiceBar client={client} />}
+      footer={!hidesBar && <ServiceBar client={client} />}
+      floating={hidesBar && mayStyle && <AddLookButton ownerId={ownerId} variant="primary" />}
     >
       <View style={[readableColumn, styles.views]}>
         <SegmentedControl

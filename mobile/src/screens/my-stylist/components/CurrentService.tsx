@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
-import { ListRow } from '#/components/design-system/ListRow';
+import { Button } from '#/components/design-system/Button';
 import { Card } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import { EndServiceButton } from '#/components/styling/EndServiceButton';
@@ -29,6 +29,7 @@ export function CurrentService({ service, stylist }: Props) {
 
   return (
     <>
+      <DeliveredLooks service={service} name={name} />
       <Card style={styles.card}>
         <StylistIntro
           stylist={stylist}
@@ -40,18 +41,23 @@ export function CurrentService({ service, stylist }: Props) {
         <Text variant="caption" tone="muted">
           {t('stylist.service.payment')}
         </Text>
+        {!isRequest && (
+          <Button
+            testID="service-write"
+            label={t('threads.writeTo', { name })}
+            icon={MessageCircle}
+            variant="outline"
+            compact
+            onPress={() =>
+              navigation.navigate('ServiceThread', {
+                serviceId: service.id,
+                stylistId: service.stylistId,
+              })
+            }
+          />
+        )}
       </Card>
       <ServiceSteps service={service} name={name} />
-      <DeliveredLooks service={service} />
-      {!isRequest && (
-        <ListRow
-          testID="service-threads"
-          icon={MessageCircle}
-          title={t('stylist.service.threads')}
-          subtitle={t('stylist.service.threadsHint')}
-          onPress={() => navigation.navigate('Threads')}
-        />
-      )}
       <SharingTerms />
       <EndServiceButton
         serviceId={service.id}

@@ -1,64 +1,80 @@
 import type { StylingService } from '@lookbook/core/api/services';
-import { YES } from '@lookbook/core/looks/facets';
-import { NO_FILTER } from '@lookbook/core/looks/filter';
 import { compareLooks } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '#/components/design-system/Button';
-import { ProgressBar } from '#/components/design-system/ProgressBar';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Section } from '#/components/design-system/Section';
+import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
-import { LookStrip } from '#/components/looks/LookStrip';
+import { Photo } from '#/components/looks/Photo';
+import { ServiceResults } from '#/components/styling/ServiceResults';
+import { lookName } from '#/format/looks';
 import { formatProgress } from '#/format/services';
 import { useAppNavigation } from '#/navigation/types';
-import { changeFilter } from '#/state/lookbook/filters';
-import { useLookbook } from '#/state/lookbook/lookbook';
+import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
+import { grid, radii, sizes, space } from '#/theme';
 
-const PLACES = 5;
+/** Of the page's width, so that the next Look shows at its edge. */
+const CARD_SHARE = 0.7;
+const NOTE_LINES = 4;
+/** The rest show their thumbnails, so that a long service does not download every photo. */
+const IN_FULL = 6;
 
-/** Looks delivered against Looks promised, with the newest of them. */
-export function DeliveredLooks({ service }: { service: StylingService }) {
+/** A service's Looks, newest first, each with its notes. */
+export function DeliveredLooks({ service, name }: { service: StylingService; name: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { ownerId, looks } = useLookbook();
+  const { looks } = useLookbook();
+  const width = Math.min(useWindowDimensions().width, sizes.readable) * CARD_SHARE;
   const delivered = useMemo(
     () => looks.filter(look => look.serviceId === service.id).sort(compareLooks.newest),
     [looks, service.id],
   );
-  const progress = formatProgress(service);
+  if (delivered.length === 0) return null;
 
-  const showInLookbook = () => {
-    changeFilter(ownerId, () => ({ ...NO_FILTER, byStylist: [YES] }));
-    navigation.popTo('Lookbook');
-  };
+  const renderLook = (look: LookView, index: number) => (
+    <Tappable
+      key={look.id}
+      testID={`delivered-${look.id}`}
+      label={`${lookName(look)}. ${look.notes}`}
+      onPress={() => navigation.navigate('LookDetail', { lookId: look.id })}
+      style={[styles.card, { width }]}
+    >
+      <Photo photo={look.photo} size={index < IN_FULL ? 'full' : 'thumb'} style={styles.photo} />
+      <Text variant="smallStrong" numberOfLines={1}>
+        {lookName(look)}
+      </Text>
+      <Text variant="small" tone="muted" numberOfLines={NOTE_LINES}>
+        {look.notes}
+      </Text>
+    </Tappable>
+  );
 
   return (
     <Section
-      title={t('stylist.service.delivery')}
+      title={t('stylist.service.looksBy', { name })}
       action={
         <Text testID="service-progress" variant="small" tone="muted">
-          {progress}
+          {formatProgress(service)}
         </Text>
       }
     >
-      <ProgressBar label={progress} value={service.looksDelivered} max={service.looksPromised} />
-      {delivered.length > 0 && (
-        <>
-          <LookStrip
-            testIDPrefix="delivered"
-            items={delivered.map(look => ({ look }))}
-            places={PLACES}
-            onPress={look => navigation.navigate('LookDetail', { lookId: look.id })}
-          />
-          <Button
-            testID="service-see-looks"
-            label={t('stylist.service.seeLooks')}
-            variant="outline"
-            compact
-            onPress={showInLookbook}
-          />
-        </>
-      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.cards}
+      >
+        {delivered.map(renderLook)}
+      </ScrollView>
+      <ServiceResults serviceId={service.id} looks={looks} />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.lg },
+  cards: { gap: space.md, paddingHorizontal: space.lg },
+  card: { gap: space.xxs },
+  photo: { aspectRatio: grid.tileRatio, borderRadius: radii.tile, marginBottom: space.xs },
+});

@@ -16,7 +16,7 @@ import { QuizAnswerList } from '#/components/styling/QuizAnswerList';
 import { tagLabel } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
-import { colors, grid, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '#/theme';
 import { t as translate } from '#/translations';
 
 const inWords = ({ tag, percent }: WornTag) => ({
@@ -137,12 +137,11 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingTop: space.sm,
     borderRadius: radii.tile,
-    borderWidth: sizes.border,
-    borderColor: colors.chip,
+    backgroundColor: colors.surface,
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  track: { borderRadius: radii.full, backgroundColor: colors.surface, overflow: 'hidden' },
+  track: { borderRadius: radii.full, backgroundColor: colors.page, overflow: 'hidden' },
   fill: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.chip },
   onTrack: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });
