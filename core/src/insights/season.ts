@@ -3,7 +3,7 @@ import type { LookTags } from '../looks/tags';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince } from './period';
 
-export const SEASON_DAYS = 30;
+const SEASON_DAYS = 30;
 /** With fewer wears of Looks that name a temperature, nothing is called out of season. */
 const ENOUGH_WEARS = 5;
 /** Less than this is one odd day, or the far end of a Look that suits most weather. */
@@ -18,15 +18,22 @@ const temperaturesOf = (look: Tagged) => look.weatherTags.filter(tag => tag !== 
  * month, so it holds in any climate. Rain falls in every season, and decides only for a Look that
  * names no temperature.
  */
-export function inSeason(
-  looks: readonly WornLook[],
-  today: CalendarDate,
+export function inSeason(looks: readonly WornLook[], today: CalendarDate) {
+  const start = seasonStart(today);
+  return seasonOf(looks, look => countWearsSince(look, start));
+}
+
+export const seasonStart = (today: CalendarDate) => windowStart(today, SEASON_DAYS);
+
+/** The same, from each Look's number of wears since `seasonStart`. */
+export function seasonOf<L extends Tagged>(
+  looks: readonly L[],
+  wearsOf: (look: L) => number,
 ): (look: Tagged) => boolean {
-  const start = windowStart(today, SEASON_DAYS);
   const votes = new Map<string, number>();
   let [wearCount, rained] = [0, false];
   for (const look of looks) {
-    const wears = countWearsSince(look, start);
+    const wears = wearsOf(look);
     if (!wears) continue;
     const temperatures = temperaturesOf(look);
     rained ||= temperatures.length < look.weatherTags.length;

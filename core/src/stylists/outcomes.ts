@@ -58,8 +58,8 @@ export function outcomesFor<L extends WornLook>(
   looks: readonly L[],
   today: CalendarDate,
   dateOf: (time: string) => CalendarDate,
+  suitsSeason = inSeason(looks, today),
 ): Outcomes<L> {
-  const suitsSeason = inSeason(looks, today);
   const outcomes = looks
     .filter(look => look.authorId === stylistId)
     .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))

@@ -1,4 +1,4 @@
-import { allTags } from '@lookbook/core/looks/tags';
+import { allTags, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
 import { foldName } from '@lookbook/core/text';
 import { sql } from 'kysely';
@@ -10,6 +10,9 @@ export const toLook = (row: { record: string }) => JSON.parse(row.record) as Loo
 
 // A name holds no line break, so one on each side marks a whole name.
 const nameIndex = (names: readonly string[]) => `\n${names.map(foldName).join('\n')}\n`;
+
+export const weatherTagsIn = (tagIndex: string) =>
+  BUILT_IN_TAGS.weather.filter(tag => tagIndex.includes(nameIndex([tag])));
 
 export function indexHas(column: 'tagIndex' | 'pieceIndex', name: string) {
   const pattern = `%${nameIndex([name]).replace(/[!%_]/g, '!$&')}%`;

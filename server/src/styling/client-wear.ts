@@ -1,12 +1,12 @@
 import type { ClientWear, StylingService } from '@lookbook/core/api/services';
 import { type CalendarDate, windowStart } from '@lookbook/core/dates';
-import { SEASON_DAYS } from '@lookbook/core/insights/season';
+import { seasonOf, seasonStart } from '@lookbook/core/insights/season';
 import type { Look } from '@lookbook/core/records/look';
 import { outcomesFor } from '@lookbook/core/stylists/outcomes';
 import { compareText } from '@lookbook/core/text';
-import { wearHistory } from '@lookbook/core/wears/worn-look';
 import type { Scope } from '../context';
 import type { Db } from '../database/tables';
+import { weatherTagsIn } from '../looks/queries';
 
 const NEWS_DAYS = 30;
 const NEWS_A_CLIENT = 3;
@@ -64,22 +64,19 @@ const latestLooks = (db: Db, ownerIds: string[]) =>
     ),
   );
 
-/** The Looks worn lately, with those wears alone: enough to tell what is in season. */
-async function wornLately(db: Db, ownerIds: string[], today: CalendarDate) {
-  if (ownerIds.length === 0) return () => [];
-  const start = windowStart(today, SEASON_DAYS);
-  const wears = await db
+/** What is in season for each, from tallies: reading every Look worn lately would take long. */
+async function seasonsOf(db: Db, ownerIds: string[], today: CalendarDate) {
+  const rows = await db
     .selectFrom('wears')
-    .select(['id', 'lookId', 'wornOn', 'ownerId', 'createdAt'])
-    .where('ownerId', 'in', ownerIds)
-    .where('wornOn', '>=', start)
+    .innerJoin('looks', 'looks.id', 'wears.lookId')
+    .select(['wears.ownerId', 'tagIndex', ({ fn }) => fn.countAll().as('wears')])
+    .where('wears.ownerId', 'in', ownerIds)
+    .where('wornOn', '>=', seasonStart(today))
+    .groupBy(['wears.ownerId', 'tagIndex'])
     .execute();
-  const wearsOf = groupedBy(wears, wear => wear.lookId);
-  const looksOf = await byOwner(
-    selectLooks(db).where('ownerId', 'in', ownerIds).where('lastWornAt', '>=', start),
-  );
-  return (ownerId: string) =>
-    looksOf(ownerId).map(look => ({ ...look, ...wearHistory(wearsOf(look.id)) }));
+  const tallies = rows.map(row => ({ ...row, weatherTags: weatherTagsIn(row.tagIndex) }));
+  const talliesOf = groupedBy(tallies, tally => tally.ownerId);
+  return (ownerId: string) => seasonOf(talliesOf(ownerId), tally => Number(tally.wears));
 }
 
 const outfitOf = (look: Shown) => ({
@@ -104,7 +101,7 @@ function newsIn(looks: Shown[], today: CalendarDate): ClientWear['news'] {
 }
 
 /**
- * What clients wear, in four queries however many there are. Give one service for each, and only
+ * What clients wear, in three queries however many there are. Give one service for each, and only
  * of clients whose lookbooks this stylist may read.
  */
 export async function wearByClient({ db, now }: Scope, stylistId: string, all: StylingService[]) {
@@ -122,21 +119,16 @@ export async function wearByClient({ db, now }: Scope, stylistId: string, all: S
     looksOf(service)
       .filter(look => service.status !== 'closed' && look.wearCount === 0 && !look.archived)
       .map(look => ({ ...look, wears: [] }));
-  const waiting = all.filter(service => unwornOf(service).length > 0);
-  const recentOf = await wornLately(
-    db,
-    waiting.map(service => service.clientId),
-    today,
-  );
+  const seasonFor = await seasonsOf(db, ownerIds, today);
 
   return new Map(
     all.map((service): [string, ClientWear] => {
       const { clientId } = service;
       const [latest] = latestOf(clientId);
-      const known = [...unwornOf(service), ...recentOf(clientId)];
+      const fared = outcomesFor(stylistId, unwornOf(service), today, dateOf, seasonFor(clientId));
       const wear = {
         looksWorn: looksOf(service).filter(look => look.wearCount > 0).length,
-        looksToFollowUp: outcomesFor(stylistId, known, today, dateOf).ignored.length,
+        looksToFollowUp: fared.ignored.length,
         latestOutfit: latest ? outfitOf(latest) : null,
         news: newsIn(styledOf(clientId), today),
       };
