@@ -41,6 +41,15 @@ test('messages leave by themselves in the order written, and read offline after 
   expect([phone.writes, texts(phone.chat)]).toEqual([[], [['3', '4', '5']]]);
 });
 
+test("a message leaves its Look's thumbnail on the device", async () => {
+  const { lookId, phone, send } = await discussion();
+  const { photo } = phone.look(lookId);
+  await phone.replica.photos.uri(photo, 'thumb');
+  await send('Which shoes?');
+  await phone.sync();
+  expect(await phone.replica.photos.savedUri(photo)).not.toBeNull();
+});
+
 test("a message never reaches another stylist, who sees nothing of the first one's threads", async () => {
   const { client, service, phone, send, reply } = await discussion();
   await reply('Hello');
