@@ -10,7 +10,7 @@ const start = z.number(OUTSIDE).min(0, OUTSIDE).max(1, OUTSIDE);
 const length = start.min(0.01, 'That crop is too small.');
 const ROUNDING = 0.001;
 
-const cropField = z
+export const cropField = z
   .object({ x: start, y: start, width: length, height: length })
   .refine(({ x, y, width, height }) => Math.max(x + width, y + height) <= 1 + ROUNDING, OUTSIDE);
 

@@ -7,6 +7,7 @@ import { aboutRoutes } from '../about/routes';
 import { wasDeleted } from '../accounts/deletion';
 import { accountRoutes } from '../accounts/routes';
 import { authenticate } from '../accounts/sessions';
+import { boardRoutes } from '../boards/routes';
 import { chatRoutes } from '../chat/routes';
 import type { Context } from '../context';
 import { exportRoutes } from '../export/routes';
@@ -47,6 +48,7 @@ const FEATURES = [
   platformSignInRoutes,
   imageRoutes,
   recognitionRoutes,
+  boardRoutes,
   lookRoutes,
   photoRoutes,
   wearRoutes,

@@ -90,6 +90,13 @@ function bytesHeldWhole(photo: Metadata): number {
   return samples * (photo.chromaSubsampling === '4:2:0' ? 1 : 2);
 }
 
+/** A picture that the server drew itself, as it is stored. */
+export async function prepareDrawing(drawing: Sharp): Promise<Record<ImageSize, Buffer>> {
+  const encode = (quality: number) => drawing.clone().jpeg({ quality });
+  const full = await firstWithin(LIMITS.photoBytes, JPEG_QUALITIES, encode);
+  return { full, thumb: await thumbnailOf(drawing) };
+}
+
 /** An uploaded file as it is stored: a JPEG, and a WebP thumbnail of the whole frame. */
 export async function preparePhoto(path: string): Promise<Record<ImageSize, Buffer>> {
   await requireAcceptedFormat(path);

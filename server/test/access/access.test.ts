@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { caller } from '../support/caller';
 import { useServer } from '../support/use-server';
+import { BOARD_ROWS } from './board-rows';
 import { EXTRA_ROWS } from './extra-rows';
 import { PHOTO_ROWS } from './photo-rows';
 import { PLAN_ROWS } from './plan-rows';
@@ -26,6 +27,7 @@ const TABLE = [
   ...PHOTO_ROWS,
   ...PLAN_ROWS,
   ...RECOGNITION_ROWS,
+  ...BOARD_ROWS,
   ...DESTRUCTIVE_ROWS,
 ];
 const operations = new Map();
