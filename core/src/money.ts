@@ -1,6 +1,6 @@
 import { currenciesCalled, hasMinorUnit } from './currencies';
 import { LIMITS } from './limits';
-import { tidyName, withAsciiDigits } from './text';
+import { bareName, withAsciiDigits } from './text';
 
 /** `priceCents` is hundredths in every currency, so that ¥5,000 is 500000. */
 export interface Price {
@@ -22,7 +22,7 @@ const refuse = (problem: PriceProblem) => ({ ok: false, problem }) as const;
 
 /** With ASCII digits and marks, whichever script it is in. */
 const plainly = (text: string) =>
-  withAsciiDigits(tidyName(text.normalize('NFKC')))
+  withAsciiDigits(bareName(text.normalize('NFKC')))
     .replace(/[’‘]/g, "'")
     .replace(/٫/g, '.')
     .replace(/[٬،⹁]/g, ',');

@@ -24,6 +24,9 @@ export function tidyName(name: string): string {
   return visible.trim().replace(/\s+/g, ' ');
 }
 
+/** The same without any direction mark, for text that is read and not shown. */
+export const bareName = (name: string): string => tidyName(name.replace(DIRECTION_MARKS, ''));
+
 /** Replaces each character of a key with the key's value. */
 function replacing(forms: Record<string, string>) {
   const plain = new Map(
@@ -56,7 +59,7 @@ const withUsualForms = replacing({
 export function foldName(name: string): string {
   if (PLAIN_WORDS.test(name)) return name.toLowerCase();
   // Normalising first would turn the acute that people type for an apostrophe into a space and an accent.
-  const tidy = tidyName(name.replace(DIRECTION_MARKS, ''));
+  const tidy = bareName(name);
   const lower = withUsualForms(withUsualForms(tidy).normalize('NFKD').toLowerCase());
   return tidyName(lower.replace(/i\u0307+/g, 'i')) || tidy;
 }
