@@ -63,6 +63,7 @@ test("acceptance check 11: the stylist's thread shows the Look and the client's 
   await expect(page.getByTestId('composer-send')).toBeDisabled();
   await write(page, 'Which shoes <b>go</b> with this?');
   await expect(bubble(page, 'Which shoes')).toContainText('Sent');
+  await expect(page.getByTestId('thread-look').locator('img')).toBeVisible();
 
   const row = studio.getByTestId(/^thread-row-/);
   await expect(row).toHaveAccessibleName(/^Sample Client, Which shoes.*, Unread$/);
@@ -220,6 +221,24 @@ test('a long thread opens at its end with few rows mounted, and follows new ones
   await expect(bubble(page, 'Out of sight')).toBeInViewport();
   await expect.poll(isUnread).toBe(false);
   await expect(page.getByTestId('thread-unseen')).toBeHidden();
+});
+
+test('a report carries the message that it was opened from', async ({
+  page,
+  server,
+  client,
+  stylist,
+  subject,
+  openAs,
+}) => {
+  const { id } = await say(stylist, subject.lookId, 'Rude');
+  await say(stylist, subject.lookId, 'Kind');
+  await openAs(client, subject.path);
+  await tap(page, `report-message-${id}`, 'safety-report');
+  await page.getByTestId('report-reason').fill('Unkind');
+  await page.getByTestId('report-submit').click();
+  const reports = () => server.context.db.selectFrom('reports').select('messageId').execute();
+  await expect.poll(reports).toEqual([{ messageId: id }]);
 });
 
 test('a thread outlives its Look', async ({ page, client, stylist, subject, openAs }) => {
