@@ -41,10 +41,10 @@ const failed = (error: unknown): Partial<DraftPhoto> => ({
   problem: error instanceof PhotoError ? error.problem : 'storage',
 });
 
-/** The quick steps take several photos in one turn, since each turn redraws the screen. */
+/** Each turn redraws the screen, so a step takes as many photos as its use of memory allows. */
 const STEPS = [
-  { name: 'keep', step: keep, atOnce: 20 },
-  { name: 'read', step: read, atOnce: 10 },
+  { name: 'keep', step: keep, atOnce: 50 },
+  { name: 'read', step: read, atOnce: 6 },
   { name: 'convert', step: convert, atOnce: 1 },
 ] as const;
 
@@ -60,16 +60,17 @@ function waitingFor(store: DraftStore, step: Original['next'], most: number) {
   return next.length > 0 ? next.flatMap(({ picked }) => picked ?? []) : undefined;
 }
 
-/** Each step goes through the picked photos in order at its own pace, holding one in memory. */
+/** Each step goes through the picked photos in order at its own pace. */
 export function preparePhotos(store: DraftStore): void {
   for (const { name, step, atOnce } of STEPS) {
     store.workThrough(
       () => waitingFor(store, name, atOnce),
       async originals => {
-        const outcomes = new Map<Original | undefined, Partial<DraftPhoto>>();
-        for (const original of originals) {
-          if (!store.closed) outcomes.set(original, await step(store, original).catch(failed));
-        }
+        const run = async (original: Original) =>
+          [original, await step(store, original).catch(failed)] as const;
+        const outcomes = new Map<Original | undefined, Partial<DraftPhoto>>(
+          await Promise.all(originals.map(run)),
+        );
         for (const { file } of outcomes.values()) if (file) store.own(file);
         // A photo that was replaced or removed meanwhile finds no outcome, and its files are swept.
         store.updatePhotos(({ picked }) => outcomes.get(picked));
