@@ -45,6 +45,11 @@ export const dateOf = (time: string): CalendarDate => deviceDate(new Date(time))
 export const formatTime = (time: string): string =>
   new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 
+const formatClock = calendarFormat({ hour: 'numeric', minute: '2-digit' });
+/** "8:00 PM" */
+export const formatHour = (hour: number): string =>
+  formatClock(new Date(Date.UTC(2000, 0, 1, hour)).toISOString());
+
 /** "Today", "Yesterday", "3 days ago", "5 weeks ago" and so on. */
 export function formatAgo(date: CalendarDate, today: CalendarDate): string {
   const days = daysBetween(date, today);

@@ -37,3 +37,6 @@ export const tagsAsWords = (tags: readonly string[]): string =>
 
 export const taggedLooks = (tags: readonly string[]): string =>
   t('insights.figure.tagged', { tags: tagsAsWords(tags) });
+
+/** Notes that were joined stand on a line each. */
+export const wearNoteLine = ({ note }: { note: string }): string => note.split('\n').join('; ');

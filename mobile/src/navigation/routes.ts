@@ -120,6 +120,19 @@ const ROUTES: Record<RouteName, Route> = {
     ),
   },
 
+  DayPicker: {
+    path: 'days/:date',
+    audience: 'client',
+    screen: lazyComponent(
+      async () => (await import('#/screens/days/DayPickerScreen')).DayPickerScreen,
+    ),
+  },
+  Packing: {
+    path: 'packing',
+    audience: 'client',
+    screen: lazyComponent(async () => (await import('#/screens/days/PackingScreen')).PackingScreen),
+  },
+
   Insights: {
     path: 'insights',
     screen: lazyComponent(

@@ -62,6 +62,9 @@ export type AppParams = {
   /** `month` is `YYYY-MM`. */
   Calendar: (OwnerParams & { month?: string }) | undefined;
 
+  DayPicker: { date: string };
+  Packing: undefined;
+
   Insights: (OwnerParams & { period?: Period }) | undefined;
   FigureLooks: OwnerParams & Figure & { group?: string };
   Pieces: (OwnerParams & { period?: Period; order?: PieceOrder }) | undefined;

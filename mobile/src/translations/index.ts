@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import { formatNumber } from '#/format/numbers';
 import capture from './en/capture.json';
 import clients from './en/clients.json';
+import days from './en/days.json';
 import history from './en/history.json';
 import insights from './en/insights.json';
 import lookbook from './en/lookbook.json';
@@ -23,6 +24,7 @@ const en = {
   ...shared,
   capture,
   clients,
+  days,
   history,
   insights,
   lookDetail,

@@ -7,6 +7,7 @@ import { location } from './geolocation';
 import { picker } from './image-picker';
 import { keychain } from './keychain';
 import { network } from './network';
+import { notifications } from './notifications';
 
 /** What a test can make the phone and its user do. Every test starts on a new phone. */
 export const phone = {
@@ -17,6 +18,7 @@ export const phone = {
   keychain,
   location,
   network,
+  notifications,
   picker,
   storage,
 };

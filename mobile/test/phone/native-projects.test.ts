@@ -71,11 +71,12 @@ test.each([
   expect(read('ios/Lookbook/Info.plist')).toMatch(reason);
 });
 
-test('Android asks only for the network and a coarse position', () => {
+test('Android asks only for the network, a coarse position and to notify', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   expect(captures(manifest, /android\.permission\.(\w+)" \/>/g)).toEqual([
     'INTERNET',
     'ACCESS_COARSE_LOCATION',
+    'POST_NOTIFICATIONS',
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { androidModules } from '../native/android';
 import { createNetworkingModule, PhoneWebSocket } from '../native/network';
+import { notificationModule } from '../native/notifications';
 import { phone } from '../native/phone';
 
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
@@ -31,6 +32,7 @@ Object.assign(globalThis, {
   WebSocket: PhoneWebSocket,
 });
 
+NativeModules.NotifeeApiModule = notificationModule;
 if (Platform.OS === 'android') Object.assign(NativeModules, androidModules);
 
 beforeEach(() => {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
 import type { LookKind } from '@lookbook/core/looks/tags';
 import Images from 'lucide-react-native/icons/images';
@@ -34,10 +35,12 @@ interface Props {
   ownerId?: string;
   /** Chosen from the start, separated by commas. */
   tags?: string;
+  /** The day on which a single photo's Look was worn. */
+  wornOn?: CalendarDate;
 }
 
 /** Keep it mounted while closed: it waits for the picker, and comes back if that fails. */
-export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
+export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
@@ -59,7 +62,7 @@ export function AddLookSheet({ visible, onClose, ownerId, tags }: Props) {
     const isImport = photos.length > 1;
     const about = { id, kind: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
     const fields = startingFields(lookbook, userId, tags, kind);
-    const wornOn = kind === 'selfie' ? today() : null;
+    const wornOn = (!isImport && given.wornOn) || (kind === 'selfie' ? today() : null);
     store.add(newLookDraft({ ...about, userId }, { ...fields, wornOn }, photos, !!kind));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),

@@ -38,9 +38,11 @@ export function Chip(props: Props) {
     >
       <View style={[styles.pill, quiet && styles.quiet, selected && styles.selected]}>
         {icon && <Icon glyph={icon} tone={tone} small />}
-        <Text variant="small" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {!!label && (
+          <Text variant="small" tone={tone} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {detail !== undefined && (
           <Text variant="caption" tone={selected ? 'inverse' : 'muted'} style={styles.detail}>
             {detail}

@@ -20,6 +20,7 @@ interface Props {
   month: string;
   /** The arrows go no further. */
   lastMonth: string;
+  firstMonth?: string;
   onMonthChange: (month: string) => void;
   renderDay: (date: CalendarDate) => ReactNode;
 }
@@ -32,12 +33,13 @@ const STEPS = [
 ] as const;
 
 /** A month's weeks under its name. The caller draws each day. */
-export function MonthCalendar({ testID, month, lastMonth, onMonthChange, renderDay }: Props) {
+export function MonthCalendar(props: Props) {
+  const { testID, month, firstMonth = '', lastMonth, onMonthChange, renderDay } = props;
   const { t } = useTranslation();
   const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
   const arrows = STEPS.map(({ id, label, icon, months }) => {
     const reached = addMonths(month, months);
-    const target = reached < lastMonth ? reached : lastMonth;
+    const target = reached < firstMonth ? firstMonth : reached < lastMonth ? reached : lastMonth;
     return (
       <IconButton
         key={id}

@@ -1,11 +1,9 @@
 import { hasWords, searchWords } from '@lookbook/core/looks/search';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
-import { Field } from '#/components/design-system/Field';
-import { Icon } from '#/components/design-system/Icon';
+import { SearchField } from '#/components/design-system/SearchField';
 import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -45,14 +43,9 @@ function SearchableLooks({ testID, looks, ...tiles }: Choices) {
   return (
     <>
       <View style={styles.search}>
-        <Field
+        <SearchField
           testID={`${testID}-search`}
           label={t('history.picker.search')}
-          placeholder={t('history.picker.search')}
-          hideLabel
-          autoCapitalize="none"
-          autoCorrect={false}
-          leading={<Icon glyph={Search} tone="muted" small />}
           value={search}
           onChangeText={setSearch}
         />

@@ -1,19 +1,22 @@
 import { type CalendarDate, monthOf } from '@lookbook/core/dates';
 import { diaryOf } from '@lookbook/core/insights/diary';
-import { isMonth } from '@lookbook/core/insights/months';
-import { useMemo, useState } from 'react';
+import { addMonths, isMonth } from '@lookbook/core/insights/months';
+import { openOn } from '@lookbook/core/plans/planned';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '#/components/design-system/IconButton';
 import { MonthCalendar } from '#/components/design-system/MonthCalendar';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
-import { LookPickerSheet } from '#/components/looks/LookPickerSheet';
-import { formatFullDate } from '#/format/dates';
+import { MONTHS_AHEAD } from '#/components/looks/DateSheet';
+import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import type { ScreenProps } from '#/navigation/types';
-import { logWear } from '#/state/lookbook/look-actions';
+import { useLookbook } from '#/state/lookbook/lookbook';
 import { CalendarDay } from './components/CalendarDay';
 import { DaySheet } from './components/DaySheet';
 
@@ -28,28 +31,44 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
 
   const [day, setDay] = useState(today);
   const daySheet = useOverlay();
-  const picker = useOverlay();
-  const choices = useMemo(() => looks.filter(look => !look.archived), [looks]);
+  const note = useWearNote();
+  const lookbook = useLookbook(scope.ownerId);
+  const pick = (date: CalendarDate) => navigation.navigate('DayPicker', { date });
 
   const renderDay = (date: CalendarDate) => {
     const entries = diary.on(date);
-    const sheet = entries.length ? daySheet : isOwn && date <= today ? picker : undefined;
+    const planned = openOn(lookbook, date).map(({ look }) => look);
     const open = () => {
       setDay(date);
-      sheet?.open();
+      daySheet.open();
     };
-    return <CalendarDay {...{ date, today, entries }} onPress={sheet && open} />;
+    const whenEmpty = isOwn ? () => pick(date) : undefined;
+    const onPress = entries.length + planned.length > 0 ? open : whenEmpty;
+    return <CalendarDay {...{ date, today, entries, planned, onPress }} />;
   };
 
-  const addNote = (lookId: string) => navigation.navigate('LookDetail', { lookId, focus: 'notes' });
   const count = diary.days.filter(date => date.startsWith(month)).length;
   return (
-    <Screen testID="calendar-screen" title={t('menu.Calendar')}>
+    <Screen
+      testID="calendar-screen"
+      title={t('menu.Calendar')}
+      right={
+        isOwn && (
+          <IconButton
+            testID="calendar-packing"
+            label={t('days.packing.title')}
+            icon={Luggage}
+            variant="raised"
+            onPress={() => navigation.navigate('Packing')}
+          />
+        )
+      }
+    >
       <WhenReady scope={scope}>
         <MonthCalendar
           testID="calendar"
           month={month}
-          lastMonth={monthOf(latest)}
+          lastMonth={addMonths(monthOf(latest), isOwn ? MONTHS_AHEAD : 0)}
           onMonthChange={next => navigation.setParams({ month: next })}
           renderDay={renderDay}
         />
@@ -68,16 +87,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         scope={scope}
         day={day}
         overlay={daySheet}
-        onAdd={() => daySheet.closeThen(picker.open)}
+        planned={openOn(lookbook, day)}
+        onAdd={() => daySheet.closeThen(() => pick(day))}
+        onNote={note.edit}
       />
-      <LookPickerSheet
-        {...picker.props}
-        testID="calendar-picker"
-        title={t('history.calendar.pickTitle')}
-        subtitle={formatFullDate(day)}
-        looks={choices}
-        onPress={look => picker.closeThen(() => void logWear(look, day, () => addNote(look.id)))}
-      />
+      {note.sheet}
     </Screen>
   );
 }

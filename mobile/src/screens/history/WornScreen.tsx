@@ -1,13 +1,19 @@
+import { searchWears } from '@lookbook/core/wears/search';
 import { useFocusEffect } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import { useCallback, useState } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { HeaderWord } from '#/components/design-system/Header';
-import { Screen } from '#/components/design-system/Screen';
+import { IconButton } from '#/components/design-system/IconButton';
+import { readableColumn, Screen } from '#/components/design-system/Screen';
+import { SearchField } from '#/components/design-system/SearchField';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { WearList } from '#/components/looks/wears/WearList';
+import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import { SyncLine } from '#/components/sync/SyncLine';
 import { type ScreenProps, useAppNavigation } from '#/navigation/types';
 import { WornSummary } from './components/WornSummary';
@@ -18,6 +24,9 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
   const scope = useScope(route.params?.ownerId);
   const [editing, setEditing] = useState(false);
   useFocusEffect(useCallback(() => () => setEditing(false), []));
+  const [query, setQuery] = useState<string>();
+  const found = useMemo(() => searchWears(scope.looks, query ?? ''), [scope.looks, query]);
+  const note = useWearNote();
   const canEdit = scope.isOwn && (editing || scope.looks.some(look => look.wearCount > 0));
   const chooseLook = {
     testID: 'worn-choose-look',
@@ -41,24 +50,61 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
       scroll={false}
     >
       <WhenReady scope={scope}>
+        {query !== undefined && (
+          <View style={readableColumn}>
+            <SearchField
+              testID="worn-search"
+              label={t('days.note.searchLabel')}
+              autoFocus
+              value={query}
+              onChangeText={setQuery}
+              trailing={
+                <IconButton
+                  testID="worn-search-close"
+                  label={t('days.note.searchClose')}
+                  icon={X}
+                  tone="muted"
+                  onPress={() => setQuery(undefined)}
+                />
+              }
+            />
+          </View>
+        )}
         <WearList
+          key={query}
           testID="worn-list"
           scope={scope}
-          looks={scope.looks}
+          looks={found}
           removable={scope.isOwn}
           editing={editing}
-          header={<WornSummary scope={scope} />}
+          onNote={note.edit}
+          header={
+            query === undefined ? (
+              <WornSummary scope={scope} onSearch={() => setQuery('')} />
+            ) : (
+              <View />
+            )
+          }
           empty={
-            <EmptyState
-              testID="worn-empty"
-              icon={History}
-              title={t('history.worn.emptyTitle')}
-              message={t('history.worn.emptyMessage', { context: scope.voice })}
-              action={scope.isOwn ? chooseLook : undefined}
-            />
+            query ? (
+              <EmptyState
+                testID="worn-no-match"
+                title={t('days.note.noMatch')}
+                message={scope.isOwn ? t('days.note.noMatchHint') : undefined}
+              />
+            ) : (
+              <EmptyState
+                testID="worn-empty"
+                icon={History}
+                title={t('history.worn.emptyTitle')}
+                message={t('history.worn.emptyMessage', { context: scope.voice })}
+                action={scope.isOwn ? chooseLook : undefined}
+              />
+            )
           }
         />
       </WhenReady>
+      {note.sheet}
     </Screen>
   );
 }

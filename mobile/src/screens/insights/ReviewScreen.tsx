@@ -13,7 +13,7 @@ import { formatAgo } from '#/format/dates';
 import { lookName } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import { unwornOf } from '#/state/insights/figures';
-import type { LookView } from '#/state/lookbook/lookbook';
+import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { radii, space } from '#/theme';
 import { ReviewChoices } from './components/ReviewChoices';
 
@@ -22,8 +22,12 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
   const scope = useScope(undefined);
   const [passed, setPassed] = useState<ReadonlySet<string>>(new Set());
+  const { plans } = useLookbook();
+  const planned = new Set(plans.filter(plan => plan.date >= scope.today).map(plan => plan.lookId));
   const waiting =
-    scope.status === 'ready' ? unwornOf(scope).skipped.filter(({ id }) => !passed.has(id)) : [];
+    scope.status === 'ready'
+      ? unwornOf(scope).skipped.filter(({ id }) => !passed.has(id) && !planned.has(id))
+      : [];
   const [look] = waiting;
 
   return (

@@ -1,4 +1,5 @@
 import { filterLooks, type LookFilter } from '@lookbook/core/looks/filter';
+import { openOn } from '@lookbook/core/plans/planned';
 import { useFocusEffect } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,11 +17,13 @@ import { useOverlay } from '#/components/design-system/useOverlay';
 import { LookBrowser } from '#/components/looks/browser/LookBrowser';
 import { SyncLine } from '#/components/sync/SyncLine';
 import type { ScreenProps } from '#/navigation/types';
+import { useScheduledReminders } from '#/state/days/reminder';
 import { holdInPlace, releaseHeld, useFilter } from '#/state/lookbook/filters';
 import { logWear } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbookAfterPaint } from '#/state/lookbook/lookbook';
-import { today } from '#/state/session/today';
+import { today, useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { TodaysPlan } from './components/TodaysPlan';
 import { WornToday } from './components/WornToday';
 import { useHiddenNews } from './hooks/useHiddenNews';
 import { useSelection } from './hooks/useSelection';
@@ -29,8 +32,8 @@ const DraftOffers = lazyComponent(
   async () => (await import('#/components/capture/DraftOffers')).DraftOffers,
   AFTER_FIRST_PHOTOS,
 );
-const RepeatsLine = lazyComponent(
-  async () => (await import('./components/RepeatsLine')).RepeatsLine,
+const Questions = lazyComponent(
+  async () => (await import('./components/Questions')).Questions,
   AFTER_FIRST_PHOTOS,
 );
 const SelectionBar = lazyComponent(
@@ -44,7 +47,9 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { ids: selectedIds, select, toggle, stop } = useSelection();
   const selectionFilter = useFilter(ownerId, selectedIds !== undefined);
   const adding = useOverlay();
+  const [planned] = openOn(lookbook, useToday());
   useHiddenNews(lookbook);
+  useScheduledReminders(lookbook.looks);
 
   useFocusEffect(
     useCallback(() => {
@@ -128,6 +133,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         onPress={selectedIds && toggle}
         onLongPress={toggle}
         onWear={wear}
+        lead={planned && <TodaysPlan key={planned.plan.id} {...planned} onWear={wear} />}
         empty={
           <EmptyState
             testID="lookbook-empty"
@@ -144,7 +150,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
       />
       {/* They load late, so they lie where their arrival moves no tile. */}
       {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
-      <RepeatsLine lookbook={lookbook} hidden={!!selectedIds} style={styles.drafts} />
+      <Questions lookbook={lookbook} hidden={!!(selectedIds ?? planned)} style={styles.drafts} />
       <AddLookSheet {...adding.props} />
     </Screen>
   );

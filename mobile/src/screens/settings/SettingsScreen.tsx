@@ -20,6 +20,7 @@ import { EmailDialog } from './components/EmailDialog';
 import { ExportRow } from './components/ExportRow';
 import { LocationRow } from './components/LocationRow';
 import { NameDialog } from './components/NameDialog';
+import { ReminderRows } from './components/ReminderRows';
 import { ServerRow } from './components/ServerRow';
 import { UnitsRow } from './components/UnitsRow';
 
@@ -46,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <UnitsRow />
         {user.role === 'client' && <LocationRow />}
+        {user.role === 'client' && <ReminderRows />}
       </View>
       <View>
         {user.hasPassword && (

@@ -71,3 +71,10 @@ export const toggleFavourite = (look: LookView) =>
   attempt(
     edits().editLooks(look.ownerId, [{ lookId: look.id, changes: { favourite: !look.favourite } }]),
   );
+
+/** Archives it until that day, with Undo. */
+export async function restLook(look: LookView, restsUntil: CalendarDate): Promise<void> {
+  const undo = await shelve([look], { archived: true, restsUntil });
+  const date = formatDay(restsUntil, today());
+  if (undo) showToast(t('days.rest.until', { date }), undoWith(undo));
+}

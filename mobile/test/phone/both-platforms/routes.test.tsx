@@ -23,7 +23,7 @@ beforeAll(async () => {
   await call(client.token, 'POST', '/wears', { id: randomUUID(), lookId, wornOn });
   const message = { id: randomUUID(), text: 'Which shoes?' };
   await call(client.token, 'POST', `/looks/${lookId}/messages`, message);
-  pathParams = { lookId, serviceId, ownerId: client.user.id, figure: 'mostWorn' };
+  pathParams = { lookId, serviceId, ownerId: client.user.id, figure: 'mostWorn', date: wornOn };
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -18,7 +18,7 @@ const WeatherShortcut = lazyComponent(
   AFTER_FIRST_PHOTOS,
 );
 
-const ROWS: BuiltInCategory[][] = [['occasion', 'mood'], ['weather']];
+export const CHIP_ROWS: BuiltInCategory[][] = [['occasion', 'mood'], ['weather']];
 
 /** The built-in tags that are in use or chosen, the likeliest first. */
 function useOfferedTags({ ownerId, all, filter: counted }: FilteredLooks) {
@@ -41,7 +41,7 @@ interface Props {
 
 export function ChipRows({ shown, withWeatherShortcut }: Props) {
   const offered = useOfferedTags(shown);
-  const rows = ROWS.map(categories => ({
+  const rows = CHIP_ROWS.map(categories => ({
     label: categories.map(categoryLabel).join(', '),
     chips: offered
       .filter(({ category }) => categories.includes(category))

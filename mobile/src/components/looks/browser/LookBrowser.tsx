@@ -19,10 +19,12 @@ interface Props extends Partial<
   ownerId: string;
   /** For a lookbook without any Look. */
   empty?: ReactElement;
+  /** Above the filters. */
+  lead?: ReactElement;
 }
 
 /** One person's lookbook: search, filters and the grid. It only reads unless given `onWear`. */
-export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
+export function LookBrowser({ ownerId, empty, lead, ...tiles }: Props) {
   const navigation = useAppNavigation();
   const { isOwn } = useOwner(ownerId);
   const shown = useFilteredLooks(ownerId);
@@ -55,7 +57,12 @@ export function LookBrowser({ ownerId, empty, ...tiles }: Props) {
         onRefresh={refresh}
         refreshing={refreshing}
         header={
-          shown.hasLooks ? <FilterBar {...{ shown, isOwn }} onOpenSheet={sheet.open} /> : undefined
+          shown.hasLooks ? (
+            <>
+              {lead}
+              <FilterBar {...{ shown, isOwn }} onOpenSheet={sheet.open} />
+            </>
+          ) : undefined
         }
         empty={withoutTiles()}
       />

@@ -19,21 +19,22 @@ interface Props {
   looks: readonly LookView[];
   /** By a swipe. */
   removable?: boolean;
-  /** Gives each row a Remove button as well. */
+  /** Gives each row a Remove button as well, and one for its note. */
   editing?: boolean;
+  onNote?: RowProps['onNote'];
   header: ReactElement;
   empty: ReactElement;
 }
 
 /** Wears, newest first, under months that stick to the top. */
-export function WearList({ scope, looks, removable, editing, ...list }: Props) {
+export function WearList({ scope, looks, removable, editing, onNote, ...list }: Props) {
   const { fontScale } = useWindowDimensions();
   // Opening reads only the latest months, so that years of wears cost it nothing.
   const [wasScrolled, setWasScrolled] = useState(false);
   const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
 
   const height = wearRowHeight(fontScale);
-  const row = { height, removable, editing, today: scope.today, onOpen: scope.openWear };
+  const row = { height, removable, editing, onNote, today: scope.today, onOpen: scope.openWear };
   return (
     <GroupedRows
       {...list}
@@ -55,9 +56,10 @@ interface RowProps extends Entry {
   removable?: boolean;
   editing?: boolean;
   onOpen: Scope['openWear'];
+  onNote?: (wear: Entry['wear']) => void;
 }
 
-const Row = memo(function Row({ height, removable, editing, onOpen, ...entry }: RowProps) {
+const Row = memo(function Row({ height, removable, editing, onOpen, onNote, ...entry }: RowProps) {
   const style = [readableColumn, { height }];
   if (!removable) return <WearRow {...entry} onOpen={onOpen} style={style} />;
   const remove = () => removeWear(entry.wear.lookId, entry.wear.wornOn);
@@ -67,6 +69,7 @@ const Row = memo(function Row({ height, removable, editing, onOpen, ...entry }: 
         <WearRow
           {...entry}
           onOpen={(look, day) => !wasSwiped() && onOpen(look, day)}
+          onNote={editing ? onNote : undefined}
           onRemove={editing ? remove : undefined}
           style={style}
         />

@@ -6,7 +6,7 @@ import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { formatAgo, formatDay, formatFullDate } from '#/format/dates';
-import { lookName } from '#/format/looks';
+import { lookName, wearNoteLine } from '#/format/looks';
 import { type LookView, photoOn } from '#/state/lookbook/lookbook';
 import { colors, grid, sizes, space, typography } from '#/theme';
 import { t } from '#/translations';
@@ -27,22 +27,24 @@ export function wearRowHeight(fontScale: number): number {
 interface Props extends Entry {
   today: CalendarDate;
   onOpen: (look: LookView, day: CalendarDate) => void;
+  onNote?: (wear: Entry['wear']) => void;
   onRemove?: (entry: Entry) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The photo says which Look it was, so the row is titled with its day. */
-export function WearRow({ look, wear, today, onOpen, onRemove, style }: Props) {
+export function WearRow({ look, wear, today, onOpen, onNote, onRemove, style }: Props) {
   const { wornOn } = wear;
   const isRecent = Math.abs(daysBetween(wornOn, today)) <= 1;
   // The heading above it has the year.
   const day = isRecent ? formatAgo(wornOn, today) : formatDay(wornOn, wornOn);
   const detail = look.pieces.join(', ') || lookName(look);
+  const note = wearNoteLine(wear);
   return (
     <View style={[styles.row, style]}>
       <Tappable
         testID={`wear-row-${wear.id}`}
-        label={[day, detail, wear.pending && t('look.pending')].filter(Boolean).join('. ')}
+        label={[day, note, detail, wear.pending && t('look.pending')].filter(Boolean).join('. ')}
         onPress={() => onOpen(look, wornOn)}
         style={styles.entry}
       >
@@ -51,7 +53,12 @@ export function WearRow({ look, wear, today, onOpen, onRemove, style }: Props) {
           <Text variant="bodyStrong" numberOfLines={1}>
             {day}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={DETAIL_LINES}>
+          {!!note && (
+            <Text testID={`wear-note-of-${wear.id}`} variant="small" numberOfLines={1}>
+              {note}
+            </Text>
+          )}
+          <Text variant="small" tone="muted" numberOfLines={DETAIL_LINES - (note ? 1 : 0)}>
             {detail}
           </Text>
         </View>
@@ -59,12 +66,22 @@ export function WearRow({ look, wear, today, onOpen, onRemove, style }: Props) {
           <Badge testID={`wear-pending-${wear.id}`} label={t('look.pending')} style={styles.mid} />
         )}
       </Tappable>
+      {onNote && (
+        <Tappable
+          testID={`wear-note-edit-${wear.id}`}
+          label={t('days.note.edit', { date: formatFullDate(wornOn) })}
+          onPress={() => onNote(wear)}
+          style={styles.action}
+        >
+          <Text variant="smallStrong">{t('days.note.short')}</Text>
+        </Tappable>
+      )}
       {onRemove && (
         <Tappable
           testID={`wear-remove-${wear.id}`}
           label={t('history.worn.remove', { date: formatFullDate(wornOn), name: lookName(look) })}
           onPress={() => onRemove({ look, wear })}
-          style={styles.remove}
+          style={styles.action}
         >
           <Text variant="smallStrong" tone="danger">
             {t('common.remove')}
@@ -86,5 +103,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   mid: { alignSelf: 'center' },
-  remove: { justifyContent: 'center', paddingLeft: space.md },
+  action: { justifyContent: 'center', paddingLeft: space.md },
 });

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -11,23 +12,26 @@ import { Photo } from '#/components/looks/Photo';
 import type { Entry } from '#/components/looks/wears/WearRow';
 import { formatFullDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
-import { photoOn } from '#/state/lookbook/lookbook';
-import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '#/theme';
+import { type LookView, photoOn } from '#/state/lookbook/lookbook';
+import { colors, grid, opacities, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 
 interface Props {
   date: CalendarDate;
   today: CalendarDate;
   entries: readonly Entry[];
+  /** The Looks that are planned for it and not yet logged. */
+  planned: readonly LookView[];
   onPress?: () => void;
 }
 
 /** A day's number over the photo of what was worn, or over an empty frame. */
-export function CalendarDay({ date, today, entries, onPress }: Props) {
+export function CalendarDay({ date, today, entries, planned, onPress }: Props) {
   const { t } = useTranslation();
   const [latest] = entries;
+  const plan = latest ? undefined : planned[0];
   const names = {
     date: formatFullDate(date),
-    looks: entries.map(({ look }) => lookName(look)).join('; '),
+    looks: (latest ? entries.map(({ look }) => look) : planned).map(lookName).join('; '),
   };
   const content = (
     <>
@@ -40,26 +44,27 @@ export function CalendarDay({ date, today, entries, onPress }: Props) {
           {dayOfMonth(date)}
         </Text>
       </View>
-      <View style={[styles.frame, date <= today && styles.past]}>
+      <View style={[styles.frame, date <= today ? styles.past : onPress && styles.ahead]}>
         {latest && <Photo photo={photoOn(latest.look, date)} style={StyleSheet.absoluteFill} />}
-        {!latest && onPress && <Icon glyph={Plus} tone="muted" small />}
-        {entries.length > 1 && (
+        {plan && <Photo photo={plan.photo} style={[StyleSheet.absoluteFill, styles.planned]} />}
+        {!latest && !plan && onPress && date <= today && <Icon glyph={Plus} tone="muted" small />}
+        {(plan || entries.length > 1) && (
           <View style={styles.more}>
-            <Icon glyph={Layers} small />
+            <Icon glyph={plan ? Clock : Layers} small />
           </View>
         )}
       </View>
     </>
   );
 
+  const label = () => {
+    if (latest) return 'history.calendar.day';
+    if (plan) return 'days.plan.calendarDay';
+    return date > today ? 'days.plan.planDay' : 'history.calendar.fillDay';
+  };
   const testID = `calendar-day-${date}`;
   return onPress ? (
-    <Tappable
-      testID={testID}
-      label={latest ? t('history.calendar.day', names) : t('history.calendar.fillDay', names)}
-      onPress={onPress}
-      style={styles.day}
-    >
+    <Tappable testID={testID} label={t(label(), names)} onPress={onPress} style={styles.day}>
       {content}
     </Tappable>
   ) : (
@@ -81,6 +86,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   past: { backgroundColor: colors.surface },
+  ahead: { borderWidth: sizes.border, borderColor: colors.divider },
+  planned: { opacity: opacities.pressed },
   more: {
     position: 'absolute',
     right: 0,

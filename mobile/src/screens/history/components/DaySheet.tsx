@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { diaryOf } from '@lookbook/core/insights/diary';
+import type { Planned } from '@lookbook/core/plans/planned';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,17 +10,25 @@ import type { useOverlay } from '#/components/design-system/useOverlay';
 import type { Scope } from '#/components/insights/scope';
 import { type Entry, keyOfEntry, WearRow } from '#/components/looks/wears/WearRow';
 import { formatFullDate } from '#/format/dates';
+import { removePlan } from '#/state/days/plan-actions';
 import { removeWear } from '#/state/lookbook/look-actions';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { PlanRow } from './PlanRow';
 
 interface Props {
   scope: Scope;
   day: CalendarDate;
   overlay: ReturnType<typeof useOverlay>;
+  planned: readonly Planned<LookView>[];
   onAdd: () => void;
+  onNote: (wear: Entry['wear']) => void;
 }
 
-/** Everything worn on one day. */
-export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: Props) {
+/** Everything worn on one day, or planned for it. */
+export function DaySheet({ scope, day, planned, overlay, onAdd, onNote }: Props) {
+  const { props, closeThen } = overlay;
+  const entries = diaryOf(scope.looks).on(day);
+  const past = entries.length > 0 ? 'history.calendar.addAnother' : 'days.plan.log';
   const { t } = useTranslation();
   const remove = ({ look }: Entry) => closeThen(() => void removeWear(look.id, day));
   return (
@@ -28,11 +37,10 @@ export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: P
       testID="day-sheet"
       title={formatFullDate(day)}
       footer={
-        scope.isOwn &&
-        day <= scope.today && (
+        scope.isOwn && (
           <Button
             testID="day-add"
-            label={t('history.calendar.addAnother')}
+            label={t(day > scope.today ? 'days.plan.another' : past)}
             variant="outline"
             icon={Plus}
             onPress={onAdd}
@@ -41,17 +49,24 @@ export function DaySheet({ scope, day, overlay: { props, closeThen }, onAdd }: P
       }
     >
       <View>
-        {diaryOf(scope.looks)
-          .on(day)
-          .map(entry => (
-            <WearRow
-              key={keyOfEntry(entry)}
-              {...entry}
-              today={scope.today}
-              onOpen={look => closeThen(() => scope.openWear(look, day))}
-              onRemove={scope.isOwn ? remove : undefined}
-            />
-          ))}
+        {entries.map(entry => (
+          <WearRow
+            key={keyOfEntry(entry)}
+            {...entry}
+            today={scope.today}
+            onOpen={look => closeThen(() => scope.openWear(look, day))}
+            onNote={scope.isOwn ? wear => closeThen(() => onNote(wear)) : undefined}
+            onRemove={scope.isOwn ? remove : undefined}
+          />
+        ))}
+        {planned.map(({ plan, look }) => (
+          <PlanRow
+            key={plan.id}
+            {...{ plan, look }}
+            onOpen={() => closeThen(() => scope.openLook(look))}
+            onRemove={() => closeThen(() => void removePlan(plan))}
+          />
+        ))}
       </View>
     </Sheet>
   );

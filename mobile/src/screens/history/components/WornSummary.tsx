@@ -1,4 +1,5 @@
 import { notWorn } from '@lookbook/core/insights/rankings';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
@@ -13,7 +14,7 @@ import { figureOf } from '#/state/insights/figures';
 import { colors, radii, space } from '#/theme';
 
 /** The top bar of What I've Worn. */
-export function WornSummary({ scope }: { scope: Scope }) {
+export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const count = figureOf(scope, notWorn).length;
@@ -42,6 +43,14 @@ export function WornSummary({ scope }: { scope: Scope }) {
           icon={DESTINATION_ICONS.Calendar}
           quiet
           onPress={() => navigation.navigate('Calendar', scope.owner)}
+        />
+        <Chip
+          testID="worn-search-open"
+          label=""
+          name={t('days.note.search')}
+          icon={Search}
+          quiet
+          onPress={onSearch}
         />
       </ChipGroup>
     </View>

@@ -1,8 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PlanSheet, RestSheet } from '#/components/days/LookDaySheets';
 import { Button } from '#/components/design-system/Button';
+import { useOverlay } from '#/components/design-system/useOverlay';
 import { useAppNavigation } from '#/navigation/types';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -20,10 +24,25 @@ export function ReviewChoices({ look, onPass }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { discuss } = useLookRights(look);
+  const [planning, resting] = [useOverlay(), useOverlay()];
   const choice = { variant: 'outline', compact: true, style: styles.choice } as const;
   return (
     <>
       <View style={styles.choices}>
+        <Button
+          {...choice}
+          testID="review-plan"
+          label={t('days.plan.action')}
+          icon={CalendarPlus}
+          onPress={planning.open}
+        />
+        <Button
+          {...choice}
+          testID="review-rest"
+          label={t('days.rest.review')}
+          icon={Moon}
+          onPress={resting.open}
+        />
         <Button
           {...choice}
           testID="review-let-go"
@@ -48,6 +67,8 @@ export function ReviewChoices({ look, onPass }: Props) {
         compact
         onPress={onPass}
       />
+      <PlanSheet look={look} overlay={planning} />
+      <RestSheet look={look} overlay={resting} />
     </>
   );
 }

@@ -7,8 +7,8 @@ import { Badge } from '#/components/design-system/Badge';
 import { Text } from '#/components/design-system/Text';
 import { SyncBadge } from '#/components/looks/SyncBadge';
 import { WornElsewhere } from '#/components/looks/WornElsewhere';
-import { dateOf, formatAgo, formatDate } from '#/format/dates';
-import { kindLabel, tagLabel } from '#/format/looks';
+import { dateOf, formatAgo, formatDate, formatDay } from '#/format/dates';
+import { kindLabel, tagLabel, wearNoteLine } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { space } from '#/theme';
@@ -16,6 +16,7 @@ import { space } from '#/theme';
 /** What stands between the photo and the notes. */
 export function LastWorn({ look, today }: { look: LookView; today: CalendarDate }) {
   const { t } = useTranslation();
+  const [lastWear] = look.wears;
   const lastWorn = () => {
     if (!look.lastWornAt) return t('look.neverWorn');
     if (isWornOn(look, today)) return t('lookDetail.wornToday');
@@ -29,13 +30,26 @@ export function LastWorn({ look, today }: { look: LookView; today: CalendarDate 
           {lastWorn()}
         </Text>
         {look.archived && (
-          <Badge testID="look-archived" label={t('look.archived')} variant="strong" />
+          <Badge
+            testID="look-archived"
+            label={
+              look.restsUntil
+                ? t('days.rest.until', { date: formatDay(look.restsUntil, today) })
+                : t('look.archived')
+            }
+            variant="strong"
+          />
         )}
         <SyncBadge look={look} />
         <Text testID="look-wear-count" variant="small" tone="muted">
           {t('common.wears', { count: look.wearCount })}
         </Text>
       </View>
+      {!!lastWear?.note && lastWear.wornOn !== today && (
+        <Text testID="look-last-note" variant="small" tone="muted" numberOfLines={1}>
+          {wearNoteLine(lastWear)}
+        </Text>
+      )}
       <WornElsewhere look={look} />
     </View>
   );

@@ -18,6 +18,7 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { LookDays } from './LookDays';
 import { LastWorn, LookFacts } from './LookFacts';
 import { MoreActions } from './MoreActions';
 import { FinishNotes, Notes, useTypedNotes } from './Notes';
@@ -148,6 +149,7 @@ export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
         onEdit={rights.edit ? openNotes : undefined}
         onLayout={event => setNotesTop(event.nativeEvent.layout.y)}
       />
+      {rights.own && !writing && <LookDays key={look.id} look={look} today={today} />}
       {rights.own && rights.discuss && (
         <Button
           testID="look-discuss"

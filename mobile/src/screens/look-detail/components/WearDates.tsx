@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,9 @@ import { Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { Thumbnail } from '#/components/looks/Photo';
+import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import { formatAgo, formatDate, formatWeekday } from '#/format/dates';
+import { wearNoteLine } from '#/format/looks';
 import { removeWear } from '#/state/lookbook/look-actions';
 import { type LookView, photoOn, type PhotoRef, type WearView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
@@ -29,14 +32,16 @@ interface Props {
 export function WearDates({ look, today, canRemove }: Props) {
   const { t } = useTranslation();
   const sheet = useOverlay();
+  const note = useWearNote();
   if (look.wears.length === 0) return null;
 
-  const row = (wear: WearView, run: (remove: () => void) => void) => (
+  const row = (wear: WearView, run: (act: () => void) => void) => (
     <WearRow
       key={wear.wornOn}
       wear={wear}
       photo={look.photos.length > 1 ? photoOn(look, wear.wornOn) : undefined}
       today={today}
+      onNote={canRemove ? () => run(() => note.edit(wear)) : undefined}
       onRemove={canRemove ? () => run(() => void removeWear(look.id, wear.wornOn)) : undefined}
     />
   );
@@ -56,7 +61,7 @@ export function WearDates({ look, today, canRemove }: Props) {
         )
       }
     >
-      <View>{look.wears.slice(0, LATEST_SHOWN).map(wear => row(wear, remove => remove()))}</View>
+      <View>{look.wears.slice(0, LATEST_SHOWN).map(wear => row(wear, act => act()))}</View>
       <Sheet
         {...sheet.props}
         testID="look-wears-sheet"
@@ -71,6 +76,7 @@ export function WearDates({ look, today, canRemove }: Props) {
           )}
         />
       </Sheet>
+      {note.sheet}
     </Section>
   );
 }
@@ -79,6 +85,7 @@ interface RowProps {
   wear: WearView;
   photo?: PhotoRef;
   today: CalendarDate;
+  onNote?: () => void;
   onRemove?: () => void;
 }
 
@@ -90,7 +97,9 @@ function WearRow(props: RowProps) {
     <ListRow
       testID={`look-worn-${wornOn}`}
       title={`${formatWeekday(wornOn)}, ${date}`}
-      subtitle={formatAgo(wornOn, props.today)}
+      subtitle={[formatAgo(wornOn, props.today), wearNoteLine(props.wear)]
+        .filter(Boolean)
+        .join(' · ')}
       leading={
         props.photo && (
           <View style={styles.photo}>
@@ -102,6 +111,15 @@ function WearRow(props: RowProps) {
       trailing={
         <>
           {pending && <Badge label={t('look.pending')} style={styles.pending} />}
+          {props.onNote && (
+            <IconButton
+              testID={`look-note-on-${wornOn}`}
+              label={t('days.note.edit', { date })}
+              icon={Pencil}
+              tone="muted"
+              onPress={props.onNote}
+            />
+          )}
           {props.onRemove && (
             <IconButton
               testID={`look-worn-remove-${wornOn}`}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { useOverlay } from '#/components/design-system/useOverlay';
-import { PastDateSheet } from '#/components/looks/PastDateSheet';
+import { DateSheet } from '#/components/looks/DateSheet';
 import { logWear } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { today as todayNow } from '#/state/session/today';
@@ -39,11 +39,11 @@ export function WearPanel({ look, today, onAddNote }: Props) {
         onPress={() => log(todayNow())}
         style={styles.today}
       />
-      <PastDateSheet
+      <DateSheet
         {...earlier.props}
         testID="wore-it-on"
         title={t('lookDetail.wear.earlierTitle')}
-        worn={worn}
+        marked={{ days: worn, name: date => t('history.calendar.wornAlready', { date }) }}
         onPick={date => earlier.closeThen(() => log(date))}
       />
     </View>

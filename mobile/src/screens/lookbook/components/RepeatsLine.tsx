@@ -8,10 +8,7 @@ import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { useAppNavigation } from '#/navigation/types';
-import { holdsWork } from '#/state/drafts/draft';
 import { useEndedImport } from '#/state/drafts/imports';
-import { isLookDraft } from '#/state/drafts/look-draft';
-import { useDrafts } from '#/state/drafts/useDrafts';
 import type { LookbookView } from '#/state/lookbook/lookbook';
 import { putRepeatsAway, usePutAwayUpTo } from '#/state/merging/put-away';
 import { isSure } from '#/state/merging/stacks';
@@ -35,8 +32,7 @@ export function RepeatsLine({ lookbook, hidden, style }: Props) {
   const stacks = useOpenStacks(lookbook, suggestions.stacks);
   const upTo = usePutAwayUpTo();
   const imported = useEndedImport()?.added ?? 0;
-  const offersDraft = useDrafts().drafts.some(draft => isLookDraft(draft) && holdsWork(draft));
-  if (hidden || offersDraft || upTo === undefined) return null;
+  if (hidden || upTo === undefined) return null;
 
   const hasNews = stacks.some(
     stack => (imported > 0 || isSure(stack)) && stack.looks.some(look => look.createdAt > upTo),

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { useTranslation } from 'react-i18next';
 import type { OverlayState } from '#/components/design-system/useOverlay';
-import { PastDateSheet } from '#/components/looks/PastDateSheet';
+import { DateSheet } from '#/components/looks/DateSheet';
 import { type DraftPhoto, sourceOf } from '#/state/drafts/draft';
 import { type LookDraft, wearOf, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
@@ -26,7 +26,7 @@ export function WornDateSheet({ draft, photo, lastDay, onDated, ...overlay }: Da
     overlay.onClose();
   };
   return (
-    <PastDateSheet
+    <DateSheet
       {...overlay}
       testID="import-worn"
       title={t('capture.import.wornOn')}

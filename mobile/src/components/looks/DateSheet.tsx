@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, monthOf } from '@lookbook/core/dates';
+import { addMonths } from '@lookbook/core/insights/months';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,56 +13,64 @@ import { formatFullDate } from '#/format/dates';
 import { useToday } from '#/state/session/today';
 import { colors, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 
-interface Props extends OverlayState {
-  /** Days get `<testID>-day-<date>`; the buttons `<testID>-today`, `-yesterday` and `-clear`. */
+/** How far ahead a day can be chosen. */
+export const MONTHS_AHEAD = 12;
+
+interface Choices {
+  /** Days get `<testID>-day-<date>`, shortcuts `<testID>-<id>`, and clearing `<testID>-clear`. */
   testID: string;
-  title: string;
-  subtitle?: string;
   value?: CalendarDate;
   /** Without a value, the sheet opens at this day's month rather than today's. */
   near?: CalendarDate;
-  /** Days on which the Look was worn already. */
-  worn?: readonly CalendarDate[];
+  /** Offers the days from this one on. Without it, today and the days before. */
+  earliest?: CalendarDate;
+  /** Days that have something already, and what a screen reader says of each. */
+  marked?: { days: readonly CalendarDate[]; name: (date: string) => string };
+  /** By default, today and yesterday. */
+  shortcuts?: { id: string; label: string; date: CalendarDate }[];
   /** The caller closes the sheet, here and in `onClear`. */
   onPick: (date: CalendarDate) => void;
   /** Adds a button that takes the date away. */
   onClear?: () => void;
 }
 
-/** Picks today or an earlier date in one tap. */
-export function PastDateSheet({ value, near, worn, onPick, onClear, ...sheet }: Props) {
+interface Props extends Choices, OverlayState {
+  title: string;
+  subtitle?: string;
+}
+
+/** Picks a date in one tap. */
+export function DateSheet({ title, subtitle, visible, onClose, onClosed, ...choices }: Props) {
   return (
-    <Sheet {...sheet}>
-      <Picker {...{ testID: sheet.testID, value, near, worn, onPick, onClear }} />
+    <Sheet {...{ testID: choices.testID, title, subtitle, visible, onClose, onClosed }}>
+      <Picker {...choices} />
     </Sheet>
   );
 }
 
-type PickerProps = Pick<Props, 'testID' | 'value' | 'near' | 'worn' | 'onPick' | 'onClear'>;
-
 // Mounted each time the sheet opens, so it starts at the chosen date's month.
-function Picker({ testID, value, near, worn = [], onPick, onClear }: PickerProps) {
+function Picker({ testID, value, near, earliest, marked, onPick, onClear, ...given }: Choices) {
   const { t } = useTranslation();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(value ?? near ?? today));
+  const [month, setMonth] = useState(monthOf(value ?? near ?? earliest ?? today));
 
   const renderDay = (date: CalendarDate) => {
-    const isWorn = worn.includes(date);
+    const isMarked = marked?.days.includes(date);
     const name = formatFullDate(date);
     return (
       <Tappable
         testID={`${testID}-day-${date}`}
-        label={isWorn ? t('history.calendar.wornAlready', { date: name }) : name}
+        label={marked && isMarked ? marked.name(name) : name}
         role="radio"
         aria-checked={date === value}
-        disabled={date > today}
+        disabled={earliest ? date < earliest : date > today}
         onPress={() => onPick(date)}
         style={styles.day}
       >
         <View
           style={[
             styles.disc,
-            isWorn && styles.worn,
+            isMarked && styles.marked,
             date === today && styles.today,
             date === value && styles.chosen,
           ]}
@@ -77,9 +86,14 @@ function Picker({ testID, value, near, worn = [], onPick, onClear }: PickerProps
     );
   };
 
-  const shortcuts = [
-    { id: 'today', label: t('when.today'), onPress: () => onPick(today) },
-    { id: 'yesterday', label: t('when.yesterday'), onPress: () => onPick(addDays(today, -1)) },
+  const {
+    shortcuts = [
+      { id: 'today', label: t('when.today'), date: today },
+      { id: 'yesterday', label: t('when.yesterday'), date: addDays(today, -1) },
+    ],
+  } = given;
+  const buttons = [
+    ...shortcuts.map(({ id, label, date }) => ({ id, label, onPress: () => onPick(date) })),
     ...(onClear ? [{ id: 'clear', label: t('history.calendar.noDate'), onPress: onClear }] : []),
   ];
   return (
@@ -88,13 +102,14 @@ function Picker({ testID, value, near, worn = [], onPick, onClear }: PickerProps
         <MonthCalendar
           testID={`${testID}-calendar`}
           month={month}
-          lastMonth={monthOf(today)}
+          firstMonth={earliest && monthOf(earliest)}
+          lastMonth={addMonths(monthOf(today), earliest ? MONTHS_AHEAD : 0)}
           onMonthChange={setMonth}
           renderDay={renderDay}
         />
       </View>
       <View style={styles.shortcuts}>
-        {shortcuts.map(({ id, ...button }) => (
+        {buttons.map(({ id, ...button }) => (
           <Button
             key={id}
             {...button}
@@ -120,7 +135,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  worn: { backgroundColor: colors.chip },
+  marked: { backgroundColor: colors.chip },
   today: { borderWidth: sizes.border, borderColor: colors.control },
   chosen: { backgroundColor: colors.control },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -1,0 +1,46 @@
+import type { Planned } from '@lookbook/core/plans/planned';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '#/components/design-system/Button';
+import { ListRow } from '#/components/design-system/ListRow';
+import { Thumbnail } from '#/components/looks/Photo';
+import { lookName } from '#/format/looks';
+import type { LookView } from '#/state/lookbook/lookbook';
+import { sizes, space } from '#/theme';
+
+interface Props extends Planned<LookView> {
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+export function PlanRow({ plan, look, onOpen, onRemove }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        testID={`plan-row-${plan.lookId}`}
+        title={t('days.plan.label')}
+        subtitle={look.pieces.join(', ') || lookName(look)}
+        leading={<Thumbnail photo={look.photo} width={sizes.rowPhoto} />}
+        trailing={null}
+        last
+        onPress={onOpen}
+        style={styles.entry}
+      />
+      <Button
+        testID={`plan-remove-${plan.lookId}`}
+        label={t('common.remove')}
+        variant="dangerText"
+        compact
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  entry: { flex: 1, gap: space.lg, paddingVertical: space.xs },
+  remove: { paddingRight: 0 },
+});
