@@ -2,6 +2,7 @@ import { localDate } from '@lookbook/core/dates';
 import { takeQuiz } from '../server/test/support/services';
 import { yearOfWears } from './history';
 import { signUpSample, TASTES } from './people';
+import { seedDays } from './seed-days';
 import { type SampleServer, seedLookbook } from './seed-lookbook';
 import { seedSelfies } from './seed-selfies';
 import {
@@ -39,6 +40,7 @@ export const seedSampleClient = (server: SampleServer) =>
 export async function seedDemo(server: SampleServer) {
   const client = await seedSampleClient(server);
   await seedSelfies(client, localDate(server.clock.now()));
+  await seedDays(client, localDate(server.clock.now()));
   const stylist = await seedStylist(server, CLASSIC_STYLIST);
   const stylists = { stylist, otherStylist: await seedStylist(server, COLOURFUL_STYLIST) };
 

@@ -47,7 +47,7 @@ test('from home a missed week takes 8 taps, and a double tap logs one day', asyn
   await page.reload();
   await expect(page.getByTestId(`look-tile-${staple.id}`)).toContainText('4 days ago');
   await tap(page, 'yesterday-fill');
-  await doubleTap(likeliest);
+  await doubleTap(likeliest, picker.getByText('2 days to go'));
   await expect(picker).toContainText('2 days to go');
   await expectAccessible(page);
   await tap(page, 'day-picker-skip', 'day-picker-photo');
@@ -69,10 +69,10 @@ test('home says one thing at a time, and each answer lasts', async ({ page, clie
   await expect(prompts).toHaveText([/Planned for today/]);
   await expectAccessible(page);
   await tap(page, 'plan-today-wear');
-  await expectWornDays(client, todays, [daysAgo(0)]);
+  await expectWornDays(client, [0, 5].map(daysAgo));
   await expect(prompts).toHaveText([/Did you wear this/]);
   await tap(page, 'plan-question-yes');
-  await expectWornDays(client, missed, [daysAgo(2)]);
+  await expectWornDays(client, [0, 2, 5].map(daysAgo));
   await tap(page, 'plan-question-no');
   await expect(prompts).toHaveText([/yesterday/]);
   await tap(page, 'yesterday-nothing');

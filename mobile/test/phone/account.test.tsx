@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 import { getCrashlytics } from '@react-native-firebase/crashlytics';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { deviceSettings } from '#/device/storage/settings';
 import { changeServer, signOut, useAccount } from '#/state/session/account';
@@ -12,7 +12,7 @@ import { session } from '#/state/session/session';
 import { turnLocationOff, useLocation } from '#/state/weather/location';
 import { phone } from '../native/phone';
 import { drawPhoto } from '../support/photos';
-import { killAndRestartApp, press, renderApp, type } from '../support/render-app';
+import { killAndRestartApp, openSettings, press, renderApp, type } from '../support/render-app';
 import { call, createClient, newEmail, PASSWORD, serverUrl } from '../support/server';
 
 afterEach(() => jest.restoreAllMocks());
@@ -23,14 +23,6 @@ async function signIn({ email }) {
   await type('sign-in-password', PASSWORD);
   await press('sign-in-submit');
   await screen.findByTestId('header-menu');
-}
-
-async function openSettings() {
-  await press('header-menu');
-  // The drawer's animation, which would show it to screen readers, does not run here.
-  const item = await screen.findByTestId('menu-settings', { includeHiddenElements: true });
-  await act(async () => fireEvent.press(item));
-  await screen.findByTestId('settings');
 }
 
 const savedToken = () => JSON.parse([...phone.keychain.items.values()][0].password).token;

@@ -63,3 +63,11 @@ export async function killAndRestartApp() {
   useAccount.setState({ status: 'loading' });
   render(<App />);
 }
+
+export async function openSettings() {
+  await press('header-menu');
+  // The drawer's animation, which would show it to screen readers, does not run here.
+  const item = await screen.findByTestId('menu-settings', { includeHiddenElements: true });
+  await act(async () => fireEvent.press(item));
+  await screen.findByTestId('settings');
+}

@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -16,6 +16,7 @@ import { WearList } from '#/components/looks/wears/WearList';
 import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import { SyncLine } from '#/components/sync/SyncLine';
 import { type ScreenProps, useAppNavigation } from '#/navigation/types';
+import { space } from '#/theme';
 import { WornSummary } from './components/WornSummary';
 
 export function WornScreen({ route }: ScreenProps<'Worn'>) {
@@ -51,7 +52,7 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
     >
       <WhenReady scope={scope}>
         {query !== undefined && (
-          <View style={readableColumn}>
+          <View style={[readableColumn, styles.search]}>
             <SearchField
               testID="worn-search"
               label={t('days.note.searchLabel')}
@@ -108,3 +109,5 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingVertical: space.xs } });

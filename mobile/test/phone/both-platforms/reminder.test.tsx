@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '#/state/session/account';
 import { phone } from '../../native/phone';
-import { killAndRestartApp, press, renderApp } from '../../support/render-app';
+import { killAndRestartApp, openSettings, press, renderApp } from '../../support/render-app';
 import { addLook, createClient } from '../../support/server';
 
 const MORNING = new Date(new Date().setHours(7, 0, 0, 0));
@@ -25,8 +25,7 @@ async function switchOn() {
   const client = await createClient();
   const look = await addLook(client);
   await renderApp(client);
-  await press('header-menu');
-  await press('menu-settings');
+  await openSettings();
   await press('settings-reminder');
   return look;
 }

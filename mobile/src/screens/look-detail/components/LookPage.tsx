@@ -149,7 +149,11 @@ export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
         onEdit={rights.edit ? openNotes : undefined}
         onLayout={event => setNotesTop(event.nativeEvent.layout.y)}
       />
-      {rights.own && !writing && <LookDays key={look.id} look={look} today={today} />}
+      {rights.own && (
+        <View style={styles.days}>
+          <LookDays key={look.id} look={look} today={today} />
+        </View>
+      )}
       {rights.own && rights.discuss && (
         <Button
           testID="look-discuss"
@@ -185,4 +189,7 @@ export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ top: { gap: space.md, marginBottom: -space.sm } });
+const styles = StyleSheet.create({
+  days: { marginVertical: -space.lg },
+  top: { gap: space.md, marginBottom: -space.sm },
+});
