@@ -1,8 +1,18 @@
+import { fixedForecast } from '../../../server/src/forecast/sources';
 import { startServer } from '../../../server/src/start';
 import { startIdentityProvider } from '../../../server/test/support/identity-provider';
+import { UNLIMITED } from '../../../server/test/support/server';
 
 const provider = await startIdentityProvider();
-const server = await startServer({ dataDir: process.argv[2], jobs: false, ...provider.settings });
+const server = await startServer({
+  dataDir: process.argv[2],
+  jobs: false,
+  rates: UNLIMITED,
+  forecasts: fixedForecast(),
+  ...provider.settings,
+});
+// A test that is compiling a screen would not notice its idle connection being closed.
+server.app.server.keepAliveTimeout = 0;
 process.send({ LOOKBOOK_TEST_SERVER: server.url, LOOKBOOK_TEST_PROVIDER: provider.origin });
 // Also when Jest is killed.
 process.on('disconnect', () => server.close().finally(() => process.exit()));

@@ -3,7 +3,7 @@ import { runJobs } from '../../src/jobs';
 import { type ServerOptions, startServer } from '../../src/start';
 import { createStorage } from './storage';
 
-const UNLIMITED = { failedSignInsPerMinute: 1e9, signUpsPerHour: 1e9, callsPerMinute: 1e9 };
+export const UNLIMITED = { failedSignInsPerMinute: 1e9, signUpsPerHour: 1e9, callsPerMinute: 1e9 };
 
 /** Runs with the real time until `set` stops it at a moment. */
 export function createClock() {

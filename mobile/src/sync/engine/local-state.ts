@@ -91,10 +91,15 @@ export class LocalState {
   /** Takes writes off the queue for good, with the photos that only they kept on the device. */
   async dropWrites(writes: readonly Queued[]): Promise<void> {
     await this.queue.remove(writes);
-    for (const copy of this.copies) {
-      const images = writes.filter(write => copy.holds(write)).flatMap(imagesOf);
-      const unnamed = images.filter((key): key is string => !!key && !copy.saved.namesImage(key));
-      await this.removeImages(copy.saved.ownerId, unnamed).catch(logAs('sync.removeImages'));
+    for (const ownerId of new Set(this.copies.map(copy => copy.saved.ownerId))) {
+      const owned = this.copies.filter(copy => copy.saved.ownerId === ownerId);
+      const images = writes
+        .filter(write => owned.some(copy => copy.holds(write)))
+        .flatMap(imagesOf);
+      const unnamed = images.filter(
+        (key): key is string => !!key && !owned.some(copy => copy.saved.namesImage(key)),
+      );
+      await this.removeImages(ownerId, unnamed).catch(logAs('sync.removeImages'));
     }
     for (const { photo } of writes) if (photo) await this.dropStaged(photo.file);
   }

@@ -2,8 +2,10 @@ import type { Services } from '@lookbook/core/api/services';
 import type { AxiosInstance } from 'axios';
 import * as z from 'zod';
 import type { Writer } from '#/sync/engine/writer';
-import { writeType } from '#/sync/engine/writes';
+import { type Write, writeType } from '#/sync/engine/writes';
 import { t } from '#/translations';
+import { LOOKS, subjectOf } from './look';
+import { LOOKBOOK } from './lookbook';
 import { lookName, stagedPhotoSchema } from './parts';
 import { CHAT, MESSAGES, THREADS } from './thread';
 
@@ -87,9 +89,10 @@ export const threadEdits = (writer: Writer) => ({
     // A photo is copied in this message's turn, so that the next one cannot overtake it.
     await writer.write(clientId, async () => {
       const photo = photoUri ? await writer.stagePhoto(photoUri) : undefined;
+      const look = writer.records(LOOKBOOK, clientId).get(LOOKS, wanted.lookId ?? '');
+      const subject = subjectOf(look);
       const ids = { messageId: writer.newId(), writtenAt: writer.nextTime() };
-      // No `subject`: the chat does not hold that photo, so the engine would erase it afterwards.
-      const write: SendMessage = { type: 'sendMessage', ...wanted, ...ids, photo };
+      const write: SendMessage & Write = { type: 'sendMessage', ...wanted, ...ids, photo, subject };
       return { added: [write] };
     });
   },
