@@ -23,6 +23,13 @@ describe.each(['2026-01-15', '2026-04-30', '2026-08-10', '2026-11-02'])('the yea
     expect(looks.filter(isForgotten).length).toBeGreaterThanOrEqual(5);
   });
 
+  it('has a priced piece that sits unworn, and is in season all year', () => {
+    const [look, ...others] = looks.filter(({ outfit }) => outfit.pieces.includes('velvet blazer'));
+    expect([look.outfit.weatherTags, others]).toEqual([[], []]);
+    expect(look.wornOn.filter(date => date >= windowStart(today, 90))).toEqual([]);
+    expect(pieceNamed('velvet blazer').priceCents).toBeGreaterThan(0);
+  });
+
   it('is the same every time', () => {
     expect(yearOfWears('test', today)).toEqual(looks);
   });

@@ -40,7 +40,7 @@ emerald slip dress, gold heels, black clutch, gold hoops | event evening warm co
 suede jacket, ivory camisole, indigo jeans, brown ankle boots, tan crossbody, sunglasses | evening casual mild confident | Only when there is no rain forecast.
 lilac cardigan, ecru jeans, white trainers, straw basket, gold hoops | casual mild playful weekend | Felt like the first day of spring.
 forest coat, ivory cable knit, check mini skirt, black ankle boots, burgundy crossbody | casual cold playful | With the thick black tights.
-blush silk shirt, pinstripe trousers, black heels, black tote, watch | work mild confident presentation | Wore this for the big pitch.`),
+velvet blazer, blush silk shirt, pinstripe trousers, black heels, black tote, watch | work confident presentation | Wore this for the big pitch.`),
   unworn: outfits(`
 camel coat, burgundy wrap dress, brown ankle boots, tan crossbody | evening cold polished dinner | Saving this for a birthday dinner.
 denim jacket, gingham sundress, white trainers, straw basket | casual warm playful weekend | For the first picnic of the year.

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@lookbook/core/dates';
+import { NO_TAGS } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
 import { type Person, succeeded } from '../server/test/support/caller';
 import type { TestServer } from '../server/test/support/server';
@@ -37,11 +38,14 @@ export async function seedLookbook(server: SampleServer, client: Person, looks: 
   );
 
   const owned = new Set(looks.flatMap(look => look.outfit.pieces));
-  for (const { name, priceCents } of WARDROBE) {
-    if (!owned.has(name) || priceCents === null) continue;
-    const path = `/pieces/${encodeURIComponent(name)}`;
-    succeeded(await client.patch(path, { priceCents, currency: 'USD' }));
-  }
+  await Promise.all(
+    WARDROBE.filter(({ name }) => owned.has(name)).map(async ({ name, priceCents }) => {
+      const photo = await photoOf({ ...NO_TAGS, pieces: [name], notes: '' });
+      const { imageKey } = succeeded(await client.upload(photo));
+      const changes = { priceCents, currency: 'USD', picture: { imageKey } };
+      succeeded(await client.patch(`/pieces/${encodeURIComponent(name)}`, changes));
+    }),
+  );
 
   const wears = added.flatMap(({ id, wornOn }) => wornOn.map(day => ({ id, day })));
   for (const { id, day } of wears.sort((a, b) => a.day.localeCompare(b.day))) {

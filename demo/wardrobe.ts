@@ -42,6 +42,7 @@ const ROWS: Record<Slot, Row[]> = {
     ['navy blazer', 210, jacket.blazer(cloth(NAVY), GOLD)],
     ['check blazer', 175, jacket.blazer(cloth('#b79b78', 'check', CHOCOLATE))],
     ['linen blazer', 140, jacket.blazer(cloth('#e3d2b4', 'linen'))],
+    ['velvet blazer', 290, jacket.blazer(cloth(BURGUNDY), GOLD)],
     ['denim jacket', 89, jacket.denimJacket(cloth('#5f84ad', 'twill', WHITE))],
     ['suede jacket', 320, jacket.denimJacket(cloth('#98592f'))],
   ],

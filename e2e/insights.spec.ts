@@ -153,10 +153,11 @@ test('a price is read as typed, refused with its cause, and gives cost per wear'
   openAs,
 }) => {
   await openAs(client, '/pieces');
+  await page.getByTestId('pieces-order').click();
   await page.getByTestId('pieces-order-leastWorn').click();
-  await expect.poll(async () => (await idsOnScreen(page, 'piece-row-'))[0]).toBe('silk dress');
+  await expect.poll(async () => (await idsOnScreen(page, 'piece-tile-'))[0]).toBe('silk dress');
   await expectAccessible(page);
-  await page.getByTestId('piece-row-black blazer').click();
+  await page.getByTestId('piece-tile-black blazer').click();
   await expect
     .poll(async () => (await idsOnScreen(page)).sort())
     .toEqual([ids.suit, ids.knit].sort());
@@ -209,6 +210,8 @@ test('a piece is renamed, merged and added to many Looks', async ({
   openAs,
 }) => {
   const piecesOf = async id => (await client.get(`/looks/${id}`)).body.pieces;
+  await client.patch('/pieces/navy%20blazer', { priceCents: 20000, currency: 'USD' });
+  await client.patch('/pieces/black%20blazer', { priceCents: 1500, currency: 'USD' });
   await openAs(client, '/piece?name=navy%20blazer');
 
   await page.getByTestId('piece-rename').click();
@@ -225,7 +228,10 @@ test('a piece is renamed, merged and added to many Looks', async ({
   await page.getByTestId('piece-rename').click();
   await page.getByTestId('rename-into-black blazer').click();
   await expect(page.getByTestId('rename-merge-notice')).toBeVisible();
+  await expect(page.getByTestId('rename-save')).toBeDisabled();
+  await page.getByTestId(`rename-price-${awkward}`).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await expect(page.getByTestId('piece-price')).toContainText('$200 paid');
   await expect(page.getByTestId('piece-wears')).toContainText('10 wears');
   await expect.poll(() => piecesOf(ids.denim)).toEqual(['jeans', 'black blazer']);
 

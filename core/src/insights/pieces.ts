@@ -98,10 +98,13 @@ const byWears = (a: Ranked, b: Ranked) =>
   a.wearCount - b.wearCount || compareText(a.lastWornAt ?? '', b.lastWornAt ?? '');
 const byKey = (a: Ranked, b: Ranked) => compareText(a.key, b.key);
 
-export const PIECE_ORDERS = ['mostWorn', 'leastWorn', 'name'] as const;
+export const PIECE_ORDERS = ['mostWorn', 'leastWorn', 'lowestCost', 'highestCost', 'name'] as const;
 export type PieceOrder = (typeof PIECE_ORDERS)[number];
 
-export const comparePieces: Record<PieceOrder, (a: Ranked, b: Ranked) => number> = {
+export const comparePieces: Record<
+  Exclude<PieceOrder, `${string}Cost`>,
+  (a: Ranked, b: Ranked) => number
+> = {
   mostWorn: (a, b) => byWears(b, a) || byKey(a, b),
   leastWorn: (a, b) => Number(a.archived) - Number(b.archived) || byWears(a, b) || byKey(a, b),
   name: (a, b) => compareNames(a.key, b.key),

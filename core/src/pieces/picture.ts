@@ -77,8 +77,30 @@ export function grownTo(crop: Crop, photoRatio: number, frameRatio: number): Cro
   };
 }
 
-/** The same crop with its middle at that point, or as near as the photo allows. */
-export const centredOn = ({ width, height }: Crop, x: number, y: number): Crop => ({
+/** In fractions of a photo. */
+export type Point = Pick<Crop, 'x' | 'y'>;
+
+/** A crop of that size with its middle at that point, or as near as the photo allows. */
+export const centredOn = ({ width, height }: Omit<Crop, keyof Point>, { x, y }: Point): Crop => ({
   ...{ x: within(x - width / 2, width), y: within(y - height / 2, height) },
   ...{ width, height },
 });
+
+/** The share of a flat-lay that such a piece usually covers. */
+const USUAL_AREA = {
+  top: 0.2,
+  outerwear: 0.26,
+  bottom: 0.26,
+  dress: 0.36,
+  shoes: 0.1,
+  bag: 0.1,
+  accessory: 0.06,
+};
+const UPRIGHT = 3 / 4;
+
+/** A first frame for the garment that was tapped. */
+export function cropAround(tap: Point, category: PieceCategory | null, photoRatio: number): Crop {
+  const area = USUAL_AREA[category ?? 'top'];
+  const width = Math.sqrt((area * UPRIGHT) / photoRatio);
+  return centredOn({ width: Math.min(1, width), height: Math.min(1, area / width) }, tap);
+}

@@ -20,6 +20,7 @@ import { takeOverOlderMessages } from './older-messages';
 import { type Editor, editorFor, MODEL, type QueuedWrite } from './records';
 import { LOOKBOOK } from './records/lookbook';
 import { PHOTOS } from './records/photo';
+import { PIECES } from './records/piece';
 import { CHAT, type ChatView, THREADS } from './records/thread';
 
 export interface ReplicaState extends EngineState {
@@ -215,7 +216,9 @@ export class Replica {
       const view = this.lookbooks[ownerId];
       if (feed !== LOOKBOOK || !view) continue;
       const covers = storedPhotosOf(view.looks);
-      const others = saved.all(PHOTOS).map(({ imageKey }) => ({ ownerId, imageKey }));
+      const others = [...saved.all(PIECES), ...saved.all(PHOTOS)].flatMap(({ imageKey }) =>
+        imageKey ? { ownerId, imageKey } : [],
+      );
       this.photos.prefetch(ownerId, [...covers, ...others]).catch(logAs('photos.prefetch'));
     }
   }

@@ -47,6 +47,7 @@ export function EvenRows(props: Props) {
       {...rest}
       {...rows.scrollProps}
       ref={scroll}
+      contentContainerStyle={[rest.contentContainerStyle, rows.reach]}
       onScroll={event => {
         rows.scrollProps.onScroll?.(event);
         rowsAbove.current = (event.nativeEvent.contentOffset.y - headerHeight) / rowHeight;

@@ -35,7 +35,7 @@ function layOut({ groups, headingHeight, rowHeight }: Props) {
 export function GroupedRows(props: Props) {
   const { headingHeight, rowHeight, renderHeading, renderRows } = props;
   const { placed, height } = layOut(props);
-  const { first, drawn, scroll, scrollProps, onHeaderLayout } = useDrawnRows({
+  const { first, drawn, reach, scroll, scrollProps, onHeaderLayout } = useDrawnRows({
     count: Math.ceil(height / rowHeight),
     rowHeight,
     usualShare: USUAL_SHARE,
@@ -74,7 +74,7 @@ export function GroupedRows(props: Props) {
       {...scrollProps}
       ref={scroll}
       testID={props.testID}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, reach]}
       stickyHeaderIndices={shown.map((_, place) => above.length + 2 * place)}
       onScroll={event => {
         scrollProps.onScroll?.(event);

@@ -10,6 +10,7 @@ import {
 import { tidyName } from '@lookbook/core/text';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ZodType } from 'zod';
@@ -17,9 +18,11 @@ import { sizes, space } from '#/theme';
 import { Chip, ChipGroup } from './Chip';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
+import type { TappableProps } from './Tappable';
 import { Text } from './Text';
 
-const MOST_SUGGESTIONS = 8;
+/** Enough to run past the edge of the widest form, so that the row can be scrolled for more. */
+const SUGGESTIONS_AT_A_TIME = 8;
 
 interface Props {
   /** Its parts get `<testID>-input`, `-add`, `-chosen-<name>` and `-suggestion-<name>`. */
@@ -34,7 +37,13 @@ interface Props {
   known: readonly string[];
   /** The limits on the whole list. */
   schema: ZodType;
+  /** In place of a chip. */
+  renderSuggestion?: (name: string, control: TappableProps) => ReactNode;
 }
+
+const asChip = (name: string, { testID, label, onPress }: TappableProps) => (
+  <Chip key={name} {...{ testID, onPress }} label={name} name={label} icon={Plus} quiet />
+);
 
 /** Free names as chips. Suggestions sit above the field, where the keyboard cannot cover them. */
 export function NamePicker(props: Props) {
@@ -42,7 +51,8 @@ export function NamePicker(props: Props) {
   const { t } = useTranslation();
   const error = faultIn(schema, enteredNames(value));
   const typed = tidyName(value.typed);
-  const suggestions = suggestNames(known, value, MOST_SUGGESTIONS);
+  const [most, setMost] = useState(SUGGESTIONS_AT_A_TIME);
+  const suggestions = suggestNames(known, value, most);
   const addTyped = () => !error && onChange(nameEntry(enteredNames(value)));
 
   return (
@@ -66,18 +76,19 @@ export function NamePicker(props: Props) {
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.suggestions}
+          scrollEventThrottle={100}
+          onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            const isNearEnd = contentOffset.x + 2 * layoutMeasurement.width > contentSize.width;
+            if (isNearEnd) setMost(suggestions.length + SUGGESTIONS_AT_A_TIME);
+          }}
         >
-          {suggestions.map(name => (
-            <Chip
-              key={name}
-              testID={`${testID}-suggestion-${name}`}
-              label={name}
-              name={t('capture.names.add', { name })}
-              icon={Plus}
-              quiet
-              onPress={() => onChange(withSuggestion(value, name))}
-            />
-          ))}
+          {suggestions.map(name =>
+            (props.renderSuggestion ?? asChip)(name, {
+              testID: `${testID}-suggestion-${name}`,
+              label: t('capture.names.add', { name }),
+              onPress: () => onChange(withSuggestion(value, name)),
+            }),
+          )}
           {suggestions.length === 0 && (
             <Text variant="small" tone="muted">
               {t('capture.names.noSuggestions')}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { createContext, type RefObject, use, useLayoutEffect, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type ScrollView,
@@ -9,6 +9,9 @@ import { useBackToTop } from './main-screen';
 
 const ROWS_AHEAD = 2;
 
+/** Where lists take turns beneath one header, each begins as far down as the last one was. */
+export const SharedOffset = createContext<RefObject<number> | null>(null);
+
 interface Rows {
   count: number;
   rowHeight: number;
@@ -18,7 +21,8 @@ interface Rows {
 
 /** Which of the equally tall rows below a scroll view's header to draw. No row is measured. */
 export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
-  const [viewHeight, setViewHeight] = useState(useWindowDimensions().height * usualShare);
+  const windowHeight = useWindowDimensions().height;
+  const [viewHeight, setViewHeight] = useState(windowHeight * usualShare);
   const [headerHeight, setHeaderHeight] = useState(0);
   /** Rounded up to whole rows, so that scrolling renders once for each. */
   const [offset, setOffset] = useState(0);
@@ -34,13 +38,24 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const scroll = useRef<ScrollView>(null);
   useBackToTop(animated => scroll.current?.scrollTo({ y: 0, animated }));
 
+  const sharedRef = use(SharedOffset);
+  const [start] = useState(() => sharedRef?.current ?? 0);
+  useLayoutEffect(() => {
+    if (start > 0) scroll.current?.scrollTo({ y: start, animated: false });
+  }, [start]);
+  /** For the content's style: a short list must reach that far too. */
+  const reach = start > 0 && { minHeight: start + windowHeight };
+
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 1,
-    onScroll: ({ nativeEvent }) => setOffset(rowsIn(nativeEvent.contentOffset.y) * rowHeight),
+    onScroll: ({ nativeEvent: { contentOffset } }) => {
+      if (sharedRef) sharedRef.current = contentOffset.y;
+      setOffset(rowsIn(contentOffset.y) * rowHeight);
+    },
     onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
   };
   const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setHeaderHeight(nativeEvent.layout.height);
 
-  return { first, drawn, places, headerHeight, scroll, scrollProps, onHeaderLayout };
+  return { first, drawn, places, headerHeight, reach, scroll, scrollProps, onHeaderLayout };
 }

@@ -1,16 +1,17 @@
-import { costPerWear, piecesOf, withWears, type WornPiece } from '@lookbook/core/insights/pieces';
+import { costPerWear, withWears, type WornPiece } from '@lookbook/core/insights/pieces';
 import { formatPrice } from '@lookbook/core/money';
+import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Screen } from '#/components/design-system/Screen';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
-import { Text } from '#/components/design-system/Text';
+import { SharedOffset } from '#/components/design-system/useDrawnRows';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { type Scope, useScope } from '#/components/insights/scope';
 import { Stat, StatRow } from '#/components/insights/Stat';
@@ -19,9 +20,12 @@ import { WearList } from '#/components/looks/wears/WearList';
 import { formatAgo } from '#/format/dates';
 import { oneOf, type ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { deletePiece } from '#/state/pieces/piece-actions';
 import { space } from '#/theme';
 import { LooksBelow, PageTop } from './components/LooksBelow';
 import { AddToLooksSheet } from './components/piece/AddToLooksSheet';
+import { PictureSheet } from './components/piece/PictureSheet';
+import { CategorySheet, PieceHeading } from './components/piece/PieceHeading';
 import { PriceSheet } from './components/piece/PriceSheet';
 import { RenameSheet } from './components/piece/RenameSheet';
 
@@ -35,10 +39,10 @@ export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piec
   // The Looks and the address change a moment apart, so during a rename either name will do.
   const [nextName, setNextName] = useState('');
   const piece = useMemo(() => {
-    const pieces = piecesOf(scope.looks);
-    const owned = pieces.get(foldName(name)) ?? pieces.get(foldName(nextName));
+    const called = (wanted: string) => wardrobePiece(scope.looks, scope.pieces, foldName(wanted));
+    const owned = called(name) ?? called(nextName);
     return owned && withWears(owned);
-  }, [scope.looks, name, nextName]);
+  }, [scope.looks, scope.pieces, name, nextName]);
 
   return (
     <Screen testID="piece-screen" title={t('insights.piece.title')} scroll={false}>
@@ -48,6 +52,10 @@ export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piec
             {...{ scope, piece }}
             tab={oneOf(PIECE_TABS, params?.tab, 'looks')}
             onTab={tab => navigation.setParams({ tab })}
+            onDelete={() => {
+              if (navigation.canGoBack()) navigation.goBack();
+              void deletePiece(piece.name);
+            }}
             onRenaming={setNextName}
             onRenamed={renamed => navigation.setParams({ name: renamed })}
           />
@@ -68,19 +76,21 @@ interface PageProps {
   piece: WornPiece<LookView>;
   tab: PieceTab;
   onTab: (tab: PieceTab) => void;
+  onDelete: () => void;
   onRenaming: (name: string) => void;
   onRenamed: (name: string) => void;
 }
 
-function PiecePage({ scope, piece, tab, onTab, ...rename }: PageProps) {
+function PiecePage({ scope, piece, tab, onTab, onDelete, ...rename }: PageProps) {
   const { t } = useTranslation();
   const [pricing, renaming, adding] = [useOverlay(), useOverlay(), useOverlay()];
+  const [picturing, filing] = [useOverlay(), useOverlay()];
+  const offset = useRef(0);
+  const isInLooks = piece.looks.length > 0;
 
   const top = (
     <>
-      <Text testID="piece-name" role="heading" variant="title" centered>
-        {piece.name}
-      </Text>
+      <PieceHeading {...{ scope, piece }} onPicture={picturing.open} onCategory={filing.open} />
       <StatRow>
         <Stat
           testID="piece-wears"
@@ -116,36 +126,50 @@ function PiecePage({ scope, piece, tab, onTab, ...rename }: PageProps) {
           />
         </View>
       )}
-      <SegmentedControl
-        testID="piece-tab"
-        label={t('insights.group.label')}
-        options={[
-          { value: 'looks', label: t('common.looks', { count: piece.looks.length }) },
-          { value: 'wears', label: t('insights.piece.history') },
-        ]}
-        value={tab}
-        onChange={onTab}
-      />
+      {isInLooks && (
+        <SegmentedControl
+          testID="piece-tab"
+          label={t('insights.group.label')}
+          options={[
+            { value: 'looks', label: t('common.looks', { count: piece.looks.length }) },
+            { value: 'wears', label: t('insights.piece.history') },
+          ]}
+          value={tab}
+          onChange={onTab}
+        />
+      )}
+      {!isInLooks && scope.isOwn && (
+        <Button
+          testID="piece-delete"
+          label={t('pieces.delete')}
+          variant="dangerText"
+          onPress={onDelete}
+        />
+      )}
     </>
   );
 
   return (
     <>
-      {tab === 'looks' ? (
-        <LooksBelow testID="piece-looks" scope={scope} looks={piece.looks}>
-          {top}
-        </LooksBelow>
-      ) : (
-        <WearList
-          testID="piece-history"
-          scope={scope}
-          looks={piece.looks}
-          header={<PageTop>{top}</PageTop>}
-          empty={<EmptyState testID="piece-never-worn" title={t('look.neverWorn')} />}
-        />
-      )}
+      <SharedOffset value={offset}>
+        {tab === 'looks' || !isInLooks ? (
+          <LooksBelow testID="piece-looks" scope={scope} looks={piece.looks}>
+            {top}
+          </LooksBelow>
+        ) : (
+          <WearList
+            testID="piece-history"
+            scope={scope}
+            looks={piece.looks}
+            header={<PageTop>{top}</PageTop>}
+            empty={<EmptyState testID="piece-never-worn" title={t('look.neverWorn')} />}
+          />
+        )}
+      </SharedOffset>
       {scope.isOwn && (
         <>
+          <PictureSheet {...{ scope, piece }} overlay={picturing} />
+          <CategorySheet {...{ scope, piece }} overlay={filing} />
           <PriceSheet {...{ scope, piece }} overlay={pricing} />
           <RenameSheet {...{ scope, piece }} {...rename} overlay={renaming} />
           <AddToLooksSheet {...{ scope, piece }} overlay={adding} />

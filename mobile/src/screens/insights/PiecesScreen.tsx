@@ -1,71 +1,131 @@
 import { PERIODS } from '@lookbook/core/insights/period';
-import { comparePieces, PIECE_ORDERS, wornPieces } from '@lookbook/core/insights/pieces';
-import { useMemo } from 'react';
+import { PIECE_ORDERS } from '@lookbook/core/insights/pieces';
+import {
+  inOrder,
+  isByCost,
+  listPieces,
+  piecesMatching,
+  SHELF_NAMES,
+  type ShelfName,
+} from '@lookbook/core/pieces/browse';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup } from '#/components/design-system/Chip';
+import { Chip } from '#/components/design-system/Chip';
+import { ChipRow } from '#/components/design-system/ChipRow';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
 import { EmptyState } from '#/components/design-system/EmptyState';
-import { List } from '#/components/design-system/List';
-import { readableColumn, Screen } from '#/components/design-system/Screen';
-import { useKeptScroll } from '#/components/design-system/useKeptScroll';
+import { Field } from '#/components/design-system/Field';
+import { Icon } from '#/components/design-system/Icon';
+import { IconButton } from '#/components/design-system/IconButton';
+import { Screen } from '#/components/design-system/Screen';
+import { useOverlay } from '#/components/design-system/useOverlay';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { oneOf, type ScreenProps } from '#/navigation/types';
-import { figureOf } from '#/state/insights/figures';
-import { space } from '#/theme';
-import { PeriodControl } from './components/PeriodControl';
-import { PieceRow } from './components/PieceRow';
+import { grid, space } from '#/theme';
+import { AddPieceSheet } from './components/pieces/AddPieceSheet';
+import { OrderSheet } from './components/pieces/OrderSheet';
+import { PieceGrid } from './components/pieces/PieceGrid';
 
 export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
   const { t } = useTranslation();
   const scope = useScope(params?.ownerId, oneOf(PERIODS, params?.period, 'all'));
-  const order = oneOf(PIECE_ORDERS, params?.order, 'mostWorn');
-  const ranked = figureOf(scope, wornPieces);
-  const pieces = useMemo(() => [...ranked].sort(comparePieces[order]), [ranked, order]);
+  const { looks, pieces: records, period, today } = scope;
+  const [adding, ordering] = [useOverlay(), useOverlay()];
+  const [chosenShelf, setShelf] = useState<ShelfName>();
+  const [query, setQuery] = useState('');
 
-  const keptScroll = useKeptScroll<(typeof pieces)[number]>(`pieces.${scope.ownerId}`);
-  const chooseLook = {
-    testID: 'pieces-choose-look',
-    label: t('history.worn.openLookbook'),
-    onPress: () => navigation.popTo('Lookbook'),
+  const listed = useMemo(
+    () => listPieces(looks, records, period, today),
+    [looks, records, period, today],
+  );
+  const hasPrices = listed.some(piece => piece.price);
+  const orders = PIECE_ORDERS.filter(each => hasPrices || !isByCost(each));
+  const order = oneOf(orders, params?.order, 'mostWorn');
+  const shelves = SHELF_NAMES.filter(name => listed.some(piece => piece.shelf === name));
+  const shelf = shelves.find(name => name === chosenShelf);
+  const ordered = useMemo(() => inOrder(listed, order), [listed, order]);
+  const shown = useMemo(() => piecesMatching(ordered, query, shelf), [ordered, query, shelf]);
+
+  const add = { testID: 'pieces-add', label: t('pieces.add.title'), onPress: adding.open };
+  const orderName = t(`insights.pieces.order.${order}`);
+  const showAll = () => {
+    setQuery('');
+    setShelf(undefined);
   };
+  const chips = [undefined, ...shelves].map(category => {
+    const [key, selected] = [category ?? 'all', category === shelf] as const;
+    const onPress = () => setShelf(selected ? undefined : category);
+    const label = t(`pieces.categories.${key}`);
+    const chip = (
+      <Chip testID={`pieces-category-${key}`} role="radio" {...{ label, selected, onPress }} />
+    );
+    return { key, selected, chip };
+  });
+
   return (
-    <Screen testID="pieces-screen" title={t('menu.Pieces')} scroll={false}>
+    <Screen
+      testID="pieces-screen"
+      title={t('menu.Pieces')}
+      subtitle={
+        listed.length
+          ? [orderName, ...(period === 'all' ? [] : [t(`insights.period.short.${period}`)])].join(
+              ' · ',
+            )
+          : undefined
+      }
+      scroll={false}
+      right={scope.isOwn && <IconButton {...add} icon={Plus} variant="raised" />}
+    >
       <WhenReady scope={scope}>
-        {pieces.length ? (
+        {listed.length ? (
           <>
-            <View style={[readableColumn, styles.controls]}>
-              <PeriodControl
-                testID="pieces-period"
-                value={scope.period}
-                onChange={period => navigation.setParams({ period })}
+            <View style={styles.controls}>
+              <View style={styles.search}>
+                <Field
+                  testID="pieces-search"
+                  label={t('pieces.search')}
+                  placeholder={t('pieces.search')}
+                  hideLabel
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  leading={<Icon glyph={Search} tone="muted" small />}
+                  value={query}
+                  onChangeText={setQuery}
+                />
+              </View>
+              <IconButton
+                testID="pieces-order"
+                label={t('pieces.order.change', { order: orderName })}
+                icon={ArrowUpDown}
+                onPress={ordering.open}
               />
-              <ChipGroup>
-                {PIECE_ORDERS.map(name => (
-                  <Chip
-                    key={name}
-                    testID={`pieces-order-${name}`}
-                    label={t(`insights.pieces.order.${name}`)}
-                    role="radio"
-                    selected={name === order}
-                    onPress={() => navigation.setParams({ order: name })}
-                  />
-                ))}
-              </ChipGroup>
             </View>
-            <List
-              {...keptScroll}
-              key={`${scope.period} ${order}`}
-              testID="pieces-list"
-              data={pieces}
-              extraData={scope}
-              keyExtractor={piece => piece.key}
-              renderItem={({ item: piece }) => (
-                <View style={readableColumn}>
-                  <PieceRow testIDPrefix="piece-row" {...{ scope, piece }} />
-                </View>
-              )}
+            {shelves.length > 1 && (
+              <View>
+                <ChipRow label={t('pieces.categoryTitle')} chips={chips} />
+              </View>
+            )}
+            <PieceGrid
+              key={`${period} ${order} ${shelf}`}
+              scope={scope}
+              pieces={shown}
+              showsCost={isByCost(order)}
+              empty={
+                <EmptyState
+                  testID="pieces-no-match"
+                  title={t('pieces.noMatch')}
+                  action={{
+                    testID: 'pieces-show-all',
+                    label: t('pieces.showAll'),
+                    onPress: showAll,
+                  }}
+                />
+              }
             />
           </>
         ) : (
@@ -74,12 +134,27 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
             icon={DESTINATION_ICONS.Pieces}
             title={t('insights.pieces.emptyTitle')}
             message={t('insights.pieces.hint', { context: scope.voice })}
-            action={scope.isOwn ? chooseLook : undefined}
+            action={scope.isOwn ? { ...add, testID: 'pieces-add-first' } : undefined}
           />
         )}
       </WhenReady>
+      <OrderSheet
+        {...{ order, orders, period }}
+        overlay={ordering}
+        onChange={navigation.setParams}
+      />
+      {scope.isOwn && <AddPieceSheet scope={scope} overlay={adding} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: space.xs } });
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: grid.margin,
+    paddingBottom: space.xs,
+  },
+  search: { flex: 1 },
+});

@@ -39,14 +39,14 @@ function askerFor(ownerId: string): Asker {
   const signal = signInSignal();
   const recall = async () => {
     const saved = await readNote(ownerId, 'regions');
-    if (!signal.aborted) learn(ownerId, saved ?? NONE);
+    if (saved && !signal.aborted) remember(ownerId, learn(ownerId, saved));
   };
   const asker = askers().get(ownerId) ?? { asked: new Set(), next: [], recalled: recall() };
   askers().set(ownerId, asker);
   return asker;
 }
 
-/** What is derived from a photo does not outlast it on the device. */
+/** Leaves out the photos that have gone since. */
 function remember(ownerId: string, known: KnownRegions): void {
   const looks = useReplicaState.getState().lookbooks[ownerId]?.looks ?? [];
   const covers = new Set(looks.map(({ photo }) => 'imageKey' in photo && photo.imageKey));

@@ -100,7 +100,15 @@ export const pieceEdits = (writer: Writer) => ({
     });
   },
 
-  /** For a piece that is in no Look. It is sent on `release`: the server erases its photo at once. */
+  /** This and the next are sent on `release`: the server erases a piece's own photo at once. */
+  resetPicture: (name: string) =>
+    writer.writeUndoably(writer.userId, () => {
+      const changes = { picture: null };
+      const write: EditPiece = { type: 'editPiece', name, changes, editId: writer.newId() };
+      return { added: [write] };
+    }),
+
+  /** For a piece that is in no Look. */
   deletePiece: (name: string) =>
     writer.writeUndoably(writer.userId, () => {
       const write: DeletePiece = { type: 'deletePiece', name, editId: writer.newId() };

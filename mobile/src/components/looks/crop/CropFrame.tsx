@@ -1,4 +1,12 @@
-import { type Crop, type Edge, EDGES, moveEdges, turnedSize } from '@lookbook/core/crop';
+import {
+  type Crop,
+  type Edge,
+  EDGES,
+  moveEdges,
+  turnedSize,
+  WHOLE_PHOTO,
+} from '@lookbook/core/crop';
+import type { Point } from '@lookbook/core/pieces/picture';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -16,6 +24,8 @@ const HANDLES: readonly (readonly Edge[])[] = [
 
 /** A handle lies on its edge, and a phone takes no touch outside a view's parent. */
 const MARGIN = sizes.target / 2;
+/** A finger that taps also slides a little. */
+const TAP_SLOP = 4;
 
 interface Props {
   uri: string;
@@ -25,10 +35,12 @@ interface Props {
   turns?: number;
   value: Crop;
   onChange: (crop: Crop) => void;
+  /** A touch on the photo that drags nothing. */
+  onTap?: (at: Point) => void;
 }
 
 /** A photo with a frame to drag. It fills its parent; show `CropSteps` with it. */
-export function CropFrame({ uri, size, turns = 0, value, onChange }: Props) {
+export function CropFrame({ uri, size, turns = 0, value, onChange, onTap }: Props) {
   const { t } = useTranslation();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const turned = turnedSize(size, turns);
@@ -50,6 +62,9 @@ export function CropFrame({ uri, size, turns = 0, value, onChange }: Props) {
     crop: value,
     onDrag: (from: Crop, dx: number, dy: number) =>
       onChange(moveEdges(from, edges, dx / width, dy / height)),
+  });
+  const tapOn = (part: Crop) => ({
+    onTap: (x: number, y: number) => onTap?.({ x: part.x + x / width, y: part.y + y / height }),
   });
   const along = (edges: readonly Edge[], first: Edge, last: Edge) =>
     edges.includes(first) ? 0 : edges.includes(last) ? 1 : 0.5;
@@ -79,7 +94,20 @@ export function CropFrame({ uri, size, turns = 0, value, onChange }: Props) {
       {shades.map((shade, side) => (
         <View key={side} style={[styles.shade, shade]} />
       ))}
-      <Draggable testID="crop-frame" {...drag(EDGES)} style={[styles.frame, frame]} />
+      {onTap && (
+        <Draggable
+          testID="crop-photo"
+          crop={value}
+          {...tapOn(WHOLE_PHOTO)}
+          style={[styles.photo, { left, top, width, height }]}
+        />
+      )}
+      <Draggable
+        testID="crop-frame"
+        {...drag(EDGES)}
+        {...tapOn(value)}
+        style={[styles.frame, frame]}
+      />
       {HANDLES.map(edges => (
         <Draggable
           key={edges.join()}
@@ -104,24 +132,32 @@ interface DraggableProps {
   testID: string;
   crop: Crop;
   /** With the crop as it was when the finger came down, and the finger's way since. */
-  onDrag: (from: Crop, dx: number, dy: number) => void;
+  onDrag?: (from: Crop, dx: number, dy: number) => void;
+  /** With the place in this view. */
+  onTap?: (x: number, y: number) => void;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-function Draggable({ crop, onDrag, ...view }: DraggableProps) {
-  const start = useRef({ crop, x: 0, y: 0 });
+function Draggable({ crop, onDrag, onTap, ...view }: DraggableProps) {
+  const hasMoved = useRef(false);
+  const start = useRef({ crop, x: 0, y: 0, locationX: 0, locationY: 0 });
   return (
     <View
       {...view}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={({ nativeEvent: { pageX: x, pageY: y } }) => {
-        start.current = { crop, x, y };
+      onResponderGrant={({ nativeEvent: { pageX: x, pageY: y, locationX, locationY } }) => {
+        start.current = { crop, x, y, locationX, locationY };
+        hasMoved.current = false;
       }}
       onResponderMove={({ nativeEvent: { pageX, pageY } }) => {
         const { crop: from, x, y } = start.current;
-        onDrag(from, pageX - x, pageY - y);
+        hasMoved.current ||= Math.hypot(pageX - x, pageY - y) > TAP_SLOP;
+        if (hasMoved.current || !onTap) onDrag?.(from, pageX - x, pageY - y);
+      }}
+      onResponderRelease={() => {
+        if (!hasMoved.current) onTap?.(start.current.locationX, start.current.locationY);
       }}
     />
   );
@@ -135,6 +171,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } as ViewStyle }),
   },
+  photo: { position: 'absolute' },
   shade: { position: 'absolute', backgroundColor: colors.scrim },
   frame: { position: 'absolute', borderWidth: sizes.border, borderColor: colors.page },
   handle: {

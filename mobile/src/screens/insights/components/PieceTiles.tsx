@@ -25,7 +25,7 @@ export function PieceTiles({ scope, tiles }: { scope: Scope; tiles: readonly Pie
             label={[piece.name, ...facts].join(', ')}
             onPress={() => scope.openPiece(piece.name)}
           >
-            <PiecePicture piece={piece} style={styles.picture} />
+            <PiecePicture piece={piece} ownerId={scope.ownerId} style={styles.picture} />
             <Text variant="smallStrong" numberOfLines={2}>
               {piece.name}
             </Text>

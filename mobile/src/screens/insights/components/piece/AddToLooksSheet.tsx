@@ -1,23 +1,39 @@
 import { LIMITS } from '@lookbook/core/limits';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { LookPickerSheet } from '#/components/looks/LookPickerSheet';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { toggled } from '#/state/lookbook/toggled';
+import { useAlikeLooks } from '#/state/pieces/alike';
 import { attempt, showToast } from '#/state/session/toasts';
 import type { PieceSheetProps } from './sheet-props';
 
-export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: PieceSheetProps) {
+export function AddToLooksSheet({ scope, piece, overlay }: PieceSheetProps) {
+  const { looks, ownerId } = scope;
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const { choices, full } = useMemo(() => {
+  const { visible } = overlay.props;
+  const alike = useAlikeLooks(piece, scope.pieces);
+  // The order is fixed as the sheet opens. One that arrives later waits for a tap.
+  const [order, setOrder] = useState({ visible, lookIds: alike.lookIds });
+  const takeOrder = () => setOrder({ visible, lookIds: alike.lookIds });
+  if (visible && !order.visible) takeOrder();
+  if (!visible && order.visible) setOrder({ ...order, visible });
+  const onOpen = useEffectEvent(alike.complete);
+  useEffect(() => void (visible && onOpen()), [visible]);
+
+  const { choices, full, hasAlike } = useMemo(() => {
     const haveIt = new Set(piece.looks);
     const others = looks.filter(look => !look.archived && !haveIt.has(look));
     const withRoom = others.filter(look => look.pieces.length < LIMITS.piecesPerLook);
-    return { choices: withRoom, full: others.length - withRoom.length };
-  }, [looks, piece]);
+    const byId = new Map(withRoom.map(look => [look.id, look]));
+    const first = order.lookIds?.flatMap(id => byId.get(id) ?? []) ?? [];
+    const full = others.length - withRoom.length;
+    return { choices: [...new Set([...first, ...withRoom])], full, hasAlike: first.length > 0 };
+  }, [looks, piece, order.lookIds]);
+  const isOutdated = !!alike.lookIds?.length && alike.lookIds.join() !== order.lookIds?.join();
   const chosen = choices.filter(look => selectedIds.has(look.id));
 
   const toggle = useCallback(
@@ -42,18 +58,31 @@ export function AddToLooksSheet({ scope: { looks, ownerId }, piece, overlay }: P
       subtitle={
         full
           ? t('insights.addToLooks.full', { count: full, most: LIMITS.piecesPerLook })
-          : undefined
+          : hasAlike
+            ? t('pieces.alikeFirst')
+            : undefined
       }
       looks={choices}
       selectedIds={selectedIds}
       onPress={toggle}
       footer={
-        <Button
-          testID="add-to-looks-save"
-          label={t('insights.addToLooks.save', { count: chosen.length })}
-          disabled={!chosen.length}
-          onPress={() => overlay.closeThen(() => void add())}
-        />
+        <>
+          {isOutdated && (
+            <Button
+              testID="add-to-looks-alike"
+              label={t('pieces.showAlikeFirst')}
+              variant="text"
+              compact
+              onPress={takeOrder}
+            />
+          )}
+          <Button
+            testID="add-to-looks-save"
+            label={t('insights.addToLooks.save', { count: chosen.length })}
+            disabled={!chosen.length}
+            onPress={() => overlay.closeThen(() => void add())}
+          />
+        </>
       }
     />
   );

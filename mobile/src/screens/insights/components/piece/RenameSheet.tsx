@@ -1,6 +1,7 @@
 import { pieceParams } from '@lookbook/core/api/pieces';
 import { piecesAlike } from '@lookbook/core/insights/owned-alike';
 import { LIMITS } from '@lookbook/core/limits';
+import { formatPrice } from '@lookbook/core/money';
 import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
@@ -19,6 +20,13 @@ import type { PieceSheetProps } from './sheet-props';
 
 const SUGGESTED = 6;
 
+interface Draft {
+  typed?: string;
+  /** The key of the piece whose price stays. */
+  priceOf?: string;
+  error?: string;
+}
+
 interface Props extends PieceSheetProps {
   onRenaming: (name: string) => void;
   onRenamed: (name: string) => void;
@@ -33,9 +41,7 @@ export function RenameSheet({
   onRenamed,
 }: Props) {
   const { t } = useTranslation();
-  const [{ typed = piece.name, error }, setDraft] = useState<{ typed?: string; error?: string }>(
-    {},
-  );
+  const [{ typed = piece.name, priceOf, error }, setDraft] = useState<Draft>({});
   const { visible } = overlay.props;
   const key = foldName(typed);
   const target = key === piece.key ? undefined : wardrobePiece(looks, pieces, key);
@@ -46,6 +52,14 @@ export function RenameSheet({
       .filter(other => other.key !== piece.key)
       .slice(0, SUGGESTED);
   }, [visible, looks, pieces, typed, piece.key]);
+  const prices = (target ? [target, piece] : []).flatMap(({ key: of, name }) => {
+    const { priceCents, currency } = pieces.get(of) ?? {};
+    if (priceCents == null || !currency) return [];
+    return { of, name, price: { priceCents, currency }, text: formatPrice(priceCents, currency) };
+  });
+  const mustChoose = new Set(prices.map(({ price }) => Object.values(price).join())).size > 1;
+  const losesPhoto = [piece.key, key].every(each => pieces.get(each)?.imageKey);
+  const kept = prices.find(({ of }) => of === priceOf)?.price;
 
   const save = async () => {
     const { data, error: refusal } = pieceParams.safeParse({ name: target?.name ?? typed });
@@ -53,7 +67,7 @@ export function RenameSheet({
     if (data.name === piece.name) return overlay.close();
     try {
       onRenaming(data.name);
-      await edits().editPiece(piece.name, data);
+      await edits().editPiece(piece.name, { ...data, ...kept });
       onRenamed(data.name);
       overlay.closeThen(() => {
         setDraft({});
@@ -74,6 +88,7 @@ export function RenameSheet({
         <Button
           testID="rename-save"
           label={t(target ? 'insights.rename.merge' : 'insights.rename.rename')}
+          disabled={mustChoose && !kept}
           onPress={() => void save()}
         />
       }
@@ -105,9 +120,33 @@ export function RenameSheet({
           </ChipGroup>
         </View>
       )}
+      {mustChoose && (
+        <View role="radiogroup" aria-label={t('pieces.whichPrice')}>
+          <Text variant="smallStrong">{t('pieces.whichPrice')}</Text>
+          <ChipGroup>
+            {prices.map(({ of, name, text }) => (
+              <Chip
+                key={of}
+                testID={`rename-price-${of}`}
+                label={name}
+                detail={text}
+                role="radio"
+                selected={of === priceOf}
+                onPress={() => setDraft({ typed, priceOf: of })}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
       <Notice
         testID="rename-merge-notice"
-        message={target && t('insights.rename.warning', { from: piece.name, to: target.name })}
+        message={
+          target &&
+          [
+            t('insights.rename.warning', { from: piece.name, to: target.name }),
+            ...(losesPhoto ? [t('pieces.losesPhoto', { name: piece.name })] : []),
+          ].join(' ')
+        }
       />
     </Sheet>
   );

@@ -1,0 +1,46 @@
+import type { Period } from '@lookbook/core/insights/period';
+import type { PieceOrder } from '@lookbook/core/insights/pieces';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup } from '#/components/design-system/Chip';
+import { Section } from '#/components/design-system/Section';
+import { Sheet } from '#/components/design-system/Sheet';
+import type { useOverlay } from '#/components/design-system/useOverlay';
+import { PeriodControl } from '#/screens/insights/components/PeriodControl';
+
+interface Props {
+  overlay: ReturnType<typeof useOverlay>;
+  orders: readonly PieceOrder[];
+  order: PieceOrder;
+  period: Period;
+  onChange: (choice: { order?: PieceOrder; period?: Period }) => void;
+}
+
+export function OrderSheet({ overlay, orders, order, period, onChange }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...overlay.props} testID="pieces-order-sheet" title={t('pieces.order.title')}>
+      <ChipGroup>
+        {orders.map(name => (
+          <Chip
+            key={name}
+            testID={`pieces-order-${name}`}
+            label={t(`insights.pieces.order.${name}`)}
+            role="radio"
+            selected={name === order}
+            onPress={() => {
+              onChange({ order: name });
+              overlay.close();
+            }}
+          />
+        ))}
+      </ChipGroup>
+      <Section title={t('pieces.order.period')}>
+        <PeriodControl
+          testID="pieces-period"
+          value={period}
+          onChange={chosen => onChange({ period: chosen })}
+        />
+      </Section>
+    </Sheet>
+  );
+}
