@@ -63,6 +63,21 @@ test('selected Looks merge offline, past a limit by choice, and an open page fol
   await expectOnServer(client, kept, { occasionTags: [], customTags: ['Paris'] });
 });
 
+test('an edit that is open when its Look is merged away is saved to the survivor', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [kept, twin] = await addLooks(client, [{ tags: ['travel'] }, {}]);
+  await openAs(client, `/looks/${twin.id}`);
+  await page.getByTestId('look-edit').tap();
+  await page.getByTestId('look-form-tag-evening').tap();
+  await client.post(`/looks/${kept.id}/merge`, { lookIds: [twin.id] });
+  await page.getByTestId('look-photo-count').waitFor({ state: 'attached' });
+  await page.getByTestId('look-form-save').tap();
+  await expectOnServer(client, kept, { occasionTags: ['work', 'evening', 'travel'] });
+});
+
 test("a Look's photo is removed with Undo, cropped for good, and split off with its day", async ({
   page,
   client,

@@ -47,7 +47,8 @@ function fieldsObstacle(fields: LookFields, byStylist: boolean, needsPhoto: bool
 export function formObstacle(draft: LookDraft, target: Target) {
   const { lookbook, byStylist } = target;
   const isNew = draft.kind === 'new';
-  const isGone = !isNew && lookbook.status === 'ready' && !lookbook.lookById.has(draft.id);
+  const isGone =
+    !isNew && lookbook.status === 'ready' && !lookbook.lookById.has(draft.lookId ?? draft.id);
   return (
     targetObstacle(target, isNew ? 1 : 0) ??
     (isGone ? t('capture.blocked.deleted') : undefined) ??

@@ -30,7 +30,10 @@ export async function saveLook(store: DraftStore, draft: LookDraft): Promise<voi
     const from = contentOfFields(draft.value.start);
     const { takenOn, fingerprint } = photo ?? {};
     const edit = { from, changes: changesIn(draft.value), photoUri: uri, takenOn, fingerprint };
-    await edits().editLooks(draft.ownerId, [{ lookId: draft.id, ...edit }]);
+    const { lookId = draft.id } = draft;
+    // After a merge, a new photo replaces the one that the form showed, not the survivor's cover.
+    const replaces = lookId === draft.id ? undefined : draft.lookPhotoId;
+    await edits().editLooks(draft.ownerId, [{ lookId, replaces, ...edit }]);
   } else {
     const look = photo && (await lookToAdd(store, draft, photo));
     if (!look) return;

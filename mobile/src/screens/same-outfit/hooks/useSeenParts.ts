@@ -13,25 +13,24 @@ const heightOf = ({ nativeEvent }: LayoutChangeEvent) => nativeEvent.layout.heig
 export function useSeenParts(keys: readonly string[]) {
   const [heights, setHeights] = useState<Record<string, number>>({});
   const [viewHeight, setViewHeight] = useState(0);
-  const [farthest, setFarthest] = useState(0);
+  const [offset, setOffset] = useState(0);
+  const [seen, setSeen] = useState<ReadonlySet<string>>(new Set());
 
   let bottom = 0;
-  const seen = keys.filter(key => {
+  const reached = keys.filter(key => {
     bottom += heights[key] ?? Infinity;
-    return bottom - SLACK <= farthest + viewHeight;
+    return bottom - SLACK <= offset + viewHeight;
   });
+  if (reached.some(key => !seen.has(key))) setSeen(new Set([...seen, ...reached]));
 
   const pageProps: ScrollViewProps = {
-    scrollEventThrottle: 50,
+    scrollEventThrottle: 100,
     onLayout: event => setViewHeight(heightOf(event)),
-    onScroll: ({ nativeEvent }) => {
-      const { y } = nativeEvent.contentOffset;
-      setFarthest(before => Math.max(before, y));
-    },
+    onScroll: ({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y),
   };
 
   return {
-    seen: new Set(seen),
+    seen,
     pageProps,
     measure: (key: string) => (event: LayoutChangeEvent) => {
       const height = heightOf(event);
