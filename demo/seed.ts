@@ -1,7 +1,9 @@
 import { localDate } from '@lookbook/core/dates';
 import { takeQuiz } from '../server/test/support/services';
 import { yearOfWears } from './history';
+import { STYLIST_OUTFITS } from './outfits';
 import { signUpSample, TASTES } from './people';
+import { seedBoard } from './seed-board';
 import { seedDays } from './seed-days';
 import { type SampleServer, seedLookbook } from './seed-lookbook';
 import { seedSelfies } from './seed-selfies';
@@ -52,6 +54,7 @@ export async function seedDemo(server: SampleServer) {
     stylist,
     await seedService(server, client, stylist, underWay),
   );
+  await seedBoard(client, stylist, STYLIST_OUTFITS[underWay.looks]!);
 
   for (const plan of OTHER_CLIENTS) {
     const email = `client-${plan.letter.toLowerCase()}@example.com`;

@@ -33,17 +33,22 @@ it('keeps any mix clear of the edges and of each other, and centred', () => {
   fc.assert(property, { seed: 1, numRuns: 150 });
 });
 
-it('stands a top over its bottom and shoes, with the coat beside them', () => {
-  const [shoes, coat, bottom, top] = arrange([
-    { category: 'shoes', ratio: 1.2 },
-    { category: 'outerwear', ratio: 0.9 },
-    { category: 'bottom', ratio: 0.55 },
-    { category: 'top', ratio: 1 },
-  ]);
-  const middle = ({ x, width }) => x + width / 2;
-  expect([middle(bottom), middle(shoes)]).toEqual(Array(2).fill(expect.closeTo(middle(top))));
+const OUTFIT = [
+  { category: 'shoes', ratio: 1.2 },
+  { category: 'bottom', ratio: 0.55 },
+  { category: 'top', ratio: 1 },
+];
+
+it('stands a top over its bottom and shoes', () => {
+  const [shoes, bottom, top] = arrange(OUTFIT);
+  for (const { x, width } of [shoes, bottom, top]) expect(x + width / 2).toBeCloseTo(0.5);
   expect(top.y < bottom.y && bottom.y < shoes.y).toBe(true);
+});
+
+it('hangs a coat beside the top, and keeps the shoes low', () => {
+  const [shoes, bottom, top, coat] = arrange([...OUTFIT, { category: 'outerwear', ratio: 0.9 }]);
   expect(coat.x).toBeGreaterThan(top.x + top.width);
+  expect(coat.y < bottom.y && bottom.y < shoes.y).toBe(true);
 });
 
 it('holds a garment on the board as it is moved and resized', () => {

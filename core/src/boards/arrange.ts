@@ -35,13 +35,15 @@ interface Box {
 type Column = readonly Box[];
 
 /** A top sits close above its bottom, as it is worn. Everything else has air around it. */
-const GAPS = { worn: 0.018, apart: 0.05 };
-const ROOM = { width: 0.86, height: 0.88 / BOARD.ratio };
+const GAPS = { worn: 0.018, apart: 0.04 };
+const ROOM = { width: 0.89, height: 0.88 / BOARD.ratio };
 /** A lone pair of shoes is not blown up to fill the board. */
 const LARGEST_SCALE = 2.3;
 const MOST_COLUMNS = 3;
+/** What stands beside the outfit is this much smaller, so that the outfit leads. */
+const BESIDE = 0.76;
 /** What a layout gains for shoes under the outfit and for even columns, and loses for a stray there. */
-const MERITS = { shoesBeneath: 1.05, evenness: 1 / 3, stray: 0.9 };
+const MERITS = { shoesBeneath: 1.1, evenness: 1 / 4, stray: 0.9 };
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const widthOf = (column: Column) => Math.max(...column.map(box => box.width));
@@ -92,7 +94,13 @@ export function arrange(garments: readonly Garment[]): Place[] {
   if (garments.length === 0) return [];
   const boxes = garments.map(boxOf).sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role));
   const outfit = outfitIn(boxes);
-  const others = boxes.filter(box => !outfit.includes(box));
+  const others = boxes
+    .filter(box => !outfit.includes(box))
+    .map(box =>
+      box.role === 'shoes'
+        ? box
+        : { ...box, width: box.width * BESIDE, height: box.height * BESIDE },
+    );
   const { columns, gap, width, height, scale } = [...dealings([outfit], others)]
     .map(dealt => measure(dealt, outfit.length))
     .reduce((best, next) => (next.score > best.score ? next : best));

@@ -108,6 +108,16 @@ const ROUTES: Record<RouteName, Route> = {
       async () => (await import('#/screens/capture/ImportScreen')).ImportScreen,
     ),
   },
+  Board: {
+    path: 'board',
+    screen: lazyComponent(async () => (await import('#/screens/board/BoardScreen')).BoardScreen),
+  },
+  MarkGarment: {
+    path: 'board/mark',
+    screen: lazyComponent(
+      async () => (await import('#/screens/board/MarkGarmentScreen')).MarkGarmentScreen,
+    ),
+  },
 
   Worn: {
     path: 'worn',

@@ -57,6 +57,10 @@ export type AppParams = {
 
   LookForm: (DraftParams & { lookId?: string }) | undefined;
   Import: DraftParams | undefined;
+  /** It starts from the Look to restyle, from one piece, or empty. */
+  Board: (DraftParams & { lookId?: string; piece?: string }) | undefined;
+  /** With `itemId` it crops that item of the board again. */
+  MarkGarment: (OwnerParams & { draftId?: string; itemId?: string }) | undefined;
 
   Worn: OwnerParams | undefined;
   /** `month` is `YYYY-MM`. */

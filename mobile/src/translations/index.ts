@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatNumber } from '#/format/numbers';
+import board from './en/board.json';
 import capture from './en/capture.json';
 import clients from './en/clients.json';
 import days from './en/days.json';
@@ -22,6 +23,7 @@ import welcome from './en/welcome.json';
 
 const en = {
   ...shared,
+  board,
   capture,
   clients,
   days,

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
 import type { LookKind } from '@lookbook/core/looks/tags';
 import Images from 'lucide-react-native/icons/images';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Shirt from 'lucide-react-native/icons/shirt';
 import SquareUserRound from 'lucide-react-native/icons/square-user-round';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Prop
   const sources = SOURCES.filter(
     ({ source }) => source !== 'selfie' || lookbook.ownerId === userId,
   );
+  const offersBoard = !given.wornOn && lookbook.looks.length + lookbook.pieces.size > 0;
   const { pick, pickFor, problem, dismissProblem } = usePhotoPicking();
   const close = () => {
     dismissProblem();
@@ -108,10 +110,20 @@ export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Prop
             icon={icon}
             title={t(`capture.sheet.${source}`)}
             subtitle={t(`capture.sheet.${source}Tip`, { most: LIMITS.importPhotos })}
-            last={source === 'library'}
+            last={source === 'library' && !offersBoard}
             onPress={() => choose(source)}
           />
         ))}
+        {offersBoard && (
+          <ListRow
+            testID="add-look-board"
+            icon={LayoutDashboard}
+            title={t(lookbook.ownerId === userId ? 'board.title' : 'board.title_their')}
+            subtitle={t('board.tip')}
+            last
+            onPress={() => closeThen(() => navigation.navigate('Board', { ownerId, tags }))}
+          />
+        )}
       </View>
       {visible && <DraftOffers ownerId={ownerId} beforeOpening={closeThen} />}
     </Sheet>

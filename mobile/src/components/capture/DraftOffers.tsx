@@ -1,3 +1,4 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -5,14 +6,18 @@ import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useAppNavigation } from '#/navigation/types';
-import { holdsWork } from '#/state/drafts/draft';
-import { isLookDraft, type LookDraft } from '#/state/drafts/look-draft';
+import type { Draft } from '#/state/drafts/draft';
+import { isLookDraft, isOffered, type LookDraft } from '#/state/drafts/look-draft';
 import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
 import { useLook, useOwner } from '#/state/lookbook/lookbook';
 import { colors, radii, sizes, space } from '#/theme';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftPicture } from './DraftPicture';
 import { ImportProgress } from './ImportProgress';
+
+const SCREENS = { new: 'LookForm', edit: 'LookForm', import: 'Import', board: 'Board' } as const;
+
+type Offered = LookDraft | Draft<'board'>;
 
 interface Props {
   ownerId?: string;
@@ -28,14 +33,14 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
   const navigation = useAppNavigation();
   const { ownerId } = useOwner(givenOwnerId);
   const offered = useDrafts()
-    .drafts.filter(isLookDraft)
-    .filter(draft => draft.ownerId === ownerId && holdsWork(draft));
+    .drafts.filter(isOffered)
+    .filter(draft => draft.ownerId === ownerId);
   if (offered.length === 0) return null;
-  const underWay = offered.filter(draft => draft.value.saving);
+  const underWay = offered.filter(isLookDraft).filter(draft => draft.value.saving);
 
-  const resume = ({ id, kind }: LookDraft) => {
+  const resume = ({ id, kind }: Offered) => {
     const params = { ownerId: givenOwnerId, [kind === 'edit' ? 'lookId' : 'draftId']: id };
-    const open = () => navigation.navigate(kind === 'import' ? 'Import' : 'LookForm', params);
+    const open = () => navigation.navigate(SCREENS[kind], params);
     return beforeOpening ? beforeOpening(open) : open();
   };
   return (
@@ -44,7 +49,7 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
         <ImportProgress key={draft.id} draft={draft} style={styles.offer} />
       ))}
       {offered
-        .filter(draft => !draft.value.saving)
+        .filter(draft => draft.kind === 'board' || !draft.value.saving)
         .slice(0, most)
         .map(draft => (
           <Offer key={draft.id} draft={draft} onContinue={() => resume(draft)} />
@@ -53,12 +58,15 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
   );
 }
 
-function Offer({ draft, onContinue }: { draft: LookDraft; onContinue: () => void }) {
+function Offer({ draft, onContinue }: { draft: Offered; onContinue: () => void }) {
   const { t } = useTranslation();
   const store = useDraftStore();
   const discarding = useOverlay();
   const saved = useLook(draft.id, draft.ownerId)?.photo;
-  const name = t(`capture.draft.${draft.value.isRemainder ? 'remainder' : draft.kind}`);
+  const name =
+    draft.kind === 'board'
+      ? t('board.draft')
+      : t(`capture.draft.${draft.value.isRemainder ? 'remainder' : draft.kind}`);
   const [first] = draft.photos;
   return (
     <View style={styles.offer}>
@@ -70,6 +78,7 @@ function Offer({ draft, onContinue }: { draft: LookDraft; onContinue: () => void
             ? t('capture.draft.continuePhotos', { count: draft.photos.length })
             : t('capture.draft.continue')
         }
+        icon={draft.kind === 'board' ? LayoutDashboard : undefined}
         leading={first && <DraftPicture photo={first} saved={saved} style={styles.photo} />}
         trailing={null}
         last

@@ -11,6 +11,8 @@ interface Props {
   crop: Crop;
   /** Shows as much around the part as fills the tile. */
   fill?: boolean;
+  /** The tile's width over its height, if it is not 3:4. */
+  frameRatio?: number;
   /** Fetches the full photo, of which a thumbnail's part is too coarse for a large tile. */
   sharp?: boolean;
   testID?: string;
@@ -21,14 +23,16 @@ interface Props {
 const percent = (fraction: number) => `${100 * fraction}%` as const;
 
 /** A part of a photo on a 3:4 tile. */
-export function PhotoPart({ photo, crop, fill, sharp, testID, style }: Props) {
+export function PhotoPart(props: Props) {
+  const { photo, crop, fill, sharp, testID, frameRatio = grid.pieceRatio } = props;
+  const style = [styles.tile, { aspectRatio: frameRatio }, props.style];
   const size = usePhotoSize(photo);
-  if (size === undefined) return <View testID={testID} style={[styles.tile, style]} />;
-  if (size === null) return <Photo testID={testID} photo={photo} style={[styles.tile, style]} />;
+  if (size === undefined) return <View testID={testID} style={style} />;
+  if (size === null) return <Photo testID={testID} photo={photo} style={style} />;
 
   const ratio = size.width / size.height;
-  const { x, y, width, height } = fill ? grownTo(crop, ratio, grid.pieceRatio) : crop;
-  const wider = (ratio * width) / height / grid.pieceRatio;
+  const { x, y, width, height } = fill ? grownTo(crop, ratio, frameRatio) : crop;
+  const wider = (ratio * width) / height / frameRatio;
   const scale = fill ? Math.max : Math.min;
   const part = { width: percent(scale(1, wider)), height: percent(scale(1, 1 / wider)) };
   const whole = {
@@ -36,7 +40,7 @@ export function PhotoPart({ photo, crop, fill, sharp, testID, style }: Props) {
     ...{ width: percent(1 / width), height: percent(1 / height) },
   };
   return (
-    <View testID={testID} style={[styles.tile, style]}>
+    <View testID={testID} style={style}>
       <View style={[styles.part, part]}>
         <Photo photo={photo} size={sharp ? 'full' : 'thumb'} style={[styles.whole, whole]} />
       </View>
@@ -46,7 +50,6 @@ export function PhotoPart({ photo, crop, fill, sharp, testID, style }: Props) {
 
 const styles = StyleSheet.create({
   tile: {
-    aspectRatio: grid.pieceRatio,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { PHOTO_PROBLEMS } from '#/device/photos/photo-error';
 import { newId } from '#/device/system/ids';
 import type { PickedPhoto } from '#/device/types';
+import { boardDraftSchema } from '#/state/boards/board-draft';
 import { isChanged, lookFormSchema } from './fields';
 
 /** What each kind of draft holds. A new kind is a line here and one in `KINDS`. */
@@ -11,6 +12,7 @@ const VALUES = {
   new: lookFormSchema,
   edit: lookFormSchema,
   import: lookFormSchema,
+  board: boardDraftSchema,
   /** `base` is the text that the typing started from. */
   notes: z.object({ text: z.string(), base: z.string() }),
   message: z.string(),
@@ -37,6 +39,7 @@ const KINDS: { [Kind in DraftKind]: KindRules<DraftValues[Kind]> } = {
       !!saving || (!!isRemainder && photos.length > 0),
     outlivesAccess: true,
   },
+  board: { holdsWork: ({ items }) => items.length > 0 },
   notes: { holdsWork: ({ text, base }) => text !== base },
   message: { holdsWork: text => text.trim() !== '' },
   request: { holdsWork: text => text.trim() !== '' },
@@ -95,6 +98,8 @@ export interface Draft<Kind extends DraftKind = DraftKind> extends DraftRef<Kind
   lookWasSeen?: boolean;
   /** One of that Look's photos, by which it is found again after a merge. */
   lookPhotoId?: string;
+  /** Its photo was drawn from the lookbook's own, so it shows the client's clothes. */
+  fromBoard?: boolean;
   startedAt: number;
   value: DraftValues[Kind];
   /** In the order picked. */
@@ -108,6 +113,7 @@ const headSchema = z.object({
   lookId: z.string().optional(),
   lookWasSeen: z.boolean().optional(),
   lookPhotoId: z.string().optional(),
+  fromBoard: z.boolean().optional(),
   startedAt: z.number(),
   value: z.unknown(),
 });
@@ -136,7 +142,8 @@ export const sourceOf = (photo: DraftPhoto): z.infer<typeof sourceSchema> => pho
 
 export const isSameDraft = (a: DraftRef, b: DraftRef) => a.kind === b.kind && a.id === b.id;
 
-export const outlivesAccess = ({ kind }: DraftRef): boolean => !!KINDS[kind].outlivesAccess;
+export const outlivesAccess = ({ kind, fromBoard }: Draft): boolean =>
+  !!KINDS[kind].outlivesAccess && !fromBoard;
 
 export const isUnusable = (photo: DraftPhoto): boolean => !photo.file && !photo.picked;
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { enteredNames, nameEntry, namesWithout } from '@lookbook/core/looks/names';
-import { type Draft, type DraftPhoto, isUnusable, sourceOf } from './draft';
+import { type Draft, type DraftPhoto, holdsWork, isUnusable, sourceOf } from './draft';
 import { adjust, adjustedFields, changesIn, type LookFields, type LookForm } from './fields';
 
 const KINDS = ['new', 'edit', 'import'] as const;
@@ -10,6 +10,10 @@ export type LookDraft = Draft<(typeof KINDS)[number]>;
 
 export const isLookDraft = (draft: Draft): draft is LookDraft =>
   KINDS.some(kind => kind === draft.kind);
+
+/** What a lookbook offers to continue. */
+export const isOffered = (draft: Draft): draft is LookDraft | Draft<'board'> =>
+  (draft.kind === 'board' || isLookDraft(draft)) && holdsWork(draft);
 
 /** An edit has its Look's id. */
 export const newLookDraft = (

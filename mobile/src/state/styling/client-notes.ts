@@ -2,6 +2,7 @@ import type { Regions } from '@lookbook/core/api/recognition';
 import { type Client, NO_WEAR } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
 import { logAs, logError } from '#/device/system/log';
+import type { Cut } from '#/state/boards/board-draft';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { session, sessionIfAny } from '#/state/session/session';
 
@@ -10,6 +11,7 @@ interface Notes {
   client: Client;
   visit: Visit;
   regions: Record<string, Regions>;
+  cuts: Record<string, Cut>;
 }
 
 /** Null when there is none. A note is a convenience, so one that cannot be read is no error. */

@@ -24,6 +24,7 @@ import { MoreActions } from './MoreActions';
 import { FinishNotes, Notes, useTypedNotes } from './Notes';
 import { PhotoCount, PhotosRow } from './PhotoLinks';
 import { PhotoPager } from './PhotoPager';
+import { RestyleButton } from './RestyleButton';
 import { WearDates } from './WearDates';
 import { WearPanel } from './WearPanel';
 
@@ -179,6 +180,7 @@ export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
           </ChipGroup>
         </Section>
       )}
+      <RestyleButton look={look} />
       <WearDates look={look} today={today} canRemove={rights.own} />
       {rights.delete && (
         <MoreActions look={look} isOwn={rights.own}>

@@ -13,8 +13,7 @@ import { dateOf, formatDay } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import { leaveBlank, useBlankDays } from '#/state/days/blank-days';
 import { removePlan } from '#/state/days/plan-actions';
-import { holdsWork } from '#/state/drafts/draft';
-import { isLookDraft } from '#/state/drafts/look-draft';
+import { isOffered } from '#/state/drafts/look-draft';
 import { useDrafts } from '#/state/drafts/useDrafts';
 import { logWear } from '#/state/lookbook/look-actions';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
@@ -49,7 +48,7 @@ export function Questions({ lookbook, hidden, style }: Props) {
   const yesterday = addDays(today, -1);
   const { looks, status } = lookbook;
   const blankDays = useBlankDays();
-  const offersDraft = useDrafts().drafts.some(draft => isLookDraft(draft) && holdsWork(draft));
+  const offersDraft = useDrafts().drafts.some(isOffered);
   const isMissed = useMemo(() => missedYesterday(looks, today), [looks, today]);
 
   const isQuiet = hidden || offersDraft || status !== 'ready' || !blankDays;

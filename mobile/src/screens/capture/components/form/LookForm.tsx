@@ -56,7 +56,8 @@ export function LookForm({ draft }: { draft: LookDraft }) {
   // A draft from an earlier day keeps the day on which the switch was set.
   const wearDay = wornOn ?? (photo && selfieDay(draft.value, photo)) ?? currentDate;
   const [hadLooks] = useState(target.lookbook.looks.length > 0);
-  const mayBeKnown = !isEdit && !target.byStylist && hadLooks && !!photo && !isUnusable(photo);
+  const mayBeKnown =
+    !isEdit && !draft.fromBoard && !target.byStylist && hadLooks && !!photo && !isUnusable(photo);
   const likelyIds = useRecognition(draft, mayBeKnown);
   const confirmation = isEdit ? 'edited' : wornOn ? 'addedAndWorn' : 'added';
 

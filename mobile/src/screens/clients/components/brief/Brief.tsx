@@ -19,9 +19,9 @@ import type { LastVisit } from '#/screens/clients/hooks/useLastVisit';
 import type { KnownClient } from '#/state/styling/clients';
 import { space } from '#/theme';
 import { LovedAndUnworn } from './LovedAndUnworn';
+import { TopPieces, UnwornPieces } from './Pieces';
 import { SaidAndWorn } from './SaidAndWorn';
 import { SinceLastVisit } from './SinceLastVisit';
-import { TopPieces } from './TopPieces';
 
 const LINKS = [
   { route: 'Worn', name: 'history', icon: History },
@@ -63,6 +63,7 @@ export const Brief = memo(function Brief({ ownerId, quizAnswers, lastVisit }: Pr
       <BelowTheFold>
         <TopPieces scope={scope} />
         <GapsCard scope={scope} />
+        <UnwornPieces scope={scope} />
         <View>
           {LINKS.map(({ route, name, icon }) => (
             <ListRow

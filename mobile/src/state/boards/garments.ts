@@ -1,0 +1,62 @@
+import { cutAround } from '@lookbook/core/boards/pieces';
+import { WHOLE_PHOTO } from '@lookbook/core/crop';
+import { currentName } from '@lookbook/core/looks/renames';
+import { partFor } from '@lookbook/core/pieces/picture';
+import { foldName } from '@lookbook/core/text';
+import { useMemo } from 'react';
+import { type LookbookView, useLookbook } from '#/state/lookbook/lookbook';
+import { type PieceView, usePieces } from '#/state/pieces/pieces';
+import type { BoardItem, Cut } from './board-draft';
+import { useRememberedCuts } from './remembered-cuts';
+
+/** An item of a board, with the part of a photo that shows it today. */
+export interface Garment extends Cut {
+  item: BoardItem;
+  piece?: PieceView;
+  keepBackground: boolean;
+  /** Its picture is a whole outfit, in which nobody has said where it is. */
+  needsCrop: boolean;
+}
+
+/** Undefined while its photo has not reached the server, which draws the board. */
+export function cutOf({ picture, category }: PieceView): Cut | undefined {
+  if (!picture || !('imageKey' in picture.photo)) return undefined;
+  const { crop = WHOLE_PHOTO, source } = picture;
+  const { imageKey } = picture.photo;
+  return { imageKey, category, crop: source === 'body' ? cutAround(crop, category) : crop };
+}
+
+function imageKeysIn({ looks, pieces }: Pick<LookbookView, 'looks' | 'pieces'>) {
+  const keys = new Set([...pieces.values()].map(piece => piece.imageKey));
+  for (const { photos } of looks) {
+    for (const { photo } of photos) if ('imageKey' in photo) keys.add(photo.imageKey);
+  }
+  return keys;
+}
+
+/** The lookbook's pieces, and those of a board's items whose piece or photo still exists. */
+export function useGarments(ownerId: string, items: readonly BoardItem[]) {
+  const { looks, pieces: records } = useLookbook(ownerId);
+  const pieces = usePieces(ownerId);
+  const remembered = useRememberedCuts(ownerId);
+  const imageKeys = useMemo(() => imageKeysIn({ looks, pieces: records }), [looks, records]);
+  const garments = useMemo(
+    () =>
+      items.flatMap((item): Garment | [] => {
+        const key = item.piece && foldName(currentName(item.piece, each => records.get(each)));
+        const piece = pieces.find(each => each.key === key);
+        const earlier =
+          piece && piece.picture?.source !== 'chosen' ? remembered?.[piece.key] : undefined;
+        const marked = [item.cut, earlier].find(one => one && imageKeys.has(one.imageKey));
+        const cut = marked ?? (piece && cutOf(piece));
+        if (!cut) return [];
+        // The body's outline seldom follows a bag, and would cut through it.
+        const isCarried = !!cut.category && !partFor(cut.category);
+        const { keepBackground = isCarried } = item;
+        const needsCrop = !marked && piece?.picture?.source === 'look';
+        return { ...cut, item, piece, keepBackground, needsCrop };
+      }),
+    [items, pieces, records, remembered, imageKeys],
+  );
+  return { pieces, garments };
+}
