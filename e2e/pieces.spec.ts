@@ -1,3 +1,4 @@
+import { addLookWith, drawSelfie, readPhotos } from '../server/test/support/recognition';
 import {
   addLooks,
   daysAgo,
@@ -85,4 +86,40 @@ test("a tap on a flat-lay sets a piece's picture, and its tabs keep their place"
   await page.getByTestId('piece-tab-wears').tap();
   await expect(page.getByTestId('piece-history')).toBeVisible();
   await expect.poll(tabAt).toBe(atTop - 60);
+});
+
+test('a selfie gives a piece its picture once, and alike Looks move up only on a tap', async ({
+  page,
+  server,
+  client,
+  openAs,
+}) => {
+  const wear = async (top, trousers, pieces = []) =>
+    (await addLookWith(client, await drawSelfie({ top, trousers }), { pieces })).id;
+  await wear('#b22', '#235', ['jeans']);
+  const [other, alike] = [await wear('#b22', '#dcb'), await wear('#274', '#235')];
+  await readPhotos(server);
+  let letThrough;
+  const isOpen = new Promise(resolve => (letThrough = resolve));
+  await page.route('**/looks/alike', route => isOpen.then(() => route.continue()));
+  await openAs(client, '/piece?name=jeans');
+
+  const picture = page.getByTestId('piece-picture');
+  // The legs are the lower half, so the photo starts well above its frame.
+  const hiddenAbove = async () =>
+    (await picture.boundingBox()).y - (await picture.locator('img').first().boundingBox())?.y;
+  await expect.poll(hiddenAbove).toBeGreaterThan(80);
+
+  await page.getByTestId('piece-add-to-looks').tap();
+  const offered = async () => (await idsOnScreen(page)).filter(id => [other, alike].includes(id));
+  await expect.poll(offered).toEqual([other, alike]);
+  letThrough();
+  await page.getByTestId('add-to-looks-alike').waitFor();
+  expect(await offered()).toEqual([other, alike]);
+  await page.getByTestId('add-to-looks-alike').tap();
+  await expect.poll(offered).toEqual([alike, other]);
+
+  await page.route('**/images/regions', () => undefined);
+  await page.reload();
+  await expect.poll(hiddenAbove).toBeGreaterThan(80);
 });

@@ -2,6 +2,7 @@ import type { BodyPart, Regions } from '../api/recognition';
 import type { Crop } from '../crop';
 import type { PieceCategory } from '../garments/categories';
 import type { OwnedPiece } from '../insights/pieces';
+import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { categoryOf, type PieceRecords } from './wardrobe';
 
@@ -29,6 +30,9 @@ export function regionFor(category: PieceCategory | null, regions: Regions): Cro
   return { x, y, width: right - x, height: bottom - y };
 }
 
+/** In wears, so that each outweighs any number of those and of the next. */
+const COST = { flatLay: 1e8, layer: 1e6 };
+
 /** The Looks likeliest to show it well: selfies, with no coat over it, the most worn first. */
 export function looksShowing<L extends WornLook>(
   piece: OwnedPiece<L>,
@@ -38,25 +42,18 @@ export function looksShowing<L extends WornLook>(
   const category = categoryOf(piece.name, records);
   const isUnderneath = category === 'top' || category === 'dress';
   const layersOver = ({ pieces }: L) =>
-    pieces.reduce((layers, name) => {
-      const other = categoryOf(name, records);
-      return layers + Number(other === 'outerwear' || other === category);
-    }, 0);
-  return piece.looks
-    .map(look => ({
-      look,
-      isFlat: Number(look.kind !== 'selfie'),
-      layers: isUnderneath ? layersOver(look) : 0,
-    }))
-    .sort(
-      (a, b) =>
-        a.isFlat - b.isFlat ||
-        a.layers - b.layers ||
-        b.look.wearCount - a.look.wearCount ||
-        (a.look.id < b.look.id ? -1 : 1),
-    )
-    .slice(0, limit)
-    .map(({ look }) => look);
+    pieces.filter(name => ['outerwear', category].includes(categoryOf(name, records))).length - 1;
+  // A staple is in hundreds of Looks, so only the leaders are kept and weighed in full.
+  const leaders: { look: L; cost: number }[] = [];
+  for (const look of piece.looks) {
+    const bar = leaders[limit - 1]?.cost ?? Infinity;
+    let cost = (look.kind === 'selfie' ? 0 : COST.flatLay) - look.wearCount;
+    if (isUnderneath && cost <= bar) cost += COST.layer * layersOver(look);
+    if (cost > bar) continue;
+    leaders.push({ look, cost });
+    leaders.sort((a, b) => a.cost - b.cost || compareText(a.look.id, b.look.id)).splice(limit);
+  }
+  return leaders.map(({ look }) => look);
 }
 
 const within = (start: number, length: number) => Math.min(Math.max(start, 0), 1 - length);
