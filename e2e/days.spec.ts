@@ -139,3 +139,18 @@ test('plans from a Look and the calendar make a packing list that keeps its tick
   await expectAccessible(page);
   expect(await wearsOf(client)).toEqual([]);
 });
+
+test('a skipped Look leaves the review once it is planned or rested', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  await addLooks(client, Array(2).fill({ createdAt: `${daysAgo(200)}T08:00:00Z` }));
+  await openAs(client, '/review');
+  await tap(page, 'review-plan', 'plan-day-tomorrow');
+  await expect(page.getByTestId('review-screen')).toContainText('1 to go');
+  await tap(page, 'review-rest', 'rest-day-month');
+  await expect(page.getByTestId('review-done')).toBeVisible();
+  await tap(page, 'toast-undo');
+  await expect(page.getByTestId('review-screen')).toContainText('1 to go');
+});

@@ -43,7 +43,10 @@ test("a client's archive holds their records and photos, and no secret", async (
   await takeQuiz(client);
   const own = await client.addLook({ notes: 'Crème 👗', pieces: ['Blazer'], archived: true });
   const styled = await addStylistLook();
-  const wear = await client.logWear(own.id, '2026-01-05');
+  await client.logWear(own.id, '2026-01-05');
+  const { body: wear } = await client.patch(`/looks/${own.id}/wears/2026-01-05`, { note: 'Gala' });
+  const plan = { id: randomUUID(), lookId: own.id, date: '2099-01-01' };
+  await client.post('/plans', plan);
   await client.patch('/pieces/blazer', { priceCents: 9900, currency: 'EUR' });
   const picture = { imageKey: await client.newImageKey() };
   await client.patch('/pieces/scarf', { standalone: true, picture });
@@ -54,7 +57,8 @@ test("a client's archive holds their records and photos, and no secret", async (
   expect(json('account').user).toEqual((await client.get('/me')).body);
   expect(json('account').quizResponse.vector).toHaveLength(10);
   expect(json('looks')).toMatchObject([{ id: own.id, notes: 'Crème 👗', wearCount: 1 }, styled]);
-  expect(json('wears')).toEqual([wear]);
+  expect(json('wears')).toEqual([{ ...wear, note: 'Gala' }]);
+  expect(json('plans')).toMatchObject([plan]);
   expect(json('piece-prices')).toEqual([{ name: 'Blazer', priceCents: 9900, currency: 'EUR' }]);
   expect(json('pieces')).toMatchObject([{ name: 'Blazer' }, { name: 'scarf', ...picture }]);
   expect(json('services')).toMatchObject([{ id: service.id }]);
