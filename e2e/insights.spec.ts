@@ -296,6 +296,8 @@ test('a stylist reads the same figures, without prices or a way to change anythi
   await page.goBack();
 
   await page.getByTestId('gap-work-cold').click();
+  await page.getByTestId('board-piece-jeans').click();
+  await page.getByTestId('board-next').click();
   await expect(page.getByRole('checkbox', { name: 'Cold' })).toBeChecked();
 });
 

@@ -51,6 +51,8 @@ test('the brief says what a client wears, loves and leaves, and a gap leads to a
   await page.goBack();
 
   await page.getByTestId('gap-work-cold').click();
+  await page.getByTestId('board-piece-camel coat').click();
+  await page.getByTestId('board-next').click();
   await expect(page.getByTestId('look-form-tag-work')).toBeChecked();
   await expect(page.getByTestId('look-form-tag-cold')).toBeChecked();
   await page.goBack();

@@ -36,7 +36,7 @@ export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
   );
 });
 
-/** For a stylist at work the row starts a Look and its button shows the Looks; otherwise the reverse. */
+/** For a stylist at work the row starts a board and its button shows the Looks; otherwise the reverse. */
 function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -50,7 +50,7 @@ function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: bo
     testID: `gap-add-${id}`,
     label: t('insights.gaps.add', { pair: title }),
     icon: Plus,
-    onPress: () => navigation.navigate('LookForm', { tags, ...scope.owner }),
+    onPress: () => navigation.navigate(mayStyle ? 'Board' : 'LookForm', { tags, ...scope.owner }),
   };
   const show = {
     testID: `gap-looks-${id}`,

@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '#/components/design-system/EmptyState';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
 import { newId } from '#/device/system/ids';
@@ -26,12 +25,17 @@ export function MarkGarmentScreen({ route, navigation }: ScreenProps<'MarkGarmen
   const [chosenKey, choose] = useState<string | null>();
   const imageKey = chosenKey === undefined ? garment?.imageKey : chosenKey;
 
+  // A browser's history can lead back here after the board is finished.
+  const isGone = status === 'ended' || (loaded && !value);
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [navigation, isGone]);
+
   const frame = { testID: 'mark', title: t('board.mark.choose') };
   if (!value || status !== 'ready') {
-    const isGone = loaded && status !== 'loading';
     return (
       <Screen {...frame}>
-        {isGone ? <EmptyState testID="mark-gone" title={t('board.gone')} /> : <Skeleton />}
+        <Skeleton />
       </Screen>
     );
   }

@@ -6,7 +6,7 @@ import { renderApp } from '../../support/render-app';
 import { addLook, call, createPair } from '../../support/server';
 
 /** Screens that only continue what another began, and leave when they are opened directly. */
-const CONTINUATIONS = ['PickRole'];
+const CONTINUATIONS = ['PickRole', 'MarkGarment'];
 const NOTHING_TO_SHOW = /^(crashed|load-failed|piece-missing)$|-(gone|unavailable|ended|waiting)$/;
 
 let people, pathParams;
