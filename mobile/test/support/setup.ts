@@ -33,7 +33,11 @@ Object.assign(globalThis, {
 });
 
 NativeModules.NotifeeApiModule = notificationModule;
-if (Platform.OS === 'android') Object.assign(NativeModules, androidModules);
+if (Platform.OS === 'android') {
+  Object.assign(NativeModules, androidModules);
+  // React Native's own double answers with a pair, as only iOS does.
+  NativeModules.ImageLoader.getSize = async () => ({ width: 320, height: 240 });
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
