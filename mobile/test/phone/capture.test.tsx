@@ -104,7 +104,7 @@ test('says that photos are on their way until the library has handed them over',
   await press('add-look-library');
   expect(await screen.findByText('Getting your photos…')).toBeOnTheScreen();
   await act(async () => answer({ didCancel: true }));
-  expect(screen.queryByText('Getting your photos…')).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Getting your photos…')).not.toBeOnTheScreen());
 });
 
 test('a denied retake keeps the photo and what was typed', async () => {
