@@ -5,9 +5,8 @@ import { pickPhotos } from '#/device/photos/photo-picker';
 import type { PhotoSource, PickedPhoto, PickOutcome } from '#/device/types';
 import { withPicked } from '#/state/drafts/draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
-import { showToast } from '#/state/session/toasts';
+import { hideToast, showLastingToast, showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
-import { withFetchingNotice } from './fetching-notice';
 
 /** A browser opens its file input only within the tap, so there nothing may be awaited first. */
 export const PICKER_NEEDS_TAP = Platform.OS === 'web';
@@ -73,4 +72,13 @@ export function usePhotoPicking() {
   }
 
   return { pick, pickFor, problem, dismissProblem: () => setProblem(undefined) };
+}
+
+/**
+ * A phone's picker closes before it has copied the photos, which for a large batch or one in the
+ * cloud takes a while. This notice waits beneath the picker, and shows for just that time.
+ */
+function withFetchingNotice<Result>(picking: Promise<Result>): Promise<Result> {
+  showLastingToast(t('capture.picker.fetching'));
+  return picking.finally(hideToast);
 }

@@ -14,7 +14,7 @@ import { type LookView, type PhotoView, useLookbook } from '#/state/lookbook/loo
 import { replaceWithCut } from '#/state/lookbook/photo-actions';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useWholePhoto } from '#/state/lookbook/whole-photo';
-import { useFollowedLook } from '#/state/merging/useFollowedLook';
+import { useFollowedLook } from '#/state/merging/survivor';
 import { showErrorToast, showToast } from '#/state/session/toasts';
 import { MissingLook } from './components/MissingLook';
 

@@ -1,6 +1,6 @@
 import type { ScreenProps } from '#/navigation/types';
 import { useLookbook } from '#/state/lookbook/lookbook';
-import { useFollowedLook } from '#/state/merging/useFollowedLook';
+import { useFollowedLook } from '#/state/merging/survivor';
 import { LookPage } from './components/LookPage';
 import { MissingLook } from './components/MissingLook';
 import { useNeighbours } from './hooks/useNeighbours';

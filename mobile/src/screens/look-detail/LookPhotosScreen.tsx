@@ -7,7 +7,7 @@ import { kindLabel, lookName } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
-import { useFollowedLook } from '#/state/merging/useFollowedLook';
+import { useFollowedLook } from '#/state/merging/survivor';
 import { radii, space } from '#/theme';
 import { AddPhotoButton } from './components/AddPhotoButton';
 import { MissingLook } from './components/MissingLook';

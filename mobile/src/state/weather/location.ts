@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { choiceKey } from '#/device/storage/account-space';
 import { deviceSettings, readSetting } from '#/device/storage/settings';
+import { watchForeground } from '#/device/system/connectivity';
 import { askAndLocate, locateSilently } from '#/device/system/location';
 import type { LocationOutcome } from '#/device/system/location-outcome';
 import { createForSignIn, onSignInEnd } from '#/state/session/lifetime';
@@ -54,4 +56,13 @@ export function turnLocationOn(): Promise<LocationState> {
 export async function turnLocationOff(): Promise<void> {
   await session().space.preferences.setMany({ [SWITCHED_OFF]: 'yes' });
   await settle(Promise.resolve({ status: 'off' }));
+}
+
+/** Looks again whenever the app returns, since the user may have moved or changed the permission. */
+export function useLocationWatch(): LocationState {
+  useEffect(() => {
+    refreshLocation();
+    return watchForeground(refreshLocation);
+  }, []);
+  return useLocation();
 }

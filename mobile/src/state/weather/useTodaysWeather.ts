@@ -6,8 +6,7 @@ import { watchForeground } from '#/device/system/connectivity';
 import { useIsOffline } from '#/state/lookbook/sync-status';
 import { useOnlineData } from '#/state/session/queries';
 import { useToday } from '#/state/session/today';
-import type { LocationState } from './location';
-import { useLocationWatch } from './useLocationWatch';
+import { type LocationState, useLocationWatch } from './location';
 
 type Lack = 'noForecast' | 'offline' | 'failed';
 

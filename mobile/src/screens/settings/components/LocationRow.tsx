@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { attempt } from '#/state/session/toasts';
 import { askForLocation } from '#/state/weather/ask-for-location';
-import { type LocationState, turnLocationOff } from '#/state/weather/location';
-import { useLocationWatch } from '#/state/weather/useLocationWatch';
+import { type LocationState, turnLocationOff, useLocationWatch } from '#/state/weather/location';
 
 const IN_USE: LocationState['status'][] = ['checking', 'found', 'unavailable'];
 

@@ -6,7 +6,7 @@ import type { AppParams } from '#/navigation/types';
 import { lookPhotoOf } from '#/screens/threads/components/LookThumbnail';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useReplicaState } from '#/state/lookbook/replica-state';
-import { useFollowedLook } from '#/state/merging/useFollowedLook';
+import { useFollowedLook } from '#/state/merging/survivor';
 import { useUser } from '#/state/session/account';
 import { serviceAllows, useClient } from '#/state/styling/clients';
 import { useServices } from '#/state/styling/services';

@@ -41,7 +41,7 @@ export function LookForm({ draft }: { draft: LookDraft }) {
 
   const isEdit = draft.kind === 'edit';
   const [wasResumed] = useState(() => isEdit && holdsWork(draft));
-  const edited = target.lookbook.lookById.get(draft.id);
+  const edited = target.lookbook.lookById.get(draft.lookId ?? draft.id);
   const store = useDraftStore();
   const [resumedOn] = useState(wasResumed ? edited : undefined);
   useEffect(() => {
