@@ -72,14 +72,7 @@ function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
     : t('look.neverWorn');
   return (
     <View style={[readableColumn, styles.page]}>
-      <Tappable
-        testID={`review-look-${look.id}`}
-        label={lookName(look)}
-        onPress={() => scope.openLook(look)}
-        style={styles.fill}
-      >
-        <Photo key={look.id} photo={look.photo} size="full" fit="contain" style={styles.photo} />
-      </Tappable>
+      {/* Above the photo, since the last choice's Undo toast covers the foot of the page. */}
       <View aria-live="polite">
         <Text variant="heading" numberOfLines={1} centered>
           {lookName(look)}
@@ -89,6 +82,14 @@ function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
         </Text>
         <WornElsewhere look={look} centered />
       </View>
+      <Tappable
+        testID={`review-look-${look.id}`}
+        label={lookName(look)}
+        onPress={() => scope.openLook(look)}
+        style={styles.fill}
+      >
+        <Photo key={look.id} photo={look.photo} size="full" fit="contain" style={styles.photo} />
+      </Tappable>
     </View>
   );
 }
