@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
@@ -24,7 +24,9 @@ interface Props extends Verdict {
   onNotTheSame: (stack: StackView) => void;
 }
 
-export function StackCard({ stack, same, onToggle, onNotTheSame }: Props) {
+/** Its page renders again for each card that is measured, and as it scrolls. */
+export const StackCard = memo(function StackCard(props: Props) {
+  const { stack, same, onToggle, onNotTheSame } = props;
   const { t } = useTranslation();
   const [isLarge, setLarge] = useState(false);
   const { looks } = stack;
@@ -95,7 +97,7 @@ export function StackCard({ stack, same, onToggle, onNotTheSame }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const INSET = grid.gap / 2 + space.xs;
 
