@@ -7,7 +7,11 @@ const rows = props => (
   <EvenRows
     testID="rows"
     header={<Text>Header</Text>}
-    renderRow={row => <Text testID="row">{row}</Text>}
+    renderRow={(row, { from, to }) => (
+      <Text testID="row" aria-busy={row < from || row >= to}>
+        {row}
+      </Text>
+    )}
     onRowWidth={() => {}}
     {...props}
   />
@@ -44,6 +48,9 @@ test('every row in view is drawn, in order and with few others, also after the r
         });
         const drawn = drawnRows();
         expect(drawn).toEqual(expect.arrayContaining(inView));
+        const ahead = screen.queryAllByTestId('row').filter(row => row.props['aria-busy']);
+        if (rowHeight === list.rowHeight)
+          expect(ahead.filter(row => inView.includes(row.props.children))).toEqual([]);
         expect(drawn).toEqual(drawn.map((_, place) => drawn[0] + place));
         expect(drawn.length).toBeLessThan(viewHeight / rowHeight + 7);
       }

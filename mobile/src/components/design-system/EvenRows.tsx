@@ -10,7 +10,8 @@ interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayou
   rowHeight: number;
   /** How many items a row holds. */
   columns?: number;
-  renderRow: (row: number) => ReactNode;
+  /** Rows outside `inView`, whose `to` is left out, are drawn ahead of the scroll. */
+  renderRow: (row: number, inView: { from: number; to: number }) => ReactNode;
   onRowWidth: (width: number) => void;
   header?: ReactNode;
   empty?: ReactNode;
@@ -59,7 +60,7 @@ export function EvenRows(props: Props) {
         {Array.from({ length: rows.drawn }, (_, place) => rows.first + place).map(row => (
           // The row that scrolls in takes over the views of the one that has left.
           <View key={row % rows.places} style={[styles.row, { top: row * rowHeight }]}>
-            {renderRow(row)}
+            {renderRow(row, rows.inView)}
           </View>
         ))}
       </View>

@@ -34,6 +34,8 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const drawn = Math.min(count, places);
   const firstInView = Math.floor((offset - headerHeight) / rowHeight);
   const first = Math.max(0, Math.min(firstInView - ROWS_AHEAD, count - drawn));
+  /** It may count in a row at either edge, as the offset is rounded. */
+  const inView = { from: firstInView - 1, to: rowsIn(offset + viewHeight - headerHeight) };
 
   const scroll = useRef<ScrollView>(null);
   useBackToTop(animated => scroll.current?.scrollTo({ y: 0, animated }));
@@ -57,5 +59,5 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setHeaderHeight(nativeEvent.layout.height);
 
-  return { first, drawn, places, headerHeight, reach, scroll, scrollProps, onHeaderLayout };
+  return { first, drawn, places, inView, headerHeight, reach, scroll, scrollProps, onHeaderLayout };
 }

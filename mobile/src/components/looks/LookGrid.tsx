@@ -6,6 +6,7 @@ import {
   useGridColumns,
   useGridWidth,
 } from '#/components/design-system/useGridColumns';
+import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
 import { grid, sizes, space } from '#/theme';
@@ -46,18 +47,27 @@ export function LookGrid(props: LookGridProps) {
 
   const tileWidth = rowWidth / columns - grid.gap;
   const cell = useMemo(() => [styles.cell, { width: tileWidth }], [tileWidth]);
-  const renderRow = (row: number) =>
-    looks
-      .slice(row * columns, (row + 1) * columns)
-      .map((look, column) => (
-        <LookTile
-          key={column}
-          {...{ look, today, onPress, onLongPress, onWear }}
-          selected={selectedIds?.has(look.id)}
-          badge={badgeOf?.(look)}
-          style={cell}
-        />
-      ));
+  const earlier = useValueAfterPaint(looks);
+  const inRows = (some: readonly LookView[], from: number, to: number) =>
+    some.slice(Math.max(0, from) * columns, to * columns);
+
+  /** Rows out of view change once the others are painted. Meanwhile no Look is drawn twice. */
+  function looksIn(row: number, { from, to }: { from: number; to: number }) {
+    if (earlier === looks || (row >= from && row < to)) return inRows(looks, row, row + 1);
+    const idsInView = new Set(inRows(looks, from, to).map(look => look.id));
+    return inRows(earlier, row, row + 1).map(look => (idsInView.has(look.id) ? null : look));
+  }
+
+  const renderTile = (look: LookView | null, column: number) =>
+    look && (
+      <LookTile
+        key={column}
+        {...{ look, today, onPress, onLongPress, onWear }}
+        selected={selectedIds?.has(look.id)}
+        badge={badgeOf?.(look)}
+        style={cell}
+      />
+    );
 
   return (
     <EvenRows
@@ -65,7 +75,7 @@ export function LookGrid(props: LookGridProps) {
       count={Math.ceil(looks.length / columns)}
       rowHeight={tileWidth / grid.tileRatio + sizes.tileCaption + grid.gap}
       columns={columns}
-      renderRow={renderRow}
+      renderRow={(row, inView) => looksIn(row, inView).map(renderTile)}
       onRowWidth={setRowWidth}
       refreshControl={
         onRefresh && <RefreshControl refreshing={!!refreshing} onRefresh={onRefresh} />

@@ -8,7 +8,7 @@ import { ChipRow } from '#/components/design-system/ChipRow';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { GRID_INSET } from '#/components/looks/LookGrid';
 import { categoryLabel } from '#/format/looks';
-import { type FilteredLooks, useFilter } from '#/state/lookbook/filters';
+import type { FilteredLooks } from '#/state/lookbook/filters';
 import { useToday } from '#/state/session/today';
 import { sizes } from '#/theme';
 import { FilterChip } from './FilterChip';
@@ -21,9 +21,7 @@ const WeatherShortcut = lazyComponent(
 export const CHIP_ROWS: BuiltInCategory[][] = [['occasion', 'mood'], ['weather']];
 
 /** The built-in tags that are in use or chosen, the likeliest first. */
-function useOfferedTags({ ownerId, all, filter: counted }: FilteredLooks) {
-  // Unlike the counts, what is chosen shows at once.
-  const filter = useFilter(ownerId, true) ?? counted;
+function useOfferedTags({ ownerId, all, filter }: FilteredLooks) {
   const today = useToday();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- ranked once a day, so that no wear moves a chip
   const ranked = useMemo(() => likeliestTags(all, today), [ownerId, today]);
