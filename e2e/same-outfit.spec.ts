@@ -18,6 +18,8 @@ test('"Same outfit?" waits for the reader, merges what is ticked, and remembers 
   await expect(stackTile(trio[0])).toBeChecked();
 
   await page.goto('/');
+  // Home asks one thing at a time, and yesterday comes first.
+  await page.getByTestId('yesterday-nothing').tap();
   await page.getByTestId('repeats-open').tap();
   await expectAccessible(page);
   await page
