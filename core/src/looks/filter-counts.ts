@@ -17,11 +17,21 @@ export interface FilterCounts {
   bestToDrop: { part: FilterPart; count: number } | null;
 }
 
+const unfiltered = new WeakMap<readonly WornLook[], FilterCounts>();
+
+/** A list is counted once without a filter, as the chips' order, choice and counts all ask for it. */
+export function countChoices(all: readonly WornLook[], filter: LookFilter): FilterCounts {
+  if (activeParts(filter).length > 0) return countUnder(all, filter);
+  const counts = unfiltered.get(all) ?? countUnder(all, filter);
+  unfiltered.set(all, counts);
+  return counts;
+}
+
 /**
  * Counts for every chip in one pass. A Look matters to a count only when it fails no part of the
  * filter, or fails just the part that the chip would change.
  */
-export function countChoices(all: readonly WornLook[], filter: LookFilter): FilterCounts {
+function countUnder(all: readonly WornLook[], filter: LookFilter): FilterCounts {
   const obstacleOf = obstacleUnder(filter);
   const countedBits = new Map<Obstacle, number>();
   for (const facet of FIXED_FACETS) {
