@@ -16,8 +16,8 @@ suggest that two show the same outfit. It does not compare faces. The result is 
 and nothing is sold.</p>
 <h2>Who can see it</h2>
 <ul>
-<li>A stylist whom you request sees your name and quiz answers. Once they accept, they see your Looks
-and wears, but not your prices, until 30 days after the service closes or until you block them.</li>
+<li>A stylist whom you request sees your name, note and quiz answers. Once they accept, they see your
+Looks with all their photos, your pieces and your wears, but no prices, plans or wear notes, until 30 days after the service closes or until you block them.</li>
 <li>A stylist's profile is shown to the people who use this server.</li>
 <li>The operator, and the hosting that they use, can read what the server stores. It is not
 end-to-end encrypted. A report goes to the operator with the message that it names.</li>
