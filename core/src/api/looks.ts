@@ -111,5 +111,4 @@ export type NewPhoto = z.infer<typeof newPhotoSchema>;
 export type Split = z.infer<typeof splitSchema>;
 export type Merge = z.infer<typeof mergeSchema>;
 export type LookDeletion = z.infer<typeof deletionSchema>;
-export type LookBatch = z.infer<typeof lookBatchSchema>;
 export type LooksPage = z.infer<typeof looksPageSchema>;

@@ -10,8 +10,6 @@ import { cursorField, idField, ownerQuery, timeField } from './fields';
 
 const RECORD_TYPES = [LOOK, WEAR, PHOTO, PIECE, PLAN, THREAD, MESSAGE];
 
-export type RecordName = (typeof RECORD_TYPES)[number]['name'];
-
 export const syncQuery = ownerQuery.extend({
   cursor: cursorField,
   types: z

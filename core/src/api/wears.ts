@@ -41,4 +41,3 @@ export const wearsPageSchema = z.object({
 export type NewWear = z.infer<typeof newWearSchema>;
 export type WearNote = z.infer<typeof wearNoteSchema>;
 export type WearsPage = z.infer<typeof wearsPageSchema>;
-export type LoggedWear = z.infer<typeof loggedWearSchema>;
