@@ -8,6 +8,8 @@ import { parked, type Queued } from './writes';
 
 /** Long enough that pulls cost little beside the sending, and short enough to show progress. */
 const RUN_MS = 1000;
+/** A pull's work grows with the queue, so a long queue goes longer between two of them. */
+const RUN_MS_A_WRITE = 0.5;
 
 export interface Refused {
   write: Queued;
@@ -44,7 +46,7 @@ export class Sender {
 
   /** Sends for a moment, or up to the first refusal. It throws when a write must be tried again. */
   async run(writes: readonly Queued[]): Promise<Refused | undefined> {
-    const endsAt = this.device.now().getTime() + RUN_MS;
+    const endsAt = this.device.now().getTime() + Math.max(RUN_MS, writes.length * RUN_MS_A_WRITE);
     for (let start = 0; start < writes.length && this.device.now().getTime() <= endsAt;) {
       const batch = this.batchAt(writes, start);
       start += batch.length;
