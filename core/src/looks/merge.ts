@@ -44,8 +44,8 @@ export function mergedLook<L extends LookContent>(
 ): L {
   const [survivor, ...others] = looks;
   const joined = others.reduce((look, add) => withChanges(look, { add }), survivor);
-  const isOnlyText = others.every(look => !look.notes);
-  const notes = isOnlyText ? survivor.notes : joinNotes(looks.map(look => look.notes));
+  const othersHaveNoNotes = others.every(look => !look.notes);
+  const notes = othersHaveNoNotes ? survivor.notes : joinNotes(looks.map(look => look.notes));
   // A choice that was made from other notes would drop words that nobody has seen.
   const chosen = (choices.baseNotes ?? notes) === notes ? choices.notes : undefined;
   return withChanges(joined, {

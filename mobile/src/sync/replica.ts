@@ -95,7 +95,7 @@ export class Replica {
     // A lookbook is pulled before anything is sent to it, so those with waiting writes open too.
     const tracked = user.role === 'stylist' ? await replica.clients.trackedIds() : [];
     const busy = tracked.filter(id => queue.writes.some(write => write.ownerId === id));
-    await replica.read(LOOKBOOK, user.role === 'client' ? [user.id] : busy);
+    await replica.openLookbooks(user.role === 'client' ? [user.id] : busy);
     onChange({ unreadableWrites: queue.unreadableCount });
     if (!queue.unreadableCount) replica.writer.sweepOutbox().catch(logAs('sync.sweep'));
     return replica;
@@ -116,7 +116,7 @@ export class Replica {
   /** Shows a client's saved lookbook, and starts to bring it up to date. */
   async openClient(ownerId: string): Promise<void> {
     await this.clients.dropExpired();
-    await this.read(LOOKBOOK, [ownerId]);
+    await this.openLookbooks([ownerId]);
     void this.sync([ownerId]);
   }
 
@@ -182,10 +182,10 @@ export class Replica {
     );
   }
 
-  private read(feed: Feed, ownerIds: readonly string[]): Promise<void> {
+  private openLookbooks(ownerIds: readonly string[]): Promise<void> {
     return this.local.change(async () => {
-      for (const ownerId of ownerIds) await this.local.openCopy(feed, ownerId);
-      this.engine.markStale(this.copiesOf(feed, ownerIds));
+      for (const ownerId of ownerIds) await this.local.openCopy(LOOKBOOK, ownerId);
+      this.engine.markStale(this.copiesOf(LOOKBOOK, ownerIds));
     });
   }
 
