@@ -22,6 +22,9 @@ function changesToSentLooks(writes: readonly Queued[], ownerId: string): Queued[
   return writes.filter(write => write.ownerId === ownerId && !unsent.has(lookIdOf(write)));
 }
 
+const isErasureNotice = ({ problem }: Queued) =>
+  problem?.kind === 'draftErased' || problem?.kind === 'boardErased';
+
 const isMinor = (write: Queued) => MODEL.typeOf(write).isMinor;
 
 /**
@@ -83,10 +86,11 @@ export class ClientCopies {
       const editedIds = await space.looksBeingEdited(ownerId);
       await this.local.dropOwner(ownerId);
       await space.clearEditDraftsOf(ownerId);
+      await this.eraseBoardsOf(ownerId);
       await queue.remove(changesToSentLooks(queue.writes, ownerId).filter(isMinor));
       await queue.put([
         ...changesToSentLooks(queue.writes, ownerId)
-          .filter(write => write.problem?.kind !== 'draftErased')
+          .filter(write => !isErasureNotice(write))
           .map(setAside),
         ...editedIds.map((lookId, index) => this.erasedDraft(ownerId, lookId, index)),
       ]);
@@ -107,6 +111,22 @@ export class ClientCopies {
   async keepOnly(readableOwnerIds: readonly string[]): Promise<void> {
     for (const ownerId of await this.deadlines.getAllKeys()) {
       if (!readableOwnerIds.includes(ownerId)) await this.drop(ownerId);
+    }
+  }
+
+  /** Only the stylist's notes stay of a board that the server lacks, as an edit that says so. */
+  private async eraseBoardsOf(ownerId: string): Promise<void> {
+    const { queue } = this.local;
+    for (const write of queue.writes as QueuedWrite[]) {
+      if (write.type !== 'addLook' || !write.fromBoard || write.ownerId !== ownerId) continue;
+      const { id, position, lookId, content } = write;
+      const notice: QueuedWrite = {
+        ...{ type: 'editLook', id, editId: id, position, ownerId, lookId },
+        changes: { notes: content.notes },
+        problem: { kind: 'boardErased' },
+      };
+      await queue.put([notice]);
+      await this.local.dropStaged(write.photo.file);
     }
   }
 

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { signUp, signUpStylist, succeeded } from '../../../server/test/support/caller';
 import { book, pair, takeStep } from '../../../server/test/support/services';
 import { useServer } from '../../../server/test/support/use-server';
-import { phoneOf, whileOffline } from './support/account';
+import { phoneOf, serverWears, whileOffline } from './support/account';
 
 const server = useServer();
 
@@ -189,4 +189,18 @@ test('a message that version 0.1 left unsent never reaches a later stylist', asy
   await upgradeWithUnsent(phone, lookId, writtenAt);
   expect(phone.writes).toMatchObject([{ text: 'Old', problem: { kind: 'refused' } }]);
   expect(succeeded(await next.get('/threads')).threads).toEqual([]);
+});
+
+test('a message that gets no answer holds up the next message, and nothing else', async () => {
+  const { client, lookId, phone, send } = await discussion();
+  const held = phone.network.hold(`POST /looks/${lookId}/messages`);
+  await send('1');
+  const release = await held;
+  await send('2');
+  await phone.editor.logWear(lookId, '2026-03-02');
+  await vi.waitFor(async () => expect(await serverWears(client)).toHaveLength(1), 30_000);
+  release();
+  await phone.sync();
+  expect([phone.writes, texts(phone.chat)]).toEqual([[], [['1', '2']]]);
+  expect(phone.network.calls.filter(call => call === 'POST /wears')).toHaveLength(1);
 });

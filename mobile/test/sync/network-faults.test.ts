@@ -188,6 +188,7 @@ describe('an upload fails', () => {
     await whileOffline(phone, async () => {
       await phone.editor.logWear(await phone.addLook(), DAY);
       await phone.editor.discard(phone.writes[0]);
+      expect(phone.writes).toEqual([]);
     });
     await drain(phone);
     expect(await serverLooks(person)).toHaveLength(1);
@@ -214,6 +215,21 @@ describe('an upload fails', () => {
     await drain(phone);
     await expectPhotoOnServer(person, retried);
     expect(await serverLook(person, discarded)).toBeUndefined();
+  });
+
+  test('one that keeps failing lets the later Looks of its Save go ahead', async () => {
+    const { person, phone } = await clientWithPhones(server);
+    const [first, second] = [phone.draft(), phone.draft()];
+    const isSecondUp = () => expect(phone.writes[1].photo.imageKey).toBeDefined();
+    phone.network.once('POST /images', () => vi.waitFor(isSecondUp, 30_000).then(() => 'dropped'));
+    phone.network.once('POST /images', () => undefined);
+    const retried = phone.network.hold('POST /images');
+    await phone.editor.addLooks(person.id, [first, second]);
+    const release = await retried;
+    await vi.waitFor(() => expect(phone.look(second.id).syncState).toBe('saved'), 30_000);
+    release();
+    await drain(phone);
+    await expectPhotoOnServer(person, first.id);
   });
 
   test('a stall is noticed after 20 seconds', async () => {

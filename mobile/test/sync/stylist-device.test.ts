@@ -103,3 +103,15 @@ test('a Look whose answer was lost is not reported as refused once the service h
   expect(phone.writes).toEqual([]);
   expect(phone.state.lookbooks[client.id].lookById.get(lookId).syncState).toBe('saved');
 });
+
+test("of a saved board that was never sent, only the stylist's notes outlast the access", async () => {
+  const { client, phone } = await workspaceOnPhone('in_progress');
+  const board = { ...phone.draft({ notes: 'Belt it', pieces: ['Her red coat'] }), fromBoard: true };
+  await whileOffline(phone, () => phone.editor.addLooks(client.id, [board]));
+  await startOfflineAfter(phone, 30);
+  expect(phone.writes).toMatchObject([
+    { changes: { notes: 'Belt it' }, problem: { kind: 'boardErased' } },
+  ]);
+  expect(phone.disk.files('outbox')).toEqual([]);
+  expect(phone.disk.dump()).not.toContain('red coat');
+});

@@ -18,7 +18,8 @@ export async function lookToAdd(store: DraftStore, draft: LookDraft, photo: Draf
   const wornOn = wearOf(draft.value, photo);
   // A day that the user gave a selfie corrects the file's.
   const takenOn = (content.kind === 'selfie' ? wornOn : undefined) ?? photo.takenOn;
-  return { id: photo.id, photoUri: uri, content, wornOn, takenOn, fingerprint: photo.fingerprint };
+  const { id, fingerprint } = photo;
+  return { id, photoUri: uri, content, wornOn, takenOn, fingerprint, fromBoard: draft.fromBoard };
 }
 
 /** Hands a new Look or an edit to the queue and drops the draft, unless its photo has gone. */

@@ -1,8 +1,6 @@
 import { session } from '#/state/session/session';
 import type { Editor } from '#/sync/records';
 
-export type { LookDraft } from '#/sync/records/look-edits';
-
 /**
  * Every change to a lookbook, online or not: `edits().logWear(lookId, today)`. A call resolves once
  * the change is stored and shown, and rejects only when the device cannot store it.

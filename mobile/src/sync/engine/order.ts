@@ -40,6 +40,7 @@ export function readyWrites(
   writes: readonly Queued[],
   model: Model,
   isDelayed: (write: Queued) => boolean,
+  stalledIds: ReadonlySet<string>,
 ): Queued[] {
   const [altered, needed] = [new Set<string>(), new Set<string>()];
   return activeWrites(writes, model).filter(write => {
@@ -47,7 +48,9 @@ export function readyWrites(
     const { changes, needs } = namesOf(write, model);
     const waits = isDelayed(write) || dependsOn(write, altered, model) || anyIn(changes, needed);
     if (!waits) return true;
-    changes.forEach(name => altered.add(name));
+    // A creation that has stalled gives up its place in line, and holds only what needs it.
+    const created = stalledIds.has(write.id) && model.typeOf(write).creates?.(write);
+    (created ? [created] : changes).forEach(name => altered.add(name));
     needs.forEach(name => needed.add(name));
     return false;
   });

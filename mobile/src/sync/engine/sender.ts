@@ -1,6 +1,8 @@
 import { LIMITS } from '@lookbook/core/limits';
 import type { AxiosInstance } from 'axios';
+import { PATIENCE_MS } from '#/api/backoff';
 import { ApiError } from '#/api/errors';
+import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import type { LocalState } from './local-state';
 import { readyWrites } from './order';
@@ -18,13 +20,21 @@ export interface Refused {
 
 const isRefusal = (error: unknown): error is ApiError => error instanceof ApiError && error.isFinal;
 
+async function isSlow(call: Promise<unknown>): Promise<boolean> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const late = new Promise(done => (timer = setTimeout(() => done('late'), PATIENCE_MS)));
+  const first = await Promise.race([Promise.allSettled([call]), late]);
+  clearTimeout(timer);
+  return first === 'late';
+}
+
 /** Sends what is ready, in order. A write stays in the queue until a pull has brought its effect. */
 export class Sender {
   /** The server has taken these. After a restart they are sent again, which is harmless. */
   readonly sent = new Map<string, Queued>();
   /** Kept back while the user may still undo them. */
   readonly held = new Set<string>();
-  private inFlight: readonly Queued[] = [];
+  private readonly inFlight = new Set<string>();
 
   constructor(
     private readonly local: LocalState,
@@ -34,14 +44,15 @@ export class Sender {
 
   get ready(): Queued[] {
     const { queue, model } = this.local;
-    const isDelayed = ({ id, photo }: Queued) => this.held.has(id) || (!!photo && !photo.imageKey);
+    const isDelayed = ({ id, photo }: Queued) =>
+      this.held.has(id) || this.inFlight.has(id) || (!!photo && !photo.imageKey);
     const unsent = queue.writes.filter(write => !this.sent.has(write.id));
-    return readyWrites(unsent, model, isDelayed);
+    return readyWrites(unsent, model, isDelayed, queue.stalledIds);
   }
 
   /** Too late to be discarded. */
   hasLeft(id: string): boolean {
-    return this.sent.has(id) || this.inFlight.some(write => write.id === id);
+    return this.sent.has(id) || this.inFlight.has(id);
   }
 
   /** Sends for a moment, or up to the first refusal. It throws when a write must be tried again. */
@@ -53,7 +64,7 @@ export class Sender {
       if (batch.length > 1 && (await this.sendTogether(batch))) continue;
       for (const write of batch) {
         // What follows was found ready on the strength of this one.
-        if (!this.isCurrent(write)) return undefined;
+        if (!this.isDue(write)) return undefined;
         const error = await this.sendOne(write);
         if (error) return { write, error };
       }
@@ -84,6 +95,10 @@ export class Sender {
     return this.local.queue.find(write.id) === write;
   }
 
+  private isDue(write: Queued): boolean {
+    return this.isCurrent(write) && !this.sent.has(write.id);
+  }
+
   private batchAt(writes: readonly Queued[], start: number): Queued[] {
     const [first, ...later] = writes.slice(start, start + LIMITS.batch);
     if (!first) return [];
@@ -95,7 +110,7 @@ export class Sender {
   /** False if they have to go one by one, to find which of them the server refuses. */
   private async sendTogether(batch: Queued[]): Promise<boolean> {
     const [first] = batch;
-    if (!first || !batch.every(write => this.isCurrent(write))) return false;
+    if (!first || !batch.every(write => this.isDue(write))) return false;
     const type = this.local.model.typeOf(first);
     return !(await this.call(batch, () => type.sendMany?.(batch, this.http, first.ownerId)));
   }
@@ -109,16 +124,24 @@ export class Sender {
   }
 
   private async call(writes: Queued[], send: () => unknown): Promise<ApiError | undefined> {
-    this.inFlight = writes;
+    const isAlone = this.inFlight.size === 0;
+    for (const { id } of writes) this.inFlight.add(id);
     try {
-      await send();
+      const answer = Promise.resolve(send());
+      if (isAlone) await this.sendOthersDuring(answer).catch(logAs('sync.overtake'));
+      await answer;
       for (const write of writes) this.sent.set(write.id, write);
       return undefined;
     } catch (error) {
       if (isRefusal(error)) return error;
       throw error;
     } finally {
-      this.inFlight = [];
+      for (const { id } of writes) this.inFlight.delete(id);
     }
+  }
+
+  /** It ends at a refusal or a failure, which is met again, and dealt with, in that write's turn. */
+  private async sendOthersDuring(answer: Promise<unknown>): Promise<void> {
+    while (await isSlow(answer)) if (await this.run(this.ready)) return;
   }
 }

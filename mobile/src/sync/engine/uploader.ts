@@ -152,6 +152,9 @@ export class Uploader {
   private retryLater(id: string, error: unknown): void {
     logError(error, 'sync.upload');
     this.failed.set(id, error);
+    const { writes, stalledIds } = this.parts.local.queue;
+    const later = writes.slice(writes.findIndex(write => write.id === id) + 1);
+    if (later.some(write => write.photo?.imageKey)) stalledIds.add(id);
     this.timer ??= setTimeout(() => this.resume(), backoffDelay(++this.failedRounds));
   }
 

@@ -20,6 +20,8 @@ function readEntry(text: string, model: Model): Queued[] {
  */
 export class WriteQueue {
   writes: readonly Queued[] = [];
+  /** The writes whose upload has failed although a later one got through. */
+  readonly stalledIds = new Set<string>();
   private readonly byId = new Map<string, Queued>();
 
   private constructor(

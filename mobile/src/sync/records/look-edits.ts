@@ -15,7 +15,7 @@ import { replacePhoto } from './photo-writes';
 import { renamedAway } from './piece';
 import { newWear } from './wear-writes';
 
-export interface LookDraft extends PhotoFacts {
+interface WantedLook extends PhotoFacts, Pick<AddLook, 'fromBoard'> {
   /** Made when the draft begins, so that saving it again after a crash adds no second Look. */
   id: string;
   photoUri: string;
@@ -74,15 +74,15 @@ function editWrites(wanted: WantedEdit, records: Records, newId: () => string) {
 
 export const lookEdits = (writer: Writer) => ({
   /** The Looks keep the order given. Nothing is saved unless all of them are. */
-  async addLooks(ownerId: string, drafts: readonly LookDraft[]): Promise<void> {
-    const staged: [LookDraft, StagedPhoto][] = [];
+  async addLooks(ownerId: string, drafts: readonly WantedLook[]): Promise<void> {
+    const staged: [WantedLook, StagedPhoto][] = [];
     for (const draft of drafts) staged.push([draft, await writer.stagePhoto(draft.photoUri)]);
     await writer.write(ownerId, () => {
       const records = writer.records(LOOKBOOK, ownerId);
       const queued = new Set(writer.queue.map(write => 'lookId' in write && write.lookId));
       const added = staged
         .filter(([{ id }]) => !records.get(LOOKS, id) && !queued.has(id))
-        .flatMap(([{ id: lookId, content, wornOn, takenOn, fingerprint }, photo]) => {
+        .flatMap(([{ id: lookId, content, wornOn, takenOn, fingerprint, fromBoard }, photo]) => {
           const look: AddLook = {
             type: 'addLook',
             lookId,
@@ -90,7 +90,7 @@ export const lookEdits = (writer: Writer) => ({
             newPieces: renamedAway(content.pieces, records),
             createdAt: writer.nextTime(),
             savedWith: drafts[0]?.id,
-            ...{ photo, takenOn, fingerprint },
+            ...{ photo, takenOn, fingerprint, fromBoard },
           };
           return wornOn ? [look, newWear(writer, lookId, wornOn)] : [look];
         });
@@ -137,14 +137,16 @@ export const lookEdits = (writer: Writer) => ({
         if (!id || (shared.has(id) && !unsent.get(id)?.problem)) return false;
         return Boolean(write.problem ?? write.photo ?? unsent.has(id));
       };
-      // Even a Look that seems unsent is deleted on the server: its answer may have been lost.
-      const added = lookIds
-        .filter(lookId => !unsent.get(lookId)?.problem)
-        .map((lookId): DeleteLook & Write => {
-          const look = records.get(LOOKS, lookId);
-          const seenPhotoIds = look && photosOf(look, records).map(photo => photo.id);
-          return { type: 'deleteLook', lookId, seenPhotoIds, subject: subjectOf(look) };
-        });
+      // Once its photo is uploaded, a Look that seems unsent may only have lost its answer.
+      const mayBeOnServer = (lookId: string) => {
+        const write = unsent.get(lookId);
+        return !write || (!write.problem && (!!write.photo.imageKey || shared.has(lookId)));
+      };
+      const added = lookIds.filter(mayBeOnServer).map((lookId): DeleteLook & Write => {
+        const look = records.get(LOOKS, lookId);
+        const seenPhotoIds = look && photosOf(look, records).map(photo => photo.id);
+        return { type: 'deleteLook', lookId, seenPhotoIds, subject: subjectOf(look) };
+      });
       return { added, dropped: waiting.filter(isPointless) };
     });
   },

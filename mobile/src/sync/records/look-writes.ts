@@ -21,6 +21,8 @@ const addLookSchema = z.object({
   createdAt: z.string(),
   /** The first Look of the same Save. */
   savedWith: z.string().optional(),
+  /** Its photo was drawn from the lookbook's own, and so leaves the device with them. */
+  fromBoard: z.boolean().optional(),
   ...photoFields,
 });
 

@@ -9,7 +9,7 @@ import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { lookName } from '#/format/looks';
 import { edits } from '#/state/lookbook/lookbook-actions';
-import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
+import { type Problem, type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
 import { describeProblem, describeWrite } from '#/state/lookbook/sync-status';
 import { attempt } from '#/state/session/toasts';
 import { lookIdOf } from '#/sync/lookbook-view';
@@ -79,6 +79,8 @@ export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
   );
 });
 
+const PAST_RETRYING: Problem['kind'][] = ['lookDeleted', 'draftErased', 'boardErased'];
+
 function Actions({ write, onDiscard }: Props) {
   const { id, problem } = write;
   const { t } = useTranslation();
@@ -93,7 +95,7 @@ function Actions({ write, onDiscard }: Props) {
   const retry = () => void attempt(edits().retry([id]));
   return (
     <View style={styles.actions}>
-      {problem?.kind === 'lookDeleted' || problem?.kind === 'draftErased' ? (
+      {problem && PAST_RETRYING.includes(problem.kind) ? (
         button('dismiss', t('sync.dismiss'), () => void attempt(edits().discard(write)))
       ) : (
         <>
