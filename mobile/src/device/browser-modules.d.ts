@@ -1,5 +1,7 @@
 // Vite's own kinds of import, and the parts that we use of libraries without types.
 
+declare module '*.css';
+
 declare module '*?worker&inline' {
   const InlinedWorker: new () => Worker;
   export default InlinedWorker;
