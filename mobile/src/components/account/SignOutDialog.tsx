@@ -7,12 +7,12 @@ import { useSyncStatus } from '#/state/lookbook/sync-status';
 import { signOut, useUser } from '#/state/session/account';
 import { attempt } from '#/state/session/toasts';
 
-export function SignOutDialog({ visible, onClose }: OverlayState) {
+export function SignOutDialog(overlay: OverlayState) {
   const { t } = useTranslation();
   const { role } = useUser();
   const drafts = useDrafts().drafts.filter(holdsWork);
   const unsent = useSyncStatus().unsent + drafts.length;
-  const { closeThen, onClosed } = useAfterClose(onClose);
+  const { closeThen, props } = useAfterClose(overlay);
   const wording = unsent
     ? {
         title: t('sync.signOut.unsentTitle', { count: unsent }),
@@ -28,7 +28,7 @@ export function SignOutDialog({ visible, onClose }: OverlayState) {
   return (
     <Dialog
       testID="sign-out"
-      {...{ visible, onClose, onClosed }}
+      {...props}
       {...wording}
       danger={unsent > 0}
       onConfirm={() => closeThen(() => void attempt(signOut()))}

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
-import { useAfterClose } from '#/components/design-system/useOverlay';
+import type { OverlayState } from '#/components/design-system/useOverlay';
 import { newId } from '#/device/system/ids';
 import type { PhotoSource } from '#/device/types';
 import { useAppNavigation } from '#/navigation/types';
@@ -22,7 +22,7 @@ import { useUser } from '#/state/session/account';
 import { today } from '#/state/session/today';
 import { DraftOffers } from './DraftOffers';
 import { PickNotice } from './PickNotice';
-import { PICKER_NEEDS_TAP, usePhotoPicking } from './usePhotoPicking';
+import { usePhotoPicking, usePickerSheet } from './usePhotoPicking';
 
 const SOURCES = [
   { source: 'selfie', icon: SquareUserRound },
@@ -30,9 +30,7 @@ const SOURCES = [
   { source: 'library', icon: Images },
 ] as const;
 
-interface Props {
-  visible: boolean;
-  onClose: () => void;
+interface Props extends OverlayState {
   ownerId?: string;
   /** Chosen from the start, separated by commas. */
   tags?: string;
@@ -41,7 +39,7 @@ interface Props {
 }
 
 /** Keep it mounted while closed: it waits for the picker, and comes back if that fails. */
-export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Props) {
+export function AddLookSheet({ ownerId, tags, wornOn: givenDay, ...overlay }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
@@ -51,20 +49,16 @@ export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Prop
   const sources = SOURCES.filter(
     ({ source }) => source !== 'selfie' || lookbook.ownerId === userId,
   );
-  const offersBoard = !given.wornOn && lookbook.looks.length + lookbook.pieces.size > 0;
+  const offersBoard = !givenDay && lookbook.looks.length + lookbook.pieces.size > 0;
   const { pick, pickFor, problem, dismissProblem } = usePhotoPicking();
-  const close = () => {
-    dismissProblem();
-    onClose();
-  };
-  const { closeThen, onClosed } = useAfterClose(close);
+  const sheet = usePickerSheet(overlay, problem, dismissProblem);
 
   function begin(photos: DraftPhoto[], kind?: LookKind) {
     const id = newId();
     const isImport = photos.length > 1;
     const about = { id, kind: isImport ? 'import' : 'new', ownerId: lookbook.ownerId } as const;
     const fields = startingFields(lookbook, userId, tags, kind);
-    const wornOn = (!isImport && given.wornOn) || (kind === 'selfie' ? today() : null);
+    const wornOn = (!isImport && givenDay) || (kind === 'selfie' ? today() : null);
     store.add(newLookDraft({ ...about, userId }, { ...fields, wornOn }, photos, !!kind));
     return {
       open: () => navigation.navigate(isImport ? 'Import' : 'LookForm', { ownerId, draftId: id }),
@@ -85,21 +79,15 @@ export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Prop
     else drop();
   }
 
-  function choose(source: PhotoSource) {
-    const launch = () => void (source === 'library' ? fromLibrary() : fromCamera(source));
-    if (!PICKER_NEEDS_TAP) return closeThen(launch);
-    close();
-    launch();
-  }
+  const choose = (source: PhotoSource) =>
+    sheet.launch(() => (source === 'library' ? fromLibrary() : fromCamera(source)));
 
   return (
     <Sheet
       testID="add-look-sheet"
       title={t('capture.sheet.title')}
       subtitle={t('capture.sheet.subtitle')}
-      visible={visible || !!problem}
-      onClose={close}
-      onClosed={onClosed}
+      {...sheet.props}
     >
       <PickNotice problem={problem} />
       <View>
@@ -121,11 +109,11 @@ export function AddLookSheet({ visible, onClose, ownerId, tags, ...given }: Prop
             title={t(lookbook.ownerId === userId ? 'board.title' : 'board.title_their')}
             subtitle={t('board.tip')}
             last
-            onPress={() => closeThen(() => navigation.navigate('Board', { ownerId, tags }))}
+            onPress={() => sheet.closeThen(() => navigation.navigate('Board', { ownerId, tags }))}
           />
         )}
       </View>
-      {visible && <DraftOffers ownerId={ownerId} beforeOpening={closeThen} />}
+      {overlay.visible && <DraftOffers ownerId={ownerId} beforeOpening={sheet.closeThen} />}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '#/components/design-system/Dialog';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 
 interface Props {
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
   onDiscard: () => void;
 }
 

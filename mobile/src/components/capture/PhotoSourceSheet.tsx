@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
-import type { useOverlay } from '#/components/design-system/useOverlay';
-import { PhotoError } from '#/device/photos/photo-error';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
+import { problemBehind } from '#/device/photos/photo-error';
 import type { PhotoSource, PickedPhoto } from '#/device/types';
 import { describePhotoProblem } from './photo-problem';
 import { PickNotice } from './PickNotice';
-import { PICKER_NEEDS_TAP, usePhotoPicking } from './usePhotoPicking';
+import { usePhotoPicking, usePickerSheet } from './usePhotoPicking';
 
 interface Props {
   /** Its parts get `<testID>-sheet`, `-camera` and `-library`. */
   testID: string;
   title: string;
   subtitle?: string;
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
   camera: PhotoSource;
   /** If it rejects, the sheet comes back with the cause. */
   onPicked: (picked: PickedPhoto, fromCamera: boolean) => Promise<unknown>;
@@ -36,35 +36,21 @@ export function PhotoSourceSheet({ testID, overlay, camera, onPicked, rows, ...w
     const [picked] = await picking.pick(source, 1);
     if (!picked) return;
     await onPicked(picked, source !== 'library').catch((error: unknown) => {
-      const cause = error instanceof PhotoError ? error.problem : 'storage';
-      setUnusable(describePhotoProblem({ problem: cause, name: picked.name }));
+      setUnusable(describePhotoProblem({ problem: problemBehind(error), name: picked.name }));
     });
   }
 
-  function close(then?: () => void) {
+  const sheet = usePickerSheet(overlay.props, problem, () => {
     setUnusable(undefined);
     picking.dismissProblem();
-    if (then) overlay.closeThen(then);
-    else overlay.close();
-  }
-
-  function choose(source: PhotoSource) {
-    if (!PICKER_NEEDS_TAP) return close(() => void take(source));
-    close();
-    void take(source);
-  }
+  });
+  const choose = (source: PhotoSource) => sheet.launch(() => take(source));
 
   return (
-    <Sheet
-      {...overlay.props}
-      {...words}
-      visible={overlay.props.visible || !!problem}
-      onClose={() => close()}
-      testID={`${testID}-sheet`}
-    >
+    <Sheet {...sheet.props} {...words} testID={`${testID}-sheet`}>
       <PickNotice problem={problem} />
       <View>
-        {rows?.(close)}
+        {rows?.(sheet.closeThen)}
         <ListRow
           testID={`${testID}-camera`}
           title={t('photos.camera')}

@@ -1,6 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { type OverlayState, useAfterClose } from '#/components/design-system/useOverlay';
 import { pickPhotos } from '#/device/photos/photo-picker';
 import type { PhotoSource, PickedPhoto, PickOutcome } from '#/device/types';
 import { withPicked } from '#/state/drafts/draft';
@@ -9,7 +10,7 @@ import { hideToast, showLastingToast, showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
 
 /** A browser opens its file input only within the tap, so there nothing may be awaited first. */
-export const PICKER_NEEDS_TAP = Platform.OS === 'web';
+const PICKER_NEEDS_TAP = Platform.OS === 'web';
 
 export interface PickProblem {
   message: string;
@@ -72,6 +73,25 @@ export function usePhotoPicking() {
   }
 
   return { pick, pickFor, problem, dismissProblem: () => setProblem(undefined) };
+}
+
+/** A sheet that gives way to the picker, and comes back for as long as there is a `problem`. */
+export function usePickerSheet(
+  overlay: OverlayState,
+  problem: PickProblem | undefined,
+  dismissProblem: () => void,
+) {
+  const onClose = () => {
+    dismissProblem();
+    overlay.onClose();
+  };
+  const sheet = useAfterClose({ ...overlay, visible: overlay.visible || !!problem, onClose });
+  function launch(picker: () => Promise<void>) {
+    if (!PICKER_NEEDS_TAP) return sheet.closeThen(() => void picker());
+    onClose();
+    void picker();
+  }
+  return { ...sheet, launch };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { addDays } from '@lookbook/core/dates';
 import { useTranslation } from 'react-i18next';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { DateSheet } from '#/components/looks/DateSheet';
 import { planLook } from '#/state/days/plan-actions';
 import { restLook } from '#/state/lookbook/look-actions';
@@ -9,7 +9,7 @@ import { useToday } from '#/state/session/today';
 
 interface Props {
   look: LookView;
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
 }
 
 /** Asks for which day to plan a Look. */

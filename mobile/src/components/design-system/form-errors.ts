@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '#/api/errors';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 
 /**
  * The submit handler of a form that calls the server. A refusal shows beside the field that it
@@ -16,7 +16,7 @@ export function submitWith<Values extends FieldValues, Output>(
     } catch (error) {
       const field = error instanceof ApiError ? error.answer.error.field : undefined;
       const place = field && field in form.getValues() ? (field as FieldPath<Values>) : 'root';
-      form.setError(place, { message: describeError(error) }, { shouldFocus: true });
+      form.setError(place, { message: logAndDescribe(error) }, { shouldFocus: true });
     }
   });
   const { isSubmitting } = form.formState;

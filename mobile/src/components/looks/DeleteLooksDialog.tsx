@@ -17,9 +17,9 @@ interface Props extends OverlayState {
 }
 
 /** Says how many wears would go with the Looks, and offers their owner Archive instead. */
-export function DeleteLooksDialog({ looks, onDone, visible, onClose }: Props) {
+export function DeleteLooksDialog({ looks, onDone, ...overlay }: Props) {
   const { t } = useTranslation();
-  const { closeThen, onClosed } = useAfterClose(onClose);
+  const { closeThen, props } = useAfterClose(overlay);
   const userId = useUser().id;
   const ownerId = looks[0]?.ownerId ?? userId;
   const count = looks.length;
@@ -42,7 +42,7 @@ export function DeleteLooksDialog({ looks, onDone, visible, onClose }: Props) {
 
   return (
     <Dialog
-      {...{ visible, onClose, onClosed }}
+      {...props}
       testID="delete-dialog"
       title={t('lookDetail.delete.title', { count })}
       message={

@@ -19,7 +19,6 @@ import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { newId } from '#/device/system/ids';
-import { logAs } from '#/device/system/log';
 import { describeError } from '#/format/errors';
 import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
@@ -51,10 +50,15 @@ export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
     resolver: zodResolver(reportReasonSchema),
     defaultValues: { reason: '' },
   });
-  const blocking = useBlock();
 
+  // The card or thread that holds this sheet may go with the block, so the toast cannot wait for it.
+  const blocking = useBlock(() => {
+    sheet.close();
+    showToast(t('settings.safety.blocked', { name }));
+  });
   const [messageId, setMessageId] = useState<string>();
   const openAbout = (id: string | undefined) => {
+    if (id !== messageId) setReportId(newId());
     setMessageId(id);
     setStep('choose');
     blocking.reset();
@@ -68,13 +72,6 @@ export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
     form.reset();
     sheet.closeThen(() => showToast(t('settings.safety.reported')));
   });
-
-  // The card or thread that holds this sheet may go with the block, so the toast cannot wait for it.
-  const block = () =>
-    void blocking.mutateAsync(userId).then(() => {
-      sheet.close();
-      showToast(t('settings.safety.blocked', { name }));
-    }, logAs('block'));
 
   const footers = {
     choose: undefined,
@@ -98,7 +95,7 @@ export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
           label={t('settings.safety.block')}
           variant="danger"
           busy={blocking.isPending}
-          onPress={block}
+          onPress={() => blocking.mutate(userId)}
         />
       </>
     ),

@@ -1,3 +1,5 @@
+import { logError } from '#/device/system/log';
+
 export const PHOTO_PROBLEMS = [
   /** Not a picture, or a damaged one. */
   'unreadable',
@@ -9,7 +11,7 @@ export const PHOTO_PROBLEMS = [
   'needsConnection',
 ] as const;
 
-export type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];
+type PhotoProblem = (typeof PHOTO_PROBLEMS)[number];
 
 export class PhotoError extends Error {
   constructor(
@@ -19,4 +21,11 @@ export class PhotoError extends Error {
     super(`The photo cannot be used: ${problem}`, { cause });
     this.name = 'PhotoError';
   }
+}
+
+/** Why a photo could not be kept. A failure that is no `PhotoError` comes from the storage. */
+export function problemBehind(error: unknown): PhotoProblem | 'storage' {
+  if (error instanceof PhotoError) return error.problem;
+  logError(error, 'photo.keep');
+  return 'storage';
 }

@@ -28,7 +28,6 @@ const inTurn = pLimit(1);
 export const preparePhoto = (picked: PickedPhoto): Promise<PreparedPhoto> =>
   inTurn(() => encodeWithinLimit(picked));
 
-/** A failure that is no `PhotoError` comes from the device's storage. */
 export async function keepPreparedPhoto(folder: PhotoFolder, name: string, picked: PickedPhoto) {
   const prepared = await preparePhoto(picked);
   await folder.keep(name, prepared.uri).finally(() => releasePhoto(prepared));

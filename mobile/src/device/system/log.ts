@@ -1,4 +1,4 @@
-import { UnreachableError } from '#/api/errors';
+import { ApiError, UnreachableError } from '#/api/errors';
 import { recordError } from './crash-reports';
 
 /** A library's or the server's constant, such as ENOSPC or `not_found`. */
@@ -26,3 +26,8 @@ export function logError(error: unknown, where: string): void {
 
 /** For a failure that stops nothing: `work.catch(logAs('drafts.tidy'))`. */
 export const logAs = (where: string) => (error: unknown) => logError(error, where);
+
+/** For a failure that the user is shown. That the server says no to them is no fault. */
+export function logUnlessRefused(error: unknown, where: string): void {
+  if (!(error instanceof ApiError && error.status < 500)) logError(error, where);
+}

@@ -7,7 +7,7 @@ import { Screen } from '#/components/design-system/Screen';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { QuizReminder } from '#/components/styling/QuizReminder';
 import { useAppNavigation } from '#/navigation/types';
-import { showErrorToast } from '#/state/session/toasts';
+import { attempt } from '#/state/session/toasts';
 import { useChangeProfile, useProfile } from '#/state/styling/services';
 import { ProfileFields, ProfileSave } from './components/ProfileForm';
 import { ProfilePhoto } from './components/ProfilePhoto';
@@ -52,7 +52,7 @@ function Matching({ profile }: { profile: StylistProfile }) {
         title={t('clients.profile.available')}
         subtitle={t(`clients.profile.${available ? whenAvailable : 'availableOff'}`)}
         value={available}
-        onChange={next => change.mutate({ available: next }, { onError: showErrorToast })}
+        onChange={next => void attempt(change.mutateAsync({ available: next }))}
       />
       {profile.quizVector && (
         <ListRow

@@ -33,7 +33,11 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
   const isClient = useUser().role === 'client';
   const { loaded, value: progress, keep: change, discard } = useDraft('quiz');
   const earlierAnswers = useMatches().data?.answers;
-  const submit = useSubmitQuiz();
+  const submit = useSubmitQuiz(() => {
+    discard();
+    if (navigation.isFocused()) navigation.popTo(isClient ? 'Matches' : 'Profile');
+    if (!isClient) showToast(t('stylist.quiz.saved'));
+  });
   const scroll = useRef<ScrollView>(null);
 
   const { step, answers: given } = progress ?? NOT_BEGUN;
@@ -55,16 +59,6 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
     scroll.current?.scrollTo({ y: 0, animated: false });
   };
 
-  const finish = () =>
-    submit.mutate(answers, {
-      onSuccess: () => {
-        discard();
-        if (isClient) return navigation.popTo('Matches');
-        navigation.popTo('Profile');
-        showToast(t('stylist.quiz.saved'));
-      },
-    });
-
   return (
     <Screen
       testID="quiz"
@@ -83,7 +77,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
             label={isLast ? finishLabel : t('stylist.quiz.next')}
             disabled={chosen.length === 0}
             busy={submit.isPending}
-            onPress={isLast ? finish : () => moveBy(1)}
+            onPress={() => (isLast ? submit.mutate(answers) : moveBy(1))}
           />
         </>
       }

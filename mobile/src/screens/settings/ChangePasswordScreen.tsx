@@ -11,7 +11,7 @@ import { PasswordField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import type { ScreenProps } from '#/navigation/types';
 import { renewSession, useUser } from '#/state/session/account';
 import { signInSignal } from '#/state/session/lifetime';
@@ -40,10 +40,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       showToast(t('settings.password.changed'));
     } catch (error) {
       const isUnsure = error instanceof UnreachableError;
-      const message = isUnsure ? t('settings.password.unsure') : describeError(error);
+      const unsure = t('settings.password.unsure');
       if (signal.aborted) return;
-      if (!navigation.isFocused()) showToast(message);
-      else if (isUnsure) form.setError('root', { message });
+      if (!navigation.isFocused()) showToast(isUnsure ? unsure : logAndDescribe(error));
+      else if (isUnsure) form.setError('root', { message: unsure });
       else throw error;
     }
   });

@@ -7,7 +7,7 @@ import { api, apiRequest } from '#/api/http';
 import { imagePath } from '#/api/images';
 import { eraseUpload } from '#/api/similar-looks';
 import { newId } from '#/device/system/ids';
-import { logAs } from '#/device/system/log';
+import { logAs, logError } from '#/device/system/log';
 import { draftPhoto } from '#/state/drafts/draft';
 import type { DraftStore } from '#/state/drafts/draft-store';
 import { blankFields } from '#/state/drafts/fields';
@@ -40,7 +40,8 @@ async function fetchDrawing(store: DraftStore, { ownerId, laid }: FinishedBoard)
   try {
     await store.folder.download(file, apiRequest(imagePath(imageKey, 'full')));
     return file;
-  } catch {
+  } catch (error) {
+    logError(error, 'boards.download');
     throw new UnreachableError();
   } finally {
     eraseUpload(http, imageKey).catch(logAs('boards.eraseUpload'));

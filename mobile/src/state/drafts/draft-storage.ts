@@ -2,6 +2,7 @@ import { LIMITS } from '@lookbook/core/limits';
 import * as z from 'zod';
 import { draftKey } from '#/device/storage/account-space';
 import { readAll, removeAll, writeAll } from '#/device/storage/stored-format';
+import { logError } from '#/device/system/log';
 import type { KeyValueStorage } from '#/device/types';
 import { type Draft, type DraftPhoto, draftPhotoSchema, outlivesAccess, parseDraft } from './draft';
 
@@ -26,8 +27,9 @@ export function parseRows(texts: Record<string, string | null>): Rows {
   const parsed = Object.entries(texts).map(([key, text]) => {
     try {
       return [key, JSON.parse(text ?? '')];
-    } catch {
+    } catch (error) {
       // One damaged row must not take the other drafts with it.
+      logError(error, 'drafts.read');
       return [key, undefined];
     }
   });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { logAs } from '#/device/system/log';
 import type { PhotoFolder, PreparedPhoto } from '#/device/types';
 
 /** A file of one of the device's folders, once it is found. */
@@ -10,10 +11,9 @@ export function useFolderPhoto(
   useEffect(() => {
     if (!file) return;
     let wanted = true;
-    folder?.uri(file).then(
-      uri => wanted && uri && setFound({ file, photo: { uri } }),
-      () => {},
-    );
+    folder
+      ?.uri(file)
+      .then(uri => wanted && uri && setFound({ file, photo: { uri } }), logAs('drafts.findPhoto'));
     return () => {
       wanted = false;
     };

@@ -1,6 +1,6 @@
 import { photoDay } from '@lookbook/core/photo-day';
 import { inspectPhoto } from '#/device/photos/inspect-photo';
-import { PhotoError } from '#/device/photos/photo-error';
+import { problemBehind } from '#/device/photos/photo-error';
 import { keepPreparedPhoto } from '#/device/photos/prepare-photo';
 import { newId } from '#/device/system/ids';
 import { logAs } from '#/device/system/log';
@@ -12,7 +12,7 @@ type Step = (store: DraftStore, original: Original) => Promise<Partial<DraftPhot
 
 /** Where the device had no room to keep it, the picker's own file serves while it lasts. */
 const uriOf = async (store: DraftStore, { file, uri }: Original) =>
-  (await store.folder.uri(file).catch(() => null)) ?? uri;
+  (await store.folder.uri(file).catch(logAs('drafts.findOriginal'))) ?? uri;
 
 /** Out of the picker's temporary place, so that it outlasts a restart. */
 const keep: Step = async (store, original) => {
@@ -38,7 +38,7 @@ const convert: Step = async (store, original) => {
 
 const failed = (error: unknown): Partial<DraftPhoto> => ({
   picked: undefined,
-  problem: error instanceof PhotoError ? error.problem : 'storage',
+  problem: problemBehind(error),
 });
 
 /** Each turn redraws the screen, so a step takes as many photos as its use of memory allows. */

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { afterPaint } from '#/device/system/after-paint';
+import { logError } from '#/device/system/log';
 import { useUser } from '#/state/session/account';
 import { session } from '#/state/session/session';
 import { emptyView, type LookbookView, type LookView } from '#/sync/lookbook-view';
@@ -24,7 +25,10 @@ export function useOwner(givenOwnerId?: string): { ownerId: string; isOwn: boole
 export const openClientLookbook = (ownerId: string): Promise<void> =>
   session()
     .replica.openClient(ownerId)
-    .catch((failure: unknown) => useReplicaState.setState({ failure }));
+    .catch((failure: unknown) => {
+      logError(failure, 'clients.open');
+      useReplicaState.setState({ failure });
+    });
 
 /** Takes every other client's records and photos off the device. */
 export const keepOnlyClients = (readableOwnerIds: readonly string[]): Promise<void> =>

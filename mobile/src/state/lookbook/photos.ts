@@ -1,5 +1,5 @@
 import type { ImageSize } from '@lookbook/core/api/images';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { logError } from '#/device/system/log';
 import { session, sessionIfAny } from '#/state/session/session';
 import type { LookView, PhotoRef } from '#/sync/lookbook-view';
@@ -23,6 +23,9 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
   const key = `${size} ${photoKey(photo)}`;
   const [found, setFound] = useState<{ key: string; uri: string | null }>();
   const known = size === 'thumb' ? sessionIfAny()?.replica.photos.knownThumbnail(photo) : undefined;
+  // The store forgets a thumbnail after many others, while its tile may still be mounted.
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each photo
+  const knownAtFirst = useMemo(() => known, [key]);
   // A download that failed is tried again when the server is back.
   const offline = useIsOffline();
 
@@ -34,7 +37,7 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
         logError(error, 'photos.find');
         return null;
       })
-      .then(uri => wanted && uri !== known && setFound({ key, uri }));
+      .then(uri => wanted && (!known || uri !== knownAtFirst) && setFound({ key, uri }));
     return () => {
       wanted = false;
     };
@@ -42,5 +45,5 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
   }, [key, offline]);
 
   // A recycled tile must not show the photo of the Look that it held before.
-  return known ?? (found?.key === key ? found.uri : undefined);
+  return known ?? (found?.key === key ? found.uri : knownAtFirst);
 }

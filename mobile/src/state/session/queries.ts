@@ -1,12 +1,22 @@
-import { QueryClient, useMutation, type UseMutationOptions, useQuery } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  useMutation,
+  type UseMutationOptions,
+  useQuery,
+} from '@tanstack/react-query';
+import { logUnlessRefused } from '#/device/system/log';
 import { onSignInEnd } from './lifetime';
 import { onServerEvent } from './server-events';
 
 /** The first part of a key says which of the server's nudges makes the data stale. */
-export type OnlineKey = readonly ['services' | 'other', ...unknown[]];
+type OnlineKey = readonly ['services' | 'other', ...unknown[]];
 
 // The socket says when to fetch again, and a failed call shows Retry, so neither is automatic.
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: error => logUnlessRefused(error, 'query') }),
+  mutationCache: new MutationCache({ onError: error => logUnlessRefused(error, 'action') }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: false },
     mutations: { networkMode: 'always' },

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import { t } from '#/translations';
 
 export interface ToastAction {
@@ -52,7 +52,7 @@ export const showLastingToast = (message: string) =>
 
 export const hideToast = () => useWantedToast.setState(null, true);
 
-export const showErrorToast = (error: unknown) => showToast(describeError(error));
+export const showErrorToast = (error: unknown) => showToast(logAndDescribe(error));
 
 /** Resolves with whether the edit was stored; a failure shows as a toast. */
 export const attempt = (edit: Promise<unknown>): Promise<boolean> =>

@@ -5,6 +5,13 @@ import { queryClient, useOnlineAction, useOnlineData } from '#/state/session/que
 const showEverythingAnew = () => void queryClient.invalidateQueries();
 
 export const useBlocks = () => useOnlineData(['other', 'blocks'], fetchBlocks).data?.blocks ?? [];
-export const useBlock = () => useOnlineAction({ mutationFn: block, onSuccess: showEverythingAnew });
+export const useBlock = (onBlocked: () => void) =>
+  useOnlineAction({
+    mutationFn: block,
+    onSuccess() {
+      showEverythingAnew();
+      onBlocked();
+    },
+  });
 export const useUnblock = () =>
   useOnlineAction({ mutationFn: unblock, onSuccess: showEverythingAnew });

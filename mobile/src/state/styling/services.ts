@@ -1,4 +1,3 @@
-import type { QuizAnswers } from '@lookbook/core/api/stylists';
 import type { ServiceStep } from '@lookbook/core/stylists/service-steps';
 import {
   changeProfile,
@@ -26,19 +25,23 @@ export const useMatches = () => useOnlineData(MATCHES, fetchMatches);
 
 export const useProfile = () => useOnlineData(PROFILE, fetchProfile);
 
-export const useSubmitQuiz = () =>
+export const useSubmitQuiz = (onSaved: () => void) =>
   useOnlineAction({
-    mutationFn: (answers: QuizAnswers) => submitQuiz(answers),
-    onSuccess: matches => {
+    mutationFn: submitQuiz,
+    onSuccess: async matches => {
       queryClient.setQueryData(MATCHES, matches);
-      return queryClient.invalidateQueries({ queryKey: PROFILE });
+      await queryClient.invalidateQueries({ queryKey: PROFILE });
+      onSaved();
     },
   });
 
-export const useChangeProfile = () =>
+export const useChangeProfile = (onSaved?: () => void) =>
   useOnlineAction({
     mutationFn: changeProfile,
-    onSuccess: profile => queryClient.setQueryData(PROFILE, profile),
+    onSuccess: profile => {
+      queryClient.setQueryData(PROFILE, profile);
+      onSaved?.();
+    },
   });
 
 export const useRequestService = () =>

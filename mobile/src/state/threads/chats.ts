@@ -1,7 +1,7 @@
 import type { SocketEvent } from '#/api/socket';
 import { fetchThreads } from '#/api/threads';
 import { afterPaint } from '#/device/system/after-paint';
-import { logAs } from '#/device/system/log';
+import { logAs, logUnlessRefused } from '#/device/system/log';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useAccount } from '#/state/session/account';
 import { createForSignIn, perSignIn, signInSignal } from '#/state/session/lifetime';
@@ -36,6 +36,7 @@ export async function refreshChats(): Promise<void> {
     if (isWanted()) useChatIndex.setState({ isKnown: true, failure: null });
   } catch (failure) {
     if (!isWanted()) return;
+    logUnlessRefused(failure, 'chats.index');
     useChatIndex.setState({ failure });
     // No answer will say that access has ended, so the deadlines have to.
     await replica.clients.dropExpired().catch(logAs('chats.expire'));

@@ -4,6 +4,7 @@ import { deviceSettings, readSetting } from '#/device/storage/settings';
 import { watchForeground } from '#/device/system/connectivity';
 import { askAndLocate, locateSilently } from '#/device/system/location';
 import type { LocationOutcome } from '#/device/system/location-outcome';
+import { logAs } from '#/device/system/log';
 import { createForSignIn, onSignInEnd } from '#/state/session/lifetime';
 import { session } from '#/state/session/session';
 
@@ -24,7 +25,7 @@ onSignInEnd(() => (latest = undefined));
 /** Finding a position can take long, and must not overrule what the user has done since. */
 async function settle(work: Promise<LocationState>): Promise<LocationState> {
   latest = work;
-  const state = await work.catch((): LocationState => ({ status: 'unavailable' }));
+  const state = (await work.catch(logAs('location'))) ?? { status: 'unavailable' };
   if (latest === work) useLocation.setState(state, true);
   return state;
 }
@@ -40,7 +41,7 @@ async function check(): Promise<LocationState> {
 }
 
 /** Never shows a prompt. */
-export function refreshLocation(): void {
+function refreshLocation(): void {
   // The system's prompt itself sends the app to the background and back.
   if (!asking) void settle(check());
 }

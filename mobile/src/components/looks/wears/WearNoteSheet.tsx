@@ -7,7 +7,7 @@ import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Sheet } from '#/components/design-system/Sheet';
 import { formatFullDate } from '#/format/dates';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import { wearNoteLine } from '#/format/looks';
 import { edits } from '#/state/lookbook/lookbook-actions';
 
@@ -41,11 +41,10 @@ function WearNoteSheet(props: Editing & { onChange: (part: Partial<Editing>) => 
   async function finish() {
     if (isTooLong || !isOpen) return;
     onChange({ isOpen: false });
-    // After a failure has been shown, leaving again gives the note up.
-    if (!isChanged || failure) return;
+    if (!isChanged) return;
     await edits()
       .noteWear(wear.lookId, wear.wornOn, text.trim(), wear.note)
-      .catch((error: unknown) => onChange({ isOpen: true, failure: describeError(error) }));
+      .catch((error: unknown) => onChange({ isOpen: true, failure: logAndDescribe(error) }));
   }
 
   return (
@@ -54,7 +53,8 @@ function WearNoteSheet(props: Editing & { onChange: (part: Partial<Editing>) => 
       title={t('days.note.title')}
       subtitle={formatFullDate(wear.wornOn)}
       visible={isOpen}
-      onClose={finish}
+      // After a failure, Done tries again, and only closing gives the note up.
+      onClose={failure ? () => onChange({ isOpen: false }) : finish}
       footer={
         <Button
           testID="wear-note-done"

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Sheet } from '#/components/design-system/Sheet';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 import type { Scope } from '#/components/insights/scope';
 import { type Entry, keyOfEntry, WearRow } from '#/components/looks/wears/WearRow';
 import { formatFullDate } from '#/format/dates';
@@ -18,7 +18,7 @@ import { PlanRow } from './PlanRow';
 interface Props {
   scope: Scope;
   day: CalendarDate;
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
   planned: readonly Planned<LookView>[];
   onAdd: () => void;
   onNote: (wear: Entry['wear']) => void;

@@ -28,10 +28,10 @@ interface Props extends OverlayState {
 }
 
 /** Adds tags and pieces to all of the Looks, or to none if one would pass a limit; or removes some. */
-export function TagSheet({ looks, onDone, visible, onClose }: Props) {
+export function TagSheet({ looks, onDone, ...overlay }: Props) {
   const { t } = useTranslation();
   const ownerId = useUser().id;
-  const { closeThen, onClosed } = useAfterClose(onClose);
+  const { closeThen, props } = useAfterClose(overlay);
   const [tagEntry, setTagEntry] = useState(nameEntry());
   const [pieceEntry, setPieceEntry] = useState(nameEntry());
   const [refusal, setRefusal] = useState<string>();
@@ -88,7 +88,7 @@ export function TagSheet({ looks, onDone, visible, onClose }: Props) {
 
   return (
     <Sheet
-      {...{ visible, onClose, onClosed }}
+      {...props}
       testID="tag-sheet"
       title={t('lookbook.select.tagTitle')}
       subtitle={t('lookbook.select.tagHint')}

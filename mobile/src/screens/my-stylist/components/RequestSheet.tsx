@@ -9,7 +9,7 @@ import { Field } from '#/components/design-system/Field';
 import { Notice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { describeError } from '#/format/errors';
 import { formatTerms } from '#/format/services';
 import { useAppNavigation } from '#/navigation/types';
@@ -19,7 +19,7 @@ import { useMatches, useRequestService } from '#/state/styling/services';
 import { SharingTerms } from './SharingTerms';
 
 interface Props {
-  sheet: ReturnType<typeof useOverlay>;
+  sheet: OverlayControl;
   /** With the terms that were on show when it was chosen. */
   chosen: StylistCard;
 }
@@ -47,7 +47,7 @@ export function RequestSheet({ sheet, chosen }: Props) {
       () => {
         discard();
         sheet.closeThen(() => {
-          navigation.popTo('MyStylist');
+          if (navigation.isFocused()) navigation.popTo('MyStylist');
           showToast(t('stylist.matches.sent', { name }));
         });
       },

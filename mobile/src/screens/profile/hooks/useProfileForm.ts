@@ -9,7 +9,6 @@ import { t } from '#/translations';
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
 export function useProfileForm(profile: StylistProfile | undefined) {
-  const change = useChangeProfile();
   const { value: unsent, keep, discard } = useDraft('profile');
   const typed = unsent ?? {
     bio: profile?.bio ?? '',
@@ -20,10 +19,10 @@ export function useProfileForm(profile: StylistProfile | undefined) {
     specialties: distinctNames(splitNames(typed.specialties)),
   });
 
-  const onSuccess = () => {
+  const change = useChangeProfile(() => {
     discard();
     showToast(t('clients.profile.saved'));
-  };
+  });
 
   return {
     isChanged: !!profile && !!unsent,
@@ -36,6 +35,6 @@ export function useProfileForm(profile: StylistProfile | undefined) {
       readOnly: change.isPending,
       onChangeText: (text: string) => keep({ ...typed, [name]: text }),
     }),
-    save: () => changes && change.mutate(changes, { onSuccess }),
+    save: () => changes && change.mutate(changes),
   };
 }

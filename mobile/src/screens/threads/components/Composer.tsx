@@ -20,7 +20,8 @@ import { colors, radii, sizes, space, typography } from '#/theme';
 
 export function Composer(topic: Topic & { stylistId: string }) {
   const { t } = useTranslation();
-  const { typed, type, photo, preparing, problem, pick, dropPhoto } = useMessageDraft(topic);
+  const { typed, type, putBack, photo, preparing, problem, pick, dropPhoto } =
+    useMessageDraft(topic);
   const [storing, setStoring] = useState(false);
 
   const text = typed?.trim() ?? '';
@@ -35,7 +36,7 @@ export function Composer(topic: Topic & { stylistId: string }) {
     const subject = lookId ? { lookId } : { serviceId };
     const message = { ...subject, stylistId, text, photoUri: photo?.uri };
     if (await attempt(edits().sendMessage(clientId, message))) dropPhoto();
-    else type(text);
+    else putBack(text);
     setStoring(false);
   }
 

@@ -11,6 +11,7 @@ export function useMessageDraft(topic: Topic) {
   const place = { id: topicKey(topic), ownerId: topic.clientId, lookId: topic.lookId };
   const picking = usePhotoPicking();
   const { loaded, value = '', photos, keep, keepPhotos, discard } = useDraft('message', place);
+  const store = useDraftStore();
   const [attached] = photos;
   const unusable = attached && describePhotoProblem(attached);
 
@@ -18,7 +19,12 @@ export function useMessageDraft(topic: Topic) {
     /** Undefined while it is read from the device. */
     typed: loaded ? value : undefined,
     type: keep,
-    photo: useFolderPhoto(useDraftStore().folder, attached?.file),
+    /** For a message that could not be queued. What has been typed since stays, beneath it. */
+    putBack(text: string) {
+      const since = store.find({ kind: 'message', id: place.id })?.value;
+      keep([text, since].filter(Boolean).join('\n'));
+    },
+    photo: useFolderPhoto(store.folder, attached?.file),
     preparing: !!attached?.picked,
     problem: unusable ? { message: unusable, inSettings: false } : picking.problem,
     pick(source: PhotoSource) {

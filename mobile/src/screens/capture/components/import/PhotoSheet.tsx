@@ -24,10 +24,10 @@ interface Props extends DatingProps {
 
 /** Adjusts one photo of an import, and steps through the others without closing. */
 export function PhotoSheet(props: Props) {
-  const { draft, photo, byStylist, onChoose, lastDay, onDated, visible, onClose } = props;
+  const { draft, photo, byStylist, onChoose, lastDay, onDated } = props;
   const { t } = useTranslation();
   const store = useDraftStore();
-  const { closeThen, onClosed } = useAfterClose(onClose);
+  const sheet = useAfterClose(props);
   const dating = useOverlay();
   const index = draft.photos.indexOf(photo);
   const fields = fieldsOf(draft.value, photo);
@@ -49,7 +49,7 @@ export function PhotoSheet(props: Props) {
 
   return (
     <Sheet
-      {...{ visible, onClose, onClosed }}
+      {...sheet.props}
       testID="import-one-sheet"
       scroll={false}
       title={t('capture.import.photoTitle', { position: index + 1, total: draft.photos.length })}
@@ -59,7 +59,7 @@ export function PhotoSheet(props: Props) {
           <Button
             testID="import-one-done"
             label={t('common.done')}
-            onPress={onClose}
+            onPress={props.onClose}
             style={styles.done}
           />
           {step('next', draft.photos[index + 1])}
@@ -97,7 +97,7 @@ export function PhotoSheet(props: Props) {
           testID="import-one-remove"
           label={t('capture.import.remove')}
           variant="dangerText"
-          onPress={() => closeThen(remove)}
+          onPress={() => sheet.closeThen(remove)}
         />
       </ScrollView>
       <WornDateSheet {...dating.props} {...{ draft, photo, lastDay, onDated }} />

@@ -16,7 +16,7 @@ import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Notice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import { localCurrency } from '#/format/locale';
 import { formatNumber } from '#/format/numbers';
 import { edits } from '#/state/lookbook/lookbook-actions';
@@ -62,7 +62,7 @@ export function PriceSheet({ scope, piece, overlay }: PieceSheetProps) {
       .editPiece(piece.name, changes)
       .then(
         () => overlay.closeThen(() => setDraft({})),
-        (error: unknown) => setDraft({ ...draft, failure: describeError(error) }),
+        (error: unknown) => setDraft({ ...draft, failure: logAndDescribe(error) }),
       );
   const save = () => {
     if (!price.ok || !code.success) return setDraft({ ...draft, submitted: true });

@@ -13,7 +13,7 @@ import { Field } from '#/components/design-system/Field';
 import { Notice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { showToast } from '#/state/session/toasts';
 import type { PieceSheetProps } from './sheet-props';
@@ -74,7 +74,7 @@ export function RenameSheet({
         showToast(t(target ? 'insights.rename.merged' : 'insights.rename.renamed', data));
       });
     } catch (failure) {
-      setDraft({ typed, error: describeError(failure) });
+      setDraft({ typed, error: logAndDescribe(failure) });
     }
   };
 

@@ -1,10 +1,10 @@
 import type { WornPiece } from '@lookbook/core/insights/pieces';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 import type { Scope } from '#/components/insights/scope';
 import type { LookView } from '#/state/lookbook/lookbook';
 
 export interface PieceSheetProps {
   scope: Scope;
   piece: WornPiece<LookView>;
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
 }

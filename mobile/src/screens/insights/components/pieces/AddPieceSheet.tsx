@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Sheet } from '#/components/design-system/Sheet';
-import { describeError } from '#/format/errors';
+import { logAndDescribe } from '#/format/errors';
 import { CategoryChips } from '#/screens/insights/components/piece/CategoryChips';
 import type { PieceSheetProps } from '#/screens/insights/components/piece/sheet-props';
 import { edits } from '#/state/lookbook/lookbook-actions';
@@ -46,7 +46,7 @@ export function AddPieceSheet({ scope, overlay }: Omit<PieceSheetProps, 'piece'>
       .editPiece(data.name, { standalone: true, ...(category && { category }) })
       .then(
         () => open(data.name),
-        (failure: unknown) => setDraft({ ...draft, error: describeError(failure) }),
+        (failure: unknown) => setDraft({ ...draft, error: logAndDescribe(failure) }),
       );
   }
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
-import type { useOverlay } from '#/components/design-system/useOverlay';
+import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { PeriodControl } from '#/screens/insights/components/PeriodControl';
 
 interface Props {
-  overlay: ReturnType<typeof useOverlay>;
+  overlay: OverlayControl;
   orders: readonly PieceOrder[];
   order: PieceOrder;
   period: Period;
