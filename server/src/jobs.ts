@@ -40,6 +40,7 @@ const JOBS = [
   forgetPastForecasts,
   sweepNotedDrafts,
   forgetReplacedData,
+  ({ database }: Context) => database.scrub(),
 ];
 
 export async function runJobs(context: Context): Promise<void> {

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { deleteAccount } from '../src/accounts/deletion';
 import { issueResetCode } from '../src/accounts/passwords';
+import { sqliteFile } from '../src/database/sqlite';
 import { copyLook } from './support/bulk';
 import { caller, signUp, succeeded } from './support/caller';
 import { storedSizes } from './support/photos';
 import { pair, takeQuiz } from './support/services';
+import { AT_SCALE } from './support/storage';
 import { useServer } from './support/use-server';
 
 const server = useServer();
@@ -57,6 +60,19 @@ describe('deleting an account', () => {
     }
     for (const key of keys) expect(await storedSizes(server, key)).toEqual([]);
     expect((await signUp(server, { email })).id).not.toBe(client.id);
+  });
+
+  it.skipIf(AT_SCALE)("leaves none of its words in the database's files", async () => {
+    const client = await signUp(server);
+    const look = await client.addLook({ notes: 'Words to be forgotten' });
+    await server.runJobs();
+    await client.logWear(look.id, '2020-01-01');
+    succeeded(await client.delete('/me'));
+    await server.runJobs();
+    for (const ending of ['', '-wal']) {
+      const bytes = await readFile(sqliteFile(server.dataDir) + ending);
+      expect([client.email, look.notes].filter(words => bytes.includes(words))).toEqual([]);
+    }
   });
 
   it("closes a stylist's services, and the client keeps the Looks", async () => {

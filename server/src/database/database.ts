@@ -18,6 +18,8 @@ export interface Database {
   changeSchema(work: (db: Db) => Promise<void>): Promise<void>;
   /** Refused while a server or another command uses the database, and keeps them out meanwhile. */
   takeOver<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Clears deleted rows out of the files, where the database does not do so by itself. */
+  scrub(): Promise<void>;
   /** The tables that exist, whatever the version of the schema. */
   tableNames(): Promise<string[]>;
   /** Writers carry on meanwhile. */

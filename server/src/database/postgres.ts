@@ -53,6 +53,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         if (!(await attempt.execute(holder)).rows[0]?.won) throw inUse();
         return work().finally(() => sql`select pg_advisory_unlock(${LOCKS.inUse})`.execute(holder));
       }),
+    scrub: () => Promise.resolve(),
     async tableNames() {
       const { rows } = await sql<{ name: string }>`
         select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);

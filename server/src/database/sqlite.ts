@@ -64,6 +64,19 @@ function lockOutOthers(connection: Sqlite.Database): void {
   }
 }
 
+/**
+ * Until then the file keeps what has been deleted, and so does the log: on a quiet server, for days.
+ * It does not wait for a backup that is reading, since nobody would be served meanwhile.
+ */
+function emptyWal(connection: Sqlite.Database): void {
+  connection.pragma('busy_timeout = 0');
+  try {
+    connection.pragma('wal_checkpoint(truncate)');
+  } finally {
+    connection.pragma(`busy_timeout = ${WAIT_FOR_WRITER_MS}`);
+  }
+}
+
 /** Kysely compiles every query anew, and each holds native memory until a full collection. */
 function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Lru<Sqlite.Statement>(STATEMENTS_KEPT);
@@ -109,6 +122,7 @@ export function openSqlite(dataDir: string): Database {
       alone = true;
       return work();
     },
+    scrub: () => db.connection().execute(async () => emptyWal(connection)),
     async tableNames() {
       const { rows } = await sql<{ name: string }>`
         select name from sqlite_schema where type = 'table' and name not like 'sqlite%'`.execute(
