@@ -139,6 +139,16 @@ test('photos that storage has lost are named in the answer, the archive and the 
   expect(String(logging.mock.calls)).toContain(`missing from storage: 1, such as ${lost.imageKey}`);
 });
 
+test("a piece's lost photo is counted, also after a piece that has none", async () => {
+  const client = await signUp(server);
+  const imageKey = await client.newImageKey();
+  succeeded(await client.patch('/pieces/belt', { standalone: true }));
+  succeeded(await client.patch('/pieces/coat', { standalone: true, picture: { imageKey } }));
+  await server.context.blobs.remove(`${imageKey}.jpg`);
+  vi.spyOn(server.context.log, 'error').mockImplementation(() => {});
+  expect((await exportOf(client)).missingPhotos).toBe('1');
+});
+
 test('a photo that cannot be read breaks the download, so that it never looks whole', async () => {
   const client = await signUp(server);
   await client.addLook();

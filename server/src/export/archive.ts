@@ -9,7 +9,7 @@ import { servicesOf } from '../styling/queries';
 import { SYNCED_TYPES } from '../sync/types';
 import { allWears } from '../wears/records';
 import { csvTable, jsonArray, LOOK_CSV_COLUMNS, photoPath, WEAR_CSV_COLUMNS } from './formats';
-import { isLost, reportLostPhotos } from './lost-photos';
+import { isLost, notePhotoOf, reportLostPhotos } from './photos';
 import { accountRecord } from './queries';
 import { streamZip } from './zip-writer';
 
@@ -20,7 +20,7 @@ export function accountArchive(context: Context, account: Account): Readable {
 
   async function* notingPhotos<Row extends object>(rows: AsyncIterable<Row>) {
     for await (const row of rows) {
-      if ('imageKey' in row && typeof row.imageKey === 'string') imageKeys.add(row.imageKey);
+      notePhotoOf(row, imageKeys);
       yield row;
     }
   }

@@ -1,7 +1,7 @@
 import { MISSING_PHOTOS_HEADER } from '@lookbook/core/photos';
 import type { Routes } from '../http/routes';
 import { accountArchive } from './archive';
-import { countLostPhotos } from './lost-photos';
+import { countLostPhotos } from './photos';
 
 export const exportRoutes: Routes = (api, context) => {
   api.get(

@@ -1,14 +1,23 @@
-// Photos that an account's records name, and whose files the server's storage has lost.
+// The photos that an account's records name, and which of them the server's storage has lost.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
+import * as z from 'zod';
 import type { Account } from '../accounts/sessions';
 import { type Context, reading } from '../context';
 import { absentImages } from '../images/absent';
+import type { SyncedType } from '../sync/synced-type';
 import { SYNCED_TYPES } from '../sync/types';
 import { photoPath } from './formats';
 import { accountRecord } from './queries';
 import type { ZipWriter } from './zip-writer';
 
 const RECORDS_A_TURN = 500;
+
+const canHoldPhotos = ({ record: { schema } }: SyncedType) =>
+  schema instanceof z.ZodObject && 'imageKey' in schema.shape;
+
+export function notePhotoOf(record: object, keys: Set<string>): void {
+  if ('imageKey' in record && typeof record.imageKey === 'string') keys.add(record.imageKey);
+}
 
 /** For the answer's headers, which leave before the archive has come to its photos. */
 export async function countLostPhotos(context: Context, account: Account): Promise<number> {
@@ -17,10 +26,9 @@ export async function countLostPhotos(context: Context, account: Account): Promi
   const { stylistProfile } = await accountRecord(scope, account);
   if (stylistProfile?.photoKey) keys.add(stylistProfile.photoKey);
   let read = 0;
-  for (const { exported } of SYNCED_TYPES) {
+  for (const { exported } of SYNCED_TYPES.filter(canHoldPhotos)) {
     for await (const record of exported.records(scope, account)) {
-      if (!('imageKey' in record)) break;
-      if (typeof record.imageKey === 'string') keys.add(record.imageKey);
+      notePhotoOf(record, keys);
       if (++read % RECORDS_A_TURN === 0) await letOthersIn();
     }
   }
