@@ -24,8 +24,11 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   utcDate(Date.parse(date) + days * DAY_MS);
 
 /** A time in ISO 8601, as times are stored. */
+export const msAfter = (time: Date | string, ms: number): string =>
+  new Date(new Date(time).getTime() + ms).toISOString();
+
 export const daysAfter = (time: Date | string, days: number): string =>
-  new Date(new Date(time).getTime() + days * DAY_MS).toISOString();
+  msAfter(time, days * DAY_MS);
 
 export const daysBetween = (earlier: CalendarDate, later: CalendarDate): number =>
   (Date.parse(later) - Date.parse(earlier)) / DAY_MS;

@@ -94,6 +94,16 @@ describe('wear in the client list', () => {
     expect((await rowOf(stylist)).looksToFollowUp).toBe(1);
   });
 
+  it('follows up a Look again once its rest is over', async () => {
+    const { client, stylist, addStylistLook } = await pair(server, 'in_progress');
+    const look = await addStylistLook();
+    succeeded(await client.patch(`/looks/${look.id}`, { restsUntil: ago(-20) }));
+    server.clock.advance({ days: 19 });
+    expect((await rowOf(stylist)).looksToFollowUp).toBe(0);
+    server.clock.advance({ days: 1 });
+    expect((await rowOf(stylist)).looksToFollowUp).toBe(1);
+  });
+
   it("shows a former client's wear beside a new request only while access lasts", async () => {
     const { client, stylist, service, addStylistLook } = await pair(server, 'in_progress');
     const look = await addStylistLook();

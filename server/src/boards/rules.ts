@@ -6,6 +6,7 @@ import { requireLookWriter, requireViewer } from '../access';
 import type { Account } from '../accounts/sessions';
 import { type Context, reading } from '../context';
 import { withRoomFor } from '../disk';
+import { selectImages } from '../images/holders';
 import { requireRoomFor } from '../images/quota';
 import { blobName, storeImage } from '../images/store';
 import { prepareDrawing } from '../media/prepare-photo';
@@ -38,18 +39,9 @@ async function requireSources(context: Context, account: Account, ownerId: strin
   const scope = reading(context);
   requireLookWriter(scope, account, await requireViewer(scope, account, ownerId));
   const keys = [...new Set(items.map(item => item.imageKey))];
-  const found = await context.db
-    .selectFrom('images')
-    .leftJoin('looks', 'looks.id', 'images.holderId')
-    .select('images.key')
-    .where('images.key', 'in', keys)
-    .where(({ and, or }) =>
-      or([
-        and({ 'images.state': 'look', 'looks.ownerId': ownerId }),
-        and({ 'images.state': 'piece', 'images.holderId': ownerId }),
-      ]),
-    )
-    .execute();
+  const found = (await selectImages(context.db, keys).execute()).filter(
+    image => (image.heldAs === 'piece' ? image.holderId : image.lookOwnerId) === ownerId,
+  );
   if (found.length < keys.length) throw notFound('photo');
 }
 

@@ -64,12 +64,16 @@ export async function takeNamesBack(lookbook: LookbookWrite, look: Look, renames
   for (const piece of namesBackInUse(look.pieces, renames)) await savePiece(lookbook, piece);
 }
 
-export async function looksWithPiece(
-  { db, ownerId }: LookbookWrite,
-  name: string,
-): Promise<Look[]> {
-  const rows = await selectLooks(db, ownerId).where(indexHas('pieceIndex', name)).execute();
-  return rows.map(toLook);
+const selectWithPiece = ({ db, ownerId }: LookbookWrite, name: string) =>
+  selectLooks(db, ownerId).where(indexHas('pieceIndex', name));
+
+export const looksWithPiece = async (lookbook: LookbookWrite, name: string): Promise<Look[]> =>
+  (await selectWithPiece(lookbook, name).execute()).map(toLook);
+
+/** How one of the Looks that name the piece spells it. Nothing if none does. */
+export async function spellingInLooks(lookbook: LookbookWrite, name: string) {
+  const row = await selectWithPiece(lookbook, name).limit(1).executeTakeFirst();
+  return row && toLook(row).pieces.find(piece => foldName(piece) === foldName(name));
 }
 
 export async function savePiece(lookbook: LookbookWrite, piece: Piece): Promise<void> {

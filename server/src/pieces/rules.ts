@@ -8,7 +8,6 @@ import {
 } from '@lookbook/core/looks/renames';
 import { changedPieces, deletedPiece } from '@lookbook/core/pieces/changes';
 import type { Piece } from '@lookbook/core/records/piece';
-import { foldName } from '@lookbook/core/text';
 import { requireRole } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context } from '../context';
@@ -16,14 +15,13 @@ import { attachImage, discardImages } from '../images/attachments';
 import { saveLook } from '../looks/queries';
 import { conflict, notFound } from '../refusal';
 import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
-import { findPiece, looksWithPiece, renamesIn, savePiece } from './queries';
+import { findPiece, looksWithPiece, renamesIn, savePiece, spellingInLooks } from './queries';
 
 /** The piece under its stored spelling, if a Look names it or it stands alone. */
 async function pieceInUse(lookbook: LookbookWrite, name: string): Promise<Piece | undefined> {
   const stored = await findPiece(lookbook, name);
   if (stored?.standalone) return stored;
-  const [look] = await looksWithPiece(lookbook, name);
-  const spelling = look?.pieces.find(piece => foldName(piece) === foldName(name));
+  const spelling = await spellingInLooks(lookbook, name);
   return spelling ? (stored ?? plainPiece(spelling)) : undefined;
 }
 
@@ -101,7 +99,7 @@ export async function deletePiece(
   requireRole(account, 'client');
   await writeLookbook(context, account.id, async lookbook => {
     if (await lookbook.isRepeat(editId)) return;
-    if ((await looksWithPiece(lookbook, name)).length > 0) {
+    if (await spellingInLooks(lookbook, name)) {
       throw conflict('piece_in_use', 'That piece is in a Look, so it stays.');
     }
     const piece = await findPiece(lookbook, name);

@@ -1,3 +1,4 @@
+import { msAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 import { blobName } from '../images/store';
 import { catchUp, claim, type Lease, nextDue, postpone, release, saveReading } from './queue';
@@ -92,7 +93,7 @@ export function scheduleReading(context: Context): () => Promise<void> {
   const unsubscribe = context.events.subscribe(event => {
     if (event.type === 'photos_queued') wake();
     if (event.type === 'nudge' && event.nudge.type === 'lookbook_changed') {
-      unseenSince ??= new Date(context.now().getTime() - RECENT_MS).toISOString();
+      unseenSince ??= msAfter(context.now(), -RECENT_MS);
     }
   });
   const timer = setInterval(wake, TICK_MS).unref();

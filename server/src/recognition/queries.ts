@@ -1,10 +1,13 @@
-import { setImmediate as otherCalls } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { LIMITS } from '@lookbook/core/limits';
 import type { Selectable } from 'kysely';
 import type { Context } from '../context';
+import { paged } from '../cursor';
 import type { Db, Tables } from '../database/tables';
-import type { LookPhoto } from './matching/ranking';
+import { selectImages } from '../images/holders';
+import type { ComparedPhoto } from './matching/ranking';
 import type { Signature } from './matching/signature';
-import { enqueue, KEYS_A_STATEMENT, PRIORITY } from './queue';
+import { enqueue, PRIORITY } from './queue';
 
 type ReadingRow = { key: string } & {
   [Column in 'state' | 'priority' | 'signature']: Selectable<Tables['readings']>[Column] | null;
@@ -27,64 +30,52 @@ export async function hurry(context: Context, rows: ReadingRow[], priority?: num
   return waiting.length;
 }
 
+/** Each with its reading, if it has one. A photo that is moved meanwhile comes a second time. */
+const photosIn = (db: Db, ownerId: string) =>
+  paged<ReadingRow & { lookId: string; position: number }>(async last => {
+    // SQLite answers without ever letting go of the thread.
+    await letOthersIn();
+    return db
+      .selectFrom('photos')
+      .leftJoin('readings', 'readings.imageKey', 'photos.imageKey')
+      .select(['photos.imageKey as key', 'lookId', 'position', 'state', 'priority', 'signature'])
+      .where('ownerId', '=', ownerId)
+      .where('position', '>', last?.position ?? 0)
+      .orderBy('position')
+      .limit(LIMITS.page)
+      .execute();
+  });
+
+async function stylistLookIds(db: Db, clientId: string): Promise<Set<string>> {
+  const services = db.selectFrom('services').select('id').where('clientId', '=', clientId);
+  const looks = db.selectFrom('looks').select('id').where('serviceId', 'in', services);
+  return new Set((await looks.execute()).map(look => look.id));
+}
+
 /** Every photo of a lookbook that has been read, and how many wait. Those are moved forward. */
 export async function readLookbook(context: Context, ownerId: string) {
-  const { db } = context;
-  const held = await db
-    .selectFrom('looks')
-    .innerJoin('images', 'images.holderId', 'looks.id')
-    .select(['images.key', 'looks.id as lookId', 'looks.serviceId'])
-    .where('looks.ownerId', '=', ownerId)
-    .where('images.state', '=', 'look')
-    .execute();
-  const photos: LookPhoto[] = [];
-  const unread: ReadingRow[] = [];
-  for (let start = 0; start < held.length; start += KEYS_A_STATEMENT) {
-    // SQLite answers without ever letting go of the thread.
-    await otherCalls();
-    const some = held.slice(start, start + KEYS_A_STATEMENT);
-    const rows = await db
-      .selectFrom('readings')
-      .select(['imageKey as key', 'state', 'priority', 'signature'])
-      .where(
-        'imageKey',
-        'in',
-        some.map(photo => photo.key),
-      )
-      .execute();
-    const rowOf = new Map<string, ReadingRow>(rows.map(row => [row.key, row]));
-    for (const { key, lookId, serviceId } of some) {
-      const row = rowOf.get(key) ?? { key, state: null, priority: null, signature: null };
-      const signature = signatureOf(row);
-      if (signature) photos.push({ key, lookId, byStylist: serviceId !== null, signature });
-      else unread.push(row);
-    }
+  const photos = new Map<string, ComparedPhoto>();
+  const unread = new Map<string, ReadingRow>();
+  const byStylists = await stylistLookIds(context.db, ownerId);
+  for await (const row of photosIn(context.db, ownerId)) {
+    const { key, lookId } = row;
+    const signature = signatureOf(row);
+    if (signature) photos.set(key, { key, lookId, byStylist: byStylists.has(lookId), signature });
+    else unread.set(key, row);
   }
-  return { photos, waiting: await hurry(context, unread) };
+  return { photos: [...photos.values()], waiting: await hurry(context, [...unread.values()]) };
 }
 
 /** Those of the photos that are in the lookbook, or are the caller's uploads and not yet attached. */
-export const findPhotos = (db: Db, callerId: string, ownerId: string, keys: string[]) =>
-  db
-    .selectFrom('images')
-    .leftJoin('looks', 'looks.id', 'images.holderId')
+export async function findPhotos(db: Db, callerId: string, ownerId: string, keys: string[]) {
+  const images = await selectImages(db, keys)
     .leftJoin('readings', 'readings.imageKey', 'images.key')
-    .select([
-      'images.key',
-      'readings.state',
-      'priority',
-      'signature',
-      'regions',
-      'looks.id as lookId',
-    ])
-    .where('images.key', 'in', keys)
-    .where(({ and, or }) =>
-      or([
-        and({ 'images.state': 'look', 'looks.ownerId': ownerId }),
-        and({ 'images.state': 'uploaded', 'images.uploaderId': callerId }),
-      ]),
-    )
+    .select(['readings.state', 'priority', 'signature', 'regions'])
     .execute();
+  return images.filter(image =>
+    image.heldAs === 'uploaded' ? image.uploaderId === callerId : image.lookOwnerId === ownerId,
+  );
+}
 
 /**
  * A small grey WebP in the photo's proportions, white on the person, to be stretched over it. Null

@@ -1,8 +1,10 @@
 // A photo's row in `readings` is its place in the queue until it holds the reading. `dueAt` is when
 // an instance may next take it, which makes it the lease too.
+import { msAfter } from '@lookbook/core/dates';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
+import { inBatches } from '../lists';
 import type { Reading } from './reader/read-photo';
 import { READ_LIMIT_MS } from './reader-process';
 
@@ -17,9 +19,7 @@ export const RETRY_AFTER_MS = 10 * 60_000;
 const MOST_ATTEMPTS = 3;
 /** Before any time, so that no instance's clock matters. */
 const AT_ONCE = '';
-export const KEYS_A_STATEMENT = 500;
-
-const inFuture = ({ now }: Context, ms: number) => new Date(now().getTime() + ms).toISOString();
+const KEYS_A_STATEMENT = 500;
 
 const imagesAsRows = ({ db }: Context, priority: number) =>
   db
@@ -32,12 +32,11 @@ const newRows = (db: Db) => db.insertInto('readings').columns(['imageKey', 'prio
 
 /** Queues these photos, or moves them forward, and wakes whichever instances read photos. */
 export async function enqueue(context: Context, keys: string[], priority: number): Promise<void> {
-  for (let start = 0; start < keys.length; start += KEYS_A_STATEMENT) {
-    const some = keys.slice(start, start + KEYS_A_STATEMENT);
+  for (const some of inBatches(keys, KEYS_A_STATEMENT)) {
     await newRows(context.db)
       .expression(imagesAsRows(context, priority).where('key', 'in', some))
-      .onConflict(conflict =>
-        conflict
+      .onConflict(clash =>
+        clash
           .column('imageKey')
           .doUpdateSet({ priority })
           .where('readings.priority', '>', priority),
@@ -60,7 +59,7 @@ export async function catchUp(context: Context, uploadedSince = ''): Promise<voi
     .where(({ not, exists }) => not(exists(queued)));
   await newRows(db)
     .expression(unread)
-    .onConflict(conflict => conflict.doNothing())
+    .onConflict(clash => clash.doNothing())
     .execute();
 }
 
@@ -88,7 +87,7 @@ export async function claim(context: Context): Promise<Lease | undefined> {
   for (let due = await nextDue(context); due; due = await nextDue(context)) {
     const { imageKey, attempts } = due;
     const givingUp = attempts >= MOST_ATTEMPTS;
-    const lease = { attempts: attempts + 1, dueAt: inFuture(context, LEASE_MS) };
+    const lease = { attempts: attempts + 1, dueAt: msAfter(context.now(), LEASE_MS) };
     const { numUpdatedRows } = await rowOf(context, imageKey)
       .set(givingUp ? { state: 'failed', dueAt: null } : lease)
       .where('attempts', '=', attempts)
@@ -125,7 +124,7 @@ export async function release(context: Context, key: string, attempts: number): 
 export async function postpone(context: Context, key?: string): Promise<void> {
   const rows = context.db
     .updateTable('readings')
-    .set({ state: 'failed', dueAt: inFuture(context, RETRY_AFTER_MS) })
+    .set({ state: 'failed', dueAt: msAfter(context.now(), RETRY_AFTER_MS) })
     .where('dueAt', 'is not', null);
   const due = rows.where('dueAt', '<=', context.now().toISOString());
   await (key ? rows.where('imageKey', '=', key) : due).execute();

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Reading } from './reader/read-photo';
 
 /** The same path from this file and from the bundled command. */
-export const READER_PROGRAM = fileURLToPath(new URL('../../dist/reader/main.js', import.meta.url));
+const READER_PROGRAM = fileURLToPath(new URL('../../dist/reader/main.js', import.meta.url));
 
 const START_LIMIT_MS = 120_000;
 export const READ_LIMIT_MS = 25_000;

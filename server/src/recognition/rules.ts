@@ -66,7 +66,7 @@ export async function markNotTheSame(context: Context, { id }: Account, { pairs 
     await write.db
       .insertInto('differentOutfits')
       .values(rows)
-      .onConflict(conflict => conflict.doNothing())
+      .onConflict(clash => clash.doNothing())
       .execute();
   });
 }

@@ -1,11 +1,13 @@
 import type { ClientWear, StylingService } from '@lookbook/core/api/services';
 import { type CalendarDate, windowStart } from '@lookbook/core/dates';
 import { seasonOf, seasonStart } from '@lookbook/core/insights/season';
+import { asOn } from '@lookbook/core/looks/resting';
 import type { Look } from '@lookbook/core/records/look';
 import { outcomesFor } from '@lookbook/core/stylists/outcomes';
 import { compareText } from '@lookbook/core/text';
 import type { Scope } from '../context';
 import type { Db } from '../database/tables';
+import { groupedBy } from '../lists';
 import { weatherTagsIn } from '../looks/queries';
 
 const NEWS_DAYS = 30;
@@ -13,17 +15,7 @@ const NEWS_A_CLIENT = 3;
 
 const dateOf = (time: string): CalendarDate => time.slice(0, 10);
 
-function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return (key: string) => groups.get(key) ?? [];
-}
-
-const selectLooks = (db: Db) =>
+const selectShown = (db: Db) =>
   db
     .selectFrom('looks')
     .select('record')
@@ -39,7 +31,7 @@ const selectLooks = (db: Db) =>
 
 type Shown = Look & { dayImageKey: string | null };
 
-async function byOwner(query: ReturnType<typeof selectLooks>) {
+async function byOwner(query: ReturnType<typeof selectShown>) {
   const rows = await query.execute();
   const looks = rows.map(({ record, ...day }): Shown => ({ ...JSON.parse(record), ...day }));
   return groupedBy(looks, look => look.ownerId);
@@ -47,7 +39,7 @@ async function byOwner(query: ReturnType<typeof selectLooks>) {
 
 const latestLooks = (db: Db, ownerIds: string[]) =>
   byOwner(
-    selectLooks(db).where('looks.id', 'in', ({ selectFrom }) =>
+    selectShown(db).where('looks.id', 'in', ({ selectFrom }) =>
       selectFrom('lookbooks')
         .where('lookbooks.ownerId', 'in', ownerIds)
         .select(({ selectFrom }) =>
@@ -66,6 +58,7 @@ const latestLooks = (db: Db, ownerIds: string[]) =>
 
 /** What is in season for each, from tallies: reading every Look worn lately would take long. */
 async function seasonsOf(db: Db, ownerIds: string[], today: CalendarDate) {
+  if (ownerIds.length === 0) return new Map<string, never>();
   const rows = await db
     .selectFrom('wears')
     .innerJoin('looks', 'looks.id', 'wears.lookId')
@@ -75,8 +68,8 @@ async function seasonsOf(db: Db, ownerIds: string[], today: CalendarDate) {
     .groupBy(['wears.ownerId', 'tagIndex'])
     .execute();
   const tallies = rows.map(row => ({ ...row, weatherTags: weatherTagsIn(row.tagIndex) }));
-  const talliesOf = groupedBy(tallies, tally => tally.ownerId);
-  return (ownerId: string) => seasonOf(talliesOf(ownerId), tally => Number(tally.wears));
+  const byClient = [...groupedBy(tallies, tally => tally.ownerId)];
+  return new Map(byClient.map(([id, own]) => [id, seasonOf(own, tally => Number(tally.wears))]));
 }
 
 const outfitOf = (look: Shown) => ({
@@ -100,6 +93,17 @@ function newsIn(looks: Shown[], today: CalendarDate): ClientWear['news'] {
     .slice(0, NEWS_A_CLIENT);
 }
 
+/** The service's Looks that wait to be worn, whatever the season. */
+function overdueIn(service: StylingService, looks: Shown[], today: CalendarDate): Shown[] {
+  // After the close there is no thread to follow up in.
+  if (service.status === 'closed') return [];
+  const unworn = looks
+    .filter(look => look.wearCount === 0 && !asOn(look, today).archived)
+    .map(look => ({ ...look, wears: [] }));
+  const { ignored } = outcomesFor(service.stylistId, unworn, today, dateOf, () => true);
+  return ignored.map(({ look }) => look);
+}
+
 /**
  * What clients wear, in three queries however many there are. Give one service for each, and only
  * of clients whose lookbooks this stylist may read.
@@ -108,31 +112,40 @@ export async function wearByClient({ db, now }: Scope, stylistId: string, all: S
   if (all.length === 0) return new Map<string, ClientWear>();
   const today = dateOf(now.toISOString());
   const ownerIds = all.map(service => service.clientId);
-  const own = db.selectFrom('services').select('id').where('stylistId', '=', stylistId);
-  const styledOf = await byOwner(selectLooks(db).where('serviceId', 'in', own));
+  const services = db
+    .selectFrom('services')
+    .select('id')
+    .where('stylistId', '=', stylistId)
+    .where('clientId', 'in', ownerIds);
+  const styledOf = await byOwner(selectShown(db).where('serviceId', 'in', services));
   const latestOf = await latestLooks(db, ownerIds);
 
-  const looksOf = ({ id, clientId }: StylingService) =>
-    styledOf(clientId).filter(look => look.serviceId === id);
-  // After the close there is no thread to follow up in.
-  const unwornOf = (service: StylingService) =>
-    looksOf(service)
-      .filter(look => service.status !== 'closed' && look.wearCount === 0 && !look.archived)
-      .map(look => ({ ...look, wears: [] }));
-  const seasonFor = await seasonsOf(db, ownerIds, today);
+  const clients = all.map(service => {
+    const styled = styledOf.get(service.clientId) ?? [];
+    const ofService = styled.filter(look => look.serviceId === service.id);
+    const overdue = overdueIn(service, ofService, today);
+    return { id: service.clientId, styled, ofService, overdue };
+  });
+  // A season takes a month of wears to tell, so it is worked out only where it decides something.
+  const inDoubt = clients.filter(({ overdue }) =>
+    overdue.some(look => look.weatherTags.length > 0),
+  );
+  const seasons = await seasonsOf(
+    db,
+    inDoubt.map(client => client.id),
+    today,
+  );
 
   return new Map(
-    all.map((service): [string, ClientWear] => {
-      const { clientId } = service;
-      const [latest] = latestOf(clientId);
-      const fared = outcomesFor(stylistId, unwornOf(service), today, dateOf, seasonFor(clientId));
+    clients.map(({ id, styled, ofService, overdue }): [string, ClientWear] => {
+      const [latest] = latestOf.get(id) ?? [];
       const wear = {
-        looksWorn: looksOf(service).filter(look => look.wearCount > 0).length,
-        looksToFollowUp: fared.ignored.length,
+        looksWorn: ofService.filter(look => look.wearCount > 0).length,
+        looksToFollowUp: overdue.filter(look => seasons.get(id)?.(look) ?? true).length,
         latestOutfit: latest ? outfitOf(latest) : null,
-        news: newsIn(styledOf(clientId), today),
+        news: newsIn(styled, today),
       };
-      return [clientId, wear];
+      return [id, wear];
     }),
   );
 }

@@ -5,6 +5,7 @@ import { compareText } from '@lookbook/core/text';
 import { currentService, requireRole, serviceAllowing } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
+import { groupedBy } from '../lists';
 import { notFound } from '../refusal';
 import { findQuizResponse } from '../stylists/quiz';
 import { wearByClient } from './client-wear';
@@ -56,10 +57,7 @@ function summarise(rows: ServiceRow[], now: Date): ClientSummary[] {
 }
 
 async function summaries(scope: Scope, stylistId: string, clientId?: string) {
-  const byClient = new Map<string, ServiceRow[]>();
-  for (const row of await serviceRows(scope, stylistId, clientId)) {
-    byClient.set(row.clientId, [...(byClient.get(row.clientId) ?? []), row]);
-  }
+  const byClient = groupedBy(await serviceRows(scope, stylistId, clientId), row => row.clientId);
   const clients = [...byClient.values()].flatMap(rows => summarise(rows, scope.now));
   const readable = clients.filter(isReadable).map(client => client.service);
   const wear = await wearByClient(scope, stylistId, readable);

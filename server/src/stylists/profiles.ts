@@ -13,15 +13,16 @@ import { signedOut } from '../refusal';
 /** Every stylist's profile, or only those of the given users. */
 export async function findProfiles(db: Db, userIds?: string[]): Promise<StylistProfile[]> {
   if (userIds?.length === 0) return [];
-  const all = db
+  const rows = await db
     .selectFrom('stylistProfiles')
     .innerJoin('users', 'users.id', 'stylistProfiles.userId')
     .leftJoin('quizResponses', 'quizResponses.userId', 'users.id')
     .selectAll('stylistProfiles')
     .select(['displayName', 'vector'])
+    .where('users.id', 'in', userIds ?? db.selectFrom('stylistProfiles').select('userId'))
     .orderBy('users.createdAt')
-    .orderBy('users.id');
-  const rows = await (userIds ? all.where('users.id', 'in', userIds) : all).execute();
+    .orderBy('users.id')
+    .execute();
   return rows.map(({ vector, ...row }) => ({
     ...row,
     specialties: JSON.parse(row.specialties) as string[],

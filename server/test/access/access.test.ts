@@ -2,6 +2,8 @@ import { subscribe } from 'node:diagnostics_channel';
 import { beforeAll, describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { caller } from '../support/caller';
+import { watchStatements } from '../support/query-plans';
+import { AT_SCALE } from '../support/storage';
 import { useServer } from '../support/use-server';
 import { BOARD_ROWS } from './board-rows';
 import { EXTRA_ROWS } from './extra-rows';
@@ -31,8 +33,10 @@ const TABLE = [
   ...DESTRUCTIVE_ROWS,
 ];
 const operations = new Map();
+let planSteps: ReturnType<typeof watchStatements>;
 
 beforeAll(async () => {
+  planSteps = watchStatements(server.context);
   const { paths } = (await caller(server).get('/openapi.json')).body;
   for (const [path, methods] of Object.entries(paths)) {
     for (const [method, operation] of Object.entries(methods)) {
@@ -80,3 +84,10 @@ it.each(['stranger', 'otherStylist', 'declined', 'lapsed', 'requested'] as const
     }
   },
 );
+
+// It comes last, since the tests above make every call.
+it.skipIf(AT_SCALE)("no call reads through other people's records", async () => {
+  const isWide = ({ step }) =>
+    /^SCAN (?!installation|runningBackups|stylistProfiles)|AUTOMATIC|\(state=\?\)/.test(step);
+  expect((await planSteps()).filter(isWide)).toEqual([]);
+});

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { setImmediate as otherCalls } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { Lru } from 'toad-cache';
 import { COLOUR_WEIGHT, outfitDistance, UNRELATED } from './distance';
-import type { LookPhoto } from './ranking';
+import type { ComparedPhoto } from './ranking';
 import { AT, CELL_BYTES, HALVES, MEDIAN, type Signature } from './signature';
 
 /** Two Looks with photos that are near each other. */
@@ -66,7 +66,7 @@ function candidatesFor(index: number, outlines: Float32Array, looks: Int32Array)
 }
 
 /** Each photo's nearest in other Looks, nearest first. Other calls are served meanwhile. */
-export async function findLinks(photos: LookPhoto[]): Promise<Link[]> {
+export async function findLinks(photos: ComparedPhoto[]): Promise<Link[]> {
   const numbers = new Map(photos.map((photo, index) => [photo.lookId, index]));
   const looks = Int32Array.from(photos, photo => numbers.get(photo.lookId)!);
   const outlines = Float32Array.from(photos.flatMap(photo => outlineOf(photo.signature)));
@@ -74,7 +74,7 @@ export async function findLinks(photos: LookPhoto[]): Promise<Link[]> {
   let sliceEnd = 0;
   for (const [index, { lookId, signature }] of photos.entries()) {
     if (performance.now() > sliceEnd) {
-      await otherCalls();
+      await letOthersIn();
       sliceEnd = performance.now() + SLICE_MS;
     }
     const nearest = candidatesFor(index, outlines, looks)
@@ -101,7 +101,7 @@ export async function findLinks(photos: LookPhoto[]): Promise<Link[]> {
 const remembered = new Lru<{ content: string; links: Promise<Link[]> }>(20, 10 * 60_000);
 
 /** A lookbook's links are worked out again only when a photo has come, gone or changed its Look. */
-export function rememberedLinks(ownerId: string, photos: LookPhoto[]): Promise<Link[]> {
+export function rememberedLinks(ownerId: string, photos: ComparedPhoto[]): Promise<Link[]> {
   const ordered = photos.toSorted((a, b) => (a.key < b.key ? -1 : 1));
   const places = ordered.map(photo => photo.key + photo.lookId).join();
   const content = createHash('sha256').update(places).digest('base64');

@@ -1,9 +1,9 @@
-import { setImmediate as otherCalls } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { BodyPart, RankedLook } from '@lookbook/core/api/recognition';
 import { outfitDistance, partDistance, UNRELATED } from './distance';
 import type { Signature } from './signature';
 
-export interface LookPhoto {
+export interface ComparedPhoto {
   key: string;
   lookId: string;
   byStylist: boolean;
@@ -14,8 +14,8 @@ export interface LookPhoto {
 export const CLOSE_FRAMES = 0.6 * UNRELATED;
 
 /** Each Look by its nearest photo, best first. */
-function rank(photos: LookPhoto[], distances: ArrayLike<number>): RankedLook[] {
-  const nearest = new Map<string, { photo: LookPhoto; distance: number }>();
+function rank(photos: ComparedPhoto[], distances: ArrayLike<number>): RankedLook[] {
+  const nearest = new Map<string, { photo: ComparedPhoto; distance: number }>();
   photos.forEach((photo, index) => {
     const distance = distances[index]!;
     if (distance < (nearest.get(photo.lookId)?.distance ?? Infinity))
@@ -30,7 +30,7 @@ function rank(photos: LookPhoto[], distances: ArrayLike<number>): RankedLook[] {
     }));
 }
 
-export function rankByOutfit(signature: Signature, photos: LookPhoto[]): RankedLook[] {
+export function rankByOutfit(signature: Signature, photos: ComparedPhoto[]): RankedLook[] {
   const distances = photos.map(({ signature: other }) => {
     const distance = outfitDistance(signature, other);
     return (signature.hasPerson && other.hasPerson) || distance < CLOSE_FRAMES
@@ -41,13 +41,13 @@ export function rankByOutfit(signature: Signature, photos: LookPhoto[]): RankedL
 }
 
 /** By the nearest of the examples, since one jacket is worn both open and closed. */
-export async function rankByPart(part: BodyPart, examples: Signature[], photos: LookPhoto[]) {
+export async function rankByPart(part: BodyPart, examples: Signature[], photos: ComparedPhoto[]) {
   const distances = new Float64Array(photos.length).fill(Infinity);
   for (const example of examples) {
     photos.forEach(({ signature }, index) => {
       distances[index] = Math.min(distances[index]!, partDistance(part, example, signature));
     });
-    await otherCalls();
+    await letOthersIn();
   }
   return rank(photos, distances);
 }

@@ -1,10 +1,10 @@
 // No distance says "the same outfit" in every wardrobe and every light. So a stack is judged by how
 // much nearer its Looks are to each other than to the nearest Look outside it.
 import type { Stack } from '@lookbook/core/api/recognition';
+import { groupedBy } from '../../lists';
 import { outfitDistance, UNRELATED } from './distance';
 import type { Link } from './links';
-import { CLOSE_FRAMES, type LookPhoto } from './ranking';
-import type { Signature } from './signature';
+import { CLOSE_FRAMES, type ComparedPhoto } from './ranking';
 
 /** A sure stack's longest link is at most this share of its gap to the outside. */
 const SURE_SHARE = 0.65;
@@ -32,7 +32,7 @@ interface Cluster {
 }
 
 /** Whether two sets of Looks may be shown as one outfit. */
-function mayJoinRule(photos: LookPhoto[], different: PhotoPair[]) {
+function mayJoinRule(photos: ComparedPhoto[], different: PhotoPair[]) {
   const lookOf = new Map(photos.map(photo => [photo.key, photo.lookId]));
   const byStylist = new Set(photos.filter(photo => photo.byStylist).map(photo => photo.lookId));
   const refused = new Map<string | undefined, Set<string | undefined>>();
@@ -78,15 +78,15 @@ function clusterLooks(links: Link[], mayJoin: ReturnType<typeof mayJoinRule>): C
 }
 
 /** Short links can lead from black through grey to white. Such a chain falls into its parts. */
-function withoutChains(clusters: Cluster[], photos: LookPhoto[]): string[][] {
-  const shownIn = new Map<string, Signature[]>();
-  for (const { lookId, signature } of photos)
-    shownIn.set(lookId, [...(shownIn.get(lookId) ?? []), signature]);
+function withoutChains(clusters: Cluster[], photos: ComparedPhoto[]): string[][] {
+  const shownIn = groupedBy(photos, photo => photo.lookId);
   const apart = (a: string, b: string) =>
     Math.min(
       ...shownIn
         .get(a)!
-        .map(one => Math.min(...shownIn.get(b)!.map(other => outfitDistance(one, other)))),
+        .map(one =>
+          Math.min(...shownIn.get(b)!.map(other => outfitDistance(one.signature, other.signature))),
+        ),
     );
   const farthestFrom = (id: string, lookIds: string[]) =>
     lookIds
@@ -102,7 +102,11 @@ function withoutChains(clusters: Cluster[], photos: LookPhoto[]): string[][] {
 }
 
 /** The sure stacks, then pairs in doubt, each with the loose Looks that are nearest to it. */
-export function stackLooks(photos: LookPhoto[], allLinks: Link[], different: PhotoPair[]): Stack[] {
+export function stackLooks(
+  photos: ComparedPhoto[],
+  allLinks: Link[],
+  different: PhotoPair[],
+): Stack[] {
   const links = allLinks.filter(link => link.distance < farthest(link));
   const mayJoin = mayJoinRule(photos, different);
   const sure = withoutChains(clusterLooks(links, mayJoin), photos);
