@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { ensureServerBuild, ensureWebBuild } from '../scripts/setup.js';
-import { fixedForecast } from '../server/src/forecast/sources';
 import { startServer } from '../server/src/start';
 import { createClock } from '../server/test/support/server';
+import { sampleForecast } from './forecast';
 import { SAMPLE_PASSWORD } from './people';
 import { seedDemo } from './seed';
 
@@ -24,7 +24,7 @@ async function start(dataDir: string) {
   ensureServerBuild();
   ensureWebBuild();
   const clock = createClock();
-  const options = { dataDir, host, port: Number(port), now: clock.now, forecasts: fixedForecast() };
+  const options = { dataDir, host, port: Number(port), now: clock.now, forecasts: sampleForecast };
   return { ...(await startServer({ ...options, logger: { level: 'warn' } })), clock };
 }
 

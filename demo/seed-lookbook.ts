@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@lookbook/core/dates';
-import { NO_TAGS } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
 import { type Person, succeeded } from '../server/test/support/caller';
 import type { TestServer } from '../server/test/support/server';
 import type { SampleLook } from './history';
 import type { Outfit } from './outfits';
-import { photoOf } from './photos';
+import { photoOf, photoOfPiece } from './photos';
 import { WARDROBE } from './wardrobe';
 
 export type SampleServer = Pick<TestServer, 'url' | 'context' | 'clock'>;
@@ -40,8 +39,7 @@ export async function seedLookbook(server: SampleServer, client: Person, looks: 
   const owned = new Set(looks.flatMap(look => look.outfit.pieces));
   await Promise.all(
     WARDROBE.filter(({ name }) => owned.has(name)).map(async ({ name, priceCents }) => {
-      const photo = await photoOf({ ...NO_TAGS, pieces: [name], notes: '' });
-      const { imageKey } = succeeded(await client.upload(photo));
+      const { imageKey } = succeeded(await client.upload(await photoOfPiece(name)));
       const changes = { priceCents, currency: 'USD', picture: { imageKey } };
       succeeded(await client.patch(`/pieces/${encodeURIComponent(name)}`, changes));
     }),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { sampleForecast } from '../demo/forecast';
 import { importForecasts } from '../server/src/forecast/import';
-import { fixedForecast } from '../server/src/forecast/sources';
 import type { TestServer } from '../server/test/support/server';
 import { addLooks, daysAgo, expect, expectAccessible, idsOnScreen, test } from './support';
 
@@ -128,7 +128,7 @@ test.describe('with location granted', () => {
 });
 
 test.describe('before permission is given', () => {
-  test.use({ geolocation: LONDON, serverOptions: { forecasts: fixedForecast() } });
+  test.use({ geolocation: LONDON, serverOptions: { forecasts: sampleForecast } });
 
   test('only a tap asks, and made-up weather is labelled', async ({
     page,

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { sampleForecast } from '../../demo/forecast';
 import { importForecasts } from '../src/forecast/import';
-import { fixedForecast } from '../src/forecast/sources';
 import { type Person, signUp } from './support/caller';
 import { startTestServer } from './support/server';
 import { useServer } from './support/use-server';
@@ -131,7 +131,7 @@ test.each(['lat=&lon=0', 'lat=north&lon=0', 'lat=0&lon=181', 'lat=0'])(
 test('the stand-in says that it is a sample, and no position reaches the log', async () => {
   let log = '';
   const logger = { level: 'trace', stream: { write: (line: string) => void (log += line) } };
-  const demo = await startTestServer({ forecasts: fixedForecast(), logger });
+  const demo = await startTestServer({ forecasts: sampleForecast, logger });
   onTestFinished(() => demo.close());
   const { body } = await ask('2030-06-01', -48.8, -123.4, await signUp(demo));
   expect(body).toMatchObject({ date: '2030-06-01', tempMax: 9, sample: true });

@@ -1,4 +1,4 @@
-import { fixedForecast } from '../../../server/src/forecast/sources';
+import { sampleForecast } from '../../../demo/forecast';
 import { startServer } from '../../../server/src/start';
 import { startIdentityProvider } from '../../../server/test/support/identity-provider';
 import { UNLIMITED } from '../../../server/test/support/server';
@@ -8,7 +8,7 @@ const server = await startServer({
   dataDir: process.argv[2],
   jobs: false,
   rates: UNLIMITED,
-  forecasts: fixedForecast(),
+  forecasts: sampleForecast,
   ...provider.settings,
 });
 // A test that is compiling a screen would not notice its idle connection being closed.

@@ -36,15 +36,3 @@ export const hasImported = async (db: Db, date: string): Promise<boolean> =>
     .where('date', '=', date)
     .limit(1)
     .executeTakeFirst());
-
-/** The same made-up weather everywhere, for tests and the demo. The app labels it as a sample. */
-export const fixedForecast =
-  (weather: Partial<Pick<Forecast, 'tempMax' | 'tempMin' | 'conditions'>> = {}): ForecastSource =>
-  async ({ date }) => ({
-    date,
-    tempMax: 9,
-    tempMin: 3,
-    conditions: 'Cloudy',
-    ...weather,
-    sample: true,
-  });
