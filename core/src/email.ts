@@ -1,12 +1,11 @@
-/** Soft hyphens, zero-width characters and direction marks, which come along with pasted text. */
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+import { withoutUnseen } from './text';
+
 const PUNCTUATION = /[\s"<>(),:;\\[\]]/;
 const NAME_AT_DOTTED_DOMAIN = /^[^@]{1,64}@[^@.]+(\.[^@.]+)+$/;
 
 /** The one spelling under which an address is stored, however it was typed or pasted. */
 export const tidyEmail = (typed: string): string =>
-  typed
-    .replace(INVISIBLE, '')
+  withoutUnseen(typed)
     .toLowerCase()
     .normalize('NFC')
     .trim()

@@ -11,6 +11,11 @@ const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const LOOSE_MARKS = /[\u061c\u200e\u200f](?![\u05d0-\u05ea\u0620-\u06d3])/g;
 /** A joiner shapes Persian words and emoji, so it goes only where it joins nothing. */
 const LOOSE_JOINERS = /(^|\s)(?:\u200c|\u200d|\ufe0f)+|(?:\u200c|\u200d)+(?=\s|$)/g;
+const JOINERS = /\u200c|\u200d/g;
+
+/** For an address, in which no mark or joiner has any business. */
+export const withoutUnseen = (text: string): string =>
+  text.replace(INVISIBLE, '').replace(DIRECTION_MARKS, '').replace(JOINERS, '');
 
 /** A tag or piece name as it is stored and shown. */
 export function tidyName(name: string): string {

@@ -100,6 +100,7 @@ describe('an email address', () => {
       `<${email}>`,
       `mailto:${email}`,
       `${email}\u200b`,
+      `\u061c${email}\u200d`,
       'RENE\u0301E@example.com',
     ];
     const { user } = succeeded(await trySignUp({ email: `<mailto:${spellings[4]}>` }));

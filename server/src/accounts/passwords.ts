@@ -80,7 +80,7 @@ export async function changePassword(context: Context, userId: string, change: C
 
 /** For the operator to pass on. It replaces any earlier code and works once, within a day. */
 export async function issueResetCode(context: Context, email: string): Promise<string> {
-  const user = await findUserByEmail(context.db, email.trim().toLowerCase());
+  const user = await findUserByEmail(context.db, email);
   if (!user) throw notFound('account');
   const code = newCode();
   const issued = { codeHash: hashCode(code), expiresAt: daysAfter(context.now(), RESET_CODE_DAYS) };

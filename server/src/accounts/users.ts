@@ -49,8 +49,13 @@ export const findUserBy = (db: Db, column: 'id' | 'email', value: string) =>
   db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
 
 /** As typed comes first: an address from version 0.1 may differ from another's only by its spelling. */
-export const findUserByEmail = async (db: Db, typed: string) =>
-  (await findUserBy(db, 'email', typed)) ?? findUserBy(db, 'email', tidyEmail(typed));
+export const spellingsOf = (typed: string) =>
+  [typed.trim().toLowerCase(), tidyEmail(typed)] as const;
+
+export async function findUserByEmail(db: Db, typed: string) {
+  const [asTyped, tidy] = spellingsOf(typed);
+  return (await findUserBy(db, 'email', asTyped)) ?? findUserBy(db, 'email', tidy);
+}
 
 export async function getUser(scope: Scope, id: string): Promise<User> {
   const row = await findUserBy(scope.db, 'id', id);

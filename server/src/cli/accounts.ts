@@ -1,6 +1,5 @@
 import { createInterface } from 'node:readline/promises';
 import { newEmailField } from '@lookbook/core/api/accounts';
-import { tidyEmail } from '@lookbook/core/email';
 import type { Command } from 'commander';
 import { setEmail } from '../accounts/changes';
 import { deleteAccount } from '../accounts/deletion';
@@ -10,7 +9,7 @@ import { endSessions } from '../accounts/sessions';
 import type { Context } from '../context';
 import { transact } from '../database/transaction';
 import { MEGABYTE } from '../images/quota';
-import { addCommand, type DataFlag, withExistingData } from './command';
+import { addCommand, type DataFlag, named, withExistingData } from './command';
 import { printable, printTable } from './print';
 
 const HEADINGS = ['ID', 'EMAIL', 'ROLE', 'LOOKS', 'MB', 'JOINED', 'LAST SEEN', 'NAME'];
@@ -34,13 +33,7 @@ function withAccount(
   work: (context: Context, account: ListedAccount) => Promise<string>,
 ): Promise<void> {
   return withExistingData(flags, async context => {
-    const accounts = await listAccounts(context.db);
-    const named = (wanted: string) =>
-      accounts.find(({ id, email }) => [id, email].includes(wanted));
-    const account = named(emailOrId.trim().toLowerCase()) ?? named(tidyEmail(emailOrId));
-    if (!account) {
-      throw new Error(`No account has the email or id ${emailOrId}. See "lookbook accounts list".`);
-    }
+    const account = named(await listAccounts(context.db), emailOrId, 'account');
     console.log(await work(context, account));
   });
 }

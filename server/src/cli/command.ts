@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { type Command, InvalidArgumentError } from 'commander';
+import { spellingsOf } from '../accounts/users';
 import type { Context } from '../context';
 import { closeContext, openContext } from '../open-context';
 import { readSettings, wholeNumber } from '../settings';
@@ -38,6 +39,19 @@ export async function withExistingData<Result>(
 ) {
   const context = await openContext(settingsFor(flags), openExistingStorage);
   return work(context).finally(() => closeContext(context));
+}
+
+/** The one of these that the operator means by an email or an id. */
+export function named<Person extends { id: string; email: string | null }>(
+  people: Person[],
+  emailOrId: string,
+  kind: 'account' | 'stylist',
+): Person {
+  for (const wanted of spellingsOf(emailOrId)) {
+    const person = people.find(({ id, email }) => id === wanted || email === wanted);
+    if (person) return person;
+  }
+  throw new Error(`No ${kind} has the email or id ${emailOrId}. See "lookbook ${kind}s list".`);
 }
 
 /** Aborts when the operator asks the process to stop, so that it can tidy up first. */

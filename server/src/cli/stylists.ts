@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { Context } from '../context';
 import { createInvite } from '../stylists/invites';
 import { changeTerms, type ListedStylist, listStylists } from '../stylists/terms';
-import { addCommand, type DataFlag, withExistingData } from './command';
+import { addCommand, type DataFlag, named, withExistingData } from './command';
 import { printTable } from './print';
 import { readPrice, type TermsFlags, termsOptions } from './terms-flags';
 
@@ -23,12 +23,8 @@ function cellsOf(stylist: ListedStylist): string[] {
 
 const printStylists = (stylists: ListedStylist[]) => printTable(HEADINGS, stylists.map(cellsOf));
 
-async function findStylist({ db }: Context, emailOrId: string): Promise<ListedStylist> {
-  const wanted = emailOrId.trim().toLowerCase();
-  const stylist = (await listStylists(db)).find(({ id, email }) => [id, email].includes(wanted));
-  if (stylist) return stylist;
-  throw new Error(`No stylist has the email or id ${emailOrId}. See "lookbook stylists list".`);
-}
+const findStylist = async ({ db }: Context, emailOrId: string) =>
+  named(await listStylists(db), emailOrId, 'stylist');
 
 type InviteFlags = DataFlag & Partial<TermsFlags> & { client?: boolean };
 

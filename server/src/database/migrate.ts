@@ -16,6 +16,8 @@ import * as namesAndPrices from './migrations/14-names-and-prices';
 import * as serviceThreads from './migrations/15-service-threads';
 import * as plans from './migrations/16-plans';
 import * as pieceDetails from './migrations/17-piece-details';
+import * as unseenInEmails from './migrations/18-unseen-in-emails';
+import * as fewerIndexes from './migrations/19-fewer-indexes';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -37,6 +39,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '15-service-threads': serviceThreads,
   '16-plans': plans,
   '17-piece-details': pieceDetails,
+  '18-unseen-in-emails': unseenInEmails,
+  '19-fewer-indexes': fewerIndexes,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

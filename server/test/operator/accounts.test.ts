@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { findUserByEmail } from '../../src/accounts/users';
 import { migrate } from '../../src/database/migrate';
 import { hashSecret } from '../../src/secrets';
 import { openStorage } from '../../src/storage';
@@ -102,4 +103,25 @@ it('an upgrade signs nobody out, and tidies each address that it can', async () 
   const answers = await Promise.all(devices.map(device => device.get('/me')));
   expect(answers.map(({ body }) => body.email)).toEqual(['one@example.com', ...stored.slice(1)]);
   expect((await devices[0].delete('/me')).status).toBe(403);
+});
+
+it('an upgrade takes unseen marks out of an address, and joins no two accounts', async () => {
+  const lookbook = await newInstallation();
+  const { db } = (await openStorage(lookbook)).database;
+  await migrate(db, '17-piece-details');
+  const stored = ['\u061cone@example.com', '\u061ctwo@example.com', 'two@example.com'];
+  const user = { role: 'client', displayName: 'Sample', units: 'metric' } as const;
+  const users = stored.map((email, at) => ({
+    ...user,
+    id: randomUUID(),
+    email,
+    createdAt: `${at}`,
+  }));
+  await db.insertInto('users').values(users).execute();
+  await migrate(db);
+
+  const found = [...stored, 'one@example.com'].map(typed => findUserByEmail(db, typed));
+  const ids = (await Promise.all(found)).map(each => each?.id);
+  await db.destroy();
+  expect(ids).toEqual([...users, users[0]].map(({ id }) => id));
 });
