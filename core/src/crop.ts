@@ -1,3 +1,5 @@
+import { clamp } from './numbers';
+
 /** A part of a photo, in fractions of its width and height. */
 export interface Crop {
   x: number;
@@ -6,7 +8,7 @@ export interface Crop {
   height: number;
 }
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
@@ -17,9 +19,6 @@ export const EDGES = ['top', 'bottom', 'left', 'right'] as const;
 export type Edge = (typeof EDGES)[number];
 
 const SMALLEST = 0.1;
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 function movedSpan(start: number, length: number, by: number, first: boolean, last: boolean) {
   const end = start + length;

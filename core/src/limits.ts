@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 
 /** Text limits count characters as people see them in a field: one code point each. */
 export const LIMITS = {
@@ -23,7 +23,7 @@ export const LIMITS = {
   page: 1000,
   photoEdge: 1600,
   photoBytes: 2_000_000,
-  uploadBytes: 12 * MEGABYTE,
+  uploadBytes: 12 * MEBIBYTE,
   uploadPixels: 110_000_000,
   jsonBytes: 256 * 1024,
 } as const;

@@ -5,6 +5,7 @@
 import type { Role } from '@lookbook/core/api/accounts';
 import type { StylingService } from '@lookbook/core/api/services';
 import type { Look, LookContent } from '@lookbook/core/records/look';
+import type { WearEntry } from '@lookbook/core/records/wear';
 import {
   accessEndsAt,
   type AccessLevel,
@@ -86,6 +87,10 @@ export const viewEndsAt = (viewer: Viewer) =>
   viewer.isOwner ? null : accessEndsAt(viewer.service);
 
 export const maySeePrices = (viewer: Viewer): boolean => viewer.isOwner;
+
+/** A note is the owner's alone. */
+export const wearsSeenBy = (viewer: Viewer, wears: WearEntry[]): WearEntry[] =>
+  viewer.isOwner ? wears : wears.map(wear => ({ ...wear, note: '' }));
 
 /** Wears, plans, merges and piece prices are the client's alone to change. */
 export function requireWearer(account: Account, viewer: Viewer): void {

@@ -1,9 +1,9 @@
 import { statfs } from 'node:fs/promises';
+import { MEBIBYTE } from '@lookbook/core/limits';
 import { Refusal } from './refusal';
 
-const MEGABYTE = 1024 * 1024;
 /** Kept free of photos, so that wears, sign-ins and deletions can still be written. */
-const RESERVE = { share: 0.1, least: 8 * MEGABYTE, most: 256 * MEGABYTE };
+const RESERVE = { share: 0.1, least: 8 * MEBIBYTE, most: 256 * MEBIBYTE };
 const FULL_IN_POSTGRES = '53100';
 const CANNOT_WRITE = new RegExp(
   `^(ENOSPC|EDQUOT|EROFS|${FULL_IN_POSTGRES}|SQLITE_(FULL|READONLY|IOERR|CANTOPEN))`,

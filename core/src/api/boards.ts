@@ -8,7 +8,7 @@ const OFF_BOARD = 'A place is on the board, in fractions from 0 to 1.';
 const fraction = z.number(OFF_BOARD).min(0, OFF_BOARD).max(1, OFF_BOARD);
 const widthField = fraction.min(BOARD.narrowest, 'That item is too narrow to see.');
 
-export const placeField = z
+const placeField = z
   .object({ x: fraction, y: fraction.lt(1, OFF_BOARD), width: widthField })
   .refine(({ x, width }) => x + width <= 1.001, OFF_BOARD)
   .describe("The top left corner and the width. The height follows from the crop's shape.");

@@ -10,7 +10,7 @@ import {
   pieceNameField,
 } from '../records/look';
 import { photoSchema } from '../records/photo';
-import { idField, pageQuery, timeField } from './fields';
+import { dateField, idField, pageQuery, timeField } from './fields';
 import { imageKeyField } from './images';
 
 export const editIdField = idField
@@ -97,6 +97,11 @@ export const looksQuery = pageQuery.extend({
   weather: repeatable(builtInTagField('weather')),
   mood: repeatable(builtInTagField('mood')),
   custom: repeatable(customTagField),
+  archived: z
+    .enum(['false', 'true', 'all'])
+    .default('false')
+    .describe('`true` lists only archived Looks, and `all` lists both.'),
+  today: dateField.optional().describe('The day by which a rest is over; by default, in UTC.'),
 });
 
 export const looksPageSchema = z.object({

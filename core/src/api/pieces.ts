@@ -7,7 +7,7 @@ const namedPieceField = pieceNameField.min(1, 'A piece needs a name.');
 
 export const pieceParams = z.object({ name: namedPieceField });
 
-export const pieceDeletionQuery = pieceParams.extend({ editId: editIdField.optional() });
+export const pieceDeletionQuery = pieceParams.extend({ editId: editIdField });
 
 export const pieceChangesSchema = pieceSchema
   .pick({ priceCents: true, currency: true })

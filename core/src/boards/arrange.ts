@@ -1,4 +1,5 @@
 import type { PieceCategory } from '../garments/categories';
+import { sum } from '../numbers';
 import { BOARD, onBoard, type Place } from './board';
 
 export interface Garment {
@@ -45,7 +46,6 @@ const BESIDE = 0.76;
 /** What a layout gains for shoes under the outfit and for even columns, and loses for a stray there. */
 const MERITS = { shoesBeneath: 1.1, evenness: 1 / 4, stray: 0.9 };
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const widthOf = (column: Column) => Math.max(...column.map(box => box.width));
 const heightOf = (column: Column, gap: number) => sum(column.map(box => box.height + gap)) - gap;
 

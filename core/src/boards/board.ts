@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 /** What the app's board and the server's picture agree on. Lengths are in board widths. */
 export const BOARD = {
   items: 8,
@@ -18,9 +20,6 @@ export interface Place {
 
 /** The least that resizing leaves of a garment's longer side. */
 const SMALLEST = 0.12;
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 /** In fractions of the board. A ratio is the garment's width over its height. */
 export const heightAt = (width: number, ratio: number) => (width / ratio) * BOARD.ratio;

@@ -1,5 +1,5 @@
 import { type CalendarDate, DAY_MS, monthOf } from '../dates';
-import { median } from '../median';
+import { median } from '../numbers';
 import type { WornLook } from '../wears/worn-look';
 import { addMonths } from './months';
 import { type Period, periodStart, shareOf, wornSince } from './period';

@@ -1,6 +1,7 @@
 import type { Merge } from '../api/looks';
-import type { Look, LookContent } from '../records/look';
+import type { LookContent } from '../records/look';
 import type { LookPhoto } from '../records/photo';
+import { type Authored, isByStylist } from '../stylists/access';
 import { compareText } from '../text';
 import { BLANK_CONTENT, withChanges } from './changes';
 import { sharedShelving } from './resting';
@@ -24,10 +25,6 @@ export function keepBothNotes(theirs: string, mine: string, base = ''): string {
   const bothAdded = theirs.startsWith(base) && mine.startsWith(base) && /^[\s.,;:!]/.test(added);
   return joinNotes([theirs, bothAdded ? added.replace(/^[\s.,;:!]+/, '') : mine]);
 }
-
-type Authored = Pick<Look, 'authorId' | 'ownerId'>;
-
-const isByStylist = (look: Authored) => look.authorId !== look.ownerId;
 
 /** The Looks with the survivor first: a stylist's, or else the first. Two by stylists do not merge. */
 export function inMergeOrder<L extends Authored>(looks: readonly L[]): [L, ...L[]] | undefined {

@@ -44,6 +44,10 @@ export const allows = (level: AccessLevel, needed: AccessLevel): boolean =>
 export const isReadable = (client: ClientSummary | null | undefined): boolean =>
   !!client && (client.service.status !== 'requested' || !!client.earlierService);
 
+export type Authored = Pick<Look, 'authorId' | 'ownerId'>;
+
+export const isByStylist = (look: Authored): boolean => look.authorId !== look.ownerId;
+
 export const stylistMayEdit = (
   look: Pick<Look, 'serviceId'>,
   service: Pick<StylingService, 'id' | 'status'>,

@@ -1,6 +1,6 @@
 import { type CalendarDate, daysBetween } from '../dates';
 import { inSeason } from '../insights/season';
-import { median } from '../median';
+import { median } from '../numbers';
 import { compareText } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { clientHasAdopted } from './access';

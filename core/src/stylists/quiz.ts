@@ -1,5 +1,6 @@
 import type { QuizAnswers } from '../api/stylists';
 import { type LookTags, tagsFromNames } from '../looks/tags';
+import { clamp, sum } from '../numbers';
 import { QUIZ_QUESTIONS, type QuizQuestion, TASTE_AXES } from './quiz-questions';
 
 const MATCHES_SHOWN = 3;
@@ -23,8 +24,6 @@ export function quizFault(answers: QuizAnswers): string | null {
   return faults.find(fault => fault !== null) ?? null;
 }
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
 /** One number from -1 to 1 per axis. A question weighs the same however many options are chosen. */
 export function quizVector(answers: QuizAnswers): number[] {
   const choices = QUIZ_QUESTIONS.map(question => chosenOptions(question, answers));
@@ -32,7 +31,7 @@ export function quizVector(answers: QuizAnswers): number[] {
     const pulls = choices.flatMap(chosen =>
       chosen.map(option => (option.leaning[axis] ?? 0) / chosen.length),
     );
-    return Math.max(-1, Math.min(1, sum(pulls)));
+    return clamp(sum(pulls), -1, 1);
   });
 }
 

@@ -1,5 +1,6 @@
 import type { WearEntry } from '../records/wear';
 import type { WornLook } from '../wears/worn-look';
+import { isByStylist } from './access';
 
 /**
  * What a stylist had seen of a lookbook at a visit. It holds the newest times in the records, so
@@ -23,13 +24,12 @@ export interface ChangesSinceVisit<L> {
 
 // The end of an id tells Looks apart, and keeps the largest lookbook within one stored value.
 const shortId = (look: WornLook) => look.id.slice(-12);
-const isClientsOwn = (look: WornLook) => look.authorId === look.ownerId;
 
 export function visitTo(looks: readonly WornLook[], now: Date): Visit {
   const visit: Visit = { at: now.toISOString(), newestWear: '', newestLook: '', loved: [] };
   for (const look of looks) {
     if (look.favourite) visit.loved.push(shortId(look));
-    if (isClientsOwn(look) && look.createdAt > visit.newestLook) visit.newestLook = look.createdAt;
+    if (!isByStylist(look) && look.createdAt > visit.newestLook) visit.newestLook = look.createdAt;
     for (const { createdAt } of look.wears) {
       if (createdAt > visit.newestWear) visit.newestWear = createdAt;
     }
@@ -50,7 +50,7 @@ export function changesSince<L extends WornLook>(
     const newWears = look.wears.reduce(countIfNew, 0);
     changes.wearCount += newWears;
     if (newWears > 0) changes.worn.push(look);
-    if (isClientsOwn(look) && look.createdAt > visit.newestLook) changes.added.push(look);
+    if (!isByStylist(look) && look.createdAt > visit.newestLook) changes.added.push(look);
     if (look.favourite && !lovedThen.has(shortId(look))) changes.loved.push(look);
   }
   changes.worn.reverse();

@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { daysAfter } from '@lookbook/core/dates';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -90,7 +90,7 @@ async function eraseRecords(context: Context, id: string): Promise<void> {
     const some = sql`
       select ${row} from ${sql.table(table)} where ${sql.ref(column)} = ${id} limit ${sql.lit(ROWS_A_TURN)}`;
     const turn = sql`${sql.raw(change)} where ${row} in (${some})`;
-    while ((await turn.execute(db)).numAffectedRows) await pause(BETWEEN_TURNS_MS);
+    while ((await turn.execute(db)).numAffectedRows) await sleep(BETWEEN_TURNS_MS);
   }
 
   const discard = `update images set state = 'discarded', "holderId" = null, "uploaderId" = null`;

@@ -1,5 +1,5 @@
 import type { Role, SignedIn } from '@lookbook/core/api/accounts';
-import { daysAfter } from '@lookbook/core/dates';
+import { daysAfter, msAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import { publish, transact, type Write } from '../database/transaction';
@@ -11,8 +11,6 @@ export const IDLE_DAYS = 180;
 /** A use is recorded this often at most, so that reading does not become writing. */
 const USE_RECORDED_EVERY_MS = 3_600_000;
 const CONFIRMED_FOR_MS = 10 * 60_000;
-
-const before = (now: Date, ms: number) => new Date(now.getTime() - ms).toISOString();
 
 /** Who is calling, and through which session. */
 export interface Account {
@@ -42,7 +40,7 @@ export async function authenticate(context: Context, token: string): Promise<Acc
     .executeTakeFirst();
   if (!session) return undefined;
   const { lastUsedAt, ...account } = session;
-  if (lastUsedAt < before(now, USE_RECORDED_EVERY_MS)) {
+  if (lastUsedAt < msAfter(now, -USE_RECORDED_EVERY_MS)) {
     await context.db
       .updateTable('sessions')
       .set({ lastUsedAt: now.toISOString() })
@@ -66,7 +64,7 @@ export async function markConfirmed({ db, now }: Context, { tokenHash }: Account
 
 export async function requireConfirmed({ db, now }: Context, { tokenHash }: Account) {
   const recent = await selectAccount(db, tokenHash)
-    .where('confirmedAt', '>=', before(now(), CONFIRMED_FOR_MS))
+    .where('confirmedAt', '>=', msAfter(now(), -CONFIRMED_FOR_MS))
     .executeTakeFirst();
   if (recent) return;
   throw new Refusal(403, 'confirmation_needed', 'Sign in again, or confirm your password, first.');

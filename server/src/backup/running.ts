@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { msAfter } from '@lookbook/core/dates';
 import type { Context } from '../context';
 
 /** A backup that has not renewed its claim for this long counts as killed. */
@@ -13,7 +14,7 @@ export async function asRunningBackup<Result>({ db, now }: Records, work: () => 
   // Where nothing can be written, nothing is being deleted either, and the backup must go on.
   const attempt = (query: { execute(): Promise<unknown> }) => query.execute().catch(() => {});
   function claim() {
-    const expiresAt = new Date(now().getTime() + CLAIM_MS).toISOString();
+    const expiresAt = msAfter(now(), CLAIM_MS);
     const insert = db.insertInto('runningBackups').values({ id, expiresAt });
     return attempt(insert.onConflict(clash => clash.column('id').doUpdateSet({ expiresAt })));
   }

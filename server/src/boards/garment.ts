@@ -1,12 +1,7 @@
 import { BOARD } from '@lookbook/core/boards/board';
-import { type Crop, cropInPixels } from '@lookbook/core/crop';
+import { type Crop, cropInPixels, type Size } from '@lookbook/core/crop';
 import sharp, { type Sharp } from 'sharp';
 import { clearSpecks } from './specks';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Source {
   photo: Buffer;

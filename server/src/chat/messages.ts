@@ -5,11 +5,11 @@ import type { Message } from '@lookbook/core/records/thread';
 import { requireMayDiscuss, requireParty } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
+import { insertNew } from '../database/insert';
 import type { Db, Tables } from '../database/tables';
 import { nudge, publish, transact, type Write } from '../database/transaction';
 import { attachImage } from '../images/attachments';
 import { actAtLook, requireLook } from '../looks/locate';
-import { idTaken } from '../refusal';
 import { findServices } from '../styling/queries';
 import { type LookbookWrite, withLookbook } from '../sync/lookbook-write';
 import { storedTime } from '../time';
@@ -61,12 +61,11 @@ async function addMessage(
   const readMark = READ_MARK[senderId === ownerId ? 'client' : 'stylist'];
   const sentAt = timeAfter(thread.lastMessageAt, write.now);
   const message = { id, threadId: thread.id, senderId, text, imageKey, sentAt };
-  await write.db
-    .insertInto('messages')
-    .values({ ...message, ownerId, position: write.nextThreadPosition() })
-    .onConflict(clash => clash.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  await insertNew(write.db, 'messages', {
+    ...message,
+    ownerId,
+    position: write.nextThreadPosition(),
+  });
   if (imageKey) await attachImage(write, senderId, imageKey, { kind: 'message', id });
   await write.db
     .updateTable('threads')

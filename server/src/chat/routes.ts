@@ -57,7 +57,7 @@ export const chatRoutes: Routes = (api, context) => {
       },
     },
     async ({ account, query: { lookId } }) => {
-      const which = lookId ? sql<boolean>`"lookId" = ${lookId}` : sql<boolean>`true`;
+      const which = lookId ? sql<boolean>`"lookId" = ${lookId}` : undefined;
       return { threads: await listThreads(reading(context), account, which) };
     },
   );

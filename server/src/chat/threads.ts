@@ -1,5 +1,5 @@
 import type { Thread } from '@lookbook/core/records/thread';
-import type { RawBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { maySeeThread, seesThread, serviceAllowing } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Context, Scope } from '../context';
@@ -72,7 +72,7 @@ async function lastMessages({ db }: Scope, account: Account, which: Which) {
 }
 
 /** The most recently written to first. */
-export async function listThreads(scope: Scope, account: Account, which: Which) {
+export async function listThreads(scope: Scope, account: Account, which: Which = sql`true`) {
   const rows = await threadRows(scope, account, which);
   if (rows.length === 0) return [];
   const services = await servicesOf(scope, account);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Context } from '../context';
+import { inBatches } from '../lists';
 import { type BusEvent, type EventBus, GAP, localEventBus } from './bus';
 
 const CHANNEL = 'lookbook_events';
@@ -90,11 +91,8 @@ export async function postgresEventBus({
           JSON.stringify({ from: instanceId, event: part }),
         ]);
       if (!('userIds' in event)) return void (await notify(event));
-      for (let start = 0; start < event.userIds.length; start += USERS_A_NOTIFICATION) {
-        await notify({
-          ...event,
-          userIds: event.userIds.slice(start, start + USERS_A_NOTIFICATION),
-        });
+      for (const userIds of inBatches(event.userIds, USERS_A_NOTIFICATION)) {
+        await notify({ ...event, userIds });
       }
     },
     close() {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type PlaceForecast, placeForecastSchema } from '@lookbook/core/api/forecast';
 import type { Context } from '../context';
+import { inBatches } from '../lists';
 import { invalid } from '../refusal';
 
 const MOST_ROWS = 200_000;
@@ -44,9 +45,7 @@ export async function importForecasts({ db, now }: Context, fileText: string): P
     ...new Map(rows.map(row => [`${row.date} ${row.lat} ${row.lon}`, row])).values(),
   ];
   const fetchedAt = now().toISOString();
-  for (let start = 0; start < forecasts.length; start += ROWS_AT_A_TIME) {
-    if (start > 0) await sleep(PAUSE_MS);
-    const batch = forecasts.slice(start, start + ROWS_AT_A_TIME);
+  for (const batch of inBatches(forecasts, ROWS_AT_A_TIME)) {
     await db
       .insertInto('forecasts')
       .values(batch.map(forecast => ({ ...forecast, fetchedAt })))
@@ -59,6 +58,7 @@ export async function importForecasts({ db, now }: Context, fileText: string): P
         })),
       )
       .execute();
+    await sleep(PAUSE_MS);
   }
   return forecasts.length;
 }

@@ -1,6 +1,10 @@
+import type { Context } from '../context';
+import type { Db, Tables } from '../database/tables';
 import type { Write } from '../database/transaction';
-import { Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { eraseImages } from './store';
+
+type Place = Pick<Tables['images'], 'state' | 'holderId'>;
 
 interface Holder {
   kind: 'look' | 'piece' | 'message' | 'profile';
@@ -9,19 +13,27 @@ interface Holder {
 
 export const DISCARDED = { state: 'discarded', holderId: null } as const;
 
-/** Hands a new upload to what will hold it. An image is attached once, by its uploader. */
-export async function attachImage(write: Write, uploaderId: string, key: string, holder: Holder) {
-  const attached = await write.db
+/** One statement decides, so an upload is attached once, or discarded, and only by its uploader. */
+const takeUpload = (db: Db, uploaderId: string, key: string, place: Place) =>
+  db
     .updateTable('images')
-    .set({ state: holder.kind, holderId: holder.id })
+    .set(place)
     .where('key', '=', key)
     .where('uploaderId', '=', uploaderId)
     .where('state', '=', 'uploaded')
     .returning('key')
     .executeTakeFirst();
-  if (!attached) {
-    throw new Refusal(404, 'image_missing', 'That photo could not be found. Upload it again.');
-  }
+
+/** Hands a new upload to what will hold it. */
+export async function attachImage(write: Write, uploaderId: string, key: string, holder: Holder) {
+  const place = { state: holder.kind, holderId: holder.id };
+  if (await takeUpload(write.db, uploaderId, key, place)) return;
+  throw new Refusal(404, 'image_missing', 'That photo could not be found. Upload it again.');
+}
+
+export async function discardUpload(context: Context, uploaderId: string, key: string) {
+  if (!(await takeUpload(context.db, uploaderId, key, DISCARDED))) throw notFound('upload');
+  await eraseImages(context, [key]);
 }
 
 export async function discardImages(write: Write, keys: readonly string[]): Promise<void> {

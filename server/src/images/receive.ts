@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { LIMITS } from '@lookbook/core/limits';
+import { LIMITS, MEBIBYTE } from '@lookbook/core/limits';
 import type { FastifyRequest } from 'fastify';
 import { withRoomFor } from '../disk';
 import { preparePhoto } from '../media/prepare-photo';
@@ -12,7 +12,7 @@ import { invalid, tooLarge } from '../refusal';
 const FORM_LIMITS = { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1000 };
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
-const overLimit = () => tooLarge(`A photo can be at most ${LIMITS.uploadBytes / 2 ** 20} MB.`);
+const overLimit = () => tooLarge(`A photo can be at most ${LIMITS.uploadBytes / MEBIBYTE} MB.`);
 const noFile = () => invalid('Send one photo as the multipart field "file".', 'file');
 
 async function saveFile(request: FastifyRequest, path: string): Promise<void> {

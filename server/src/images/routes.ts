@@ -1,7 +1,7 @@
 import { imageKeyField, imageQuery, uploadedImageSchema } from '@lookbook/core/api/images';
 import * as z from 'zod';
 import { NO_CONTENT, type Routes } from '../http/routes';
-import { discardUpload } from './discard-upload';
+import { discardUpload } from './attachments';
 import { receivePhoto } from './receive';
 import { IMAGE_FORMATS, readImage, storeImage } from './store';
 

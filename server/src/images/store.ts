@@ -6,6 +6,7 @@ import type { Account } from '../accounts/sessions';
 import { isBackupRunning } from '../backup/running';
 import { type Context, reading } from '../context';
 import { transact } from '../database/transaction';
+import { inBatches } from '../lists';
 import { notFound } from '../refusal';
 import { requireRoomFor } from './quota';
 
@@ -57,9 +58,8 @@ export async function readImage(context: Context, account: Account, key: string,
 /** The rows go last, so that a job finishes what a crash interrupts or a backup holds up. */
 export async function eraseImages(context: ImageStorage, keys: readonly string[]): Promise<void> {
   const { db, blobs } = context;
-  for (let start = 0; start < keys.length; start += ERASED_AT_ONCE) {
+  for (const some of inBatches(keys, ERASED_AT_ONCE)) {
     if (await isBackupRunning(context)) return;
-    const some = keys.slice(start, start + ERASED_AT_ONCE);
     const names = some.flatMap(key => IMAGE_SIZES.map(size => blobName(key, size)));
     await Promise.all(names.map(name => blobs.remove(name)));
     await db.deleteFrom('images').where('key', 'in', some).execute();

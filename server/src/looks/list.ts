@@ -1,5 +1,5 @@
 import { dateField, idField, timeField } from '@lookbook/core/api/fields';
-import { looksQuery } from '@lookbook/core/api/looks';
+import type { looksQuery } from '@lookbook/core/api/looks';
 import { utcDate } from '@lookbook/core/dates';
 import { asOn } from '@lookbook/core/looks/resting';
 import { TAG_CATEGORIES } from '@lookbook/core/looks/tags';
@@ -14,14 +14,6 @@ import { indexHas, selectLooks, toLook } from './queries';
 
 const MOST_TAGS_A_FILTER = 100;
 
-export const listQuery = looksQuery.extend({
-  archived: z
-    .enum(['false', 'true', 'all'])
-    .default('false')
-    .describe('`true` lists only archived Looks, and `all` lists both.'),
-  today: dateField.optional().describe('The day by which a rest is over; by default, in UTC.'),
-});
-
 const cursorSchema = z.tuple([dateField.or(z.literal('')), timeField, idField]);
 
 /**
@@ -31,7 +23,7 @@ const cursorSchema = z.tuple([dateField.or(z.literal('')), timeField, idField]);
 export async function listLooksAsJson(
   scope: Scope,
   account: Account,
-  query: z.infer<typeof listQuery>,
+  query: z.infer<typeof looksQuery>,
 ): Promise<string> {
   const { ownerId = account.id, limit, cursor, archived } = query;
   const today = query.today ?? utcDate(scope.now.getTime());

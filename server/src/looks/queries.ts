@@ -2,8 +2,8 @@ import { allTags, BUILT_IN_TAGS } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
 import { foldName } from '@lookbook/core/text';
 import { sql } from 'kysely';
+import { insertNew } from '../database/insert';
 import type { Db, Tables } from '../database/tables';
-import { idTaken } from '../refusal';
 import type { LookbookWrite } from '../sync/lookbook-write';
 
 export const toLook = (row: { record: string }) => JSON.parse(row.record) as Look;
@@ -61,12 +61,7 @@ export async function countLooks(db: Db, ownerId: string): Promise<number> {
 }
 
 export async function insertLook(lookbook: LookbookWrite, look: Look): Promise<void> {
-  await lookbook.db
-    .insertInto('looks')
-    .values(toLookRow(look, lookbook.nextPosition()))
-    .onConflict(clash => clash.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  await insertNew(lookbook.db, 'looks', toLookRow(look, lookbook.nextPosition()));
 }
 
 export async function saveLook(lookbook: LookbookWrite, look: Look): Promise<Look> {

@@ -3,13 +3,14 @@ import {
   lookBatchSchema,
   lookChangesSchema,
   looksPageSchema,
+  looksQuery,
   mergeSchema,
   newLookSchema,
 } from '@lookbook/core/api/looks';
 import { lookSchema } from '@lookbook/core/records/look';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
-import { listLooksAsJson, listQuery } from './list';
+import { listLooksAsJson } from './list';
 import { type Act, actAtLook, actOnLookbook, getLook } from './locate';
 import { mergeLooks } from './merge-rules';
 import { addLook, deleteLooks, editLook } from './rules';
@@ -37,7 +38,7 @@ export const lookRoutes: Routes = (api, context) => {
     {
       schema: {
         summary: 'Looks, least recently worn first',
-        querystring: listQuery,
+        querystring: looksQuery,
         response: { 200: looksPageSchema },
       },
     },

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, readFile, stat, unlink } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { syncFolder, writeDurably } from '../durable-file';
 import type { BlobStore } from './blob-store';
@@ -22,8 +22,7 @@ export function diskBlobStore(root: string): BlobStore {
     get: name => readFile(pathOf(name)).catch(nullIfAbsent),
     has: name => stat(pathOf(name)).catch(nullIfAbsent).then(Boolean),
     async remove(name) {
-      await rm(draftOf(name), { force: true });
-      await rm(pathOf(name), { force: true });
+      for (const path of [draftOf(name), pathOf(name)]) await unlink(path).catch(nullIfAbsent);
     },
   };
 }

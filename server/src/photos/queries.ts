@@ -2,10 +2,10 @@ import type { NewPhoto } from '@lookbook/core/api/looks';
 import type { Look } from '@lookbook/core/records/look';
 import type { LookPhoto } from '@lookbook/core/records/photo';
 import { requireMayRemovePhotos } from '../access';
+import { insertNew } from '../database/insert';
 import type { Db } from '../database/tables';
 import { attachImage, discardImages } from '../images/attachments';
 import type { Act } from '../looks/locate';
-import { idTaken } from '../refusal';
 import type { LookbookWrite } from '../sync/lookbook-write';
 import { leaveTombstone } from '../sync/tombstones';
 
@@ -22,12 +22,7 @@ export async function attachPhoto(act: Act, look: Look, photo: NewPhoto): Promis
   const { id, imageKey, takenOn = null, fingerprint = null } = photo;
   const row = { id, lookId: look.id, imageKey, takenOn, fingerprint, ownerId: act.ownerId };
   await attachImage(act, act.account.id, imageKey, { kind: 'look', id: look.id });
-  await act.db
-    .insertInto('photos')
-    .values({ ...row, position: act.nextPosition() })
-    .onConflict(clash => clash.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  await insertNew(act.db, 'photos', { ...row, position: act.nextPosition() });
 }
 
 export async function movePhoto(lookbook: LookbookWrite, photo: LookPhoto, lookId: string) {

@@ -3,8 +3,9 @@ import { earliestDateOnEarth } from '@lookbook/core/dates';
 import { requireViewer, requireWearer } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
+import { insertNew } from '../database/insert';
 import { type Act, requireLook } from '../looks/locate';
-import { idTaken, invalid, notFound } from '../refusal';
+import { invalid, notFound } from '../refusal';
 import { refuseIfDeleted } from '../sync/tombstones';
 import { storedTime } from '../time';
 import { erasePlan, findPlans } from './queries';
@@ -17,7 +18,7 @@ export async function addPlan(act: Act, wanted: NewPlan) {
   const { id: lookId } = await requireLook(act, wanted.lookId);
   await refuseIfDeleted(act, 'plan', id);
   const [replayed] = await findPlans(db, { id, lookId });
-  const [standing = replayed] = replayed ? [] : await findPlans(db, { lookId, date });
+  const standing = replayed ?? (await findPlans(db, { lookId, date }))[0];
   if (standing) return { plan: standing, isNew: false };
 
   const createdAt = storedTime(wanted.createdAt ?? now.toISOString(), now.getTime());
@@ -25,12 +26,7 @@ export async function addPlan(act: Act, wanted: NewPlan) {
     throw invalid('That day has passed, so it cannot be planned.', 'date');
   }
   const plan = { id, lookId, date, createdAt };
-  await db
-    .insertInto('plans')
-    .values({ ...plan, ownerId, position: act.nextPosition() })
-    .onConflict(clash => clash.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  await insertNew(db, 'plans', { ...plan, ownerId, position: act.nextPosition() });
   return { plan, isNew: true };
 }
 

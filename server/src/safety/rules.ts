@@ -4,8 +4,9 @@ import { lockUser } from '../accounts/lock';
 import type { Account } from '../accounts/sessions';
 import { findUserBy } from '../accounts/users';
 import type { Context } from '../context';
+import { insertNew } from '../database/insert';
 import { transact, type Write } from '../database/transaction';
-import { conflict, idTaken, notFound } from '../refusal';
+import { conflict, notFound } from '../refusal';
 import { announceService, endService, findServices } from '../styling/queries';
 import { reportsBy } from './queries';
 
@@ -58,12 +59,14 @@ export const report = (context: Context, account: Account, sent: NewReport) =>
     }
     if (messageId) await requireMessage(write, messageId, userId, parties);
     const createdAt = write.now.toISOString();
-    await write.db
-      .insertInto('reports')
-      .values({ id, reporterId: account.id, userId, messageId, reason, createdAt })
-      .onConflict(clash => clash.doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(idTaken);
+    await insertNew(write.db, 'reports', {
+      id,
+      reporterId: account.id,
+      userId,
+      messageId,
+      reason,
+      createdAt,
+    });
     return true;
   });
 

@@ -1,30 +1,16 @@
-import { dateField, idField, type pageQuery, timeField } from '@lookbook/core/api/fields';
-import type { WearsPage } from '@lookbook/core/api/wears';
 import type { Look } from '@lookbook/core/records/look';
 import type { WearEntry } from '@lookbook/core/records/wear';
-import * as z from 'zod';
-import { requireViewer, type Viewer } from '../access';
-import type { Account } from '../accounts/sessions';
-import type { Scope } from '../context';
-import { decodeCursor, pageOf } from '../cursor';
+import { insertNew } from '../database/insert';
 import type { Db } from '../database/tables';
 import { saveLook } from '../looks/queries';
-import { idTaken } from '../refusal';
 import type { LookbookWrite } from '../sync/lookbook-write';
 import { leaveTombstone } from '../sync/tombstones';
 
-export const WEAR_COLUMNS = ['id', 'lookId', 'ownerId', 'wornOn', 'createdAt', 'note'] as const;
-
-/** A note is the owner's alone. */
-export const wearsSeenBy = (viewer: Viewer, wears: WearEntry[]): WearEntry[] =>
-  viewer.isOwner ? wears : wears.map(wear => ({ ...wear, note: '' }));
-
-const cursorSchema = z.tuple([dateField, timeField, idField]);
+export const selectWears = (db: Db) =>
+  db.selectFrom('wears').select(['id', 'lookId', 'ownerId', 'wornOn', 'createdAt', 'note']);
 
 export const findWear = (db: Db, match: Partial<WearEntry>): Promise<WearEntry | undefined> =>
-  db
-    .selectFrom('wears')
-    .select(WEAR_COLUMNS)
+  selectWears(db)
     .where(({ and }) => and(match))
     .executeTakeFirst();
 
@@ -41,12 +27,7 @@ export async function recountWears(lookbook: LookbookWrite, look: Look): Promise
 }
 
 export async function insertWear(lookbook: LookbookWrite, wear: WearEntry): Promise<void> {
-  await lookbook.db
-    .insertInto('wears')
-    .values({ ...wear, position: lookbook.nextPosition() })
-    .onConflict(clash => clash.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  await insertNew(lookbook.db, 'wears', { ...wear, position: lookbook.nextPosition() });
 }
 
 export async function saveNote(lookbook: LookbookWrite, wear: WearEntry, note: string) {
@@ -99,27 +80,4 @@ export async function eraseWear(lookbook: LookbookWrite, id: string): Promise<vo
   for (const each of [id, ...(await deleteWear(lookbook, id))]) {
     await leaveTombstone(lookbook, 'wear', each);
   }
-}
-
-export async function listWears(
-  scope: Scope,
-  account: Account,
-  { ownerId = account.id, limit, cursor }: z.infer<typeof pageQuery>,
-): Promise<WearsPage> {
-  const viewer = await requireViewer(scope, account, ownerId);
-  let wears = scope.db.selectFrom('wears').select(WEAR_COLUMNS).where('ownerId', '=', ownerId);
-  if (cursor) {
-    const after = decodeCursor(cursor, cursorSchema);
-    wears = wears.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('wornOn', 'createdAt', 'id'), '<', tuple(...after)),
-    );
-  }
-  const found = await wears
-    .orderBy('wornOn', 'desc')
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { rows, nextCursor } = pageOf(found, limit, row => [row.wornOn, row.createdAt, row.id]);
-  return { wears: wearsSeenBy(viewer, rows), nextCursor };
 }

@@ -1,18 +1,12 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { WEAR, type WearEntry } from '@lookbook/core/records/wear';
 import { joinWearNotes } from '@lookbook/core/wears/notes';
+import { wearsSeenBy } from '../access';
 import type { Account } from '../accounts/sessions';
 import type { Scope } from '../context';
 import { type SyncedType, within } from '../sync/synced-type';
-import {
-  addEchoes,
-  deleteWear,
-  insertWear,
-  listWears,
-  saveNote,
-  WEAR_COLUMNS,
-  wearsSeenBy,
-} from './queries';
+import { listWears } from './list';
+import { addEchoes, deleteWear, insertWear, saveNote, selectWears } from './queries';
 
 export async function* allWears(scope: Scope, account: Account): AsyncGenerator<WearEntry> {
   let cursor: string | undefined;
@@ -27,14 +21,14 @@ export const SYNCED_WEARS: SyncedType<WearEntry> = {
   record: WEAR,
   table: 'wears',
   async read(span) {
-    const wears = span.db.selectFrom('wears').where(within(span, 'wears')).select(WEAR_COLUMNS);
+    const wears = selectWears(span.db).where(within(span, 'wears'));
     return wearsSeenBy(span.viewer, await wears.execute());
   },
 
   /** One a day: a second for that day stays as an echo of the first. */
   async merge(lookbook, from, into) {
     const wearsOf = (lookId: string) =>
-      lookbook.db.selectFrom('wears').select(WEAR_COLUMNS).where('lookId', '=', lookId).execute();
+      selectWears(lookbook.db).where('lookId', '=', lookId).execute();
     if (from.wearCount === 0) return;
     const standing = new Map((await wearsOf(into.id)).map(wear => [wear.wornOn, wear]));
     for (const wear of await wearsOf(from.id)) {

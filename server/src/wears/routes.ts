@@ -11,7 +11,7 @@ import { wearSchema } from '@lookbook/core/records/wear';
 import { reading } from '../context';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { actAtLook } from '../looks/locate';
-import { listWears } from './queries';
+import { listWears } from './list';
 import { logWear, noteWear, removeWear } from './rules';
 
 export const wearRoutes: Routes = (api, context) => {
