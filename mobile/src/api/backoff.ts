@@ -7,3 +7,5 @@ export const backoffDelay = (failures: number): number =>
 
 /** A call that has had no answer for this long holds up only what depends on it. */
 export const PATIENCE_MS = 3000;
+
+export const pause = (ms: number) => new Promise<void>(resume => setTimeout(resume, ms));

@@ -44,3 +44,7 @@ export async function uploadImage(
     for (const each of signals) each?.removeEventListener('abort', stop);
   }
 }
+
+/** Only for an upload that nothing has taken. */
+export const eraseUpload = (http: AxiosInstance, imageKey: string) =>
+  http.delete(`/images/${imageKey}`);

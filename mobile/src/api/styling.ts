@@ -11,6 +11,7 @@ import type {
   QuizAnswers,
   StylistProfile,
 } from '@lookbook/core/api/stylists';
+import type { Thread } from '@lookbook/core/records/thread';
 import type { ServiceStep } from '@lookbook/core/stylists/service-steps';
 import { api, dataOf } from './http';
 
@@ -34,3 +35,6 @@ export const fetchClient = (clientId: string) =>
   api()
     .get<Client>(`/clients/${encodeURIComponent(clientId)}`)
     .then(dataOf);
+
+export const fetchThreads = async () =>
+  (await api().get<{ threads: Thread[] }>('/threads')).data.threads;

@@ -40,3 +40,7 @@ export const taggedLooks = (tags: readonly string[]): string =>
 
 /** Notes that were joined stand on a line each. */
 export const wearNoteLine = ({ note }: { note: string }): string => note.split('\n').join('; ');
+
+/** For a line beside its photo: its pieces, or else its tags. */
+export const piecesOrTags = (look: LookTags & { pieces: readonly string[] }): string =>
+  look.pieces.join(', ') || lookName(look);

@@ -5,7 +5,7 @@ import type { ServiceStatus } from '@lookbook/core/stylists/service-steps';
 import { t } from '#/translations';
 import { dateOf, formatDate } from './dates';
 
-export type Terms = Pick<StylistCard, 'priceCents' | 'currency' | 'looksPromised'>;
+type Terms = Pick<StylistCard, 'priceCents' | 'currency' | 'looksPromised'>;
 
 export const statusLabel = (status: ServiceStatus): string => t(`stylist.status.${status}`);
 

@@ -5,7 +5,7 @@ import { StickyPlace, StickyRow } from './sticky-row';
 
 const PADDING = grid.margin - space.xxs;
 
-export interface RowChip {
+interface RowChip {
   key: string;
   selected: boolean;
   chip: ReactNode;

@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 import { Animated, type StyleProp, type ViewStyle } from 'react-native';
 import { animateTo } from './animation';
 
-export interface GlideProps {
+interface Props {
   x: number;
   duration: number;
   style: StyleProp<ViewStyle>;
 }
 
 /** A thumb that starts `x` to the right of its place, and glides whenever that changes. */
-export function Glide({ x, duration, style }: GlideProps) {
+export function Glide({ x, duration, style }: Props) {
   const [translateX] = useState(() => new Animated.Value(x));
   useEffect(() => animateTo(translateX, x, duration), [translateX, x, duration]);
   return <Animated.View style={[style, { transform: [{ translateX }] }]} />;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeError } from '#/format/errors';
 import { colors, radii, space } from '#/theme';
 import { Card } from './Section';
 import { Text } from './Text';
@@ -31,6 +32,11 @@ export function Notice({ testID, message, danger, children }: Props) {
     </Card>
   );
 }
+
+/** Why a call failed, for as long as there is an `error`. */
+export const ErrorNotice = ({ testID, error }: { testID: string; error: Error | null }) => (
+  <Notice testID={testID} message={error && describeError(error)} danger />
+);
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radii.tile },

@@ -162,11 +162,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.overPhoto,
   },
-  badge: {
-    alignSelf: 'center',
-    paddingVertical: space.xxs,
-    paddingHorizontal: space.sm - space.xxs,
-  },
+
   selected: { borderWidth: sizes.selectionBorder, borderColor: colors.control },
   corner: {
     position: 'absolute',

@@ -42,7 +42,7 @@ function FullLayer({ photo, size, fit }: Required<Pick<Props, 'photo' | 'size' |
   return uri ? <Picture uri={uri} fit={fit} /> : null;
 }
 
-/** A small 3:4 photo for a row or a strip. */
+/** A small photo for a row or a strip. */
 export function Thumbnail({ width, ...props }: Omit<Props, 'style' | 'size'> & { width: number }) {
   return <Photo {...props} style={[styles.thumbnail, { width }]} />;
 }

@@ -14,12 +14,11 @@ import { FormField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
-import { Notice } from '#/components/design-system/Notice';
+import { ErrorNotice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { newId } from '#/device/system/ids';
-import { describeError } from '#/format/errors';
 import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { useBlock } from '#/state/styling/safety';
@@ -85,11 +84,7 @@ export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
     ),
     block: (
       <>
-        <Notice
-          testID="block-error"
-          message={blocking.error && describeError(blocking.error)}
-          danger
-        />
+        <ErrorNotice testID="block-error" error={blocking.error} />
         <Button
           testID="block-confirm"
           label={t('settings.safety.block')}

@@ -1,7 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { JPEG_QUALITIES } from '@lookbook/core/photos';
 import pLimit from 'p-limit';
-import type { PhotoFolder, PickedPhoto, PreparedPhoto } from '#/device/types';
+import type { PickedPhoto, PreparedPhoto } from '#/device/types';
 import { encodeJpeg } from './jpeg-encoder';
 import { PhotoError } from './photo-error';
 import { photoExists, releasePhoto } from './temporary-photos';
@@ -28,7 +28,8 @@ const inTurn = pLimit(1);
 export const preparePhoto = (picked: PickedPhoto): Promise<PreparedPhoto> =>
   inTurn(() => encodeWithinLimit(picked));
 
-export async function keepPreparedPhoto(folder: PhotoFolder, name: string, picked: PickedPhoto) {
+/** Lends `keep` the prepared photo's address, which is released afterwards. */
+export async function withPreparedPhoto(picked: PickedPhoto, keep: (uri: string) => Promise<void>) {
   const prepared = await preparePhoto(picked);
-  await folder.keep(name, prepared.uri).finally(() => releasePhoto(prepared));
+  await keep(prepared.uri).finally(() => releasePhoto(prepared));
 }

@@ -1,9 +1,10 @@
 import CropIcon from 'lucide-react-native/icons/crop';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnreachableError } from '#/api/errors';
+import { useOnLeavingDraft } from '#/components/capture/useDraftScreen';
 import { Button } from '#/components/design-system/Button';
 import { Chip } from '#/components/design-system/Chip';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -51,17 +52,11 @@ export function BoardScreen({ route: { params }, navigation }: ScreenProps<'Boar
     drawing.mutate();
   }
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        const left = store.find({ kind: 'board', id });
-        if (left?.value.items.length === 0) return store.discard(left);
-        // The lookbook offers the draft at once, just where a toast would lie.
-        const isOffered = navigation.getState().routes.at(-2)?.name === 'Lookbook';
-        if (left && !isOffered) showToast(t('capture.draft.kept'));
-      }),
-    [navigation, store, id, t],
-  );
+  useOnLeavingDraft(isOfferedNext => {
+    const left = store.find({ kind: 'board', id });
+    if (left?.value.items.length === 0) store.discard(left);
+    else if (left && !isOfferedNext) showToast(t('capture.draft.kept'));
+  });
 
   const offline = useIsOffline();
   const problem =

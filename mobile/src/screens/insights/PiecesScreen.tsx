@@ -10,7 +10,6 @@ import {
 } from '@lookbook/core/pieces/browse';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,10 +17,9 @@ import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
 import { EmptyState } from '#/components/design-system/EmptyState';
-import { Field } from '#/components/design-system/Field';
-import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Screen } from '#/components/design-system/Screen';
+import { SearchField } from '#/components/design-system/SearchField';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
@@ -86,14 +84,9 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
           <>
             <View style={styles.controls}>
               <View style={styles.search}>
-                <Field
+                <SearchField
                   testID="pieces-search"
                   label={t('pieces.search')}
-                  placeholder={t('pieces.search')}
-                  hideLabel
-                  autoCapitalize="none"
-                  autoCorrect={false}
-                  leading={<Icon glyph={Search} tone="muted" small />}
                   value={query}
                   onChangeText={setQuery}
                 />

@@ -6,12 +6,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
-import { Notice } from '#/components/design-system/Notice';
+import { ErrorNotice } from '#/components/design-system/Notice';
 import { ProgressBar } from '#/components/design-system/ProgressBar';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { useDismissOnBack } from '#/components/design-system/useDismissOnBack';
-import { describeError } from '#/format/errors';
 import type { ScreenProps } from '#/navigation/types';
 import { useDraft } from '#/state/drafts/useDrafts';
 import { useUser } from '#/state/session/account';
@@ -67,11 +66,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
       scrollRef={scroll}
       footer={
         <>
-          <Notice
-            testID="quiz-error"
-            message={submit.error && describeError(submit.error)}
-            danger
-          />
+          <ErrorNotice testID="quiz-error" error={submit.error} />
           <Button
             testID={isLast ? 'quiz-submit' : 'quiz-next'}
             label={isLast ? finishLabel : t('stylist.quiz.next')}

@@ -11,9 +11,9 @@ import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Section } from '#/components/design-system/Section';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { describeError } from '#/format/errors';
-import { edits, syncNow } from '#/state/lookbook/lookbook-actions';
+import { discardWrite, edits, syncNow } from '#/state/lookbook/lookbook-actions';
 import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
-import { attempt, showErrorToast, showToast } from '#/state/session/toasts';
+import { attempt } from '#/state/session/toasts';
 import { space } from '#/theme';
 import { WriteRow } from './components/WriteRow';
 
@@ -52,11 +52,6 @@ export function SyncStatusScreen() {
     [open],
   );
 
-  const discard = async (write: QueuedWrite) => {
-    const outcome = await edits().discard(write).catch(showErrorToast);
-    if (outcome === 'alreadySent') showToast(t('sync.discard.alreadySent'));
-  };
-
   return (
     <Screen testID="sync-status" title={t('sync.title')} scroll={false}>
       <List
@@ -89,7 +84,7 @@ export function SyncStatusScreen() {
         message={t('sync.discard.message')}
         confirmLabel={t('common.discard')}
         danger
-        onConfirm={() => closeThen(() => unwanted && void discard(unwanted))}
+        onConfirm={() => closeThen(() => unwanted && void discardWrite(unwanted))}
       />
     </Screen>
   );

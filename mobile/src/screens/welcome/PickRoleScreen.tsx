@@ -3,8 +3,8 @@ import { type NewPlatformUser, newPlatformUserSchema } from '@lookbook/core/api/
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { signInWithPlatform } from '#/api/account';
 import { ApiError } from '#/api/errors';
-import { signInWithPlatform } from '#/api/platform-sign-in';
 import { submitWith } from '#/components/design-system/form-errors';
 import { NameField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';

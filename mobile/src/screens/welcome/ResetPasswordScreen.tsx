@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { resetPasswordSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { resetPassword } from '#/api/settings';
+import { resetPassword } from '#/api/account';
 import { NewPasswordField } from '#/components/account/NewPasswordField';
 import { submitWith } from '#/components/design-system/form-errors';
 import { EmailField, FormField } from '#/components/design-system/FormField';

@@ -10,7 +10,7 @@ import { useLookbook } from '#/state/lookbook/lookbook';
 import { type KnownRegions, useRegions } from '#/state/pieces/regions';
 import type { BoardDraft, BoardItem } from './board-draft';
 
-export interface BoardStart {
+interface BoardStart {
   /** The Look to restyle. */
   lookId?: string;
   piece?: string;

@@ -7,7 +7,7 @@ import { PhotoError } from '#/device/photos/photo-error';
 import { newId } from '#/device/system/ids';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';
-import { useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow } from '#/state/lookbook/replica-state';
 import { session } from '#/state/session/session';
 import type { DraftPhoto } from './draft';
 import type { DraftStore } from './draft-store';
@@ -15,8 +15,7 @@ import { changesIn, fieldsOfLook, type LookForm } from './fields';
 import { type LookDraft, wearOf } from './look-draft';
 import { lookToAdd } from './save-draft';
 
-const current = ({ ownerId, id }: LookView) =>
-  useReplicaState.getState().lookbooks[ownerId]?.lookById.get(id);
+const current = ({ ownerId, id }: LookView) => lookbookNow(ownerId)?.lookById.get(id);
 
 /** A selfie of a Look that exists is a wear of it, unless the user has switched that off. */
 export function wearIfKnown(form: LookForm, photo: DraftPhoto, today: CalendarDate) {

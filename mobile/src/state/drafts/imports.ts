@@ -1,6 +1,6 @@
 import type { LookbookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';
-import { useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow } from '#/state/lookbook/replica-state';
 import { createForSignIn } from '#/state/session/lifetime';
 import { attempt, showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
@@ -17,10 +17,8 @@ const LARGEST_BATCH = 20;
 const importsIn = (drafts: readonly Draft[]) =>
   drafts.filter((draft): draft is Import => draft.kind === 'import');
 
-/** The last import whose Looks have all been queued. They may still be uploading. */
-export const useEndedImport = createForSignIn<{ ownerId: string; added: number } | null>(
-  () => null,
-);
+/** How many Looks the last finished import queued. They may still be uploading. */
+export const useImportedCount = createForSignIn(() => 0);
 
 /** The saved imports whose Looks are still being handed to the queue. */
 export const importsUnderWay = (drafts: readonly Draft[]): Import[] =>
@@ -40,7 +38,7 @@ export function lookWithPhoto({ looks }: LookbookView, photo: DraftPhoto): strin
 }
 
 function withoutRepeats({ ownerId, photos }: Import): DraftPhoto[] {
-  const lookbook = useReplicaState.getState().lookbooks[ownerId];
+  const lookbook = lookbookNow(ownerId);
   const seen = new Set<string>();
   return photos.filter(photo => {
     const { fingerprint } = sourceOf(photo);
@@ -99,7 +97,7 @@ function end(store: DraftStore, { id, kind }: Import): void {
 }
 
 function finish(store: DraftStore, draft: Import): void {
-  const { ownerId, photos, value } = draft;
+  const { photos, value } = draft;
   const added = value.saving?.added ?? 0;
   const report = [
     t('capture.import.saved', { count: added }),
@@ -108,10 +106,10 @@ function finish(store: DraftStore, draft: Import): void {
   ];
   showToast(report.filter(Boolean).join(' '));
   end(store, draft);
-  useEndedImport.setState({ ownerId, added }, true);
+  useImportedCount.setState(added);
 }
 
-async function handOver(store: DraftStore, draft: Import, batch: DraftPhoto[]): Promise<void> {
+async function queueBatch(store: DraftStore, draft: Import, batch: DraftPhoto[]): Promise<void> {
   const found = await Promise.all(batch.map(photo => lookToAdd(store, draft, photo)));
   const looks = found.filter(look => look !== undefined);
   if (store.closed) return;
@@ -128,7 +126,7 @@ export function handOverImports(store: DraftStore): void {
     () => nextBatch(store),
     async ({ draft, batch }) => {
       if (batch.length === 0) return finish(store, draft);
-      const handing = handOver(store, draft, batch).catch((error: unknown) => {
+      const handing = queueBatch(store, draft, batch).catch((error: unknown) => {
         // The end of a sign-in is no failure: the import goes on at the next.
         if (!store.closed) throw error;
       });

@@ -1,7 +1,7 @@
 import { photoDay } from '@lookbook/core/photo-day';
 import { inspectPhoto } from '#/device/photos/inspect-photo';
 import { problemBehind } from '#/device/photos/photo-error';
-import { keepPreparedPhoto } from '#/device/photos/prepare-photo';
+import { withPreparedPhoto } from '#/device/photos/prepare-photo';
 import { newId } from '#/device/system/ids';
 import { logAs } from '#/device/system/log';
 import { today } from '#/state/session/today';
@@ -32,7 +32,8 @@ const read: Step = async (store, original) => {
 const convert: Step = async (store, original) => {
   const { takenOn, fingerprint } = original;
   const file = `${newId()}.jpg`;
-  await keepPreparedPhoto(store.folder, file, { ...original, uri: await uriOf(store, original) });
+  const picked = { ...original, uri: await uriOf(store, original) };
+  await withPreparedPhoto(picked, uri => store.folder.keep(file, uri));
   return { picked: undefined, file, takenOn, fingerprint };
 };
 

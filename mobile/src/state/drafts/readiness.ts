@@ -9,7 +9,7 @@ import { type Adjustments, contentOfFields, type LookFields, type LookForm } fro
 import { fieldsOf, type LookDraft } from './look-draft';
 import type { Target } from './useTarget';
 
-export type Lack = 'tag' | 'notes' | 'overLimit';
+type Lack = 'tag' | 'notes' | 'overLimit';
 
 /** What keeps these fields from being saved, with the wording of a limit that they pass. */
 function checkFields(fields: LookFields, byStylist: boolean) {

@@ -1,6 +1,8 @@
 import type { SimilarLooks } from '@lookbook/core/api/recognition';
+import { pause } from '#/api/backoff';
 import { api } from '#/api/http';
-import { eraseUpload, fetchSimilarLooks } from '#/api/similar-looks';
+import { eraseUpload } from '#/api/images';
+import { fetchSimilarLooks } from '#/api/recognition';
 import { logAs } from '#/device/system/log';
 import type { PhotoFolder } from '#/device/types';
 import { uploadStoredPhoto } from '#/state/lookbook/upload-photo';
@@ -9,8 +11,6 @@ const ASK_EVERY_MS = 200;
 /** From then on, a ranking of the Looks that have been read so far is better than none. */
 const WAIT_FOR_LOOKBOOK_MS = 3000;
 const GIVE_UP_MS = 20_000;
-
-const pause = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
 
 /**
  * What the server makes of a prepared photo, or undefined if it has not read it in time. The upload

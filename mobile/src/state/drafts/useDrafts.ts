@@ -33,7 +33,7 @@ export const useDraftStore = (): DraftStore => useState(currentStore)[0];
 
 export const useDrafts = () => useStore(useDraftStore().state);
 
-export interface DraftPlace {
+interface DraftPlace {
   /** Tells drafts of one kind apart. The default is the Look's id; without one there is only one. */
   id?: string;
   /** The default is the user's own lookbook. */

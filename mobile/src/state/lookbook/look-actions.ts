@@ -7,7 +7,7 @@ import { today } from '#/state/session/today';
 import { t } from '#/translations';
 import type { LookView } from './lookbook';
 import { edits } from './lookbook-actions';
-import { useReplicaState } from './replica-state';
+import { lookbookNow } from './replica-state';
 
 /** Logs the wear and says so, with Undo and the offer of a note. */
 export async function logWear(
@@ -35,7 +35,7 @@ export async function logWear(
 
 /** With Undo. Resolves with whether that was stored. */
 export async function removeWear(lookId: string, wornOn: CalendarDate) {
-  const look = useReplicaState.getState().lookbooks[session().space.userId]?.lookById.get(lookId);
+  const look = lookbookNow(session().space.userId)?.lookById.get(lookId);
   const note = look?.wears.find(wear => wear.wornOn === wornOn)?.note;
   if (!(await attempt(edits().removeWear(lookId, wornOn)))) return false;
   showRemoval(t('lookDetail.wear.removed', { date: formatDay(wornOn, today()) }), () =>

@@ -4,7 +4,7 @@ import { logError } from '#/device/system/log';
 import { useUser } from '#/state/session/account';
 import { session } from '#/state/session/session';
 import { emptyView, type LookbookView, type LookView } from '#/sync/lookbook-view';
-import { useReplicaState } from './replica-state';
+import { lookbookNow, useReplicaState } from './replica-state';
 
 export type { LookbookView, LookView, PhotoRef, PhotoView, WearView } from '#/sync/lookbook-view';
 export { photoOn } from '#/sync/lookbook-view';
@@ -15,7 +15,7 @@ export function useOwner(givenOwnerId?: string): { ownerId: string; isOwn: boole
   const ownerId = givenOwnerId ?? userId;
   const isOwn = ownerId === userId;
   useEffect(() => {
-    if (isOwn || useReplicaState.getState().lookbooks[ownerId]) return;
+    if (isOwn || lookbookNow(ownerId)) return;
     void openClientLookbook(ownerId);
   }, [ownerId, isOwn]);
   return { ownerId, isOwn };
@@ -52,10 +52,7 @@ const watchAfterPaint = (onChange: () => void) =>
 function useWatchedLookbook(watch: (onChange: () => void) => () => void, givenOwnerId?: string) {
   const { ownerId } = useOwner(givenOwnerId);
   const loading = useMemo(() => emptyView(ownerId, 'loading'), [ownerId]);
-  return useSyncExternalStore(
-    watch,
-    () => useReplicaState.getState().lookbooks[ownerId] ?? loading,
-  );
+  return useSyncExternalStore(watch, () => lookbookNow(ownerId) ?? loading);
 }
 
 export function useLook(lookId: string | undefined, givenOwnerId?: string): LookView | undefined {

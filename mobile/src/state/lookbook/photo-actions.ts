@@ -1,7 +1,7 @@
 import { photoDay } from '@lookbook/core/photo-day';
 import { cutPhoto } from '#/device/photos/cut-photo';
 import { inspectPhoto } from '#/device/photos/inspect-photo';
-import { preparePhoto } from '#/device/photos/prepare-photo';
+import { withPreparedPhoto } from '#/device/photos/prepare-photo';
 import { releasePhoto } from '#/device/photos/temporary-photos';
 import type { PhotoCut, PickedPhoto } from '#/device/types';
 import { formatDay } from '#/format/dates';
@@ -14,17 +14,14 @@ import type { WantedPhoto } from '#/sync/records/photo-writes';
 import { t } from '#/translations';
 import type { LookView, PhotoView } from './lookbook';
 import { edits } from './lookbook-actions';
-import { useReplicaState } from './replica-state';
+import { lookbookNow } from './replica-state';
 
 type Facts = Omit<WantedPhoto, 'photoUri'>;
 
 async function keepPhoto({ ownerId, id }: LookView, picked: PickedPhoto, facts: Facts) {
   // Taken first, so that slow work cannot end in the next person's queue.
   const editor = edits();
-  const prepared = await preparePhoto(picked);
-  await editor
-    .addPhoto(ownerId, id, { ...facts, photoUri: prepared.uri })
-    .finally(() => releasePhoto(prepared));
+  await withPreparedPhoto(picked, photoUri => editor.addPhoto(ownerId, id, { ...facts, photoUri }));
 }
 
 /** A dated photo of one's own selfie Look is a wear on its day. Rejects if it cannot be used. */
@@ -62,7 +59,7 @@ export async function replaceWithCut(look: LookView, photo: PhotoView, uri: stri
   await keepPhoto(look, picked, { replaces, takenOn, fingerprint }).finally(() =>
     releasePhoto(picked),
   );
-  const now = useReplicaState.getState().lookbooks[look.ownerId]?.lookById.get(look.id);
+  const now = lookbookNow(look.ownerId)?.lookById.get(look.id);
   return now?.photos.find(({ id }) => !hasPhoto(look, id))?.id ?? replaces;
 }
 

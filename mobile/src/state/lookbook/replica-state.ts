@@ -17,3 +17,6 @@ export const NO_REPLICA: ReplicaState = {
 
 /** What the signed-in account's replica last reported. */
 export const useReplicaState = create<ReplicaState>(() => NO_REPLICA);
+
+/** For code outside a render. Undefined for a client's lookbook that has not been opened. */
+export const lookbookNow = (ownerId: string) => useReplicaState.getState().lookbooks[ownerId];

@@ -1,7 +1,7 @@
 import { api } from '#/api/http';
 import { uploadImage } from '#/api/images';
 import { PhotoError } from '#/device/photos/photo-error';
-import { keepPreparedPhoto } from '#/device/photos/prepare-photo';
+import { withPreparedPhoto } from '#/device/photos/prepare-photo';
 import { releasePhoto } from '#/device/photos/temporary-photos';
 import { newId } from '#/device/system/ids';
 import type { PhotoFolder, PickedPhoto } from '#/device/types';
@@ -18,7 +18,7 @@ export async function uploadPickedPhoto(picked: PickedPhoto): Promise<string> {
   const { outbox } = session().space.photoFolders;
   const file = `${newId()}.jpg`;
   try {
-    await keepPreparedPhoto(outbox, file, picked);
+    await withPreparedPhoto(picked, uri => outbox.keep(file, uri));
     return await uploadStoredPhoto(outbox, file);
   } finally {
     releasePhoto(picked);

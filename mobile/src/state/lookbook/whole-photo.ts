@@ -6,7 +6,7 @@ import { queryClient } from '#/state/session/queries';
 import { session } from '#/state/session/session';
 import type { PhotoRef } from './lookbook';
 
-export interface WholePhoto {
+interface WholePhoto {
   uri: string;
   size: PhotoSize;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { choiceKey } from '#/device/storage/account-space';
 import { logAs } from '#/device/system/log';
-import { useEndedImport } from '#/state/drafts/imports';
+import { useImportedCount } from '#/state/drafts/imports';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { createForSignIn, signInSignal } from '#/state/session/lifetime';
 import { session } from '#/state/session/session';
@@ -22,7 +22,7 @@ export function usePutAwayUpTo(): string | undefined {
   return useNewestPutAway();
 }
 
-export const forgetEndedImport = () => useEndedImport.setState(null, true);
+export const forgetEndedImport = () => useImportedCount.setState(0);
 
 export function putRepeatsAway(looks: readonly LookView[]): void {
   const newest = looks.reduce((time, { createdAt }) => (createdAt > time ? createdAt : time), '');

@@ -1,7 +1,7 @@
 import type { Stack } from '@lookbook/core/api/recognition';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { fetchDuplicates, NO_DUPLICATES } from '#/api/duplicates';
+import { fetchDuplicates, NO_DUPLICATES } from '#/api/recognition';
 import { importsUnderWay } from '#/state/drafts/imports';
 import { useDrafts } from '#/state/drafts/useDrafts';
 import type { LookbookView } from '#/state/lookbook/lookbook';

@@ -2,7 +2,7 @@ import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { looksShowing, partFor } from '@lookbook/core/pieces/picture';
 import { categoryOf, type PieceRecords } from '@lookbook/core/pieces/wardrobe';
 import { useMemo } from 'react';
-import { fetchAlikeLooks } from '#/api/pieces';
+import { fetchAlikeLooks } from '#/api/recognition';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useOnlineData } from '#/state/session/queries';
 

@@ -1,4 +1,4 @@
-import { preparePhoto } from '#/device/photos/prepare-photo';
+import { withPreparedPhoto } from '#/device/photos/prepare-photo';
 import { releasePhoto } from '#/device/photos/temporary-photos';
 import type { PickedPhoto } from '#/device/types';
 import { edits } from '#/state/lookbook/lookbook-actions';
@@ -10,8 +10,9 @@ import { t } from '#/translations';
 export async function photographPiece(name: string, picked: PickedPhoto): Promise<void> {
   // Taken first, so that slow work cannot end in the next person's queue.
   const editor = edits();
-  const prepared = await preparePhoto(picked).finally(() => releasePhoto(picked));
-  await editor.editPiece(name, {}, prepared.uri).finally(() => releasePhoto(prepared));
+  await withPreparedPhoto(picked, uri => editor.editPiece(name, {}, uri)).finally(() =>
+    releasePhoto(picked),
+  );
 }
 
 export async function deletePiece(name: string): Promise<void> {

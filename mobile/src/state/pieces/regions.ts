@@ -1,10 +1,10 @@
 import { RECOGNITION_LIMITS, type Regions } from '@lookbook/core/api/recognition';
 import { useEffect } from 'react';
-import { backoffDelay } from '#/api/backoff';
+import { backoffDelay, pause } from '#/api/backoff';
 import { ApiError } from '#/api/errors';
-import { fetchRegions } from '#/api/pieces';
+import { fetchRegions } from '#/api/recognition';
 import { logError } from '#/device/system/log';
-import { useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow } from '#/state/lookbook/replica-state';
 import { useIsOffline } from '#/state/lookbook/sync-status';
 import { createForSignIn, perSignIn, signInSignal } from '#/state/session/lifetime';
 import { readNote, writeNote } from '#/state/styling/client-notes';
@@ -48,7 +48,7 @@ function askerFor(ownerId: string): Asker {
 
 /** Leaves out the photos that have gone since. */
 function remember(ownerId: string, known: KnownRegions): void {
-  const looks = useReplicaState.getState().lookbooks[ownerId]?.looks ?? [];
+  const looks = lookbookNow(ownerId)?.looks ?? [];
   const covers = new Set(looks.map(({ photo }) => 'imageKey' in photo && photo.imageKey));
   const kept = Object.entries(known).filter(([imageKey]) => covers.has(imageKey));
   writeNote(ownerId, 'regions', Object.fromEntries(kept));
@@ -64,7 +64,7 @@ async function ask(ownerId: string, wanted: string[], signal: AbortSignal): Prom
     imageKeys = imageKeys.filter(imageKey => !found[imageKey]);
     if (!waiting || !imageKeys.length) return;
     if (tries === TRIES) return imageKeys.forEach(key => askerFor(ownerId).asked.delete(key));
-    await new Promise<void>(resume => setTimeout(resume, backoffDelay(tries)));
+    await pause(backoffDelay(tries));
   }
 }
 

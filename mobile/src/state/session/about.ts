@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { fetchAbout } from '#/api/health';
-import { fetchProviders } from '#/api/platform-sign-in';
+import { fetchProviders } from '#/api/account';
+import { fetchAbout } from '#/api/server';
 import { watchForeground } from '#/device/system/connectivity';
 import { hasSignInProviders, signInOffers } from '#/device/system/sign-in-providers';
 import { useAccount } from './account';

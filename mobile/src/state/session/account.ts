@@ -1,9 +1,8 @@
 import type { SignedIn, User } from '@lookbook/core/api/accounts';
 import { create } from 'zustand';
-import { fetchUser } from '#/api/account';
+import { deleteAccount, fetchUser } from '#/api/account';
 import { UnreachableError } from '#/api/errors';
 import { activateConnection, connect } from '#/api/http';
-import { deleteAccount } from '#/api/settings';
 import { clearSecret, readSecret, writeSecret } from '#/device/storage/keychain';
 import { askForLastingStorage } from '#/device/storage/persistence';
 import { discardArchives } from '#/device/storage/save-archive';

@@ -1,4 +1,4 @@
-import { exportRequest } from '#/api/settings';
+import { exportRequest } from '#/api/account';
 import { saveArchive } from '#/device/storage/save-archive';
 import { logError } from '#/device/system/log';
 import { syncNow } from '#/state/lookbook/lookbook-actions';

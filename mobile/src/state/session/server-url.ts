@@ -1,4 +1,4 @@
-import { serverAnswers } from '#/api/health';
+import { serverAnswers } from '#/api/server';
 import { needsHttps } from '#/device/system/server-address';
 import { t } from '#/translations';
 

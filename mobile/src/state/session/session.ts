@@ -9,7 +9,7 @@ import { newId } from '#/device/system/ids';
 import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
-import { NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow, NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
 import { Replica } from '#/sync/replica';
 import { endSignIn } from './lifetime';
 import { announceServerEvent } from './server-events';
@@ -76,7 +76,7 @@ export async function openSession(place: ServerPlace, user: User, credentials: C
   const space = new AccountSpace(device, storedUnder, user.id);
   const onChange = useReplicaState.setState;
   const replica = await Replica.open({ user, device, space, connection, today, onChange });
-  const looks = useReplicaState.getState().lookbooks[user.id]?.looks ?? [];
+  const looks = lookbookNow(user.id)?.looks ?? [];
   await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
 
   const socket = new LiveSocket(serverUrl, credentials.token, event => {

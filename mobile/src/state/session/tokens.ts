@@ -5,7 +5,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { revokeToken } from '#/api/account';
 import { backoffDelay } from '#/api/backoff';
 import { ApiError } from '#/api/errors';
-import { fetchProof } from '#/api/health';
+import { fetchProof } from '#/api/server';
 import { deviceSettings } from '#/device/storage/settings';
 import { watchForeground } from '#/device/system/connectivity';
 import { newId } from '#/device/system/ids';

@@ -3,7 +3,7 @@ import { type Client, NO_WEAR } from '@lookbook/core/api/services';
 import type { Visit } from '@lookbook/core/stylists/visits';
 import { logAs, logError } from '#/device/system/log';
 import type { Cut } from '#/state/boards/board-draft';
-import { useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow } from '#/state/lookbook/replica-state';
 import { session, sessionIfAny } from '#/state/session/session';
 
 /** What the device remembers beside a lookbook, above all a client's. It is erased with that. */
@@ -34,7 +34,7 @@ export function writeNote<Name extends keyof Notes>(
   note: Notes[Name],
 ) {
   // Written at any other time, a note would have no deadline and could outstay the access.
-  if (useReplicaState.getState().lookbooks[ownerId]?.status !== 'ready') return;
+  if (lookbookNow(ownerId)?.status !== 'ready') return;
   sessionIfAny()
     ?.space.clientNotes(ownerId)
     .setMany({ [name]: JSON.stringify(note) })

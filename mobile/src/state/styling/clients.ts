@@ -12,7 +12,7 @@ import { useEffect, useState } from 'react';
 import { isNotFound } from '#/api/errors';
 import { fetchClient, fetchClients } from '#/api/styling';
 import { keepOnlyClients, openClientLookbook } from '#/state/lookbook/lookbook';
-import { useReplicaState } from '#/state/lookbook/replica-state';
+import { lookbookNow, useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import { queryClient, useOnlineData } from '#/state/session/queries';
 import { session } from '#/state/session/session';
@@ -74,7 +74,7 @@ export function useClients() {
 
 /** Reads a client's saved lookbook into memory, without waiting for their workspace to ask. */
 export async function prepareWorkspace(client: ClientSummary): Promise<void> {
-  const status = useReplicaState.getState().lookbooks[client.clientId]?.status ?? 'ended';
+  const status = lookbookNow(client.clientId)?.status ?? 'ended';
   if (status === 'ended' && isReadable(client)) await openClientLookbook(client.clientId);
 }
 
@@ -94,7 +94,7 @@ const listedClient = (ownerId: string) =>
 async function fetchAndFollowAccess(ownerId: string): Promise<Client | null> {
   try {
     const client = await fetchClient(ownerId);
-    const wasShut = useReplicaState.getState().lookbooks[ownerId]?.status === 'ended';
+    const wasShut = lookbookNow(ownerId)?.status === 'ended';
     if (wasShut && isReadable(client)) await openClientLookbook(ownerId);
     return client;
   } catch (error) {

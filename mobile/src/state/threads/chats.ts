@@ -1,5 +1,5 @@
 import type { SocketEvent } from '#/api/socket';
-import { fetchThreads } from '#/api/threads';
+import { fetchThreads } from '#/api/styling';
 import { afterPaint } from '#/device/system/after-paint';
 import { logAs, logUnlessRefused } from '#/device/system/log';
 import { useReplicaState } from '#/state/lookbook/replica-state';

@@ -13,7 +13,7 @@ const RUN_MS = 1000;
 /** A pull's work grows with the queue, so a long queue goes longer between two of them. */
 const RUN_MS_A_WRITE = 0.5;
 
-export interface Refused {
+interface Refused {
   write: Queued;
   error: ApiError;
 }

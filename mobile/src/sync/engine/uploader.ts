@@ -19,7 +19,7 @@ export interface UploadState {
   uploadFailure: unknown;
 }
 
-export interface UploaderParts {
+interface UploaderParts {
   local: LocalState;
   http: AxiosInstance;
   onChange(state: UploadState): void;

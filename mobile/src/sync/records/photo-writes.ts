@@ -30,7 +30,7 @@ const splitPhotoSchema = aboutPhoto('splitPhoto').extend({
 });
 
 export type AddPhoto = z.infer<typeof addPhotoSchema>;
-export type RemovePhoto = z.infer<typeof removePhotoSchema>;
+type RemovePhoto = z.infer<typeof removePhotoSchema>;
 type ChooseCover = z.infer<typeof chooseCoverSchema>;
 type SplitPhoto = z.infer<typeof splitPhotoSchema>;
 

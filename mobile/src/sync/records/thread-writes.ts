@@ -79,7 +79,7 @@ const markRead = writeType<MarkRead>({
 
 export const THREAD_WRITES = { sendMessage, markRead };
 
-export interface WantedMessage extends Pick<SendMessage, 'lookId' | 'serviceId' | 'text'> {
+interface WantedMessage extends Pick<SendMessage, 'lookId' | 'serviceId' | 'text'> {
   stylistId: string;
   photoUri?: string;
 }

@@ -37,7 +37,7 @@ const removeWearSchema = z.object({
 
 export type AddWear = z.infer<typeof addWearSchema>;
 export type NoteWear = z.infer<typeof noteWearSchema>;
-export type RemoveWear = z.infer<typeof removeWearSchema>;
+type RemoveWear = z.infer<typeof removeWearSchema>;
 
 const ofItsLook = {
   feed: LOOKBOOK,

@@ -6,7 +6,7 @@ import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { formatAgo, formatDay, formatFullDate } from '#/format/dates';
-import { lookName, wearNoteLine } from '#/format/looks';
+import { lookName, piecesOrTags, wearNoteLine } from '#/format/looks';
 import { type LookView, photoOn } from '#/state/lookbook/lookbook';
 import { colors, grid, sizes, space, typography } from '#/theme';
 import { t } from '#/translations';
@@ -38,7 +38,7 @@ export function WearRow({ look, wear, today, onOpen, onNote, onRemove, style }: 
   const isRecent = Math.abs(daysBetween(wornOn, today)) <= 1;
   // The heading above it has the year.
   const day = isRecent ? formatAgo(wornOn, today) : formatDay(wornOn, wornOn);
-  const detail = look.pieces.join(', ') || lookName(look);
+  const detail = piecesOrTags(look);
   const note = wearNoteLine(wear);
   return (
     <View style={[styles.row, style]}>

@@ -1,6 +1,7 @@
 import { arrange } from '@lookbook/core/boards/arrange';
 import { BOARD, onBoard, type Place } from '@lookbook/core/boards/board';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useDraftId } from '#/components/capture/useDraftScreen';
 import { newId } from '#/device/system/ids';
 import { type AppParams, useAppNavigation } from '#/navigation/types';
 import type { BoardItem } from '#/state/boards/board-draft';
@@ -34,18 +35,13 @@ function layOut(garments: readonly Garment[], shapes: Shapes): LaidGarment[] {
 /** The board on the screen, and every way to change it. Each change is kept as a draft. */
 export function useBoard(ownerId: string, params: AppParams['Board'] = {}) {
   const navigation = useAppNavigation();
-  const [id] = useState(() => params.draftId ?? newId());
+  const id = useDraftId(params.draftId);
   const draft = useDraft('board', { id, ownerId });
   const first = useFirstBoard(ownerId, params);
   // A board that has been finished or discarded stays on the screen while that slides away.
   const [last, setLast] = useState(draft.value);
   if (draft.value && draft.value !== last) setLast(draft.value);
   const value = draft.value ?? last ?? first;
-
-  useEffect(() => {
-    // With the id in the browser's address, a reload finds the same draft.
-    if (!params.draftId) navigation.setParams({ draftId: id });
-  }, [navigation, params.draftId, id]);
 
   const { pieces, garments } = useGarments(ownerId, value.items);
   const [shapes, setShapes] = useState<Shapes>({});

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { newId } from '#/device/system/ids';
+import { useDraftId, useOnLeavingDraft } from '#/components/capture/useDraftScreen';
 import { useAppNavigation } from '#/navigation/types';
 import { holdsWork, isUnusable } from '#/state/drafts/draft';
 import type { LookFields, LookForm } from '#/state/drafts/fields';
@@ -20,7 +20,7 @@ export function useOpenDraft(
   const navigation = useAppNavigation();
   const store = useDraftStore();
   const { loaded } = useDrafts();
-  const [id] = useState(() => givenId ?? newId());
+  const id = useDraftId(givenId);
   const found = store.find({ kind, id });
   const isSaved = !!found?.value.saving;
   const current = isSaved ? undefined : found;
@@ -42,27 +42,17 @@ export function useOpenDraft(
     if (isSaved && !shown) navigation.goBack();
   }, [navigation, isSaved, shown]);
 
-  useEffect(() => {
-    // With the id in the browser's address, a reload finds the same draft.
-    if (!givenId) navigation.setParams({ draftId: id });
-  }, [navigation, givenId, id]);
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        const left = store.find({ kind, id });
-        if (left?.value.saving) return;
-        if (!left || !holdsWork(left)) return store.discard({ kind, id });
-        // The lookbook offers the draft at once, just where a toast would lie.
-        if (navigation.getState().routes.at(-2)?.name === 'Lookbook') return;
-        const onPress = () => store.discard({ kind, id });
-        const discard = { testID: 'draft-toast-discard', label: t('common.discard'), onPress };
-        // Only what was typed just now goes without a question.
-        const isSlight = kind === 'edit' && !foundWork && left.photos.every(isUnusable);
-        showToast(t('capture.draft.kept'), ...(isSlight ? [discard] : []));
-      }),
-    [navigation, store, kind, id, foundWork],
-  );
+  useOnLeavingDraft(isOfferedNext => {
+    const left = store.find({ kind, id });
+    if (left?.value.saving) return;
+    if (!left || !holdsWork(left)) return store.discard({ kind, id });
+    if (isOfferedNext) return;
+    const onPress = () => store.discard({ kind, id });
+    const discard = { testID: 'draft-toast-discard', label: t('common.discard'), onPress };
+    // Only what was typed just now goes without a question.
+    const isSlight = kind === 'edit' && !foundWork && left.photos.every(isUnusable);
+    showToast(t('capture.draft.kept'), ...(isSlight ? [discard] : []));
+  });
 
   return current ?? shown;
 }

@@ -6,14 +6,12 @@ import {
   clientGroup,
   neediestFirst,
 } from '@lookbook/core/stylists/client-order';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '#/components/design-system/Field';
-import { Icon } from '#/components/design-system/Icon';
 import { List } from '#/components/design-system/List';
 import { readableColumn } from '#/components/design-system/Screen';
+import { SearchField } from '#/components/design-system/SearchField';
 import { Text } from '#/components/design-system/Text';
 import { useAppNavigation } from '#/navigation/types';
 import { useToday } from '#/state/session/today';
@@ -88,13 +86,9 @@ export function ClientList({ clients, notice }: Props) {
         <View style={styles.header}>
           {notice}
           {(clients.length >= SEARCH_FROM || search !== '') && (
-            <Field
+            <SearchField
               testID="client-search"
               label={t('clients.list.search')}
-              placeholder={t('clients.list.search')}
-              hideLabel
-              leading={<Icon glyph={Search} tone="muted" small />}
-              autoCorrect={false}
               value={search}
               onChangeText={setSearch}
             />

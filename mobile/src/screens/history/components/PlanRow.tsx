@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Thumbnail } from '#/components/looks/Photo';
-import { lookName } from '#/format/looks';
+import { piecesOrTags } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
 
@@ -20,7 +20,7 @@ export function PlanRow({ plan, look, onOpen, onRemove }: Props) {
       <ListRow
         testID={`plan-row-${plan.lookId}`}
         title={t('days.plan.label')}
-        subtitle={look.pieces.join(', ') || lookName(look)}
+        subtitle={piecesOrTags(look)}
         leading={<Thumbnail photo={look.photo} width={sizes.rowPhoto} />}
         trailing={null}
         last

@@ -36,7 +36,7 @@ export function WearDates({ look, today, canRemove }: Props) {
   if (look.wears.length === 0) return null;
 
   const row = (wear: WearView, run: (act: () => void) => void) => (
-    <WearRow
+    <WornDay
       key={wear.wornOn}
       wear={wear}
       photo={look.photos.length > 1 ? photoOn(look, wear.wornOn) : undefined}
@@ -89,7 +89,7 @@ interface RowProps {
   onRemove?: () => void;
 }
 
-function WearRow(props: RowProps) {
+function WornDay(props: RowProps) {
   const { t } = useTranslation();
   const { wornOn, pending } = props.wear;
   const date = formatDate(wornOn);

@@ -8,7 +8,7 @@ import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { useAppNavigation } from '#/navigation/types';
-import { useEndedImport } from '#/state/drafts/imports';
+import { useImportedCount } from '#/state/drafts/imports';
 import type { LookbookView } from '#/state/lookbook/lookbook';
 import { putRepeatsAway, usePutAwayUpTo } from '#/state/merging/put-away';
 import { isSure } from '#/state/merging/stacks';
@@ -31,7 +31,7 @@ export function RepeatsLine({ lookbook, hidden, style }: Props) {
   const suggestions = useSuggestions(lookbook, { polls: useIsFocused(), slows: true });
   const stacks = useOpenStacks(lookbook, suggestions.stacks);
   const upTo = usePutAwayUpTo();
-  const imported = useEndedImport()?.added ?? 0;
+  const imported = useImportedCount();
   if (hidden || upTo === undefined) return null;
 
   const hasNews = stacks.some(

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Thumbnail } from '#/components/looks/Photo';
-import { lookName } from '#/format/looks';
+import { piecesOrTags } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import { removePlan } from '#/state/days/plan-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -23,7 +23,7 @@ export function TodaysPlan({ plan, look, onWear }: Props) {
     <Prompt
       testID="plan-today"
       title={t('days.plan.today')}
-      detail={look.pieces.join(', ') || lookName(look)}
+      detail={piecesOrTags(look)}
       leading={<Thumbnail photo={look.photo} width={sizes.target} />}
       onPress={() => navigation.navigate('LookDetail', { lookId: look.id })}
       style={styles.plan}

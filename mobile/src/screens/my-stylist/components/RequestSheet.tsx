@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '#/api/errors';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
-import { Notice } from '#/components/design-system/Notice';
+import { ErrorNotice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
-import { describeError } from '#/format/errors';
 import { formatTerms } from '#/format/services';
 import { useAppNavigation } from '#/navigation/types';
 import { useDraft } from '#/state/drafts/useDrafts';
@@ -63,11 +62,7 @@ export function RequestSheet({ sheet, chosen }: Props) {
       subtitle={formatTerms(stylist)}
       footer={
         <>
-          <Notice
-            testID="request-error"
-            message={request.error && describeError(request.error)}
-            danger
-          />
+          <ErrorNotice testID="request-error" error={request.error} />
           <Button
             testID="request-send"
             label={t('stylist.matches.send')}

@@ -2,8 +2,7 @@ import { LIMITS } from '@lookbook/core/limits';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
-import { Notice } from '#/components/design-system/Notice';
-import { describeError } from '#/format/errors';
+import { ErrorNotice } from '#/components/design-system/Notice';
 import type { ProfileForm } from '#/screens/profile/hooks/useProfileForm';
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
@@ -34,7 +33,7 @@ export function ProfileSave({ form }: { form: ProfileForm }) {
   const { t } = useTranslation();
   return (
     <>
-      <Notice testID="profile-error" message={form.failure && describeError(form.failure)} danger />
+      <ErrorNotice testID="profile-error" error={form.failure} />
       <Button
         testID="profile-save"
         label={t('common.save')}

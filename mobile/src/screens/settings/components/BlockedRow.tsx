@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ListRow } from '#/components/design-system/ListRow';
-import { Notice } from '#/components/design-system/Notice';
+import { ErrorNotice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
-import { describeError } from '#/format/errors';
 import { formatNumber } from '#/format/numbers';
 import { useBlocks, useUnblock } from '#/state/styling/safety';
 
@@ -50,11 +49,7 @@ export function BlockedRow() {
         <Text variant="small" tone="muted">
           {t(blocks.length > 0 ? 'settings.safety.unblockEffect' : 'settings.safety.nobody')}
         </Text>
-        <Notice
-          testID="blocked-error"
-          message={unblocking.error && describeError(unblocking.error)}
-          danger
-        />
+        <ErrorNotice testID="blocked-error" error={unblocking.error} />
       </Sheet>
     </>
   );

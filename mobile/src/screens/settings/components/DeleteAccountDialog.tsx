@@ -2,18 +2,17 @@ import type { Confirmation } from '@lookbook/core/api/platform-sign-in';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { confirmIdentity } from '#/api/account';
 import { ApiError } from '#/api/errors';
-import { confirmIdentity } from '#/api/settings';
 import { Button } from '#/components/design-system/Button';
-import { Dialog } from '#/components/design-system/Dialog';
 import { submitWith } from '#/components/design-system/form-errors';
 import { PasswordField } from '#/components/design-system/FormField';
-import { Notice } from '#/components/design-system/Notice';
 import { Text } from '#/components/design-system/Text';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import type { SignInOffer } from '#/device/system/sign-in-providers';
 import { useSignInOffers } from '#/state/session/about';
 import { deleteOwnAccount, useUser } from '#/state/session/account';
+import { FormDialog } from './FormDialog';
 
 /** The server says when the sign-in is too old to go by, and only then is the user asked again. */
 export function DeleteAccountDialog(overlay: OverlayState) {
@@ -22,7 +21,6 @@ export function DeleteAccountDialog(overlay: OverlayState) {
   const offers = useSignInOffers();
   const [mustConfirm, setMustConfirm] = useState(false);
   const form = useForm({ defaultValues: { password: '' } });
-  const { errors, isSubmitting } = form.formState;
   const needsProvider = mustConfirm && !hasPassword;
 
   async function erase(confirmation?: Confirmation) {
@@ -41,17 +39,16 @@ export function DeleteAccountDialog(overlay: OverlayState) {
     });
 
   return (
-    <Dialog
+    <FormDialog
       {...overlay}
+      form={form}
       testID="delete-account"
       title={t('settings.delete.title')}
       message={t(`settings.delete.${role}`)}
       confirmLabel={t('settings.delete.action')}
       danger
-      busy={isSubmitting}
       confirmDisabled={needsProvider}
       onConfirm={submit}
-      onClosed={() => form.reset()}
     >
       {mustConfirm && hasPassword && (
         <PasswordField
@@ -77,7 +74,6 @@ export function DeleteAccountDialog(overlay: OverlayState) {
             onPress={submitThrough(offer)}
           />
         ))}
-      <Notice testID="delete-account-error" message={errors.root?.message} danger />
-    </Dialog>
+    </FormDialog>
   );
 }

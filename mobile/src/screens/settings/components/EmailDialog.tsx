@@ -2,33 +2,30 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changeEmailSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changeEmail } from '#/api/settings';
-import { Dialog } from '#/components/design-system/Dialog';
+import { changeEmail } from '#/api/account';
 import { submitWith } from '#/components/design-system/form-errors';
 import { EmailField, PasswordField } from '#/components/design-system/FormField';
-import { Notice } from '#/components/design-system/Notice';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { rememberUser, useUser } from '#/state/session/account';
+import { FormDialog } from './FormDialog';
 
 export function EmailDialog(overlay: OverlayState) {
   const { t } = useTranslation();
   const values = { email: useUser().email ?? '', password: '' };
   const form = useForm({ resolver: zodResolver(changeEmailSchema), values });
-  const { errors, isSubmitting } = form.formState;
   const save = submitWith(form, async change => {
     await rememberUser(await changeEmail(change));
     overlay.onClose();
   });
 
   return (
-    <Dialog
+    <FormDialog
       {...overlay}
+      form={form}
       testID="email-dialog"
       title={t('settings.changeEmail')}
       confirmLabel={t('common.save')}
-      busy={isSubmitting}
       onConfirm={save}
-      onClosed={() => form.reset(values)}
     >
       <EmailField
         testID="email-dialog-email"
@@ -46,7 +43,6 @@ export function EmailDialog(overlay: OverlayState) {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
-      <Notice testID="email-dialog-error" message={errors.root?.message} danger />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -2,13 +2,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isNotFound } from '#/api/errors';
 import { ServerAddressField } from '#/components/account/ServerAddressField';
-import { Dialog } from '#/components/design-system/Dialog';
 import { submitWith } from '#/components/design-system/form-errors';
 import { ListRow } from '#/components/design-system/ListRow';
-import { Notice } from '#/components/design-system/Notice';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { followServer, useAccount } from '#/state/session/account';
 import { findServer } from '#/state/session/server-url';
+import { FormDialog } from './FormDialog';
 
 /** For a server that has moved, as one at home does when the router gives it another address. */
 export function ServerRow() {
@@ -16,7 +15,6 @@ export function ServerRow() {
   const dialog = useOverlay();
   const address = useAccount(state => state.serverUrl);
   const form = useForm({ values: { address } });
-  const { errors, isSubmitting } = form.formState;
   const refuse = (message: string) => form.setError('address', { message });
 
   const save = submitWith(form, async values => {
@@ -37,23 +35,21 @@ export function ServerRow() {
         value={address}
         onPress={dialog.open}
       />
-      <Dialog
+      <FormDialog
         {...dialog.props}
+        form={form}
         testID="server-dialog"
         title={t('settings.server.title')}
         message={t('settings.server.about')}
         confirmLabel={t('welcome.server.connect')}
-        busy={isSubmitting}
         onConfirm={save}
-        onClosed={() => form.reset({ address })}
       >
         <ServerAddressField
           testID="server-dialog-address"
           control={form.control}
           onSubmitEditing={save}
         />
-        <Notice testID="server-dialog-error" message={errors.root?.message} danger />
-      </Dialog>
+      </FormDialog>
     </>
   );
 }

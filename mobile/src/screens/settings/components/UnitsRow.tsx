@@ -2,7 +2,7 @@ import { type Units, unitsField } from '@lookbook/core/api/accounts';
 import { TEMPERATURE_SYMBOL } from '@lookbook/core/weather/temperature';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { changeAccount } from '#/api/settings';
+import { changeAccount } from '#/api/account';
 import { ListRow } from '#/components/design-system/ListRow';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
 import { rememberUser, useUser } from '#/state/session/account';

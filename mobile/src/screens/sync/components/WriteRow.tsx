@@ -8,7 +8,7 @@ import { Card } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { lookName } from '#/format/looks';
-import { edits } from '#/state/lookbook/lookbook-actions';
+import { discardWrite, edits } from '#/state/lookbook/lookbook-actions';
 import { type Problem, type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
 import { describeProblem, describeWrite } from '#/state/lookbook/sync-status';
 import { attempt } from '#/state/session/toasts';
@@ -96,7 +96,7 @@ function Actions({ write, onDiscard }: Props) {
   return (
     <View style={styles.actions}>
       {problem && PAST_RETRYING.includes(problem.kind) ? (
-        button('dismiss', t('sync.dismiss'), () => void attempt(edits().discard(write)))
+        button('dismiss', t('sync.dismiss'), () => void discardWrite(write))
       ) : (
         <>
           {button('discard', t('common.discard'), () => onDiscard(write))}

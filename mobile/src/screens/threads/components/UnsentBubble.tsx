@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
-import { edits } from '#/state/lookbook/lookbook-actions';
+import { discardWrite, edits } from '#/state/lookbook/lookbook-actions';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { describeProblem } from '#/state/lookbook/sync-status';
-import { attempt, showErrorToast, showToast } from '#/state/session/toasts';
+import { attempt } from '#/state/session/toasts';
 import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
 import { Bubble } from './Bubble';
@@ -17,11 +17,6 @@ export function UnsentBubble({ message, canSend }: { message: UnsentMessage; can
     ? t('threads.notSentBecause', { reason: describeProblem(problem) })
     : t(isHeldUp ? 'threads.waiting' : 'threads.sending');
 
-  async function discard() {
-    const outcome = await edits().discard(message).catch(showErrorToast);
-    if (outcome === 'alreadySent') showToast(t('sync.discard.alreadySent'));
-  }
-
   return (
     <Bubble {...{ id, text, note }} photo={photo && { file: photo.file }} isOwn failed={!!problem}>
       {(problem ?? isHeldUp) && (
@@ -31,7 +26,7 @@ export function UnsentBubble({ message, canSend }: { message: UnsentMessage; can
             label={t('common.discard')}
             variant="dangerText"
             compact
-            onPress={() => void discard()}
+            onPress={() => void discardWrite(message)}
           />
           {problem && canSend && (
             <Button

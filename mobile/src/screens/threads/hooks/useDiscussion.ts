@@ -16,7 +16,7 @@ import { useConversations, usePartnerName } from './useConversations';
 
 type Params = Partial<AppParams['Thread'] & AppParams['ServiceThread']>;
 
-export type ReadOnlyReason = 'removed' | 'closed' | 'noService';
+type ReadOnlyReason = 'removed' | 'closed' | 'noService';
 
 const NO_MESSAGES: readonly Message[] = [];
 
