@@ -17,7 +17,8 @@ and nothing is sold.</p>
 <h2>Who can see it</h2>
 <ul>
 <li>A stylist whom you request sees your name, note and quiz answers. Once they accept, they see your
-Looks with all their photos, your pieces and your wears, but no prices, plans or wear notes, until 30 days after the service closes or until you block them.</li>
+Looks with all their photos, your pieces and your wears, but no prices, plans or wear notes, until
+30 days after the service closes or until you block them.</li>
 <li>A stylist's profile is shown to the people who use this server.</li>
 <li>The operator, and the hosting that they use, can read what the server stores. It is not
 end-to-end encrypted. A report goes to the operator with the message that it names.</li>

@@ -1,6 +1,11 @@
 import type { LookChanges, LookDeletion, NewLook } from '@lookbook/core/api/looks';
 import { LIMITS } from '@lookbook/core/limits';
-import { BLANK_CONTENT, faultInLook, withChanges } from '@lookbook/core/looks/changes';
+import {
+  BLANK_CONTENT,
+  changedFields,
+  faultInLook,
+  withChanges,
+} from '@lookbook/core/looks/changes';
 import { withCurrentNames } from '@lookbook/core/looks/renames';
 import type { Look, LookContent } from '@lookbook/core/records/look';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
@@ -62,7 +67,7 @@ export async function createLook(act: Act, draft: NewLook): Promise<Look> {
 export async function addLook(act: Act, draft: NewLook) {
   const { id, imageKey, takenOn, fingerprint } = draft;
   requireLookWriter(act, act.account, act.viewer);
-  if (draft.favourite || draft.archived || draft.restsUntil) requireMaySet(act.viewer, draft);
+  requireMaySet(act.viewer, changedFields(BLANK_CONTENT, draft));
   await refuseIfDeleted(act, 'look', id);
   const standing = await findLook(act.db, act.ownerId, id);
   if (standing) return { look: standing, isNew: false };
