@@ -1,5 +1,5 @@
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from '../native/phone';
 import { drawPhoto, expectTemporaryFiles } from '../support/photos';
 import { press, renderApp, type } from '../support/render-app';
@@ -75,4 +75,22 @@ test('a profile photo is uploaded, and a file that is no photo is named as such'
   await screen.findByTestId('profile-photo-remove');
   expect((await call(stylist.token, 'GET', '/me/profile')).photoKey).toEqual(expect.any(String));
   await expectTemporaryFiles(0);
+});
+
+test('a message that a full disk refuses comes back above what has been typed since', async () => {
+  const [client, stylist] = [await createClient(), await createStylist()];
+  const { id } = await call(client.token, 'POST', '/services', { stylistId: stylist.user.id });
+  await call(stylist.token, 'POST', `/services/${id}/accept`, {});
+  await renderApp(client);
+  await press('nav-my-stylist');
+  await press('service-write');
+  await type('composer-text', 'First');
+  await waitFor(() => expect(screen.getByTestId('composer-send')).toBeEnabled());
+
+  phone.disk.full = true;
+  fireEvent.press(screen.getByTestId('composer-send'));
+  fireEvent.changeText(screen.getByTestId('composer-text'), 'Second');
+  await waitFor(() =>
+    expect(screen.getByTestId('composer-text').props.value).toBe('First\nSecond'),
+  );
 });

@@ -83,3 +83,23 @@ test('insights lead to a piece, whose price outlasts a full disk and gives cost 
   await press('price-save');
   await screen.findByText('$12.48');
 });
+
+test("a wear's note that a full disk refused is logged as a fault, and saved by Done again", async () => {
+  const { client, wearIds } = await clientWhoWore(1);
+  phone.crashlytics.link();
+  await renderApp(client);
+  await press('nav-worn');
+  await press('worn-edit');
+  await press(`wear-note-edit-${wearIds[0]}`);
+  await type('wear-note-text', 'board meeting');
+  phone.disk.full = true;
+  await press('wear-note-done');
+  await screen.findByTestId('wear-note-text-error');
+  await waitFor(() => expect(phone.crashlytics.errors.join()).toContain('shown'));
+
+  phone.disk.full = false;
+  await press('wear-note-done');
+  expect(await screen.findByTestId(`wear-note-of-${wearIds[0]}`)).toHaveTextContent(
+    'board meeting',
+  );
+});

@@ -5,6 +5,7 @@ import { partFor } from '@lookbook/core/pieces/picture';
 import { foldName } from '@lookbook/core/text';
 import { useMemo } from 'react';
 import { type LookbookView, useLookbook } from '#/state/lookbook/lookbook';
+import { imageKeysOf } from '#/state/lookbook/photos';
 import { type PieceView, usePieces } from '#/state/pieces/pieces';
 import type { BoardItem, Cut } from './board-draft';
 import { useRememberedCuts } from './remembered-cuts';
@@ -27,11 +28,8 @@ export function cutOf({ picture, category }: PieceView): Cut | undefined {
 }
 
 function imageKeysIn({ looks, pieces }: Pick<LookbookView, 'looks' | 'pieces'>) {
-  const keys = new Set([...pieces.values()].map(piece => piece.imageKey));
-  for (const { photos } of looks) {
-    for (const { photo } of photos) if ('imageKey' in photo) keys.add(photo.imageKey);
-  }
-  return keys;
+  const ofPieces = [...pieces.values()].map(piece => piece.imageKey);
+  return new Set([...ofPieces, ...looks.flatMap(look => imageKeysOf(look.photos))]);
 }
 
 /** The lookbook's pieces, and those of a board's items whose piece or photo still exists. */

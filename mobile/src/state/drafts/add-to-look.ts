@@ -6,7 +6,6 @@ import type { LookContent } from '@lookbook/core/records/look';
 import { PhotoError } from '#/device/photos/photo-error';
 import { newId } from '#/device/system/ids';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { edits } from '#/state/lookbook/lookbook-actions';
 import { lookbookNow } from '#/state/lookbook/replica-state';
 import { session } from '#/state/session/session';
 import type { DraftPhoto } from './draft';
@@ -45,6 +44,8 @@ export async function addToLook(
   look: LookView,
   wornOn: CalendarDate | undefined,
 ): Promise<(() => Promise<void>) | undefined> {
+  // Taken first, so that slow work cannot end in the next person's queue.
+  const { editor, photos } = session().replica;
   const [photo] = draft.photos;
   const source = photo && (await lookToAdd(store, draft, photo));
   if (!source) return undefined;
@@ -54,7 +55,7 @@ export async function addToLook(
 
   // It may have the photo from an earlier try that was cut short.
   if (!fingerprint || !look.photos.some(one => one.fingerprint === fingerprint)) {
-    await edits().addPhoto(ownerId, lookId, {
+    await editor.addPhoto(ownerId, lookId, {
       photoUri,
       fingerprint,
       takenOn: takenOn ?? source.takenOn,
@@ -63,26 +64,24 @@ export async function addToLook(
   const addedId = current(look)?.photos.find(
     ({ id }) => !look.photos.some(old => old.id === id),
   )?.id;
-  const logged = wornOn && (await edits().logWear(lookId, wornOn)) === 'logged';
+  const logged = wornOn && (await editor.logWear(lookId, wornOn)) === 'logged';
   const [before, changes] = [contentOf(look), withEntered(look, draft)];
-  await edits().editLooks(ownerId, [{ lookId, from: before, changes }]);
+  await editor.editLooks(ownerId, [{ lookId, from: before, changes }]);
   store.discard(draft);
 
   return async () => {
     const kept = current(look)?.photos.find(
       one => one.id === addedId || one.fingerprint === fingerprint,
     );
-    const uri = kept && (await session().replica.photos.uri(kept.photo, 'full'));
+    const uri = kept && (await photos.uri(kept.photo, 'full'));
     if (!uri) throw new PhotoError('missing');
     const file = `${newId()}.jpg`;
     await store.folder.keep(file, uri);
     store.own(file);
     store.add({ ...draft, photos: [{ ...photo, file }] });
     await store.stored;
-    if (addedId) (await edits().removePhoto(ownerId, lookId, addedId)).release();
-    if (logged) await edits().undoWear(lookId, wornOn);
-    await edits().editLooks(ownerId, [
-      { lookId, from: { ...before, ...changes }, changes: before },
-    ]);
+    if (addedId) (await editor.removePhoto(ownerId, lookId, addedId)).release();
+    if (logged) await editor.undoWear(lookId, wornOn);
+    await editor.editLooks(ownerId, [{ lookId, from: { ...before, ...changes }, changes: before }]);
   };
 }

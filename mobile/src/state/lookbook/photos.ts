@@ -47,3 +47,7 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
   // A recycled tile must not show the photo of the Look that it held before.
   return known ?? (found?.key === key ? found.uri : knownAtFirst);
 }
+
+/** The keys of those photos that the server has. */
+export const imageKeysOf = (shown: readonly { photo: PhotoRef }[]): string[] =>
+  shown.flatMap(({ photo }) => ('imageKey' in photo ? photo.imageKey : []));

@@ -1,4 +1,5 @@
 import type { Stack } from '@lookbook/core/api/recognition';
+import { imageKeysOf } from '#/state/lookbook/photos';
 import type { LookbookView, LookView } from '#/sync/lookbook-view';
 import type { PhotoPair } from '#/sync/records/merge';
 
@@ -37,12 +38,10 @@ export function viewStacks(stacks: readonly Stack[], { lookById }: LookbookView)
     .filter(stack => stack.looks.length > 1);
 }
 
-const keyOf = ({ photo }: LookView) => ('imageKey' in photo ? [photo.imageKey] : []);
-
 /** What was left unticked differs from what was ticked, but may still be alike among itself. */
 export function differentPairs({ stack, same }: Verdict): PhotoPair[] {
-  const others = stack.looks.filter(look => !same.includes(look)).flatMap(keyOf);
-  const [kept] = same.flatMap(keyOf);
+  const others = imageKeysOf(stack.looks.filter(look => !same.includes(look)));
+  const [kept] = imageKeysOf(same);
   if (kept) return others.map(other => [kept, other]);
   return others.flatMap((one, at) => others.slice(at + 1).map((other): PhotoPair => [one, other]));
 }

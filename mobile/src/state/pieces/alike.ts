@@ -4,6 +4,7 @@ import { categoryOf, type PieceRecords } from '@lookbook/core/pieces/wardrobe';
 import { useMemo } from 'react';
 import { fetchAlikeLooks } from '#/api/recognition';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { imageKeysOf } from '#/state/lookbook/photos';
 import { useOnlineData } from '#/state/session/queries';
 
 const EXAMPLES = 5;
@@ -12,10 +13,7 @@ const EXAMPLES = 5;
 export function useAlikeLooks(piece: OwnedPiece<LookView>, records: PieceRecords) {
   const part = partFor(categoryOf(piece.name, records));
   const imageKeys = useMemo(
-    () =>
-      looksShowing(piece, records, EXAMPLES).flatMap(({ photo }) =>
-        'imageKey' in photo ? photo.imageKey : [],
-      ),
+    () => imageKeysOf(looksShowing(piece, records, EXAMPLES)),
     [piece, records],
   );
   const { data, refetch } = useOnlineData(

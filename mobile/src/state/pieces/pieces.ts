@@ -10,6 +10,7 @@ import {
   type PhotoRef,
   useLookbook,
 } from '#/state/lookbook/lookbook';
+import { imageKeysOf } from '#/state/lookbook/photos';
 import { photoAt } from '#/sync/records/look';
 import { type KnownRegions, useRegions } from './regions';
 
@@ -55,9 +56,7 @@ function planPicture(source: Source, piece: Owned) {
   const chosen = chosenPicture(source, piece);
   const looks = chosen ? [] : looksShowing(piece, source.pieces, PHOTOS_TRIED);
   const covers = looks.map(({ photo, photos }) => ({ photo, photoId: photos[0]?.id }));
-  const imageKeys = partFor(category)
-    ? covers.flatMap(({ photo }) => ('imageKey' in photo ? photo.imageKey : []))
-    : [];
+  const imageKeys = partFor(category) ? imageKeysOf(covers) : [];
   return { category, chosen, covers, imageKeys };
 }
 

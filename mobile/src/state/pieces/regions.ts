@@ -4,6 +4,7 @@ import { backoffDelay, pause } from '#/api/backoff';
 import { ApiError } from '#/api/errors';
 import { fetchRegions } from '#/api/recognition';
 import { logError } from '#/device/system/log';
+import { imageKeysOf } from '#/state/lookbook/photos';
 import { lookbookNow } from '#/state/lookbook/replica-state';
 import { useIsOffline } from '#/state/lookbook/sync-status';
 import { createForSignIn, perSignIn, signInSignal } from '#/state/session/lifetime';
@@ -49,7 +50,7 @@ function askerFor(ownerId: string): Asker {
 /** Leaves out the photos that have gone since. */
 function remember(ownerId: string, known: KnownRegions): void {
   const looks = lookbookNow(ownerId)?.looks ?? [];
-  const covers = new Set(looks.map(({ photo }) => 'imageKey' in photo && photo.imageKey));
+  const covers = new Set(imageKeysOf(looks));
   const kept = Object.entries(known).filter(([imageKey]) => covers.has(imageKey));
   writeNote(ownerId, 'regions', Object.fromEntries(kept));
 }
