@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 export const characterCount = (text: string): number => Array.from(text).length;
 
 const ASCII = /^[\0-~]*$/;
@@ -18,7 +20,7 @@ export const withoutUnseen = (text: string): string =>
   text.replace(INVISIBLE, '').replace(DIRECTION_MARKS, '').replace(JOINERS, '');
 
 /** A tag or piece name as it is stored and shown. */
-export function tidyName(name: string): string {
+export const tidyName = remembered(name => {
   const visible = ASCII.test(name)
     ? name
     : name
@@ -27,7 +29,7 @@ export function tidyName(name: string): string {
         .replace(LOOSE_JOINERS, '$1')
         .normalize('NFC');
   return visible.trim().replace(/\s+/g, ' ');
-}
+});
 
 /** The same without any direction mark, for text that is read and not shown. */
 export const bareName = (name: string): string => tidyName(name.replace(DIRECTION_MARKS, ''));
@@ -61,13 +63,13 @@ const withUsualForms = replacing({
  * in many languages they tell words apart. The server stores folded names, so a change here needs
  * a migration.
  */
-export function foldName(name: string): string {
+export const foldName = remembered(name => {
   if (PLAIN_WORDS.test(name)) return name.toLowerCase();
   // Normalising first would turn the acute that people type for an apostrophe into a space and an accent.
   const tidy = bareName(name);
   const lower = withUsualForms(withUsualForms(tidy).normalize('NFKD').toLowerCase());
   return tidyName(lower.replace(/i\u0307+/g, 'i')) || tidy;
-}
+});
 
 /** The zero of each script whose digits a phone's region can choose. */
 const ZEROS = [
@@ -99,23 +101,16 @@ const withBaseLetters = replacing({
 });
 
 /** The dots keep a run's spaces and joiners from being trimmed as if they ended a name. */
-const withoutMarks = (run: string) =>
+const withoutMarks = remembered(run =>
   withAsciiDigits(withBaseLetters(foldName(`.${run}.`).normalize('NFD').replace(MARKS, '')))
     .normalize('NFC')
-    .slice(1, -1);
-
-/** Folding is slow without a JIT, and in most lookbooks the same few letters need it. */
-const foldedLetters = new Map<string, string>();
-
-function foldRun(run: string): string {
-  if (run.length > 1) return withoutMarks(run);
-  return foldedLetters.get(run) ?? foldedLetters.set(run, withoutMarks(run)).get(run)!;
-}
+    .slice(1, -1),
+);
 
 /** Text as search compares it: folded like a name, without accents, and "Levi's" as "levis". */
 export function foldForSearch(text: string): string {
-  const folded = (ASCII.test(text) ? text : text.replace(/[^\0-~]+/g, foldRun)).toLowerCase();
-  const hasApostrophe = folded.includes("'s") || folded.includes('`s');
+  const folded = (ASCII.test(text) ? text : text.replace(/[^\0-~]+/g, withoutMarks)).toLowerCase();
+  const hasApostrophe = folded.includes("'") || folded.includes('`');
   return hasApostrophe ? folded.replace(/['`]s\b/g, 's') : folded;
 }
 

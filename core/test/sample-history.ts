@@ -1,7 +1,7 @@
 import { addDays } from '../src/dates';
 import { compareLooks } from '../src/looks/order';
 import { tagsFromNames } from '../src/looks/tags';
-import { wearHistory, type WornLook } from '../src/wears/worn-look';
+import { type WornLook, wornLook } from '../src/wears/worn-look';
 
 export const TODAY = '2026-06-30';
 export const ago = (days: number) => addDays(TODAY, -days);
@@ -25,7 +25,7 @@ export const lookbookOf = (plans: Record<string, Plan>): WornLook[] =>
         note: '',
         createdAt,
       }));
-      return {
+      const look = {
         ...{ id, ownerId: 'owner', authorId: 'owner', authorName: null, serviceId: null },
         ...{
           kind: 'flatlay',
@@ -37,9 +37,9 @@ export const lookbookOf = (plans: Record<string, Plan>): WornLook[] =>
         },
         ...{ createdAt, updatedAt: createdAt },
         ...tagsFromNames(tags.split(' ')),
-        ...wearHistory(wears),
         ...fields,
-      };
+      } as const;
+      return wornLook(look, wears);
     })
     .sort(compareLooks.leastRecentlyWorn);
 

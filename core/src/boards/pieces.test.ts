@@ -1,10 +1,11 @@
 import { expect, it } from 'vitest';
 import { wardrobeOf } from '../pieces/wardrobe';
+import { wearHistory } from '../wears/worn-look';
 import { unwornInSeason } from './pieces';
 
 const look = (pieces, weatherTags, days = [], archived = false) => ({
   ...{ pieces, weatherTags, archived, createdAt: '2025-01-01' },
-  ...{ wears: days.map(wornOn => ({ wornOn })), lastWornAt: days[0] ?? null },
+  ...wearHistory(days.map(wornOn => ({ wornOn }))),
 });
 
 it('offers what suits the weather and lies unworn, the longest first', () => {

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { foldForSearch, LIST_SEPARATOR } from '../text';
 import type { PieceCategory } from './categories';
 import { AFTER_A_DESCRIPTION, ALSO_DESCRIBES, FILLERS } from './table';
@@ -33,22 +34,30 @@ const ASIDES = new Set(
   'with without w for from by at to that which like and or over under'.split(' '),
 );
 
-function tokensOf(words: readonly string[]): Token[] {
+const tokenFor = remembered((word): Token => {
   const { garments, colours, patterns, sameWords } = vocabulary();
+  const stem = stemOf(word);
+  return {
+    stem: sameWords.get(stem)?.names[0] ?? stem,
+    garment: garments.get(stem),
+    colour: colours.get(stem),
+    pattern: patterns.get(stem),
+  };
+});
+
+function tokensOf(words: readonly string[]): Token[] {
   const tokens: Token[] = [];
-  for (let at = 0; at < words.length;) {
-    for (let length = Math.min(LONGEST_NAME, words.length - at); length > 0; length--) {
-      const stem = stemOf(words.slice(at, at + length).join(''));
-      const [garment, colour, pattern] = [
-        garments.get(stem),
-        colours.get(stem),
-        patterns.get(stem),
-      ];
-      if (length > 1 && !garment && !colour && !pattern) continue;
-      tokens.push({ stem: sameWords.get(stem)?.names[0] ?? stem, garment, colour, pattern });
-      at += length;
-      break;
+  for (let at = 0; at < words.length; at++) {
+    let joined = words[at]!;
+    let longest = tokenFor(joined);
+    const end = Math.min(at + LONGEST_NAME, words.length);
+    for (let next = at + 1; next < end; next++) {
+      const token = tokenFor((joined += words[next]!));
+      if (!token.garment && !token.colour && !token.pattern) continue;
+      longest = token;
+      at = next;
     }
+    tokens.push(longest);
   }
   let named = false;
   return tokens.map((token, at) => {

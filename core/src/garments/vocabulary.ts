@@ -20,7 +20,8 @@ export const isSortOf = (term: Term | undefined, general: Term): boolean =>
 
 /** The same for a word's singular and plural. It need not be a word itself. */
 export function stemOf(word: string): string {
-  if (word.length < 4 || ONLY_PLURAL.has(word)) return word;
+  if (word.length < 4 || !'se'.includes(word[word.length - 1]!) || ONLY_PLURAL.has(word))
+    return word;
   return word
     .replace(/rves$/, 'rf')
     .replace(/(ss|ch|sh)es$|([^s])s$/, '$1$2')

@@ -76,7 +76,7 @@ export const latestDiary = <L extends WornLook>(looks: readonly L[], count: numb
 
 const diaries = new WeakMap<object, unknown>();
 
-/** Made once for each state of a lookbook, and shared by the history and the calendar. */
+/** All of it, made once for each state of a lookbook. */
 export function diaryOf<L extends WornLook>(looks: readonly L[]): Diary<L> {
   if (!diaries.has(looks)) diaries.set(looks, new Diary(looks));
   return diaries.get(looks) as Diary<L>;

@@ -1,4 +1,5 @@
 import { type CalendarDate, windowStart } from '../dates';
+import type { DayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 
 export const PERIODS = ['30d', '90d', '1y', 'all'] as const;
@@ -20,11 +21,9 @@ export const periodStart = (period: Period, today: CalendarDate): CalendarDate =
   period === 'all' ? '' : windowStart(today, DAYS[period]);
 
 /** Wears are newest first, so this reads no further than the period reaches. */
-export function countWearsSince(look: WornLook, start: CalendarDate): number {
-  if (!wornSince(look, start)) return 0;
-  const { wears } = look;
+export function countWearsSince({ wornDays }: WornLook, start: DayNumber): number {
   let count = 0;
-  while (count < wears.length && wears[count]!.wornOn >= start) count++;
+  while (count < wornDays.length && wornDays[count]! >= start) count++;
   return count;
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { compareNames, compareText, foldName } from '../text';
+import { dayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 import { type Period, periodStart, wornSince } from './period';
 
@@ -60,7 +61,9 @@ export function pieceOf<L extends WornLook>(
   const found = looksByPiece(lookbook).get(key);
   if (!found) return undefined;
   const { spellings, looks } = found;
-  let [oldest, archived, lastWornAt] = [looks[0]!, true, ''];
+  let oldest = looks[0]!;
+  let archived = true;
+  let lastWornAt = '';
   for (let at = 0; at < looks.length; at++) {
     const look = looks[at]!;
     archived &&= look.archived;
@@ -79,19 +82,32 @@ export const piecesOf = perLookbook(
 
 /** A wear of a Look is a wear of its pieces, at most once a day each. */
 export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): number {
-  const days = new Set<CalendarDate>();
+  let first = Infinity;
+  let last = -Infinity;
   for (let index = 0; index < looks.length; index++) {
-    const { wears } = looks[index]!;
-    for (let at = 0; at < wears.length && wears[at]!.wornOn >= start; at++)
-      days.add(wears[at]!.wornOn);
+    const { wornDays } = looks[index]!;
+    if (wornDays.length === 0) continue;
+    if (wornDays[0]! > last) last = wornDays[0]!;
+    if (wornDays[wornDays.length - 1]! < first) first = wornDays[wornDays.length - 1]!;
   }
-  return days.size;
+  const from = Math.max(first, dayNumber(start));
+  // Without a JIT, a set of days takes several times as long.
+  const seen = new Uint8Array(Math.max(0, last - from + 1));
+  let count = 0;
+  for (let index = 0; index < looks.length; index++) {
+    const { wornDays } = looks[index]!;
+    for (let at = 0; at < wornDays.length && wornDays[at]! >= from; at++) {
+      if (seen[wornDays[at]! - from] === 0) count++;
+      seen[wornDays[at]! - from] = 1;
+    }
+  }
+  return count;
 }
 
 export const withWears = <L extends WornLook>(
-  piece: OwnedPiece<L>,
+  { key, name, looks, archived, lastWornAt }: OwnedPiece<L>,
   start?: CalendarDate,
-): WornPiece<L> => ({ ...piece, wearCount: daysWorn(piece.looks, start) });
+): WornPiece<L> => ({ key, name, looks, archived, lastWornAt, wearCount: daysWorn(looks, start) });
 
 type Ranked = WornPiece<unknown>;
 const byWears = (a: Ranked, b: Ranked) =>

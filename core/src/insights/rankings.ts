@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { compareLooks } from '../looks/order';
 import { compareText } from '../text';
+import { dayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince, type Period, periodStart, wornSince } from './period';
 
@@ -19,8 +20,10 @@ export const mostWornFirst = (a: CountedLook<WornLook>, b: CountedLook<WornLook>
 
 function wornInPeriod<L extends WornLook>(looks: readonly L[], start: CalendarDate) {
   const worn: CountedLook<L>[] = [];
-  for (const look of looks) {
-    if (wornSince(look, start)) worn.push({ look, count: countWearsSince(look, start) });
+  const from = dayNumber(start);
+  for (let at = 0; at < looks.length; at++) {
+    const count = countWearsSince(looks[at]!, from);
+    if (count > 0) worn.push({ look: looks[at]!, count });
   }
   return worn;
 }

@@ -1,8 +1,9 @@
-import { type CalendarDate, DAY_MS, monthOf } from '../dates';
+import { type CalendarDate, monthOf } from '../dates';
 import { median } from '../numbers';
+import { dayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 import { addMonths } from './months';
-import { type Period, periodStart, shareOf, wornSince } from './period';
+import { countWearsSince, type Period, periodStart, shareOf } from './period';
 
 const ENOUGH_REPEATS = 3;
 const FEWEST_MONTHS = 6;
@@ -22,8 +23,7 @@ export function rotation(
   period: Period,
   today: CalendarDate,
 ): Rotation {
-  const start = periodStart(period, today);
-  const days: Record<CalendarDate, number> = {};
+  const start = dayNumber(periodStart(period, today));
   const gaps: number[] = [];
   let [lookCount, wornLookCount] = [0, 0];
 
@@ -31,16 +31,12 @@ export function rotation(
     const look = looks[index]!;
     if (look.archived) continue;
     lookCount++;
-    if (!wornSince(look, start)) continue;
-    wornLookCount++;
-    const { wears } = look;
-    for (let at = 0, later = 0; at < wears.length; at++) {
-      const { wornOn } = wears[at]!;
-      const day = (days[wornOn] ??= Math.round(Date.parse(wornOn) / DAY_MS));
-      if (at > 0) gaps.push(later - day);
-      // A repeat in the period counts even when the wear before it lies outside.
-      if (wornOn < start) break;
-      later = day;
+    const count = countWearsSince(look, start);
+    if (count > 0) wornLookCount++;
+    const { wornDays } = look;
+    // A repeat in the period counts even when the wear before it lies outside.
+    for (let at = 0; at < count && at + 1 < wornDays.length; at++) {
+      gaps.push(wornDays[at]! - wornDays[at + 1]!);
     }
   }
   return {
@@ -67,21 +63,23 @@ export function looksPerMonth(
   const periodMonth = monthOf(periodStart(period, today));
   const fewestFrom = addMonths(monthOf(today), 1 - FEWEST_MONTHS);
   const from = periodMonth < fewestFrom ? periodMonth : fewestFrom;
+  const start = dayNumber(from && `${from}-01`);
   const counts: Record<string, number> = {};
+  const monthsByDay = new Map<number, string>();
   let beganEarlier = false;
   for (let index = 0; index < looks.length; index++) {
-    const { wears, lastWornAt } = looks[index]!;
-    if (beganEarlier && (!lastWornAt || lastWornAt < from)) continue;
-    let month = '';
-    for (let at = 0; at < wears.length; at++) {
-      const { wornOn } = wears[at]!;
-      if (month && wornOn >= month) continue;
-      if (wornOn < from) {
+    const { wears, wornDays } = looks[index]!;
+    let later = '';
+    for (let at = 0; at < wornDays.length; at++) {
+      const day = wornDays[at]!;
+      if (day < start) {
         beganEarlier = true;
         break;
       }
-      month = monthOf(wornOn);
-      counts[month] = (counts[month] ?? 0) + 1;
+      let month = monthsByDay.get(day);
+      if (!month) monthsByDay.set(day, (month = monthOf(wears[at]!.wornOn)));
+      if (month !== later) counts[month] = (counts[month] ?? 0) + 1;
+      later = month;
     }
   }
 

@@ -1,5 +1,7 @@
 import { type CalendarDate, windowStart } from '../dates';
+import { bitsOfTags } from '../looks/facets';
 import type { LookTags } from '../looks/tags';
+import { dayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince } from './period';
 
@@ -8,6 +10,8 @@ const SEASON_DAYS = 30;
 const ENOUGH_WEARS = 5;
 /** Less than this is one odd day, or the far end of a Look that suits most weather. */
 const LEAST_SHARE = 0.15;
+
+const RAINY = bitsOfTags(['rainy']);
 
 type Tagged = Pick<LookTags, 'weatherTags'>;
 
@@ -19,7 +23,7 @@ const temperaturesOf = (look: Tagged) => look.weatherTags.filter(tag => tag !== 
  * names no temperature.
  */
 export function inSeason(looks: readonly WornLook[], today: CalendarDate) {
-  const start = seasonStart(today);
+  const start = dayNumber(seasonStart(today));
   return seasonOf(looks, look => countWearsSince(look, start));
 }
 
@@ -32,7 +36,8 @@ export function seasonOf<L extends Tagged>(
 ): (look: Tagged) => boolean {
   const votes = new Map<string, number>();
   let [wearCount, rained] = [0, false];
-  for (const look of looks) {
+  for (let at = 0; at < looks.length; at++) {
+    const look = looks[at]!;
     const wears = wearsOf(look);
     if (!wears) continue;
     const temperatures = temperaturesOf(look);
@@ -43,9 +48,11 @@ export function seasonOf<L extends Tagged>(
   }
   if (wearCount < ENOUGH_WEARS) return () => true;
 
-  const isCurrent = (tag: string) => (votes.get(tag) ?? 0) >= LEAST_SHARE * wearCount;
-  return ({ weatherTags: tags }) =>
-    tags.length === 0 ||
-    tags.some(isCurrent) ||
-    (rained && tags.length === 1 && tags[0] === 'rainy');
+  const current = bitsOfTags(
+    [...votes.keys()].filter(tag => votes.get(tag)! >= LEAST_SHARE * wearCount),
+  );
+  return ({ weatherTags }) => {
+    const weather = bitsOfTags(weatherTags);
+    return weather === 0 || (weather & current) !== 0 || (rained && weather === RAINY);
+  };
 }

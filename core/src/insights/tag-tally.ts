@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { bitsOf, bitsOfTags } from '../looks/facets';
 import type { BuiltInTag } from '../looks/tags';
+import { dayNumber } from '../wears/day-numbers';
 import type { WornLook } from '../wears/worn-look';
 import { countWearsSince } from './period';
 
@@ -16,6 +17,7 @@ export type TallyOf = (...tags: BuiltInTag[]) => Tally;
 type ByBits = Map<number, Tally & { bits: number }>;
 
 const MOODS = bitsOf('mood');
+const SETTINGS = bitsOf('occasion') | bitsOf('weather');
 
 function add(tallies: ByBits, bits: number, wears: number) {
   const tally = tallies.get(bits);
@@ -28,12 +30,13 @@ function add(tallies: ByBits, bits: number, wears: number) {
 function count(looks: readonly WornLook[], start: CalendarDate): TallyOf {
   const settings: ByBits = new Map();
   const moods: ByBits = new Map();
+  const from = dayNumber(start);
   for (let at = 0; at < looks.length; at++) {
     const look = looks[at]!;
     if (look.archived) continue;
-    const wears = countWearsSince(look, start);
-    add(settings, bitsOfTags(look.occasionTags) | bitsOfTags(look.weatherTags), wears);
-    add(moods, bitsOfTags(look.moodTags), wears);
+    const wears = countWearsSince(look, from);
+    add(settings, look.choices & SETTINGS, wears);
+    add(moods, look.choices & MOODS, wears);
   }
   const [bySetting, byMood] = [[...settings.values()], [...moods.values()]];
 

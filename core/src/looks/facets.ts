@@ -1,5 +1,4 @@
-import { foldName } from '../text';
-import type { WornLook } from '../wears/worn-look';
+import type { Look } from '../records/look';
 import { BUILT_IN_TAGS, LOOK_KINDS, type LookTags, TAG_CATEGORIES } from './tags';
 
 /** What Looks are chosen by. Choices combine as OR within a facet and AND across facets. */
@@ -54,23 +53,13 @@ export function bitsOfTags(tags: readonly string[]): number {
   return bits;
 }
 
-export const tagBitsOf = (look: LookTags): number =>
-  bitsOfTags(look.occasionTags) | bitsOfTags(look.weatherTags) | bitsOfTags(look.moodTags);
+type Chosen = LookTags & Pick<Look, 'kind' | 'favourite' | 'authorId' | 'ownerId'>;
 
-const known = new WeakMap<WornLook, { bits: number; custom: readonly string[] }>();
-
-/** The choices that a Look answers to, worked out once. Custom tags come folded. */
-export function choicesOf(look: WornLook) {
-  let choices = known.get(look);
-  if (!choices) {
-    const { customTags } = look;
-    const bits =
-      tagBitsOf(look) |
-      BIT_OF[look.kind]! |
-      (look.favourite ? LOVED : 0) |
-      (look.authorId === look.ownerId ? 0 : BY_STYLIST);
-    choices = { bits, custom: customTags.length ? customTags.map(foldName) : customTags };
-    known.set(look, choices);
-  }
-  return choices;
-}
+/** The choices of the fixed facets that a Look answers to, as bits. */
+export const choicesOf = (look: Chosen): number =>
+  bitsOfTags(look.occasionTags) |
+  bitsOfTags(look.weatherTags) |
+  bitsOfTags(look.moodTags) |
+  BIT_OF[look.kind]! |
+  (look.favourite ? LOVED : 0) |
+  (look.authorId === look.ownerId ? 0 : BY_STYLIST);

@@ -1,5 +1,6 @@
+import { foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { bitsOf, choicesOf, type Facet, FIXED_FACETS, placeOf } from './facets';
+import { bitsOf, type Facet, FIXED_FACETS, placeOf } from './facets';
 import {
   activeParts,
   type FilterPart,
@@ -42,14 +43,15 @@ function countUnder(all: readonly WornLook[], filter: LookFilter): FilterCounts 
   const tallyByObstacle = new Map<Obstacle, number>();
   const tallyByPlace = new Array<number>(32).fill(0);
   const tallyByTag = new Map<string, number>();
-  for (const look of all) {
+  for (let index = 0; index < all.length; index++) {
+    const look = all[index]!;
     const obstacle = obstacleOf(look);
     if (obstacle === 'several') continue;
-    const { bits, custom } = choicesOf(look);
+    const { choices, customTags } = look;
     increase(tallyByObstacle, obstacle);
-    countBits(bits & (countedBits.get(obstacle) ?? 0), tallyByPlace);
+    countBits(choices & (countedBits.get(obstacle) ?? 0), tallyByPlace);
     if (obstacle !== null && obstacle !== 'custom') continue;
-    for (let at = 0; at < custom.length; at++) increase(tallyByTag, custom[at]!);
+    for (let at = 0; at < customTags.length; at++) increase(tallyByTag, foldName(customTags[at]!));
   }
 
   const tallyOf = (facet: Facet, choice: string) =>

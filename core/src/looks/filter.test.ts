@@ -1,28 +1,30 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { arrangeLooks } from './arrange';
-import { FACETS, YES } from './facets';
+import { choicesOf, FACETS, YES } from './facets';
 import { activeParts, filterLooks, NO_FILTER, withoutPart } from './filter';
 import { countChoices } from './filter-counts';
 import { likeliestTags } from './likely-tags';
 import { compareLooks, LOOK_ORDERS } from './order';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from './tags';
 
-const look = (id, tags = [], fields = {}) => ({
-  id,
-  ownerId: 'client',
-  authorId: 'client',
-  kind: 'selfie',
-  ...tagsFromNames(tags),
-  pieces: [],
-  notes: '',
-  favourite: false,
-  archived: false,
-  createdAt: '2026-01-01T00:00:00.000Z',
-  lastWornAt: null,
-  wearCount: 0,
-  ...fields,
-});
+const withChoices = look => ({ ...look, choices: choicesOf(look) });
+const look = (id, tags = [], fields = {}) =>
+  withChoices({
+    id,
+    ownerId: 'client',
+    authorId: 'client',
+    kind: 'selfie',
+    ...tagsFromNames(tags),
+    pieces: [],
+    notes: '',
+    favourite: false,
+    archived: false,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    lastWornAt: null,
+    wearCount: 0,
+    ...fields,
+  });
 const ids = looks => looks.map(({ id }) => id).join('');
 const shown = (looks, filter) => ids(filterLooks(looks, { ...NO_FILTER, ...filter }));
 const SEEDED = { seed: 3, numRuns: 200 };

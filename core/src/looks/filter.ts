@@ -1,5 +1,6 @@
+import { foldName } from '../text';
 import type { WornLook } from '../wears/worn-look';
-import { bitsOf, choicesOf, type Facet, FACETS, FIXED_FACETS } from './facets';
+import { bitsOf, type Facet, FACETS, FIXED_FACETS } from './facets';
 import { hasWords, searchWords } from './search';
 
 /** Custom tags are given folded. */
@@ -51,16 +52,16 @@ export function obstacleUnder(filter: LookFilter): (look: WornLook) => Obstacle 
     facet,
     wanted: bitsOf(facet, filter[facet]),
   }));
+  const isWantedTag = (tag: string) => wantedTags.includes(foldName(tag));
 
   return look => {
     let found: Obstacle = look.archived === archived ? null : 'archived';
-    const bits = narrowed.length > 0 ? choicesOf(look).bits : 0;
     // Without a JIT, an iterator for each of thousands of Looks costs more than the test itself.
     for (let at = 0; at < narrowed.length; at++) {
       const { facet, wanted } = narrowed[at]!;
-      if (!(bits & wanted)) found = found ? 'several' : facet;
+      if (!(look.choices & wanted)) found = found ? 'several' : facet;
     }
-    if (wantedTags.length > 0 && !choicesOf(look).custom.some(tag => wantedTags.includes(tag))) {
+    if (wantedTags.length > 0 && !look.customTags.some(isWantedTag)) {
       found = found ? 'several' : 'custom';
     }
     if (words.length > 0 && found !== 'several' && !hasWords(look, words))

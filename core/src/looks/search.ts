@@ -1,10 +1,10 @@
 import { compoundsOf } from '../garments/vocabulary';
-import type { Look } from '../records/look';
 import { foldForSearch, LIST_SEPARATOR } from '../text';
-import { bitsOfTags, tagBitsOf } from './facets';
-import { BUILT_IN_TAGS, type LookTags } from './tags';
+import type { WornLook } from '../wears/worn-look';
+import { bitsOfTags } from './facets';
+import { BUILT_IN_TAGS } from './tags';
 
-type Searchable = LookTags & Pick<Look, 'notes' | 'pieces'>;
+type Searchable = Pick<WornLook, 'notes' | 'pieces' | 'customTags' | 'choices'>;
 
 export interface SearchWord {
   /** As it was typed, then the other words that will do for it. */
@@ -55,17 +55,20 @@ export function nameHasWords(name: string, words: readonly SearchWord[]): boolea
 
 const foldedTexts = new WeakMap<Searchable, string>();
 
-/** Whether each word is in the Look's notes, tags or pieces. */
-export function hasWords(look: Searchable, words: readonly SearchWord[]): boolean {
-  if (words.length === 0) return true;
+function foldedTextOf(look: Searchable): string {
   let text = foldedTexts.get(look);
   if (text === undefined) {
-    const names = look.customTags.length ? look.pieces.concat(look.customTags) : look.pieces;
-    foldedTexts.set(look, (text = foldForSearch(`${names.join()},${look.notes}`)));
+    text = foldForSearch(look.pieces.concat(look.customTags, look.notes).join());
+    foldedTexts.set(look, text);
   }
+  return text;
+}
+
+/** Whether each word is in the Look's notes, tags or pieces. */
+export function hasWords(look: Searchable, words: readonly SearchWord[]): boolean {
   for (let at = 0; at < words.length; at++) {
     const { forms, tagBits } = words[at]!;
-    if (!hasAnyForm(text, forms) && !(tagBits && tagBits & tagBitsOf(look))) return false;
+    if (!(tagBits & look.choices) && !hasAnyForm(foldedTextOf(look), forms)) return false;
   }
   return true;
 }

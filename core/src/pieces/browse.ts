@@ -35,7 +35,7 @@ export function listPieces<L extends WornLook>(
 ): ListedPiece<L>[] {
   const start = periodStart(period, today);
   return wardrobeOf(looks, records).map(owned => {
-    const piece = { ...withWears(owned, start), shelf: shelfOf(owned.name, records) };
+    const piece = Object.assign(withWears(owned, start), { shelf: shelfOf(owned.name, records) });
     const { priceCents, currency } = records.get(piece.key) ?? {};
     if (priceCents == null || !currency) return piece;
     const perWear = costPerWear(priceCents, start ? daysWorn(piece.looks) : piece.wearCount);

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { addDays } from '../dates';
 import { realStyle } from '../insights/style';
 import { tagsFromNames } from '../looks/tags';
-import { wearHistory } from '../wears/worn-look';
+import { wornLook } from '../wears/worn-look';
 import { outcomesFor } from './outcomes';
 import { compareSaidAndWorn } from './said-and-worn';
 import { changesSince, visitTo } from './visits';
@@ -14,17 +14,20 @@ const noon = days => new Date(`${ago(days)}T12:00:00`).toISOString();
 const ids = looks => looks.map(each => each.id);
 
 /** `added`, `worn` and `logged` count days ago. A wear is logged on its day unless told. */
-const look = (id, { added = 100, worn = [], logged = worn, tags = [], ...fields } = {}) => ({
-  id,
-  ownerId: 'client',
-  authorId: 'client',
-  favourite: false,
-  archived: false,
-  createdAt: noon(added),
-  ...tagsFromNames(tags),
-  ...wearHistory(worn.map((day, at) => ({ wornOn: ago(day), createdAt: noon(logged[at]) }))),
-  ...fields,
-});
+const look = (id, { added = 100, worn = [], logged = worn, tags = [], ...fields } = {}) =>
+  wornLook(
+    {
+      id,
+      ownerId: 'client',
+      authorId: 'client',
+      favourite: false,
+      archived: false,
+      createdAt: noon(added),
+      ...tagsFromNames(tags),
+      ...fields,
+    },
+    worn.map((day, at) => ({ wornOn: ago(day), createdAt: noon(logged[at]) })),
+  );
 
 describe('how a stylist’s Looks fared', () => {
   const mine = (id, fields) => look(id, { authorId: 'me', ...fields });

@@ -1,5 +1,6 @@
-import { addDays, type CalendarDate } from '../dates';
+import type { CalendarDate } from '../dates';
 import { inSeason } from '../insights/season';
+import { dayNumber } from './day-numbers';
 import type { WornLook } from './worn-look';
 
 const DAYS_READ = 180;
@@ -7,14 +8,11 @@ const DAYS_READ = 180;
 const HALF_LIFE = 60;
 const SAME_WEEKDAY = 2;
 
-function weightsAround(day: CalendarDate): Map<CalendarDate, number> {
-  const weights = new Map<CalendarDate, number>();
-  for (let away = -DAYS_READ; away <= DAYS_READ; away++) {
-    const nearness = 0.5 ** (Math.abs(away) / HALF_LIFE);
-    weights.set(addDays(day, away), away % 7 === 0 ? nearness * SAME_WEEKDAY : nearness);
-  }
-  return weights;
-}
+/** By how many days away a wear is. */
+const WEIGHTS = Array.from(
+  { length: DAYS_READ + 1 },
+  (_, away) => 0.5 ** (away / HALF_LIFE) * (away % 7 === 0 ? SAME_WEEKDAY : 1),
+);
 
 /** Keeps the order within each half. */
 export function inSeasonFirst<L extends WornLook>(
@@ -23,7 +21,9 @@ export function inSeasonFirst<L extends WornLook>(
   day: CalendarDate,
 ): L[] {
   const suits = inSeason(history, day);
-  return [...looks.filter(suits), ...looks.filter(look => !suits(look))];
+  const [first, rest]: [L[], L[]] = [[], []];
+  looks.forEach(look => (suits(look) ? first : rest).push(look));
+  return first.concat(rest);
 }
 
 /**
@@ -31,17 +31,16 @@ export function inSeasonFirst<L extends WornLook>(
  * worn around it, above all on that weekday. `looks` come least recently worn first.
  */
 export function likeliestOn<L extends WornLook>(looks: readonly L[], day: CalendarDate): L[] {
-  const weights = weightsAround(day);
-  const start = addDays(day, -DAYS_READ);
+  const asked = dayNumber(day);
   const scored: { look: L; score: number }[] = [];
   const others: L[] = [];
   for (let at = looks.length - 1; at >= 0; at--) {
     const look = looks[at]!;
     if (look.archived) continue;
     let score = 0;
-    for (const { wornOn } of look.wears) {
-      if (wornOn < start) break;
-      score += weights.get(wornOn) ?? 0;
+    const { wornDays } = look;
+    for (let index = 0; index < wornDays.length && wornDays[index]! >= asked - DAYS_READ; index++) {
+      score += WEIGHTS[Math.abs(wornDays[index]! - asked)] ?? 0;
     }
     if (score > 0) scored.push({ look, score });
     else others.push(look);

@@ -1,6 +1,6 @@
 import { compareLooks } from '../looks/order';
 import { hasWords, nameHasWords, searchWords } from '../looks/search';
-import type { WornLook } from './worn-look';
+import { wearHistory, type WornLook } from './worn-look';
 
 /** The Looks with only those wears where each word is in the wear's note or in the Look. */
 export function searchWears<L extends WornLook>(looks: readonly L[], query: string): readonly L[] {
@@ -11,9 +11,7 @@ export function searchWears<L extends WornLook>(looks: readonly L[], query: stri
     const missing = words.filter(word => !hasWords(look, [word]));
     if (missing.length === 0) return [look];
     const wears = look.wears.filter(({ note }) => note && nameHasWords(note, missing));
-    return wears[0]
-      ? [{ ...look, wears, wearCount: wears.length, lastWornAt: wears[0].wornOn }]
-      : [];
+    return wears.length > 0 ? [{ ...look, ...wearHistory(wears) }] : [];
   });
   return found.sort(compareLooks.leastRecentlyWorn);
 }

@@ -1,12 +1,18 @@
 import type { CalendarDate } from '../dates';
+import { choicesOf } from '../looks/facets';
 import type { Look } from '../records/look';
 import type { WearEntry } from '../records/wear';
 import { compareText } from '../text';
+import { type DayNumber, dayNumber } from './day-numbers';
 import { joinWearNotes } from './notes';
 
 /** A Look with its whole history, newest first and one entry a day. Insights start from these. */
 export interface WornLook<Wear extends WearEntry = WearEntry> extends Omit<Look, 'imageKey'> {
   wears: readonly Wear[];
+  /** The days of those wears, in their order. */
+  wornDays: readonly DayNumber[];
+  /** The filter's choices that it answers to: see `choicesOf`. */
+  choices: number;
 }
 
 export const isWornOn = (look: Pick<WornLook, 'wears'>, day: CalendarDate): boolean =>
@@ -17,21 +23,27 @@ export const newestWearFirst = (a: WearEntry, b: WearEntry): number =>
   compareText(b.createdAt, a.createdAt) ||
   compareText(b.id, a.id);
 
-const latestDayFirst = (a: WearEntry, b: WearEntry) => compareText(b.wornOn, a.wornOn);
-
-const startsItsDay = (wear: WearEntry, index: number, wears: readonly WearEntry[]) =>
-  index === 0 || wear.wornOn !== wears[index - 1]?.wornOn;
-
-function oneADay<Wear extends WearEntry>(entries: readonly Wear[]): readonly Wear[] {
-  const wears = entries.slice().sort(latestDayFirst).filter(startsItsDay);
-  if (wears.length === entries.length) return wears;
-  const notesOn = (day: CalendarDate) =>
-    entries.filter(entry => entry.wornOn === day).map(entry => entry.note);
-  return wears.map(wear => ({ ...wear, note: joinWearNotes(...notesOn(wear.wornOn)) }));
-}
-
 /** One Look's history. Of two entries on one day, the one given first stands, with both notes. */
 export function wearHistory<Wear extends WearEntry>(entries: readonly Wear[]) {
-  const wears = entries.length < 2 ? entries : oneADay(entries);
-  return { wears, wearCount: wears.length, lastWornAt: wears[0]?.wornOn ?? null };
+  const wears: Wear[] = [];
+  const wornDays: DayNumber[] = [];
+  // An insertion sort: this runs for every Look at start-up, and entries come mostly oldest first.
+  for (let index = 0; index < entries.length; index++) {
+    const entry = entries[index]!;
+    const day = dayNumber(entry.wornOn);
+    let at = 0;
+    while (at < wornDays.length && wornDays[at]! > day) at++;
+    if (wornDays[at] === day) {
+      wears[at] = { ...wears[at]!, note: joinWearNotes(wears[at]!.note, entry.note) };
+    } else {
+      wears.splice(at, 0, entry);
+      wornDays.splice(at, 0, day);
+    }
+  }
+  return { wears, wornDays, wearCount: wears.length, lastWornAt: wears[0]?.wornOn ?? null };
 }
+
+export const wornLook = <L extends Omit<Look, 'imageKey' | 'wearCount' | 'lastWornAt'>>(
+  look: L,
+  entries: readonly WearEntry[],
+): L & WornLook => ({ ...look, ...wearHistory(entries), choices: choicesOf(look) });

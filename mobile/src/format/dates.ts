@@ -1,4 +1,5 @@
 import { type CalendarDate, daysBetween, yearOf } from '@lookbook/core/dates';
+import { remembered } from '@lookbook/core/remembered';
 import { deviceDate } from '#/device/system/calendar';
 import { t } from '#/translations';
 
@@ -8,14 +9,14 @@ import { t } from '#/translations';
  */
 function calendarFormat(options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
-  return (date: string) => {
+  return remembered(date => {
     format ??= new Intl.DateTimeFormat(undefined, {
       ...options,
       timeZone: 'UTC',
       calendar: 'gregory',
     });
     return format.format(new Date(date));
-  };
+  });
 }
 
 /** "Jan 6, 2027" */

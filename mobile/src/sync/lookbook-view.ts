@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
+import { choicesOf } from '@lookbook/core/looks/facets';
 import { compareLooks, mergeInOrder, removeInOrder } from '@lookbook/core/looks/order';
 import { asOn } from '@lookbook/core/looks/resting';
 import type { Piece } from '@lookbook/core/records/piece';
@@ -100,8 +101,10 @@ function viewOf(look: SavedLook, records: Records, syncState: SyncState = 'saved
     createdAt: look.createdAt,
     updatedAt: look.updatedAt,
     wears: history.wears,
+    wornDays: history.wornDays,
     wearCount: history.wearCount,
     lastWornAt: history.lastWornAt,
+    choices: choicesOf(look),
     photo: cover,
     photos,
     syncState,

@@ -1,4 +1,5 @@
 import { piecesOf } from '@lookbook/core/insights/pieces';
+import { dayNumber } from '@lookbook/core/wears/day-numbers';
 import { expect, onTestFinished, test } from 'vitest';
 import { Phone } from './support/phone';
 
@@ -42,6 +43,8 @@ test('a saved copy and queue in format 1 open whole', async () => {
   onTestFinished(() => phone.kill());
 
   expect(phone.look('saved')).toEqual({
+    choices: expect.any(Number),
+    wornDays: [dayNumber('2026-01-03')],
     id: 'saved',
     ownerId: 'owner',
     authorId: 'stylist',

@@ -5,6 +5,7 @@ import { asOn } from '@lookbook/core/looks/resting';
 import type { Look } from '@lookbook/core/records/look';
 import { outcomesFor } from '@lookbook/core/stylists/outcomes';
 import { compareText } from '@lookbook/core/text';
+import { wornLook } from '@lookbook/core/wears/worn-look';
 import type { Scope } from '../context';
 import type { Db } from '../database/tables';
 import { groupedBy } from '../lists';
@@ -99,7 +100,7 @@ function overdueIn(service: StylingService, looks: Shown[], today: CalendarDate)
   if (service.status === 'closed') return [];
   const unworn = looks
     .filter(look => look.wearCount === 0 && !asOn(look, today).archived)
-    .map(look => ({ ...look, wears: [] }));
+    .map(look => wornLook(look, []));
   const { ignored } = outcomesFor(service.stylistId, unworn, today, dateOf, () => true);
   return ignored.map(({ look }) => look);
 }

@@ -1,9 +1,9 @@
 import { type CalendarDate, monthOf } from '@lookbook/core/dates';
-import { diaryOf } from '@lookbook/core/insights/diary';
+import { Diary } from '@lookbook/core/insights/diary';
 import { addMonths, isMonth } from '@lookbook/core/insights/months';
 import { openOn } from '@lookbook/core/plans/planned';
 import Luggage from 'lucide-react-native/icons/luggage';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -24,10 +24,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();
   const scope = useScope(route.params?.ownerId);
   const { looks, today, isOwn } = scope;
-  const diary = diaryOf(looks);
   const asked = route.params?.month;
   const month = isMonth(asked) ? asked : monthOf(today);
-  const latest = diary.days[0] && diary.days[0] > today ? diary.days[0] : today;
+  const diary = useMemo(() => new Diary(looks, month), [looks, month]);
+  const lastWorn = looks.at(-1)?.lastWornAt;
+  const latest = lastWorn && lastWorn > today ? lastWorn : today;
 
   const [day, setDay] = useState(today);
   const daySheet = useOverlay();
@@ -87,6 +88,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         scope={scope}
         day={day}
         overlay={daySheet}
+        entries={diary.on(day)}
         planned={openOn(lookbook, day)}
         onAdd={() => daySheet.closeThen(() => pick(day))}
         onNote={note.edit}

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { diaryOf } from '@lookbook/core/insights/diary';
 import type { Planned } from '@lookbook/core/plans/planned';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -19,15 +18,15 @@ interface Props {
   scope: Scope;
   day: CalendarDate;
   overlay: OverlayControl;
+  entries: readonly Entry[];
   planned: readonly Planned<LookView>[];
   onAdd: () => void;
   onNote: (wear: Entry['wear']) => void;
 }
 
 /** Everything worn on one day, or planned for it. */
-export function DaySheet({ scope, day, planned, overlay, onAdd, onNote }: Props) {
+export function DaySheet({ scope, day, entries, planned, overlay, onAdd, onNote }: Props) {
   const { props, closeThen } = overlay;
-  const entries = diaryOf(scope.looks).on(day);
   const past = entries.length > 0 ? 'history.calendar.addAnother' : 'days.plan.log';
   const { t } = useTranslation();
   const remove = ({ look }: Entry) => closeThen(() => void removeWear(look.id, day));
