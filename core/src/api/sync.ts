@@ -22,6 +22,9 @@ export const syncQuery = ownerQuery.extend({
 const placeSchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
+  reached: z
+    .number()
+    .describe("Roughly what share of the lookbook's history the cursor covers, up to 1."),
   epoch: z.string().describe("Changes when the server's data goes back to an older copy."),
   reset: z.boolean().describe('The cursor no longer applies: this page starts a full copy.'),
   lostAfter: timeField

@@ -1,6 +1,5 @@
 import type { User } from '@lookbook/core/api/accounts';
 import type { CalendarDate } from '@lookbook/core/dates';
-import type { Thread } from '@lookbook/core/records/thread';
 import { shallow } from 'zustand/shallow';
 import type { Connection } from '#/api/http';
 import type { AccountSpace } from '#/device/storage/account-space';
@@ -15,13 +14,12 @@ import { PhotoStore } from './engine/photo-store';
 import type { Feed } from './engine/records';
 import { WriteQueue } from './engine/write-queue';
 import { Writer } from './engine/writer';
-import { type LookbookView, storedPhotosOf } from './lookbook-view';
+import { type LookbookView } from './lookbook-view';
 import { takeOverOlderMessages } from './older-messages';
+import { prefetchThumbnails } from './prefetch-thumbnails';
 import { type Editor, editorFor, MODEL, type QueuedWrite } from './records';
 import { LOOKBOOK } from './records/lookbook';
-import { PHOTOS } from './records/photo';
-import { PIECES } from './records/piece';
-import { CHAT, type ChatView, THREADS } from './records/thread';
+import { CHAT, type ChatView } from './records/thread';
 
 export interface ReplicaState extends EngineState {
   /** By owner. */
@@ -42,16 +40,6 @@ export interface ReplicaOptions {
   today(): CalendarDate;
   onChange(state: Partial<ReplicaState>): void;
 }
-
-/** So that a first sync of many clients' threads holds up nothing else for long. */
-const CHATS_A_TURN = 10;
-
-/** Equal for two lists of the same threads in the same state. */
-const outline = (threads: readonly Thread[]) =>
-  threads
-    .map(thread => JSON.stringify(thread, Object.keys(thread).sort()))
-    .sort()
-    .join();
 
 /** One account's lookbooks and threads on one device. */
 export class Replica {
@@ -135,25 +123,6 @@ export class Replica {
     await takeOverOlderMessages(this.writer, space, user);
   }
 
-  /** Given all of a stylist's threads, opens and pulls the chats that differ, latest first. */
-  async followThreads(index: readonly Thread[], isWanted = () => true): Promise<void> {
-    const open = index.filter(thread => !thread.readOnly);
-    await this.clients.renew(Object.fromEntries(open.map(thread => [thread.clientId, null])));
-    const saved = new Map(this.copiesOf(CHAT).map(copy => [copy.saved.ownerId, copy.saved]));
-    const stale = [...new Set([...index.map(each => each.clientId), ...saved.keys()])].filter(
-      id => {
-        const copy = saved.get(id);
-        const listed = index.filter(thread => thread.clientId === id);
-        return !copy?.progress?.complete || outline(copy.all(THREADS)) !== outline(listed);
-      },
-    );
-    for (let at = 0; at < stale.length && isWanted(); at += CHATS_A_TURN) {
-      const clientIds = stale.slice(at, at + CHATS_A_TURN);
-      await this.openChats(clientIds.filter(id => !saved.has(id)));
-      await this.syncChats(clientIds);
-    }
-  }
-
   /** Pulls those lookbooks, or all, and sends what waits. It never rejects: see `failure`. */
   sync(ownerIds?: readonly string[]): Promise<void> {
     return this.engine.sync(this.copiesOf(LOOKBOOK, ownerIds));
@@ -166,7 +135,7 @@ export class Replica {
 
   /** Call it when the date changes: Looks come back from their rest by the device's own day. */
   showToday(): Promise<void> {
-    return this.local.change(async () => {});
+    return this.local.refresh();
   }
 
   /** Resolves once nothing more will be sent or stored. */
@@ -176,7 +145,7 @@ export class Replica {
     return this.local.close();
   }
 
-  private copiesOf(feed: Feed, ownerIds?: readonly string[]): OpenCopy[] {
+  copiesOf(feed: Feed, ownerIds?: readonly string[]): OpenCopy[] {
     return this.local.copies.filter(
       ({ saved }) => saved.feed === feed && (ownerIds?.includes(saved.ownerId) ?? true),
     );
@@ -212,14 +181,8 @@ export class Replica {
   private async afterPass(pulled: readonly OpenCopy[], hasFailed: boolean): Promise<void> {
     if (hasFailed && this.options.user.role === 'stylist') await this.clients.dropExpired();
     for (const { saved } of hasFailed ? [] : pulled) {
-      const { ownerId, feed } = saved;
-      const view = this.lookbooks[ownerId];
-      if (feed !== LOOKBOOK || !view) continue;
-      const covers = storedPhotosOf(view.looks);
-      const others = [...saved.all(PIECES), ...saved.all(PHOTOS)].flatMap(({ imageKey }) =>
-        imageKey ? { ownerId, imageKey } : [],
-      );
-      this.photos.prefetch(ownerId, [...covers, ...others]).catch(logAs('photos.prefetch'));
+      const view = saved.feed === LOOKBOOK && this.lookbooks[saved.ownerId];
+      if (view) prefetchThumbnails(this.photos, saved, view.looks).catch(logAs('photos.prefetch'));
     }
   }
 }

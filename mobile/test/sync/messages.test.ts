@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { followThreads } from '#/sync/follow-threads';
 import { signUp, signUpStylist, succeeded } from '../../../server/test/support/caller';
 import { book, pair, takeStep } from '../../../server/test/support/services';
 import { useServer } from '../../../server/test/support/use-server';
@@ -135,7 +136,7 @@ test("a stylist's device pulls only the chats that the list of threads shows to 
     await phone.restart();
     const syncChats = vi.spyOn(phone.replica, 'syncChats');
     await phone.replica.openSavedChats();
-    await phone.replica.followThreads(succeeded(await stylist.get('/threads')).threads);
+    await followThreads(phone.replica, succeeded(await stylist.get('/threads')).threads);
     return syncChats.mock.calls.flat(2);
   }
 

@@ -74,6 +74,7 @@ export async function syncPage(
     ...(await listsIn({ ...rest, to }, types)),
     cursor: await cursorAt(history, to),
     hasMore: to < latest,
+    reached: to < latest ? to / latest : 1,
     epoch,
     reset,
     lostAfter,

@@ -1,3 +1,4 @@
+import { percent } from '@lookbook/core/insights/style';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,7 @@ import { t } from '#/translations';
 const QUIET_MS = 600;
 
 function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): string | false {
-  const { needAttention, failure, waiting, waitingPhotos, loading } = status;
+  const { needAttention, failure, waiting, waitingPhotos, loading, reached } = status;
   if (needAttention) return t('sync.line.attention', { count: needAttention });
   if (failure instanceof StorageError) return t('sync.line.storage');
   if (failure instanceof UnreachableError) {
@@ -23,6 +24,7 @@ function describe(status: ReturnType<typeof useSyncStatus>, slow: boolean): stri
   if (failure) return t('sync.line.retrying');
   if (waitingPhotos) return t('sync.line.uploading', { count: waitingPhotos });
   if (slow && waiting > 1) return t('sync.line.sendingMany', { count: waiting });
+  if (loading && reached) return t('sync.line.loadingShare', { percent: percent(reached) });
   if (loading) return t('sync.line.loading');
   return waiting > 0 && slow && t('sync.line.sending');
 }

@@ -10,6 +10,7 @@ export const NO_REPLICA: ReplicaState = {
   writes: [],
   waiting: [],
   failure: null,
+  reached: undefined,
   uploads: {},
   uploadFailure: null,
   unreadableWrites: 0,

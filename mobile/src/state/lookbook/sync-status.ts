@@ -11,7 +11,7 @@ export const useIsOffline = (): boolean => useReplicaState(isOffline);
 
 export const useSyncStatus = () =>
   useReplicaState(
-    useShallow(({ lookbooks, writes, waiting, failure, unreadableWrites }) => {
+    useShallow(({ lookbooks, writes, waiting, failure, reached, unreadableWrites }) => {
       return {
         /** Everything that signing out would lose. */
         unsent: writes.length + unreadableWrites,
@@ -19,6 +19,7 @@ export const useSyncStatus = () =>
         waitingPhotos: waiting.filter(write => write.type === 'addLook').length,
         needAttention: writes.filter(write => write.problem).length + unreadableWrites,
         loading: Object.values(lookbooks).some(lookbook => lookbook.status === 'loading'),
+        reached,
         failure,
       };
     }),

@@ -7,6 +7,7 @@ import { useAccount } from '#/state/session/account';
 import { createForSignIn, perSignIn, signInSignal } from '#/state/session/lifetime';
 import { onServerEvent } from '#/state/session/server-events';
 import { sessionIfAny } from '#/state/session/session';
+import { followThreads } from '#/sync/follow-threads';
 
 /** Whether the device knows whose chats there are, or why it could not find out. */
 export const useChatIndex = createForSignIn(() => ({ isKnown: false, failure: null as unknown }));
@@ -32,7 +33,7 @@ export async function refreshChats(): Promise<void> {
   }
   try {
     const index = await fetchThreads();
-    if (isWanted()) await replica.followThreads(index, isWanted);
+    if (isWanted()) await followThreads(replica, index, isWanted);
     if (isWanted()) useChatIndex.setState({ isKnown: true, failure: null });
   } catch (failure) {
     if (!isWanted()) return;

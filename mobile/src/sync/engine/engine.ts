@@ -14,6 +14,8 @@ import type { Queued } from './writes';
 export interface EngineState extends UploadState {
   /** Why the last attempt to sync failed, or null if it did not. */
   failure: unknown;
+  /** How far a first sync has come, up to 1, if it takes more than one page. */
+  reached?: number;
 }
 
 export interface EngineParts {
@@ -41,7 +43,11 @@ export class Engine {
   private readonly pulled = new Set<OpenCopy>();
 
   constructor(private readonly parts: EngineParts) {
-    const { local, http, device, onChange, onPage } = parts;
+    const { local, http, device, onChange } = parts;
+    const onPage = ({ saved }: OpenCopy, page: SyncPage) => {
+      if (!saved.progress?.complete) onChange({ reached: page.hasMore ? page.reached : undefined });
+      return parts.onPage(saved.ownerId, page);
+    };
     this.puller = new Puller({ local, http, newId: device.newId, onPage });
     this.sender = new Sender(local, http, device);
     this.loop = new SyncLoop(
@@ -136,6 +142,8 @@ export class Engine {
     try {
       await this.puller.pull(copy, sent);
     } catch (error) {
+      // After a failure, what has arrived is better than nothing.
+      if (!copy.saved.progress?.complete) await this.parts.local.refresh();
       if (!isNotFound(error) || ownerId === this.parts.local.user.id) throw error;
       await this.parts.onAccessEnded(ownerId);
     }

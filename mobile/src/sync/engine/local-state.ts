@@ -52,8 +52,7 @@ export class LocalState {
 
   /** Runs changes one at a time, and shows screens each one's result as a single step. */
   change<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.inTurn(async () => {
-      if (this.closed) throw new Error('The account is closed on this device.');
+    return this.changeUnseen(async () => {
       try {
         return await work();
       } finally {
@@ -63,6 +62,19 @@ export class LocalState {
         }
         this.parts.publish({ views: this.views, writes });
       }
+    });
+  }
+
+  /** Shows screens the present state. */
+  refresh(): Promise<void> {
+    return this.change(async () => {});
+  }
+
+  /** Screens learn of it with the next `change`. */
+  changeUnseen<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => {
+      if (this.closed) throw new Error('The account is closed on this device.');
+      return work();
     });
   }
 

@@ -27,8 +27,6 @@ const belongsTo = (ownerId: string, name: string) => name.startsWith(`${ownerId}
 export class PhotoStore {
   private readonly downloads = new Map<string, Promise<void>>();
   private readonly prefetching = new Map<string, symbol>();
-  /** Photos whose thumbnails an earlier prefetch found on the device. */
-  private readonly prefetched = new Set<string>();
   private readonly forgotten = new Set<string>();
   private readonly thumbnailUris = new QuickLRU<string, string>({ maxSize: KNOWN_THUMBNAILS });
   private recentNames?: Promise<QuickLRU<string, true>>;
@@ -82,25 +80,23 @@ export class PhotoStore {
     this.download(photo, 'thumb').catch(() => {});
   }
 
-  /** Downloads the missing thumbnails of a lookbook, in order, until a later call takes over. */
-  async prefetch(ownerId: string, photos: readonly StoredPhoto[]): Promise<void> {
-    const unchecked = photos.filter(photo => !this.prefetched.has(photo.imageKey));
-    if (unchecked.length === 0) return;
+  /**
+   * Downloads the missing thumbnails of a lookbook, in order, until a later call takes over.
+   * Resolves with false if a download failed.
+   */
+  async prefetch(ownerId: string, photos: readonly StoredPhoto[]): Promise<boolean> {
     const run = Symbol();
     this.prefetching.set(ownerId, run);
     const saved = new Set(await this.folders.thumbnails.list());
-    const missing: StoredPhoto[] = [];
-    for (const photo of unchecked.reverse()) {
-      if (saved.has(fileName(photo))) this.prefetched.add(photo.imageKey);
-      else missing.push(photo);
-    }
+    const missing = photos.filter(photo => !saved.has(fileName(photo))).reverse();
     const work = async () => {
       for (let photo; this.prefetching.get(ownerId) === run && (photo = missing.pop());) {
         // One failure ends one worker: a single bad image stops nothing, and being offline does.
         await this.download(photo, 'thumb');
       }
     };
-    await Promise.allSettled(Array.from({ length: PARALLEL_PREFETCHES }, work));
+    const ends = await Promise.allSettled(Array.from({ length: PARALLEL_PREFETCHES }, work));
+    return ends.every(end => end.status === 'fulfilled');
   }
 
   async remove(photos: readonly StoredPhoto[]): Promise<void> {
@@ -171,7 +167,6 @@ export class PhotoStore {
   private async removeFile(name: string): Promise<void> {
     await Promise.all([this.folders.thumbnails.remove(name), this.folders.recent.remove(name)]);
     this.thumbnailUris.delete(name);
-    this.prefetched.clear();
   }
 
   private folderFor(size: ImageSize): PhotoFolder {

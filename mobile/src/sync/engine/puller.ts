@@ -32,7 +32,7 @@ export interface PullerParts {
   local: LocalState;
   http: AxiosInstance;
   newId(): string;
-  onPage(ownerId: string, page: SyncPage): Promise<void>;
+  onPage(copy: OpenCopy, page: SyncPage): Promise<void>;
 }
 
 /** Brings saved copies up to date. Nothing else changes them. */
@@ -62,10 +62,12 @@ export class Puller {
       };
       const isNews = page.cursor !== before?.cursor || complete !== before.complete;
       if (!isNews && sent.length === 0) continue;
-      await local.change(async () => {
+      const save = async () => {
         if (isNews) await local.save(copy, changesIn(page, held), progress);
         if (!page.hasMore) await local.dropWrites(sent);
-      });
+      };
+      // No screen shows part of a first sync, so its view is worked out once.
+      await (complete ? local.change(save) : local.changeUnseen(save));
     }
     const missing = saved.feed.types.filter(type => !held.includes(type));
     if (missing.length > 0) await this.fetchSkipped(copy, missing);
@@ -123,15 +125,19 @@ export class Puller {
     const { local, http, onPage } = this.parts;
     const { ownerId } = copy.saved;
     const names = types.map(type => type.record.name);
-    let place = { cursor: from, hasMore: true };
+    const ask = (cursor?: string) =>
+      http.get<SyncPage>('/sync', { params: { ownerId, cursor, types: names.join(',') } });
+    let asked: ReturnType<typeof ask> | undefined = ask(from);
     return async (): Promise<SyncPage | undefined> => {
-      if (!place.hasMore) return undefined;
-      const params = { ownerId, cursor: place.cursor, types: names.join(',') };
-      const { data: page } = await http.get<SyncPage>('/sync', { params });
+      if (!asked) return undefined;
+      const { data: page } = await asked;
       if (names.some(name => !(name in page))) throw outdatedServer();
       if (!local.copies.includes(copy)) return undefined;
-      await onPage(ownerId, page);
-      return (place = page);
+      // The next page travels while this one is saved. Its failure is thrown when its turn comes.
+      asked = page.hasMore && !page.reset ? ask(page.cursor) : undefined;
+      asked?.catch(() => {});
+      await onPage(copy, page);
+      return page;
     };
   }
 }

@@ -23,6 +23,8 @@ export type RecordChanges = ReadonlyMap<
 /** The server's state of one owner's feed, as far as this device has heard. */
 export class SavedCopy implements Records {
   progress: SyncProgress | null;
+  /** Grows whenever a record comes to name an image. */
+  imagesGained = 0;
   private readonly tables: Map<StoredType, ShardedTable<unknown>>;
   private knownImageUses?: Map<string, number>;
 
@@ -80,7 +82,10 @@ export class SavedCopy implements Records {
 
     const commit = (touched?: Touched) => {
       const uses = this.knownImageUses;
-      for (const [key, change] of imageChanges) uses?.set(key, (uses.get(key) ?? 0) + change);
+      for (const [key, change] of imageChanges) {
+        uses?.set(key, (uses.get(key) ?? 0) + change);
+        if (change > 0) this.imagesGained++;
+      }
       for (const { type, incoming, outgoing, ...change } of staged) {
         change.commit();
         for (const item of [...incoming, ...outgoing]) touched?.add(type, item);

@@ -1,0 +1,57 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { SYNC_PAGE_RECORDS } from '../../../server/src/sync/pages';
+import { copyLook } from '../../../server/test/support/bulk';
+import { signUp } from '../../../server/test/support/caller';
+import { useServer } from '../../../server/test/support/use-server';
+import { clientWithPhones } from './support/account';
+import { Phone } from './support/phone';
+
+const server = useServer();
+const LOOKS = SYNC_PAGE_RECORDS + 500;
+
+test('a long first sync tells its progress, shows what came if it fails, and goes on from there', async () => {
+  const person = await signUp(server);
+  await copyLook(server, await person.addLook(), LOOKS - 1);
+  const phone = await new Phone(server.url, person).start();
+  onTestFinished(() => phone.kill());
+  vi.spyOn(phone.replica.photos, 'prefetch').mockResolvedValue(true);
+
+  let loseSecondPage;
+  phone.network.once('GET /sync', undefined);
+  phone.network.once(
+    'GET /sync',
+    () => new Promise(fault => (loseSecondPage = () => fault('dropped'))),
+  );
+  const syncing = phone.sync();
+  await expect.poll(() => phone.state.reached).toBeGreaterThan(0);
+  expect(phone.state.reached).toBeLessThan(1);
+  expect(phone.lookbook).toMatchObject({ status: 'loading', looks: [] });
+
+  loseSecondPage();
+  await syncing;
+  expect(phone.lookbook.status).toBe('loading');
+  expect(phone.lookbook.looks).toHaveLength(SYNC_PAGE_RECORDS);
+
+  await phone.sync();
+  expect([phone.lookbook.status, phone.lookbook.looks.length]).toEqual(['ready', LOOKS]);
+  expect(phone.state.reached).toBeUndefined();
+});
+
+test('only a pull that brings an image, or follows a failed download, looks for thumbnails', async () => {
+  const { person, phone, lookId } = await clientWithPhones(server);
+  const prefetch = vi.spyOn(phone.replica.photos, 'prefetch');
+  await phone.editor.logWear(lookId, '2026-05-30');
+  await phone.sync();
+  expect(prefetch).not.toHaveBeenCalled();
+
+  const { imageKey } = await person.addLook();
+  const photo = { ownerId: person.user.id, imageKey };
+  const { carry } = phone.network;
+  phone.network.carry = (call, name) =>
+    name === 'GET image' ? Promise.reject(new Error()) : call();
+  await phone.sync();
+  await expect(prefetch.mock.results[0].value).resolves.toBe(false);
+  phone.network.carry = carry;
+  await phone.sync();
+  await expect.poll(() => phone.replica.photos.savedUri(photo)).not.toBeNull();
+});
