@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { afterPaint } from '#/device/system/after-paint';
 
 /**
@@ -10,4 +10,11 @@ export function useValueAfterPaint<Value>(value: Value): Value {
   // Never cancelled, or a steady stream of changes would show none of them.
   useEffect(() => void afterPaint().then(() => setShown(() => value)), [value]);
   return shown;
+}
+
+/** False until the first frame is drawn. What waits for it renders in slices that let taps through. */
+export function useIsPainted(): boolean {
+  const [isPainted, setPainted] = useState(false);
+  useEffect(() => void afterPaint().then(() => startTransition(() => setPainted(true))), []);
+  return isPainted;
 }

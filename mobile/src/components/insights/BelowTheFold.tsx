@@ -1,9 +1,5 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
-import { afterPaint } from '#/device/system/after-paint';
+import type { ReactNode } from 'react';
+import { useIsPainted } from '#/components/design-system/useValueAfterPaint';
 
-/** Draws its children after the first frame, in slices that let photos and taps through. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  const [shown, setShown] = useState(false);
-  useEffect(() => void afterPaint().then(() => startTransition(() => setShown(true))), []);
-  return shown ? children : null;
-}
+export const BelowTheFold = ({ children }: { children: ReactNode }) =>
+  useIsPainted() ? children : null;

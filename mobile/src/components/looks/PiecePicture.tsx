@@ -34,7 +34,7 @@ export function PiecePicture({ piece, ownerId, small, testID, style }: Props) {
   return crop ? (
     <PhotoPart {...frame} photo={photo} crop={crop} fill={source === 'body'} sharp={!small} />
   ) : (
-    <Photo {...frame} photo={photo} />
+    <Photo {...frame} photo={photo} fit={source === 'chosen' ? 'contain' : 'cover'} />
   );
 }
 

@@ -19,7 +19,7 @@ export function MarkGarmentScreen({ route, navigation }: ScreenProps<'MarkGarmen
   const { ownerId, status } = useLookbook(route.params?.ownerId);
   const { value, keep, loaded } = useDraft('board', { id: route.params?.draftId, ownerId });
   const [id] = useState(() => route.params?.itemId ?? newId());
-  const { garments } = useGarments(ownerId, value?.items ?? NO_ITEMS);
+  const garments = useGarments(ownerId, value?.items ?? NO_ITEMS);
   const garment = garments.find(({ item }) => item.id === route.params?.itemId);
   /** Null while another is being chosen. */
   const [chosenKey, choose] = useState<string | null>();

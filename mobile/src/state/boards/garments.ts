@@ -2,11 +2,12 @@ import { cutAround } from '@lookbook/core/boards/pieces';
 import { WHOLE_PHOTO } from '@lookbook/core/crop';
 import { currentName } from '@lookbook/core/looks/renames';
 import { partFor } from '@lookbook/core/pieces/picture';
+import { type PieceRecords, wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useMemo } from 'react';
 import { type LookbookView, useLookbook } from '#/state/lookbook/lookbook';
 import { imageKeysOf } from '#/state/lookbook/photos';
-import { type PieceView, usePieces } from '#/state/pieces/pieces';
+import { type PieceView, usePictured } from '#/state/pieces/pieces';
 import type { BoardItem, Cut } from './board-draft';
 import { useRememberedCuts } from './remembered-cuts';
 
@@ -20,7 +21,7 @@ export interface Garment extends Cut {
 }
 
 /** Undefined while its photo has not reached the server, which draws the board. */
-export function cutOf({ picture, category }: PieceView): Cut | undefined {
+function cutOf({ picture, category }: PieceView): Cut | undefined {
   if (!picture || !('imageKey' in picture.photo)) return undefined;
   const { crop = WHOLE_PHOTO, source } = picture;
   const { imageKey } = picture.photo;
@@ -32,16 +33,23 @@ function imageKeysIn({ looks, pieces }: Pick<LookbookView, 'looks' | 'pieces'>) 
   return new Set([...ofPieces, ...looks.flatMap(look => imageKeysOf(look.photos))]);
 }
 
-/** The lookbook's pieces, and those of a board's items whose piece or photo still exists. */
+const keyOf = ({ piece }: BoardItem, records: PieceRecords) =>
+  piece && foldName(currentName(piece, each => records.get(each)));
+
+/** Those of a board's items whose piece or photo still exists. */
 export function useGarments(ownerId: string, items: readonly BoardItem[]) {
   const { looks, pieces: records } = useLookbook(ownerId);
-  const pieces = usePieces(ownerId);
+  const named = useMemo(
+    () => items.flatMap(item => wardrobePiece(looks, records, keyOf(item, records) ?? '') ?? []),
+    [items, looks, records],
+  );
+  const pieces = usePictured(named, ownerId);
   const remembered = useRememberedCuts(ownerId);
   const imageKeys = useMemo(() => imageKeysIn({ looks, pieces: records }), [looks, records]);
-  const garments = useMemo(
+  return useMemo(
     () =>
       items.flatMap((item): Garment | [] => {
-        const key = item.piece && foldName(currentName(item.piece, each => records.get(each)));
+        const key = keyOf(item, records);
         const piece = pieces.find(each => each.key === key);
         const earlier =
           piece && piece.picture?.source !== 'chosen' ? remembered?.[piece.key] : undefined;
@@ -56,5 +64,4 @@ export function useGarments(ownerId: string, items: readonly BoardItem[]) {
       }),
     [items, pieces, records, remembered, imageKeys],
   );
-  return { pieces, garments };
 }

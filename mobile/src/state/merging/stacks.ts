@@ -23,7 +23,7 @@ const weightOf = ({ lookIds, maybeLookIds }: Stack) =>
   lookIds.length > 1 ? lookIds.length + maybeLookIds.length : 0;
 
 /** The largest first, since they mend the most. The doubtful come last, the likeliest leading. */
-export function viewStacks(stacks: readonly Stack[], { lookById }: LookbookView): StackView[] {
+function viewsOf(stacks: readonly Stack[], { lookById }: LookbookView): StackView[] {
   const present = (ids: string[]) => ids.flatMap(id => lookById.get(id) ?? []);
   return [...stacks]
     .sort((a, b) => weightOf(b) - weightOf(a))
@@ -36,6 +36,17 @@ export function viewStacks(stacks: readonly Stack[], { lookById }: LookbookView)
       };
     })
     .filter(stack => stack.looks.length > 1);
+}
+
+const viewed = new WeakMap<readonly Stack[], { looks: unknown; views: readonly StackView[] }>();
+
+/** Worked out once, as the lookbook's line and the screen that it opens ask for the same. */
+export function viewStacks(stacks: readonly Stack[], lookbook: LookbookView): readonly StackView[] {
+  let known = viewed.get(stacks);
+  if (known?.looks !== lookbook.looks) {
+    viewed.set(stacks, (known = { looks: lookbook.looks, views: viewsOf(stacks, lookbook) }));
+  }
+  return known.views;
 }
 
 /** What was left unticked differs from what was ticked, but may still be alike among itself. */

@@ -1,8 +1,8 @@
 import type { Crop } from '@lookbook/core/crop';
 import type { PieceCategory } from '@lookbook/core/garments/categories';
-import { type OwnedPiece, withWears, type WornPiece } from '@lookbook/core/insights/pieces';
+import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { looksShowing, partFor, regionFor } from '@lookbook/core/pieces/picture';
-import { categoryOf, wardrobeOf } from '@lookbook/core/pieces/wardrobe';
+import { categoryOf } from '@lookbook/core/pieces/wardrobe';
 import { useMemo } from 'react';
 import {
   type LookbookView,
@@ -24,8 +24,7 @@ export interface Picture {
   source: 'chosen' | 'body' | 'look';
 }
 
-/** Its wears are of all time. */
-export interface PieceView extends WornPiece<LookView> {
+export interface PieceView extends OwnedPiece<LookView> {
   category: PieceCategory | null;
   /** Absent for a piece that is in no Look and was never photographed. */
   picture?: Picture;
@@ -50,6 +49,14 @@ function chosenPicture({ ownerId, looks, pieces }: Source, piece: Owned): Pictur
   return undefined;
 }
 
+const isStored = (photo: PhotoRef) => 'imageKey' in photo;
+
+/** Whether the server has a photo that shows it. */
+export function hasStoredPicture(source: Source, piece: Owned): boolean {
+  const chosen = chosenPicture(source, piece);
+  return chosen ? isStored(chosen.photo) : piece.looks.some(look => isStored(look.photo));
+}
+
 /** All that can be worked out before the body's place in the photos is known. */
 function planPicture(source: Source, piece: Owned) {
   const category = categoryOf(piece.name, source.pieces);
@@ -66,29 +73,21 @@ function pictureBy(plan: ReturnType<typeof planPicture>, known: KnownRegions): P
     const crop = regions && regionFor(plan.category, regions);
     if (crop) return { ...cover, crop, source: 'body' };
   }
-  return plan.chosen ?? (plan.covers[0] && { ...plan.covers[0], source: 'look' });
+  const cover = plan.covers.find(({ photo }) => isStored(photo)) ?? plan.covers[0];
+  return plan.chosen ?? (cover && { ...cover, source: 'look' });
 }
 
-/** The chosen picture, or else the part of a worn photo where it sits, or else that whole photo. */
-export function usePiecePicture(piece: Owned, givenOwnerId?: string): Picture | undefined {
+/** Each with its chosen picture, or else the part of a worn photo where it sits, or else that photo. */
+export function usePictured(owned: readonly Owned[], givenOwnerId?: string): PieceView[] {
   const lookbook = useLookbook(givenOwnerId);
-  const plan = useMemo(() => planPicture(lookbook, piece), [lookbook, piece]);
-  return pictureBy(plan, useRegions(lookbook.ownerId, plan.imageKeys));
-}
-
-/** Every piece of a lookbook with its picture. A list of `PiecePicture`s needs only `wardrobeOf`. */
-export function usePieces(givenOwnerId?: string): readonly PieceView[] {
-  const { ownerId, looks, pieces } = useLookbook(givenOwnerId);
   const planned = useMemo(
-    () =>
-      wardrobeOf(looks, pieces).map(piece => ({
-        piece: withWears(piece),
-        plan: planPicture({ ownerId, looks, pieces }, piece),
-      })),
-    [ownerId, looks, pieces],
+    () => owned.map(piece => ({ piece, plan: planPicture(lookbook, piece) })),
+    [lookbook, owned],
   );
-  const imageKeys = useMemo(() => planned.flatMap(({ plan }) => plan.imageKeys), [planned]);
-  const known = useRegions(ownerId, imageKeys);
+  const known = useRegions(
+    lookbook.ownerId,
+    planned.flatMap(({ plan }) => plan.imageKeys),
+  );
   return useMemo(
     () =>
       planned.map(({ piece, plan }) => ({
@@ -99,3 +98,9 @@ export function usePieces(givenOwnerId?: string): readonly PieceView[] {
     [planned, known],
   );
 }
+
+export const usePiecePicture = (piece: Owned, givenOwnerId?: string): Picture | undefined =>
+  usePictured(
+    useMemo(() => [piece], [piece]),
+    givenOwnerId,
+  )[0]?.picture;

@@ -1,3 +1,4 @@
+import type { WornPiece } from '@lookbook/core/insights/pieces';
 import Check from 'lucide-react-native/icons/check';
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,11 @@ import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { PiecePicture } from '#/components/looks/PiecePicture';
-import type { PieceView } from '#/state/pieces/pieces';
+import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
 
 interface Props {
-  piece: PieceView;
+  piece: WornPiece<LookView>;
   ownerId: string;
   picked: boolean;
   onPress: () => void;

@@ -1,6 +1,5 @@
 import { unwornInSeason } from '@lookbook/core/boards/pieces';
-import { PIECE_CATEGORIES } from '@lookbook/core/garments/categories';
-import { comparePieces } from '@lookbook/core/insights/pieces';
+import { inOrder, listPieces, SHELF_NAMES, type ShelfName } from '@lookbook/core/pieces/browse';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,37 +9,35 @@ import { List } from '#/components/design-system/List';
 import { Text } from '#/components/design-system/Text';
 import { useGridColumns } from '#/components/design-system/useGridColumns';
 import type { Board } from '#/screens/board/hooks/useBoard';
-import { cutOf } from '#/state/boards/garments';
 import { useLookbook } from '#/state/lookbook/lookbook';
-import type { PieceView } from '#/state/pieces/pieces';
+import { hasStoredPicture } from '#/state/pieces/pieces';
 import { useToday } from '#/state/session/today';
 import { grid, space } from '#/theme';
 import { MarkTile, PieceTile } from './PieceTile';
 
 const WEAR_FILTERS = ['mostWorn', 'unworn'] as const;
-const CATEGORIES = [...PIECE_CATEGORIES, 'none'] as const;
-
-const groupOf = (piece: PieceView) => piece.category ?? 'none';
-const byCategory = (a: PieceView, b: PieceView) =>
-  CATEGORIES.indexOf(groupOf(a)) - CATEGORIES.indexOf(groupOf(b));
 
 /** The lookbook's pieces to pick from. */
 export function PieceTray({ board }: { board: Board }) {
   const { t } = useTranslation();
-  const { ownerId, pieces } = board;
-  const { looks } = useLookbook(ownerId);
+  const { ownerId } = board;
+  const { looks, pieces } = useLookbook(ownerId);
   const today = useToday();
   const [wear, setWear] = useState<(typeof WEAR_FILTERS)[number]>();
-  const [category, setCategory] = useState<(typeof CATEGORIES)[number]>();
+  const [category, setCategory] = useState<ShelfName>();
 
   const offered = useMemo(
-    () => pieces.filter(piece => !piece.archived && cutOf(piece)).sort(comparePieces.mostWorn),
-    [pieces],
+    () =>
+      inOrder(listPieces(looks, pieces, 'all', today), 'mostWorn').filter(
+        piece => !piece.archived && hasStoredPicture({ ownerId, looks, pieces }, piece),
+      ),
+    [ownerId, looks, pieces, today],
   );
   const shown = useMemo(() => {
-    const some = offered.filter(piece => !category || groupOf(piece) === category);
+    const some = offered.filter(piece => !category || piece.shelf === category);
     if (wear === 'unworn') return unwornInSeason(some, looks, today);
-    return wear ? some.filter(piece => piece.wearCount > 0) : some.sort(byCategory);
+    if (wear) return some.filter(piece => piece.wearCount > 0);
+    return SHELF_NAMES.flatMap(shelf => some.filter(piece => piece.shelf === shelf));
   }, [offered, category, wear, looks, today]);
 
   const chip = (key: string, label: string, selected: boolean, onPress: () => void) => ({
@@ -53,7 +50,7 @@ export function PieceTray({ board }: { board: Board }) {
         setWear(one === wear ? undefined : one),
       ),
     ),
-    ...CATEGORIES.filter(one => offered.some(piece => groupOf(piece) === one)).map(one =>
+    ...SHELF_NAMES.filter(one => offered.some(piece => piece.shelf === one)).map(one =>
       chip(one, t(`pieces.categories.${one}`), one === category, () =>
         setCategory(one === category ? undefined : one),
       ),

@@ -1,5 +1,6 @@
 import { arrange } from '@lookbook/core/boards/arrange';
 import { BOARD, onBoard, type Place } from '@lookbook/core/boards/board';
+import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { useCallback, useMemo, useState } from 'react';
 import { useDraftId } from '#/components/capture/useDraftScreen';
 import { newId } from '#/device/system/ids';
@@ -9,7 +10,6 @@ import type { LaidGarment } from '#/state/boards/finish';
 import { useFirstBoard } from '#/state/boards/first-board';
 import { type Garment, useGarments } from '#/state/boards/garments';
 import { useDraft } from '#/state/drafts/useDrafts';
-import type { PieceView } from '#/state/pieces/pieces';
 import { showToast } from '#/state/session/toasts';
 import { t } from '#/translations';
 
@@ -43,7 +43,7 @@ export function useBoard(ownerId: string, params: AppParams['Board'] = {}) {
   if (draft.value && draft.value !== last) setLast(draft.value);
   const value = draft.value ?? last ?? first;
 
-  const { pieces, garments } = useGarments(ownerId, value.items);
+  const garments = useGarments(ownerId, value.items);
   const [shapes, setShapes] = useState<Shapes>({});
   const laid = useMemo(() => layOut(garments, shapes), [garments, shapes]);
   const learnShape = useCallback(
@@ -57,7 +57,8 @@ export function useBoard(ownerId: string, params: AppParams['Board'] = {}) {
   const change = (itemId: string, changes: Partial<BoardItem>) =>
     keep(items.map(item => (item.id === itemId ? { ...item, ...changes } : item)));
   const remove = (itemId: string) => keep(items.filter(item => item.id !== itemId));
-  const holding = (piece: PieceView) => garments.find(each => each.piece?.key === piece.key);
+  const holding = (piece: OwnedPiece<unknown>) =>
+    garments.find(each => each.piece?.key === piece.key);
 
   function hasRoom(): boolean {
     if (items.length >= BOARD.items) showToast(t('board.full', { most: BOARD.items }));
@@ -66,9 +67,9 @@ export function useBoard(ownerId: string, params: AppParams['Board'] = {}) {
 
   return {
     ...{ id, ownerId, tags: value.tags, loaded: draft.loaded },
-    ...{ pieces, garments, laid, learnShape },
+    ...{ garments, laid, learnShape },
     ...{ keep, change, remove, holding },
-    toggle(piece: PieceView) {
+    toggle(piece: OwnedPiece<unknown>) {
       const held = holding(piece);
       if (held) remove(held.item.id);
       else if (hasRoom()) keep([...items, { id: newId(), piece: piece.name }]);

@@ -4,6 +4,7 @@ import { Button } from '#/components/design-system/Button';
 import { HeaderWord } from '#/components/design-system/Header';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { useIsPainted } from '#/components/design-system/useValueAfterPaint';
 import { useSeenParts } from '#/screens/same-outfit/hooks/useSeenParts';
 import type { LookView } from '#/state/lookbook/lookbook';
 import type { StackView, Verdict } from '#/state/merging/stacks';
@@ -11,6 +12,8 @@ import { sizes, space } from '#/theme';
 import { StackCard } from './StackCard';
 
 const HINT = 'hint';
+/** More than a phone shows. */
+const STACKS_AT_FIRST = 4;
 
 interface Props {
   /** Each stack with what is ticked in it now. */
@@ -30,6 +33,7 @@ export function StackPage({ verdicts, total, isFirst, onConfirm, onFinish, ...ac
   const { seen, pageProps, measure } = useSeenParts(isFirst ? [HINT, ...keys] : keys);
   const judged = verdicts.filter(({ stack }) => seen.has(stack.key));
   const count = judged.filter(({ same }) => same.length > 1).length;
+  const isPainted = useIsPainted();
   const later = total - verdicts.length;
 
   function button() {
@@ -64,7 +68,7 @@ export function StackPage({ verdicts, total, isFirst, onConfirm, onFinish, ...ac
             </Text>
           </View>
         )}
-        {verdicts.map(verdict => (
+        {verdicts.slice(0, isPainted ? undefined : STACKS_AT_FIRST).map(verdict => (
           <View key={verdict.stack.key} onLayout={measure(verdict.stack.key)}>
             <StackCard {...verdict} {...actions} />
           </View>
