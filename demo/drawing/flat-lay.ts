@@ -83,27 +83,11 @@ const LAYOUTS: Layout[] = [
   },
 ];
 
-/** For a garment that has the ground to itself. */
-const ALONE: Record<Slot, Place> = {
-  coat: [450, 90, 2, 0],
-  jacket: [450, 270, 2.2, 0],
-  top: [450, 320, 2.2, 0],
-  long: [450, 90, 2, 0],
-  short: [450, 360, 2.8, 0],
-  dress: [450, 90, 1.8, 0],
-  shoes: [450, 290, 3, 0],
-  bag: [450, 260, 3, 0],
-  extra: [450, 400, 3.4, 0],
-};
-
 const GROUNDS = ['#eee6df', '#e9dfd3', '#f1ebe3', '#e6dbcf', '#ece4dc', '#e8e1d6', '#efe3d8'];
 
 /** The garments laid out as one picture. `variant` picks the ground and which side is which. */
 export function flatLay(garments: Garment[], variant: number): Svg {
-  const isAlone = garments.length === 1;
-  const layout = isAlone
-    ? ALONE
-    : LAYOUTS.find(places => garments.every(({ slot }) => places[slot]));
+  const layout = LAYOUTS.find(places => garments.every(({ slot }) => places[slot]));
   if (!layout) throw new Error(`No layout holds ${garments.map(({ slot }) => slot).join(', ')}.`);
 
   const laid = Object.entries(layout).flatMap(([slot, [x, y, scale, tilt]]) =>
@@ -114,8 +98,7 @@ export function flatLay(garments: Garment[], variant: number): Svg {
   const ground = GROUNDS[variant % GROUNDS.length] as string;
   // Set in from the edges, where a tile has its badge and buttons.
   const facing = `translate(450 25) scale(${variant % 2 ? -0.9 : 0.9} 0.9) translate(-450 0)`;
-  const size = isAlone ? 'width="450" height="600"' : 'width="900" height="1200"';
-  return `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 900 1200">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200" viewBox="0 0 900 1200">
     <filter id="shadow" color-interpolation-filters="sRGB">
       <feDropShadow dx="2" dy="9" stdDeviation="9" flood-color="#2e1d10" flood-opacity=".32"/>
     </filter>
