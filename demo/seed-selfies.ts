@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { RECOGNITION_LIMITS } from '@lookbook/core/api/recognition';
 import { addDays, type CalendarDate } from '@lookbook/core/dates';
 import { tagsFromNames } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
@@ -56,4 +57,18 @@ export async function seedSelfies(client: Person, today: CalendarDate) {
     else twins.push(ids);
   }
   return twins;
+}
+
+/**
+ * The drawn flat-lays share their layouts and grounds, so some would be offered as repeats. The
+ * client has answered "Not the same" for them, which leaves the twins above.
+ */
+export async function keepFlatLaysApart(client: Person) {
+  const { looks }: { looks: Look[] } = succeeded(await client.get('/looks'));
+  const keys = looks.filter(look => look.kind === 'flatlay').map(look => look.imageKey);
+  const unsent = keys.flatMap((key, at) => keys.slice(0, at).map(other => [key, other]));
+  while (unsent.length > 0) {
+    const pairs = unsent.splice(0, RECOGNITION_LIMITS.pairs);
+    succeeded(await client.post('/duplicates/not-the-same', { pairs }));
+  }
 }

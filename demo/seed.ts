@@ -6,7 +6,7 @@ import { signUpSample, TASTES } from './people';
 import { seedBoard } from './seed-board';
 import { seedDays } from './seed-days';
 import { type SampleServer, seedLookbook } from './seed-lookbook';
-import { seedSelfies } from './seed-selfies';
+import { keepFlatLaysApart, seedSelfies } from './seed-selfies';
 import {
   CLASSIC_STYLIST,
   COLOURFUL_STYLIST,
@@ -55,6 +55,7 @@ export async function seedDemo(server: SampleServer) {
     await seedService(server, client, stylist, underWay),
   );
   await seedBoard(client, stylist, STYLIST_OUTFITS[underWay.looks]!);
+  await keepFlatLaysApart(client);
 
   for (const plan of OTHER_CLIENTS) {
     const email = `client-${plan.letter.toLowerCase()}@example.com`;
