@@ -120,7 +120,7 @@ test('the top bar has the five most worn, and opens the Looks not worn in 90 day
     .poll(() => idsOnScreen(page, 'most-worn-'))
     .toEqual([0, 2, 1, 3, 4].map(n => ids[n]));
 
-  await expect(page.getByTestId('not-worn-count')).toHaveAccessibleName('2 Not worn in 90 days');
+  await expect(page.getByTestId('not-worn-count')).toHaveAccessibleName('Not worn in 90 days, 2');
   await page.getByTestId('not-worn-count').click();
   await expect.poll(() => idsOnScreen(page)).toEqual([ids[6]]);
   await page.getByTestId('figure-group-new').click();

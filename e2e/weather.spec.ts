@@ -72,7 +72,7 @@ test.describe('with location granted', () => {
     openAs,
   }) => {
     await importToday(server, 26.5, 'Showers');
-    await addLooks(client, [{}]);
+    await addLooks(client, [{ tags: ['cool'] }]);
     await client.patch('/me', { units: 'us' });
     await openAs(client);
     await page.getByRole('checkbox', { name: "Today's weather, 80 °F" }).click();
@@ -117,7 +117,7 @@ test.describe('with location granted', () => {
     openAs,
   }) => {
     await importToday(server, 9, 'Cloudy');
-    await addLooks(client, [{}]);
+    await addLooks(client, [{ tags: ['cool'] }]);
     await openAs(client, '/settings');
     await expect(page.getByTestId('settings-location')).toBeChecked();
     await page.getByTestId('settings-location').click();
@@ -136,7 +136,7 @@ test.describe('before permission is given', () => {
     client,
     openAs,
   }) => {
-    await addLooks(client, [{}]);
+    await addLooks(client, [{ tags: ['cool'] }]);
     await openAs(client);
     const hint = page.getByTestId('weather-hint');
     await expect(hint).toHaveText('Use location');
@@ -151,7 +151,7 @@ test.describe('before permission is given', () => {
     client,
     openAs,
   }) => {
-    await addLooks(client, [{}]);
+    await addLooks(client, [{ tags: ['cool'] }]);
     await context.grantPermissions([]);
     await openAs(client);
     await expect(page.getByTestId('weather-hint')).toHaveText('Location off');

@@ -59,8 +59,10 @@ export const typography = {
   captionStrong: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
-/** How far text grows with the system setting where its box cannot: badges and the footer. */
+/** How far text grows with the system setting where its box cannot: badges, headers, captions. */
 export const TIGHT_FONT_SCALE = 1.2;
+/** How far it grows in titles, and in what is pinned above or below a page. */
+export const PINNED_FONT_SCALE = 1.5;
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -98,7 +100,7 @@ export const sizes = {
   selectionBorder: 3,
   multilineField: 112,
   /** Left below a page's last control, so that it can be scrolled clear of a toast. */
-  toastRoom: 72,
+  toastRoom: 80,
   dialog: 300,
   drawer: 300,
   /** The widest that a column of text or a form grows on a tablet. */

@@ -5,33 +5,36 @@ import { AboveKeyboard } from '#/components/design-system/input-views';
 import { useToastClearance } from '#/components/design-system/Screen';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { PinnedText } from '#/components/design-system/text-scale';
 import { hideToast, type ToastAction, useWantedToast } from '#/state/session/toasts';
 import { colors, motion, radii, sizes, space } from '#/theme';
 
 function Message({ text1, props }: ToastConfigParams<{ actions: ToastAction[] }>) {
   return (
     <View testID="toast" style={styles.toast}>
-      <Text role="alert" variant="small" tone="inverse" style={styles.message}>
-        {text1}
-      </Text>
-      <View style={styles.actions}>
-        {props.actions.map(({ testID, label, onPress }) => (
-          <Tappable
-            key={testID}
-            testID={testID}
-            label={label}
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              onPress();
-            }}
-          >
-            <Text variant="smallStrong" tone="highlight" centered>
-              {label}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
+      <PinnedText>
+        <Text role="alert" variant="small" tone="inverse" style={styles.message}>
+          {text1}
+        </Text>
+        <View style={styles.actions}>
+          {props.actions.map(({ testID, label, onPress }) => (
+            <Tappable
+              key={testID}
+              testID={testID}
+              label={label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                onPress();
+              }}
+            >
+              <Text variant="smallStrong" tone="highlight" centered>
+                {label}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </PinnedText>
     </View>
   );
 }
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
   },
   toast: {
     width: '100%',
+    minHeight: sizes.target + 2 * space.xs,
     maxWidth: sizes.readable,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -118,7 +122,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.md },
+  // A long message wraps beside its action, which keeps the toast within `toastRoom`.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', padding: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1 },
   action: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.sm },
 });

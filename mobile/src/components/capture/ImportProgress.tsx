@@ -21,9 +21,8 @@ export function ImportProgress({
   const { t } = useTranslation();
   const store = useDraftStore();
   const stopping = useOverlay();
-  const added = draft.value.saving?.added ?? 0;
-  const total = added + draft.photos.length;
-  const done = total - draft.photos.filter(photo => photo.picked).length;
+  const done = draft.value.saving?.added ?? 0;
+  const total = done + draft.photos.length;
   const progress = t('capture.import.progress', { done, total });
   return (
     <View style={style}>

@@ -23,6 +23,9 @@ interface Props {
   disabled?: boolean;
 }
 
+/** How far a chip's target reaches beyond its outline. */
+export const CHIP_SLACK = (sizes.target - sizes.chip) / 2;
+
 export function Chip(props: Props) {
   const { label, selected, detail, icon, trailingIcon, quiet } = props;
   const tone = selected ? 'inverse' : quiet ? 'muted' : 'default';
@@ -60,7 +63,7 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: CHIP_SLACK },
   pill: {
     minHeight: sizes.chip,
     flexDirection: 'row',
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
     borderRadius: radii.full,
     backgroundColor: colors.chip,
   },

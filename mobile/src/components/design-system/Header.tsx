@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { MainScreenContext } from './main-screen';
 import { Text } from './Text';
+import { TightText } from './text-scale';
 import { nameWithUnread, UnreadDot } from './UnreadDot';
 
 export interface HeaderProps {
@@ -47,19 +48,21 @@ export function Header(props: HeaderProps) {
       };
   return (
     <View style={styles.header}>
-      <View style={end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading" centered numberOfLines={1}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" tone="muted" centered numberOfLines={1}>
-            {subtitle}
+      <TightText>
+        <View style={end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" centered numberOfLines={1}>
+            {title}
           </Text>
-        )}
-        {underTitle}
-      </View>
-      <View style={[end, styles.right]}>{right}</View>
+          {!!subtitle && (
+            <Text variant="caption" tone="muted" centered numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          {underTitle}
+        </View>
+        <View style={[end, styles.right]}>{right}</View>
+      </TightText>
     </View>
   );
 }

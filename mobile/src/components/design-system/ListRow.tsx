@@ -5,12 +5,13 @@ import { colors, sizes, space } from '#/theme';
 import { type Glyph, Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { useLargeText } from './text-scale';
 
 interface Props extends Omit<TappableProps, 'label' | 'children' | 'onPress'> {
   onPress?: () => void;
   title: string;
   subtitle?: string;
-  /** Quiet text at the end of the row. */
+  /** Quiet text at the end of the row, or beneath the title when text is large. */
   value?: string;
   /** The accessible name, where the row's texts do not say enough. */
   name?: string;
@@ -39,6 +40,7 @@ export function ListRow({
   ...control
 }: Props) {
   const tone = danger ? 'danger' : 'default';
+  const isLarge = useLargeText();
   const rowStyle = [styles.row, !last && styles.divided, style];
   const chevron = onPress && !danger && <Icon glyph={ChevronRight} tone="muted" small />;
   const content = (
@@ -48,18 +50,23 @@ export function ListRow({
         <Text
           variant={subtitle ? 'bodyStrong' : 'body'}
           tone={tone}
-          numberOfLines={2}
+          numberOfLines={isLarge ? 4 : 2}
           style={styles.title}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="muted" numberOfLines={3}>
+          <Text variant="small" tone="muted" numberOfLines={isLarge ? 5 : 3}>
             {subtitle}
           </Text>
         )}
+        {!!value && isLarge && (
+          <Text variant="small" tone="muted">
+            {value}
+          </Text>
+        )}
       </View>
-      {!!value && (
+      {!!value && !isLarge && (
         <Text variant="small" tone="muted" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

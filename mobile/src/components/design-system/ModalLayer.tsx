@@ -11,6 +11,7 @@ import { colors, motion, space } from '#/theme';
 import { prefersReducedMotion } from './animation';
 import { wasMeant } from './double-tap';
 import { AboveKeyboard } from './input-views';
+import { TextScaleLimit } from './text-scale';
 import { useDismissOnBack } from './useDismissOnBack';
 import type { OverlayState } from './useOverlay';
 
@@ -66,7 +67,8 @@ export function ModalLayer(props: ModalLayerProps) {
       <AboveKeyboard
         style={[styles.frame, styles[props.placement], { paddingTop: insets.top + space.xl }]}
       >
-        {props.children}
+        {/* It may have been opened from a header or a footer. */}
+        <TextScaleLimit value={undefined}>{props.children}</TextScaleLimit>
       </AboveKeyboard>
     </Modal>
   );

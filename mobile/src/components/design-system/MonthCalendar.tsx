@@ -61,6 +61,7 @@ export function MonthCalendar(props: Props) {
           role="heading"
           accessibilityLiveRegion="polite"
           variant="heading"
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           centered
           style={styles.cell}
         >

@@ -8,6 +8,7 @@ import { Header, type HeaderProps } from './Header';
 import { AboveKeyboard } from './input-views';
 import { MainScreenContext, useBackToTop } from './main-screen';
 import { PageScroll } from './PageScroll';
+import { PinnedText } from './text-scale';
 
 interface Props extends Partial<HeaderProps> {
   testID: string;
@@ -77,7 +78,9 @@ export function Screen(props: Props) {
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footerEdge}
           >
-            <View style={[readableColumn, styles.footer]}>{footer}</View>
+            <View style={[readableColumn, styles.footer]}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
           </View>
         )}
       </AboveKeyboard>

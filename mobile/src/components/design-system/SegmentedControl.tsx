@@ -50,7 +50,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tile,
   },
   segment: {
-    flex: 1,
+    // A longer word takes a wider segment, where even ones would break it.
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radii.tile,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '#/theme';
 import { IconButton } from './IconButton';
 import { Section } from './Section';
+import { PinnedText } from './text-scale';
 import { Overlay, type OverlayState } from './useOverlay';
 
 interface Props extends OverlayState {
@@ -26,19 +27,21 @@ export function Sheet(props: Props) {
   return (
     <Overlay {...state} label={title} placement="bottom">
       <View testID={testID} style={[styles.sheet, !scroll && styles.fill, { paddingBottom }]}>
-        <Section
-          title={title}
-          subtitle={subtitle}
-          style={styles.heading}
-          action={
-            <IconButton
-              testID={`${testID}-close`}
-              label={t('common.close')}
-              icon={X}
-              onPress={state.onClose}
-            />
-          }
-        />
+        <PinnedText>
+          <Section
+            title={title}
+            subtitle={subtitle}
+            style={styles.heading}
+            action={
+              <IconButton
+                testID={`${testID}-close`}
+                label={t('common.close')}
+                icon={X}
+                onPress={state.onClose}
+              />
+            }
+          />
+        </PinnedText>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -50,7 +53,11 @@ export function Sheet(props: Props) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <PinnedText>{footer}</PinnedText>
+          </View>
+        )}
       </View>
     </Overlay>
   );
@@ -66,7 +73,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
-  heading: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
-  content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  heading: {
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, motion, radii, shadows, sizes, space } from '#/theme';
 import { Glide } from './Glide';
 import { ListRow } from './ListRow';
@@ -13,6 +13,7 @@ interface Props {
   onChange: (value: boolean) => void;
   disabled?: boolean;
   last?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The whole row is the switch, so that its target is more than the track. */

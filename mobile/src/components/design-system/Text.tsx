@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type Tone, tones, typography } from '#/theme';
+import { PINNED_FONT_SCALE, type Tone, tones, typography } from '#/theme';
+import { TextScaleLimit } from './text-scale';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -10,8 +11,10 @@ export interface TextProps extends NativeTextProps {
 
 export const Text = memo(function Text(props: TextProps) {
   const { variant = 'body', tone = 'default', centered, style, ...rest } = props;
+  const limit = use(TextScaleLimit) ?? (variant === 'title' ? PINNED_FONT_SCALE : undefined);
   return (
     <NativeText
+      maxFontSizeMultiplier={limit}
       {...rest}
       style={[styles.text, variants[variant], inks[tone], centered && styles.centered, style]}
     />

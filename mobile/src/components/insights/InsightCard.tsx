@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '#/components/design-system/Button';
-import { Card, Section } from '#/components/design-system/Section';
+import { Card, Section, SectionWord } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
-import { space } from '#/theme';
 
 interface Props {
   /** The hint gets `<testID>-hint`, and the link `<testID>-all`. */
@@ -31,16 +28,7 @@ export function InsightCard({ testID, title, subtitle, hint, onSeeAll, children 
     );
   }
   const seeAll = onSeeAll && (
-    <Button
-      testID={`${testID}-all`}
-      label={t('common.seeAll')}
-      variant="text"
-      compact
-      onPress={onSeeAll}
-      style={styles.seeAll}
-    />
+    <SectionWord testID={`${testID}-all`} label={t('common.seeAll')} onPress={onSeeAll} />
   );
   return <Section {...{ testID, title, subtitle, children }} action={seeAll} />;
 }
-
-const styles = StyleSheet.create({ seeAll: { marginRight: -space.md } });

@@ -4,12 +4,14 @@ import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '#/components/design-system/Text';
+import { useLargeText } from '#/components/design-system/text-scale';
 import { questionWording } from '#/format/quiz';
 import { colors, sizes, space } from '#/theme';
 import { Swatches } from './Swatches';
 
 export function QuizAnswerList({ answers }: { answers?: QuizAnswers | null }) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   if (answers === undefined) return null;
   if (!answers) return <Text tone="muted">{t('clients.request.noAnswers')}</Text>;
   return (
@@ -18,11 +20,11 @@ export function QuizAnswerList({ answers }: { answers?: QuizAnswers | null }) {
         const { topic, options } = questionWording(question.id);
         const chosen = chosenOptions(question, answers).map(option => option.id);
         return (
-          <View key={question.id} style={styles.row}>
-            <Text variant="small" tone="muted" style={styles.topic}>
+          <View key={question.id} style={[styles.row, !isLarge && styles.oneLine]}>
+            <Text variant="small" tone="muted" style={!isLarge && styles.topic}>
               {topic}
             </Text>
-            <View style={styles.answer}>
+            <View style={[styles.answer, !isLarge && styles.beside]}>
               <Text variant="smallStrong">{chosen.map(id => options[id]).join(', ')}</Text>
               {question.id === 'colours' && <Swatches palettes={chosen} />}
             </View>
@@ -35,12 +37,12 @@ export function QuizAnswerList({ answers }: { answers?: QuizAnswers | null }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    gap: space.md,
     paddingVertical: space.md,
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.divider,
   },
+  oneLine: { flexDirection: 'row', gap: space.md },
   topic: { flex: 2 },
-  answer: { flex: 3, gap: space.xs },
+  answer: { gap: space.xs },
+  beside: { flex: 3 },
 });

@@ -140,6 +140,6 @@ export function PackingScreen({ navigation }: ScreenProps<'Packing'>) {
 
 const styles = StyleSheet.create({
   range: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingVertical: space.sm },
-  end: { flexGrow: 1, flexBasis: '40%' },
+  end: { flexGrow: 1, paddingHorizontal: space.sm },
   row: { paddingVertical: space.sm },
 });

@@ -80,7 +80,7 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
           editing={editing}
           onNote={note.edit}
           header={
-            query === undefined ? (
+            query === undefined && scope.looks.length > 0 ? (
               <WornSummary scope={scope} onSearch={() => setQuery('')} />
             ) : (
               <View />

@@ -2,8 +2,6 @@ import { costPerWear, withWears, type WornPiece } from '@lookbook/core/insights/
 import { formatPrice } from '@lookbook/core/money';
 import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -110,7 +108,6 @@ function PiecePage({ scope, piece, tab, onTab, onDelete, ...rename }: PageProps)
             testID="piece-rename"
             label={t('insights.rename.open')}
             variant="outline"
-            icon={Pencil}
             compact
             onPress={renaming.open}
             style={styles.action}
@@ -119,7 +116,6 @@ function PiecePage({ scope, piece, tab, onTab, onDelete, ...rename }: PageProps)
             testID="piece-add-to-looks"
             label={t('insights.addToLooks.open')}
             variant="outline"
-            icon={Plus}
             compact
             onPress={adding.open}
             style={styles.action}

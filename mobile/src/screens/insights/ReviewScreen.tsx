@@ -5,6 +5,7 @@ import { EmptyState } from '#/components/design-system/EmptyState';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { Photo } from '#/components/looks/Photo';
@@ -74,13 +75,15 @@ function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
     <View style={[readableColumn, styles.page]}>
       {/* Above the photo, since the last choice's Undo toast covers the foot of the page. */}
       <View aria-live="polite">
-        <Text variant="heading" numberOfLines={1} centered>
-          {lookName(look)}
-        </Text>
-        <Text variant="small" tone="muted" centered>
-          {look.favourite ? `${t('insights.figure.loved')} · ${history}` : history}
-        </Text>
-        <WornElsewhere look={look} centered />
+        <TightText>
+          <Text variant="heading" numberOfLines={1} centered>
+            {lookName(look)}
+          </Text>
+          <Text variant="small" tone="muted" centered>
+            {look.favourite ? `${t('insights.figure.loved')} · ${history}` : history}
+          </Text>
+          <WornElsewhere look={look} centered />
+        </TightText>
       </View>
       <Tappable
         testID={`review-look-${look.id}`}

@@ -13,6 +13,7 @@ import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { Screen } from '#/components/design-system/Screen';
+import { PinnedText } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { LookBrowser } from '#/components/looks/browser/LookBrowser';
 import { SyncLine } from '#/components/sync/SyncLine';
@@ -149,8 +150,10 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         }
       />
       {/* They load late, so they lie where their arrival moves no tile. */}
-      {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
-      <Questions lookbook={lookbook} hidden={!!(selectedIds ?? planned)} style={styles.drafts} />
+      <PinnedText>
+        {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
+        <Questions lookbook={lookbook} hidden={!!(selectedIds ?? planned)} style={styles.drafts} />
+      </PinnedText>
       <AddLookSheet {...adding.props} />
     </Screen>
   );

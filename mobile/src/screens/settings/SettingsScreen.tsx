@@ -9,6 +9,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { PinnedText } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { canChangeServer } from '#/device/system/server-address';
 import type { ScreenProps } from '#/navigation/types';
@@ -36,7 +37,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen testID="settings" title={t('menu.Settings')}>
       <View style={styles.person}>
         <Avatar name={user.displayName} large />
-        <Text centered>{user.email ?? user.displayName}</Text>
+        <PinnedText>
+          <Text centered>{user.email ?? user.displayName}</Text>
+        </PinnedText>
       </View>
       <View>
         <ListRow

@@ -6,6 +6,7 @@ import { EmptyState } from '#/components/design-system/EmptyState';
 import { Notice } from '#/components/design-system/Notice';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
+import { TightText } from '#/components/design-system/text-scale';
 import type { SafetySheet } from '#/components/styling/ReportOrBlock';
 import { describeError } from '#/format/errors';
 import type { ScreenProps } from '#/navigation/types';
@@ -54,7 +55,7 @@ export function ThreadScreen({ route }: Pick<ScreenProps<'Thread' | 'ServiceThre
       }
     >
       <View style={[readableColumn, styles.pinned]}>
-        {lookId && <PinnedLook {...{ lookId, ownerId, look, photo }} />}
+        <TightText>{lookId && <PinnedLook {...{ lookId, ownerId, look, photo }} />}</TightText>
         <Notice testID="thread-load-failed" message={failure ? describeError(failure) : null} />
       </View>
       {hasRows && (

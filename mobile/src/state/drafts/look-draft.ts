@@ -75,15 +75,18 @@ export function withAdjusted(
   return { ...form, own };
 }
 
-/** Takes, for each photo that was asked about, whether it shows a person. They have to agree. */
+/**
+ * Takes, for each photo that was asked about, whether it shows a person. More than half decide,
+ * since a jacket that lies flat can pass for one.
+ */
 export function withSuggestedKind(
   form: LookForm,
   hasPerson: (boolean | null | undefined)[],
 ): LookForm {
-  const [first, ...others] = hasPerson;
-  const isClear = typeof first === 'boolean' && others.every(other => other === first);
-  if (!isClear || form.kindIsChosen || form.saving) return form;
-  const kind = first ? 'selfie' : 'flatlay';
+  const mostSay = (answer: boolean) =>
+    hasPerson.filter(each => each === answer).length > hasPerson.length / 2;
+  const kind = mostSay(true) ? 'selfie' : mostSay(false) ? 'flatlay' : undefined;
+  if (!kind || form.kindIsChosen || form.saving) return form;
   return { ...form, start: { ...form.start, kind }, fields: { ...form.fields, kind } };
 }
 

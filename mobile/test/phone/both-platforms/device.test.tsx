@@ -16,7 +16,7 @@ const expectGone = testID =>
 async function openLookbook() {
   const client = await createClient();
   const [first, second] = [
-    await addLook(client, { notes: 'The first' }),
+    await addLook(client, { notes: 'The first', weatherTags: ['mild'] }),
     await addLook(client, { notes: 'The second' }),
   ];
   const wear = { id: randomUUID(), lookId: second.id, wornOn: '2024-05-01' };

@@ -4,13 +4,13 @@ import { likeliestTags } from '@lookbook/core/looks/likely-tags';
 import type { BuiltInCategory } from '@lookbook/core/looks/tags';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CHIP_SLACK } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { GRID_INSET } from '#/components/looks/LookGrid';
 import { categoryLabel } from '#/format/looks';
 import type { FilteredLooks } from '#/state/lookbook/filters';
 import { useToday } from '#/state/session/today';
-import { sizes } from '#/theme';
 import { FilterChip } from './FilterChip';
 
 const WeatherShortcut = lazyComponent(
@@ -48,31 +48,25 @@ export function ChipRows({ shown, withWeatherShortcut }: Props) {
         chip: <FilterChip shown={shown} facet={category} choice={tag} />,
       })),
   })).filter(({ chips }) => chips.length > 0);
-  const last = rows.pop();
+  // Without a Look tagged for some weather, today's would only empty the grid.
+  const offersWeather = withWeatherShortcut && offered.some(tag => tag.category === 'weather');
 
   return (
     <View style={styles.rows}>
-      {rows.map(row => (
+      {rows.map((row, place) => (
         <View key={row.label} style={styles.row}>
           <ChipRow {...row} />
+          {/* It arrives late, or never, so it stands where it moves no chip. */}
+          {offersWeather && place === rows.length - 1 && (
+            <WeatherShortcut ownerId={shown.ownerId} selected={shown.filter.weather} />
+          )}
         </View>
       ))}
-      <View style={[styles.row, !last && styles.noChips]}>
-        {last && <ChipRow key={last.label} {...last} />}
-        {/* It arrives late, or never, so it stands where it moves no chip. */}
-        {withWeatherShortcut && (
-          <WeatherShortcut ownerId={shown.ownerId} selected={shown.filter.weather} />
-        )}
-      </View>
     </View>
   );
 }
 
-/** How far a chip's target reaches beyond its outline. */
-const SLACK = (sizes.target - sizes.chip) / 2;
-
 const styles = StyleSheet.create({
   rows: { marginHorizontal: -GRID_INSET },
-  row: { flexDirection: 'row', marginBottom: -SLACK },
-  noChips: { justifyContent: 'flex-end', marginBottom: 0 },
+  row: { flexDirection: 'row', marginBottom: -CHIP_SLACK },
 });

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { PinnedText } from '#/components/design-system/text-scale';
 import type { FilteredLooks } from '#/state/lookbook/filters';
 import { ChipRows } from './ChipRows';
 import { SheetFilters } from './SheetFilters';
@@ -18,10 +19,10 @@ export function FilterBar({ shown, ...rest }: Props) {
 
 const Bar = memo(function Bar({ shown, isOwn, onOpenSheet }: Props) {
   return (
-    <>
+    <PinnedText>
       <ChipRows shown={shown} withWeatherShortcut={isOwn} />
       <Toolbar shown={shown} onOpenSheet={onOpenSheet} />
       <SheetFilters shown={shown} />
-    </>
+    </PinnedText>
   );
 });

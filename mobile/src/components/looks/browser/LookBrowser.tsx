@@ -76,6 +76,10 @@ const ABOVE_MIDDLE = 280;
 
 /** A list gives its empty state no height to be centred in. */
 function MidScreen({ children }: { children: ReactElement }) {
-  const { height } = useWindowDimensions();
-  return <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE) }}>{children}</View>;
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE * fontScale) }}>
+      {children}
+    </View>
+  );
 }

@@ -11,6 +11,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import {
   changeFilter,
   clearFilter,
@@ -34,12 +35,16 @@ export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet 
   return (
     <View style={styles.toolbar}>
       <View style={styles.row}>
-        <Text variant="caption" tone="muted" numberOfLines={2} style={styles.summary}>
-          <Text testID="lookbook-count" variant="captionStrong">
-            {t('common.looks', { count: looks.length })}
-          </Text>
-          {` · ${t(`lookbook.orderLine.${order}`)}`}
-        </Text>
+        <View style={styles.summary}>
+          <TightText>
+            <Text testID="lookbook-count" variant="captionStrong">
+              {t('common.looks', { count: looks.length })}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {t(`lookbook.orderLine.${order}`)}
+            </Text>
+          </TightText>
+        </View>
         {activeParts(filter).length > 0 && (
           <Tappable
             testID="filter-clear"
@@ -107,7 +112,13 @@ export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: space.xxs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, paddingLeft: space.xxs },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingLeft: space.xxs,
+  },
   quiet: { alignItems: 'center', justifyContent: 'center' },
   filter: { gap: space.xs + space.xxs, paddingHorizontal: space.xxs },
   search: { paddingBottom: space.sm },

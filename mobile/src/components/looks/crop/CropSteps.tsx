@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { space } from '#/theme';
 
 const STEP = 0.05;
 
@@ -42,6 +43,6 @@ export function CropSteps({ value, onChange }: { value: Crop; onChange: (crop: C
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.sm },
   edges: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { PiecePicture } from '#/components/looks/PiecePicture';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
@@ -40,12 +41,14 @@ export function PieceTile({ piece, ownerId, picked, onPress }: Props) {
           </View>
         )}
       </View>
-      <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
-        {piece.name}
-      </Text>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {wears}
-      </Text>
+      <TightText>
+        <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
+          {piece.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {wears}
+        </Text>
+      </TightText>
     </Tappable>
   );
 }
@@ -58,9 +61,11 @@ export function MarkTile({ onPress }: { onPress: () => void }) {
     <Tappable testID="board-mark" {...{ label, onPress }} style={styles.tile}>
       <View style={styles.mark}>
         <Icon glyph={Scan} />
-        <Text variant="captionStrong" centered>
-          {label}
-        </Text>
+        <TightText>
+          <Text variant="captionStrong" centered>
+            {label}
+          </Text>
+        </TightText>
       </View>
     </Tappable>
   );

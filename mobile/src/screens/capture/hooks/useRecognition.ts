@@ -5,7 +5,7 @@ import { type LookDraft, withSuggestedKind } from '#/state/drafts/look-draft';
 import { recognise } from '#/state/drafts/recognise';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 
-/** An import's kind is suggested only if this many of its photos agree. */
+/** An import's kind is suggested from this many of its photos. */
 const SAMPLE = 3;
 
 /** The draft's first photos, once all of them are prepared. */

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '#/components/design-system/Avatar';
 import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
-import { ProgressBar } from '#/components/design-system/ProgressBar';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
@@ -60,21 +59,12 @@ export const ClientRow = memo(function ClientRow({ client, today, onPress }: Pro
         style={styles.texts}
       >
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.grow}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.grow}>
             {displayName}
           </Text>
           <Badge label={status} variant={BADGES[service.status]} />
         </View>
         <Text variant="small">{need}</Text>
-        {service.status === 'in_progress' && (
-          <View aria-hidden style={styles.bar}>
-            <ProgressBar
-              label={progress}
-              value={service.looksDelivered}
-              max={service.looksPromised}
-            />
-          </View>
-        )}
         <View style={styles.line}>
           <Text variant="caption" tone="muted" style={styles.grow}>
             {activity}
@@ -95,7 +85,6 @@ const styles = StyleSheet.create({
   },
   avatar: { position: 'absolute', top: space.md },
   texts: { gap: space.xxs, paddingVertical: space.md, paddingLeft: sizes.avatar + space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
-  bar: { paddingVertical: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  grow: { flexGrow: 1 },
 });

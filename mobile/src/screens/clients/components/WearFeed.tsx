@@ -9,6 +9,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { Thumbnail } from '#/components/looks/Photo';
 import { formatAgo } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
@@ -55,15 +56,17 @@ export function WearFeed({ clients, today }: Props) {
             </View>
           )}
         </View>
-        <View style={styles.line}>
-          <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
-            {displayName}
+        <TightText>
+          <View style={styles.line}>
+            <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
+              {displayName}
+            </Text>
+            {loved && <Icon glyph={Heart} tone="muted" small />}
+          </View>
+          <Text variant="caption" tone="muted">
+            {facts[0]}
           </Text>
-          {loved && <Icon glyph={Heart} tone="muted" small />}
-        </View>
-        <Text variant="caption" tone="muted">
-          {facts[0]}
-        </Text>
+        </TightText>
       </Tappable>
     );
   }

@@ -11,7 +11,7 @@ import type { Scope } from '#/components/insights/scope';
 import { formatNumber } from '#/format/numbers';
 import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
-import { colors, radii, space } from '#/theme';
+import { sizes, space } from '#/theme';
 
 /** The top bar of What I've Worn. */
 export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () => void }) {
@@ -22,26 +22,23 @@ export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () =>
     <View style={[readableColumn, styles.summary]}>
       {scope.looks.some(look => look.wearCount > 0) && <MostWornCard scope={scope} />}
       <ListRow
-        testID="worn-insights"
-        title={t('menu.Insights')}
-        subtitle={t('history.worn.insightsHint', { context: scope.voice })}
-        icon={DESTINATION_ICONS.Insights}
-        last
-        onPress={() => navigation.navigate('Insights', scope.owner)}
-        style={styles.insights}
+        testID="not-worn-count"
+        title={t('history.worn.notWorn')}
+        value={formatNumber(count)}
+        onPress={() => scope.openFigure({ figure: 'notWorn' })}
+        style={styles.notWorn}
       />
       <ChipGroup>
         <Chip
-          testID="not-worn-count"
-          label={`${formatNumber(count)} ${t('history.worn.notWorn')}`}
-          quiet
-          onPress={() => scope.openFigure({ figure: 'notWorn' })}
+          testID="worn-insights"
+          label={t('menu.Insights')}
+          icon={DESTINATION_ICONS.Insights}
+          onPress={() => navigation.navigate('Insights', scope.owner)}
         />
         <Chip
           testID="worn-calendar"
           label={t('menu.Calendar')}
           icon={DESTINATION_ICONS.Calendar}
-          quiet
           onPress={() => navigation.navigate('Calendar', scope.owner)}
         />
         <Chip
@@ -49,7 +46,6 @@ export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () =>
           label=""
           name={t('days.note.search')}
           icon={Search}
-          quiet
           onPress={onSearch}
         />
       </ChipGroup>
@@ -59,10 +55,5 @@ export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () =>
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm },
-  insights: {
-    marginTop: space.xs,
-    paddingHorizontal: space.lg,
-    borderRadius: radii.button,
-    backgroundColor: colors.tile,
-  },
+  notWorn: { minHeight: sizes.target, paddingVertical: space.sm },
 });

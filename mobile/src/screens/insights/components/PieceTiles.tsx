@@ -2,6 +2,7 @@ import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import type { Scope } from '#/components/insights/scope';
 import { PiecePicture } from '#/components/looks/PiecePicture';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -26,14 +27,16 @@ export function PieceTiles({ scope, tiles }: { scope: Scope; tiles: readonly Pie
             onPress={() => scope.openPiece(piece.name)}
           >
             <PiecePicture piece={piece} ownerId={scope.ownerId} style={styles.picture} />
-            <Text variant="smallStrong" numberOfLines={2}>
-              {piece.name}
-            </Text>
-            {facts.map(fact => (
-              <Text key={fact} variant="caption" tone="muted">
-                {fact}
+            <TightText>
+              <Text variant="smallStrong" numberOfLines={2}>
+                {piece.name}
               </Text>
-            ))}
+              {facts.map(fact => (
+                <Text key={fact} variant="caption" tone="muted">
+                  {fact}
+                </Text>
+              ))}
+            </TightText>
           </Tappable>
         </View>
       ))}

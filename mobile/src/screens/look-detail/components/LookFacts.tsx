@@ -41,9 +41,11 @@ export function LastWorn({ look, today }: { look: LookView; today: CalendarDate 
           />
         )}
         <SyncBadge look={look} />
-        <Text testID="look-wear-count" variant="small" tone="muted">
-          {t('common.wears', { count: look.wearCount })}
-        </Text>
+        {look.wearCount > 0 && (
+          <Text testID="look-wear-count" variant="small" tone="muted">
+            {t('common.wears', { count: look.wearCount })}
+          </Text>
+        )}
       </View>
       {!!lastWear?.note && lastWear.wornOn !== today && (
         <Text testID="look-last-note" variant="small" tone="muted" numberOfLines={1}>

@@ -28,36 +28,38 @@ export function PhotoActions({ look, photo, isOwn }: Props) {
   return (
     // New controls for each photo, so that a double tap does not also remove the next one.
     <View key={photo.id} style={styles.row}>
-      <Action
-        testID="photo-cover"
-        label={t(isCover ? 'photos.cover' : 'photos.makeCover')}
-        icon={Star}
-        disabled={isCover}
-        onPress={() => void chooseCover(look, photo)}
-      />
+      {!isOnly && (
+        <Action
+          testID="photo-cover"
+          label={t(isCover ? 'photos.cover' : 'photos.makeCover')}
+          icon={Star}
+          disabled={isCover}
+          onPress={() => void chooseCover(look, photo)}
+        />
+      )}
       <Action
         testID="photo-crop"
         label={t('photos.crop.action')}
         icon={Crop}
         onPress={() => navigation.navigate('CropPhoto', params)}
       />
-      {isOwn && (
+      {isOwn && !isOnly && (
         <Action
           testID="photo-split"
-          disabled={isOnly}
           label={t('photos.split')}
           icon={Split}
           onPress={() => void splitPhoto(look, photo, open)}
         />
       )}
-      <Action
-        testID="photo-remove"
-        disabled={isOnly}
-        label={t('common.remove')}
-        icon={Trash}
-        tone="danger"
-        onPress={() => void removePhoto(look, photo)}
-      />
+      {!isOnly && (
+        <Action
+          testID="photo-remove"
+          label={t('common.remove')}
+          icon={Trash}
+          tone="danger"
+          onPress={() => void removePhoto(look, photo)}
+        />
+      )}
     </View>
   );
 }

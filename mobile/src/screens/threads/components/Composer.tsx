@@ -16,7 +16,7 @@ import { useMessageDraft } from '#/screens/threads/hooks/useMessageDraft';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { attempt } from '#/state/session/toasts';
 import type { Topic } from '#/state/threads/conversations';
-import { colors, radii, sizes, space, typography } from '#/theme';
+import { colors, PINNED_FONT_SCALE, radii, sizes, space, typography } from '#/theme';
 
 export function Composer(topic: Topic & { stylistId: string }) {
   const { t } = useTranslation();
@@ -85,6 +85,7 @@ export function Composer(topic: Topic & { stylistId: string }) {
           placeholder={t('threads.message')}
           placeholderTextColor={colors.textMuted}
           multiline
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           readOnly={typed === undefined}
           value={typed ?? ''}
           onChangeText={type}

@@ -6,6 +6,7 @@ import { Badge } from '#/components/design-system/Badge';
 import { ListRow } from '#/components/design-system/ListRow';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { dateOf, formatAgo, formatTime } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import { usePartnerName } from '#/screens/threads/hooks/useConversations';
@@ -87,9 +88,11 @@ export function ThreadRow({ conversation, today }: Props) {
         leading={<LookThumbnail photo={photo} otherwise={lookId ? undefined : Handshake} />}
         trailing={
           <View style={styles.marks}>
-            <Text variant="caption" tone="muted">
-              {when}
-            </Text>
+            <TightText>
+              <Text variant="caption" tone="muted">
+                {when}
+              </Text>
+            </TightText>
             {unread && (
               <Badge
                 testID={`thread-unread-${id}`}

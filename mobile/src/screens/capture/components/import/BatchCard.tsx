@@ -1,5 +1,6 @@
 import { enteredNames, namesWithout } from '@lookbook/core/looks/names';
 import { allTags, BUILT_IN_TAGS, tagsFromNames } from '@lookbook/core/looks/tags';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -9,7 +10,7 @@ import { Sheet } from '#/components/design-system/Sheet';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { TagChips } from '#/components/looks/TagPicker';
-import { kindLabel, tagLabel } from '#/format/looks';
+import { tagLabel } from '#/format/looks';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { KindControl } from '#/screens/capture/components/form/KindControl';
 import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
@@ -21,12 +22,14 @@ import { t } from '#/translations';
 interface Props {
   draft: LookDraft;
   byStylist: boolean;
+  /** Beside the heading. */
+  action: ReactNode;
 }
 
 /** What is set beyond the occasion, whose chips are in view. */
-function summarise({ kind, tags, pieces, notes }: LookFields): string {
+function summarise({ tags, pieces, notes }: LookFields): string {
   const others = namesWithout(allTags(tagsFromNames(enteredNames(tags))), BUILT_IN_TAGS.occasion);
-  const parts = [kindLabel(kind), ...others.map(tagLabel), ...enteredNames(pieces), notes.trim()];
+  const parts = [...others.map(tagLabel), ...enteredNames(pieces), notes.trim()];
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -37,7 +40,7 @@ function describeWears({ photos, value: form }: LookDraft): string {
 }
 
 /** What every photo of the import shares. The occasion takes one tap, and the rest is in a sheet. */
-export function BatchCard({ draft, byStylist }: Props) {
+export function BatchCard({ draft, byStylist, action }: Props) {
   const { ownerId, photos, value: form } = draft;
   const { fields } = form;
   const { change: onChange, changeForm } = useDraftActions(draft);
@@ -45,7 +48,7 @@ export function BatchCard({ draft, byStylist }: Props) {
   const sheet = useOverlay();
   return (
     <Card style={styles.card}>
-      <Section title={t('capture.import.forAll')}>
+      <Section title={t('capture.import.forAll')} action={action} style={styles.tags}>
         <TagChips
           testID="import-tag"
           category="occasion"
@@ -59,17 +62,18 @@ export function BatchCard({ draft, byStylist }: Props) {
           title={t('capture.import.logDays')}
           subtitle={describeWears(draft)}
           value={!!form.logsDays}
+          style={styles.row}
           last
           onChange={logsDays => changeForm(old => ({ ...old, logsDays }))}
         />
       )}
       <ListRow
         testID="import-all"
-        title={t('capture.import.more')}
-        subtitle={summarise(fields)}
+        title={t(`capture.import.savedAs.${fields.kind}`)}
+        subtitle={summarise(fields) || t('capture.import.more')}
         last
         onPress={sheet.open}
-        style={styles.more}
+        style={[styles.row, styles.more]}
       />
       <Sheet
         {...sheet.props}
@@ -102,6 +106,8 @@ export function BatchCard({ draft, byStylist }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.md, paddingBottom: 0 },
-  more: { paddingVertical: space.sm, borderTopWidth: sizes.border, borderTopColor: colors.chip },
+  card: { gap: 0, paddingTop: space.xs, paddingBottom: 0 },
+  tags: { gap: 0 },
+  row: { paddingVertical: space.sm },
+  more: { borderTopWidth: sizes.border, borderTopColor: colors.chip },
 });

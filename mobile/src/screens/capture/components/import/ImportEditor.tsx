@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
-import Images from 'lucide-react-native/icons/images';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +9,10 @@ import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
 import { Button } from '#/components/design-system/Button';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { EmptyState } from '#/components/design-system/EmptyState';
+import { IconButton } from '#/components/design-system/IconButton';
 import { List } from '#/components/design-system/List';
 import { Screen } from '#/components/design-system/Screen';
+import { SectionWord } from '#/components/design-system/Section';
 import { useGridColumns } from '#/components/design-system/useGridColumns';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { GRID_INSET } from '#/components/looks/LookGrid';
@@ -26,7 +28,7 @@ import { lacksDay, type LookDraft } from '#/state/drafts/look-draft';
 import { importObstacle } from '#/state/drafts/readiness';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
-import { grid, space } from '#/theme';
+import { grid, sizes, space } from '#/theme';
 import { BatchCard } from './BatchCard';
 import { ImportTile } from './ImportTile';
 import { LeftOutPhotos } from './LeftOutPhotos';
@@ -77,7 +79,7 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
     const added = (await pick('library', room)).map(draftPhoto);
     store.update(draft, old => ({ photos: [...old.photos, ...added] }));
   };
-  const addButton = { testID: 'import-add', icon: Images, onPress: () => void addPhotos() };
+  const addButton = { testID: 'import-add', icon: ImagePlus, onPress: () => void addPhotos() };
 
   if (photos.length === 0) {
     return (
@@ -121,27 +123,22 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
     />
   );
 
+  const selectButton = selection.ids
+    ? {
+        testID: 'import-select-all',
+        label: t(allSelected ? 'capture.import.selectNone' : 'capture.import.selectAll'),
+        onPress: () => selection.set(allSelected ? [] : shown.map(keyOf)),
+      }
+    : {
+        testID: 'import-select',
+        label: t('capture.import.select'),
+        onPress: () => selection.set([]),
+      };
   const header = (
     <View style={styles.block}>
-      <BatchCard draft={draft} byStylist={byStylist} />
-      <ChipGroup>
-        {selection.ids ? (
-          <Chip
-            testID="import-select-all"
-            label={t('capture.import.selectAll')}
-            selected={allSelected}
-            onPress={() => selection.set(allSelected ? [] : shown.map(keyOf))}
-          />
-        ) : (
-          <Chip
-            testID="import-select"
-            label={t('capture.import.select')}
-            quiet
-            onPress={() => selection.set([])}
-          />
-        )}
-        {room > 0 && <Chip {...addButton} label={t('capture.import.addMore')} quiet />}
-        {mayFilter && (
+      <BatchCard {...{ draft, byStylist }} action={<SectionWord {...selectButton} />} />
+      {mayFilter && (
+        <ChipGroup>
           <Chip
             testID="import-undated"
             label={t('capture.import.noDate')}
@@ -149,8 +146,8 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
             selected={wantsUndated}
             onPress={() => setWantsUndated(!wantsUndated)}
           />
-        )}
-      </ChipGroup>
+        </ChipGroup>
+      )}
       <PickNotice problem={problem} />
       <LeftOutPhotos draft={draft} />
     </View>
@@ -161,7 +158,16 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
       testID="import"
       title={t('capture.import.title')}
       subtitle={target.caption ?? t('capture.import.photos', { count: photos.length })}
-      right={<DiscardButton testID="import-discard" onDiscard={discard} />}
+      // A client's name needs the room more than the title needs the middle.
+      endWidth={target.caption ? undefined : 2 * sizes.target + space.sm}
+      right={
+        <>
+          {room > 0 && (
+            <IconButton {...addButton} label={t('capture.import.addMore')} variant="raised" />
+          )}
+          <DiscardButton testID="import-discard" onDiscard={discard} />
+        </>
+      }
       scroll={false}
       footer={footer}
     >

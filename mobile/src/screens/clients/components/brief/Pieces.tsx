@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import type { Scope } from '#/components/insights/scope';
 import { PiecePicture } from '#/components/looks/PiecePicture';
 import { useAppNavigation } from '#/navigation/types';
@@ -81,12 +82,14 @@ function Strip({ testID, title, ownerId, tiles }: StripProps) {
             style={styles.piece}
           >
             <PiecePicture {...{ piece, ownerId }} style={styles.picture} />
-            <Text variant="captionStrong" numberOfLines={1}>
-              {piece.name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {caption}
-            </Text>
+            <TightText>
+              <Text variant="captionStrong" numberOfLines={1}>
+                {piece.name}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {caption}
+              </Text>
+            </TightText>
           </Tappable>
         ))}
       </ScrollView>

@@ -10,6 +10,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import type { Scope } from '#/components/insights/scope';
 import { QuizAnswerList } from '#/components/styling/QuizAnswerList';
@@ -97,7 +98,9 @@ function Side({ testID, title, spoken, hint, onPress, children }: SideProps) {
   return (
     <Tappable testID={testID} label={label} onPress={onPress} style={styles.side}>
       <View style={styles.line}>
-        <Text variant="heading">{title}</Text>
+        <TightText>
+          <Text variant="heading">{title}</Text>
+        </TightText>
         <Icon glyph={ChevronRight} tone="muted" small />
       </View>
       {spoken.length > 0 ? (

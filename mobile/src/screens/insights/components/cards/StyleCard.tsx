@@ -101,7 +101,7 @@ function ShareRow({ share, longest, onPress }: RowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <Text variant="small" style={styles.tag}>
+      <Text variant="small" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.tag}>
         {words.tag}
       </Text>
       <View style={styles.bars}>
@@ -122,6 +122,6 @@ function ShareRow({ share, longest, onPress }: RowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tag: { flex: 1 },
-  bars: { flex: 3 },
+  bars: { flex: 2 },
   figures: { minWidth: sizes.target - space.sm, alignItems: 'flex-end' },
 });

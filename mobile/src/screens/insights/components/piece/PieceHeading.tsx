@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Sheet } from '#/components/design-system/Sheet';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { PiecePicture } from '#/components/looks/PiecePicture';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { usePiecePicture } from '#/state/pieces/pieces';
@@ -31,9 +32,11 @@ export function PieceHeading({ scope, piece, onPicture, onCategory }: Props) {
       {scope.isOwn ? (
         <Tappable testID="piece-picture" label={action} onPress={onPicture} style={styles.place}>
           {picture}
-          <Text variant="captionStrong" tone="muted" centered>
-            {action}
-          </Text>
+          <TightText>
+            <Text variant="captionStrong" tone="muted" centered>
+              {action}
+            </Text>
+          </TightText>
         </Tappable>
       ) : (
         <View style={styles.place}>{picture}</View>

@@ -16,6 +16,7 @@ import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Notice } from '#/components/design-system/Notice';
 import { Sheet } from '#/components/design-system/Sheet';
+import { TightText } from '#/components/design-system/text-scale';
 import { logAndDescribe } from '#/format/errors';
 import { localCurrency } from '#/format/locale';
 import { formatNumber } from '#/format/numbers';
@@ -89,35 +90,39 @@ export function PriceSheet({ scope, piece, overlay }: PieceSheetProps) {
         </>
       }
     >
-      <View style={styles.fields}>
-        <View style={styles.amount}>
-          <Field
-            testID="price-amount"
-            label={t('insights.price.amount')}
-            inputMode="decimal"
-            autoFocus
-            value={amount}
-            onChangeText={text => setDraft({ currency: draft.currency, amount: text })}
-            onSubmitEditing={save}
-            hint={
-              reading ? reading.filter(Boolean).join(' · ') : t('insights.price.example', { mark })
-            }
-            error={(draft.submitted && problem) || undefined}
-          />
+      <TightText>
+        <View style={styles.fields}>
+          <View style={styles.amount}>
+            <Field
+              testID="price-amount"
+              label={t('insights.price.amount')}
+              inputMode="decimal"
+              autoFocus
+              value={amount}
+              onChangeText={text => setDraft({ currency: draft.currency, amount: text })}
+              onSubmitEditing={save}
+              hint={
+                reading
+                  ? reading.filter(Boolean).join(' · ')
+                  : t('insights.price.example', { mark })
+              }
+              error={(draft.submitted && problem) || undefined}
+            />
+          </View>
+          <View style={styles.currency}>
+            <Field
+              testID="price-currency"
+              label={t('insights.price.currency')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              value={currency}
+              onChangeText={text => setDraft({ amount: draft.amount, currency: text })}
+              onSubmitEditing={save}
+              error={draft.submitted ? code.error?.issues[0]?.message : undefined}
+            />
+          </View>
         </View>
-        <View style={styles.currency}>
-          <Field
-            testID="price-currency"
-            label={t('insights.price.currency')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            value={currency}
-            onChangeText={text => setDraft({ amount: draft.amount, currency: text })}
-            onSubmitEditing={save}
-            error={draft.submitted ? code.error?.issues[0]?.message : undefined}
-          />
-        </View>
-      </View>
+      </TightText>
       <Notice testID="price-failure" message={draft.failure} danger />
     </Sheet>
   );

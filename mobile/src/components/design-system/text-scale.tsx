@@ -1,0 +1,19 @@
+import { createContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { PINNED_FONT_SCALE, TIGHT_FONT_SCALE } from '#/theme';
+
+/** How far the texts inside grow with the system setting. A page's own text has no limit. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
+/** For texts in a box that cannot widen: a header, or the caption of a tile. */
+export const TightText = ({ children }: { children: ReactNode }) => (
+  <TextScaleLimit value={TIGHT_FONT_SCALE}>{children}</TextScaleLimit>
+);
+
+/** For texts that do not scroll away, and so take their room from the page. */
+export const PinnedText = ({ children }: { children: ReactNode }) => (
+  <TextScaleLimit value={PINNED_FONT_SCALE}>{children}</TextScaleLimit>
+);
+
+/** True when texts that share a line need one each. */
+export const useLargeText = () => useWindowDimensions().fontScale > TIGHT_FONT_SCALE;
