@@ -20,6 +20,11 @@ export function namesWithout(names: readonly string[], unwanted: readonly string
   return names.filter(name => !identities.has(foldName(name)));
 }
 
+export function namesAmong(names: readonly string[], wanted: readonly string[]): string[] {
+  const identities = new Set(wanted.map(foldName));
+  return names.filter(name => identities.has(foldName(name)));
+}
+
 /** Each name once, in its first spelling, the most used first. */
 export function namesByUse(names: readonly string[]): string[] {
   const usesBySpelling = new Map<string, number>();

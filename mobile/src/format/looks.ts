@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@lookbook/core/dates';
 import {
   allTags,
   BUILT_IN_TAGS,
@@ -6,6 +7,7 @@ import {
   type TagCategory,
 } from '@lookbook/core/looks/tags';
 import { t } from '#/translations';
+import { formatAgo } from './dates';
 
 // Looked up once, since every tile names all its tags.
 const TAG_LABELS = new Map<string, string>(
@@ -44,3 +46,12 @@ export const wearNoteLine = ({ note }: { note: string }): string => note.split('
 /** For a line beside its photo: its pieces, or else its tags. */
 export const piecesOrTags = (look: LookTags & { pieces: readonly string[] }): string =>
   look.pieces.join(', ') || lookName(look);
+
+/** How often a Look or a piece was worn, and when last. */
+export const formatUse = (
+  { wearCount: count, lastWornAt }: { wearCount: number; lastWornAt: CalendarDate | null },
+  today: CalendarDate,
+): string =>
+  lastWornAt
+    ? t('insights.wornAndWhen', { count, when: formatAgo(lastWornAt, today) })
+    : t('look.neverWorn');

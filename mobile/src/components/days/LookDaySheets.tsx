@@ -1,4 +1,5 @@
 import { addDays } from '@lookbook/core/dates';
+import type { Plan } from '@lookbook/core/records/plan';
 import { useTranslation } from 'react-i18next';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { DateSheet } from '#/components/looks/DateSheet';
@@ -6,25 +7,32 @@ import { planLook } from '#/state/days/plan-actions';
 import { restLook } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
+import { t as translate } from '#/translations';
 
 interface Props {
   look: LookView;
   overlay: OverlayControl;
 }
 
+/** For a `DateSheet` to mark. */
+export const plannedDays = (plans: readonly Plan[]) => ({
+  days: plans.map(plan => plan.date),
+  name: (date: string) => translate('days.plan.dayTaken', { date }),
+});
+
 /** Asks for which day to plan a Look. */
 export function PlanSheet({ look, overlay: { props, closeThen } }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const { plans } = useLookbook();
-  const marked = plans.map(plan => plan.date);
+
   return (
     <DateSheet
       {...props}
       testID="plan-day"
       title={t('days.plan.title')}
       earliest={today}
-      marked={{ days: marked, name: date => t('days.plan.dayTaken', { date }) }}
+      marked={plannedDays(plans)}
       shortcuts={[{ id: 'tomorrow', label: t('when.tomorrow'), date: addDays(today, 1) }]}
       onPick={day => closeThen(() => void planLook(look.id, day))}
     />

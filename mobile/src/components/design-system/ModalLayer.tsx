@@ -15,7 +15,7 @@ import { TextScaleLimit } from './text-scale';
 import { useDismissOnBack } from './useDismissOnBack';
 import type { OverlayState } from './useOverlay';
 
-export interface ModalLayerProps extends OverlayState {
+interface Props extends OverlayState {
   label: string;
   placement: 'bottom' | 'centre';
   children: ReactNode;
@@ -30,7 +30,7 @@ const MOTION = {
 const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 /** The only importer of react-native-modal. Use Sheet or Dialog. */
-export function ModalLayer(props: ModalLayerProps) {
+export function ModalLayer(props: Props) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useDismissOnBack(props.visible ? props.onClose : undefined);

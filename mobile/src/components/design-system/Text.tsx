@@ -3,13 +3,13 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { PINNED_FONT_SCALE, type Tone, tones, typography } from '#/theme';
 import { TextScaleLimit } from './text-scale';
 
-export interface TextProps extends NativeTextProps {
+interface Props extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
   centered?: boolean;
 }
 
-export const Text = memo(function Text(props: TextProps) {
+export const Text = memo(function Text(props: Props) {
   const { variant = 'body', tone = 'default', centered, style, ...rest } = props;
   const limit = use(TextScaleLimit) ?? (variant === 'title' ? PINNED_FONT_SCALE : undefined);
   return (

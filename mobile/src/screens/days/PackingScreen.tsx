@@ -1,9 +1,11 @@
+import { monthOf } from '@lookbook/core/dates';
 import { type PackingItem, packingList, plannedBetween } from '@lookbook/core/plans/planned';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { plannedDays } from '#/components/days/LookDaySheets';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { HeaderWord } from '#/components/design-system/Header';
@@ -12,6 +14,7 @@ import { List } from '#/components/design-system/List';
 import { ListRow } from '#/components/design-system/ListRow';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { toggled } from '#/components/design-system/useSelection';
 import { DateSheet } from '#/components/looks/DateSheet';
 import { Thumbnail } from '#/components/looks/Photo';
 import { FirstSync } from '#/components/sync/FirstSync';
@@ -20,7 +23,6 @@ import { lookName } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import { useTrip } from '#/state/days/trip';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
-import { toggled } from '#/state/lookbook/toggled';
 import { showToast, undoWith } from '#/state/session/toasts';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
@@ -61,17 +63,14 @@ export function PackingScreen({ navigation }: ScreenProps<'Packing'>) {
           />
         }
         trailing={<Thumbnail photo={look.photo} width={sizes.chip} />}
-        onPress={() => change(now => ({ packed: [...toggled(new Set(now.packed), key)] }))}
+        onPress={() => change(now => ({ packed: [...toggled(now.packed, key)] }))}
         style={styles.row}
       />
     </View>
   );
 
   const end = { variant: 'outline', compact: true, style: styles.end } as const;
-  const marked = {
-    days: lookbook.plans.map(plan => plan.date),
-    name: (date: string) => t('days.plan.dayTaken', { date }),
-  };
+  const marked = plannedDays(lookbook.plans);
   return (
     <Screen
       {...frame}
@@ -110,7 +109,7 @@ export function PackingScreen({ navigation }: ScreenProps<'Packing'>) {
           action={{
             testID: 'packing-plan',
             label: t('days.packing.plan'),
-            onPress: () => navigation.popTo('Calendar', { month: from.slice(0, 7) }),
+            onPress: () => navigation.popTo('Calendar', { month: monthOf(from) }),
           }}
         />
       )}

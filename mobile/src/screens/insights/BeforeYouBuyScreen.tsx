@@ -15,7 +15,8 @@ import { Text } from '#/components/design-system/Text';
 import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
 import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
-import { formatAgo, formatLastWorn } from '#/format/dates';
+import { formatLastWorn } from '#/format/dates';
+import { formatUse } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
@@ -91,12 +92,6 @@ interface VerdictProps {
 function Verdict({ scope, found, closest }: VerdictProps) {
   const { t } = useTranslation();
   const count = found[closest === 'mentioned' ? 'looks' : closest].length;
-  const use = found.lastWornAt
-    ? t('insights.wornAndWhen', {
-        count: found.wearCount,
-        when: formatAgo(found.lastWornAt, scope.today),
-      })
-    : t('look.neverWorn');
   return (
     <Card
       testID={closest === 'same' ? 'buy-verdict-owned' : 'buy-verdict-similar'}
@@ -107,7 +102,7 @@ function Verdict({ scope, found, closest }: VerdictProps) {
       </Text>
       {closest !== 'mentioned' && (
         <Text variant="small" tone="muted">
-          {use}
+          {formatUse(found, scope.today)}
         </Text>
       )}
     </Card>

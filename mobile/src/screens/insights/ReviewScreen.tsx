@@ -10,8 +10,7 @@ import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { Photo } from '#/components/looks/Photo';
 import { WornElsewhere } from '#/components/looks/WornElsewhere';
-import { formatAgo } from '#/format/dates';
-import { lookName } from '#/format/looks';
+import { formatUse, lookName } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import { unwornOf } from '#/state/insights/figures';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
@@ -65,12 +64,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
 
 function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
   const { t } = useTranslation();
-  const history = look.lastWornAt
-    ? t('insights.wornAndWhen', {
-        count: look.wearCount,
-        when: formatAgo(look.lastWornAt, scope.today),
-      })
-    : t('look.neverWorn');
+  const history = formatUse(look, scope.today);
   return (
     <View style={[readableColumn, styles.page]}>
       {/* Above the photo, since the last choice's Undo toast covers the foot of the page. */}

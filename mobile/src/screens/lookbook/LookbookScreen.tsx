@@ -15,6 +15,7 @@ import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/la
 import { Screen } from '#/components/design-system/Screen';
 import { PinnedText } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { useSelection } from '#/components/design-system/useSelection';
 import { LookBrowser } from '#/components/looks/browser/LookBrowser';
 import { SyncLine } from '#/components/sync/SyncLine';
 import type { ScreenProps } from '#/navigation/types';
@@ -27,7 +28,6 @@ import { sizes, space } from '#/theme';
 import { TodaysPlan } from './components/TodaysPlan';
 import { WornToday } from './components/WornToday';
 import { useHiddenNews } from './hooks/useHiddenNews';
-import { useSelection } from './hooks/useSelection';
 
 const DraftOffers = lazyComponent(
   async () => (await import('#/components/capture/DraftOffers')).DraftOffers,

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { enteredNames, nameEntry, namesWithout } from '@lookbook/core/looks/names';
+import { enteredNames, nameEntry, namesAmong } from '@lookbook/core/looks/names';
 import { type Draft, type DraftPhoto, holdsWork, isUnusable, sourceOf } from './draft';
 import { adjust, adjustedFields, changesIn, type LookFields, type LookForm } from './fields';
 
@@ -56,7 +56,7 @@ export function lacksDay(form: LookForm, photo: DraftPhoto): boolean {
 export function commonFields(form: LookForm, photos: readonly DraftPhoto[]) {
   const [first = form.fields, ...others] = photos.map(photo => fieldsOf(form, photo));
   const names = others.reduce(
-    (kept, { tags }) => namesWithout(kept, namesWithout(kept, enteredNames(tags))),
+    (kept, { tags }) => namesAmong(kept, enteredNames(tags)),
     enteredNames(first.tags),
   );
   return { kind: first.kind, tags: nameEntry(names) };

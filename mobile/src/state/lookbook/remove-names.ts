@@ -1,4 +1,4 @@
-import { namesWithout } from '@lookbook/core/looks/names';
+import { namesAmong } from '@lookbook/core/looks/names';
 import { allTags } from '@lookbook/core/looks/tags';
 import { attempt, showToast, undoWith } from '#/state/session/toasts';
 import { t } from '#/translations';
@@ -9,17 +9,14 @@ export type Names = Record<'tags' | 'pieces', readonly string[]>;
 
 export const NO_NAMES: Names = { tags: [], pieces: [] };
 
-const among = (own: readonly string[], names: readonly string[]) =>
-  namesWithout(own, namesWithout(own, names));
-
 /** What each Look would lose. One that would be left without a tag is spared its tags. */
 export function planRemoval(looks: readonly LookView[], { tags, pieces }: Names) {
   const isChosen = tags.length + pieces.length > 0;
   const planned = (isChosen ? looks : []).map(look => {
     const own = allTags(look);
-    const lost = among(own, tags);
+    const lost = namesAmong(own, tags);
     const isSpared = lost.length === own.length;
-    const names = { customTags: isSpared ? [] : lost, pieces: among(look.pieces, pieces) };
+    const names = { customTags: isSpared ? [] : lost, pieces: namesAmong(look.pieces, pieces) };
     return { lookId: look.id, names, isSpared };
   });
   return {

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
-import { Field } from '#/components/design-system/Field';
 import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
+import { SearchField } from '#/components/design-system/SearchField';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { TightText } from '#/components/design-system/text-scale';
@@ -78,18 +78,13 @@ export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet 
       </View>
       {searching && (
         <View style={styles.search}>
-          <Field
+          <SearchField
             testID="lookbook-search"
             label={t('lookbook.search.label')}
-            hideLabel
             placeholder={t('lookbook.search.placeholder')}
             autoFocus={searchOpened}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
             value={searchText}
             onChangeText={search => changeFilter(ownerId, current => ({ ...current, search }))}
-            leading={<Icon glyph={Search} tone="muted" small />}
             trailing={
               <IconButton
                 testID="lookbook-search-close"

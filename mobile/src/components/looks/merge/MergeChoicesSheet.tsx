@@ -10,6 +10,7 @@ import { Field } from '#/components/design-system/Field';
 import { Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayState } from '#/components/design-system/useOverlay';
+import { toggled } from '#/components/design-system/useSelection';
 import { Thumbnail } from '#/components/looks/Photo';
 import { isPastLimit, type MergeChoices, type PlannedMerge } from '#/state/merging/merges';
 import { grid, sizes } from '#/theme';
@@ -34,10 +35,8 @@ export function MergeChoicesSheet({ merge, onChoose, ...overlay }: Props) {
 
   const names = (list: (typeof LISTS)[number]) => {
     const dropped = choices.remove?.[list] ?? [];
-    const toggle = (name: string) => {
-      const now = dropped.includes(name) ? dropped.filter(one => one !== name) : [...dropped, name];
-      change({ remove: { ...choices.remove, [list]: now } });
-    };
+    const toggle = (name: string) =>
+      change({ remove: { ...choices.remove, [list]: [...toggled(dropped, name)] } });
     const count = whole[list].length - dropped.length;
     return (
       <Section

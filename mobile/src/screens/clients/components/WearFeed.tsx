@@ -4,7 +4,8 @@ import { compareText } from '@lookbook/core/text';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Carousel } from '#/components/design-system/Carousel';
 import { Icon } from '#/components/design-system/Icon';
 import { Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -73,21 +74,12 @@ export function WearFeed({ clients, today }: Props) {
 
   return (
     <Section testID="wear-feed" title={t('clients.news.title')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bleed}
-        contentContainerStyle={styles.cards}
-      >
-        {feed.map(renderItem)}
-      </ScrollView>
+      <Carousel>{feed.map(renderItem)}</Carousel>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginHorizontal: -space.lg },
-  cards: { gap: space.sm, paddingHorizontal: space.lg },
   card: { width: CARD_WIDTH },
   photo: { marginBottom: space.xs },
   write: {

@@ -1,10 +1,11 @@
-import { namesByUse, namesWithout } from '@lookbook/core/looks/names';
+import { namesByUse } from '@lookbook/core/looks/names';
 import { allTags } from '@lookbook/core/looks/tags';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Text } from '#/components/design-system/Text';
+import { toggled } from '#/components/design-system/useSelection';
 import { tagLabel } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import type { Names } from '#/state/lookbook/remove-names';
@@ -32,8 +33,7 @@ export function NamesInUse({ looks, value, onChange }: Props) {
   return (['tags', 'pieces'] as const).map(list => {
     const title = t(list === 'tags' ? 'lookbook.select.tagsInUse' : 'lookDetail.pieces');
     const chosen = value[list];
-    const toggled = (name: string) =>
-      chosen.includes(name) ? namesWithout(chosen, [name]) : [...chosen, name];
+
     return (
       inUse[list].length > 0 && (
         <View key={list} role="group" aria-label={title}>
@@ -45,7 +45,7 @@ export function NamesInUse({ looks, value, onChange }: Props) {
                 testID={`tag-sheet-remove-${list}-${name}`}
                 label={list === 'tags' ? tagLabel(name) : name}
                 selected={chosen.includes(name)}
-                onPress={() => onChange({ ...value, [list]: toggled(name) })}
+                onPress={() => onChange({ ...value, [list]: [...toggled(chosen, name)] })}
               />
             ))}
           </ChipGroup>

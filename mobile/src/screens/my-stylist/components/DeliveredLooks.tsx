@@ -2,7 +2,8 @@ import type { StylingService } from '@lookbook/core/api/services';
 import { compareLooks } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Carousel } from '#/components/design-system/Carousel';
 import { Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
@@ -59,22 +60,13 @@ export function DeliveredLooks({ service, name }: { service: StylingService; nam
         </Text>
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bleed}
-        contentContainerStyle={styles.cards}
-      >
-        {delivered.map(renderLook)}
-      </ScrollView>
+      <Carousel gap={space.md}>{delivered.map(renderLook)}</Carousel>
       <ServiceResults serviceId={service.id} looks={looks} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginHorizontal: -space.lg },
-  cards: { gap: space.md, paddingHorizontal: space.lg },
   card: { gap: space.xxs },
   photo: { aspectRatio: grid.tileRatio, borderRadius: radii.tile, marginBottom: space.xs },
 });

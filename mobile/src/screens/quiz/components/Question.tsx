@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { toggled } from '#/components/design-system/useSelection';
 import { Swatches } from '#/components/styling/Swatches';
 import { questionWording } from '#/format/quiz';
 import { useUser } from '#/state/session/account';
@@ -22,10 +23,7 @@ export function Question({ question, chosen, onChange }: Props) {
   const { multiple } = question;
   const { text, options, details } = questionWording(question.id);
 
-  const toggle = (id: string) => {
-    if (!multiple) return onChange([id]);
-    onChange(chosen.includes(id) ? chosen.filter(other => other !== id) : [...chosen, id]);
-  };
+  const toggle = (id: string) => onChange(multiple ? [...toggled(chosen, id)] : [id]);
 
   return (
     <>

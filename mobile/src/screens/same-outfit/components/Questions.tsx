@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
+import { toggled } from '#/components/design-system/useSelection';
 import { useMerging } from '#/components/looks/merge/useMerging';
-import { toggled } from '#/state/lookbook/toggled';
 import { mergeLooks } from '#/state/merging/merges';
 import { differentPairs, type StackView, type Verdict } from '#/state/merging/stacks';
 import { markAnswered } from '#/state/merging/suggestions';

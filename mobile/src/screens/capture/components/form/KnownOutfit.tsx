@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
-import type { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
+import type { useDraftActions } from '#/screens/capture/hooks/useDraftActions';
 import { addToLook, wearIfKnown } from '#/state/drafts/add-to-look';
 import type { DraftPhoto } from '#/state/drafts/draft';
 import { lookWithPhoto } from '#/state/drafts/imports';

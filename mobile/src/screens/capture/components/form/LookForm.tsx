@@ -8,7 +8,7 @@ import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { formatDay } from '#/format/dates';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
-import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
+import { useDraftActions } from '#/screens/capture/hooks/useDraftActions';
 import { useRecognition } from '#/screens/capture/hooks/useRecognition';
 import { holdsWork, isUnusable } from '#/state/drafts/draft';
 import { fieldsOfLook } from '#/state/drafts/fields';

@@ -13,7 +13,7 @@ import { TagChips } from '#/components/looks/TagPicker';
 import { tagLabel } from '#/format/looks';
 import { DetailFields } from '#/screens/capture/components/form/DetailFields';
 import { KindControl } from '#/screens/capture/components/form/KindControl';
-import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
+import { useDraftActions } from '#/screens/capture/hooks/useDraftActions';
 import type { LookFields } from '#/state/drafts/fields';
 import { type LookDraft, wearOf, withSharedNotes } from '#/state/drafts/look-draft';
 import { colors, sizes, space } from '#/theme';

@@ -15,12 +15,12 @@ import { Screen } from '#/components/design-system/Screen';
 import { SectionWord } from '#/components/design-system/Section';
 import { useGridColumns } from '#/components/design-system/useGridColumns';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { useSelection } from '#/components/design-system/useSelection';
 import { GRID_INSET } from '#/components/looks/LookGrid';
 import { formatNumber } from '#/format/numbers';
 import { DiscardButton } from '#/screens/capture/components/DiscardButton';
 import { SaveBar } from '#/screens/capture/components/form/SaveBar';
-import { useDraftActions } from '#/screens/capture/hooks/useOpenDraft';
-import { usePhotoSelection } from '#/screens/capture/hooks/usePhotoSelection';
+import { useDraftActions } from '#/screens/capture/hooks/useDraftActions';
 import { useRecognition } from '#/screens/capture/hooks/useRecognition';
 import { type DraftPhoto, draftPhoto, isUnusable } from '#/state/drafts/draft';
 import { saveImport } from '#/state/drafts/imports';
@@ -42,8 +42,8 @@ const keyOf = (photo: DraftPhoto) => photo.id;
 function usePhotoOverlay(choose: (photoId: string) => void) {
   const { open, props } = useOverlay();
   const openFor = useCallback(
-    (photoId: string) => {
-      choose(photoId);
+    ({ id }: DraftPhoto) => {
+      choose(id);
       open();
     },
     [choose, open],
@@ -60,7 +60,7 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
   const { save, saving, discard } = useDraftActions(draft);
   const { pick, problem } = usePhotoPicking();
   const columns = useGridColumns();
-  const selection = usePhotoSelection();
+  const selection = useSelection();
   useRecognition(draft);
 
   const [chosenId, setChosenId] = useState<string>();
@@ -101,7 +101,7 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
   const obstacle = importObstacle(draft, target);
   const lacking = obstacle?.photo;
   const footer = selection.ids ? (
-    <SelectionFooter draft={draft} selected={selected} onDone={selection.end} />
+    <SelectionFooter draft={draft} selected={selected} onDone={selection.stop} />
   ) : (
     <SaveBar
       testID="import"
@@ -114,7 +114,7 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
             label={t('capture.import.show')}
             variant="outline"
             compact
-            onPress={() => adjusting.openFor(lacking.id)}
+            onPress={() => adjusting.openFor(lacking)}
           />
         )
       }
@@ -127,12 +127,12 @@ export function ImportEditor({ draft }: { draft: LookDraft }) {
     ? {
         testID: 'import-select-all',
         label: t(allSelected ? 'capture.import.selectNone' : 'capture.import.selectAll'),
-        onPress: () => selection.set(allSelected ? [] : shown.map(keyOf)),
+        onPress: () => selection.select(allSelected ? [] : shown),
       }
     : {
         testID: 'import-select',
         label: t('capture.import.select'),
-        onPress: () => selection.set([]),
+        onPress: () => selection.select([]),
       };
   const header = (
     <View style={styles.block}>

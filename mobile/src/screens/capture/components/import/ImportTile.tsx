@@ -24,9 +24,9 @@ interface Props {
   byStylist: boolean;
   /** Makes the tile a checkbox. */
   selected?: boolean;
-  onPress: (photoId: string) => void;
-  onLongPress: (photoId: string) => void;
-  onDate: (photoId: string) => void;
+  onPress: (photo: DraftPhoto) => void;
+  onLongPress: (photo: DraftPhoto) => void;
+  onDate: (photo: DraftPhoto) => void;
 }
 
 type Mark = { label: string; variant: BadgeVariant } | undefined;
@@ -66,8 +66,8 @@ export const ImportTile = memo(function ImportTile(props: Props) {
         label={description.filter(Boolean).join('. ')}
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        onPress={() => props.onPress(photo.id)}
-        onLongPress={() => props.onLongPress(photo.id)}
+        onPress={() => props.onPress(photo)}
+        onLongPress={() => props.onLongPress(photo)}
         style={styles.tile}
       >
         <DraftPicture photo={photo} style={styles.photo} />
@@ -84,7 +84,7 @@ export const ImportTile = memo(function ImportTile(props: Props) {
         <Tappable
           testID={`import-date-${position}`}
           label={t('capture.import.wornOnNamed', { name })}
-          onPress={() => props.onDate(photo.id)}
+          onPress={() => props.onDate(photo)}
           style={styles.corner}
         >
           <Disc glyph={isWorn ? CalendarCheck : CalendarPlus} on={isWorn} />

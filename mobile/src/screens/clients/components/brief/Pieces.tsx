@@ -3,7 +3,8 @@ import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { wardrobeOf } from '@lookbook/core/pieces/wardrobe';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Carousel } from '#/components/design-system/Carousel';
 import { Section } from '#/components/design-system/Section';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
@@ -68,12 +69,7 @@ function Strip({ testID, title, ownerId, tiles }: StripProps) {
   if (tiles.length === 0) return null;
   return (
     <Section testID={`${testID}s`} title={title}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bleed}
-        contentContainerStyle={styles.pieces}
-      >
+      <Carousel>
         {tiles.map(({ piece, caption, ...control }) => (
           <Tappable
             key={piece.key}
@@ -92,7 +88,7 @@ function Strip({ testID, title, ownerId, tiles }: StripProps) {
             </TightText>
           </Tappable>
         ))}
-      </ScrollView>
+      </Carousel>
     </Section>
   );
 }
@@ -100,6 +96,4 @@ function Strip({ testID, title, ownerId, tiles }: StripProps) {
 const styles = StyleSheet.create({
   piece: { width: PICTURE_WIDTH },
   picture: { width: PICTURE_WIDTH, marginBottom: space.xs },
-  bleed: { marginHorizontal: -space.lg },
-  pieces: { gap: space.sm, paddingHorizontal: space.lg },
 });
