@@ -118,17 +118,20 @@ const isOnlyColour = (tokens: readonly Token[]) =>
   );
 
 /** Reads up to the garment's own clause. Of what follows, only a colour counts: "jeans, in blue". */
-export function describeGarment(text: string): Description {
+function ownTokens(text: string): Token[] {
   const own: Token[] = [];
-  let [named, aside] = [false, false];
+  let named = false;
+  let aside = false;
   for (const { after, tokens } of clausesOf(text)) {
     if (after === 'with' || (named && after !== 'and')) aside = ASIDES.has(after);
     if (aside || (named && !isOnlyColour(tokens))) continue;
     own.push(...tokens);
     named ||= tokens.some(token => token.garment && !ALSO_DESCRIBES.has(token.stem));
   }
-  return describeTokens(own);
+  return own;
 }
+
+export const describeGarment = (text: string): Description => describeTokens(ownTokens(text));
 
 /** Everything that running text, such as a Look's notes, speaks of. */
 export const describeEach = (text: string): Description[] =>
@@ -136,4 +139,4 @@ export const describeEach = (text: string): Description[] =>
 
 /** A piece's category as its name suggests it, or null. */
 export const guessCategory = (name: string): PieceCategory | null =>
-  describeGarment(name).garment?.category ?? null;
+  headOf(ownTokens(name))?.category ?? null;

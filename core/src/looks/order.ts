@@ -37,9 +37,11 @@ export function mergeInOrder<Item>(
   added: readonly Item[],
   compare: Compare<Item>,
 ): Item[] {
+  const sorted = [...added].sort(compare);
+  if (ordered.length === 0) return sorted;
   const merged: Item[] = [];
   let taken = 0;
-  for (const item of [...added].sort(compare)) {
+  for (const item of sorted) {
     const place = placeAfter(ordered, item, compare);
     while (taken < place) merged.push(ordered[taken++] as Item);
     merged.push(item);

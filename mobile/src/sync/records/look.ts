@@ -1,6 +1,7 @@
 import { contentOf, editBetween } from '@lookbook/core/looks/changes';
 import { allTags } from '@lookbook/core/looks/tags';
 import { LOOK, type Look } from '@lookbook/core/records/look';
+import { remembered } from '@lookbook/core/remembered';
 import type { PhotoRef } from '#/sync/engine/photo-store';
 import type { Loss, Offer, StoredType } from '#/sync/engine/records';
 import type { StagedPhoto } from '#/sync/engine/writes';
@@ -44,6 +45,9 @@ const lookRow = (look: SavedLook) =>
     look.restsUntil,
   ] as const;
 
+/** One string for each name takes less memory, and is far quicker to look up than thousands of equal ones. */
+const sharedName = remembered(name => name);
+
 const lookIn = (row: ReturnType<typeof lookRow>, ownerId: string): SavedLook => ({
   id: row[0],
   ownerId,
@@ -53,7 +57,7 @@ const lookIn = (row: ReturnType<typeof lookRow>, ownerId: string): SavedLook => 
   weatherTags: row[4],
   moodTags: row[5],
   customTags: row[6],
-  pieces: row[7],
+  pieces: row[7].map(sharedName),
   notes: row[8],
   favourite: row[9],
   archived: row[10],
