@@ -13,7 +13,7 @@ const storedRows = async ({ drafts } = session().space) =>
 test('an import that is killed after Save goes on, with the days of its photos', async () => {
   const client = await createClient();
   await renderApp(client);
-  const stuck = jest.spyOn(preparing, 'keepPreparedPhoto').mockReturnValue(new Promise(() => {}));
+  const stuck = jest.spyOn(preparing, 'withPreparedPhoto').mockReturnValue(new Promise(() => {}));
   phone.picker.choose(
     await drawPhoto({ width: 3024, height: 4032, taken: '2025:01:01 00:30:10' }),
     await drawPhoto({ taken: '2025:03:14 23:45:00' }),
