@@ -87,7 +87,8 @@ export function yearOfWears(seed: string, today: CalendarDate, share = 1): Sampl
       ({ date, daysAgo, weather }) =>
         date >= addedOn && daysAgo > HABITS[habit].untilDaysAgo && tags.includes(weather),
     );
-    wornOn.push(suitable.at(-1)?.date ?? addedOn);
+    const free = suitable.findLast(({ date }) => !looks.some(look => look.wornOn.includes(date)));
+    wornOn.push((free ?? suitable.at(-1))?.date ?? addedOn);
   }
   return looks;
 }

@@ -64,9 +64,13 @@ export async function seedSelfies(client: Person, today: CalendarDate) {
  * client has answered "Not the same" for them, which leaves the twins above.
  */
 export async function keepFlatLaysApart(client: Person) {
-  const { looks }: { looks: Look[] } = succeeded(await client.get('/looks'));
-  const keys = looks.filter(look => look.kind === 'flatlay').map(look => look.imageKey);
-  const unsent = keys.flatMap((key, at) => keys.slice(0, at).map(other => [key, other]));
+  const { looks }: { looks: Look[] } = succeeded(await client.get('/sync?types=looks'));
+  const unsent = looks.flatMap((look, at) =>
+    looks
+      .slice(0, at)
+      .filter(other => [look.kind, other.kind].includes('flatlay'))
+      .map(other => [look.imageKey, other.imageKey]),
+  );
   while (unsent.length > 0) {
     const pairs = unsent.splice(0, RECOGNITION_LIMITS.pairs);
     succeeded(await client.post('/duplicates/not-the-same', { pairs }));
