@@ -86,7 +86,7 @@ export const sizes = {
   /** The line of text beneath a tile's photo. */
   tileCaption: 26,
   rowPhoto: 64,
-  pieceSuggestion: 72,
+  pieceSuggestion: 80,
   piecePicture: 120,
   tileButton: 28,
   icon: 24,

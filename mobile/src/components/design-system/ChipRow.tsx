@@ -2,6 +2,7 @@ import { type ReactNode, useReducer, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 import { colors, grid, sizes, space } from '#/theme';
 import { StickyPlace, StickyRow } from './sticky-row';
+import { PinnedText } from './text-scale';
 
 const PADDING = grid.margin - space.xxs;
 
@@ -55,7 +56,7 @@ export function ChipRow({ label, chips }: { label: string; chips: readonly RowCh
           stops={isSelected ? stopsOf(place) : undefined}
           style={[styles.place, isSelected && styles.held]}
         >
-          {chip}
+          <PinnedText>{chip}</PinnedText>
         </StickyPlace>
       ))}
     </StickyRow>

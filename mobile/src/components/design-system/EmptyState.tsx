@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, space } from '#/theme';
 import { Button, type ButtonProps } from './Button';
 import { type Glyph, Icon } from './Icon';
@@ -31,6 +31,19 @@ export function EmptyState({ testID, title, message, icon, action, children }: P
         </Text>
       )}
       {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+/** The header and half of an empty state. */
+const ABOVE_MIDDLE = 280;
+
+/** A list gives its empty state no height to be centred in. */
+export function MidScreen({ children }: { children: ReactNode }) {
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE * fontScale) }}>
       {children}
     </View>
   );

@@ -10,7 +10,7 @@ export const TightText = ({ children }: { children: ReactNode }) => (
   <TextScaleLimit value={TIGHT_FONT_SCALE}>{children}</TextScaleLimit>
 );
 
-/** For texts that do not scroll away, and so take their room from the page. */
+/** For texts that take their room from the page, or share a line with a photo and a control. */
 export const PinnedText = ({ children }: { children: ReactNode }) => (
   <TextScaleLimit value={PINNED_FONT_SCALE}>{children}</TextScaleLimit>
 );

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '#/components/design-system/EmptyState';
+import { EmptyState, MidScreen } from '#/components/design-system/EmptyState';
 import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
@@ -94,13 +94,15 @@ export function WornScreen({ route }: ScreenProps<'Worn'>) {
                 message={scope.isOwn ? t('days.note.noMatchHint') : undefined}
               />
             ) : (
-              <EmptyState
-                testID="worn-empty"
-                icon={History}
-                title={t('history.worn.emptyTitle')}
-                message={t('history.worn.emptyMessage', { context: scope.voice })}
-                action={scope.isOwn ? chooseLook : undefined}
-              />
+              <MidScreen>
+                <EmptyState
+                  testID="worn-empty"
+                  icon={History}
+                  title={t('history.worn.emptyTitle')}
+                  message={t('history.worn.emptyMessage', { context: scope.voice })}
+                  action={scope.isOwn ? chooseLook : undefined}
+                />
+              </MidScreen>
             )
           }
         />

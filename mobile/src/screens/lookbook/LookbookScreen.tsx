@@ -13,7 +13,7 @@ import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
 import { AFTER_FIRST_PHOTOS, lazyComponent } from '#/components/design-system/lazy-component';
 import { Screen } from '#/components/design-system/Screen';
-import { PinnedText } from '#/components/design-system/text-scale';
+import { TightText } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useSelection } from '#/components/design-system/useSelection';
 import { LookBrowser } from '#/components/looks/browser/LookBrowser';
@@ -150,10 +150,10 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         }
       />
       {/* They load late, so they lie where their arrival moves no tile. */}
-      <PinnedText>
+      <TightText>
         {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
         <Questions lookbook={lookbook} hidden={!!(selectedIds ?? planned)} style={styles.drafts} />
-      </PinnedText>
+      </TightText>
       <AddLookSheet {...adding.props} />
     </Screen>
   );

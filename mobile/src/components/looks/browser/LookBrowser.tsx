@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { MidScreen } from '#/components/design-system/EmptyState';
 import { lazyOverlay } from '#/components/design-system/lazy-component';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { LookGrid, type LookGridProps } from '#/components/looks/LookGrid';
@@ -68,18 +68,5 @@ export function LookBrowser({ ownerId, empty, lead, ...tiles }: Props) {
       />
       <FilterSheet {...sheet.props} shown={shown} />
     </>
-  );
-}
-
-/** The header and half of an empty state. */
-const ABOVE_MIDDLE = 280;
-
-/** A list gives its empty state no height to be centred in. */
-function MidScreen({ children }: { children: ReactElement }) {
-  const { height, fontScale } = useWindowDimensions();
-  return (
-    <View style={{ paddingTop: Math.max(0, height / 2 - ABOVE_MIDDLE * fontScale) }}>
-      {children}
-    </View>
   );
 }

@@ -1,7 +1,10 @@
 import { type CalendarDate, daysBetween } from '@lookbook/core/dates';
 import type { DiaryEntry } from '@lookbook/core/insights/diary';
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
+import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
@@ -67,26 +70,22 @@ export function WearRow({ look, wear, today, onOpen, onNote, onRemove, style }: 
         )}
       </Tappable>
       {onNote && (
-        <Tappable
+        <IconButton
           testID={`wear-note-edit-${wear.id}`}
           label={t('days.note.edit', { date: formatFullDate(wornOn) })}
           onPress={() => onNote(wear)}
-          style={styles.action}
-        >
-          <Text variant="smallStrong">{t('days.note.short')}</Text>
-        </Tappable>
+          icon={Pencil}
+          tone="muted"
+        />
       )}
       {onRemove && (
-        <Tappable
+        <IconButton
           testID={`wear-remove-${wear.id}`}
           label={t('history.worn.remove', { date: formatFullDate(wornOn), name: lookName(look) })}
           onPress={() => onRemove({ look, wear })}
-          style={styles.action}
-        >
-          <Text variant="smallStrong" tone="danger">
-            {t('common.remove')}
-          </Text>
-        </Tappable>
+          icon={X}
+          tone="muted"
+        />
       )}
     </View>
   );
@@ -103,5 +102,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   mid: { alignSelf: 'center' },
-  action: { justifyContent: 'center', paddingLeft: space.md },
 });

@@ -15,6 +15,7 @@ import { PageScroll } from '#/components/design-system/PageScroll';
 import { readableColumn } from '#/components/design-system/Screen';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { Text } from '#/components/design-system/Text';
+import { PinnedText } from '#/components/design-system/text-scale';
 import type { Board } from '#/screens/board/hooks/useBoard';
 import type { LaidGarment } from '#/state/boards/finish';
 import { colors, radii, space } from '#/theme';
@@ -43,57 +44,59 @@ export function Tools({ board, garment, onDone }: Props) {
   ] as const;
 
   return (
-    <PageScroll testID="board-tools" contentContainerStyle={[readableColumn, styles.tools]}>
-      <View style={styles.row}>
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.wide}>
-          {name}
-        </Text>
-        <Button
-          testID="board-done"
-          label={t('common.done')}
-          variant="text"
-          compact
-          onPress={onDone}
-        />
-      </View>
-      <View style={styles.steps}>
-        {steps.map(([step, icon, next]) => (
-          <IconButton
-            key={step}
-            testID={`board-${step}`}
-            label={t(`board.steps.${step}`, { name })}
-            icon={icon}
-            onPress={() => board.move(item.id, next)}
+    <PinnedText>
+      <PageScroll testID="board-tools" contentContainerStyle={[readableColumn, styles.tools]}>
+        <View style={styles.row}>
+          <Text role="heading" variant="heading" numberOfLines={1} style={styles.wide}>
+            {name}
+          </Text>
+          <Button
+            testID="board-done"
+            label={t('common.done')}
+            variant="text"
+            compact
+            onPress={onDone}
           />
-        ))}
-      </View>
-      <View style={styles.row}>
-        <Button
-          testID="board-crop"
-          label={t('board.crop')}
-          icon={CropIcon}
-          variant="outline"
-          compact
-          onPress={() => board.mark(item.id)}
-          style={styles.wide}
+        </View>
+        <View style={styles.steps}>
+          {steps.map(([step, icon, next]) => (
+            <IconButton
+              key={step}
+              testID={`board-${step}`}
+              label={t(`board.steps.${step}`, { name })}
+              icon={icon}
+              onPress={() => board.move(item.id, next)}
+            />
+          ))}
+        </View>
+        <View style={styles.row}>
+          <Button
+            testID="board-crop"
+            label={t('board.crop')}
+            icon={CropIcon}
+            variant="outline"
+            compact
+            onPress={() => board.mark(item.id)}
+            style={styles.wide}
+          />
+          <Button
+            testID="board-remove"
+            label={t('common.remove')}
+            icon={Trash}
+            variant="outline"
+            compact
+            onPress={() => board.remove(item.id)}
+            style={styles.wide}
+          />
+        </View>
+        <SwitchRow
+          testID="board-background"
+          title={t('board.keepBackground')}
+          value={garment.keepBackground}
+          onChange={keepBackground => board.change(item.id, { keepBackground })}
         />
-        <Button
-          testID="board-remove"
-          label={t('common.remove')}
-          icon={Trash}
-          variant="outline"
-          compact
-          onPress={() => board.remove(item.id)}
-          style={styles.wide}
-        />
-      </View>
-      <SwitchRow
-        testID="board-background"
-        title={t('board.keepBackground')}
-        value={garment.keepBackground}
-        onChange={keepBackground => board.change(item.id, { keepBackground })}
-      />
-    </PageScroll>
+      </PageScroll>
+    </PinnedText>
   );
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { useLargeText } from '#/components/design-system/text-scale';
 import { Thumbnail } from '#/components/looks/Photo';
 import { SyncBadge } from '#/components/looks/SyncBadge';
 import { formatDate } from '#/format/dates';
@@ -15,6 +16,7 @@ import { colors, sizes, space } from '#/theme';
 
 export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   const navigation = useAppNavigation();
   const { look, verdict, addedOn, daysToFirstWear } = outcome;
 
@@ -41,8 +43,8 @@ export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
     >
       <Thumbnail photo={look.photo} width={sizes.button} />
       <View style={styles.texts}>
-        <View style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <View style={!isLarge && styles.oneLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!isLarge && styles.title}>
             {title}
           </Text>
           {isSent ? (
@@ -82,6 +84,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: space.xxs },
-  heading: { flexDirection: 'row', gap: space.sm },
+  oneLine: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { EmptyState } from '#/components/design-system/EmptyState';
 import { IconButton } from '#/components/design-system/IconButton';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { TightText } from '#/components/design-system/text-scale';
 import { UnreadDot } from '#/components/design-system/UnreadDot';
 import { LookBrowser } from '#/components/looks/browser/LookBrowser';
 import { FirstSync } from '#/components/sync/FirstSync';
@@ -90,7 +91,9 @@ export function Workspace({ client, view, onChangeView }: Props) {
           value={view}
           onChange={onChangeView}
         />
-        <DraftOffers ownerId={ownerId} most={1} />
+        <TightText>
+          <DraftOffers ownerId={ownerId} most={1} />
+        </TightText>
       </View>
       {content()}
     </Screen>

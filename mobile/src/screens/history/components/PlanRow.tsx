@@ -1,7 +1,8 @@
 import type { Planned } from '@lookbook/core/plans/planned';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '#/components/design-system/Button';
+import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Thumbnail } from '#/components/looks/Photo';
 import { piecesOrTags } from '#/format/looks';
@@ -27,13 +28,12 @@ export function PlanRow({ plan, look, onOpen, onRemove }: Props) {
         onPress={onOpen}
         style={styles.entry}
       />
-      <Button
+      <IconButton
         testID={`plan-remove-${plan.lookId}`}
         label={t('common.remove')}
-        variant="dangerText"
-        compact
+        icon={X}
+        tone="muted"
         onPress={onRemove}
-        style={styles.remove}
       />
     </View>
   );
@@ -42,5 +42,4 @@ export function PlanRow({ plan, look, onOpen, onRemove }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   entry: { flex: 1, gap: space.lg, paddingVertical: space.xs },
-  remove: { paddingRight: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { colors, radii, space } from '#/theme';
 
 interface Props {
@@ -19,23 +20,25 @@ interface Props {
 export function Prompt({ testID, title, detail, leading, onPress, style, children }: Props) {
   return (
     <View style={[styles.line, style]}>
-      <Tappable
-        testID={testID}
-        label={detail ? `${title} ${detail}` : title}
-        onPress={onPress}
-        style={styles.open}
-      >
-        {leading}
-        <View style={styles.texts}>
-          <Text variant="smallStrong">{title}</Text>
-          {!!detail && (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {detail}
-            </Text>
-          )}
-        </View>
-      </Tappable>
-      <View style={styles.answers}>{children}</View>
+      <TightText>
+        <Tappable
+          testID={testID}
+          label={detail ? `${title} ${detail}` : title}
+          onPress={onPress}
+          style={styles.open}
+        >
+          {leading}
+          <View style={styles.texts}>
+            <Text variant="smallStrong">{title}</Text>
+            {!!detail && (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {detail}
+              </Text>
+            )}
+          </View>
+        </Tappable>
+        <View style={styles.answers}>{children}</View>
+      </TightText>
     </View>
   );
 }

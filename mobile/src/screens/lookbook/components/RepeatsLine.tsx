@@ -7,6 +7,7 @@ import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { useAppNavigation } from '#/navigation/types';
 import { useImportedCount } from '#/state/drafts/imports';
 import type { LookbookView } from '#/state/lookbook/lookbook';
@@ -53,10 +54,12 @@ export function RepeatsLine({ lookbook, hidden, style }: Props) {
         style={styles.open}
       >
         <Icon glyph={Layers} small />
-        <Text variant="smallStrong">{title}</Text>
-        <Text variant="small" tone="muted" numberOfLines={1} style={styles.detail}>
-          {detail}
-        </Text>
+        <TightText>
+          <Text variant="smallStrong">{title}</Text>
+          <Text variant="small" tone="muted" numberOfLines={1} style={styles.detail}>
+            {detail}
+          </Text>
+        </TightText>
       </Tappable>
       <IconButton
         testID="repeats-put-away"

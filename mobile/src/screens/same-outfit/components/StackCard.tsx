@@ -9,6 +9,7 @@ import { HeaderWord } from '#/components/design-system/Header';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { TightText } from '#/components/design-system/text-scale';
 import { Disc } from '#/components/looks/LookTile';
 import { Photo } from '#/components/looks/Photo';
 import { formatDate } from '#/format/dates';
@@ -38,33 +39,35 @@ export const StackCard = memo(function StackCard(props: Props) {
 
   return (
     <View testID={`stack-${id}`} role="group" aria-label={title} style={styles.stack}>
-      <View style={styles.heading}>
-        <Text variant="smallStrong" style={styles.title}>
-          {title}
-        </Text>
-        {unticked.length > 1 && (
+      <TightText>
+        <View style={styles.heading}>
+          <Text variant="smallStrong" style={styles.title}>
+            {title}
+          </Text>
+          {unticked.length > 1 && (
+            <HeaderWord
+              testID={`stack-all-${id}`}
+              label={t('merging.stacks.tickAll')}
+              onPress={() => onToggle(unticked)}
+            />
+          )}
           <HeaderWord
-            testID={`stack-all-${id}`}
-            label={t('merging.stacks.tickAll')}
-            onPress={() => onToggle(unticked)}
+            testID={`stack-not-the-same-${id}`}
+            label={t('merging.stacks.notTheSame')}
+            onPress={() => onNotTheSame(stack)}
           />
-        )}
-        <HeaderWord
-          testID={`stack-not-the-same-${id}`}
-          label={t('merging.stacks.notTheSame')}
-          onPress={() => onNotTheSame(stack)}
-        />
-        <IconButton
-          testID={`stack-enlarge-${id}`}
-          label={t('merging.stacks.enlarge')}
-          role="checkbox"
-          aria-checked={isLarge}
-          icon={isLarge ? ZoomOut : ZoomIn}
-          tone="muted"
-          onPress={() => setLarge(!isLarge)}
-          style={styles.enlarge}
-        />
-      </View>
+          <IconButton
+            testID={`stack-enlarge-${id}`}
+            label={t('merging.stacks.enlarge')}
+            role="checkbox"
+            aria-checked={isLarge}
+            icon={isLarge ? ZoomOut : ZoomIn}
+            tone="muted"
+            onPress={() => setLarge(!isLarge)}
+            style={styles.enlarge}
+          />
+        </View>
+      </TightText>
       <View style={styles.tiles}>
         {looks.map((look, at) => {
           const isTicked = same.includes(look);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { changeAccount } from '#/api/account';
 import { ListRow } from '#/components/design-system/ListRow';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { PinnedText } from '#/components/design-system/text-scale';
 import { rememberUser, useUser } from '#/state/session/account';
 import { useOnlineAction } from '#/state/session/queries';
 import { showErrorToast } from '#/state/session/toasts';
@@ -22,22 +23,24 @@ export function UnitsRow() {
     onError: showErrorToast,
   });
   return (
-    <ListRow
-      testID="settings-units-row"
-      title={t('settings.units')}
-      style={styles.row}
-      trailing={
-        <View style={styles.choice}>
-          <SegmentedControl
-            testID="settings-units"
-            label={t('settings.units')}
-            options={OPTIONS}
-            value={change.isPending ? change.variables : saved}
-            onChange={change.mutate}
-          />
-        </View>
-      }
-    />
+    <PinnedText>
+      <ListRow
+        testID="settings-units-row"
+        title={t('settings.units')}
+        style={styles.row}
+        trailing={
+          <View style={styles.choice}>
+            <SegmentedControl
+              testID="settings-units"
+              label={t('settings.units')}
+              options={OPTIONS}
+              value={change.isPending ? change.variables : saved}
+              onChange={change.mutate}
+            />
+          </View>
+        }
+      />
+    </PinnedText>
   );
 }
 

@@ -6,7 +6,7 @@ import { Badge } from '#/components/design-system/Badge';
 import { ListRow } from '#/components/design-system/ListRow';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
-import { TightText } from '#/components/design-system/text-scale';
+import { PinnedText, TightText } from '#/components/design-system/text-scale';
 import { dateOf, formatAgo, formatTime } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import { usePartnerName } from '#/screens/threads/hooks/useConversations';
@@ -80,34 +80,36 @@ export function ThreadRow({ conversation, today }: Props) {
 
   return (
     <View style={readableColumn}>
-      <ListRow
-        testID={`thread-row-${id}`}
-        title={title}
-        subtitle={subtitle}
-        name={[title, subtitle, when, ...marks].filter(Boolean).join(', ')}
-        leading={<LookThumbnail photo={photo} otherwise={lookId ? undefined : Handshake} />}
-        trailing={
-          <View style={styles.marks}>
-            <TightText>
-              <Text variant="caption" tone="muted">
-                {when}
-              </Text>
-            </TightText>
-            {unread && (
-              <Badge
-                testID={`thread-unread-${id}`}
-                label={t('threads.unread')}
-                variant="highlight"
-                style={styles.badge}
-              />
-            )}
-            {hasFailed && (
-              <Badge label={t('threads.notSent')} variant="danger" style={styles.badge} />
-            )}
-          </View>
-        }
-        onPress={open}
-      />
+      <PinnedText>
+        <ListRow
+          testID={`thread-row-${id}`}
+          title={title}
+          subtitle={subtitle}
+          name={[title, subtitle, when, ...marks].filter(Boolean).join(', ')}
+          leading={<LookThumbnail photo={photo} otherwise={lookId ? undefined : Handshake} />}
+          trailing={
+            <View style={styles.marks}>
+              <TightText>
+                <Text variant="caption" tone="muted">
+                  {when}
+                </Text>
+              </TightText>
+              {unread && (
+                <Badge
+                  testID={`thread-unread-${id}`}
+                  label={t('threads.unread')}
+                  variant="highlight"
+                  style={styles.badge}
+                />
+              )}
+              {hasFailed && (
+                <Badge label={t('threads.notSent')} variant="danger" style={styles.badge} />
+              )}
+            </View>
+          }
+          onPress={open}
+        />
+      </PinnedText>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { PickNotice } from '#/components/capture/PickNotice';
 import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
+import { TightText } from '#/components/design-system/text-scale';
 import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
@@ -40,24 +41,26 @@ export function PhotoPanel({ testID, photo, saved, kind, onKindChange }: Props) 
         />
         <View style={styles.controls}>
           <KindControl testID={`${testID}-kind`} value={kind} onChange={onKindChange} />
-          <View style={styles.sources}>
-            <Button
-              testID={`${testID}-camera`}
-              label={t(hasPhoto ? 'capture.photo.retake' : 'capture.photo.take')}
-              icon={Camera}
-              variant="outline"
-              compact
-              onPress={() => void pickFor(photo.id, kind)}
-            />
-            <Button
-              testID={`${testID}-library`}
-              label={t(hasPhoto ? 'capture.photo.replace' : 'capture.photo.choose')}
-              icon={Images}
-              variant="outline"
-              compact
-              onPress={() => void pickFor(photo.id, 'library')}
-            />
-          </View>
+          <TightText>
+            <View style={styles.sources}>
+              <Button
+                testID={`${testID}-camera`}
+                label={t(hasPhoto ? 'capture.photo.retake' : 'capture.photo.take')}
+                icon={Camera}
+                variant="outline"
+                compact
+                onPress={() => void pickFor(photo.id, kind)}
+              />
+              <Button
+                testID={`${testID}-library`}
+                label={t(hasPhoto ? 'capture.photo.replace' : 'capture.photo.choose')}
+                icon={Images}
+                variant="outline"
+                compact
+                onPress={() => void pickFor(photo.id, 'library')}
+              />
+            </View>
+          </TightText>
         </View>
       </View>
       <Notice testID="photo-problem" message={describePhotoProblem(photo)} danger />
