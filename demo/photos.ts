@@ -29,7 +29,8 @@ async function jpegOf(picture: Svg, frame = (image: Sharp) => image): Promise<Bu
 export const photoOf = ({ pieces }: Outfit): Promise<Buffer> =>
   jpegOf(flatLay(pieces.map(pieceNamed), pieces.join().length));
 
-const BACKDROP = '#f7f3ee';
+/** The app's tile colour, so that a picture shown whole has no bands around it. */
+const BACKDROP = '#eee6df';
 const AROUND = { top: 30, bottom: 30, left: 30, right: 30, background: BACKDROP };
 
 /** One garment alone, framed closely. */

@@ -16,7 +16,7 @@ import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { askForLocation } from '#/state/weather/ask-for-location';
 import { useForecastsOnOffer, useTodaysWeather } from '#/state/weather/useTodaysWeather';
-import { colors, grid, sizes, space } from '#/theme';
+import { grid, space } from '#/theme';
 
 interface Props {
   ownerId: string;
@@ -102,12 +102,5 @@ function ForecastChip({ forecast, selected, ownerId }: Props & { forecast: Forec
 }
 
 const styles = StyleSheet.create({
-  slot: {
-    maxWidth: '55%',
-    paddingLeft: space.sm,
-    paddingRight: grid.margin,
-    // The row's chips scroll away behind this line.
-    borderLeftWidth: sizes.border,
-    borderLeftColor: colors.divider,
-  },
+  slot: { maxWidth: '55%', paddingLeft: space.sm, paddingRight: grid.margin },
 });
