@@ -62,6 +62,7 @@ function bundle(platform: Platform): string {
   const file = path.join(folder, platform === 'ios' ? 'main.jsbundle' : 'index.android.bundle');
   const flags = {
     platform,
+    config: path.join(import.meta.dirname, 'metro/config.js'),
     dev: 'false',
     // As Xcode and Gradle do: Hermes compiles the bundle, so minifying it gains nothing.
     minify: 'false',
@@ -84,10 +85,13 @@ function compileBytecode(platform: Platform, source: string): void {
   reportFile(platform, file);
 }
 
+rmSync(output, { recursive: true, force: true });
+process.env.SHARED_TRANSFORMS = path.join(output, 'transforms');
+mkdirSync(process.env.SHARED_TRANSFORMS, { recursive: true });
+
 const autolinking: Autolinking = JSON.parse(cli('config'));
 for (const platform of PLATFORMS) {
-  rmSync(path.join(output, platform), { recursive: true, force: true });
-  mkdirSync(path.join(output, platform), { recursive: true });
+  mkdirSync(path.join(output, platform));
   checkAutolinking(platform, autolinking);
   runCodegen(platform);
   compileBytecode(platform, bundle(platform));
