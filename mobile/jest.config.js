@@ -17,15 +17,14 @@ const UNCOMPILED =
 
 const onPlatform = (platform, roots) => ({
   displayName: platform,
+  // Names the cache of compiled files, which the platforms share.
+  id: 'lookbook',
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots,
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts?(x)'],
-  transform: {
-    // An absolute path, so that the config also applies to `core` and to hoisted packages.
-    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
-  },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/support/transform.js' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
   moduleNameMapper: Object.fromEntries(
     Object.entries(DOUBLES).map(([library, file]) => [

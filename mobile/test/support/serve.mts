@@ -1,7 +1,11 @@
 import { sampleForecast } from '../../../demo/forecast';
+import { ensureServerBuild } from '../../../scripts/setup.js';
 import { startServer } from '../../../server/src/start';
 import { startIdentityProvider } from '../../../server/test/support/identity-provider';
 import { UNLIMITED } from '../../../server/test/support/server';
+
+// For the operator's commands.
+ensureServerBuild();
 
 const provider = await startIdentityProvider();
 const server = await startServer({

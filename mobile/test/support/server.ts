@@ -44,10 +44,10 @@ export async function createClient() {
 
 /** Invited by the operator's command, as every stylist is. A service promises one Look. */
 export async function createStylist() {
-  const command = join(__dirname, '../../../server/src/cli/main.ts');
+  const command = join(__dirname, '../../../server/dist/cli/main.js');
   const data = join(process.env.LOOKBOOK_TEST_FOLDER, 'data');
   const terms = ['--price', '150', '--currency', 'USD', '--looks', '1'];
-  const args = ['--import', 'tsx', command, 'invite', '--data', data, ...terms];
+  const args = [command, 'invite', '--data', data, ...terms];
   const inviteCode = execFileSync(process.execPath, args, { encoding: 'utf8' }).trim();
   const email = newEmail();
   const details = { email, password: PASSWORD, displayName: 'Sample Stylist', role: 'stylist' };
