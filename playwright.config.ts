@@ -13,6 +13,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     ...PHONE,
+    // Layout is the same at any density, and Chromium paints in software here.
+    deviceScaleFactor: 1,
     launchOptions: chromiumOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

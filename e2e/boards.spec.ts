@@ -4,6 +4,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  goOffline,
   pair,
   storedIn,
   swipe,
@@ -59,7 +60,7 @@ test('a restyled Look waits as a draft while offline, and leaves when access end
   await swipe(jeans, -40);
   await expect.poll(left).toBeCloseTo(start - 40, 0);
 
-  await context.setOffline(true);
+  await goOffline(page);
   await tap(page, 'board-next');
   await expect(page.getByTestId('board-problem')).toContainText('needs the server');
   await context.setOffline(false);

@@ -5,6 +5,7 @@ import {
   expect,
   expectAccessible,
   expectOnServer,
+  goOffline,
   idsOnScreen,
   pickFiles,
   tap,
@@ -66,8 +67,7 @@ test('offline, the person picks the Look themselves', async ({ page, context, cl
   const look = await addLookWith(client, await drawSelfie(OUTFITS[0]));
   await openAs(client);
   await expect(page.getByTestId(`look-tile-${look.id}`)).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await context.setOffline(true);
+  await goOffline(page);
   await takeSelfie(page, OUTFITS[0]);
   await expect(page.getByTestId('likely-status')).toContainText('pick the Look yourself');
   await tap(page, 'likely-other');

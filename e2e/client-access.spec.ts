@@ -6,6 +6,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  goOffline,
   pair,
   photoFile,
   pickFiles,
@@ -184,7 +185,7 @@ test("when access ends in an open, offline app, the client's row and the compose
   await tap(page, `client-row-${client.id}`, 'workspace-threads', 'threads-write');
   await page.getByTestId('composer-text').fill('About your sizes');
   await draftHolds(page, 'About your sizes');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
 
   await expect(page.getByTestId('thread-read-only')).toBeVisible({ timeout: 15_000 });

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   expectGrid,
   expectWornDays,
+  goOffline,
   photoFile,
   pickFiles,
   succeeded,
@@ -114,7 +115,7 @@ test('"Not now" takes a Look out for a week, and it comes back offline', async (
   await expect(page.getByTestId('look-archived')).toContainText('Resting until');
   await tap(page, 'header-back');
   await expectGrid(page, [other]);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.clock.fastForward(7 * 86_400_000);
   await expectGrid(page, [rejected, other]);
 });

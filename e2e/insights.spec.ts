@@ -4,6 +4,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  goOffline,
   idsOnScreen,
   test as base,
 } from './support';
@@ -98,7 +99,7 @@ test('the period changes the figures, offline too, and survives a reload', async
 }) => {
   await openAs(client, '/insights');
   await page.getByTestId(`skipped-look-${ids.gown}`).waitFor();
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByTestId('insights-period-30d').click();
   await expect(page.getByTestId('rotation-share')).toContainText('40%');
   await expect(page.getByTestId('style-card-hint')).toContainText('5 more wears');

@@ -6,6 +6,7 @@ import {
   expectGrid,
   expectOnServer,
   expectWornDays,
+  goOffline,
   test,
   tile,
 } from './support';
@@ -33,7 +34,7 @@ test('selected Looks merge offline, past a limit by choice, and an open page fol
   await page.getByTestId('selection-start').tap();
   await page.getByTestId('selection-all').tap();
   await expect(page.getByTestId('selection-merge')).toBeEnabled();
-  await context.setOffline(true);
+  await goOffline(page);
 
   await page.getByTestId('selection-merge').tap();
   await page.getByTestId('merge-keep-pieces-belt 0').tap();

@@ -1,4 +1,4 @@
-import { addLooks, expect, test } from './support';
+import { addLooks, expect, keepAppOnDevice, test } from './support';
 
 test('a reload without a connection shows the lookbook with its photos', async ({
   page,
@@ -9,7 +9,7 @@ test('a reload without a connection shows the lookbook with its photos', async (
   await openAs(client);
   const picture = page.getByTestId(`look-tile-${look.id}`).locator('img');
   await expect(picture).toHaveJSProperty('complete', true);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await keepAppOnDevice(page);
 
   // The service worker's own cache has to do it, not the browser's.
   const devtools = await page.context().newCDPSession(page);
@@ -30,7 +30,6 @@ test('code that has not arrived when the connection goes is waited for, without 
 }) => {
   faults.allow(/\/assets\//);
   const [look] = await addLooks(client, [{ tags: ['work'] }]);
-  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
   await page.route(/\/assets\/(LookDetailScreen|WeatherShortcut)/, route => route.abort());
   const minorPartFailed = page.waitForEvent('requestfailed', call => /Weather/.test(call.url()));
   await openAs(client);

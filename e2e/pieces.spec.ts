@@ -4,6 +4,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  goOffline,
   idsOnScreen,
   photoFile,
   pickFiles,
@@ -26,7 +27,7 @@ test('a piece just bought is added and photographed offline, found, and deleted'
   await page.getByTestId('menu').getByRole('button', { name: 'Pieces' }).tap();
   await page.getByTestId('pieces-add').tap();
   await page.getByTestId('add-piece-name').fill('the Birkin');
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByTestId('piece-category-bag').tap();
   await page.getByTestId('add-piece-save').tap();
   await page.getByTestId('piece-picture').tap();

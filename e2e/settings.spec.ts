@@ -2,7 +2,16 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { issueResetCode } from '../server/src/accounts/passwords';
 import { unzip } from '../server/test/support/unzip';
-import { addLooks, book, caller, expect, expectAccessible, signIn, test } from './support';
+import {
+  addLooks,
+  book,
+  caller,
+  expect,
+  expectAccessible,
+  goOffline,
+  signIn,
+  test,
+} from './support';
 
 const NEW_PASSWORD = 'another long password';
 
@@ -43,15 +52,13 @@ test('acceptance check 12: after deletion the old sign-in fails and images are g
 
 test('without a connection each change says so, and nothing is changed or lost', async ({
   page,
-  context,
   client,
   openAs,
 }) => {
   await openAs(client, '/settings');
   await page.getByTestId('settings-name').click();
   await page.getByTestId('name-dialog-name').fill('Sample Name');
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByTestId('name-dialog-confirm').click();
   await expect(page.getByTestId('name-dialog-error')).toContainText("can't be reached");
   await expect(page.getByTestId('name-dialog-name')).toHaveValue('Sample Name');

@@ -3,6 +3,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  keepAppOnDevice,
   photoFile,
   pickFiles,
   signIn,
@@ -25,10 +26,9 @@ async function expectUpToDate(page) {
   await expect(line(page)).toHaveCount(0);
 }
 
-async function goOffline(page) {
+async function loseConnection(page) {
   await expectUpToDate(page);
-  // Code that loads on demand must be on the device before the connection goes.
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await keepAppOnDevice(page);
   await page.reload();
   await expectUpToDate(page);
   await page.context().setOffline(true);
@@ -63,7 +63,7 @@ test('acceptance check 8: a Look added offline is pending, then reaches a second
   await addLooks(client, [{}]);
   await openAs(client);
   const second = await openDevice(client);
-  await goOffline(page);
+  await loseConnection(page);
   await addLook(page);
   const pending = page.locator('[data-testid^="look-pending-"]');
   await expect(pending).toBeVisible();
@@ -87,7 +87,7 @@ test('started with no connection, the app shows every thumbnail and the history'
   const lastThumbnail = page.waitForResponse(answer => answer.url().includes(last.imageKey));
   await openAs(client);
   await lastThumbnail;
-  await goOffline(page);
+  await loseConnection(page);
   await page.reload();
 
   await expect(line(page)).toHaveText('Offline');
@@ -140,7 +140,7 @@ test('a failed upload keeps the draft, with Retry and Discard', async ({
 
 test.describe('notes that wait while the Look changes elsewhere', () => {
   async function editNotesOffline(page, look) {
-    await goOffline(page);
+    await loseConnection(page);
     await page.getByTestId(`look-tile-${look.id}`).click();
     await page.getByTestId('look-notes-edit').click();
     await page.getByTestId('look-notes-field').fill('With the tan belt');
@@ -301,7 +301,7 @@ test('Looks that an older server lacks are offered as Recovered', async ({
   const [, lost] = await addLooks(client, [{}, { notes: 'Only here now', wornOn: [daysAgo(1)] }]);
   await openAs(client);
   await expect(tiles(page).locator('img')).toHaveCount(2);
-  await goOffline(page);
+  await loseConnection(page);
   const { db } = server.context;
   await db.deleteFrom('looks').where('id', '=', lost.id).execute();
   await db.updateTable('installation').set({ epoch: 'restored' }).execute();

@@ -6,6 +6,8 @@ import {
   book,
   expect,
   expectAccessible,
+  goOffline,
+  keepAppOnDevice,
   photoFile,
   pickFiles,
   plantIn,
@@ -142,8 +144,7 @@ test('offline, threads read and messages wait, to leave in order by themselves',
   await pickFiles(page, 'composer-library', [await photoFile()]);
   await expect(page.getByTestId('composer-photo')).toBeVisible();
   await expect(bubble(page, 'Saved advice')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await context.setOffline(true);
+  await goOffline(page);
   await write(page, 'Three');
   await expect(bubble(page, 'Three')).toContainText('Waiting');
   await write(page, 'Never mind');
@@ -318,13 +319,13 @@ test("version 0.1's message and draft open offline, and join no later stylist's 
 }) => {
   await openAs(client, path);
   await expect(page.getByTestId('thread-empty')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await keepAppOnDevice(page);
   const [id, writtenAt] = [randomUUID(), new Date().toISOString()];
   await plantIn(page, 'messages', {
     [id]: { id, lookId, text: 'Old', hasPhoto: false, writtenAt },
   });
   await plantIn(page, 'preferences', { [`form.message.${lookId}`]: 'Half written' });
-  await context.setOffline(true);
+  await goOffline(page);
   await page.goto('/threads');
   await expect(page.getByTestId(`message-${id}`)).toContainText('Old');
   await expect(page.getByTestId(/^thread-row-/)).toContainText('Draft: Half written');

@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { sampleForecast } from '../demo/forecast';
 import { importForecasts } from '../server/src/forecast/import';
 import type { TestServer } from '../server/test/support/server';
-import { addLooks, daysAgo, expect, expectAccessible, idsOnScreen, test } from './support';
+import {
+  addLooks,
+  daysAgo,
+  expect,
+  expectAccessible,
+  goOffline,
+  idsOnScreen,
+  test,
+} from './support';
 
 const LONDON = { latitude: 51.50735, longitude: -0.12776 };
 
@@ -100,8 +108,7 @@ test.describe('with location granted', () => {
     expect(await tile.boundingBox()).toEqual(place);
     await expect(page.getByTestId('toast')).toHaveCount(0);
 
-    await page.evaluate(() => navigator.serviceWorker.ready);
-    await context.setOffline(true);
+    await goOffline(page);
     await expect(hint).toHaveText('No forecast offline');
     await expect(page.getByTestId('weather-shortcut')).toBeHidden();
     await page.getByTestId('filter-chip-cool').click();

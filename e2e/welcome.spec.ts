@@ -1,5 +1,5 @@
 import { PASSWORD } from '../server/test/support/caller';
-import { addLooks, expect, expectAccessible, expectGrid, tap, test } from './support';
+import { addLooks, expect, expectAccessible, expectGrid, goOffline, tap, test } from './support';
 
 async function fill(page, fields: Record<string, string>) {
   for (const [testId, text] of Object.entries(fields)) await page.getByTestId(testId).fill(text);
@@ -59,7 +59,7 @@ test('sign-in explains a refusal and a lost connection, and sign-out returns to 
   await expect(page.getByTestId('sign-in-error')).toContainText('password');
 
   await fill(page, { 'sign-in-password': PASSWORD });
-  await page.context().setOffline(true);
+  await goOffline(page);
   await tap(page, 'sign-in-submit');
   await expect(page.getByTestId('sign-in-error')).toContainText("can't be reached");
   await page.context().setOffline(false);

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const TARGET_SIZE = 44;
 const CONTROLS = [
   'button, a[href], input, textarea',
@@ -18,7 +21,7 @@ const isCutByWindow = (page: Page, { target }: axe.NodeResult) =>
   );
 
 async function seriousViolations(page: Page): Promise<string[]> {
-  await page.evaluate(`void (window.axe ?? (function () { ${axe.source} })())`);
+  if (await page.evaluate('!window.axe')) await page.evaluate(`void function () { ${AXE} }()`);
   const { violations } = await page.evaluate<axe.AxeResults>(
     "axe.run({ resultTypes: ['violations'], preload: false })",
   );

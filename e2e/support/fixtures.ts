@@ -9,7 +9,8 @@ import type { ServerOptions } from '../../server/src/start';
 import { type Person, signUp, signUpStylist } from '../../server/test/support/caller';
 import { startTestServer, type TestServer } from '../../server/test/support/server';
 import { Faults } from './faults';
-import { storeSession } from './phone';
+import { holdServiceWorker } from './offline';
+import { openSignedIn } from './phone';
 import { steadyTheFinger, watchClicks } from './steady-finger';
 
 interface Fixtures {
@@ -24,6 +25,11 @@ interface Fixtures {
   openAs: (person: Person, path?: string) => Promise<void>;
   /** Opens the app on another device; without a person it is signed out. */
   openDevice: (person?: Person, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+async function prepare(context: BrowserContext, faults: Faults) {
+  faults.watch(context);
+  await Promise.all([watchClicks(context), holdServiceWorker(context)]);
 }
 
 export const test = base.extend<Fixtures>({
@@ -47,8 +53,7 @@ export const test = base.extend<Fixtures>({
   },
 
   context: async ({ context, faults }, use) => {
-    faults.watch(context);
-    await watchClicks(context);
+    await prepare(context, faults);
     await use(context);
   },
 
@@ -58,22 +63,17 @@ export const test = base.extend<Fixtures>({
   },
 
   openAs: ({ page, server }, use) =>
-    use(async (person, path = '/') => {
-      await storeSession(page, server.url, person);
-      await page.goto(path);
-    }),
+    use((person, path = '/') => openSignedIn(page, server.url, person, path)),
 
   openDevice: async ({ browser, server, faults }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (person, path = '/', options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      faults.watch(context);
-      await watchClicks(context);
+      await prepare(context, faults);
       const page = await context.newPage();
       steadyTheFinger(page);
-      if (person) await storeSession(page, server.url, person);
-      await page.goto(path);
+      await (person ? openSignedIn(page, server.url, person, path) : page.goto(path));
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

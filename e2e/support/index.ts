@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { seedDemo, seedSampleClient } from '../../demo/seed';
+export { seedDemo } from '../../demo/seed';
 export { caller, signUp, signUpStylist, succeeded } from '../../server/test/support/caller';
 export { book, pair, quizAnswers, takeQuiz, takeStep } from '../../server/test/support/services';
 export { expectAccessible } from './accessibility';
@@ -7,5 +7,6 @@ export { test } from './fixtures';
 export { countTaps, doubleTap, idsOnScreen, longPress, swipe, tap } from './gestures';
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
+export { goOffline, keepAppOnDevice } from './offline';
 export { signIn } from './phone';
 export { plantIn, storedIn, storedOf } from './storage';

@@ -22,12 +22,18 @@ interface LookPlan extends Partial<NewLook> {
   wornOn?: CalendarDate[];
 }
 
-/** Adds Looks in order, each with a drawn photo and its wears. */
+/** More Looks than this are there to fill a list, and a small plain photo does for them. */
+const MOST_DRAWN = 8;
+
+/** Adds Looks in order, each with a photo and its wears. */
 export async function addLooks(author: Person, plans: LookPlan[]) {
   const looks: (Look & { wears: WearEntry[] })[] = [];
   for (const { tags = ['work'], wornOn = [], ...fields } of plans) {
     const content = { pieces: [], notes: '', ...tagsFromNames(tags), ...fields };
-    const look = await addOutfit(author, outfitNumber(looks.length), content);
+    const look: Look =
+      plans.length > MOST_DRAWN
+        ? await author.addLook(content)
+        : await addOutfit(author, outfitNumber(looks.length), content);
     const wears: WearEntry[] = [];
     for (const day of wornOn) wears.push(await author.logWear(look.id, day));
     looks.push({ ...look, wears });
