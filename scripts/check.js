@@ -11,29 +11,35 @@ const script = (name, ...args) => `npm run --silent ${name} -- ${args.join(' ')}
 const call = (name, file) =>
   `node --import tsx --input-type=module -e "(await import('./scripts/${file}')).${name}()"`;
 
-// Each group lists its longest stages first, so that the short ones fill the gaps.
-const WITHOUT_A_SERVER = {
-  sqlite: call('ensureInstalled', 'setup.js'),
+const ON_THE_SOURCES = {
   bundle: all && script('bundle'),
+  lint: script('lint'),
+  types: script('typecheck'),
+};
+
+const FOR_THE_SUITES = {
+  sqlite: call('ensureInstalled', 'setup.js'),
   // One after the other, since apt-get runs only one install at a time.
   programs: [
     call('chromiumOptions', 'chromium.ts'),
     ...(all ? [call('installPrograms', 'scale/programs.ts')] : []),
   ].join(' && '),
-  lint: script('lint'),
-  types: script('typecheck'),
   // Here, so that two suites never build the same files at once.
   build: `${call('ensureServerBuild', 'setup.js')} && ${call('ensureWebBuild', 'setup.js')}`,
 };
 
+// Each worker compiles the code anew, so most suites get few. The browser's comes last and gets
+// many: its short tests keep every core busy to the end.
 const SUITES = {
-  // A browser test spends part of its time waiting, so this suite gets more than its half.
-  browser: script('test:browser', `--workers=${share(3 / 4)}`),
-  phone: script('test:phone', `--maxWorkers=${share(1 / 2)}`),
+  phone: script('test:phone', `--maxWorkers=${share(1 / 4)}`),
   unit: script('test:unit', `--maxWorkers=${share(1 / 2)}`),
   scale: all && script('test:scale', `--maxWorkers=${share(1 / 2)}`),
   package: all && script('test:package'),
+  browser: script('test:browser', `--workers=${cores}`),
 };
+
+// Compilers make short-lived objects, and with more room for those Node collects far less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 ensurePackages();
 const { concurrently } = await import('concurrently');
@@ -56,5 +62,8 @@ function passes(stages, maxProcesses) {
   );
 }
 
-const passed = (await passes(WITHOUT_A_SERVER, Math.max(cores, 3))) && (await passes(SUITES, 2));
-process.exitCode = passed ? 0 : 1;
+const results = await Promise.all([
+  passes(ON_THE_SOURCES, 2),
+  passes(FOR_THE_SUITES).then(ready => ready && passes(SUITES, 3)),
+]);
+process.exitCode = results.every(Boolean) ? 0 : 1;

@@ -4,20 +4,21 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
+import { ensureServerBuild, SERVER_BUILD } from '../../scripts/setup.js';
 import { caller, signUp, succeeded } from './support/caller';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 const WRITERS = 4;
 const NO_TIMEOUT = 0;
-const COMMAND = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url));
+
+ensureServerBuild();
 
 async function serve(dataDir) {
   const flags = ['serve', '--port', '0', '--data', dataDir];
-  const child = spawn(process.execPath, ['--import', 'tsx', COMMAND, ...flags], {
+  const child = spawn(process.execPath, [SERVER_BUILD, ...flags], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
