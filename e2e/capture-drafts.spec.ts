@@ -63,7 +63,7 @@ test('discarding asks first, and leaves nothing on the device', async ({
   expect((await storedDrafts(page, 'rows')).join()).not.toContain('belt');
 });
 
-test('beginning another Look keeps the first draft, and the add sheet offers both', async ({
+test('beginning another Look keeps the first draft, and signing out takes both off the device', async ({
   page,
   client,
   openAs,
@@ -77,6 +77,10 @@ test('beginning another Look keeps the first draft, and the add sheet offers bot
   await expect(offers).toHaveCount(2);
   await offers.last().click();
   await expectLookAsBegun(page);
+
+  await tap(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
+  await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
+  await expect.poll(() => storedDrafts(page, 'rows')).toEqual([]);
 });
 
 test('a form that was only looked at leaves no draft', async ({ page, client, openAs }) => {
@@ -149,18 +153,6 @@ test('an import survives a kill with its order, shared tags and adjustments', as
     'travel,rainy',
     'travel',
   ]);
-});
-
-test('signing out takes drafts and their photos off the device', async ({
-  page,
-  client,
-  openAs,
-}) => {
-  await openAs(client);
-  await beginLook(page);
-  await tap(page, 'header-back', 'header-menu', 'menu-sign-out', 'sign-out-confirm');
-  await expect.poll(() => storedDrafts(page, 'photos')).toEqual([]);
-  await expect.poll(() => storedDrafts(page, 'rows')).toEqual([]);
 });
 
 test('an edit left for later takes in what has changed since, and undoes none of it', async ({

@@ -55,31 +55,31 @@ test.beforeEach(async ({ client, openAs }) => {
   await openAs(client);
 });
 
-for (const format of ['jpeg', 'webp'] as const) {
-  test(`all eight EXIF orientations of a ${format} come out upright and without GPS`, async ({
-    page,
-    client,
-  }) => {
-    const files = await Promise.all(
+test('all eight EXIF orientations of a JPEG and of a WebP come out upright and without GPS', async ({
+  page,
+  client,
+}) => {
+  const files = await Promise.all(
+    (['jpeg', 'webp'] as const).flatMap(format =>
       [1, 2, 3, 4, 5, 6, 7, 8].map(async orientation =>
         asFile(
           `${orientation}.${format}`,
           (await turnedCard(orientation)).toFormat(format, { quality: 95 }),
         ),
       ),
-    );
-    const gpsDirectoryTag = Buffer.from([0x25, 0x88]);
-    for (const [at, { buffer }] of files.entries()) {
-      const { orientation, exif } = await sharp(buffer).metadata();
-      expect([orientation, exif?.includes(gpsDirectoryTag)]).toEqual([at + 1, true]);
-    }
+    ),
+  );
+  const gpsDirectoryTag = Buffer.from([0x25, 0x88]);
+  for (const [at, { buffer }] of files.entries()) {
+    const { orientation, exif } = await sharp(buffer).metadata();
+    expect([orientation, exif?.includes(gpsDirectoryTag)]).toEqual([(at % 8) + 1, true]);
+  }
 
-    for (const photo of await importAll(page, client, files)) {
-      await expectCleanJpegs(photo, [300, 400]);
-      expect(await colourError(photo.stored), photo.name).toBeLessThanOrEqual(TRUE_COLOUR);
-    }
-  });
-}
+  for (const photo of await importAll(page, client, files)) {
+    await expectCleanJpegs(photo, [300, 400]);
+    expect(await colourError(photo.stored), photo.name).toBeLessThanOrEqual(TRUE_COLOUR);
+  }
+});
 
 test('each kind of file leaves as a JPEG within the limits, and is stored in true colour', async ({
   page,

@@ -36,13 +36,13 @@ test("a stylist adds a client's Look through the same form, with notes and witho
   ]);
 });
 
-test("a stylist's photo is not taken for a selfie, whatever the client adds", async ({
+test("a stylist's photo is not taken for a selfie, and its draft stays when the service ends first", async ({
   page,
   client,
   stylist,
   openAs,
 }) => {
-  await book(client, stylist, 'in_progress');
+  const service = await book(client, stylist, 'in_progress');
   await addLooks(client, [{ kind: 'selfie' }]);
   await openAs(stylist, `/clients/${client.id}`);
   await expect(page.getByTestId('brief-loved')).toBeVisible();
@@ -51,6 +51,16 @@ test("a stylist's photo is not taken for a selfie, whatever the client adds", as
   await expect(page.getByTestId('add-look-selfie')).toHaveCount(0);
   await pickFiles(page, 'add-look-library', await photoFiles(1));
   await expect(page.getByTestId('look-form-kind-flatlay')).toBeChecked();
+
+  await tap(page, 'look-form-tag-work');
+  await page.getByTestId('look-form-notes').fill('Belt the coat.');
+  await expect(page.getByTestId('look-form-save')).toBeEnabled();
+
+  await takeStep(client, service.id, 'close');
+  await expect(page.getByTestId('look-form-missing')).toContainText(
+    'only while styling is in progress',
+  );
+  await expect(page.getByTestId('look-form-notes')).toHaveValue('Belt the coat.');
 });
 
 test('a stylist imports Looks that each need notes', async ({ page, client, stylist, openAs }) => {
@@ -72,26 +82,6 @@ test('a stylist imports Looks that each need notes', async ({ page, client, styl
     { authorId: stylist.id, notes: 'First' },
     { authorId: stylist.id, notes: 'Second' },
   ]);
-});
-
-test('a stylist keeps the draft, with the reason, when the service ends first', async ({
-  page,
-  client,
-  stylist,
-  openAs,
-}) => {
-  const service = await book(client, stylist, 'in_progress');
-  await openAs(stylist, `/clients/${client.id}`);
-  await addFromLibrary(page, undefined, 'workspace-add-look');
-  await tap(page, 'look-form-tag-work');
-  await page.getByTestId('look-form-notes').fill('Belt the coat.');
-  await expect(page.getByTestId('look-form-save')).toBeEnabled();
-
-  await takeStep(client, service.id, 'close');
-  await expect(page.getByTestId('look-form-missing')).toContainText(
-    'only while styling is in progress',
-  );
-  await expect(page.getByTestId('look-form-notes')).toHaveValue('Belt the coat.');
 });
 
 test("a stylist loses an unsaved edit of a client's Look from the device when access ends", async ({

@@ -36,7 +36,7 @@ test('a key never logs the Look that has taken the place of the focused one', as
   expect((await client.get('/wears')).body.wears).toHaveLength(1);
 });
 
-test('keys go on scrolling the history after the focused row has left it', async ({
+test('keys go on scrolling the history past the focused row, and its sticking month hides none', async ({
   page,
   client,
   openAs,
@@ -44,14 +44,7 @@ test('keys go on scrolling the history after the focused row has left it', async
   const wears = await openLongHistory(client, openAs);
   await page.getByTestId(`wear-row-${wears[0].id}`).focus();
   await pageDownPast(page, page.getByTestId('worn-list'), 3000);
-});
 
-test('the month that sticks to the top never hides the focused row', async ({
-  page,
-  client,
-  openAs,
-}) => {
-  const wears = await openLongHistory(client, openAs);
   const list = page.getByTestId('worn-list');
   await list.evaluate(element => (element.scrollTop = 9000));
   await page.getByTestId(`wear-row-${wears[59].id}`).focus();

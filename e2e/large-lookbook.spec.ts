@@ -9,8 +9,12 @@ const expectTop = (page: Page, looks: { id: string }[]) =>
     .poll(async () => (await idsOnScreen(page)).slice(0, looks.length))
     .toEqual(looks.map(look => look.id));
 
-test('a first sync shows progress, and then the true order', async ({ page, client, openAs }) => {
-  const looks = await addLooks(client, FORTY);
+test('a first sync shows progress and then the true order, and a reload far below keeps the place', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const looks = await addLooks(client, [...FORTY, ...Array(14).fill({})]);
   let release;
   const released = new Promise(done => (release = done));
   await page.context().route('**/api/v1/sync*', route => released.then(() => route.continue()));
@@ -18,12 +22,7 @@ test('a first sync shows progress, and then the true order', async ({ page, clie
   await expect(page.getByTestId('skeleton')).toBeVisible();
   release();
   await expectTop(page, looks.slice(3, 9));
-});
 
-test('a reload far below the top keeps the place', async ({ page, client, openAs }) => {
-  const looks = await addLooks(client, [...FORTY, ...Array(14).fill({})]);
-  await openAs(client);
-  await expectTop(page, [looks[3]]);
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 5000);
   await expect(tile(page, looks[2])).toBeInViewport({ ratio: 1 });

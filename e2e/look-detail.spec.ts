@@ -118,21 +118,28 @@ test.describe('notes', () => {
     await tap(page, `look-tile-${look.id}`, 'look-notes-edit');
   });
 
-  for (const [how, leave] of Object.entries({
-    Done: page => tap(page, 'look-notes-done'),
-    Back: page => tap(page, 'header-back'),
-    "the browser's Back": page => page.goBack(),
-    'going to the next Look': page => tap(page, 'look-next'),
-  })) {
-    test(`are edited in place and saved by ${how}`, async ({ page, client }) => {
+  test('are edited in place, and saved by Done, either Back or going to the next Look', async ({
+    page,
+    client,
+  }) => {
+    const reopen = () => tap(page, `look-tile-${look.id}`, 'look-notes-edit');
+    let notes = 'Old';
+    for (const [leave, resume] of [
+      [() => tap(page, 'look-notes-done'), () => tap(page, 'look-notes-edit')],
+      [() => tap(page, 'header-back'), reopen],
+      [() => page.goBack(), reopen],
+      [() => tap(page, 'look-next')],
+    ]) {
       const added = '\n<b>Roll</b> the sleeves 👔 “twice”';
       await expect(page.getByTestId('look-notes-field')).toBeFocused();
       await page.keyboard.insertText(added);
-      await leave(page);
+      await leave();
       await expect(page.getByTestId('look-notes-field')).toBeHidden();
-      await expectOnServer(client, look, { notes: `Old${added}` });
-    });
-  }
+      notes += added;
+      await expectOnServer(client, look, { notes });
+      await resume?.();
+    }
+  });
 
   test('that are too long are kept until they fit, with the reason in view', async ({
     page,
@@ -226,16 +233,17 @@ test('a stylist changes only their own Looks, and only while styling', async ({
   await expect(page.getByTestId('look-notes')).toHaveText('Tuck it in');
 });
 
-test('a long address in the notes wraps inside the page', async ({ page, client, openAs }) => {
+test('a long address in the notes wraps inside the page, and their field grows with its text', async ({
+  page,
+  client,
+  openAs,
+}) => {
   const [look] = await addLooks(client, [{ notes: `https://example.com/${'a'.repeat(120)}` }]);
   await openAs(client, `/looks/${look.id}`);
   const notes = await page.getByTestId('look-notes').boundingBox();
   expect(notes.x + notes.width).toBeLessThan(page.viewportSize().width);
-});
 
-test('the notes field grows with its text', async ({ page, client, openAs }) => {
-  const [look] = await addLooks(client, [{}]);
-  await openAs(client, `/looks/${look.id}?focus=notes`);
+  await page.goto(`/looks/${look.id}?focus=notes`);
   const field = page.getByRole('textbox');
   await field.fill('Roll the sleeves.\n'.repeat(12) + 'unbroken'.repeat(20));
   const hidden = await field.evaluate(box => [

@@ -28,10 +28,18 @@ test('Back and reload keep the place, and a link has home beneath it', async ({
   await expectGrid(page, [look]);
 });
 
-test('every entry of the menu opens its screen', async ({ page, client, openAs }) => {
+test('the menu leaves the screen beneath it as it is, and every entry opens its screen', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const [look] = await addLooks(client, [{}]);
   await openAs(client);
+  const drawn = await tile(page, look).elementHandle();
   await tap(page, 'header-menu');
   await expect(page.getByTestId('menu-settings')).toBeVisible();
+  await expect(page.getByTestId('menu-sign-out')).toBeVisible();
+  expect(await drawn.evaluate(element => element.isConnected)).toBe(true);
   await expectAccessible(page);
   for (const title of ['Calendar', 'Insights', 'Pieces', 'Before you buy', 'Threads', 'Settings']) {
     await page.getByTestId('menu').getByRole('button', { name: title }).tap();
@@ -116,13 +124,4 @@ test('a page keeps its scroll position through Back and reload', async ({
   await expect(lastButton).toBeInViewport();
   await page.reload();
   await expect(lastButton).toBeInViewport();
-});
-
-test('opening the menu leaves the screen beneath it as it is', async ({ page, client, openAs }) => {
-  const [look] = await addLooks(client, [{}]);
-  await openAs(client);
-  const drawn = await tile(page, look).elementHandle();
-  await tap(page, 'header-menu');
-  await expect(page.getByTestId('menu-sign-out')).toBeVisible();
-  expect(await drawn.evaluate(element => element.isConnected)).toBe(true);
 });

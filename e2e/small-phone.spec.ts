@@ -3,9 +3,19 @@ import { addFromLibrary } from './support/capture';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('the first Look can be added without scrolling', async ({ page, client, openAs }) => {
+test('the first Look can be added without scrolling, and no toast covers the offer of its draft', async ({
+  page,
+  client,
+  openAs,
+}) => {
   await openAs(client);
   await expect(page.getByTestId('lookbook-add-first')).toBeInViewport({ ratio: 1 });
+
+  await addFromLibrary(page);
+  await expect(page.getByTestId('look-form-photo')).toBeVisible();
+  await page.getByTestId('header-back').tap();
+  await expect(page.getByTestId('draft-continue')).toBeVisible();
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });
 
 test("a tile's longest badge is not cut", async ({ page, client, openAs }) => {
@@ -27,13 +37,4 @@ test('the largest price stays on one line', async ({ page, client, openAs }) => 
   const oneLine = await page.getByTestId('piece-name').boundingBox();
   await expect(price).toBeInViewport({ ratio: 1 });
   expect((await price.boundingBox()).height).toBe(oneLine.height);
-});
-
-test('no toast covers the offer to continue a draft', async ({ page, client, openAs }) => {
-  await openAs(client);
-  await addFromLibrary(page);
-  await expect(page.getByTestId('look-form-photo')).toBeVisible();
-  await page.getByTestId('header-back').tap();
-  await expect(page.getByTestId('draft-continue')).toBeVisible();
-  expect(await page.getByTestId('toast').count()).toBe(0);
 });

@@ -80,32 +80,43 @@ test('one tap on a tile logs the wear, and the tile stays where it is', async ({
   await expectGrid(page, [a, b, c]);
 });
 
-for (const [moment, act] of Object.entries({
-  filtered: page => tap(page, 'filter-chip-work'),
-  focused: page => tap(page, 'nav-worn', 'nav-lookbook'),
-  refreshed: page => page.reload(),
-})) {
-  test(`a worn tile moves to the end when the screen is next ${moment}`, async ({
-    page,
-    client,
-    openAs,
-  }) => {
-    const [a, b] = await addLooks(client, [{}, {}]);
-    await openAs(client);
-    await tap(page, `look-wear-${a.id}`);
-    await expect(tile(page, a)).toContainText('Today');
-    await act(page);
-    await expectGrid(page, [b, a]);
-  });
-}
+test('a worn tile moves to the end when the screen is next filtered, focused or refreshed', async ({
+  page,
+  client,
+  openAs,
+}) => {
+  const looks = await addLooks(client, [{}, {}, {}, {}]);
+  await openAs(client);
+  for (const act of [
+    () => tap(page, 'filter-chip-work'),
+    () => tap(page, 'nav-worn', 'nav-lookbook'),
+    () => page.reload(),
+  ]) {
+    const first = looks.shift();
+    await tap(page, `look-wear-${first.id}`);
+    await expect(tile(page, first)).toContainText('Today');
+    await act();
+    looks.push(first);
+    await expectGrid(page, looks);
+  }
+});
 
-test('Undo takes the wear back', async ({ page, client, openAs }) => {
+test("a wear's toast takes it back, or leads to a note for next time", async ({
+  page,
+  client,
+  openAs,
+}) => {
   const [look] = await addLooks(client, [{ wornOn: [daysAgo(3)] }]);
   await openAs(client);
   await tap(page, `look-wear-${look.id}`, 'toast-undo');
   await expect(tile(page, look)).toContainText('3 days ago');
   await expect(page.getByTestId(/^today-/)).toHaveCount(0);
   await expectWornDays(client, [daysAgo(3)]);
+
+  await tap(page, `look-wear-${look.id}`);
+  await page.getByTestId('toast').getByRole('button', { name: 'Add a note' }).tap();
+  await expect(page.getByTestId('look-notes-field')).toBeFocused();
+  await expect(page.getByTestId('look-notes-field')).toBeInViewport();
 });
 
 test('yesterday is one tap inside "Wore it on", and no later day than today is offered', async ({
@@ -121,13 +132,4 @@ test('yesterday is one tap inside "Wore it on", and no later day than today is o
   expect(await countTaps(page, () => tap(page, 'wore-it-on-yesterday'))).toBe(1);
   await expect(page.getByTestId('look-last-worn')).toHaveText('Last worn yesterday');
   await expectWornDays(client, ['2026-03-19']);
-});
-
-test('after a wear, the toast leads to a note for next time', async ({ page, client, openAs }) => {
-  const [look] = await addLooks(client, [{}]);
-  await openAs(client);
-  await tap(page, `look-wear-${look.id}`);
-  await page.getByTestId('toast').getByRole('button', { name: 'Add a note' }).tap();
-  await expect(page.getByTestId('look-notes-field')).toBeFocused();
-  await expect(page.getByTestId('look-notes-field')).toBeInViewport();
 });

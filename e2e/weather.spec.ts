@@ -73,7 +73,7 @@ test.describe('with location granted', () => {
     expect(asked).toEqual([]);
   });
 
-  test('rain adds "rainy", and the band stays Celsius in US units', async ({
+  test('rain adds "rainy", the band stays Celsius in US units, and Settings can switch it off', async ({
     page,
     server,
     client,
@@ -85,6 +85,13 @@ test.describe('with location granted', () => {
     await openAs(client);
     await page.getByRole('checkbox', { name: "Today's weather, 80 °F" }).click();
     await expect(checkedWeather(page)).toHaveText([/Hot/, /Rainy/]);
+
+    await page.goto('/settings');
+    await expect(page.getByTestId('settings-location')).toBeChecked();
+    await page.getByTestId('settings-location').click();
+    await expect(page.getByTestId('settings-location')).not.toBeChecked();
+    await page.goto('/');
+    await expect(page.getByTestId('weather-hint')).toHaveText('Use location');
   });
 
   test('a hint takes its place without a forecast or a connection', async ({
@@ -115,22 +122,6 @@ test.describe('with location granted', () => {
     await expect(checkedWeather(page)).toHaveText([/Cool/]);
     await context.setOffline(false);
     await expect(page.getByTestId('weather-shortcut')).toBeVisible();
-  });
-
-  test('the switch in Settings stops the position being read', async ({
-    page,
-    server,
-    client,
-    openAs,
-  }) => {
-    await importToday(server, 9, 'Cloudy');
-    await addLooks(client, [{ tags: ['cool'] }]);
-    await openAs(client, '/settings');
-    await expect(page.getByTestId('settings-location')).toBeChecked();
-    await page.getByTestId('settings-location').click();
-    await expect(page.getByTestId('settings-location')).not.toBeChecked();
-    await page.goto('/');
-    await expect(page.getByTestId('weather-hint')).toHaveText('Use location');
   });
 });
 
