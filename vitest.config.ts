@@ -15,12 +15,24 @@ const resolve = {
   extensions: ['.web.ts', '.ts', '.js', '.json'],
 };
 
+// It mocks a module.
+const HISTORIES = 'mobile/test/sync/convergence.test.ts';
+
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], ...loadOnce } },
       { test: { name: 'server', include: ['server/test/**/*.test.ts'], env, ...loadOnce } },
-      { resolve, test: { name: 'sync', include: ['mobile/test/sync/**/*.test.ts'], ...patience } },
+      {
+        resolve,
+        test: {
+          name: 'sync',
+          include: ['mobile/test/sync/**/*.test.ts'],
+          exclude: [HISTORIES],
+          ...loadOnce,
+        },
+      },
+      { resolve, test: { name: 'histories', include: [HISTORIES], ...patience } },
       { test: { name: 'tools', include: ['{scripts,demo,bench}/**/*.test.ts'], ...patience } },
     ],
   },

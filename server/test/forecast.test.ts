@@ -4,6 +4,7 @@ import { sampleForecast } from '../../demo/forecast';
 import { importForecasts } from '../src/forecast/import';
 import { type Person, signUp } from './support/caller';
 import { startTestServer } from './support/server';
+import { AT_SCALE } from './support/storage';
 import { useServer } from './support/use-server';
 
 const server = useServer();
@@ -75,7 +76,9 @@ test('others are answered while a large file is stored, and a larger one is refu
   const imported = load(...grid).finally(() => (importing = false));
   while (importing) seen.add((await setImmediate().then(stored)).length);
   await imported;
-  expect([...seen]).toContain(1000);
+  // PostgreSQL's readers wait for no writer, so there it is chance which counts they see.
+  if (!AT_SCALE) expect([...seen]).toContain(1000);
+  expect(await stored()).toHaveLength(5000);
 
   const tooMany = JSON.stringify(Array(200_001).fill({}));
   await expect(importForecasts(server.context, tooMany)).rejects.toThrow('at most 200,000 rows');

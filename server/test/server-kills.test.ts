@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { ensureServerBuild, SERVER_BUILD } from '../../scripts/setup.js';
 import { caller, signUp, succeeded } from './support/caller';
+import { AT_SCALE } from './support/storage';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 const WRITERS = 4;
@@ -67,7 +68,7 @@ async function everything(api, kind) {
   return records;
 }
 
-test(
+test.skipIf(AT_SCALE)(
   `every acknowledged write and image survives ${KILLS} kills of the server`,
   async () => {
     const dataDir = await mkdtemp(join(tmpdir(), 'lookbook-kills-'));

@@ -33,6 +33,7 @@ const TABLE = [
   ...DESTRUCTIVE_ROWS,
 ];
 const operations = new Map();
+const parsers = new Map();
 let planSteps: ReturnType<typeof watchStatements>;
 
 beforeAll(async () => {
@@ -50,7 +51,9 @@ function expectDocumentedShape(route: string, { status, body }) {
   const { responses = {} } = operations.get(route) ?? {};
   const documented = responses[status] ?? (status >= 400 ? responses['4XX'] : undefined);
   const schema = documented?.content?.['application/json']?.schema;
-  if (schema && status !== 204 && !Buffer.isBuffer(body)) z.fromJSONSchema(schema).parse(body);
+  if (!schema || status === 204 || Buffer.isBuffer(body)) return;
+  if (!parsers.has(schema)) parsers.set(schema, z.fromJSONSchema(schema));
+  parsers.get(schema).parse(body);
 }
 
 it('the table has a row for every route', () => {

@@ -5,6 +5,7 @@ import { caller, signUp, signUpStylist, succeeded } from '../support/caller';
 import { newInstallation } from '../support/command';
 import { FORECAST } from '../support/contents';
 import { book } from '../support/services';
+import { AT_SCALE } from '../support/storage';
 
 const TERMS = '--price 150.00 --currency USD --looks 5';
 
@@ -70,30 +71,30 @@ describe('beside a running server', () => {
   });
 });
 
-describe('the command line', () => {
+it.each([`invite ${TERMS}`, 'forecast import FILE', 'backup FILE', 'stylists list'])(
+  'starts no installation when "%s" is run in the wrong place',
+  async line => {
+    const { dataDir, run } = await newInstallation();
+    const file = join(dataDir, 'forecasts.json');
+    await writeFile(file, JSON.stringify([FORECAST]));
+    const args = [...line.replace('FILE', file).split(' '), '--data', join(dataDir, 'data')];
+    const { status, stdout, stderr } = await run(args);
+    expect([status, stdout, stderr]).toEqual([
+      1,
+      '',
+      expect.stringContaining('No Lookbook data in'),
+    ]);
+    expect(await readdir(dataDir)).toEqual(['forecasts.json']);
+  },
+);
+
+describe.skipIf(AT_SCALE)('the command line', () => {
   it.each(['latin1', 'utf16le'] as const)('does not misread forecasts in %s', async encoding => {
-    const { dataDir, run } = await newInstallation({ atScale: false });
+    const { dataDir, run } = await newInstallation();
     const file = join(dataDir, 'forecasts.json');
     await writeFile(file, JSON.stringify([{ ...FORECAST, conditions: 'grêle' }]), encoding);
     expect((await run(['forecast', 'import', file])).stderr).toContain('not UTF-8');
   });
-
-  it.each([`invite ${TERMS}`, 'forecast import FILE', 'backup FILE', 'stylists list'])(
-    'starts no installation when "%s" is run in the wrong place',
-    async line => {
-      const { dataDir, run } = await newInstallation();
-      const file = join(dataDir, 'forecasts.json');
-      await writeFile(file, JSON.stringify([FORECAST]));
-      const args = [...line.replace('FILE', file).split(' '), '--data', join(dataDir, 'data')];
-      const { status, stdout, stderr } = await run(args);
-      expect([status, stdout, stderr]).toEqual([
-        1,
-        '',
-        expect.stringContaining('No Lookbook data in'),
-      ]);
-      expect(await readdir(dataDir)).toEqual(['forecasts.json']);
-    },
-  );
 
   it.each([
     'serve',
@@ -106,7 +107,7 @@ describe('the command line', () => {
     'restore',
   ])('explains %s, which takes --data', async command => {
     const { status, stdout } = await (
-      await newInstallation({ atScale: false })
+      await newInstallation()
     ).run([...command.split(' '), '--help']);
     expect(status).toBe(0);
     expect(stdout).toMatch(new RegExp(`^Usage: lookbook ${command} .*\n\n\\w+ .*--data`, 's'));
@@ -128,9 +129,7 @@ describe('the command line', () => {
     ['forecast import nothing.json', 'no such file'],
     ['restore nothing.gz', 'no such file'],
   ])('refuses "%s" in one line', async (line, cause) => {
-    const { status, stdout, stderr } = await (
-      await newInstallation({ atScale: false })
-    ).run(line.split(' '));
+    const { status, stdout, stderr } = await (await newInstallation()).run(line.split(' '));
     expect([status, stdout, stderr]).toEqual([1, '', expect.stringMatching(/^lookbook: .+\n$/)]);
     expect(stderr).toContain(cause);
   });

@@ -7,6 +7,7 @@ import { blobName } from '../../src/images/store';
 import { filled } from '../support/backups';
 import { newInstallation } from '../support/command';
 import { storedSizes } from '../support/photos';
+import { AT_SCALE } from '../support/storage';
 
 const PATIENTLY = { timeout: 30_000 };
 
@@ -19,9 +20,9 @@ async function replaceByPipe(dataDir, name) {
   return path;
 }
 
-describe('a backup that is interrupted', () => {
+describe.skipIf(AT_SCALE)('a backup that is interrupted', () => {
   async function stuckBackup() {
-    const scene = await filled({ atScale: false });
+    const scene = await filled();
     const { installation, folder, file, look } = scene;
     const pipe = await replaceByPipe(installation.dataDir, blobName(look.imageKey, 'thumb'));
     const { child, ended } = installation.start(['backup', file]);

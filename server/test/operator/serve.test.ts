@@ -16,23 +16,26 @@ const oneLineAbout = cause => ({
 });
 
 describe('serve', () => {
-  it('listens on loopback, with no account, private files and security headers', async () => {
-    const lookbook = await newInstallation({ atScale: false });
-    const server = await lookbook.serve();
-    expect(new URL(server.url).hostname).toBe('127.0.0.1');
-    const { context } = await lookbook.open();
-    expect(await context.db.selectFrom('users').selectAll().execute()).toEqual([]);
+  it.skipIf(AT_SCALE)(
+    'listens on loopback, with no account, private files and security headers',
+    async () => {
+      const lookbook = await newInstallation();
+      const server = await lookbook.serve();
+      expect(new URL(server.url).hostname).toBe('127.0.0.1');
+      const { context } = await lookbook.open();
+      expect(await context.db.selectFrom('users').selectAll().execute()).toEqual([]);
 
-    await (await signUp(server)).addLook();
-    for (const path of await readdir(lookbook.dataDir, { recursive: true })) {
-      expect((await stat(join(lookbook.dataDir, path))).mode & 0o077, path).toBe(0);
-    }
-    for (const path of ['/', '/api/v1/health']) {
-      const { headers } = await fetch(server.url + path);
-      expect(headers.get('x-content-type-options')).toBe('nosniff');
-      expect(headers.get('content-security-policy')).toContain('default-src');
-    }
-  });
+      await (await signUp(server)).addLook();
+      for (const path of await readdir(lookbook.dataDir, { recursive: true })) {
+        expect((await stat(join(lookbook.dataDir, path))).mode & 0o077, path).toBe(0);
+      }
+      for (const path of ['/', '/api/v1/health']) {
+        const { headers } = await fetch(server.url + path);
+        expect(headers.get('x-content-type-options')).toBe('nosniff');
+        expect(headers.get('content-security-policy')).toContain('default-src');
+      }
+    },
+  );
 
   it.each(['SIGTERM', 'SIGINT'] as const)(
     'finishes a call in flight on %s, then exits',
@@ -101,19 +104,22 @@ describe('serve', () => {
     }
   });
 
-  it('refuses a SQLite folder that another server is using, until that one is gone', async () => {
-    const lookbook = await newInstallation({ atScale: false });
-    const first = await lookbook.serve();
-    await expect(lookbook.serve()).rejects.toThrow('Another server is already running');
-    await signUp(first);
-    await first.stop('SIGKILL');
-    await signUp(await lookbook.serve());
-  });
+  it.skipIf(AT_SCALE)(
+    'refuses a SQLite folder that another server is using, until that one is gone',
+    async () => {
+      const lookbook = await newInstallation();
+      const first = await lookbook.serve();
+      await expect(lookbook.serve()).rejects.toThrow('Another server is already running');
+      await signUp(first);
+      await first.stop('SIGKILL');
+      await signUp(await lookbook.serve());
+    },
+  );
 
-  it('says in one line why it cannot start', async () => {
-    const lookbook = await newInstallation({ atScale: false });
+  it.skipIf(AT_SCALE)('says in one line why it cannot start', async () => {
+    const lookbook = await newInstallation();
     const serve = (flags, settings?) => lookbook.run(['serve', '--port', '0', ...flags], settings);
-    const other = await (await newInstallation({ atScale: false })).serve();
+    const other = await (await newInstallation()).serve();
     const { port, host } = new URL(other.url);
     expect(await serve(['--port', port])).toMatchObject(oneLineAbout(`Port ${port} is in use`));
     await other.stop();

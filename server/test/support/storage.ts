@@ -8,6 +8,7 @@ import { readSettings } from '../../src/settings';
 // `npm run test:scale` sets these. An operator's own DATABASE_URL is never used by a test.
 const { TEST_POSTGRES_URL, TEST_S3_URL, TEST_S3_SECRET } = process.env;
 
+/** A test that would use neither PostgreSQL nor S3 skips that run: the other has made it. */
 export const AT_SCALE = Boolean(TEST_POSTGRES_URL);
 
 export async function administer(statement: string): Promise<void> {
