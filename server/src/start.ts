@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { Context, Policy } from './context';
 import { type AppOptions, buildApp, createFastify, type FastifyOptions } from './http/app';
@@ -35,11 +36,33 @@ async function shutDown(app: FastifyInstance): Promise<void> {
   }
 }
 
+/** A call whose caller has hung up holds no connection open, and may still need the database. */
+function awaitHandlersOnClose(app: FastifyInstance): void {
+  const running = new Set<unknown>();
+  app.addHook('onRoute', route => {
+    const { handler } = route;
+    route.handler = function (...call) {
+      const work: unknown = handler.apply(this, call);
+      if (work instanceof Promise) {
+        const forget = () => running.delete(work);
+        running.add(work);
+        work.then(forget, forget);
+      }
+      return work;
+    };
+  });
+  app.addHook('onClose', async () => {
+    const graceOver = sleep(SHUTDOWN_GRACE_MS, null, { ref: false });
+    await Promise.race([Promise.allSettled(running), graceOver]);
+  });
+}
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { host = '127.0.0.1', port = 0, jobs = true } = options;
   const app = createFastify(options);
   const context = await openContext({ ...options, log: app.log });
   app.addHook('onClose', () => closeContext(context));
+  awaitHandlersOnClose(app);
   try {
     await buildApp(app, context, options);
     if (jobs) app.addHook('onClose', scheduleJobs(context));

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { readdir, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { SCHEMA_VERSIONS } from '../../src/database/migrate';
 import { caller, PASSWORD, signUp } from '../support/caller';
 import { newInstallation } from '../support/command';
@@ -57,6 +58,29 @@ describe('serve', () => {
       expect(await stopped).toMatchObject({ status: 0, stderr: '' });
     },
   );
+
+  it('finishes a call whose caller has hung up before it closes the database', async () => {
+    const lookbook = await newInstallation();
+    const log = [];
+    const server = await lookbook.open({
+      logger: { level: 'error', stream: { write: line => log.push(line) } },
+    });
+    const client = await signUp(server);
+    const { imageKey } = await client.addLook();
+    const { blobs, db } = server.context;
+    let closing, answer;
+    vi.spyOn(blobs, 'get').mockImplementationOnce(async () => {
+      server.app.server.closeAllConnections();
+      closing = server.close();
+      await Promise.race([closing, sleep(200)]);
+      answer = await db.selectFrom('images').select('key').execute();
+      return Buffer.from('photo');
+    });
+
+    await expect(client.get(`/images/${imageKey}`)).rejects.toThrow();
+    await closing;
+    expect([answer, log]).toEqual([[{ key: imageKey }], []]);
+  });
 
   it.each([
     ['', 429],
