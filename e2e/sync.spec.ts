@@ -82,7 +82,10 @@ test('started with no connection, the app shows every thumbnail and the history'
   client,
   openAs,
 }) => {
-  const looks = await addLooks(client, [...Array(39).fill({}), { wornOn: [daysAgo(2)] }]);
+  const looks = [
+    ...(await addLooks(client, Array(39).fill({}))),
+    ...(await addLooks(client, [{ wornOn: [daysAgo(2)] }])),
+  ];
   const last = looks[39];
   const lastThumbnail = page.waitForResponse(answer => answer.url().includes(last.imageKey));
   await openAs(client);

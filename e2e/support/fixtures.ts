@@ -9,7 +9,7 @@ import type { ServerOptions } from '../../server/src/start';
 import { type Person, signUp, signUpStylist } from '../../server/test/support/caller';
 import { startTestServer, type TestServer } from '../../server/test/support/server';
 import { Faults } from './faults';
-import { holdServiceWorker } from './offline';
+import { holdBackgroundLoading } from './offline';
 import { openSignedIn } from './phone';
 import { steadyTheFinger, watchClicks } from './steady-finger';
 
@@ -29,7 +29,7 @@ interface Fixtures {
 
 async function prepare(context: BrowserContext, faults: Faults) {
   faults.watch(context);
-  await Promise.all([watchClicks(context), holdServiceWorker(context)]);
+  await Promise.all([watchClicks(context), holdBackgroundLoading(context)]);
 }
 
 export const test = base.extend<Fixtures>({

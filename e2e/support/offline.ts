@@ -1,20 +1,31 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-const WANTED = 'service-worker-wanted';
+const WANTED = 'whole-app-wanted';
+/** As in App.tsx. */
+const PRELOAD_AFTER_MS = 2000;
 
 /**
- * The service worker fetches every file of the app, which costs more than most tests do.
- * So the app's call to register it waits until a test says that it needs it.
+ * Soon after it starts the app fetches all its code twice: to preload its screens, and into its
+ * service worker. That costs more than most tests do, so both wait until a test goes offline.
  */
-export const holdServiceWorker = (context: BrowserContext) =>
-  context.addInitScript(event => {
-    if (!isSecureContext) return;
-    const wanted = new Promise(release => addEventListener(event, release));
-    const { register } = ServiceWorkerContainer.prototype;
-    ServiceWorkerContainer.prototype.register = function (...args) {
-      return wanted.then(() => register.apply(this, args));
-    };
-  }, WANTED);
+export const holdBackgroundLoading = (context: BrowserContext) =>
+  context.addInitScript(
+    ({ event, preloadAfterMs }) => {
+      if (!isSecureContext) return;
+      const wanted = new Promise(release => addEventListener(event, release));
+      const { register } = ServiceWorkerContainer.prototype;
+      ServiceWorkerContainer.prototype.register = function (...args) {
+        return wanted.then(() => register.apply(this, args));
+      };
+      window.setTimeout = new Proxy(setTimeout, {
+        apply(setTimer, _this, [work, ms, ...args]) {
+          const isPreload = ms === preloadAfterMs && work.constructor.name === 'AsyncFunction';
+          return setTimer(isPreload ? () => wanted.then(work) : work, ms, ...args);
+        },
+      });
+    },
+    { event: WANTED, preloadAfterMs: PRELOAD_AFTER_MS },
+  );
 
 /** Resolves once the app can start, and open any screen, without a connection. */
 export async function keepAppOnDevice(page: Page): Promise<void> {
