@@ -8,4 +8,14 @@ export const backoffDelay = (failures: number): number =>
 /** A call that has had no answer for this long holds up only what depends on it. */
 export const PATIENCE_MS = 3000;
 
-export const pause = (ms: number) => new Promise<void>(resume => setTimeout(resume, ms));
+/** Ends early once the signal is aborted, and leaves no timer behind. */
+export const pause = (ms: number, signal: AbortSignal) =>
+  new Promise<void>(resolve => {
+    const timer = setTimeout(resume, signal.aborted ? 0 : ms);
+    signal.addEventListener('abort', resume);
+    function resume() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', resume);
+      resolve();
+    }
+  });

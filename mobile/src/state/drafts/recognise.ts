@@ -30,7 +30,7 @@ export async function recognise(
       const answer = await fetchSimilarLooks(http, imageKey, signal);
       const isRead = answer.hasPerson !== null;
       if (answer.waiting === 0 || (isRead && waited > WAIT_FOR_LOOKBOOK_MS)) return answer;
-      await pause(Math.max(ASK_EVERY_MS, waited / 10));
+      await pause(Math.max(ASK_EVERY_MS, waited / 10), signal);
     }
     return undefined;
   } finally {

@@ -65,7 +65,7 @@ async function ask(ownerId: string, wanted: string[], signal: AbortSignal): Prom
     imageKeys = imageKeys.filter(imageKey => !found[imageKey]);
     if (!waiting || !imageKeys.length) return;
     if (tries === TRIES) return imageKeys.forEach(key => askerFor(ownerId).asked.delete(key));
-    await pause(backoffDelay(tries));
+    await pause(backoffDelay(tries), signal);
   }
 }
 
