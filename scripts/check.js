@@ -28,13 +28,13 @@ const FOR_THE_SUITES = {
   build: `${call('ensureServerBuild', 'setup.js')} && ${call('ensureWebBuild', 'setup.js')}`,
 };
 
-// Each worker compiles the code anew, so most suites get few. The browser's comes last and gets
-// many: its short tests keep every core busy to the end.
+// Each worker compiles the code anew, so most suites get few, and those with one start first.
+// The browser's comes last and gets many: its short tests keep every core busy to the end.
 const SUITES = {
   phone: script('test:phone', `--maxWorkers=${share(1 / 4)}`),
-  unit: script('test:unit', `--maxWorkers=${share(1 / 2)}`),
-  scale: all && script('test:scale', `--maxWorkers=${share(1 / 2)}`),
   package: all && script('test:package'),
+  scale: all && script('test:scale', `--maxWorkers=${share(1 / 2)}`),
+  unit: script('test:unit', `--maxWorkers=${share(1 / 2)}`),
   browser: script('test:browser', `--workers=${cores}`),
 };
 
