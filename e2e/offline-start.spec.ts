@@ -29,7 +29,7 @@ test('code that has not arrived when the connection goes is waited for, without 
   faults,
 }) => {
   faults.allow(/\/assets\//);
-  const [look] = await addLooks(client, [{ tags: ['work'] }]);
+  const [look] = await addLooks(client, [{ tags: ['cool'] }]);
   await page.route(/\/assets\/(LookDetailScreen|WeatherShortcut)/, route => route.abort());
   const minorPartFailed = page.waitForEvent('requestfailed', call => /Weather/.test(call.url()));
   await openAs(client);

@@ -11,7 +11,7 @@ import { startTestServer, type TestServer } from '../../server/test/support/serv
 import { Faults } from './faults';
 import { holdBackgroundLoading } from './offline';
 import { openSignedIn } from './phone';
-import { steadyTheFinger, watchClicks } from './steady-finger';
+import { steadyTheFinger } from './steady-finger';
 
 interface Fixtures {
   /** Set with `test.use`. */
@@ -29,7 +29,7 @@ interface Fixtures {
 
 async function prepare(context: BrowserContext, faults: Faults) {
   faults.watch(context);
-  await Promise.all([watchClicks(context), holdBackgroundLoading(context)]);
+  await holdBackgroundLoading(context);
 }
 
 export const test = base.extend<Fixtures>({
