@@ -8,6 +8,8 @@ const USUAL_SHARE = 0.7;
 interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayout'> {
   count: number;
   rowHeight: number;
+  /** Until the layout is known: how much of the window's height it usually has. */
+  usualShare?: number;
   /** How many items a row holds. */
   columns?: number;
   /** Rows outside `inView`, whose `to` is left out, are drawn ahead of the scroll. */
@@ -22,8 +24,18 @@ interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayou
  * pass, and it keeps them in reading order for the keyboard and screen readers.
  */
 export function EvenRows(props: Props) {
-  const { count, rowHeight, columns = 1, renderRow, onRowWidth, header, empty, ...rest } = props;
-  const rows = useDrawnRows({ count, rowHeight, usualShare: USUAL_SHARE });
+  const {
+    count,
+    rowHeight,
+    columns = 1,
+    renderRow,
+    onRowWidth,
+    header,
+    empty,
+    usualShare = USUAL_SHARE,
+    ...rest
+  } = props;
+  const rows = useDrawnRows({ count, rowHeight, usualShare });
   const { scroll, headerHeight } = rows;
 
   // The same part stays in view when the rows change height, as when a tablet is turned.

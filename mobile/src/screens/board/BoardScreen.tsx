@@ -128,9 +128,7 @@ export function BoardScreen({ route: { params }, navigation }: ScreenProps<'Boar
           <Notice testID="board-problem" message={problem} danger={drawing.isError} />
         </View>
         {selected && <Tools board={board} garment={selected} onDone={() => select(undefined)} />}
-        <View style={selected ? styles.hidden : styles.pieces}>
-          <PieceTray board={board} />
-        </View>
+        <PieceTray board={board} hidden={!!selected} />
       </View>
     </Screen>
   );
@@ -139,8 +137,6 @@ export function BoardScreen({ route: { params }, navigation }: ScreenProps<'Boar
 const styles = StyleSheet.create({
   stage: { flex: 11, marginHorizontal: grid.margin, marginBottom: space.xs },
   tray: { flex: 9 },
-  pieces: { flex: 1 },
-  hidden: { display: 'none' },
   still: { pointerEvents: 'none' },
   tidy: { position: 'absolute', right: 0, bottom: 0 },
   hint: { position: 'absolute', top: 0, alignSelf: 'center', maxWidth: '100%' },

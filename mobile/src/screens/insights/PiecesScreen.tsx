@@ -10,7 +10,7 @@ import {
 } from '@lookbook/core/pieces/browse';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
@@ -23,11 +23,12 @@ import { SearchField } from '#/components/design-system/SearchField';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
+import { PieceGrid } from '#/components/looks/PieceGrid';
 import { oneOf, type ScreenProps } from '#/navigation/types';
 import { grid, space } from '#/theme';
 import { AddPieceSheet } from './components/pieces/AddPieceSheet';
 import { OrderSheet } from './components/pieces/OrderSheet';
-import { PieceGrid } from './components/pieces/PieceGrid';
+import { costFact, wearFact } from './components/pieces/piece-fact';
 
 export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
   const { t } = useTranslation();
@@ -49,6 +50,8 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
   const ordered = useMemo(() => inOrder(listed, order), [listed, order]);
   const shown = useMemo(() => piecesMatching(ordered, query, shelf), [ordered, query, shelf]);
 
+  const { openPiece } = scope;
+  const open = useCallback(({ name }: { name: string }) => openPiece(name), [openPiece]);
   const add = { testID: 'pieces-add', label: t('pieces.add.title'), onPress: adding.open };
   const orderName = t(`insights.pieces.order.${order}`);
   const showAll = () => {
@@ -105,9 +108,14 @@ export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pie
             )}
             <PieceGrid
               key={`${period} ${order} ${shelf}`}
-              scope={scope}
+              testID="pieces-list"
+              ownerId={scope.ownerId}
               pieces={shown}
-              showsCost={isByCost(order)}
+              tileOf={piece => ({
+                testID: `piece-tile-${piece.key}`,
+                fact: isByCost(order) ? costFact(piece) : wearFact(piece, period),
+              })}
+              onPress={open}
               empty={
                 <EmptyState
                   testID="pieces-no-match"

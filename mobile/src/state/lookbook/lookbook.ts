@@ -40,8 +40,8 @@ export const useLookbook = (givenOwnerId?: string): LookbookView =>
 
 /**
  * Renders a change a moment late, so that the toast which confirms it is painted first.
- * Not `useDeferredValue`: FlashList changes its own state as it renders, so after a render that
- * React abandons it asks for items that its data does not have.
+ * Not `useDeferredValue`: a FlashList that shows it changes its own state as it renders, so after
+ * a render that React abandons it asks for items that its data does not have.
  */
 export const useLookbookAfterPaint = (givenOwnerId?: string): LookbookView =>
   useWatchedLookbook(watchAfterPaint, givenOwnerId);

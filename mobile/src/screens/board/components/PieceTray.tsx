@@ -5,20 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
-import { List } from '#/components/design-system/List';
 import { Text } from '#/components/design-system/Text';
-import { useGridColumns } from '#/components/design-system/useGridColumns';
+import { PieceGrid } from '#/components/looks/PieceGrid';
 import type { Board } from '#/screens/board/hooks/useBoard';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { hasStoredPicture } from '#/state/pieces/pieces';
 import { useToday } from '#/state/session/today';
 import { grid, space } from '#/theme';
-import { MarkTile, PieceTile } from './PieceTile';
+import { MarkTile } from './MarkTile';
 
 const WEAR_FILTERS = ['mostWorn', 'unworn'] as const;
 
-/** The lookbook's pieces to pick from. */
-export function PieceTray({ board }: { board: Board }) {
+/** The lookbook's pieces to pick from. While `hidden` it keeps its filters. */
+export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) {
   const { t } = useTranslation();
   const { ownerId } = board;
   const { looks, pieces } = useLookbook(ownerId);
@@ -39,6 +38,8 @@ export function PieceTray({ board }: { board: Board }) {
     if (wear) return some.filter(piece => piece.wearCount > 0);
     return SHELF_NAMES.flatMap(shelf => some.filter(piece => piece.shelf === shelf));
   }, [offered, category, wear, looks, today]);
+
+  if (hidden) return null;
 
   const chip = (key: string, label: string, selected: boolean, onPress: () => void) => ({
     ...{ key, selected },
@@ -62,27 +63,23 @@ export function PieceTray({ board }: { board: Board }) {
       <View>
         {offered.length > 0 && <ChipRow label={t('board.filters.label')} chips={chips} />}
       </View>
-      <List
+      <PieceGrid
         key={`${wear} ${category}`}
         testID="board-pieces"
-        data={[null, ...shown]}
-        numColumns={useGridColumns() + 1}
-        keyExtractor={piece => (piece ? `piece ${piece.key}` : 'mark')}
-        getItemType={piece => (piece ? 'piece' : 'mark')}
-        contentContainerStyle={styles.pieces}
-        renderItem={({ item: piece }) =>
-          piece ? (
-            <PieceTile
-              {...{ piece, ownerId }}
-              picked={!!board.holding(piece)}
-              onPress={() => board.toggle(piece)}
-            />
-          ) : (
-            <MarkTile onPress={() => board.mark()} />
-          )
-        }
-        ListFooterComponent={
-          shown.length > 0 ? null : (
+        isTray
+        ownerId={ownerId}
+        pieces={shown}
+        lead={<MarkTile onPress={() => board.mark()} />}
+        tileOf={piece => ({
+          testID: `board-piece-${piece.key}`,
+          fact: piece.wearCount
+            ? t('common.wears', { count: piece.wearCount })
+            : t('look.neverWorn'),
+          picked: !!board.holding(piece),
+        })}
+        onPress={board.toggle}
+        header={
+          shown.length === 0 && (
             <Text testID="board-no-pieces" variant="small" tone="muted" style={styles.none}>
               {t(offered.length > 0 ? 'board.filters.none' : 'board.noPieces')}
             </Text>
@@ -93,7 +90,4 @@ export function PieceTray({ board }: { board: Board }) {
   );
 }
 
-const styles = StyleSheet.create({
-  pieces: { paddingHorizontal: grid.margin - grid.gap / 2, paddingTop: space.xs },
-  none: { paddingHorizontal: grid.gap / 2 },
-});
+const styles = StyleSheet.create({ none: { padding: grid.gap / 2, paddingBottom: space.sm } });
