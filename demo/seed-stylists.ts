@@ -102,8 +102,12 @@ export async function seedReactions(
     [1, stylist, 'Your brown ankle boots in place of the loafers. Everything else stays.'],
   ];
   for (const [daysAgo, sender, text] of conversation) {
-    await onDay(server, dayBefore(server, daysAgo), async () =>
-      succeeded(await sender.post(`/looks/${wornId}/messages`, { id: randomUUID(), text })),
-    );
+    await onDay(server, dayBefore(server, daysAgo), async () => {
+      const message = { id: randomUUID(), text };
+      const { threadId, sentAt } = succeeded(
+        await sender.post(`/looks/${wornId}/messages`, message),
+      );
+      succeeded(await sender.post(`/threads/${threadId}/read`, { upTo: sentAt }));
+    });
   }
 }
