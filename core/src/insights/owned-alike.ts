@@ -1,7 +1,9 @@
 import { describeEach, describeGarment, type Description } from '../garments/describe';
 import { type Likeness, likeness, likenessAs } from '../garments/likeness';
 import { isSortOf, vocabulary } from '../garments/vocabulary';
+import { foldedTextOf, prepareSearch } from '../looks/search';
 import { categoryOf, type PieceRecords, wardrobeOf } from '../pieces/wardrobe';
+import { remembered } from '../remembered';
 import { foldForSearch } from '../text';
 import type { WornLook } from '../wears/worn-look';
 import { comparePieces, daysWorn, withWears, type WornPiece } from './pieces';
@@ -21,11 +23,12 @@ export interface OwnedAlike<L> extends PiecesAlike<L> {
 
 export const NEAREST_FIRST = ['same', 'similar', 'named'] as const;
 
-const descriptions = new WeakMap<object, Description>();
+const descriptionOf = remembered(describeGarment);
 
-function descriptionOf(piece: { name: string }): Description {
-  if (!descriptions.has(piece)) descriptions.set(piece, describeGarment(piece.name));
-  return descriptions.get(piece)!;
+/** Does the slow half of a first answer, for the moment before anything is typed. */
+export function prepareAlike(looks: readonly WornLook[], records: PieceRecords): void {
+  for (const { name } of wardrobeOf(looks, records)) descriptionOf(name);
+  prepareSearch(looks);
 }
 
 export function piecesAlike<L extends WornLook>(
@@ -38,7 +41,7 @@ export function piecesAlike<L extends WornLook>(
   const wanted = describeGarment(query);
   const relatives: WornPiece<L>[] = [];
   for (const piece of wardrobeOf(looks, records)) {
-    const owned = descriptionOf(piece);
+    const owned = descriptionOf(piece.name);
     const how = records.get(piece.key)?.category
       ? likenessAs(categoryOf(piece.name, records), owned, wanted)
       : likeness(owned, wanted);
@@ -90,8 +93,10 @@ function looksMentioning<L extends WornLook>(looks: readonly L[], wanted: Descri
   const clues = cluesTo(wanted);
   if (!clues.length) return [];
   const isIt = (said: Description) => (likeness(said, wanted) ?? 'similar') !== 'similar';
-  return looks.filter(({ notes, customTags }) => {
-    const text = foldForSearch(`${notes},${customTags.join()}`);
-    return clues.some(clue => text.includes(clue)) && describeEach(text).some(isIt);
+  const hasClue = (text: string) => clues.some(clue => text.includes(clue));
+  return looks.filter(look => {
+    if (!hasClue(foldedTextOf(look))) return false;
+    const text = foldForSearch(`${look.notes},${look.customTags.join()}`);
+    return hasClue(text) && describeEach(text).some(isIt);
   });
 }

@@ -55,7 +55,8 @@ export function nameHasWords(name: string, words: readonly SearchWord[]): boolea
 
 const foldedTexts = new WeakMap<Searchable, string>();
 
-function foldedTextOf(look: Searchable): string {
+/** A Look's pieces, custom tags and notes as search compares them. */
+export function foldedTextOf(look: Searchable): string {
   let text = foldedTexts.get(look);
   if (text === undefined) {
     text = foldForSearch(look.pieces.concat(look.customTags, look.notes).join());
@@ -63,6 +64,9 @@ function foldedTextOf(look: Searchable): string {
   }
   return text;
 }
+
+/** Does the slow half of a first search, for the moment before anything is typed. */
+export const prepareSearch = (looks: readonly Searchable[]): void => looks.forEach(foldedTextOf);
 
 /** Whether each word is in the Look's notes, tags or pieces. */
 export function hasWords(look: Searchable, words: readonly SearchWord[]): boolean {

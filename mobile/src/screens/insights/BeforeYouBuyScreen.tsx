@@ -1,5 +1,10 @@
 import type { Likeness } from '@lookbook/core/garments/likeness';
-import { NEAREST_FIRST, type OwnedAlike, ownedAlike } from '@lookbook/core/insights/owned-alike';
+import {
+  NEAREST_FIRST,
+  type OwnedAlike,
+  ownedAlike,
+  prepareAlike,
+} from '@lookbook/core/insights/owned-alike';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +20,7 @@ import { Text } from '#/components/design-system/Text';
 import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
 import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
+import { afterPaint } from '#/device/system/after-paint';
 import { formatLastWorn } from '#/format/dates';
 import { formatUse } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
@@ -51,6 +57,7 @@ export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYou
           leading={<Icon glyph={Search} tone="muted" small />}
           value={typed}
           onChangeText={setTyped}
+          onFocus={() => void afterPaint().then(() => prepareAlike(scope.looks, scope.pieces))}
           onBlur={() => navigation.setParams({ query: typed.trim() || undefined })}
         />
       </View>

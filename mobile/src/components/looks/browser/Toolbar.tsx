@@ -1,4 +1,5 @@
 import { activeParts, withoutPart } from '@lookbook/core/looks/filter';
+import { prepareSearch } from '@lookbook/core/looks/search';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +13,7 @@ import { SearchField } from '#/components/design-system/SearchField';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { TightText } from '#/components/design-system/text-scale';
+import { afterPaint } from '#/device/system/after-paint';
 import {
   changeFilter,
   clearFilter,
@@ -26,7 +28,7 @@ interface Props {
 }
 
 /** The quiet line above the grid: how many Looks in what order, search, and the other filters. */
-export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet }: Props) {
+export function Toolbar({ shown: { ownerId, filter, looks, all, order }, onOpenSheet }: Props) {
   const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
   const searchText = useSearchText(ownerId);
@@ -83,6 +85,7 @@ export function Toolbar({ shown: { ownerId, filter, looks, order }, onOpenSheet 
             label={t('lookbook.search.label')}
             placeholder={t('lookbook.search.placeholder')}
             autoFocus={searchOpened}
+            onFocus={() => void afterPaint().then(() => prepareSearch(all))}
             value={searchText}
             onChangeText={search => changeFilter(ownerId, current => ({ ...current, search }))}
             trailing={
