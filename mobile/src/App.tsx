@@ -18,7 +18,8 @@ import { startCrashReports } from './device/system/crash-reports';
 import { logAs } from './device/system/log';
 import { AppNavigator } from './navigation/AppNavigator';
 import { returnHome } from './navigation/return-home';
-import { isOffline } from './state/lookbook/sync-status';
+import { useReplicaState } from './state/lookbook/replica-state';
+import { isLoading, isOffline } from './state/lookbook/sync-status';
 import { restoreAccount, signInAfresh, useAccount } from './state/session/account';
 import { showErrorToast } from './state/session/toasts';
 import { keepRevoking } from './state/session/tokens';
@@ -41,9 +42,13 @@ export function App() {
   useEffect(() => {
     startCrashReports();
     void restoreAccount();
+  }, []);
+  const isFirstSync = useReplicaState(isLoading);
+  useEffect(() => {
+    if (isFirstSync) return;
     const timer = setTimeout(preloadComponents, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isFirstSync]);
   useEffect(keepRevoking, []);
 
   return (

@@ -9,13 +9,13 @@ export const backoffDelay = (failures: number): number =>
 export const PATIENCE_MS = 3000;
 
 /** Ends early once the signal is aborted, and leaves no timer behind. */
-export const pause = (ms: number, signal: AbortSignal) =>
+export const pause = (ms: number, signal?: AbortSignal) =>
   new Promise<void>(resolve => {
-    const timer = setTimeout(resume, signal.aborted ? 0 : ms);
-    signal.addEventListener('abort', resume);
+    const timer = setTimeout(resume, signal?.aborted ? 0 : ms);
+    signal?.addEventListener('abort', resume);
     function resume() {
       clearTimeout(timer);
-      signal.removeEventListener('abort', resume);
+      signal?.removeEventListener('abort', resume);
       resolve();
     }
   });

@@ -54,3 +54,13 @@ export function useSpending({ looks, prices, today }: Span & { prices: Prices })
 const FIRST_WEARS = 50;
 
 export const topOfDiary = (looks: Span['looks']) => latestDiary(looks, FIRST_WEARS);
+
+const ROWS_IN_VIEW = 8;
+
+/** The most worn and the last worn, with whose photos the history opens. */
+export const historysFirstLooks = (looks: Span['looks'], today: CalendarDate): LookView[] => [
+  ...figureOf({ looks, period: RECENT, today }, topMostWorn).map(({ look }) => look),
+  ...figureOf({ looks, period: RECENT, today }, topOfDiary)
+    .slice(0, ROWS_IN_VIEW)
+    .map(({ look }) => look),
+];

@@ -10,7 +10,7 @@ const photoKey = (photo: PhotoRef) =>
   'uri' in photo ? photo.uri : 'file' in photo ? photo.file : photo.imageKey;
 
 /** Enough for the first screenful under any usual filter, and for the first few flicks. */
-const READY_THUMBNAILS = 120;
+const READY_THUMBNAILS = 132;
 
 /** Readies a list's first thumbnails ahead of time, so that they show at once. */
 export function readyFirstThumbnails(looks: readonly LookView[]): void {

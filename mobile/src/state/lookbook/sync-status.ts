@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { UnreachableError } from '#/api/errors';
 import { MODEL } from '#/sync/records';
+import type { ReplicaState } from '#/sync/replica';
 import { t } from '#/translations';
 import { type Problem, type QueuedWrite, useReplicaState } from './replica-state';
 
@@ -8,6 +9,10 @@ export const isOffline = (state = useReplicaState.getState()): boolean =>
   state.failure instanceof UnreachableError;
 
 export const useIsOffline = (): boolean => useReplicaState(isOffline);
+
+/** A lookbook has yet to arrive whole for the first time. */
+export const isLoading = ({ lookbooks }: Pick<ReplicaState, 'lookbooks'>): boolean =>
+  Object.values(lookbooks).some(lookbook => lookbook.status === 'loading');
 
 export const useSyncStatus = () =>
   useReplicaState(
@@ -18,7 +23,7 @@ export const useSyncStatus = () =>
         waiting: waiting.length,
         waitingPhotos: waiting.filter(write => write.type === 'addLook').length,
         needAttention: writes.filter(write => write.problem).length + unreadableWrites,
-        loading: Object.values(lookbooks).some(lookbook => lookbook.status === 'loading'),
+        loading: isLoading({ lookbooks }),
         reached,
         failure,
       };

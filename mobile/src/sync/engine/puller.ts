@@ -1,6 +1,7 @@
 import type { SyncPage } from '@lookbook/core/api/sync';
 import { deletionsField } from '@lookbook/core/records/record-type';
 import type { AxiosInstance } from 'axios';
+import { pause } from '#/api/backoff';
 import { ApiError } from '#/api/errors';
 import { t } from '#/translations';
 import type { LocalState } from './local-state';
@@ -9,6 +10,9 @@ import type { StoredType } from './records';
 import { offerWhatWasLost } from './recovery';
 import { type RecordChanges, SavedCopy } from './saved-copy';
 import type { Queued } from './writes';
+
+/** After a long first sync, what is deferred leaves the first screen this long to get its photos. */
+const DEFER_MS = 1000;
 
 type Types = readonly StoredType[];
 
@@ -50,10 +54,12 @@ export class Puller {
       saved.progress ? saved.progress.versions[record.name] === record.version : !isDeferred,
     );
     const next = this.pages(copy, held, saved.progress?.cursor);
+    let wasLong = false;
     for (let page; (page = await next());) {
       if (page.reset) return this.startOver(copy, page.lostAfter);
       const before = saved.progress;
       const complete = !page.hasMore || Boolean(before?.complete);
+      wasLong ||= !complete;
       const progress = {
         cursor: page.cursor,
         epoch: page.epoch,
@@ -70,7 +76,9 @@ export class Puller {
       await (complete ? local.change(save) : local.changeUnseen(save));
     }
     const missing = saved.feed.types.filter(type => !held.includes(type));
-    if (missing.length > 0) await this.fetchSkipped(copy, missing);
+    if (missing.length === 0) return;
+    if (wasLong) await pause(DEFER_MS);
+    await this.fetchSkipped(copy, missing);
   }
 
   /** Types that the cursor does not stand for. Once fetched to the end, they join it. */
