@@ -73,11 +73,3 @@ export class Diary<L extends WornLook> {
  */
 export const latestDiary = <L extends WornLook>(looks: readonly L[], count: number): Diary<L> =>
   new Diary(looks, monthOf(looks[looks.length - count]?.lastWornAt ?? ''));
-
-const diaries = new WeakMap<object, unknown>();
-
-/** All of it, made once for each state of a lookbook. */
-export function diaryOf<L extends WornLook>(looks: readonly L[]): Diary<L> {
-  if (!diaries.has(looks)) diaries.set(looks, new Diary(looks));
-  return diaries.get(looks) as Diary<L>;
-}

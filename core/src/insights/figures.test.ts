@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ago, HISTORY, lookbookOf, TODAY } from '../../test/sample-history';
-import { diaryOf, latestDiary } from './diary';
+import { Diary, latestDiary } from './diary';
 import { findGaps } from './gaps';
 import { FIGURES, looksBehind } from './looks-behind';
 import { addMonths, weeksOf } from './months';
@@ -161,14 +161,14 @@ describe('gaps', () => {
 });
 
 test('the diary lists wears newest first, and the later logged first within a day', () => {
-  const latest = diaryOf(HISTORY).slice(0, 4);
+  const latest = new Diary(HISTORY).slice(0, 4);
   expect(latest.map(({ wear }) => wear.id)).toEqual(['suit-0', 'retired-5', 'knit-10', 'suit-10']);
-  expect(diaryOf(HISTORY).slice(0, 3)).toEqual(latest.slice(0, 3));
-  expect(diaryOf(HISTORY).slice(0, 100)).toHaveLength(16);
+  expect(new Diary(HISTORY).slice(0, 3)).toEqual(latest.slice(0, 3));
+  expect(new Diary(HISTORY).slice(0, 100)).toHaveLength(16);
 });
 
 test('any stretch of the diary is that stretch of all its entries, and its months follow them', () => {
-  const diary = diaryOf(HISTORY);
+  const diary = new Diary(HISTORY);
   const all = diary.slice(0, Infinity);
   for (let from = 0; from <= all.length; from++) {
     for (let to = from; to <= all.length + 1; to++) {
@@ -181,7 +181,7 @@ test('any stretch of the diary is that stretch of all its entries, and its month
 });
 
 test('the latest diary has the same first wears and month counts as the whole one', () => {
-  const whole = diaryOf(HISTORY);
+  const whole = new Diary(HISTORY);
   for (const count of days(20, 1)) {
     const latest = latestDiary(HISTORY, count);
     expect(latest.slice(0, count)).toEqual(whole.slice(0, count));

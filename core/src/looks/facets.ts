@@ -1,4 +1,5 @@
 import type { Look } from '../records/look';
+import { type Authored, isByStylist } from '../stylists/access';
 import { BUILT_IN_TAGS, LOOK_KINDS, type LookTags, TAG_CATEGORIES } from './tags';
 
 /** What Looks are chosen by. Choices combine as OR within a facet and AND across facets. */
@@ -53,7 +54,7 @@ export function bitsOfTags(tags: readonly string[]): number {
   return bits;
 }
 
-type Chosen = LookTags & Pick<Look, 'kind' | 'favourite' | 'authorId' | 'ownerId'>;
+type Chosen = LookTags & Authored & Pick<Look, 'kind' | 'favourite'>;
 
 /** The choices of the fixed facets that a Look answers to, as bits. */
 export const choicesOf = (look: Chosen): number =>
@@ -62,4 +63,4 @@ export const choicesOf = (look: Chosen): number =>
   bitsOfTags(look.moodTags) |
   BIT_OF[look.kind]! |
   (look.favourite ? LOVED : 0) |
-  (look.authorId === look.ownerId ? 0 : BY_STYLIST);
+  (isByStylist(look) ? BY_STYLIST : 0);

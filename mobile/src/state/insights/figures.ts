@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { latestDiary } from '@lookbook/core/insights/diary';
+import { Diary, latestDiary } from '@lookbook/core/insights/diary';
 import { type Period, RECENT } from '@lookbook/core/insights/period';
 import { mostWornPieces } from '@lookbook/core/insights/pieces';
 import { MOST_WORN_SHOWN, mostWorn } from '@lookbook/core/insights/rankings';
@@ -54,6 +54,8 @@ export function useSpending({ looks, prices, today }: Span & { prices: Prices })
 const FIRST_WEARS = 50;
 
 export const topOfDiary = (looks: Span['looks']) => latestDiary(looks, FIRST_WEARS);
+
+export const wholeDiary = (looks: Span['looks']) => new Diary(looks);
 
 const ROWS_IN_VIEW = 8;
 

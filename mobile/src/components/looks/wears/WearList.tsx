@@ -1,11 +1,10 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { diaryOf } from '@lookbook/core/insights/diary';
 import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GroupedRows } from '#/components/design-system/GroupedRows';
 import { readableColumn } from '#/components/design-system/Screen';
 import type { Scope } from '#/components/insights/scope';
-import { figureOf, topOfDiary } from '#/state/insights/figures';
+import { figureOf, topOfDiary, wholeDiary } from '#/state/insights/figures';
 import { removeWear } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { MonthHeading, monthHeadingHeight } from './MonthHeading';
@@ -31,7 +30,7 @@ export function WearList({ scope, looks, removable, editing, onNote, ...list }: 
   const { fontScale } = useWindowDimensions();
   // Opening reads only the latest months, so that years of wears cost it nothing.
   const [wasScrolled, setWasScrolled] = useState(false);
-  const diary = wasScrolled ? diaryOf(looks) : figureOf({ ...scope, looks }, topOfDiary);
+  const diary = figureOf({ ...scope, looks }, wasScrolled ? wholeDiary : topOfDiary);
 
   const height = wearRowHeight(fontScale);
   const row = { height, removable, editing, onNote, today: scope.today, onOpen: scope.openWear };
