@@ -1,6 +1,4 @@
-import './translations';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { UnreachableError } from './api/errors';
@@ -24,6 +22,7 @@ import { restoreAccount, signInAfresh, useAccount } from './state/session/accoun
 import { showErrorToast } from './state/session/toasts';
 import { keepRevoking } from './state/session/tokens';
 import { colors } from './theme';
+import { t } from './translations';
 
 /** Leaves the first screen time to draw its photos before other code competes with it. */
 const PRELOAD_AFTER_MS = 2000;
@@ -67,7 +66,6 @@ export function App() {
 }
 
 function Account() {
-  const { t } = useTranslation();
   const { status, user } = useAccount();
   switch (status) {
     case 'loading':
@@ -104,7 +102,6 @@ function Account() {
 }
 
 function Crashed({ reset }: { reset: () => void }) {
-  const { t } = useTranslation();
   return (
     <EmptyState
       testID="crashed"

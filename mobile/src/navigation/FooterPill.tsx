@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DESTINATION_ICONS, slugOf } from '#/components/design-system/destination-icons';
@@ -9,6 +8,7 @@ import { Text } from '#/components/design-system/Text';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
 import { useHasUnreadThreads } from '#/state/threads/chats';
 import { colors, motion, radii, shadows, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 import { type MainScreen } from './destinations';
 
 interface Props {
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function FooterPill({ screens, current, onChoose }: Props) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
   const room = useWindowDimensions().width - 2 * (sizes.floatingButton + space.lg);

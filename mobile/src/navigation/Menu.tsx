@@ -1,6 +1,5 @@
 import type { User } from '@lookbook/core/api/accounts';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignOutDialog } from '#/components/account/SignOutDialog';
@@ -16,6 +15,7 @@ import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot'
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useHasUnreadThreads } from '#/state/threads/chats';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { MENU } from './destinations';
 
 interface Props {
@@ -25,7 +25,6 @@ interface Props {
 }
 
 export function Menu({ user, current, onChoose }: Props) {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
   const signingOut = useOverlay();

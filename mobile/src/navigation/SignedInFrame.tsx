@@ -5,7 +5,6 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { create } from 'zustand';
@@ -16,6 +15,7 @@ import { useDismissOnBack } from '#/components/design-system/useDismissOnBack';
 import { useProblemToasts } from '#/components/sync/useProblemToasts';
 import { hideToast } from '#/state/session/toasts';
 import { colors, radii, sizes } from '#/theme';
+import { t } from '#/translations';
 import { FOOTER, isMainScreen } from './destinations';
 import { FooterPill } from './FooterPill';
 
@@ -40,7 +40,6 @@ interface Props {
 
 /** The drawer and the footer pill, which stay in place while screens change. */
 export function SignedInFrame({ user, state, dispatch, children }: Props) {
-  const { t } = useTranslation();
   const open = useMenuOpen();
   const [menuShown, setMenuShown] = useState(false);
   const width = Math.min(sizes.drawer, useWindowDimensions().width - sizes.header);

@@ -1,5 +1,5 @@
-import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { remembered } from '@lookbook/core/remembered';
+import i18next, { type TFunction } from 'i18next';
 import { formatNumber } from '#/format/numbers';
 import board from './en/board.json';
 import capture from './en/capture.json';
@@ -55,7 +55,7 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const isolate = (value: string) =>
   RIGHT_TO_LEFT.test(value) ? `\u200E\u2068${value}\u2069` : value;
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
@@ -65,5 +65,10 @@ void i18next.use(initReactI18next).init({
 
 i18next.services.formatter?.add('number', formatNumber);
 
-/** For code outside components; components call `useTranslation`. */
-export const { t } = i18next;
+const translate = i18next.t as (key: string, options?: object) => string;
+/** A screen asks for dozens of fixed texts at each render, and i18next is slow to find one. */
+const fixedText = remembered(key => translate(key));
+
+/** The language is chosen at start, so no component needs to watch it. */
+export const t = ((key: string, options?: object) =>
+  options ? translate(key, options) : fixedText(key)) as TFunction;

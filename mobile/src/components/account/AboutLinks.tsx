@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { useAccount } from '#/state/session/account';
 import { attempt } from '#/state/session/toasts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 const PAGES = ['privacy', 'terms', 'support'] as const;
 
 /** The server shows each of these pages itself, or sends the visitor on to its operator's. */
 export function AboutLinks({ testID }: { testID: string }) {
-  const { t } = useTranslation();
   const serverUrl = useAccount(state => state.serverUrl);
   if (!serverUrl) return null;
   return (

@@ -1,7 +1,7 @@
 import { LIMITS } from '@lookbook/core/limits';
 import type { Control, FieldPath } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PasswordField } from '#/components/design-system/FormField';
+import { t } from '#/translations';
 
 interface Props<Values extends { newPassword: string }, Output> {
   testID: string;
@@ -12,7 +12,6 @@ interface Props<Values extends { newPassword: string }, Output> {
 export function NewPasswordField<Values extends { newPassword: string }, Output>(
   props: Props<Values, Output>,
 ) {
-  const { t } = useTranslation();
   return (
     <PasswordField
       {...props}

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '#/components/design-system/FormField';
 import { needsHttps } from '#/device/system/server-address';
+import { t } from '#/translations';
 
 interface Props {
   testID: string;
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function ServerAddressField(props: Props) {
-  const { t } = useTranslation();
   return (
     <FormField
       {...props}

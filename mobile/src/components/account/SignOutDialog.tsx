@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '#/components/design-system/Dialog';
 import { type OverlayState, useAfterClose } from '#/components/design-system/useOverlay';
 import { holdsWork } from '#/state/drafts/draft';
@@ -6,9 +5,9 @@ import { useDrafts } from '#/state/drafts/useDrafts';
 import { useSyncStatus } from '#/state/lookbook/sync-status';
 import { signOut, useUser } from '#/state/session/account';
 import { attempt } from '#/state/session/toasts';
+import { t } from '#/translations';
 
 export function SignOutDialog(overlay: OverlayState) {
-  const { t } = useTranslation();
   const { role } = useUser();
   const drafts = useDrafts().drafts.filter(holdsWork);
   const unsent = useSyncStatus().unsent + drafts.length;

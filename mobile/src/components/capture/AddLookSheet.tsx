@@ -5,7 +5,6 @@ import Images from 'lucide-react-native/icons/images';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Shirt from 'lucide-react-native/icons/shirt';
 import SquareUserRound from 'lucide-react-native/icons/square-user-round';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -20,6 +19,7 @@ import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { today } from '#/state/session/today';
+import { t } from '#/translations';
 import { DraftOffers } from './DraftOffers';
 import { PickNotice } from './PickNotice';
 import { usePhotoPicking, usePickerSheet } from './usePhotoPicking';
@@ -40,7 +40,6 @@ interface Props extends OverlayState {
 
 /** Keep it mounted while closed: it waits for the picker, and comes back if that fails. */
 export function AddLookSheet({ ownerId, tags, wornOn: givenDay, ...overlay }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
   const userId = useUser().id;

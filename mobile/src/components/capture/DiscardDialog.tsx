@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '#/components/design-system/Dialog';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
+import { t } from '#/translations';
 
 interface Props {
   overlay: OverlayControl;
@@ -8,7 +8,6 @@ interface Props {
 }
 
 export function DiscardDialog({ overlay, onDiscard }: Props) {
-  const { t } = useTranslation();
   return (
     <Dialog
       {...overlay.props}

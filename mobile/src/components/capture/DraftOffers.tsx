@@ -1,6 +1,5 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -11,6 +10,7 @@ import { isLookDraft, isOffered, type LookDraft } from '#/state/drafts/look-draf
 import { useDrafts, useDraftStore } from '#/state/drafts/useDrafts';
 import { useLook, useOwner } from '#/state/lookbook/lookbook';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftPicture } from './DraftPicture';
 import { ImportProgress } from './ImportProgress';
@@ -59,7 +59,6 @@ export function DraftOffers({ ownerId: givenOwnerId, most, beforeOpening, style 
 }
 
 function Offer({ draft, onContinue }: { draft: Offered; onContinue: () => void }) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const discarding = useOverlay();
   const saved = useLook(draft.id, draft.ownerId)?.photo;

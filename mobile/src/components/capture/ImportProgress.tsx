@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Dialog } from '#/components/design-system/Dialog';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -9,6 +8,7 @@ import { useOverlay } from '#/components/design-system/useOverlay';
 import type { LookDraft } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 /** A saved import that goes on in the background. */
 export function ImportProgress({
@@ -18,7 +18,6 @@ export function ImportProgress({
   draft: LookDraft;
   style: StyleProp<ViewStyle>;
 }) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const stopping = useOverlay();
   const done = draft.value.saving?.added ?? 0;

@@ -1,13 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { problemBehind } from '#/device/photos/photo-error';
 import type { PhotoSource, PickedPhoto } from '#/device/types';
+import { t } from '#/translations';
 import { describePhotoProblem } from './photo-problem';
 import { PickNotice } from './PickNotice';
 import { usePhotoPicking, usePickerSheet } from './usePhotoPicking';
@@ -27,7 +27,6 @@ interface Props {
 
 /** Offers the camera and the library for one photo. Keep it mounted while closed. */
 export function PhotoSourceSheet({ testID, overlay, camera, onPicked, rows, ...words }: Props) {
-  const { t } = useTranslation();
   const picking = usePhotoPicking();
   const [unusable, setUnusable] = useState<string>();
   const problem = unusable ? { message: unusable, inSettings: false } : picking.problem;

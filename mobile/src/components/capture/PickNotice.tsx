@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
 import { canOpenSystemSettings, openSystemSettings } from '#/device/system/system-settings';
+import { t } from '#/translations';
 import type { PickProblem } from './usePhotoPicking';
 
 export function PickNotice({ problem }: { problem?: PickProblem }) {
-  const { t } = useTranslation();
   return (
     <Notice testID="pick-problem" message={problem?.message} danger={!problem?.isHint}>
       {problem?.inSettings && canOpenSystemSettings && (

@@ -1,13 +1,12 @@
 import { addDays } from '@lookbook/core/dates';
 import type { Plan } from '@lookbook/core/records/plan';
-import { useTranslation } from 'react-i18next';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { DateSheet } from '#/components/looks/DateSheet';
 import { planLook } from '#/state/days/plan-actions';
 import { restLook } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
-import { t as translate } from '#/translations';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -17,12 +16,11 @@ interface Props {
 /** For a `DateSheet` to mark. */
 export const plannedDays = (plans: readonly Plan[]) => ({
   days: plans.map(plan => plan.date),
-  name: (date: string) => translate('days.plan.dayTaken', { date }),
+  name: (date: string) => t('days.plan.dayTaken', { date }),
 });
 
 /** Asks for which day to plan a Look. */
 export function PlanSheet({ look, overlay: { props, closeThen } }: Props) {
-  const { t } = useTranslation();
   const today = useToday();
   const { plans } = useLookbook();
 
@@ -41,7 +39,6 @@ export function PlanSheet({ look, overlay: { props, closeThen } }: Props) {
 
 /** Asks until when to rest a Look. */
 export function RestSheet({ look, overlay: { props, closeThen } }: Props) {
-  const { t } = useTranslation();
   const today = useToday();
   return (
     <DateSheet

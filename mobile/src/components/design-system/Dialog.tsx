@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Button } from './Button';
 import { Text } from './Text';
 import { Overlay, type OverlayState } from './useOverlay';
@@ -21,7 +21,6 @@ interface Props extends OverlayState {
 }
 
 export function Dialog({ testID, title, message, visible, onClose, onClosed, ...props }: Props) {
-  const { t } = useTranslation();
   // What is under way cannot be called off, so closing must not suggest that it was.
   const close = () => props.busy || onClose();
   return (

@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { t } from '#/translations';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -36,7 +36,6 @@ export function FormField<Values extends FieldValues, Output>({
 export function NameField<Values extends FieldValues, Output>(
   props: Omit<Props<Values, Output>, 'label'>,
 ) {
-  const { t } = useTranslation();
   return (
     <FormField label={t('welcome.name')} autoComplete="name" autoCapitalize="words" {...props} />
   );
@@ -45,7 +44,6 @@ export function NameField<Values extends FieldValues, Output>(
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<Props<Values, Output>, 'label'>,
 ) {
-  const { t } = useTranslation();
   return (
     <FormField
       label={t('common.email')}
@@ -59,7 +57,6 @@ export function EmailField<Values extends FieldValues, Output>(
 }
 
 export function PasswordField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   return (
     <FormField

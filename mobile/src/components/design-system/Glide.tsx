@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, type StyleProp, type ViewStyle } from 'react-native';
 import { animateTo } from './animation';
 
@@ -11,6 +11,10 @@ interface Props {
 /** A thumb that starts `x` to the right of its place, and glides whenever that changes. */
 export function Glide({ x, duration, style }: Props) {
   const [translateX] = useState(() => new Animated.Value(x));
-  useEffect(() => animateTo(translateX, x, duration), [translateX, x, duration]);
+  const goal = useRef(x);
+  useEffect(() => {
+    if (goal.current !== x) animateTo(translateX, x, duration);
+    goal.current = x;
+  }, [translateX, x, duration]);
   return <Animated.View style={[style, { transform: [{ translateX }] }]} />;
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { type ReactNode, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { MainScreenContext } from './main-screen';
@@ -29,7 +29,6 @@ export interface HeaderProps {
 export function Header(props: HeaderProps) {
   const { title, subtitle, underTitle, left, right, onBack, endWidth = sizes.target } = props;
   const end = [styles.end, { minWidth: endWidth }];
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const main = use(MainScreenContext);
   const leave = main

@@ -5,11 +5,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatMonth, formatWeekday } from '#/format/dates';
 import { firstWeekday } from '#/format/locale';
 import { sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -35,7 +35,6 @@ const STEPS = [
 /** A month's weeks under its name. The caller draws each day. */
 export function MonthCalendar(props: Props) {
   const { testID, month, firstMonth = '', lastMonth, onMonthChange, renderDay } = props;
-  const { t } = useTranslation();
   const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
   const arrows = STEPS.map(({ id, label, icon, months }) => {
     const reached = addMonths(month, months);

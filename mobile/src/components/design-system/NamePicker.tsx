@@ -11,10 +11,10 @@ import { tidyName } from '@lookbook/core/text';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ZodType } from 'zod';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Chip, ChipGroup } from './Chip';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -48,7 +48,6 @@ const asChip = (name: string, { testID, label, onPress }: TappableProps) => (
 /** Free names as chips. Suggestions sit above the field, where the keyboard cannot cover them. */
 export function NamePicker(props: Props) {
   const { testID, label, value, onChange, known, schema, shown = value.names } = props;
-  const { t } = useTranslation();
   const error = faultIn(schema, enteredNames(value));
   const typed = tidyName(value.typed);
   const [most, setMost] = useState(SUGGESTIONS_AT_A_TIME);

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeError } from '#/format/errors';
+import { t } from '#/translations';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -20,7 +20,6 @@ export function OnlineData<Data>({ query, loading = <Skeleton />, children }: Pr
 }
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const { t } = useTranslation();
   return (
     <EmptyState
       testID="load-failed"

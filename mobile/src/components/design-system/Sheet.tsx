@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { IconButton } from './IconButton';
 import { Section } from './Section';
 import { PinnedText } from './text-scale';
@@ -22,7 +22,6 @@ interface Props extends OverlayState {
 
 export function Sheet(props: Props) {
   const { testID, title, subtitle, footer, scroll = true, children, ...state } = props;
-  const { t } = useTranslation();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.lg);
   return (
     <Overlay {...state} label={title} placement="bottom">

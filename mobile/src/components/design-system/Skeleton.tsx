@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, grid, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { readableColumn } from './Screen';
 import { useGridColumns } from './useGridColumns';
 
@@ -8,7 +8,6 @@ const ROWS = [0, 1, 2, 3];
 
 /** Stands in for content on its way. `list` is rows with the margins that such a screen lacks. */
 export function Skeleton({ shape = 'rows' }: { shape?: 'rows' | 'list' | 'tiles' }) {
-  const { t } = useTranslation();
   const tiles = Array.from({ length: useGridColumns() }, (_, column) => (
     <View key={column} style={[styles.block, styles.tile]} />
   ));

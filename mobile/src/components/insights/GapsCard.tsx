@@ -2,7 +2,6 @@ import { findGaps, type Gap } from '@lookbook/core/insights/gaps';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -11,13 +10,13 @@ import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
 import { useMayStyle } from '#/state/styling/clients';
 import { colors, radii, space } from '#/theme';
+import { t } from '#/translations';
 import { InsightCard } from './InsightCard';
 import type { Scope } from './scope';
 
 const SHOWN = 2;
 
 export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const { voice: context } = scope;
   const gaps = figureOf(scope, findGaps);
   const mayStyle = useMayStyle(scope.ownerId);
@@ -38,7 +37,6 @@ export const GapsCard = memo(function GapsCard({ scope }: { scope: Scope }) {
 
 /** For a stylist at work the row starts a board and its button shows the Looks; otherwise the reverse. */
 function GapRow({ scope, gap, mayStyle }: { scope: Scope; gap: Gap; mayStyle: boolean }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pair = [gap.occasion, gap.weather];
   const [id, tags, title] = [pair.join('-'), pair.join(','), taggedLooks(pair)];

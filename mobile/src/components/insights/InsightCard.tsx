@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Section, SectionWord } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
+import { t } from '#/translations';
 
 interface Props {
   /** The hint gets `<testID>-hint`, and the link `<testID>-all`. */
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function InsightCard({ testID, title, subtitle, hint, onSeeAll, children }: Props) {
-  const { t } = useTranslation();
   if (hint) {
     return (
       <Section testID={testID} title={title}>

@@ -1,13 +1,13 @@
 import { yearOf } from '@lookbook/core/dates';
 import type { MonthOfLooks } from '@lookbook/core/insights/rotation';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { formatMonth, formatShortMonth } from '#/format/dates';
 import { formatNumber } from '#/format/numbers';
 import { colors, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 
 const TALLEST = sizes.button;
 
@@ -20,7 +20,6 @@ interface Props {
 
 /** Different Looks worn each month. Every bar is a button named with its figure, and the latest is in view. */
 export function MonthChart({ testID, months, onPress }: Props) {
-  const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const most = Math.max(1, ...months.map(({ count }) => count));
   return (

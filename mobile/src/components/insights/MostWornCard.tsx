@@ -1,21 +1,19 @@
 import { type CountedLook, MOST_WORN_SHOWN } from '@lookbook/core/insights/rankings';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LookStrip, type StripItem } from '#/components/looks/LookStrip';
 import { figureOf, topMostWorn } from '#/state/insights/figures';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { t as translate } from '#/translations';
+import { t } from '#/translations';
 import { InsightCard } from './InsightCard';
 import type { Scope } from './scope';
 
 const withWearCount = ({ look, count }: CountedLook<LookView>): StripItem => ({
   look,
-  badge: translate('insights.times', { count }),
-  detail: translate('common.wears', { count }),
+  badge: t('insights.times', { count }),
+  detail: t('common.wears', { count }),
 });
 
 export const MostWornCard = memo(function MostWornCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const { period } = scope;
   const top = figureOf(scope, topMostWorn);
   return (

@@ -1,7 +1,6 @@
 import { addDays, type CalendarDate, monthOf } from '@lookbook/core/dates';
 import { addMonths } from '@lookbook/core/insights/months';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { dayOfMonth, MonthCalendar } from '#/components/design-system/MonthCalendar';
@@ -12,6 +11,7 @@ import type { OverlayState } from '#/components/design-system/useOverlay';
 import { formatFullDate } from '#/format/dates';
 import { useToday } from '#/state/session/today';
 import { colors, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 
 /** How far ahead a day can be chosen. */
 export const MONTHS_AHEAD = 12;
@@ -50,7 +50,6 @@ export function DateSheet({ title, subtitle, visible, onClose, onClosed, ...choi
 
 // Mounted each time the sheet opens, so it starts at the chosen date's month.
 function Picker({ testID, value, near, earliest, marked, onPick, onClear, ...given }: Choices) {
-  const { t } = useTranslation();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(value ?? near ?? earliest ?? today));
 

@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
 import { type OverlayState, useAfterClose } from '#/components/design-system/useOverlay';
@@ -8,6 +7,7 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { useUser } from '#/state/session/account';
 import { attempt, showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 
 interface Props extends OverlayState {
   /** Of one lookbook. */
@@ -18,7 +18,6 @@ interface Props extends OverlayState {
 
 /** Says how many wears would go with the Looks, and offers their owner Archive instead. */
 export function DeleteLooksDialog({ looks, onDone, ...overlay }: Props) {
-  const { t } = useTranslation();
   const { closeThen, props } = useAfterClose(overlay);
   const userId = useUser().id;
   const ownerId = looks[0]?.ownerId ?? userId;

@@ -1,6 +1,5 @@
 import { hasWords, searchWords } from '@lookbook/core/looks/search';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { SearchField } from '#/components/design-system/SearchField';
@@ -8,6 +7,7 @@ import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { grid, space } from '#/theme';
+import { t } from '#/translations';
 import { ColumnGrid } from './LookGrid';
 
 interface Choices {
@@ -34,7 +34,6 @@ export function LookPickerSheet({ looks, selectedIds, onPress, ...sheet }: Props
 
 // Mounted each time the sheet opens, so the search starts empty.
 function SearchableLooks({ testID, looks, ...tiles }: Choices) {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = useMemo(() => {
     const words = searchWords(search);

@@ -3,19 +3,18 @@ import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { lookContentSchema } from '@lookbook/core/records/look';
 import { distinctNames, foldName } from '@lookbook/core/text';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NamePicker } from '#/components/design-system/NamePicker';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { type LookbookView, useLookbook } from '#/state/lookbook/lookbook';
 import { sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 import { PiecePicture } from './PiecePicture';
 import type { PickerProps } from './TagPicker';
 
 /** Offers the lookbook's pieces by picture: those that are in no Look yet, then the most used. */
 export function PiecePicker({ ownerId, ...picker }: PickerProps) {
-  const { t } = useTranslation();
   const lookbook = useLookbook(ownerId);
   const { looks, pieces } = lookbook;
   const known = useMemo(() => {

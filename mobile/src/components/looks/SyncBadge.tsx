@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 interface Props {
   look: Pick<LookView, 'id' | 'syncState'>;
@@ -10,7 +10,6 @@ interface Props {
 
 /** Marks a Look with changes that the server does not have yet. */
 export function SyncBadge({ look: { id, syncState }, style }: Props) {
-  const { t } = useTranslation();
   if (syncState === 'saved') return null;
   return (
     <Badge

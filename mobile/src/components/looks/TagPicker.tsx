@@ -8,7 +8,6 @@ import {
 } from '@lookbook/core/looks/tags';
 import { lookContentSchema } from '@lookbook/core/records/look';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { NamePicker } from '#/components/design-system/NamePicker';
@@ -16,6 +15,7 @@ import { Text } from '#/components/design-system/Text';
 import { categoryLabel, tagLabel } from '#/format/looks';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 export interface PickerProps {
   testID: string;
@@ -28,7 +28,6 @@ export interface PickerProps {
 
 /** Built-in chips (`<testID>-<tag>`) and custom tags (`<testID>-custom-...`) as one list of names. */
 export function TagPicker({ testID, ownerId, value, onChange }: PickerProps) {
-  const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
   const known = useMemo(() => namesByUse(looks.flatMap(look => look.customTags)), [looks]);
   return (

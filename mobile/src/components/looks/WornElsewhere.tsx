@@ -1,13 +1,12 @@
 import { wornElsewhere } from '@lookbook/core/insights/worn-elsewhere';
-import { useTranslation } from 'react-i18next';
 import { Text } from '#/components/design-system/Text';
 import { formatAgo } from '#/format/dates';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
+import { t } from '#/translations';
 
 /** Says so when a Look that seems rested has had one of its garments worn in another. */
 export function WornElsewhere({ look, centered }: { look: LookView; centered?: boolean }) {
-  const { t } = useTranslation();
   const { looks, pieces } = useLookbook(look.ownerId);
   const today = useToday();
   const worn = wornElsewhere(look, looks, pieces, today);

@@ -1,10 +1,10 @@
 import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps';
-import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { attempt } from '#/state/session/toasts';
 import { useServiceStep } from '#/state/styling/services';
+import { t } from '#/translations';
 
 const STEP_OF = {
   withdraw: 'decline',
@@ -23,7 +23,6 @@ interface Props extends Pick<ButtonProps, 'variant' | 'compact' | 'style'> {
 
 /** A step that cannot be taken back, so it asks first. */
 export function EndServiceButton({ serviceId, ending, name, onEnded, ...button }: Props) {
-  const { t } = useTranslation();
   const dialog = useOverlay();
   const action = useServiceStep(serviceId);
   const step = STEP_OF[ending];

@@ -1,16 +1,15 @@
 import type { QuizAnswers } from '@lookbook/core/api/stylists';
 import { chosenOptions } from '@lookbook/core/stylists/quiz';
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '#/components/design-system/Text';
 import { useLargeText } from '#/components/design-system/text-scale';
 import { questionWording } from '#/format/quiz';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Swatches } from './Swatches';
 
 export function QuizAnswerList({ answers }: { answers?: QuizAnswers | null }) {
-  const { t } = useTranslation();
   const isLarge = useLargeText();
   if (answers === undefined) return null;
   if (!answers) return <Text tone="muted">{t('clients.request.noAnswers')}</Text>;

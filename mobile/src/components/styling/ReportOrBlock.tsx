@@ -5,7 +5,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { type Ref, useImperativeHandle, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sendReport } from '#/api/safety';
 import { Button } from '#/components/design-system/Button';
@@ -22,6 +21,7 @@ import { newId } from '#/device/system/ids';
 import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { useBlock } from '#/state/styling/safety';
+import { t } from '#/translations';
 
 export interface SafetySheet {
   openAbout(messageId: string): void;
@@ -39,7 +39,6 @@ interface Props {
 
 /** A button, and the sheet that it opens. */
 export function ReportOrBlock({ ref, userId, name, raised, ...given }: Props) {
-  const { t } = useTranslation();
   const { role } = useUser();
   const sheet = useOverlay();
   const [step, setStep] = useState<'choose' | 'report' | 'block'>('choose');

@@ -1,9 +1,9 @@
 import { DAYS_IDLE, serviceResults } from '@lookbook/core/stylists/results';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 interface Props {
   serviceId: string;
@@ -13,7 +13,6 @@ interface Props {
 
 /** The same for the client and the stylist. It shows from the first wear on. */
 export function ServiceResults({ serviceId, looks }: Props) {
-  const { t } = useTranslation();
   const results = useMemo(() => serviceResults(serviceId, looks), [serviceId, looks]);
   const { looksWorn: worn, piecesBack } = results;
   if (worn === 0) return null;

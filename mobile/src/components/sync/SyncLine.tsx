@@ -1,6 +1,5 @@
 import { percent } from '@lookbook/core/insights/style';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UnreachableError } from '#/api/errors';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -46,7 +45,6 @@ interface Props {
 
 /** Shows only with something to say, under a header's title, where it moves nothing on the page. */
 export function SyncLine({ screenFailure }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   const failure = status.failure ?? screenFailure;

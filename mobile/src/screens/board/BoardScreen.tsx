@@ -1,7 +1,6 @@
 import CropIcon from 'lucide-react-native/icons/crop';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnreachableError } from '#/api/errors';
 import { useOnLeavingDraft } from '#/components/capture/useDraftScreen';
@@ -23,6 +22,7 @@ import { useUser } from '#/state/session/account';
 import { useOnlineAction } from '#/state/session/queries';
 import { showToast } from '#/state/session/toasts';
 import { grid, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Canvas } from './components/Canvas';
 import { garmentName } from './components/garment-name';
 import { PieceTray } from './components/PieceTray';
@@ -30,7 +30,6 @@ import { Tools } from './components/Tools';
 import { useBoard } from './hooks/useBoard';
 
 export function BoardScreen({ route: { params }, navigation }: ScreenProps<'Board'>) {
-  const { t } = useTranslation();
   const { ownerId, isOwn } = useOwner(params?.ownerId);
   const userId = useUser().id;
   const { lookbook, mayWrite, caption } = useTarget(ownerId);

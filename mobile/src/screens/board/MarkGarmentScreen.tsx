@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
 import { newId } from '#/device/system/ids';
@@ -9,13 +8,13 @@ import { useGarments } from '#/state/boards/garments';
 import { rememberCut } from '#/state/boards/remembered-cuts';
 import { useDraft } from '#/state/drafts/useDrafts';
 import { useLookbook } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 import { Marking } from './components/Marking';
 import { PhotoChoice } from './components/PhotoChoice';
 
 const NO_ITEMS: BoardItem[] = [];
 
 export function MarkGarmentScreen({ route, navigation }: ScreenProps<'MarkGarment'>) {
-  const { t } = useTranslation();
   const { ownerId, status } = useLookbook(route.params?.ownerId);
   const { value, keep, loaded } = useDraft('board', { id: route.params?.draftId, ownerId });
   const [id] = useState(() => route.params?.itemId ?? newId());

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
 import type { ScreenProps } from '#/navigation/types';
@@ -6,11 +5,11 @@ import { startingFields } from '#/state/drafts/fields';
 import { newLookDraft } from '#/state/drafts/look-draft';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
+import { t } from '#/translations';
 import { ImportEditor } from './components/import/ImportEditor';
 import { useOpenDraft } from './hooks/useOpenDraft';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
-  const { t } = useTranslation();
   const { ownerId, draftId, tags } = route.params ?? {};
   const userId = useUser().id;
   const lookbook = useLookbook(ownerId);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Screen } from '#/components/design-system/Screen';
 import { Skeleton } from '#/components/design-system/Skeleton';
@@ -8,11 +7,11 @@ import { fieldsOfLook, startingFields } from '#/state/drafts/fields';
 import { newLookDraft } from '#/state/drafts/look-draft';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
+import { t } from '#/translations';
 import { LookForm } from './components/form/LookForm';
 import { useOpenDraft } from './hooks/useOpenDraft';
 
 export function LookFormScreen({ route }: ScreenProps<'LookForm'>) {
-  const { t } = useTranslation();
   const { lookId, draftId, tags } = route.params ?? {};
   const userId = useUser().id;
   const lookbook = useLookbook(route.params?.ownerId);

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Notice } from '#/components/design-system/Notice';
@@ -14,6 +13,7 @@ import type { ScreenProps } from '#/navigation/types';
 import { onServerEvent } from '#/state/session/server-events';
 import { useClients } from '#/state/styling/clients';
 import { useProfile } from '#/state/styling/services';
+import { t } from '#/translations';
 import { ClientList } from './components/ClientList';
 import { FormerClientDrafts } from './components/FormerClientDrafts';
 
@@ -21,7 +21,6 @@ import { FormerClientDrafts } from './components/FormerClientDrafts';
 const GATHER_CHANGES_MS = 3000;
 
 export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
-  const { t } = useTranslation();
   const { query, saved } = useClients();
   const profile = useProfile().data;
   const needsQuiz = profile?.quizVector === null;

@@ -1,15 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { OnlineData } from '#/components/design-system/OnlineData';
 import { Screen } from '#/components/design-system/Screen';
 import type { ScreenProps } from '#/navigation/types';
 import { useClient } from '#/state/styling/clients';
+import { t } from '#/translations';
 import { RequestView } from './components/RequestView';
 import { Workspace, WORKSPACE_VIEWS } from './components/Workspace';
 
 export function WorkspaceScreen({ navigation, route }: ScreenProps<'Workspace'>) {
-  const { t } = useTranslation();
   const query = useClient(route.params.ownerId);
   const client = query.data;
 

@@ -4,7 +4,6 @@ import { NO_FILTER } from '@lookbook/core/looks/filter';
 import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddLookSheet } from '#/components/capture/lazy-add-look-sheet';
 import { Button } from '#/components/design-system/Button';
@@ -18,12 +17,12 @@ import { logWear } from '#/state/lookbook/look-actions';
 import { type LookbookView, type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { DayChoices } from './components/DayChoices';
 import { useRound } from './hooks/useRound';
 
 /** Chooses a day's Look: a wear up to today, and a plan after it. */
 export function DayPickerScreen({ route }: ScreenProps<'DayPicker'>) {
-  const { t } = useTranslation();
   const lookbook = useLookbook();
   const today = useToday();
   const first = dateField.safeParse(route.params.date).data ?? today;
@@ -42,7 +41,6 @@ interface Props {
 }
 
 function Picker({ lookbook, first, today }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { day, left, skip } = useRound(lookbook, first, today);
   const [filter, setFilter] = useState(NO_FILTER);

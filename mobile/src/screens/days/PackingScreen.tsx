@@ -3,7 +3,6 @@ import { type PackingItem, packingList, plannedBetween } from '@lookbook/core/pl
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Luggage from 'lucide-react-native/icons/luggage';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { plannedDays } from '#/components/days/LookDaySheets';
 import { Button } from '#/components/design-system/Button';
@@ -26,9 +25,9 @@ import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { showToast, undoWith } from '#/state/session/toasts';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 export function PackingScreen({ navigation }: ScreenProps<'Packing'>) {
-  const { t } = useTranslation();
   const lookbook = useLookbook();
   const today = useToday();
   const { trip, change } = useTrip(lookbook.plans, today);

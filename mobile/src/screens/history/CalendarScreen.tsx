@@ -4,7 +4,6 @@ import { addMonths, isMonth } from '@lookbook/core/insights/months';
 import { openOn } from '@lookbook/core/plans/planned';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { MonthCalendar } from '#/components/design-system/MonthCalendar';
@@ -17,11 +16,11 @@ import { MONTHS_AHEAD } from '#/components/looks/DateSheet';
 import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import type { ScreenProps } from '#/navigation/types';
 import { useLookbook } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 import { CalendarDay } from './components/CalendarDay';
 import { DaySheet } from './components/DaySheet';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
-  const { t } = useTranslation();
   const scope = useScope(route.params?.ownerId);
   const { looks, today, isOwn } = scope;
   const asked = route.params?.month;

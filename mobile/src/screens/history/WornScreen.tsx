@@ -3,7 +3,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, MidScreen } from '#/components/design-system/EmptyState';
 import { HeaderWord } from '#/components/design-system/Header';
@@ -17,10 +16,10 @@ import { useWearNote } from '#/components/looks/wears/WearNoteSheet';
 import { SyncLine } from '#/components/sync/SyncLine';
 import { type ScreenProps, useAppNavigation } from '#/navigation/types';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { WornSummary } from './components/WornSummary';
 
 export function WornScreen({ route }: ScreenProps<'Worn'>) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const scope = useScope(route.params?.ownerId);
   const [editing, setEditing] = useState(false);

@@ -7,7 +7,6 @@ import {
 } from '@lookbook/core/insights/owned-alike';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
@@ -26,6 +25,7 @@ import { formatUse } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { LooksBelow } from './components/LooksBelow';
 import { PieceTiles } from './components/PieceTiles';
 
@@ -33,7 +33,6 @@ const PIECES_AT_FIRST = 3;
 const PIECES_AT_A_TIME = 12;
 
 export function BeforeYouBuyScreen({ route, navigation }: ScreenProps<'BeforeYouBuy'>) {
-  const { t } = useTranslation();
   const scope = useScope(undefined, 'all');
   const [typed, setTyped] = useState(String(route.params?.query ?? ''));
   const query = useValueAfterPaint(typed.trim());
@@ -97,7 +96,6 @@ interface VerdictProps {
 }
 
 function Verdict({ scope, found, closest }: VerdictProps) {
-  const { t } = useTranslation();
   const count = found[closest === 'mentioned' ? 'looks' : closest].length;
   return (
     <Card
@@ -125,7 +123,6 @@ interface GroupProps {
 }
 
 function PieceGroup({ scope, name, titled, pieces }: GroupProps) {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PIECES_AT_FIRST);
   if (!pieces.length) return null;
   const tiles = pieces.slice(0, limit).map(piece => ({

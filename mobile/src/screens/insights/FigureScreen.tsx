@@ -4,7 +4,6 @@ import { isMonth } from '@lookbook/core/insights/months';
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { NEW_DAYS, UNWORN_GROUPS } from '@lookbook/core/insights/unworn';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -19,24 +18,22 @@ import { taggedLooks } from '#/format/looks';
 import { oneOf, type ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
-import { t as translate } from '#/translations';
+import { t } from '#/translations';
 
 function titleOf({ figure, tags, month }: Required<Figure>): string {
   if (figure === 'month') return formatMonth(month);
   if (figure === 'tagged') return taggedLooks(tags.split(','));
-  return translate(`insights.figure.${figure}`);
+  return t(`insights.figure.${figure}`);
 }
 
 function timeOf({ figure, period }: Required<Figure>): string | undefined {
   if (figure === 'month' || figure === 'loved') return undefined;
-  if (figure === 'notWorn' || figure === 'skipped')
-    return translate(`insights.period.unworn.${RECENT}`);
-  return translate(`insights.period.long.${period}`);
+  if (figure === 'notWorn' || figure === 'skipped') return t(`insights.period.unworn.${RECENT}`);
+  return t(`insights.period.long.${period}`);
 }
 
 /** The Looks behind any figure. */
 export function FigureScreen({ route: { params }, navigation }: ScreenProps<'FigureLooks'>) {
-  const { t } = useTranslation();
   const scope = useScope(params.ownerId, oneOf(PERIODS, params.period, RECENT));
   const { looks, period, today } = scope;
   const figure = useMemo(
@@ -59,7 +56,7 @@ export function FigureScreen({ route: { params }, navigation }: ScreenProps<'Fig
   const badgeOf = useCallback(
     (look: LookView) =>
       counts?.has(look) ? t('common.wears', { count: counts.get(look) }) : undefined,
-    [counts, t],
+    [counts],
   );
   const total = groups.reduce((sum, each) => sum + each.looks.length, 0);
   const subtitle = [t('common.looks', { count: total }), timeOf(figure)]

@@ -1,5 +1,4 @@
 import { formatPrice } from '@lookbook/core/money';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
@@ -12,10 +11,10 @@ import { formatLastWorn } from '#/format/dates';
 import { formatTotals } from '#/format/numbers';
 import { useSpending } from '#/state/insights/figures';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 /** The pieces whose prices add up to what sits unworn in season. */
 export function IdlePiecesScreen() {
-  const { t } = useTranslation();
   const scope = useScope(undefined);
   const { idle, idleTotals } = useSpending(scope);
   return (

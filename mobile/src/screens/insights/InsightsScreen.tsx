@@ -1,6 +1,5 @@
 import { PERIODS, RECENT } from '@lookbook/core/insights/period';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
@@ -14,6 +13,7 @@ import { type Scope, useScope } from '#/components/insights/scope';
 import { WhenReady } from '#/components/insights/WhenReady';
 import { oneOf, type ScreenProps, useAppNavigation } from '#/navigation/types';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { PiecesCard } from './components/cards/PiecesCard';
 import { RotationCard } from './components/cards/RotationCard';
 import { SkippedCard } from './components/cards/SkippedCard';
@@ -21,7 +21,6 @@ import { StyleCard } from './components/cards/StyleCard';
 import { PeriodControl } from './components/PeriodControl';
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
-  const { t } = useTranslation();
   const period = oneOf(PERIODS, route.params?.period, RECENT);
   // The cards follow a moment later, so they never delay a tap here or on a screen above.
   const scope = useValueAfterPaint(useScope(route.params?.ownerId, period));
@@ -67,7 +66,6 @@ const Decisions = memo(function Decisions({ scope }: { scope: Scope }) {
 });
 
 const Habits = memo(function Habits({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <>

@@ -3,7 +3,6 @@ import { formatPrice } from '@lookbook/core/money';
 import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -20,6 +19,7 @@ import { oneOf, type ScreenProps } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { deletePiece } from '#/state/pieces/piece-actions';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { LooksBelow, PageTop } from './components/LooksBelow';
 import { AddToLooksSheet } from './components/piece/AddToLooksSheet';
 import { PictureSheet } from './components/piece/PictureSheet';
@@ -31,7 +31,6 @@ const PIECE_TABS = ['looks', 'wears'] as const;
 type PieceTab = (typeof PIECE_TABS)[number];
 
 export function PieceScreen({ route: { params }, navigation }: ScreenProps<'Piece'>) {
-  const { t } = useTranslation();
   const scope = useScope(params?.ownerId, 'all');
   const name = String(params?.name ?? '');
   // The Looks and the address change a moment apart, so during a rename either name will do.
@@ -80,7 +79,6 @@ interface PageProps {
 }
 
 function PiecePage({ scope, piece, tab, onTab, onDelete, ...rename }: PageProps) {
-  const { t } = useTranslation();
   const [pricing, renaming, adding] = [useOverlay(), useOverlay(), useOverlay()];
   const [picturing, filing] = [useOverlay(), useOverlay()];
   const offset = useRef(0);
@@ -176,7 +174,6 @@ function PiecePage({ scope, piece, tab, onTab, onDelete, ...rename }: PageProps)
 }
 
 function CostStat(props: Pick<PageProps, 'scope' | 'piece'> & { onPress: () => void }) {
-  const { t } = useTranslation();
   const { scope, piece, onPress } = props;
   const { priceCents, currency } = scope.prices.get(piece.key) ?? {};
   const stat = { testID: 'piece-price', onPress };

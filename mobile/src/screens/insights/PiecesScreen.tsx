@@ -11,7 +11,6 @@ import {
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
@@ -26,12 +25,12 @@ import { WhenReady } from '#/components/insights/WhenReady';
 import { PieceGrid } from '#/components/looks/PieceGrid';
 import { oneOf, type ScreenProps } from '#/navigation/types';
 import { grid, space } from '#/theme';
+import { t } from '#/translations';
 import { AddPieceSheet } from './components/pieces/AddPieceSheet';
 import { OrderSheet } from './components/pieces/OrderSheet';
 import { costFact, wearFact } from './components/pieces/piece-fact';
 
 export function PiecesScreen({ route: { params }, navigation }: ScreenProps<'Pieces'>) {
-  const { t } = useTranslation();
   const scope = useScope(params?.ownerId, oneOf(PERIODS, params?.period, 'all'));
   const { looks, pieces: records, period, today } = scope;
   const [adding, ordering] = [useOverlay(), useOverlay()];

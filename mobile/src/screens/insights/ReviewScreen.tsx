@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
@@ -15,11 +14,11 @@ import type { ScreenProps } from '#/navigation/types';
 import { unwornOf } from '#/state/insights/figures';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { radii, space } from '#/theme';
+import { t } from '#/translations';
 import { ReviewChoices } from './components/ReviewChoices';
 
 /** One skipped Look at a time. A Look leaves the queue by being decided, so Undo brings it back. */
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
-  const { t } = useTranslation();
   const scope = useScope(undefined);
   const [passed, setPassed] = useState<ReadonlySet<string>>(new Set());
   const { plans } = useLookbook();
@@ -63,7 +62,6 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
 }
 
 function SkippedLook({ scope, look }: { scope: Scope; look: LookView }) {
-  const { t } = useTranslation();
   const history = formatUse(look, scope.today);
   return (
     <View style={[readableColumn, styles.page]}>

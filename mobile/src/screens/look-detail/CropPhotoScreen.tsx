@@ -1,7 +1,6 @@
 import { cropInPixels, turnCrop, turnedSize, WHOLE_PHOTO } from '@lookbook/core/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
 import { OnlineData } from '#/components/design-system/OnlineData';
@@ -16,6 +15,7 @@ import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useWholePhoto } from '#/state/lookbook/whole-photo';
 import { useFollowedLook } from '#/state/merging/survivor';
 import { showErrorToast, showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 import { MissingLook } from './components/MissingLook';
 
 export function CropPhotoScreen({ route }: ScreenProps<'CropPhoto'>) {
@@ -37,7 +37,6 @@ interface Props {
 }
 
 function Cropping({ look, photo, isSaving, setSaved }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rights = useLookRights(look);
   const whole = useWholePhoto(photo.photo);

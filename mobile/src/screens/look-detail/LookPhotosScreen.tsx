@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Photo } from '#/components/looks/Photo';
@@ -9,6 +8,7 @@ import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useFollowedLook } from '#/state/merging/survivor';
 import { radii, space } from '#/theme';
+import { t } from '#/translations';
 import { AddPhotoButton } from './components/AddPhotoButton';
 import { MissingLook } from './components/MissingLook';
 import { PhotoActions } from './components/PhotoActions';
@@ -31,7 +31,6 @@ interface Props {
 }
 
 function Photos({ look, photoId, onShow }: Props) {
-  const { t } = useTranslation();
   const rights = useLookRights(look);
   const shown = look.photos.find(({ id }) => id === photoId) ?? look.photos[0]!;
   // A stylist may not erase the photos of a Look that the client has made their own.

@@ -5,7 +5,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddLookSheet } from '#/components/capture/lazy-add-look-sheet';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -25,6 +24,7 @@ import { logWear } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbookAfterPaint } from '#/state/lookbook/lookbook';
 import { today, useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { TodaysPlan } from './components/TodaysPlan';
 import { WornToday } from './components/WornToday';
 import { useHiddenNews } from './hooks/useHiddenNews';
@@ -42,7 +42,6 @@ const SelectionBar = lazyComponent(
 );
 
 export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
-  const { t } = useTranslation();
   const lookbook = useLookbookAfterPaint();
   const { ownerId } = lookbook;
   const { ids: selectedIds, select, toggle, stop } = useSelection();

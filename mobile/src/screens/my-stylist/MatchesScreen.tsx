@@ -1,6 +1,5 @@
 import { isActive } from '@lookbook/core/stylists/service-steps';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Notice } from '#/components/design-system/Notice';
@@ -9,11 +8,11 @@ import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import type { ScreenProps } from '#/navigation/types';
 import { useMatches, useServices } from '#/state/styling/services';
+import { t } from '#/translations';
 import { Invitation } from './components/Invitation';
 import { MatchList } from './components/MatchList';
 
 export function MatchesScreen({ navigation }: ScreenProps<'Matches'>) {
-  const { t } = useTranslation();
   const query = useMatches();
   const hasService = useServices().data?.some(service => isActive(service.status)) ?? false;
 

@@ -1,6 +1,5 @@
 import { isActive } from '@lookbook/core/stylists/service-steps';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '#/components/design-system/IconButton';
 import { Notice } from '#/components/design-system/Notice';
 import { OnlineData } from '#/components/design-system/OnlineData';
@@ -10,13 +9,13 @@ import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot'
 import type { ScreenProps } from '#/navigation/types';
 import { useMatches, useServices } from '#/state/styling/services';
 import { useHasUnreadThreads } from '#/state/threads/chats';
+import { t } from '#/translations';
 import { CurrentService } from './components/CurrentService';
 import { DeliveredLooks } from './components/DeliveredLooks';
 import { EarlierServices } from './components/EarlierServices';
 import { Invitation } from './components/Invitation';
 
 export function MyStylistScreen({ navigation }: ScreenProps<'MyStylist'>) {
-  const { t } = useTranslation();
   const query = useServices();
   const matches = useMatches();
   const hasUnread = useHasUnreadThreads();

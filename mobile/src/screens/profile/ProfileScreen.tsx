@@ -1,5 +1,4 @@
 import type { StylistProfile } from '@lookbook/core/api/stylists';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { OnlineData } from '#/components/design-system/OnlineData';
@@ -9,12 +8,12 @@ import { QuizReminder } from '#/components/styling/QuizReminder';
 import { useAppNavigation } from '#/navigation/types';
 import { attempt } from '#/state/session/toasts';
 import { useChangeProfile, useProfile } from '#/state/styling/services';
+import { t } from '#/translations';
 import { ProfileFields, ProfileSave } from './components/ProfileForm';
 import { ProfilePhoto } from './components/ProfilePhoto';
 import { useProfileForm } from './hooks/useProfileForm';
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
   const query = useProfile();
   const form = useProfileForm(query.data);
   return (
@@ -39,7 +38,6 @@ export function ProfileScreen() {
 
 /** The two things that decide whether clients are matched with the stylist. */
 function Matching({ profile }: { profile: StylistProfile }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const change = useChangeProfile();
   const available = (change.isPending ? change.variables : profile).available ?? false;

@@ -3,7 +3,6 @@ import { chosenOptions } from '@lookbook/core/stylists/quiz';
 import { QUIZ_QUESTIONS } from '@lookbook/core/stylists/quiz-questions';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ErrorNotice } from '#/components/design-system/Notice';
@@ -17,6 +16,7 @@ import { useUser } from '#/state/session/account';
 import { showToast } from '#/state/session/toasts';
 import { useMatches, useSubmitQuiz } from '#/state/styling/services';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { Question } from './components/Question';
 
 interface Progress {
@@ -28,7 +28,6 @@ const TOTAL = QUIZ_QUESTIONS.length;
 const NOT_BEGUN: Progress = { step: 0, answers: {} };
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
-  const { t } = useTranslation();
   const isClient = useUser().role === 'client';
   const { loaded, value: progress, keep: change, discard } = useDraft('quiz');
   const earlierAnswers = useMatches().data?.answers;

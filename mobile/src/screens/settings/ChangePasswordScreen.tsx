@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ChangePassword, changePasswordSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { changePassword, signIn } from '#/api/account';
 import { UnreachableError } from '#/api/errors';
 import { NewPasswordField } from '#/components/account/NewPasswordField';
@@ -15,6 +14,7 @@ import type { ScreenProps } from '#/navigation/types';
 import { renewSession, useUser } from '#/state/session/account';
 import { signInSignal } from '#/state/session/lifetime';
 import { showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 
 /** When the answer is lost, signing in with the new password tells whether it is in force. */
 const changeOrFindOut = (email: string | null, change: ChangePassword) =>
@@ -24,7 +24,6 @@ const changeOrFindOut = (email: string | null, change: ChangePassword) =>
   });
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
-  const { t } = useTranslation();
   const { email } = useUser();
   const title = t('settings.password.change');
   const form = useForm({

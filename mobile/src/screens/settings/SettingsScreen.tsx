@@ -1,6 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AboutLinks } from '#/components/account/AboutLinks';
 import { SignOutDialog } from '#/components/account/SignOutDialog';
@@ -15,6 +14,7 @@ import { canChangeServer } from '#/device/system/server-address';
 import type { ScreenProps } from '#/navigation/types';
 import { useUser } from '#/state/session/account';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { BlockedRow } from './components/BlockedRow';
 import { DeleteAccountDialog } from './components/DeleteAccountDialog';
 import { EmailDialog } from './components/EmailDialog';
@@ -26,7 +26,6 @@ import { ServerRow } from './components/ServerRow';
 import { UnitsRow } from './components/UnitsRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation();
   const user = useUser();
   const renaming = useOverlay();
   const readdressing = useOverlay();

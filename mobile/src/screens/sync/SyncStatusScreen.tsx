@@ -1,6 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
@@ -15,6 +14,7 @@ import { discardWrite, edits, syncNow } from '#/state/lookbook/lookbook-actions'
 import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
 import { attempt } from '#/state/session/toasts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { WriteRow } from './components/WriteRow';
 
 interface Group {
@@ -37,7 +37,6 @@ function rowsOf(
 }
 
 export function SyncStatusScreen() {
-  const { t } = useTranslation();
   const writes = useReplicaState(state => state.writes);
   const waiting = useReplicaState(state => state.waiting);
   const rows = useMemo(() => rowsOf(writes, waiting), [writes, waiting]);
@@ -91,7 +90,6 @@ export function SyncStatusScreen() {
 }
 
 function Troubles() {
-  const { t } = useTranslation();
   const failure = useReplicaState(state => state.failure);
   const uploadFailure = useReplicaState(state => state.uploadFailure);
   const unreadable = useReplicaState(state => state.unreadableWrites);
@@ -126,7 +124,6 @@ function Troubles() {
 }
 
 function GroupHeading({ id, writes }: Group) {
-  const { t } = useTranslation();
   const recovered = id === 'recovered';
   return (
     <Section

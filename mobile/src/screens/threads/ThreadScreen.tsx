@@ -1,6 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Notice } from '#/components/design-system/Notice';
@@ -13,6 +12,7 @@ import type { ScreenProps } from '#/navigation/types';
 import { useReplicaState } from '#/state/lookbook/replica-state';
 import { topicKey } from '#/state/threads/conversations';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { Composer } from './components/Composer';
 import { LeftInComposer, OlderDraft } from './components/LeftInComposer';
 import { MessageList } from './components/MessageList';
@@ -21,7 +21,6 @@ import { ReportInThread } from './components/ReportInThread';
 import { useDiscussion } from './hooks/useDiscussion';
 
 export function ThreadScreen({ route }: Pick<ScreenProps<'Thread' | 'ServiceThread'>, 'route'>) {
-  const { t } = useTranslation();
   const discussion = useDiscussion(route.params);
   const { topic, thread, messages, unsent, isLoading, look, photo, readOnly } = discussion;
   const { clientId: ownerId, stylistId, lookId } = topic;

@@ -1,5 +1,4 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
@@ -14,6 +13,7 @@ import { useToday } from '#/state/session/today';
 import { serviceAllows, useClient } from '#/state/styling/clients';
 import { refreshChats, useChatIndex } from '#/state/threads/chats';
 import type { Conversation } from '#/state/threads/conversations';
+import { t } from '#/translations';
 import { StrandedMessages } from './components/StrandedMessages';
 import { ThreadRow } from './components/ThreadRow';
 import { useConversations } from './hooks/useConversations';
@@ -21,7 +21,6 @@ import { useConversations } from './hooks/useConversations';
 const keyOf = (conversation: Conversation) => conversation.key;
 
 export function ThreadsScreen({ route }: Pick<ScreenProps<'Threads' | 'ClientThreads'>, 'route'>) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const ownerId = route.params?.ownerId;
   const { role } = useUser();

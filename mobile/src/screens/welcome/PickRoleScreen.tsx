@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type NewPlatformUser, newPlatformUserSchema } from '@lookbook/core/api/platform-sign-in';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { signInWithPlatform } from '#/api/account';
 import { ApiError } from '#/api/errors';
 import { submitWith } from '#/components/design-system/form-errors';
@@ -12,6 +11,7 @@ import { Screen } from '#/components/design-system/Screen';
 import type { ScreenProps } from '#/navigation/types';
 import { beginSession } from '#/state/session/account';
 import { forgetKeptName, type Newcomer, useNewcomer } from '#/state/session/newcomer';
+import { t } from '#/translations';
 import { RoleFields } from './components/RoleFields';
 import { TermsNote } from './components/TermsNote';
 
@@ -28,7 +28,6 @@ async function signUp({ offer, identity }: Newcomer, newUser: NewPlatformUser) {
 }
 
 export function PickRoleScreen({ navigation }: ScreenProps<'PickRole'>) {
-  const { t } = useTranslation();
   const newcomer = useNewcomer();
   const form = useForm({
     resolver: zodResolver(newPlatformUserSchema),

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { resetPasswordSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { resetPassword } from '#/api/account';
 import { NewPasswordField } from '#/components/account/NewPasswordField';
 import { submitWith } from '#/components/design-system/form-errors';
@@ -11,9 +10,9 @@ import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import type { ScreenProps } from '#/navigation/types';
 import { beginSession } from '#/state/session/account';
+import { t } from '#/translations';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
-  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { email: route.params?.email ?? '', code: '', newPassword: '' },

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ServerAddressField } from '#/components/account/ServerAddressField';
 import { submitWith } from '#/components/design-system/form-errors';
 import { FormFooter } from '#/components/design-system/FormFooter';
@@ -10,9 +9,9 @@ import { watchForeground } from '#/device/system/connectivity';
 import type { ScreenProps } from '#/navigation/types';
 import { changeServer, useAccount } from '#/state/session/account';
 import { findServer } from '#/state/session/server-url';
+import { t } from '#/translations';
 
 export function ServerScreen({ navigation, route }: ScreenProps<'Server'>) {
-  const { t } = useTranslation();
   const form = useForm({ defaultValues: { address: useAccount(state => state.serverUrl) } });
 
   const submit = submitWith(form, async values => {

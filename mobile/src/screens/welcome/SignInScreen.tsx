@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { signIn } from '#/api/account';
 import { Button } from '#/components/design-system/Button';
 import { submitWith } from '#/components/design-system/form-errors';
@@ -10,9 +9,9 @@ import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import type { ScreenProps } from '#/navigation/types';
 import { beginSession } from '#/state/session/account';
+import { t } from '#/translations';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },

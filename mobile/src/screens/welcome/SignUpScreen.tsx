@@ -2,18 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signUpSchema } from '@lookbook/core/api/accounts';
 import { LIMITS } from '@lookbook/core/limits';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { signUp } from '#/api/account';
 import { submitWith } from '#/components/design-system/form-errors';
 import { EmailField, NameField, PasswordField } from '#/components/design-system/FormField';
 import { FormFooter } from '#/components/design-system/FormFooter';
 import { Screen } from '#/components/design-system/Screen';
 import { beginSession } from '#/state/session/account';
+import { t } from '#/translations';
 import { RoleFields } from './components/RoleFields';
 import { TermsNote } from './components/TermsNote';
 
 export function SignUpScreen() {
-  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { role: 'client', inviteCode: '', displayName: '', email: '', password: '' },

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AboutLinks } from '#/components/account/AboutLinks';
 import { Button } from '#/components/design-system/Button';
@@ -10,6 +9,7 @@ import { canChangeServer } from '#/device/system/server-address';
 import type { ScreenProps } from '#/navigation/types';
 import { useAccount } from '#/state/session/account';
 import { space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 import { WelcomeArt } from './components/WelcomeArt';
 
 const PlatformButtons = lazyComponent(
@@ -17,7 +17,6 @@ const PlatformButtons = lazyComponent(
 );
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const { t } = useTranslation();
   const { serverUrl, ending } = useAccount();
   const open = (next: 'SignIn' | 'SignUp') =>
     serverUrl ? navigation.navigate(next) : navigation.navigate('Server', { next });

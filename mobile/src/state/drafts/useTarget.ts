@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { type LookbookView, useLookbook, useOwner } from '#/state/lookbook/lookbook';
 import { serviceAllows, useClient } from '#/state/styling/clients';
+import { t } from '#/translations';
 
 /** The lookbook that a draft is for. */
 export interface Target {
@@ -13,7 +13,6 @@ export interface Target {
 }
 
 export function useTarget(ownerId: string): Target {
-  const { t } = useTranslation();
   const client = useClient(ownerId).data;
   return {
     lookbook: useLookbook(ownerId),

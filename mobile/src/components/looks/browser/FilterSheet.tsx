@@ -5,7 +5,6 @@ import { LOOK_ORDERS } from '@lookbook/core/looks/order';
 import { BUILT_IN_CATEGORIES, BUILT_IN_TAGS, LOOK_KINDS } from '@lookbook/core/looks/tags';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
@@ -22,6 +21,7 @@ import {
 } from '#/state/lookbook/filters';
 import { useLookbook, useOwner } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { FilterChip } from './FilterChip';
 import { NoShortcutHint } from './WeatherShortcut';
 
@@ -32,7 +32,6 @@ interface Props {
 }
 
 export function FilterSheet({ shown, ...overlay }: Props & OverlayState) {
-  const { t } = useTranslation();
   return (
     <Sheet
       {...overlay}
@@ -99,7 +98,6 @@ function BuiltInTags({ shown }: Props) {
 }
 
 function ShowOnly({ shown }: Props) {
-  const { t } = useTranslation();
   const { ownerId, filter } = shown;
   const { archivedCount } = shown.counts();
   const hasStylistLooks = useLookbook(ownerId).looks.some(look => look.authorId !== ownerId);
@@ -125,7 +123,6 @@ function ShowOnly({ shown }: Props) {
 }
 
 function CustomTags({ shown }: Props) {
-  const { t } = useTranslation();
   const { looks } = useLookbook(shown.ownerId);
   const [limit, setLimit] = useState(TAGS_AT_A_TIME);
   const names = useMemo(() => namesByUse(looks.flatMap(look => look.customTags)), [looks]);

@@ -1,13 +1,12 @@
 import { activeParts, withoutPart } from '@lookbook/core/looks/filter';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { partLabel } from '#/format/filters';
 import { changeFilter, clearFilter, type FilteredLooks } from '#/state/lookbook/filters';
 import { useLookbook } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 /** The lookbook has Looks, but the grid shows none. It offers the shortest way back to some. */
 export function NoMatch({ shown: { ownerId, filter, counts } }: { shown: FilteredLooks }) {
-  const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
   const showArchive = {
     testID: 'lookbook-show-archive',

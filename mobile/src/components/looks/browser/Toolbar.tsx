@@ -4,7 +4,6 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Icon } from '#/components/design-system/Icon';
@@ -21,6 +20,7 @@ import {
   useSearchText,
 } from '#/state/lookbook/filters';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   shown: FilteredLooks;
@@ -29,7 +29,6 @@ interface Props {
 
 /** The quiet line above the grid: how many Looks in what order, search, and the other filters. */
 export function Toolbar({ shown: { ownerId, filter, looks, all, order }, onOpenSheet }: Props) {
-  const { t } = useTranslation();
   const [searchOpened, setSearchOpened] = useState(false);
   const searchText = useSearchText(ownerId);
   const searching = searchOpened || searchText !== '';

@@ -7,7 +7,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { Text } from '#/components/design-system/Text';
@@ -17,6 +16,7 @@ import { showToast } from '#/state/session/toasts';
 import { askForLocation } from '#/state/weather/ask-for-location';
 import { useForecastsOnOffer, useTodaysWeather } from '#/state/weather/useTodaysWeather';
 import { grid, space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   ownerId: string;
@@ -48,7 +48,6 @@ export const WeatherShortcut = memo(function WeatherShortcut(props: Props) {
 
 /** For the filter sheet: why the lookbook has no shortcut. */
 export function NoShortcutHint() {
-  const { t } = useTranslation();
   const offer = useForecastsOnOffer();
   if (offer === 'some' || offer === 'checking') return null;
   return (
@@ -59,7 +58,6 @@ export function NoShortcutHint() {
 }
 
 function WeatherChip(props: Props) {
-  const { t } = useTranslation();
   const { weather, askAgain } = useTodaysWeather();
   if (weather.status === 'ready') return <ForecastChip {...props} forecast={weather.forecast} />;
 
@@ -84,7 +82,6 @@ function WeatherChip(props: Props) {
 }
 
 function ForecastChip({ forecast, selected, ownerId }: Props & { forecast: Forecast }) {
-  const { t } = useTranslation();
   const { units } = useUser();
   const tags = weatherTags(forecast);
   const applied = tags.length === selected.length && tags.every(tag => selected.includes(tag));

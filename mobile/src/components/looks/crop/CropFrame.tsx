@@ -8,11 +8,11 @@ import {
 } from '@lookbook/core/crop';
 import type { Point } from '@lookbook/core/pieces/picture';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Picture } from '#/components/design-system/Picture';
 import type { PhotoSize } from '#/device/types';
 import { colors, radii, shadows, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const HANDLES: readonly (readonly Edge[])[] = [
   ...EDGES.map(edge => [edge]),
@@ -41,7 +41,6 @@ interface Props {
 
 /** A photo with a frame to drag. It fills its parent; show `CropSteps` with it. */
 export function CropFrame({ uri, size, turns = 0, value, onChange, onTap }: Props) {
-  const { t } = useTranslation();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const turned = turnedSize(size, turns);
   const scale = Math.max(

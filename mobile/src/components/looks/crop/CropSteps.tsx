@@ -2,17 +2,16 @@ import { type Crop, type Edge, EDGES, trimEdge } from '@lookbook/core/crop';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 const STEP = 0.05;
 
 /** Does with taps, keys or a screen reader what dragging does in `CropFrame`. */
 export function CropSteps({ value, onChange }: { value: Crop; onChange: (crop: Crop) => void }) {
-  const { t } = useTranslation();
   const [edge, setEdge] = useState<Edge>('top');
   const name = t(`photos.crop.edges.${edge}`);
   return (

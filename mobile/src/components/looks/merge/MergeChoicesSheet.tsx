@@ -2,7 +2,6 @@ import { LIMITS } from '@lookbook/core/limits';
 import { mergedLook } from '@lookbook/core/looks/merge';
 import { characterCount } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
@@ -14,6 +13,7 @@ import { toggled } from '#/components/design-system/useSelection';
 import { Thumbnail } from '#/components/looks/Photo';
 import { isPastLimit, type MergeChoices, type PlannedMerge } from '#/state/merging/merges';
 import { grid, sizes } from '#/theme';
+import { t } from '#/translations';
 
 const MOST = { customTags: LIMITS.customTagsPerLook, pieces: LIMITS.piecesPerLook };
 const LISTS = ['customTags', 'pieces'] as const;
@@ -26,7 +26,6 @@ interface Props extends OverlayState {
 
 /** Shows only the parts that are past a limit, with everything kept until the user drops it. */
 export function MergeChoicesSheet({ merge, onChoose, ...overlay }: Props) {
-  const { t } = useTranslation();
   const { looks } = merge;
   const whole = useMemo(() => mergedLook(looks), [looks]);
   const [made, setMade] = useState<{ merge: PlannedMerge; choices: MergeChoices }>();

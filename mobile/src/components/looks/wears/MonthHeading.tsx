@@ -1,11 +1,11 @@
 import type { MonthCount } from '@lookbook/core/insights/diary';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
 import { formatMonth } from '#/format/dates';
 import { colors, space, TIGHT_FONT_SCALE, typography } from '#/theme';
+import { t } from '#/translations';
 
 const takesTwoLines = (fontScale: number) => fontScale > TIGHT_FONT_SCALE;
 
@@ -15,7 +15,6 @@ export function monthHeadingHeight(fontScale: number): number {
 }
 
 export const MonthHeading = memo(function MonthHeading(props: MonthCount & { fontScale: number }) {
-  const { t } = useTranslation();
   const { month, count, fontScale } = props;
   return (
     <View

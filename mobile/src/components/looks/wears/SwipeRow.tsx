@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Text } from '#/components/design-system/Text';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const FAR_ENOUGH = 2 * sizes.target;
 
@@ -36,7 +36,6 @@ export function SwipeRow({ onRemove, children }: Props) {
 const renderBeneath = () => <Beneath />;
 
 function Beneath() {
-  const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.beneath}>
       <Text variant="smallStrong" tone="inverse">

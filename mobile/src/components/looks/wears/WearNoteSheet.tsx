@@ -2,7 +2,6 @@ import { LIMITS } from '@lookbook/core/limits';
 import type { WearEntry } from '@lookbook/core/records/wear';
 import { characterCount } from '@lookbook/core/text';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -10,6 +9,7 @@ import { formatFullDate } from '#/format/dates';
 import { logAndDescribe } from '#/format/errors';
 import { wearNoteLine } from '#/format/looks';
 import { edits } from '#/state/lookbook/lookbook-actions';
+import { t } from '#/translations';
 
 interface Editing {
   /** As it was when the sheet opened. */
@@ -33,7 +33,6 @@ export function useWearNote() {
 }
 
 function WearNoteSheet(props: Editing & { onChange: (part: Partial<Editing>) => void }) {
-  const { t } = useTranslation();
   const { wear, text, isOpen, failure, onChange } = props;
   const isChanged = text !== wearNoteLine(wear);
   const isTooLong = isChanged && characterCount(text.trim()) > LIMITS.wearNote;

@@ -1,7 +1,6 @@
 import { BOARD, moved, type Place, resized } from '@lookbook/core/boards/board';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -11,6 +10,7 @@ import { type Dragging, useDrag } from '#/screens/board/hooks/useDrag';
 import type { LaidGarment } from '#/state/boards/finish';
 import { usePhotoSize } from '#/state/lookbook/photo-size';
 import { colors, grid, radii, shadows, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { garmentName } from './garment-name';
 import { GarmentPicture } from './GarmentPicture';
 
@@ -22,7 +22,6 @@ interface Props {
 
 /** The board, as large as its parent allows. `Tools` does with taps what dragging does here. */
 export function Canvas({ board, selectedId, onSelect }: Props) {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [held, setHeld] = useState<{ id: string; place: Place }>();
 

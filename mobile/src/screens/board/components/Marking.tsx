@@ -3,7 +3,6 @@ import type { Crop } from '@lookbook/core/crop';
 import { PIECE_CATEGORIES, type PieceCategory } from '@lookbook/core/garments/categories';
 import { regionFor } from '@lookbook/core/pieces/picture';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Chip } from '#/components/design-system/Chip';
@@ -19,6 +18,7 @@ import type { Garment } from '#/state/boards/garments';
 import { usePhotoSize } from '#/state/lookbook/photo-size';
 import { usePhotoUri } from '#/state/lookbook/photos';
 import { useRegions } from '#/state/pieces/regions';
+import { t } from '#/translations';
 
 const MIDDLE: Crop = { x: 0.3, y: 0.3, width: 0.4, height: 0.3 };
 
@@ -33,7 +33,6 @@ interface Props {
 
 /** The frame goes to where the chosen kind of garment is worn, until the user moves it. */
 export function Marking({ ownerId, imageKey, garment, onOtherPhoto, onDone }: Props) {
-  const { t } = useTranslation();
   const photo = { ownerId, imageKey };
   const [uri, size] = [usePhotoUri(photo, 'full'), usePhotoSize(photo)];
   const regions = useRegions(ownerId, [imageKey])[imageKey];

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { List } from '#/components/design-system/List';
@@ -9,6 +8,7 @@ import { Photo } from '#/components/looks/Photo';
 import { lookName } from '#/format/looks';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { grid, radii } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   ownerId: string;
@@ -17,7 +17,6 @@ interface Props {
 
 /** Every photo of a lookbook that the server has, from the Look that was worn last. */
 export function PhotoChoice({ ownerId, onChoose }: Props) {
-  const { t } = useTranslation();
   const { looks } = useLookbook(ownerId);
   const photos = useMemo(
     () =>

@@ -1,7 +1,6 @@
 import { unwornInSeason } from '@lookbook/core/boards/pieces';
 import { inOrder, listPieces, SHELF_NAMES, type ShelfName } from '@lookbook/core/pieces/browse';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
@@ -12,13 +11,13 @@ import { useLookbook } from '#/state/lookbook/lookbook';
 import { hasStoredPicture } from '#/state/pieces/pieces';
 import { useToday } from '#/state/session/today';
 import { grid, space } from '#/theme';
+import { t } from '#/translations';
 import { MarkTile } from './MarkTile';
 
 const WEAR_FILTERS = ['mostWorn', 'unworn'] as const;
 
 /** The lookbook's pieces to pick from. While `hidden` it keeps its filters. */
 export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) {
-  const { t } = useTranslation();
   const { ownerId } = board;
   const { looks, pieces } = useLookbook(ownerId);
   const today = useToday();

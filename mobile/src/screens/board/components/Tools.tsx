@@ -7,7 +7,6 @@ import CropIcon from 'lucide-react-native/icons/crop';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -19,6 +18,7 @@ import { PinnedText } from '#/components/design-system/text-scale';
 import type { Board } from '#/screens/board/hooks/useBoard';
 import type { LaidGarment } from '#/state/boards/finish';
 import { colors, radii, space } from '#/theme';
+import { t } from '#/translations';
 import { garmentName } from './garment-name';
 
 const STEP = { across: 0.03, down: 0.02, size: 1.1 };
@@ -31,7 +31,6 @@ interface Props {
 
 /** For the selected garment. Its steps do with taps, keys or a screen reader what dragging does. */
 export function Tools({ board, garment, onDone }: Props) {
-  const { t } = useTranslation();
   const { item, place, ratio } = garment;
   const name = garmentName(garment);
   const steps = [

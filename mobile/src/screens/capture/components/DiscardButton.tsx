@@ -1,12 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '#/components/capture/DiscardDialog';
 import { IconButton } from '#/components/design-system/IconButton';
 import { useOverlay } from '#/components/design-system/useOverlay';
+import { t } from '#/translations';
 
 /** For a screen's header. */
 export function DiscardButton({ testID, onDiscard }: { testID: string; onDiscard: () => void }) {
-  const { t } = useTranslation();
   const discarding = useOverlay();
   return (
     <>

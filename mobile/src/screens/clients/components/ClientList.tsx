@@ -7,7 +7,6 @@ import {
   neediestFirst,
 } from '@lookbook/core/stylists/client-order';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { List } from '#/components/design-system/List';
 import { readableColumn } from '#/components/design-system/Screen';
@@ -17,6 +16,7 @@ import { useAppNavigation } from '#/navigation/types';
 import { useToday } from '#/state/session/today';
 import { prepareLikelyWorkspaces, prepareWorkspace } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { ClientRow } from './ClientRow';
 import { WearFeed } from './WearFeed';
 
@@ -46,7 +46,6 @@ interface Props {
 }
 
 export function ClientList({ clients, notice }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const [search, setSearch] = useState('');
@@ -69,7 +68,7 @@ export function ClientList({ clients, notice }: Props) {
       ) : (
         <ClientRow client={row} today={today} onPress={open} />
       ),
-    [t, today, open],
+    [today, open],
   );
 
   return (

@@ -2,7 +2,6 @@ import type { ClientSummary } from '@lookbook/core/api/services';
 import type { CalendarDate } from '@lookbook/core/dates';
 import type { ServiceStatus } from '@lookbook/core/stylists/service-steps';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '#/components/design-system/Avatar';
 import { Badge, type BadgeVariant } from '#/components/design-system/Badge';
@@ -12,6 +11,7 @@ import { Thumbnail } from '#/components/looks/Photo';
 import { dateOf, formatAgo } from '#/format/dates';
 import { formatProgress, statusLabel } from '#/format/services';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { needLabel } from './need-label';
 
 const BADGES: Partial<Record<ServiceStatus, BadgeVariant>> = {
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export const ClientRow = memo(function ClientRow({ client, today, onPress }: Props) {
-  const { t } = useTranslation();
   const { clientId, displayName, service, latestOutfit, looksWorn, looksToFollowUp } = client;
   const status = statusLabel(service.status);
   const unworn = looksToFollowUp > 0 && t('clients.list.unworn', { count: looksToFollowUp });

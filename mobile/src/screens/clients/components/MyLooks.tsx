@@ -6,7 +6,6 @@ import {
 } from '@lookbook/core/stylists/outcomes';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -21,6 +20,7 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { OutcomeRow } from './OutcomeRow';
 
 const FIGURES = ['worn', 'loved', 'ignored'] as const;
@@ -31,7 +31,6 @@ const renderRow = ({ item }: { item: LookOutcome<LookView> }) => <OutcomeRow out
 
 /** How the stylist's own Looks have fared with this client. */
 export function MyLooks({ looks, serviceId }: { looks: readonly LookView[]; serviceId: string }) {
-  const { t } = useTranslation();
   const stylistId = useUser().id;
   const today = useToday();
   const [shown, setShown] = useState<Shown>('all');
@@ -79,7 +78,6 @@ interface SummaryProps {
 }
 
 function Summary({ fared, shown, onShow }: SummaryProps) {
-  const { t } = useTranslation();
   const count = fared.usualDaysToFirstWear;
   return (
     <View style={styles.part}>

@@ -1,6 +1,5 @@
 import type { LookOutcome } from '@lookbook/core/stylists/outcomes';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -13,9 +12,9 @@ import { lookName } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 export function OutcomeRow({ outcome }: { outcome: LookOutcome<LookView> }) {
-  const { t } = useTranslation();
   const isLarge = useLargeText();
   const navigation = useAppNavigation();
   const { look, verdict, addedOn, daysToFirstWear } = outcome;

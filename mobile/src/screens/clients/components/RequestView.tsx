@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Button } from '#/components/design-system/Button';
@@ -12,12 +11,12 @@ import { useAppNavigation } from '#/navigation/types';
 import { showToast } from '#/state/session/toasts';
 import type { KnownClient } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { needLabel } from './need-label';
 import { StepButton } from './StepButton';
 
 /** A client who has only asked so far: their name, note and quiz answers. */
 export function RequestView({ client }: { client: KnownClient }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { clientId: ownerId, displayName: name, service, earlierService } = client;
   const answer = { serviceId: service.id, style: styles.answer };

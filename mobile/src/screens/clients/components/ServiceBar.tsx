@@ -1,6 +1,5 @@
 import { looksStillOwed } from '@lookbook/core/stylists/service-steps';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddLookSheet } from '#/components/capture/lazy-add-look-sheet';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -11,12 +10,12 @@ import { EndServiceButton } from '#/components/styling/EndServiceButton';
 import { formatProgress, statusLabel } from '#/format/services';
 import { type KnownClient, useWaitingWrites } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { endingLabel } from './need-label';
 import { StepButton } from './StepButton';
 
 /** Where the service stands, and the step that the stylist can take next. */
 export function ServiceBar({ client }: { client: KnownClient }) {
-  const { t } = useTranslation();
   const { clientId, displayName, service } = client;
   const { id: serviceId, status } = service;
   // Delivery ends the right to write, which would strand whatever is still on its way.
@@ -76,7 +75,6 @@ export function AddLookButton({
   ownerId: string;
   variant: 'primary' | 'raised';
 }) {
-  const { t } = useTranslation();
   const adding = useOverlay();
   return (
     <>

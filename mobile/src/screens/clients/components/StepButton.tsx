@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { attempt, showToast } from '#/state/session/toasts';
 import { useServiceStep } from '#/state/styling/services';
+import { t } from '#/translations';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'compact' | 'disabled' | 'style'> {
   serviceId: string;
@@ -12,7 +12,6 @@ interface Props extends Pick<ButtonProps, 'variant' | 'compact' | 'disabled' | '
 
 /** Moves a service forward. Delivery ends the right to write, so that step asks first. */
 export function StepButton({ serviceId, step, ...button }: Props) {
-  const { t } = useTranslation();
   const action = useServiceStep(serviceId);
   const dialog = useOverlay();
   const asksFirst = step === 'deliver';

@@ -3,7 +3,6 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import { compareText } from '@lookbook/core/text';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from '#/components/design-system/Carousel';
 import { Icon } from '#/components/design-system/Icon';
@@ -16,6 +15,7 @@ import { formatAgo } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import { serviceAllows } from '#/state/styling/clients';
 import { colors, radii, space } from '#/theme';
+import { t } from '#/translations';
 
 const SHOWN = 8;
 const CARD_WIDTH = 104;
@@ -27,7 +27,6 @@ interface Props {
 
 /** Who wore or loved which of the stylist's Looks. A tap opens that Look's thread. */
 export function WearFeed({ clients, today }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const feed = clients
     .flatMap(client => client.news.map(item => ({ ...item, client })))

@@ -1,6 +1,5 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftOffers } from '#/components/capture/DraftOffers';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -17,6 +16,7 @@ import { useLastVisit } from '#/screens/clients/hooks/useLastVisit';
 import { useLookbook } from '#/state/lookbook/lookbook';
 import { type KnownClient, serviceAllows } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { Brief } from './brief/Brief';
 import { MyLooks } from './MyLooks';
 import { AddLookButton, ServiceBar } from './ServiceBar';
@@ -32,7 +32,6 @@ interface Props {
 
 /** A client whose lookbook the stylist can read. */
 export function Workspace({ client, view, onChangeView }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { clientId: ownerId, unreadThreads: count } = client;
   const lookbook = useLookbook(ownerId);

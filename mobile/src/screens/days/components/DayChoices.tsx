@@ -10,7 +10,6 @@ import { likeliestTags } from '@lookbook/core/looks/likely-tags';
 import { openOn } from '@lookbook/core/plans/planned';
 import { inSeasonFirst, likeliestOn } from '@lookbook/core/wears/likeliest';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
@@ -22,6 +21,7 @@ import { categoryLabel, tagLabel } from '#/format/looks';
 import { formatNumber } from '#/format/numbers';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   lookbook: LookbookView;
@@ -44,7 +44,6 @@ function rankedIds(lookbook: LookbookView, day: CalendarDate, today: CalendarDat
 
 /** The Looks to choose from. They are ranked once, so that no tile moves under the finger. */
 export function DayChoices({ lookbook, day, today, filter, onFilter, onPress }: Props) {
-  const { t } = useTranslation();
   const [ids] = useState(() => rankedIds(lookbook, day, today));
   const all = useMemo(() => ids.flatMap(id => lookbook.lookById.get(id) ?? []), [ids, lookbook]);
   const shown = useMemo(() => filterLooks(all, filter), [all, filter]);

@@ -2,7 +2,6 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { dayOfMonth } from '#/components/design-system/MonthCalendar';
@@ -14,6 +13,7 @@ import { formatFullDate } from '#/format/dates';
 import { lookName } from '#/format/looks';
 import { type LookView, photoOn } from '#/state/lookbook/lookbook';
 import { colors, grid, opacities, radii, sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   date: CalendarDate;
@@ -26,7 +26,6 @@ interface Props {
 
 /** A day's number over the photo of what was worn, or over an empty frame. */
 export function CalendarDay({ date, today, entries, planned, onPress }: Props) {
-  const { t } = useTranslation();
   const [latest] = entries;
   const plan = latest ? undefined : planned[0];
   const names = {

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import type { Planned } from '@lookbook/core/plans/planned';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -12,6 +11,7 @@ import { formatFullDate } from '#/format/dates';
 import { removePlan } from '#/state/days/plan-actions';
 import { removeWear } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 import { PlanRow } from './PlanRow';
 
 interface Props {
@@ -28,7 +28,6 @@ interface Props {
 export function DaySheet({ scope, day, entries, planned, overlay, onAdd, onNote }: Props) {
   const { props, closeThen } = overlay;
   const past = entries.length > 0 ? 'history.calendar.addAnother' : 'days.plan.log';
-  const { t } = useTranslation();
   const remove = ({ look }: Entry) => closeThen(() => void removeWear(look.id, day));
   return (
     <Sheet

@@ -1,6 +1,5 @@
 import type { Planned } from '@lookbook/core/plans/planned';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#/components/design-system/IconButton';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -8,6 +7,7 @@ import { Thumbnail } from '#/components/looks/Photo';
 import { piecesOrTags } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props extends Planned<LookView> {
   onOpen: () => void;
@@ -15,7 +15,6 @@ interface Props extends Planned<LookView> {
 }
 
 export function PlanRow({ plan, look, onOpen, onRemove }: Props) {
-  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <ListRow

@@ -1,6 +1,5 @@
 import { notWorn } from '@lookbook/core/insights/rankings';
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { DESTINATION_ICONS } from '#/components/design-system/destination-icons';
@@ -12,10 +11,10 @@ import { formatNumber } from '#/format/numbers';
 import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 /** The top bar of What I've Worn. */
 export function WornSummary({ scope, onSearch }: { scope: Scope; onSearch: () => void }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const count = figureOf(scope, notWorn).length;
   return (

@@ -1,6 +1,6 @@
 import { type Period, PERIODS } from '@lookbook/core/insights/period';
-import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
+import { t } from '#/translations';
 
 interface Props {
   testID: string;
@@ -9,7 +9,6 @@ interface Props {
 }
 
 export function PeriodControl(props: Props) {
-  const { t } = useTranslation();
   const options = PERIODS.map(value => ({ value, label: t(`insights.period.short.${value}`) }));
   return <SegmentedControl {...props} label={t('insights.period.label')} options={options} />;
 }

@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlanSheet, RestSheet } from '#/components/days/LookDaySheets';
 import { Button } from '#/components/design-system/Button';
@@ -12,6 +11,7 @@ import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -21,7 +21,6 @@ interface Props {
 
 /** What can be decided about a skipped Look. */
 export function ReviewChoices({ look, onPass }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { discuss } = useLookRights(look);
   const [planning, resting] = [useOverlay(), useOverlay()];

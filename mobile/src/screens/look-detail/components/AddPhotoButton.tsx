@@ -1,14 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { PhotoSourceSheet } from '#/components/capture/PhotoSourceSheet';
 import { IconButton } from '#/components/design-system/IconButton';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { addPhoto } from '#/state/lookbook/photo-actions';
 import { useUser } from '#/state/session/account';
+import { t } from '#/translations';
 
 export function AddPhotoButton({ look }: { look: LookView }) {
-  const { t } = useTranslation();
   const sheet = useOverlay();
   // The front camera would show the stylist, not the client.
   const camera = look.ownerId === useUser().id ? look.kind : 'flatlay';

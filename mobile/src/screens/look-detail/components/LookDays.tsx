@@ -4,7 +4,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { PlanSheet, RestSheet } from '#/components/days/LookDaySheets';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { useOverlay } from '#/components/design-system/useOverlay';
@@ -13,10 +12,10 @@ import { formatDay } from '#/format/dates';
 import { wearNoteLine } from '#/format/looks';
 import { removePlan } from '#/state/days/plan-actions';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 /** The owner's plans for a Look, the way to rest it, and what today's wear was for. */
 export function LookDays({ look, today }: { look: LookView; today: CalendarDate }) {
-  const { t } = useTranslation();
   const [planning, resting, note] = [useOverlay(), useOverlay(), useWearNote()];
   const plans = useLookbook().plans.filter(
     plan => plan.lookId === look.id && plan.date >= today && isOpen({ plan, look }),

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { allTags } from '@lookbook/core/looks/tags';
 import { isWornOn } from '@lookbook/core/wears/worn-look';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Text } from '#/components/design-system/Text';
@@ -12,10 +11,10 @@ import { kindLabel, tagLabel, wearNoteLine } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useUser } from '#/state/session/account';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 /** What stands between the photo and the notes. */
 export function LastWorn({ look, today }: { look: LookView; today: CalendarDate }) {
-  const { t } = useTranslation();
   const [lastWear] = look.wears;
   const lastWorn = () => {
     if (!look.lastWornAt) return t('look.neverWorn');
@@ -59,7 +58,6 @@ export function LastWorn({ look, today }: { look: LookView; today: CalendarDate 
 
 /** Its tags, and who added it. */
 export function LookFacts({ look }: { look: LookView }) {
-  const { t } = useTranslation();
   const userId = useUser().id;
   const date = formatDate(dateOf(look.createdAt));
   const author = () => {

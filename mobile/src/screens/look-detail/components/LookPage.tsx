@@ -2,7 +2,6 @@ import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { prefersReducedMotion } from '#/components/design-system/animation';
 import { Button } from '#/components/design-system/Button';
@@ -18,6 +17,7 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { LookDays } from './LookDays';
 import { LastWorn, LookFacts } from './LookFacts';
 import { MoreActions } from './MoreActions';
@@ -39,7 +39,6 @@ interface Props {
 }
 
 export function LookPage({ look, day, neighbours, notesOpen, show }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const rights = useLookRights(look);

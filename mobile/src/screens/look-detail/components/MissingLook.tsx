@@ -1,10 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Screen } from '#/components/design-system/Screen';
 import { FirstSync } from '#/components/sync/FirstSync';
 import { useAppNavigation } from '#/navigation/types';
 import type { LookbookView } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 interface Props {
   testID: string;
@@ -15,7 +15,6 @@ interface Props {
 
 /** In place of a screen whose Look has not arrived yet, or has gone. */
 export function MissingLook({ testID, lookbook, onlyPhoto }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLoading = lookbook.status === 'loading';
   return (

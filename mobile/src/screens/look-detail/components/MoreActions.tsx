@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
@@ -11,6 +10,7 @@ import { useAppNavigation } from '#/navigation/types';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function MoreActions({ look, isOwn, children }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   return (

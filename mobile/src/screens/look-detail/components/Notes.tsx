@@ -1,7 +1,6 @@
 import { LIMITS } from '@lookbook/core/limits';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, type LayoutChangeEvent, StyleSheet, type TextInputProps } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
@@ -13,6 +12,7 @@ import { Text } from '#/components/design-system/Text';
 import { notesProblem, saveNotes, saveNotesOnLeaving } from '#/state/drafts/notes';
 import { useDraft, useDraftStore } from '#/state/drafts/useDrafts';
 import type { LookView } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -23,7 +23,6 @@ interface Props {
 }
 
 export function Notes({ look, editing, onEdit, onLayout }: Props) {
-  const { t } = useTranslation();
   if (!onEdit && !look.notes) return null;
   const { notes } = look;
   const card = (
@@ -54,7 +53,6 @@ export const useTypedNotes = ({ id, ownerId }: LookView) =>
   useDraft('notes', { ownerId, lookId: id });
 
 function NotesField({ look }: { look: LookView }) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const { value, keep } = useTypedNotes(look);
   const { text, base } = value ?? { text: look.notes, base: look.notes };
@@ -92,7 +90,6 @@ function NotesField({ look }: { look: LookView }) {
 
 /** For the screen's footer, where an error stays in view however long the notes grow. */
 export function FinishNotes({ look, onDone }: { look: LookView; onDone: () => void }) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const { value } = useTypedNotes(look);
   const problem = value && notesProblem(look.ownerId, value.text);

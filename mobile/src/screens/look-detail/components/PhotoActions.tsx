@@ -2,7 +2,6 @@ import Crop from 'lucide-react-native/icons/crop';
 import Split from 'lucide-react-native/icons/split';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '#/components/design-system/Icon';
 import { Tappable, type TappableProps } from '#/components/design-system/Tappable';
@@ -11,6 +10,7 @@ import { useAppNavigation } from '#/navigation/types';
 import type { LookView, PhotoView } from '#/state/lookbook/lookbook';
 import { chooseCover, removePhoto, splitPhoto } from '#/state/lookbook/photo-actions';
 import { space, TIGHT_FONT_SCALE, type Tone } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function PhotoActions({ look, photo, isOwn }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnly = look.photos.length === 1;
   const isCover = photo === look.photos[0];

@@ -1,5 +1,4 @@
 import Images from 'lucide-react-native/icons/images';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -7,10 +6,10 @@ import { Tappable } from '#/components/design-system/Tappable';
 import { formatNumber } from '#/format/numbers';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 /** In the corner of the Look's photo, when it has others. */
 export function PhotoCount({ look, onPress }: { look: LookView; onPress: () => void }) {
-  const { t } = useTranslation();
   const count = look.photos.length;
   return (
     <Tappable
@@ -25,7 +24,6 @@ export function PhotoCount({ look, onPress }: { look: LookView; onPress: () => v
 }
 
 export function PhotosRow({ look, onPress }: { look: LookView; onPress: () => void }) {
-  const { t } = useTranslation();
   return (
     <ListRow
       testID="look-photos-open"

@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -14,6 +13,7 @@ import type { Neighbours } from '#/screens/look-detail/hooks/useNeighbours';
 import { type Step, usePagerGestures } from '#/screens/look-detail/hooks/usePagerGestures';
 import type { LookView, PhotoRef } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 /** The photo leaves this much to the header, the last wear, two lines of notes and the buttons. */
 const ROOM_FOR_THE_REST = 344;
@@ -27,7 +27,6 @@ interface Props extends Neighbours {
 }
 
 export function PhotoPager({ look, photo, previous, next, index, onShow }: Props) {
-  const { t } = useTranslation();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [measuredWidth, setMeasuredWidth] = useState<number>();

@@ -1,7 +1,6 @@
 import { latestPhotoFirst } from '@lookbook/core/looks/merge';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { List } from '#/components/design-system/List';
@@ -10,6 +9,7 @@ import { Thumbnail } from '#/components/looks/Photo';
 import { formatDate } from '#/format/dates';
 import type { LookView, PhotoView } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -19,7 +19,6 @@ interface Props {
 
 /** Every photo, the latest first. The cover is marked in its place, so choosing one moves nothing. */
 export function PhotoStrip({ look, shown, onShow }: Props) {
-  const { t } = useTranslation();
   const photos = useMemo(() => [...look.photos].sort(latestPhotoFirst), [look.photos]);
 
   function renderPhoto({ item }: { item: PhotoView }) {

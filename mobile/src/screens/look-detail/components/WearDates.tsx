@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Button } from '#/components/design-system/Button';
@@ -19,6 +18,7 @@ import { wearNoteLine } from '#/format/looks';
 import { removeWear } from '#/state/lookbook/look-actions';
 import { type LookView, photoOn, type PhotoRef, type WearView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const LATEST_SHOWN = 5;
 
@@ -30,7 +30,6 @@ interface Props {
 
 /** The latest wears, and all of them in a sheet. */
 export function WearDates({ look, today, canRemove }: Props) {
-  const { t } = useTranslation();
   const sheet = useOverlay();
   const note = useWearNote();
   if (look.wears.length === 0) return null;
@@ -90,7 +89,6 @@ interface RowProps {
 }
 
 function WornDay(props: RowProps) {
-  const { t } = useTranslation();
   const { wornOn, pending } = props.wear;
   const date = formatDate(wornOn);
   return (

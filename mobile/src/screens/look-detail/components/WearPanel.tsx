@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { useOverlay } from '#/components/design-system/useOverlay';
@@ -9,6 +8,7 @@ import { logWear } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { today as todayNow } from '#/state/session/today';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   look: LookView;
@@ -18,7 +18,6 @@ interface Props {
 
 /** The owner's pinned buttons. */
 export function WearPanel({ look, today, onAddNote }: Props) {
-  const { t } = useTranslation();
   const earlier = useOverlay();
   const worn = look.wears.map(wear => wear.wornOn);
   const log = (date: CalendarDate) => void logWear(look, date, onAddNote);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '#/components/design-system/Button';
 import { Dialog } from '#/components/design-system/Dialog';
 import { useOverlay } from '#/components/design-system/useOverlay';
@@ -6,6 +5,7 @@ import { useMerging } from '#/components/looks/merge/useMerging';
 import { useAppNavigation } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { mergeLooks } from '#/state/merging/merges';
+import { t } from '#/translations';
 
 /** More than this is likelier to be a slip after "All", and Undo lasts only a moment. */
 const MOST_WITHOUT_ASKING = 10;
@@ -17,7 +17,6 @@ interface Props extends Pick<ButtonProps, 'style'> {
 
 /** With nothing selected, it leads to the Looks that the server would merge. */
 export function MergeButton({ looks, onDone, style }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const asking = useOverlay();
   const { prepare, sheet } = useMerging();

@@ -1,7 +1,6 @@
 import { namesByUse } from '@lookbook/core/looks/names';
 import { allTags } from '@lookbook/core/looks/tags';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Text } from '#/components/design-system/Text';
@@ -9,6 +8,7 @@ import { toggled } from '#/components/design-system/useSelection';
 import { tagLabel } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import type { Names } from '#/state/lookbook/remove-names';
+import { t } from '#/translations';
 
 /** Of each kind, the most used first. A smaller selection reaches the rest. */
 const MOST_SHOWN = 60;
@@ -21,7 +21,6 @@ interface Props {
 
 /** The tags and pieces that any of these Looks has, to choose from. */
 export function NamesInUse({ looks, value, onChange }: Props) {
-  const { t } = useTranslation();
   const inUse = useMemo(
     () => ({
       tags: namesByUse(looks.flatMap(allTags)),

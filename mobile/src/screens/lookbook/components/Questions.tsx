@@ -4,7 +4,6 @@ import { type Planned, unconfirmedPlan } from '@lookbook/core/plans/planned';
 import { isLogged } from '@lookbook/core/wears/missed-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Icon } from '#/components/design-system/Icon';
@@ -19,6 +18,7 @@ import { logWear } from '#/state/lookbook/look-actions';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
 import { sizes } from '#/theme';
+import { t } from '#/translations';
 import { Prompt } from './Prompt';
 import { RepeatsLine } from './RepeatsLine';
 
@@ -42,7 +42,6 @@ interface Props {
 
 /** At most one question at a time, and none while a draft is on offer. */
 export function Questions({ lookbook, hidden, style }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const yesterday = addDays(today, -1);
@@ -81,7 +80,6 @@ export function Questions({ lookbook, hidden, style }: Props) {
 
 /** Either answer settles it on every device: one logs the day, the other removes the plan. */
 function PlanQuestion(props: Planned<LookView> & Pick<Props, 'style'> & { today: CalendarDate }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { plan, look, today, style } = props;
   const open = (focus?: 'notes') => navigation.navigate('LookDetail', { lookId: look.id, focus });

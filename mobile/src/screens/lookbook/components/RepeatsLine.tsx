@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -15,6 +14,7 @@ import { putRepeatsAway, usePutAwayUpTo } from '#/state/merging/put-away';
 import { isSure } from '#/state/merging/stacks';
 import { useOpenStacks, useSuggestions } from '#/state/merging/suggestions';
 import { colors, radii, space } from '#/theme';
+import { t } from '#/translations';
 
 /** A smaller import is read so soon that a line about the wait would only flash. */
 const LONG_IMPORT = 10;
@@ -27,7 +27,6 @@ interface Props {
 
 /** Leads to "Same outfit?" when there are sure repeats, and after an import also doubtful ones. */
 export function RepeatsLine({ lookbook, hidden, style }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const suggestions = useSuggestions(lookbook, { polls: useIsFocused(), slows: true });
   const stacks = useOpenStacks(lookbook, suggestions.stacks);

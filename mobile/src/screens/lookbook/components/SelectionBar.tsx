@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { useOverlay } from '#/components/design-system/useOverlay';
@@ -6,6 +5,7 @@ import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { MergeButton } from './MergeButton';
 import { TagSheet } from './TagSheet';
 
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function SelectionBar({ looks, onDone }: Props) {
-  const { t } = useTranslation();
   const tagging = useOverlay();
   const deleting = useOverlay();
   const restoring = looks.length > 0 && looks.every(look => look.archived);

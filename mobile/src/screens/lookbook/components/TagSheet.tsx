@@ -3,7 +3,6 @@ import { withChanges } from '@lookbook/core/looks/changes';
 import { enteredNames, nameEntry } from '@lookbook/core/looks/names';
 import { lookContentSchema } from '@lookbook/core/records/look';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
@@ -16,6 +15,7 @@ import { edits } from '#/state/lookbook/lookbook-actions';
 import { NO_NAMES, planRemoval, removeNames } from '#/state/lookbook/remove-names';
 import { useUser } from '#/state/session/account';
 import { attempt, showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 import { NamesInUse } from './NamesInUse';
 
 const MODES = ['add', 'remove'] as const;
@@ -29,7 +29,6 @@ interface Props extends OverlayState {
 
 /** Adds tags and pieces to all of the Looks, or to none if one would pass a limit; or removes some. */
 export function TagSheet({ looks, onDone, ...overlay }: Props) {
-  const { t } = useTranslation();
   const ownerId = useUser().id;
   const { closeThen, props } = useAfterClose(overlay);
   const [tagEntry, setTagEntry] = useState(nameEntry());

@@ -1,6 +1,5 @@
 import type { Planned } from '@lookbook/core/plans/planned';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -10,6 +9,7 @@ import { useAppNavigation } from '#/navigation/types';
 import { removePlan } from '#/state/days/plan-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { Prompt } from './Prompt';
 
 interface Props extends Planned<LookView> {
@@ -17,7 +17,6 @@ interface Props extends Planned<LookView> {
 }
 
 export function TodaysPlan({ plan, look, onWear }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Prompt

@@ -1,7 +1,6 @@
 import { isWornOn } from '@lookbook/core/wears/worn-look';
 import Check from 'lucide-react-native/icons/check';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -11,10 +10,10 @@ import { useAppNavigation } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 /** Today's Look, beside the footer, where its arrival moves nothing. `looks` are in the usual order. */
 export const WornToday = memo(function WornToday({ looks }: { looks: readonly LookView[] }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const look = useMemo(() => {

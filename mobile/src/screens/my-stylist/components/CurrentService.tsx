@@ -1,7 +1,6 @@
 import type { StylingService } from '@lookbook/core/api/services';
 import type { StylistCard } from '@lookbook/core/api/stylists';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Button } from '#/components/design-system/Button';
@@ -12,6 +11,7 @@ import { StylistIntro } from '#/components/styling/StylistIntro';
 import { formatTerms, statusLabel } from '#/format/services';
 import { useAppNavigation } from '#/navigation/types';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { DeliveredLooks } from './DeliveredLooks';
 import { ServiceSteps } from './ServiceSteps';
 import { SharingTerms } from './SharingTerms';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 export function CurrentService({ service, stylist }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const name = stylist.displayName;
   const isRequest = service.status === 'requested';

@@ -1,7 +1,6 @@
 import type { StylingService } from '@lookbook/core/api/services';
 import { compareLooks } from '@lookbook/core/looks/order';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Carousel } from '#/components/design-system/Carousel';
 import { Section } from '#/components/design-system/Section';
@@ -14,6 +13,7 @@ import { formatProgress } from '#/format/services';
 import { useAppNavigation } from '#/navigation/types';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { grid, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 /** Of the page's width, so that the next Look shows at its edge. */
 const CARD_SHARE = 0.7;
@@ -23,7 +23,6 @@ const IN_FULL = 6;
 
 /** A service's Looks, newest first, each with its notes. */
 export function DeliveredLooks({ service, name }: { service: StylingService; name: string }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { looks } = useLookbook();
   const width = Math.min(useWindowDimensions().width, sizes.readable) * CARD_SHARE;

@@ -1,14 +1,13 @@
 import type { Services } from '@lookbook/core/api/services';
 import { accessEndsAt } from '@lookbook/core/stylists/access';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Section } from '#/components/design-system/Section';
 import { formatDeadline, formatProgress } from '#/format/services';
 import { serviceAllows } from '#/state/styling/clients';
+import { t } from '#/translations';
 
 export function EarlierServices({ services }: Services) {
-  const { t } = useTranslation();
   if (services.length === 0) return null;
   return (
     <Section title={t('stylist.service.earlier')}>

@@ -1,13 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { Text } from '#/components/design-system/Text';
 import { useAppNavigation } from '#/navigation/types';
+import { t } from '#/translations';
 
 /** The way to a stylist: the quiz, or the matches of one that was taken. */
 export function Invitation({ quizTaken }: { quizTaken?: boolean }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const quiz = { testID: 'stylist-take-quiz', onPress: () => navigation.navigate('Quiz') };
 

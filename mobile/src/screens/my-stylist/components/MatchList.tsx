@@ -1,6 +1,5 @@
 import type { Match, StylistCard } from '@lookbook/core/api/stylists';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Button } from '#/components/design-system/Button';
@@ -9,10 +8,10 @@ import { useOverlay } from '#/components/design-system/useOverlay';
 import { StylistIntro } from '#/components/styling/StylistIntro';
 import { formatTerms } from '#/format/services';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { RequestSheet } from './RequestSheet';
 
 export function MatchList({ matches, canRequest }: { matches: Match[]; canRequest: boolean }) {
-  const { t } = useTranslation();
   const sheet = useOverlay();
   const [chosen, setChosen] = useState<{ stylist: StylistCard; opening: number }>();
 

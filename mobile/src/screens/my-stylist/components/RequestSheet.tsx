@@ -2,7 +2,6 @@ import { faultIn } from '@lookbook/core/api/fields';
 import { newServiceSchema } from '@lookbook/core/api/services';
 import type { StylistCard } from '@lookbook/core/api/stylists';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ApiError } from '#/api/errors';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
@@ -15,6 +14,7 @@ import { useAppNavigation } from '#/navigation/types';
 import { useDraft } from '#/state/drafts/useDrafts';
 import { showToast } from '#/state/session/toasts';
 import { useMatches, useRequestService } from '#/state/styling/services';
+import { t } from '#/translations';
 import { SharingTerms } from './SharingTerms';
 
 interface Props {
@@ -24,7 +24,6 @@ interface Props {
 }
 
 export function RequestSheet({ sheet, chosen }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const request = useRequestService();
   const { value: note = '', keep, discard } = useDraft('request');

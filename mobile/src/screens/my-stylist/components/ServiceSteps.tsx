@@ -1,18 +1,17 @@
 import type { StylingService } from '@lookbook/core/api/services';
 import { ACTIVE_STATUSES, serviceDeadline } from '@lookbook/core/stylists/service-steps';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Text } from '#/components/design-system/Text';
 import { formatDeadline, statusLabel } from '#/format/services';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const STEPS = [...ACTIVE_STATUSES, 'closed'] as const;
 
 /** The road from request to close, with a sentence about the step that the service is at. */
 export function ServiceSteps({ service, name }: { service: StylingService; name: string }) {
-  const { t } = useTranslation();
   const reached = STEPS.findIndex(step => step === service.status);
   const date = formatDeadline(serviceDeadline(service));
 

@@ -2,12 +2,12 @@ import { DAYS_READABLE_AFTER_CLOSE } from '@lookbook/core/stylists/service-steps
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Section } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 const TERMS = [
   ['request', UserRound],
@@ -16,7 +16,6 @@ const TERMS = [
 ] as const;
 
 export function SharingTerms() {
-  const { t } = useTranslation();
   return (
     <Section testID="sharing-terms" title={t('stylist.sharing.title')}>
       {TERMS.map(([term, glyph]) => (

@@ -1,12 +1,11 @@
 import { LIMITS } from '@lookbook/core/limits';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { ErrorNotice } from '#/components/design-system/Notice';
 import type { ProfileForm } from '#/screens/profile/hooks/useProfileForm';
+import { t } from '#/translations';
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
-  const { t } = useTranslation();
   return (
     <>
       <Field
@@ -30,7 +29,6 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
 }
 
 export function ProfileSave({ form }: { form: ProfileForm }) {
-  const { t } = useTranslation();
   return (
     <>
       <ErrorNotice testID="profile-error" error={form.failure} />

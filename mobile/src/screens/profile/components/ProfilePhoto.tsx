@@ -1,5 +1,4 @@
 import type { StylistProfile } from '@lookbook/core/api/stylists';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describePhotoProblem } from '#/components/capture/photo-problem';
 import { PickNotice } from '#/components/capture/PickNotice';
@@ -16,6 +15,7 @@ import { uploadPickedPhoto } from '#/state/lookbook/upload-photo';
 import { useOnlineAction } from '#/state/session/queries';
 import { useChangeProfile } from '#/state/styling/services';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 const describeFailure = (error: Error, name = '') =>
   error instanceof PhotoError
@@ -23,7 +23,6 @@ const describeFailure = (error: Error, name = '') =>
     : describeError(error);
 
 export function ProfilePhoto({ profile }: { profile: StylistProfile }) {
-  const { t } = useTranslation();
   const { pick, problem } = usePhotoPicking();
   const change = useChangeProfile();
   const replace = useOnlineAction({

@@ -1,6 +1,5 @@
 import type { QuizQuestion } from '@lookbook/core/stylists/quiz-questions';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -10,6 +9,7 @@ import { Swatches } from '#/components/styling/Swatches';
 import { questionWording } from '#/format/quiz';
 import { useUser } from '#/state/session/account';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   question: QuizQuestion;
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function Question({ question, chosen, onChange }: Props) {
-  const { t } = useTranslation();
   const isStylist = useUser().role === 'stylist';
   const { multiple } = question;
   const { text, options, details } = questionWording(question.id);

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
@@ -9,6 +8,7 @@ import { Stat, StatRow } from '#/components/insights/Stat';
 import { formatNumber } from '#/format/numbers';
 import { useAppNavigation } from '#/navigation/types';
 import { forgetEndedImport } from '#/state/merging/put-away';
+import { t } from '#/translations';
 
 interface Props {
   foundNone: boolean;
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function Result({ foundNone, more, onMore }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const scope = useScope(undefined, 'all');
   const looks = scope.looks.filter(look => !look.archived).length;

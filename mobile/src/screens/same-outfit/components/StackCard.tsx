@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { HeaderWord } from '#/components/design-system/Header';
@@ -17,6 +16,7 @@ import { lookName } from '#/format/looks';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { isSure, type StackView, type Verdict } from '#/state/merging/stacks';
 import { grid, radii, space } from '#/theme';
+import { t } from '#/translations';
 
 const COLUMNS = { enlarged: 2, few: 3, many: 4 };
 
@@ -28,7 +28,6 @@ interface Props extends Verdict {
 /** Its page renders again for each card that is measured, and as it scrolls. */
 export const StackCard = memo(function StackCard(props: Props) {
   const { stack, same, onToggle, onNotTheSame } = props;
-  const { t } = useTranslation();
   const [isLarge, setLarge] = useState(false);
   const { looks } = stack;
   const [count, id] = [looks.length, looks[0]?.id];

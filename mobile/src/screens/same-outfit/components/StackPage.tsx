@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { HeaderWord } from '#/components/design-system/Header';
@@ -9,6 +8,7 @@ import { useSeenParts } from '#/screens/same-outfit/hooks/useSeenParts';
 import type { LookView } from '#/state/lookbook/lookbook';
 import type { StackView, Verdict } from '#/state/merging/stacks';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { StackCard } from './StackCard';
 
 const HINT = 'hint';
@@ -28,7 +28,6 @@ interface Props {
 
 /** Its button answers the stacks that have been in view: a screenful, or more after scrolling. */
 export function StackPage({ verdicts, total, isFirst, onConfirm, onFinish, ...actions }: Props) {
-  const { t } = useTranslation();
   const keys = verdicts.map(({ stack }) => stack.key);
   const { seen, pageProps, measure } = useSeenParts(isFirst ? [HINT, ...keys] : keys);
   const judged = verdicts.filter(({ stack }) => seen.has(stack.key));

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '#/components/design-system/EmptyState';
 import { LoadFailure } from '#/components/design-system/OnlineData';
@@ -11,10 +10,10 @@ import { Text } from '#/components/design-system/Text';
 import { useIsOffline } from '#/state/lookbook/sync-status';
 import type { Suggestions } from '#/state/merging/suggestions';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 /** While photos are sent, and then read by the server. */
 export function Waiting({ suggestions }: { suggestions: Suggestions }) {
-  const { t } = useTranslation();
   const { unsent, unread, error, refetch } = suggestions;
   const stage = unsent > 0 ? 'sending' : 'reading';
   const isOffline = useIsOffline();
@@ -51,7 +50,6 @@ export function Waiting({ suggestions }: { suggestions: Suggestions }) {
 }
 
 function Countdown({ left }: { left: number }) {
-  const { t } = useTranslation();
   const [most, setMost] = useState(left);
   if (left > most) setMost(left);
   if (left === 0) return null;

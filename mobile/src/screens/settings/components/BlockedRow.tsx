@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -8,10 +7,10 @@ import { Text } from '#/components/design-system/Text';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { formatNumber } from '#/format/numbers';
 import { useBlocks, useUnblock } from '#/state/styling/safety';
+import { t } from '#/translations';
 
 /** Shows only once somebody is blocked. */
 export function BlockedRow() {
-  const { t } = useTranslation();
   const sheet = useOverlay();
   const blocks = useBlocks();
   const unblocking = useUnblock();

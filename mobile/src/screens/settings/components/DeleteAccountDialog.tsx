@@ -1,7 +1,6 @@
 import type { Confirmation } from '@lookbook/core/api/platform-sign-in';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { confirmIdentity } from '#/api/account';
 import { ApiError } from '#/api/errors';
 import { Button } from '#/components/design-system/Button';
@@ -12,11 +11,11 @@ import type { OverlayState } from '#/components/design-system/useOverlay';
 import type { SignInOffer } from '#/device/system/sign-in-providers';
 import { useSignInOffers } from '#/state/session/about';
 import { deleteOwnAccount, useUser } from '#/state/session/account';
+import { t } from '#/translations';
 import { FormDialog } from './FormDialog';
 
 /** The server says when the sign-in is too old to go by, and only then is the user asked again. */
 export function DeleteAccountDialog(overlay: OverlayState) {
-  const { t } = useTranslation();
   const { role, hasPassword } = useUser();
   const offers = useSignInOffers();
   const [mustConfirm, setMustConfirm] = useState(false);

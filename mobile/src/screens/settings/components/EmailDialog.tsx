@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { changeEmailSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { changeEmail } from '#/api/account';
 import { submitWith } from '#/components/design-system/form-errors';
 import { EmailField, PasswordField } from '#/components/design-system/FormField';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { rememberUser, useUser } from '#/state/session/account';
+import { t } from '#/translations';
 import { FormDialog } from './FormDialog';
 
 export function EmailDialog(overlay: OverlayState) {
-  const { t } = useTranslation();
   const values = { email: useUser().email ?? '', password: '' };
   const form = useForm({ resolver: zodResolver(changeEmailSchema), values });
   const save = submitWith(form, async change => {

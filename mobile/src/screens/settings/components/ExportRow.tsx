@@ -1,13 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { ListRow } from '#/components/design-system/ListRow';
 import { exportData, useIsExporting } from '#/state/session/export';
 import { colors } from '#/theme';
+import { t } from '#/translations';
 
 export function ExportRow() {
-  const { t } = useTranslation();
   const busy = useIsExporting();
   return (
     <ListRow

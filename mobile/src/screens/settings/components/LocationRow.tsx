@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '#/components/design-system/SwitchRow';
 import { attempt } from '#/state/session/toasts';
 import { askForLocation } from '#/state/weather/ask-for-location';
 import { type LocationState, turnLocationOff, useLocationWatch } from '#/state/weather/location';
+import { t } from '#/translations';
 
 const IN_USE: LocationState['status'][] = ['checking', 'found', 'unavailable'];
 
 export function LocationRow() {
-  const { t } = useTranslation();
   const { status } = useLocationWatch();
   const hasTrouble = status === 'denied' || status === 'unavailable';
   return (

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { accountChangesSchema } from '@lookbook/core/api/accounts';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { changeAccount } from '#/api/account';
 import { submitWith } from '#/components/design-system/form-errors';
 import { NameField } from '#/components/design-system/FormField';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { rememberUser, useUser } from '#/state/session/account';
+import { t } from '#/translations';
 import { FormDialog } from './FormDialog';
 
 export function NameDialog(overlay: OverlayState) {
-  const { t } = useTranslation();
   const { displayName } = useUser();
   const form = useForm({ resolver: zodResolver(accountChangesSchema), values: { displayName } });
   const save = submitWith(form, async changes => {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -9,11 +8,11 @@ import { openSystemSettings } from '#/device/system/system-settings';
 import { formatHour } from '#/format/dates';
 import { changeReminder, turnReminderOn, useMayRemind, useReminder } from '#/state/days/reminder';
 import { attempt } from '#/state/session/toasts';
+import { t } from '#/translations';
 
 const HOURS = Array.from({ length: 18 }, (_, index) => 6 + index);
 
 export function ReminderRows() {
-  const { t } = useTranslation();
   const { isOn = false, hour = 0 } = useReminder() ?? {};
   const isAllowed = useMayRemind(isOn);
   const choosing = useOverlay();

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isNotFound } from '#/api/errors';
 import { ServerAddressField } from '#/components/account/ServerAddressField';
 import { submitWith } from '#/components/design-system/form-errors';
@@ -7,11 +6,11 @@ import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { followServer, useAccount } from '#/state/session/account';
 import { findServer } from '#/state/session/server-url';
+import { t } from '#/translations';
 import { FormDialog } from './FormDialog';
 
 /** For a server that has moved, as one at home does when the router gives it another address. */
 export function ServerRow() {
-  const { t } = useTranslation();
   const dialog = useOverlay();
   const address = useAccount(state => state.serverUrl);
   const form = useForm({ values: { address } });

@@ -1,6 +1,5 @@
 import { type Units, unitsField } from '@lookbook/core/api/accounts';
 import { TEMPERATURE_SYMBOL } from '@lookbook/core/weather/temperature';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { changeAccount } from '#/api/account';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -10,11 +9,11 @@ import { rememberUser, useUser } from '#/state/session/account';
 import { useOnlineAction } from '#/state/session/queries';
 import { showErrorToast } from '#/state/session/toasts';
 import { sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const OPTIONS = unitsField.options.map(value => ({ value, label: TEMPERATURE_SYMBOL[value] }));
 
 export function UnitsRow() {
-  const { t } = useTranslation();
   const saved = useUser().units;
   const change = useOnlineAction({
     // One at a time, so that the last tap is the one that stands.

@@ -1,12 +1,12 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { keepBothNotes } from '@lookbook/core/looks/merge';
 import { characterCount } from '@lookbook/core/text';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Card } from '#/components/design-system/Section';
 import { Text } from '#/components/design-system/Text';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { attempt } from '#/state/session/toasts';
+import { t } from '#/translations';
 
 interface Props {
   writeId: string;
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export function NotesChoice({ writeId, mine, theirs, base }: Props) {
-  const { t } = useTranslation();
   const both = keepBothNotes(theirs, mine, base);
   const keep = (choice: 'keepMine' | 'keepTheirs' | 'keepBoth', notes: string) => (
     <Button

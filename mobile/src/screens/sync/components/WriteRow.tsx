@@ -1,6 +1,5 @@
 import { tagsFromNames } from '@lookbook/core/looks/tags';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { ProgressBar } from '#/components/design-system/ProgressBar';
@@ -15,6 +14,7 @@ import { attempt } from '#/state/session/toasts';
 import { lookIdOf } from '#/sync/lookbook-view';
 import { photoAt } from '#/sync/records/look';
 import { colors, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { NotesChoice } from './NotesChoice';
 
 interface Props {
@@ -23,7 +23,6 @@ interface Props {
 }
 
 export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
-  const { t } = useTranslation();
   const { id, ownerId, problem, subject } = write;
   const look = useReplicaState(state =>
     state.lookbooks[ownerId]?.lookById.get(lookIdOf(write) ?? ''),
@@ -83,7 +82,6 @@ const PAST_RETRYING: Problem['kind'][] = ['lookDeleted', 'draftErased', 'boardEr
 
 function Actions({ write, onDiscard }: Props) {
   const { id, problem } = write;
-  const { t } = useTranslation();
   const button = (name: string, label: string, onPress: () => void) => (
     <Button
       testID={`sync-${name}-${id}`}

@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { MessagePhoto } from './MessagePhoto';
 
 interface Props {
@@ -24,7 +24,6 @@ interface Props {
 
 export function Bubble(props: Props) {
   const { id, text, photo, isOwn, note, failed, onOpenPhoto, onReport, children } = props;
-  const { t } = useTranslation();
   const picture = photo && <MessagePhoto photo={photo} />;
   return (
     <View

@@ -5,7 +5,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { PickNotice } from '#/components/capture/PickNotice';
 import { GROW_WITH_TEXT } from '#/components/design-system/Field';
@@ -17,9 +16,9 @@ import { edits } from '#/state/lookbook/lookbook-actions';
 import { attempt } from '#/state/session/toasts';
 import type { Topic } from '#/state/threads/conversations';
 import { colors, PINNED_FONT_SCALE, radii, sizes, space, typography } from '#/theme';
+import { t } from '#/translations';
 
 export function Composer(topic: Topic & { stylistId: string }) {
-  const { t } = useTranslation();
   const { typed, type, putBack, photo, preparing, problem, pick, dropPhoto } =
     useMessageDraft(topic);
   const [storing, setStoring] = useState(false);

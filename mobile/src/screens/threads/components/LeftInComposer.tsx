@@ -1,5 +1,4 @@
 import { type ReactNode, useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
@@ -12,10 +11,10 @@ import { useUser } from '#/state/session/account';
 import { useServices } from '#/state/styling/services';
 import { type Topic, topicKey } from '#/state/threads/conversations';
 import { sizes } from '#/theme';
+import { t } from '#/translations';
 
 /** What was being written when the thread turned read-only, so that it can still be copied. */
 export function LeftInComposer({ topic, children }: { topic: Topic; children?: ReactNode }) {
-  const { t } = useTranslation();
   const { typed: text, photo, discard } = useMessageDraft(topic);
   return (
     <Notice testID="composer-left" message={text?.trim() || photo ? t('threads.notSent') : null}>
@@ -37,7 +36,6 @@ export function LeftInComposer({ topic, children }: { topic: Topic; children?: R
 
 /** A draft of version 0.1 names no stylist. It joins this thread only if it can be for no other. */
 export function OlderDraft({ topic, canSend }: { topic: Topic; canSend: boolean }) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const { role } = useUser();
   const { clientId: ownerId, lookId } = topic;

@@ -1,7 +1,6 @@
 import type { Message, Thread } from '@lookbook/core/records/thread';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { List } from '#/components/design-system/List';
@@ -17,6 +16,7 @@ import { useUser } from '#/state/session/account';
 import { useToday } from '#/state/session/today';
 import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { Bubble } from './Bubble';
 import { MessagePhoto } from './MessagePhoto';
 import { UnsentBubble } from './UnsentBubble';
@@ -39,7 +39,6 @@ const typeOf = (row: Row) => (isSent(row) ? (row.imageKey ? 'photo' : 'text') : 
 const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 export function MessageList({ thread, messages, unsent, ownerId, canSend, onReport }: Props) {
-  const { t } = useTranslation();
   const userId = useUser().id;
   const today = useToday();
   const list = useRef<FlashListRef<Row>>(null);

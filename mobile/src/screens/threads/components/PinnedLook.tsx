@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '#/components/design-system/ListRow';
 import { lookName } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import type { LookView, PhotoRef } from '#/state/lookbook/lookbook';
+import { t } from '#/translations';
 import { LookThumbnail } from './LookThumbnail';
 
 interface Props {
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function PinnedLook({ lookId, ownerId, look, photo }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (photo === undefined) return null;
   const leading = <LookThumbnail photo={photo} />;

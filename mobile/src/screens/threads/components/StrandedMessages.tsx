@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readableColumn } from '#/components/design-system/Screen';
 import { Section } from '#/components/design-system/Section';
 import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { UnsentBubble } from './UnsentBubble';
 
 /** Unsent messages with nobody to list them under, such as those to a former client. */
 export function StrandedMessages({ messages }: { messages: readonly UnsentMessage[] }) {
-  const { t } = useTranslation();
   if (messages.length === 0) return null;
   return (
     <Section

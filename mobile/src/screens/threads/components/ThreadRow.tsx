@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import Handshake from 'lucide-react-native/icons/handshake';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { ListRow } from '#/components/design-system/ListRow';
@@ -14,7 +13,7 @@ import { useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
 import type { Conversation } from '#/state/threads/conversations';
 import { space } from '#/theme';
-import { t as translate } from '#/translations';
+import { t } from '#/translations';
 import { lookPhotoOf, LookThumbnail } from './LookThumbnail';
 
 const PREVIEW_CHARACTERS = 120;
@@ -32,16 +31,15 @@ function oneLine(text: string): string {
 
 /** What the user has not sent comes first, unless a reply waits to be read. */
 function previewOf({ thread, unsent, draft }: Conversation, userId: string): string {
-  const line = (text: string) => ({ text: oneLine(text) || translate('threads.photo') });
+  const line = (text: string) => ({ text: oneLine(text) || t('threads.photo') });
   const [last, waiting] = [thread?.lastMessage, unsent.at(-1)];
-  if (draft && !thread?.unread) return translate('threads.draft', line(draft.value));
-  if (waiting && !thread?.unread) return translate('threads.fromYou', line(waiting.text));
-  if (last?.senderId === userId) return translate('threads.fromYou', line(last.text));
+  if (draft && !thread?.unread) return t('threads.draft', line(draft.value));
+  if (waiting && !thread?.unread) return t('threads.fromYou', line(waiting.text));
+  if (last?.senderId === userId) return t('threads.fromYou', line(last.text));
   return last ? line(last.text).text : '';
 }
 
 export function ThreadRow({ conversation, today }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUser().id;
   const {

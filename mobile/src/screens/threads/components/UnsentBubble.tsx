@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { discardWrite, edits } from '#/state/lookbook/lookbook-actions';
@@ -7,10 +6,10 @@ import { describeProblem } from '#/state/lookbook/sync-status';
 import { attempt } from '#/state/session/toasts';
 import type { UnsentMessage } from '#/state/threads/conversations';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { Bubble } from './Bubble';
 
 export function UnsentBubble({ message, canSend }: { message: UnsentMessage; canSend: boolean }) {
-  const { t } = useTranslation();
   const { messageId: id, text, photo, problem } = message;
   const isHeldUp = useReplicaState(state => !!(state.failure ?? state.uploadFailure));
   const note = problem

@@ -1,6 +1,5 @@
 import type { Provider } from '@lookbook/core/api/platform-sign-in';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { signInWithPlatform } from '#/api/account';
 import { ApiError } from '#/api/errors';
@@ -13,10 +12,10 @@ import { beginSession } from '#/state/session/account';
 import { forgetKeptName, useNewcomer, withKeptName } from '#/state/session/newcomer';
 import { showErrorToast } from '#/state/session/toasts';
 import { colors, radii } from '#/theme';
+import { t } from '#/translations';
 
 /** One button for each provider that both the server and the phone are set up for. */
 export function PlatformButtons() {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [busyWith, setBusyWith] = useState<Provider>();
 

@@ -1,11 +1,11 @@
 import { type Role, roleField } from '@lookbook/core/api/accounts';
 import { type Control, type FieldPath, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '#/components/design-system/FormField';
 import { Section } from '#/components/design-system/Section';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
 import { Text } from '#/components/design-system/Text';
 import { useAbout } from '#/state/session/about';
+import { t } from '#/translations';
 
 interface RoleValues {
   role: Role;
@@ -20,7 +20,6 @@ interface Props<Values extends RoleValues, Output> {
 /** Client or stylist, and an invite code where one is needed. */
 export function RoleFields<Values extends RoleValues, Output>(props: Props<Values, Output>) {
   const { testID, control } = props;
-  const { t } = useTranslation();
   const { field } = useController({ control, name: 'role' as FieldPath<Values> });
   const role = field.value as Role;
   const isByInvite = useAbout()?.signUp === 'invite';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AboutLinks } from '#/components/account/AboutLinks';
 import { Text } from '#/components/design-system/Text';
+import { t } from '#/translations';
 
 /** Both stores ask that people accept the terms before they can write to others. */
 export function TermsNote({ testID }: { testID: string }) {
-  const { t } = useTranslation();
   return (
     <View>
       <Text variant="caption" tone="muted" centered>

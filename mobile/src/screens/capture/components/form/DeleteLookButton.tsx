@@ -1,14 +1,13 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '#/components/design-system/IconButton';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { useAppNavigation } from '#/navigation/types';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
+import { t } from '#/translations';
 
 export function DeleteLookButton({ look }: { look: LookView }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   if (!useLookRights(look).delete) return null;

@@ -1,7 +1,6 @@
 import { faultIn } from '@lookbook/core/api/fields';
 import { LIMITS } from '@lookbook/core/limits';
 import { notesField } from '@lookbook/core/records/look';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '#/components/design-system/Field';
 import { PiecePicker } from '#/components/looks/PiecePicker';
@@ -9,6 +8,7 @@ import { TagPicker } from '#/components/looks/TagPicker';
 import type { LookFields } from '#/state/drafts/fields';
 import { useOwner } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   /** Its parts get `<testID>-tag`, `-pieces` and `-notes`. */
@@ -20,7 +20,6 @@ interface Props {
 
 /** Tags, pieces and notes: the same for one Look and for an import. */
 export function DetailFields({ testID, ownerId, fields, onChange }: Props) {
-  const { t } = useTranslation();
   const { isOwn } = useOwner(ownerId);
   return (
     <View style={styles.fields}>

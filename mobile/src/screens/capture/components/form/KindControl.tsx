@@ -1,7 +1,7 @@
 import { LOOK_KINDS, type LookKind } from '@lookbook/core/looks/tags';
-import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '#/components/design-system/SegmentedControl';
 import { kindLabel } from '#/format/looks';
+import { t } from '#/translations';
 
 interface Props {
   testID: string;
@@ -10,7 +10,6 @@ interface Props {
 }
 
 export function KindControl(props: Props) {
-  const { t } = useTranslation();
   const options = LOOK_KINDS.map(value => ({ value, label: kindLabel(value) }));
   return <SegmentedControl {...props} label={t('capture.photo.kind')} options={options} />;
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { formatDay } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import type { useDraftActions } from '#/screens/capture/hooks/useDraftActions';
@@ -10,6 +9,7 @@ import { useDraftStore } from '#/state/drafts/useDrafts';
 import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { showToast, undoWith } from '#/state/session/toasts';
 import { useToday } from '#/state/session/today';
+import { t } from '#/translations';
 import { LikelyLooks } from './LikelyLooks';
 
 interface Props extends Pick<ReturnType<typeof useDraftActions>, 'save' | 'saving'> {
@@ -20,7 +20,6 @@ interface Props extends Pick<ReturnType<typeof useDraftActions>, 'save' | 'savin
 
 /** Offers to save a new photo with the Look that it shows, in place of making a twin. */
 export function KnownOutfit({ draft, photo, likelyIds, save, saving }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useDraftStore();
   const lookbook = useLookbook();

@@ -1,5 +1,4 @@
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/design-system/Icon';
 import { Section } from '#/components/design-system/Section';
@@ -13,6 +12,7 @@ import { lookName } from '#/format/looks';
 import type { LookbookView, LookView } from '#/state/lookbook/lookbook';
 import { useToday } from '#/state/session/today';
 import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 
 const PLACES = [0, 1, 2];
 
@@ -29,7 +29,6 @@ interface Props {
 
 /** It has its full size from the start, so that nothing moves when the answer comes. */
 export function LikelyLooks({ lookbook, lookIds, title, outcome, disabled, onChoose }: Props) {
-  const { t } = useTranslation();
   const today = useToday();
   const picking = useOverlay();
   const likely = lookIds?.flatMap(id => lookbook.lookById.get(id) ?? []) ?? [];

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '#/components/capture/DiscardDialog';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
@@ -24,6 +23,7 @@ import { saveLook } from '#/state/drafts/save-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
 import { useToday } from '#/state/session/today';
+import { t } from '#/translations';
 import { DeleteLookButton } from './DeleteLookButton';
 import { DetailFields } from './DetailFields';
 import { KnownOutfit } from './KnownOutfit';
@@ -31,7 +31,6 @@ import { PhotoPanel } from './PhotoPanel';
 import { SaveBar } from './SaveBar';
 
 export function LookForm({ draft }: { draft: LookDraft }) {
-  const { t } = useTranslation();
   const { ownerId } = draft;
   const { fields } = draft.value;
   const discarding = useOverlay();

@@ -1,7 +1,6 @@
 import type { LookKind } from '@lookbook/core/looks/tags';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftPicture } from '#/components/capture/DraftPicture';
 import { describePhotoProblem } from '#/components/capture/photo-problem';
@@ -13,6 +12,7 @@ import { TightText } from '#/components/design-system/text-scale';
 import { type DraftPhoto, isUnusable } from '#/state/drafts/draft';
 import type { PhotoRef } from '#/state/lookbook/lookbook';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { KindControl } from './KindControl';
 
 interface Props {
@@ -26,7 +26,6 @@ interface Props {
 
 /** The photo beside its controls, which leaves the tags on the first screenful. */
 export function PhotoPanel({ testID, photo, saved, kind, onKindChange }: Props) {
-  const { t } = useTranslation();
   const { pickFor, problem } = usePhotoPicking();
   const hasPhoto = !!saved || !isUnusable(photo);
   return (

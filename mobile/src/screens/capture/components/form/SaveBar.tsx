@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Notice } from '#/components/design-system/Notice';
 import { Text } from '#/components/design-system/Text';
 import { useDrafts } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   testID: string;
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function SaveBar({ testID, label, obstacle, remedy, saving, onSave }: Props) {
-  const { t } = useTranslation();
   const { failure } = useDrafts();
   return (
     <>

@@ -2,7 +2,6 @@ import type { CalendarDate } from '@lookbook/core/dates';
 import { LIMITS } from '@lookbook/core/limits';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PickNotice } from '#/components/capture/PickNotice';
 import { usePhotoPicking } from '#/components/capture/usePhotoPicking';
@@ -29,6 +28,7 @@ import { importObstacle } from '#/state/drafts/readiness';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { useTarget } from '#/state/drafts/useTarget';
 import { grid, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { BatchCard } from './BatchCard';
 import { ImportTile } from './ImportTile';
 import { LeftOutPhotos } from './LeftOutPhotos';
@@ -52,7 +52,6 @@ function usePhotoOverlay(choose: (photoId: string) => void) {
 }
 
 export function ImportEditor({ draft }: { draft: LookDraft }) {
-  const { t } = useTranslation();
   const { photos, value: form } = draft;
   const store = useDraftStore();
   const target = useTarget(draft.ownerId);

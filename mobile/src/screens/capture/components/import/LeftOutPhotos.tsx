@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { describePhotoProblem } from '#/components/capture/photo-problem';
 import { Notice } from '#/components/design-system/Notice';
 import { Text } from '#/components/design-system/Text';
 import { isUnusable } from '#/state/drafts/draft';
 import type { LookDraft } from '#/state/drafts/look-draft';
+import { t } from '#/translations';
 
 const MOST_NAMED = 3;
 
 /** Says which photos will not become Looks, and why. */
 export function LeftOutPhotos({ draft }: { draft: LookDraft }) {
-  const { t } = useTranslation();
   const { repeats } = draft.value;
   const unusable = draft.photos.filter(isUnusable);
   const count = unusable.length;

@@ -1,6 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { IconButton } from '#/components/design-system/IconButton';
@@ -15,6 +14,7 @@ import { type LookFields } from '#/state/drafts/fields';
 import { fieldsOf, wearOf, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { type DatingProps, WornDateSheet } from './WornDateSheet';
 
 interface Props extends DatingProps {
@@ -25,7 +25,6 @@ interface Props extends DatingProps {
 /** Adjusts one photo of an import, and steps through the others without closing. */
 export function PhotoSheet(props: Props) {
   const { draft, photo, byStylist, onChoose, lastDay, onDated } = props;
-  const { t } = useTranslation();
   const store = useDraftStore();
   const sheet = useAfterClose(props);
   const dating = useOverlay();

@@ -1,7 +1,6 @@
 import { enteredNames, nameEntry, namesWithout } from '@lookbook/core/looks/names';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -13,6 +12,7 @@ import type { LookFields } from '#/state/drafts/fields';
 import { commonFields, type LookDraft, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 interface Props {
   draft: LookDraft;
@@ -22,7 +22,6 @@ interface Props {
 
 /** Tags the selected photos of an import. Tags that only some of them have stay as they are. */
 export function SelectionFooter({ draft, selected, onDone }: Props) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const sheet = useOverlay();
   const [changes, setChanges] = useState<Partial<Pick<LookFields, 'kind' | 'tags'>>>({});

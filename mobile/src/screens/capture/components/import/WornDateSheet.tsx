@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@lookbook/core/dates';
-import { useTranslation } from 'react-i18next';
 import type { OverlayState } from '#/components/design-system/useOverlay';
 import { DateSheet } from '#/components/looks/DateSheet';
 import { type DraftPhoto, sourceOf } from '#/state/drafts/draft';
 import { type LookDraft, wearOf, withAdjusted } from '#/state/drafts/look-draft';
 import { useDraftStore } from '#/state/drafts/useDrafts';
+import { t } from '#/translations';
 
 export interface DatingProps extends OverlayState {
   draft: LookDraft;
@@ -15,7 +15,6 @@ export interface DatingProps extends OverlayState {
 }
 
 export function WornDateSheet({ draft, photo, lastDay, onDated, ...overlay }: DatingProps) {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const day = wearOf(draft.value, photo);
   const set = (wornOn: CalendarDate | null) => {

@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Notice } from '#/components/design-system/Notice';
@@ -18,6 +17,7 @@ import { useAppNavigation } from '#/navigation/types';
 import type { LastVisit } from '#/screens/clients/hooks/useLastVisit';
 import type { KnownClient } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import { LovedAndUnworn } from './LovedAndUnworn';
 import { TopPieces, UnwornPieces } from './Pieces';
 import { SaidAndWorn } from './SaidAndWorn';
@@ -37,7 +37,6 @@ interface Props {
 
 /** What a client wears, loves and leaves unworn, at a glance. Every figure opens its Looks. */
 export const Brief = memo(function Brief({ ownerId, quizAnswers, lastVisit }: Props) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const scope = useScope(ownerId);
 

@@ -2,7 +2,6 @@ import { unwornInSeason } from '@lookbook/core/boards/pieces';
 import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { wardrobeOf } from '@lookbook/core/pieces/wardrobe';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Carousel } from '#/components/design-system/Carousel';
 import { Section } from '#/components/design-system/Section';
@@ -16,12 +15,12 @@ import { topPiecesOf } from '#/state/insights/figures';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { useMayStyle } from '#/state/styling/clients';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 const PICTURE_WIDTH = 80;
 const UNWORN_SHOWN = 8;
 
 export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const tiles = topPiecesOf(scope).map(piece => ({
     piece,
     label: `${piece.name}, ${t('common.wears', { count: piece.wearCount })}`,
@@ -34,7 +33,6 @@ export const TopPieces = memo(function TopPieces({ scope }: { scope: Scope }) {
 
 /** While the stylist is at work, each of them starts a board. */
 export const UnwornPieces = memo(function UnwornPieces({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { ownerId, looks, pieces, today } = scope;
   const mayStyle = useMayStyle(ownerId);

@@ -3,7 +3,6 @@ import { realStyle } from '@lookbook/core/insights/style';
 import { compareSaidAndWorn, type WornTag } from '@lookbook/core/stylists/said-and-worn';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '#/components/design-system/Badge';
 import { Icon } from '#/components/design-system/Icon';
@@ -18,11 +17,11 @@ import { tagLabel } from '#/format/looks';
 import { useAppNavigation } from '#/navigation/types';
 import { figureOf } from '#/state/insights/figures';
 import { colors, grid, radii, space, TIGHT_FONT_SCALE } from '#/theme';
-import { t as translate } from '#/translations';
+import { t } from '#/translations';
 
 const inWords = ({ tag, percent }: WornTag) => ({
   tag: tagLabel(tag),
-  share: translate('insights.percent', { value: percent }),
+  share: t('insights.percent', { value: percent }),
 });
 
 /** The occasions and moods of the quiz, beside those that the client really wears. */
@@ -33,7 +32,6 @@ export const SaidAndWorn = memo(function SaidAndWorn({
   scope: Scope;
   answers?: QuizAnswers | null;
 }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allAnswers = useOverlay();
   const style = figureOf(scope, realStyle);

@@ -1,6 +1,5 @@
 import { changesSince } from '@lookbook/core/stylists/visits';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
 import { Section } from '#/components/design-system/Section';
@@ -13,6 +12,7 @@ import { Thumbnail } from '#/components/looks/Photo';
 import { dateOf, formatAgo } from '#/format/dates';
 import type { LastVisit } from '#/screens/clients/hooks/useLastVisit';
 import { colors, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 
 const KINDS = ['worn', 'added', 'loved'] as const;
 const PLACES = 5;
@@ -20,7 +20,6 @@ const ROW_STARTS = [0, 1, 2, 3].map(row => row * PLACES);
 
 /** What the client has done since the stylist last looked. It keeps up while the screen is open. */
 export function SinceLastVisit({ scope, lastVisit }: { scope: Scope; lastVisit: LastVisit }) {
-  const { t } = useTranslation();
   const sheet = useOverlay();
   const { seen, isFirst } = lastVisit;
   const changes = useMemo(() => changesSince(seen, scope.looks), [seen, scope.looks]);

@@ -1,5 +1,4 @@
 import { formatPrice } from '@lookbook/core/money';
-import { useTranslation } from 'react-i18next';
 import { InsightCard } from '#/components/insights/InsightCard';
 import type { Scope } from '#/components/insights/scope';
 import { Stat, StatRow } from '#/components/insights/Stat';
@@ -8,10 +7,10 @@ import { useAppNavigation } from '#/navigation/types';
 import { type PieceTile, PieceTiles } from '#/screens/insights/components/PieceTiles';
 import { topPiecesOf, useSpending } from '#/state/insights/figures';
 import { grid } from '#/theme';
+import { t } from '#/translations';
 
 /** The most worn pieces and, where there are prices, what they say. */
 export function PiecesCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const money = useSpending(scope);
 

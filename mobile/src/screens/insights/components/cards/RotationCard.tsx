@@ -1,6 +1,5 @@
 import { looksPerMonth, rotation } from '@lookbook/core/insights/rotation';
 import { percent } from '@lookbook/core/insights/style';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '#/components/design-system/Text';
 import { InsightCard } from '#/components/insights/InsightCard';
@@ -9,9 +8,9 @@ import type { Scope } from '#/components/insights/scope';
 import { Stat, StatRow } from '#/components/insights/Stat';
 import { figureOf } from '#/state/insights/figures';
 import { space } from '#/theme';
+import { t } from '#/translations';
 
 export function RotationCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const { period, openFigure } = scope;
   const { lookCount, wornLookCount, shareWorn, usualGapDays } = figureOf(scope, rotation);
   const months = figureOf(scope, looksPerMonth);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -10,10 +9,10 @@ import { formatLastWorn } from '#/format/dates';
 import { useAppNavigation } from '#/navigation/types';
 import { unwornOf } from '#/state/insights/figures';
 import { grid, space } from '#/theme';
+import { t } from '#/translations';
 
 /** The headline: Looks that suit the weather and still go unworn, and the way to decide on them. */
 export function SkippedCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unworn = unwornOf(scope);
   const { skipped } = unworn;

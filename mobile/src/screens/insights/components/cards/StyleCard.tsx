@@ -7,7 +7,6 @@ import {
 } from '@lookbook/core/insights/style';
 import { BUILT_IN_CATEGORIES, type BuiltInCategory } from '@lookbook/core/looks/tags';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Tappable } from '#/components/design-system/Tappable';
@@ -18,6 +17,7 @@ import { ShareBars, ShareLegend } from '#/components/insights/ShareBars';
 import { categoryLabel, tagLabel, tagsAsWords } from '#/format/looks';
 import { figureOf } from '#/state/insights/figures';
 import { sizes, space, TIGHT_FONT_SCALE } from '#/theme';
+import { t } from '#/translations';
 
 const inWords = (share: TagShare) => ({
   tag: tagLabel(share.tag),
@@ -27,7 +27,6 @@ const inWords = (share: TagShare) => ({
 
 /** Opens on occasion or mood, whichever has the larger difference. */
 export function StyleCard({ scope }: { scope: Scope }) {
-  const { t } = useTranslation();
   const { voice: context } = scope;
   const style = figureOf(scope, realStyle);
   const [chosen, setChosen] = useState<BuiltInCategory>();
@@ -92,7 +91,6 @@ interface RowProps {
 }
 
 function ShareRow({ share, longest, onPress }: RowProps) {
-  const { t } = useTranslation();
   const words = inWords(share);
   return (
     <Tappable

@@ -1,6 +1,5 @@
 import { LIMITS } from '@lookbook/core/limits';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { toggled } from '#/components/design-system/useSelection';
 import { LookPickerSheet } from '#/components/looks/LookPickerSheet';
@@ -8,11 +7,11 @@ import type { LookView } from '#/state/lookbook/lookbook';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { useAlikeLooks } from '#/state/pieces/alike';
 import { attempt, showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 import type { PieceSheetProps } from './sheet-props';
 
 export function AddToLooksSheet({ scope, piece, overlay }: PieceSheetProps) {
   const { looks, ownerId } = scope;
-  const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const { visible } = overlay.props;
   const alike = useAlikeLooks(piece, scope.pieces);

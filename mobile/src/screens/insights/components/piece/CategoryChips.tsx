@@ -1,7 +1,7 @@
 import { SHELF_NAMES, type ShelfName } from '@lookbook/core/pieces/browse';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
+import { t } from '#/translations';
 
 interface Props {
   value?: ShelfName;
@@ -9,7 +9,6 @@ interface Props {
 }
 
 export function CategoryChips({ value, onChange }: Props) {
-  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('pieces.categoryTitle')}>
       <ChipGroup>

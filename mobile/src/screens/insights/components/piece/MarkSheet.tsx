@@ -2,7 +2,6 @@ import { type Crop, WHOLE_PHOTO } from '@lookbook/core/crop';
 import { centredOn, cropAround, grownTo, looksShowing } from '@lookbook/core/pieces/picture';
 import { categoryOf } from '@lookbook/core/pieces/wardrobe';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { EmptyState } from '#/components/design-system/EmptyState';
@@ -17,13 +16,13 @@ import { usePhotoUri } from '#/state/lookbook/photos';
 import { type Picture, usePiecePicture } from '#/state/pieces/pieces';
 import { attempt } from '#/state/session/toasts';
 import { colors, grid, radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import type { PieceSheetProps } from './sheet-props';
 
 const PHOTOS_OFFERED = 20;
 
 /** Marks where a piece is in one of its photos. The photo itself is not changed. */
 export function MarkSheet(props: PieceSheetProps) {
-  const { t } = useTranslation();
   const current = usePiecePicture(props.piece);
   return (
     <Sheet
@@ -40,7 +39,6 @@ export function MarkSheet(props: PieceSheetProps) {
 
 // Mounted each time the sheet opens, so it starts from the picture that the piece has.
 function Marking({ scope, piece, overlay, current }: PieceSheetProps & { current: Picture }) {
-  const { t } = useTranslation();
   const [edited, setEdited] = useState<Picture>();
   const picture = edited ?? current;
   const { photo, photoId, source } = picture;

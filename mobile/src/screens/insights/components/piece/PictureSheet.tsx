@@ -1,16 +1,15 @@
 import Crop from 'lucide-react-native/icons/crop';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { PhotoSourceSheet } from '#/components/capture/PhotoSourceSheet';
 import { ListRow } from '#/components/design-system/ListRow';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { photographPiece, resetPicture } from '#/state/pieces/piece-actions';
 import { usePiecePicture } from '#/state/pieces/pieces';
+import { t } from '#/translations';
 import { MarkSheet } from './MarkSheet';
 import type { PieceSheetProps } from './sheet-props';
 
 export function PictureSheet({ scope, piece, overlay }: PieceSheetProps) {
-  const { t } = useTranslation();
   const marking = useOverlay();
   const { name } = piece;
   const picture = usePiecePicture(piece);

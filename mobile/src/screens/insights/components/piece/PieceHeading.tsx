@@ -1,6 +1,5 @@
 import { type ShelfName, shelfOf } from '@lookbook/core/pieces/browse';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -12,6 +11,7 @@ import { edits } from '#/state/lookbook/lookbook-actions';
 import { usePiecePicture } from '#/state/pieces/pieces';
 import { attempt } from '#/state/session/toasts';
 import { radii, sizes, space } from '#/theme';
+import { t } from '#/translations';
 import { CategoryChips } from './CategoryChips';
 import type { PieceSheetProps } from './sheet-props';
 
@@ -22,7 +22,6 @@ interface Props extends Omit<PieceSheetProps, 'overlay'> {
 
 /** The piece's picture, name and category. Its owner taps the first and last to change them. */
 export function PieceHeading({ scope, piece, onPicture, onCategory }: Props) {
-  const { t } = useTranslation();
   const category = t(`pieces.category.${shelfOf(piece.name, scope.pieces)}`);
   const source = usePiecePicture(piece, scope.ownerId)?.source;
   const action = t(source && source !== 'look' ? 'pieces.picture.change' : 'pieces.picture.set');
@@ -65,7 +64,6 @@ export function PieceHeading({ scope, piece, onPicture, onCategory }: Props) {
 }
 
 export function CategorySheet({ scope, piece, overlay }: PieceSheetProps) {
-  const { t } = useTranslation();
   const choose = (category: ShelfName) =>
     overlay.closeThen(() => void attempt(edits().editPiece(piece.name, { category })));
   return (

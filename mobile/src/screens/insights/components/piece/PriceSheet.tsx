@@ -10,7 +10,6 @@ import {
 } from '@lookbook/core/money';
 import type { Piece } from '@lookbook/core/records/piece';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
@@ -22,6 +21,7 @@ import { localCurrency } from '#/format/locale';
 import { formatNumber } from '#/format/numbers';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { space } from '#/theme';
+import { t } from '#/translations';
 import type { PieceSheetProps } from './sheet-props';
 
 interface Draft {
@@ -34,7 +34,6 @@ interface Draft {
 
 /** What is typed outlasts the sheet, so a stray tap beside it loses nothing. */
 export function PriceSheet({ scope, piece, overlay }: PieceSheetProps) {
-  const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft>({});
   const saved = scope.prices.get(piece.key);
   const currency =

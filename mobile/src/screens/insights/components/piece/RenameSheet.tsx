@@ -5,7 +5,6 @@ import { formatPrice } from '@lookbook/core/money';
 import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#/components/design-system/Button';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
@@ -16,6 +15,7 @@ import { Text } from '#/components/design-system/Text';
 import { logAndDescribe } from '#/format/errors';
 import { edits } from '#/state/lookbook/lookbook-actions';
 import { showToast } from '#/state/session/toasts';
+import { t } from '#/translations';
 import type { PieceSheetProps } from './sheet-props';
 
 const SUGGESTED = 6;
@@ -40,7 +40,6 @@ export function RenameSheet({
   onRenaming,
   onRenamed,
 }: Props) {
-  const { t } = useTranslation();
   const [{ typed = piece.name, priceOf, error }, setDraft] = useState<Draft>({});
   const { visible } = overlay.props;
   const key = foldName(typed);

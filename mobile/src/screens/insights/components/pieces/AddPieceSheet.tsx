@@ -6,7 +6,6 @@ import type { ShelfName } from '@lookbook/core/pieces/browse';
 import { wardrobePiece } from '@lookbook/core/pieces/wardrobe';
 import { foldName } from '@lookbook/core/text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/design-system/Button';
 import { Field } from '#/components/design-system/Field';
 import { Sheet } from '#/components/design-system/Sheet';
@@ -14,6 +13,7 @@ import { logAndDescribe } from '#/format/errors';
 import { CategoryChips } from '#/screens/insights/components/piece/CategoryChips';
 import type { PieceSheetProps } from '#/screens/insights/components/piece/sheet-props';
 import { edits } from '#/state/lookbook/lookbook-actions';
+import { t } from '#/translations';
 
 interface Draft {
   typed: string;
@@ -24,7 +24,6 @@ interface Draft {
 
 /** A name is enough. Its page, which opens next, takes a photo and a price. */
 export function AddPieceSheet({ scope, overlay }: Omit<PieceSheetProps, 'piece'>) {
-  const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft>({ typed: '' });
   const { typed, category, isSaved } = draft;
   const owned = !isSaved && wardrobePiece(scope.looks, scope.pieces, foldName(typed));

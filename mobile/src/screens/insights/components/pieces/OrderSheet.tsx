@@ -1,11 +1,11 @@
 import type { Period } from '@lookbook/core/insights/period';
 import type { PieceOrder } from '@lookbook/core/insights/pieces';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
 import { Section } from '#/components/design-system/Section';
 import { Sheet } from '#/components/design-system/Sheet';
 import type { OverlayControl } from '#/components/design-system/useOverlay';
 import { PeriodControl } from '#/screens/insights/components/PeriodControl';
+import { t } from '#/translations';
 
 interface Props {
   overlay: OverlayControl;
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function OrderSheet({ overlay, orders, order, period, onChange }: Props) {
-  const { t } = useTranslation();
   return (
     <Sheet {...overlay.props} testID="pieces-order-sheet" title={t('pieces.order.title')}>
       <ChipGroup>
