@@ -138,5 +138,6 @@ export const describeEach = (text: string): Description[] =>
   clausesOf(text).map(({ tokens }) => describeTokens(tokens));
 
 /** A piece's category as its name suggests it, or null. */
-export const guessCategory = (name: string): PieceCategory | null =>
-  headOf(ownTokens(name))?.category ?? null;
+export const guessCategory = remembered(
+  (name): PieceCategory | null => headOf(ownTokens(name))?.category ?? null,
+);

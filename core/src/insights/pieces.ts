@@ -23,13 +23,13 @@ export interface WornPiece<L> extends OwnedPiece<L> {
 
 type PiecesByKey<L> = ReadonlyMap<string, OwnedPiece<L>>;
 
-/** Worked out once for each state of a lookbook. */
-function perLookbook<Work extends (looks: never) => unknown>(work: Work): Work {
+/** Worked out once for each list of Looks, which is made anew when any of them changes. */
+function perList<Work extends (looks: never) => unknown>(work: Work): Work {
   const known = new WeakMap<object, unknown>();
   return (looks => known.get(looks) ?? known.set(looks, work(looks)).get(looks)) as Work;
 }
 
-const looksByPiece = perLookbook(<L extends WornLook>(looks: readonly L[]) => {
+const looksByPiece = perList(<L extends WornLook>(looks: readonly L[]) => {
   const byKey = new Map<string, { spellings: string[]; looks: L[] }>();
   // Folding is slow, and a few hundred spellings fill thousands of Looks.
   const bySpelling = new Map<string, L[]>();
@@ -75,7 +75,7 @@ export function pieceOf<L extends WornLook>(
 }
 
 /** Every piece that a Look names, by folded name. */
-export const piecesOf = perLookbook(
+export const piecesOf = perList(
   <L extends WornLook>(looks: readonly L[]): PiecesByKey<L> =>
     new Map([...looksByPiece(looks).keys()].map(key => [key, pieceOf(looks, key)!])),
 );
@@ -104,10 +104,15 @@ export function daysWorn(looks: readonly WornLook[], start: CalendarDate = ''): 
   return count;
 }
 
-export const withWears = <L extends WornLook>(
+export const daysEverWorn = perList((looks: readonly WornLook[]) => daysWorn(looks));
+
+export function withWears<L extends WornLook>(
   { key, name, looks, archived, lastWornAt }: OwnedPiece<L>,
   start?: CalendarDate,
-): WornPiece<L> => ({ key, name, looks, archived, lastWornAt, wearCount: daysWorn(looks, start) });
+): WornPiece<L> {
+  const wearCount = start ? daysWorn(looks, start) : daysEverWorn(looks);
+  return { key, name, looks, archived, lastWornAt, wearCount };
+}
 
 type Ranked = WornPiece<unknown>;
 const byWears = (a: Ranked, b: Ranked) =>
@@ -126,18 +131,6 @@ export const comparePieces: Record<
   name: (a, b) => compareNames(a.key, b.key),
 };
 
-/** Most worn first; ties go to the more recently worn. */
-export function wornPieces<L extends WornLook>(
-  looks: readonly L[],
-  period: Period,
-  today: CalendarDate,
-): WornPiece<L>[] {
-  const start = periodStart(period, today);
-  return [...piecesOf(looks).values()]
-    .map(piece => withWears(piece, start))
-    .sort(comparePieces.mostWorn);
-}
-
 /** The end of a list that comes least recently worn first, as a lookbook and its pieces have them. */
 function wornLately<L extends WornLook>(looks: readonly L[], start: CalendarDate): L[] {
   let first = looks.length;
@@ -145,7 +138,7 @@ function wornLately<L extends WornLook>(looks: readonly L[], start: CalendarDate
   return looks.slice(first);
 }
 
-/** The head of `wornPieces`, without making the pieces that cannot reach it. */
+/** Ties go to the more recently worn. Pieces that cannot reach the `limit` are never made. */
 export function mostWornPieces<L extends WornLook>(
   looks: readonly L[],
   period: Period,

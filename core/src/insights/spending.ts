@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { type Price, usualCurrency } from '../money';
 import type { WornLook } from '../wears/worn-look';
 import { periodStart, RECENT, wornSince } from './period';
-import { costPerWear, daysWorn, type OwnedPiece, pieceOf } from './pieces';
+import { costPerWear, daysEverWorn, type OwnedPiece, pieceOf } from './pieces';
 
 /** By folded name. */
 export type Prices = ReadonlyMap<string, { priceCents: number | null; currency: string | null }>;
@@ -63,7 +63,7 @@ export function spending<L extends WornLook>(
     .filter(({ piece, currency }) => currency === usual && piece.lastWornAt)
     .map(each => ({
       ...each,
-      priceCents: costPerWear(each.priceCents, daysWorn(each.piece.looks))!,
+      priceCents: costPerWear(each.priceCents, daysEverWorn(each.piece.looks))!,
     }))
     .sort((a, b) => a.priceCents - b.priceCents);
   const [best, worst] = [costs[0], costs[costs.length - 1]];

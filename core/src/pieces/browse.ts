@@ -4,7 +4,7 @@ import { type Period, periodStart } from '../insights/period';
 import {
   comparePieces,
   costPerWear,
-  daysWorn,
+  daysEverWorn,
   type PieceOrder,
   withWears,
   type WornPiece,
@@ -38,7 +38,7 @@ export function listPieces<L extends WornLook>(
     const piece = Object.assign(withWears(owned, start), { shelf: shelfOf(owned.name, records) });
     const { priceCents, currency } = records.get(piece.key) ?? {};
     if (priceCents == null || !currency) return piece;
-    const perWear = costPerWear(priceCents, start ? daysWorn(piece.looks) : piece.wearCount);
+    const perWear = costPerWear(priceCents, daysEverWorn(piece.looks));
     return { ...piece, price: { priceCents, currency, perWear } };
   });
 }

@@ -8,19 +8,10 @@ import type { WornLook } from '../wears/worn-look';
 /** What has been said about a lookbook's pieces, by folded name. */
 export type PieceRecords = ReadonlyMap<string, Piece>;
 
-const guesses = new WeakMap<PieceRecords, Map<string, PieceCategory | null>>();
-
 /** The one that was chosen, or else the one that its name suggests. */
 export function categoryOf(name: string, records: PieceRecords): PieceCategory | null {
-  const known = guesses.get(records) ?? new Map<string, PieceCategory | null>();
-  if (!known.has(name)) {
-    const chosen = records.get(foldName(name))?.category;
-    guesses.set(
-      records,
-      known.set(name, chosen === 'none' ? null : (chosen ?? guessCategory(name))),
-    );
-  }
-  return known.get(name)!;
+  const chosen = records.get(foldName(name))?.category;
+  return chosen === 'none' ? null : (chosen ?? guessCategory(name));
 }
 
 const inNoLook = (key: string, { name }: Piece): OwnedPiece<never> => ({

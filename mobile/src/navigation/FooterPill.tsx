@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DESTINATION_ICONS, slugOf } from '#/components/design-system/destination-icons';
@@ -17,7 +18,7 @@ interface Props {
   onChoose: (name: MainScreen) => void;
 }
 
-export function FooterPill({ screens, current, onChoose }: Props) {
+export const FooterPill = memo(function FooterPill({ screens, current, onChoose }: Props) {
   const { bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
   const room = useWindowDimensions().width - 2 * (sizes.floatingButton + space.lg);
@@ -60,7 +61,7 @@ export function FooterPill({ screens, current, onChoose }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

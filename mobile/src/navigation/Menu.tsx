@@ -1,5 +1,6 @@
 import type { User } from '@lookbook/core/api/accounts';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignOutDialog } from '#/components/account/SignOutDialog';
@@ -24,7 +25,7 @@ interface Props {
   onChoose: (name: Destination) => void;
 }
 
-export function Menu({ user, current, onChoose }: Props) {
+export const Menu = memo(function Menu({ user, current, onChoose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
   const signingOut = useOverlay();
@@ -63,7 +64,7 @@ export function Menu({ user, current, onChoose }: Props) {
       <SignOutDialog {...signingOut.props} />
     </ScrollView>
   );
-}
+});
 
 interface ItemProps extends TappableProps {
   icon: Glyph;

@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import useLatestCallback from 'use-latest-callback';
 import { create } from 'zustand';
 import type { Destination } from '#/components/design-system/destination-icons';
 import { lazyComponent } from '#/components/design-system/lazy-component';
@@ -51,14 +52,14 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
   useDismissOnBack(open ? closeMenu : undefined);
 
   // Home stays mounted beneath the other main screens, so it keeps its place and Back leads to it.
-  const goTo = (name: Destination) => {
+  const goTo = useLatestCallback((name: Destination) => {
     closeMenu();
     if (name === current) return backToTop();
     if (!isMainScreen(user.role, name)) return dispatch(CommonActions.navigate(name));
     const home = state.routes.slice(0, 1);
     const routes = home[0]?.name === name ? home : [...home, { name }];
     dispatch(CommonActions.reset({ ...state, index: routes.length - 1, routes }));
-  };
+  });
 
   return (
     <Drawer

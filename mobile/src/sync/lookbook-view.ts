@@ -64,8 +64,8 @@ export const emptyView = (ownerId: string, status: LookbookView['status']): Look
   plans: [],
 });
 
-export const storedPhotosOf = (looks: readonly LookView[]): StoredPhoto[] =>
-  looks.map(look => look.photo).filter(photo => 'imageKey' in photo);
+export const storedPhotosOf = (shown: readonly { photo: PhotoRef }[]): StoredPhoto[] =>
+  shown.map(each => each.photo).filter(photo => 'imageKey' in photo);
 
 /** The Look's photo of that day, or else its cover. */
 export const photoOn = (look: LookView, day: CalendarDate): PhotoRef =>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { afterPaint } from '#/device/system/after-paint';
 import { newId } from '#/device/system/ids';
 import { useAppNavigation } from '#/navigation/types';
 
@@ -7,7 +8,10 @@ export function useDraftId(givenId: string | undefined): string {
   const navigation = useAppNavigation();
   const [id] = useState(() => givenId ?? newId());
   useEffect(() => {
-    if (!givenId) navigation.setParams({ draftId: id });
+    let isWanted = !givenId;
+    // It renders the whole screen again, so the first frame goes first.
+    void afterPaint().then(() => isWanted && navigation.setParams({ draftId: id }));
+    return () => void (isWanted = false);
   }, [navigation, givenId, id]);
   return id;
 }

@@ -3,10 +3,10 @@ import { WHOLE_PHOTO } from '@lookbook/core/crop';
 import { currentName } from '@lookbook/core/looks/renames';
 import { partFor } from '@lookbook/core/pieces/picture';
 import { type PieceRecords, wardrobePiece } from '@lookbook/core/pieces/wardrobe';
+import { remembered } from '@lookbook/core/remembered';
 import { foldName } from '@lookbook/core/text';
 import { useMemo } from 'react';
 import { type LookbookView, useLookbook } from '#/state/lookbook/lookbook';
-import { imageKeysOf } from '#/state/lookbook/photos';
 import { type PieceView, usePictured } from '#/state/pieces/pieces';
 import type { BoardItem, Cut } from './board-draft';
 import { useRememberedCuts } from './remembered-cuts';
@@ -28,10 +28,11 @@ function cutOf({ picture, category }: PieceView): Cut | undefined {
   return { imageKey, category, crop: source === 'body' ? cutAround(crop, category) : crop };
 }
 
-function imageKeysIn({ looks, pieces }: Pick<LookbookView, 'looks' | 'pieces'>) {
-  const ofPieces = [...pieces.values()].map(piece => piece.imageKey);
-  return new Set([...ofPieces, ...looks.flatMap(look => imageKeysOf(look.photos))]);
-}
+const hasImage = ({ looks, pieces }: Pick<LookbookView, 'looks' | 'pieces'>, imageKey: string) =>
+  [...pieces.values()].some(piece => piece.imageKey === imageKey) ||
+  looks.some(look =>
+    look.photos.some(({ photo }) => 'imageKey' in photo && photo.imageKey === imageKey),
+  );
 
 const keyOf = ({ piece }: BoardItem, records: PieceRecords) =>
   piece && foldName(currentName(piece, each => records.get(each)));
@@ -44,16 +45,19 @@ export function useGarments(ownerId: string, items: readonly BoardItem[]) {
     [items, looks, records],
   );
   const pieces = usePictured(named, ownerId);
-  const remembered = useRememberedCuts(ownerId);
-  const imageKeys = useMemo(() => imageKeysIn({ looks, pieces: records }), [looks, records]);
+  const earlierCuts = useRememberedCuts(ownerId);
+  const exists = useMemo(
+    () => remembered(imageKey => hasImage({ looks, pieces: records }, imageKey)),
+    [looks, records],
+  );
   return useMemo(
     () =>
       items.flatMap((item): Garment | [] => {
         const key = keyOf(item, records);
         const piece = pieces.find(each => each.key === key);
         const earlier =
-          piece && piece.picture?.source !== 'chosen' ? remembered?.[piece.key] : undefined;
-        const marked = [item.cut, earlier].find(one => one && imageKeys.has(one.imageKey));
+          piece && piece.picture?.source !== 'chosen' ? earlierCuts?.[piece.key] : undefined;
+        const marked = [item.cut, earlier].find(one => one && exists(one.imageKey));
         const cut = marked ?? (piece && cutOf(piece));
         if (!cut) return [];
         // The body's outline seldom follows a bag, and would cut through it.
@@ -62,6 +66,6 @@ export function useGarments(ownerId: string, items: readonly BoardItem[]) {
         const needsCrop = !marked && piece?.picture?.source === 'look';
         return { ...cut, item, piece, keepBackground, needsCrop };
       }),
-    [items, pieces, records, remembered, imageKeys],
+    [items, pieces, records, earlierCuts, exists],
   );
 }

@@ -2,21 +2,11 @@ import type { ImageSize } from '@lookbook/core/api/images';
 import { useEffect, useMemo, useState } from 'react';
 import { logError } from '#/device/system/log';
 import { session, sessionIfAny } from '#/state/session/session';
-import type { LookView, PhotoRef } from '#/sync/lookbook-view';
-import { readyThumbnails } from './ready-thumbnails';
+import { type PhotoRef, storedPhotosOf } from '#/sync/lookbook-view';
 import { useIsOffline } from './sync-status';
 
 const photoKey = (photo: PhotoRef) =>
   'uri' in photo ? photo.uri : 'file' in photo ? photo.file : photo.imageKey;
-
-/** Enough for the first screenful under any usual filter, and for the first few flicks. */
-const READY_THUMBNAILS = 132;
-
-/** Readies a list's first thumbnails ahead of time, so that they show at once. */
-export function readyFirstThumbnails(looks: readonly LookView[]): void {
-  const photos = sessionIfAny()?.replica.photos;
-  if (photos) void readyThumbnails(photos, looks.slice(0, READY_THUMBNAILS));
-}
 
 /** An address for `Image`: undefined while it is fetched, null if there is nothing to show. */
 export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | undefined {
@@ -50,4 +40,4 @@ export function usePhotoUri(photo: PhotoRef, size: ImageSize): string | null | u
 
 /** The keys of those photos that the server has. */
 export const imageKeysOf = (shown: readonly { photo: PhotoRef }[]): string[] =>
-  shown.flatMap(({ photo }) => ('imageKey' in photo ? photo.imageKey : []));
+  storedPhotosOf(shown).map(photo => photo.imageKey);

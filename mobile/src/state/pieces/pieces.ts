@@ -30,13 +30,13 @@ export interface PieceView extends OwnedPiece<LookView> {
   picture?: Picture;
 }
 
-type Source = Pick<LookbookView, 'ownerId' | 'looks' | 'pieces'>;
+export type PieceSource = Pick<LookbookView, 'ownerId' | 'looks' | 'pieces'>;
 type Owned = OwnedPiece<LookView>;
 
 /** A photo may have no feet in it, so a few are tried. */
 const PHOTOS_TRIED = 3;
 
-function chosenPicture({ ownerId, looks, pieces }: Source, piece: Owned): Picture | undefined {
+function chosenPicture({ ownerId, looks, pieces }: PieceSource, piece: Owned): Picture | undefined {
   const { imageKey, photoId, crop } = pieces.get(piece.key) ?? {};
   if (imageKey) return { photo: photoAt(ownerId, imageKey), crop, source: 'chosen' };
   if (!photoId) return undefined;
@@ -52,13 +52,13 @@ function chosenPicture({ ownerId, looks, pieces }: Source, piece: Owned): Pictur
 const isStored = (photo: PhotoRef) => 'imageKey' in photo;
 
 /** Whether the server has a photo that shows it. */
-export function hasStoredPicture(source: Source, piece: Owned): boolean {
+export function hasStoredPicture(source: PieceSource, piece: Owned): boolean {
   const chosen = chosenPicture(source, piece);
   return chosen ? isStored(chosen.photo) : piece.looks.some(look => isStored(look.photo));
 }
 
 /** All that can be worked out before the body's place in the photos is known. */
-function planPicture(source: Source, piece: Owned) {
+function planPicture(source: PieceSource, piece: Owned) {
   const category = categoryOf(piece.name, source.pieces);
   const chosen = chosenPicture(source, piece);
   const looks = chosen ? [] : looksShowing(piece, source.pieces, PHOTOS_TRIED);
@@ -76,6 +76,10 @@ function pictureBy(plan: ReturnType<typeof planPicture>, known: KnownRegions): P
   const cover = plan.covers.find(({ photo }) => isStored(photo)) ?? plan.covers[0];
   return plan.chosen ?? (cover && { ...cover, source: 'look' });
 }
+
+/** The photo that shows it, unless another turns out to have the part of the body that this lacks. */
+export const likeliestPicture = (source: PieceSource, piece: Owned): Picture | undefined =>
+  pictureBy(planPicture(source, piece), {});
 
 /** Each with its chosen picture, or else the part of a worn photo where it sits, or else that photo. */
 export function usePictured(owned: readonly Owned[], givenOwnerId?: string): PieceView[] {

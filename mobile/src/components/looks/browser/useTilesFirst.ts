@@ -1,23 +1,30 @@
 import { useEffect } from 'react';
 import { useValueAfterPaint } from '#/components/design-system/useValueAfterPaint';
-import { historysFirstLooks } from '#/state/insights/figures';
+import { logAs } from '#/device/system/log';
 import type { FilteredLooks } from '#/state/lookbook/filters';
-import { readyFirstThumbnails } from '#/state/lookbook/photos';
-import { useToday } from '#/state/session/today';
+import { lookbookNow } from '#/state/lookbook/replica-state';
+import { today } from '#/state/session/today';
 
 const IDLE_AFTER_MS = 1000;
 
 /**
- * What makes a filter tap quick. The thumbnails that it or the history may uncover are readied
- * beforehand, and whatever draws the returned value, such as the chips' counts, follows the tiles.
+ * What makes a tap quick. What it may uncover is readied while the user looks at the grid, and
+ * whatever draws the returned value, such as the chips' counts, follows the tiles.
  */
 export function useTilesFirst(shown: FilteredLooks): FilteredLooks {
-  const { looks, all } = shown;
-  const today = useToday();
+  const { ownerId, looks } = shown;
   useEffect(() => {
-    const ready = () => readyFirstThumbnails([...historysFirstLooks(all, today), ...looks]);
-    const timer = setTimeout(ready, IDLE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [looks, all, today]);
+    const outdated = new AbortController();
+    async function ready() {
+      const { readyAhead } = await import('#/state/lookbook/ready-ahead');
+      const lookbook = lookbookNow(ownerId);
+      if (lookbook) await readyAhead(lookbook, looks, today(), outdated.signal);
+    }
+    const timer = setTimeout(() => ready().catch(logAs('lookbook.ready')), IDLE_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      outdated.abort();
+    };
+  }, [ownerId, looks]);
   return useValueAfterPaint(shown);
 }

@@ -1,14 +1,16 @@
 import { unwornInSeason } from '@lookbook/core/boards/pieces';
-import { inOrder, listPieces, SHELF_NAMES, type ShelfName } from '@lookbook/core/pieces/browse';
+import { SHELF_NAMES, type ShelfName } from '@lookbook/core/pieces/browse';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Chip } from '#/components/design-system/Chip';
 import { ChipRow } from '#/components/design-system/ChipRow';
 import { Text } from '#/components/design-system/Text';
+import { SharedOffset } from '#/components/design-system/useDrawnRows';
 import { PieceGrid } from '#/components/looks/PieceGrid';
 import type { Board } from '#/screens/board/hooks/useBoard';
+import { byShelf, offeredPieces } from '#/state/boards/tray';
 import { useLookbook } from '#/state/lookbook/lookbook';
-import { hasStoredPicture } from '#/state/pieces/pieces';
 import { useToday } from '#/state/session/today';
 import { grid, space } from '#/theme';
 import { t } from '#/translations';
@@ -16,7 +18,7 @@ import { MarkTile } from './MarkTile';
 
 const WEAR_FILTERS = ['mostWorn', 'unworn'] as const;
 
-/** The lookbook's pieces to pick from. While `hidden` it keeps its filters. */
+/** The lookbook's pieces to pick from. While `hidden` it keeps its filters and its place. */
 export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) {
   const { ownerId } = board;
   const { looks, pieces } = useLookbook(ownerId);
@@ -25,18 +27,20 @@ export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) 
   const [category, setCategory] = useState<ShelfName>();
 
   const offered = useMemo(
-    () =>
-      inOrder(listPieces(looks, pieces, 'all', today), 'mostWorn').filter(
-        piece => !piece.archived && hasStoredPicture({ ownerId, looks, pieces }, piece),
-      ),
+    () => offeredPieces({ ownerId, looks, pieces }, today),
     [ownerId, looks, pieces, today],
   );
   const shown = useMemo(() => {
     const some = offered.filter(piece => !category || piece.shelf === category);
     if (wear === 'unworn') return unwornInSeason(some, looks, today);
     if (wear) return some.filter(piece => piece.wearCount > 0);
-    return SHELF_NAMES.flatMap(shelf => some.filter(piece => piece.shelf === shelf));
+    return byShelf(some);
   }, [offered, category, wear, looks, today]);
+
+  const toggle = useLatestCallback(board.toggle);
+  const filters = `${wear} ${category}`;
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- other filters start at the top
+  const offset = useMemo(() => ({ current: 0 }), [filters]);
 
   if (hidden) return null;
 
@@ -58,12 +62,12 @@ export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) 
   ];
 
   return (
-    <>
+    <SharedOffset value={offset}>
       <View>
         {offered.length > 0 && <ChipRow label={t('board.filters.label')} chips={chips} />}
       </View>
       <PieceGrid
-        key={`${wear} ${category}`}
+        key={filters}
         testID="board-pieces"
         isTray
         ownerId={ownerId}
@@ -76,7 +80,7 @@ export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) 
             : t('look.neverWorn'),
           picked: !!board.holding(piece),
         })}
-        onPress={board.toggle}
+        onPress={toggle}
         header={
           shown.length === 0 && (
             <Text testID="board-no-pieces" variant="small" tone="muted" style={styles.none}>
@@ -85,7 +89,7 @@ export function PieceTray({ board, hidden }: { board: Board; hidden: boolean }) 
           )
         }
       />
-    </>
+    </SharedOffset>
   );
 }
 

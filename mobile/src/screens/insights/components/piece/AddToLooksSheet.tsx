@@ -16,14 +16,15 @@ export function AddToLooksSheet({ scope, piece, overlay }: PieceSheetProps) {
   const { visible } = overlay.props;
   const alike = useAlikeLooks(piece, scope.pieces);
   // The order is fixed as the sheet opens. One that arrives later waits for a tap.
-  const [order, setOrder] = useState({ visible, lookIds: alike.lookIds });
+  const [order, setOrder] = useState<{ visible: boolean; lookIds?: string[] }>();
   const takeOrder = () => setOrder({ visible, lookIds: alike.lookIds });
-  if (visible && !order.visible) takeOrder();
-  if (!visible && order.visible) setOrder({ ...order, visible });
+  if (visible && !order?.visible) takeOrder();
+  if (!visible && order?.visible) setOrder({ ...order, visible });
   const onOpen = useEffectEvent(alike.complete);
   useEffect(() => void (visible && onOpen()), [visible]);
 
   const { choices, full, hasAlike } = useMemo(() => {
+    if (!order) return { choices: [], full: 0, hasAlike: false };
     const haveIt = new Set(piece.looks);
     const others = looks.filter(look => !look.archived && !haveIt.has(look));
     const withRoom = others.filter(look => look.pieces.length < LIMITS.piecesPerLook);
@@ -31,8 +32,8 @@ export function AddToLooksSheet({ scope, piece, overlay }: PieceSheetProps) {
     const first = order.lookIds?.flatMap(id => byId.get(id) ?? []) ?? [];
     const full = others.length - withRoom.length;
     return { choices: [...new Set([...first, ...withRoom])], full, hasAlike: first.length > 0 };
-  }, [looks, piece, order.lookIds]);
-  const isOutdated = !!alike.lookIds?.length && alike.lookIds.join() !== order.lookIds?.join();
+  }, [looks, piece, order]);
+  const isOutdated = !!alike.lookIds?.length && alike.lookIds.join() !== order?.lookIds?.join();
   const chosen = choices.filter(look => selectedIds.has(look.id));
 
   const toggle = useCallback(
