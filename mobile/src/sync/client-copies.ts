@@ -22,8 +22,17 @@ function changesToSentLooks(writes: readonly Queued[], ownerId: string): Queued[
   return writes.filter(write => write.ownerId === ownerId && !unsent.has(lookIdOf(write)));
 }
 
-const isErasureNotice = ({ problem }: Queued) =>
-  problem?.kind === 'draftErased' || problem?.kind === 'boardErased';
+/** A board or a crop, which is made of the client's photos, with what stays of it. */
+function clientsPictureIn(write: QueuedWrite) {
+  if (write.type === 'addLook' && write.fromBoard)
+    return { ...write, kind: 'boardErased', changes: { notes: write.content.notes } } as const;
+  if (write.type === 'addPhoto' && write.isCut)
+    return { ...write, kind: 'cropErased', changes: {} } as const;
+}
+
+/** It only tells of something that left with a client's lookbook, and has nothing to send. */
+export const isErasureNotice = ({ problem }: Queued) =>
+  ['draftErased', 'boardErased', 'cropErased'].includes(problem?.kind ?? '');
 
 const isMinor = (write: Queued) => MODEL.typeOf(write).isMinor;
 
@@ -86,7 +95,7 @@ export class ClientCopies {
       const editedIds = await space.looksBeingEdited(ownerId);
       await this.local.dropOwner(ownerId);
       await space.clearEditDraftsOf(ownerId);
-      await this.eraseBoardsOf(ownerId);
+      await this.erasePicturesOf(ownerId);
       await queue.remove(changesToSentLooks(queue.writes, ownerId).filter(isMinor));
       await queue.put([
         ...changesToSentLooks(queue.writes, ownerId)
@@ -114,19 +123,18 @@ export class ClientCopies {
     }
   }
 
-  /** Only the stylist's notes stay of a board that the server lacks, as an edit that says so. */
-  private async eraseBoardsOf(ownerId: string): Promise<void> {
+  /** Each unsent picture of the client's clothes gives way to an edit that says so. */
+  private async erasePicturesOf(ownerId: string): Promise<void> {
     const { queue } = this.local;
     for (const write of queue.writes as QueuedWrite[]) {
-      if (write.type !== 'addLook' || !write.fromBoard || write.ownerId !== ownerId) continue;
-      const { id, position, lookId, content } = write;
-      const notice: QueuedWrite = {
-        ...{ type: 'editLook', id, editId: id, position, ownerId, lookId },
-        changes: { notes: content.notes },
-        problem: { kind: 'boardErased' },
-      };
+      const picture = write.ownerId === ownerId && clientsPictureIn(write);
+      if (!picture) continue;
+      const { id, position } = write;
+      const { lookId, changes, kind } = picture;
+      const edit = { type: 'editLook', id, editId: id, position, ownerId, lookId } as const;
+      const notice: QueuedWrite = { ...edit, changes, problem: { kind } };
       await queue.put([notice]);
-      await this.local.dropStaged(write.photo.file);
+      await this.local.dropStaged(picture.photo.file);
     }
   }
 

@@ -115,3 +115,27 @@ test("of a saved board that was never sent, only the stylist's notes outlast the
   expect(phone.disk.files('outbox')).toEqual([]);
   expect(phone.disk.dump()).not.toContain('red coat');
 });
+
+test("an unsent crop of a photo in the client's lookbook leaves with it, and a new photo stays", async () => {
+  const { client, phone } = await workspaceOnPhone('in_progress');
+  const [cropped, retaken] = [phone.draft({ notes: 'Belt it' }), phone.draft({ notes: 'Cuff it' })];
+  await phone.editor.addLooks(client.id, [cropped, retaken]);
+  await phone.sync();
+  const replace = (lookId, isCut?) => {
+    const [{ id: replaces }] = phone.state.lookbooks[client.id].lookById.get(lookId).photos;
+    const { photoUri } = phone.draft();
+    return phone.editor.addPhoto(client.id, lookId, { photoUri, replaces, isCut });
+  };
+  await whileOffline(phone, async () => {
+    await replace(cropped.id, true);
+    await replace(cropped.id, true);
+    await replace(retaken.id, true);
+    await replace(retaken.id);
+  });
+  await startOfflineAfter(phone, 30);
+  expect(phone.writes).toMatchObject([
+    { lookId: cropped.id, problem: { kind: 'cropErased' } },
+    { lookId: retaken.id, problem: { kind: 'clientGone' } },
+  ]);
+  expect(phone.disk.files('outbox')).toHaveLength(1);
+});

@@ -56,7 +56,7 @@ export async function replaceWithCut(look: LookView, photo: PhotoView, uri: stri
   const size = { width: cut.width, height: cut.height };
   const picked = { uri: await cutPhoto(uri, cut), name: '', size };
   const { id: replaces, takenOn, fingerprint } = photo;
-  await keepPhoto(look, picked, { replaces, takenOn, fingerprint }).finally(() =>
+  await keepPhoto(look, picked, { replaces, takenOn, fingerprint, isCut: true }).finally(() =>
     releasePhoto(picked),
   );
   const now = lookbookNow(look.ownerId)?.lookById.get(look.id);

@@ -20,6 +20,8 @@ const addPhotoSchema = aboutPhoto('addPhoto').extend({
   ...photoFields,
   cover: z.boolean().optional(),
   replaces: z.string().optional(),
+  /** It was cut from a photo that is in the lookbook, and so is the owner's like that one. */
+  isCut: z.boolean().optional(),
 });
 const removePhotoSchema = aboutPhoto('removePhoto');
 const chooseCoverSchema = aboutPhoto('chooseCover').extend({ editId: z.string() });
@@ -136,7 +138,7 @@ const unsentWriteOf = (writer: Writer, photoId: string) =>
       photoIdOf(write) === photoId && write.photo && (write.problem || !write.photo.imageKey),
   );
 
-interface NewPhoto extends PhotoFacts {
+interface NewPhoto extends PhotoFacts, Pick<AddPhoto, 'isCut'> {
   lookId: string;
   photo: StagedPhoto;
   replaces?: string;
@@ -144,22 +146,25 @@ interface NewPhoto extends PhotoFacts {
 
 /** A photo that has not left the device is swapped where it waits, so the old one never goes. */
 export function replacePhoto(writer: Writer, ownerId: string, wanted: NewPhoto): QueueChange {
-  const { lookId, photo, replaces, takenOn, fingerprint } = wanted;
+  const { lookId, photo, replaces, takenOn, fingerprint, isCut } = wanted;
   const unsent = replaces && unsentWriteOf(writer, replaces);
-  if (unsent)
-    return { amended: [{ ...unsent, photo, ...{ takenOn, fingerprint }, problem: undefined }] };
+  if (unsent) {
+    const origin = !isCut && { isCut: undefined };
+    const facts = { takenOn, fingerprint, ...origin };
+    return { amended: [{ ...unsent, photo, ...facts, problem: undefined }] };
+  }
   const records = writer.records(LOOKBOOK, ownerId);
   const look = records.get(LOOKS, lookId);
   const write: AddPhoto & Write = {
     type: 'addPhoto',
     photoId: writer.newId(),
     cover: look && coverOf(look, records).id === replaces,
-    ...{ lookId, photo, replaces, takenOn, fingerprint, subject: subjectOf(look) },
+    ...{ lookId, photo, replaces, takenOn, fingerprint, isCut, subject: subjectOf(look) },
   };
   return { added: [write] };
 }
 
-export interface WantedPhoto extends PhotoFacts {
+export interface WantedPhoto extends PhotoFacts, Pick<AddPhoto, 'isCut'> {
   photoUri: string;
   /** The photo that it takes the place of, such as the one that it was cropped from. */
   replaces?: string;

@@ -8,9 +8,10 @@ import { Text } from '#/components/design-system/Text';
 import { Thumbnail } from '#/components/looks/Photo';
 import { lookName } from '#/format/looks';
 import { discardWrite, edits } from '#/state/lookbook/lookbook-actions';
-import { type Problem, type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
+import { type QueuedWrite, useReplicaState } from '#/state/lookbook/replica-state';
 import { describeProblem, describeWrite } from '#/state/lookbook/sync-status';
 import { attempt } from '#/state/session/toasts';
+import { isErasureNotice } from '#/sync/client-copies';
 import { lookIdOf } from '#/sync/lookbook-view';
 import { photoAt } from '#/sync/records/look';
 import { colors, sizes, space } from '#/theme';
@@ -78,8 +79,6 @@ export const WriteRow = memo(function WriteRow({ write, onDiscard }: Props) {
   );
 });
 
-const PAST_RETRYING: Problem['kind'][] = ['lookDeleted', 'draftErased', 'boardErased'];
-
 function Actions({ write, onDiscard }: Props) {
   const { id, problem } = write;
   const button = (name: string, label: string, onPress: () => void) => (
@@ -93,7 +92,7 @@ function Actions({ write, onDiscard }: Props) {
   const retry = () => void attempt(edits().retry([id]));
   return (
     <View style={styles.actions}>
-      {problem && PAST_RETRYING.includes(problem.kind) ? (
+      {problem?.kind === 'lookDeleted' || isErasureNotice(write) ? (
         button('dismiss', t('sync.dismiss'), () => void discardWrite(write))
       ) : (
         <>
