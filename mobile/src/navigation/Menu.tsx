@@ -15,17 +15,16 @@ import { Text } from '#/components/design-system/Text';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useHasUnreadThreads } from '#/state/threads/chats';
-import { colors, radii, sizes, space } from '#/theme';
+import { colors, sizes, space } from '#/theme';
 import { t } from '#/translations';
 import { MENU } from './destinations';
 
 interface Props {
   user: User;
-  current: string;
   onChoose: (name: Destination) => void;
 }
 
-export const Menu = memo(function Menu({ user, current, onChoose }: Props) {
+export const Menu = memo(function Menu({ user, onChoose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const unread = useHasUnreadThreads();
   const signingOut = useOverlay();
@@ -49,7 +48,6 @@ export const Menu = memo(function Menu({ user, current, onChoose }: Props) {
             testID={`menu-${slugOf(name)}`}
             label={t(`menu.${name}`)}
             icon={DESTINATION_ICONS[name]}
-            current={name === current}
             unread={unread && name === 'Threads'}
             onPress={() => onChoose(name)}
           />
@@ -68,20 +66,14 @@ export const Menu = memo(function Menu({ user, current, onChoose }: Props) {
 
 interface ItemProps extends TappableProps {
   icon: Glyph;
-  current?: boolean;
   unread?: boolean;
 }
 
-function Item({ icon, label, current, unread = false, ...control }: ItemProps) {
-  const tone = current ? 'default' : 'inverse';
+function Item({ icon, label, unread = false, ...control }: ItemProps) {
   return (
-    <Tappable
-      {...control}
-      label={nameWithUnread(label, unread)}
-      style={[styles.item, current && styles.current]}
-    >
-      <Icon glyph={icon} tone={tone} />
-      <Text tone={tone}>{label}</Text>
+    <Tappable {...control} label={nameWithUnread(label, unread)} style={styles.item}>
+      <Icon glyph={icon} tone="inverse" />
+      <Text tone="inverse">{label}</Text>
       {unread && (
         <View style={styles.mark}>
           <UnreadDot />
@@ -107,8 +99,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderRadius: radii.tile,
   },
   mark: { width: space.lg, height: space.lg + space.xs },
-  current: { backgroundColor: colors.page },
 });

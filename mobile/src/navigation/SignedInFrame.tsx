@@ -73,9 +73,7 @@ export function SignedInFrame({ user, state, dispatch, children }: Props) {
       drawerStyle={[styles.behind, { width }]}
       overlayStyle={styles.overlay}
       overlayAccessibilityLabel={t('menu.close')}
-      renderDrawerContent={() =>
-        (open || menuShown) && <Menu user={user} current={current} onChoose={goTo} />
-      }
+      renderDrawerContent={() => (open || menuShown) && <Menu user={user} onChoose={goTo} />}
     >
       {open && <StatusBar barStyle="light-content" />}
       <View {...(open && OUT_OF_TAB_ORDER)} style={[styles.page, open && styles.pushedAside]}>

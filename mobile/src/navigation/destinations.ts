@@ -10,19 +10,10 @@ export const FOOTER = {
 
 export type MainScreen = (typeof FOOTER)[Role][number];
 
+/** The rest. The drawer opens only where the footer is in view, and does not repeat it. */
 export const MENU: Record<Role, Destination[]> = {
-  client: [
-    'Lookbook',
-    'Worn',
-    'Calendar',
-    'Insights',
-    'Pieces',
-    'BeforeYouBuy',
-    'MyStylist',
-    'Threads',
-    'Settings',
-  ],
-  stylist: ['Clients', 'Threads', 'Profile', 'Settings'],
+  client: ['Calendar', 'Insights', 'Pieces', 'BeforeYouBuy', 'Threads', 'Settings'],
+  stylist: ['Settings'],
 };
 
 export function isMainScreen(audience: Audience, name: string): name is MainScreen {
