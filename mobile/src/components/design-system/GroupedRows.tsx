@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { sizes } from '#/theme';
+import { View } from 'react-native';
 import { PageScroll } from './PageScroll';
+import { useToastRoom } from './text-scale';
 import { useDrawnRows } from './useDrawnRows';
 
-const USUAL_SHARE = 0.55;
+const USUAL_SHARE = 0.45;
 
 interface Props {
   testID: string;
@@ -74,7 +74,7 @@ export function GroupedRows(props: Props) {
       {...scrollProps}
       ref={scroll}
       testID={props.testID}
-      contentContainerStyle={[styles.content, reach]}
+      contentContainerStyle={[{ paddingBottom: useToastRoom() }, reach]}
       stickyHeaderIndices={shown.map((_, place) => above.length + 2 * place)}
       onScroll={event => {
         scrollProps.onScroll?.(event);
@@ -85,5 +85,3 @@ export function GroupedRows(props: Props) {
     </PageScroll>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: sizes.toastRoom } });

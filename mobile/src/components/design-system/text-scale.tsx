@@ -1,6 +1,6 @@
 import { createContext, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { PINNED_FONT_SCALE, TIGHT_FONT_SCALE } from '#/theme';
+import { PINNED_FONT_SCALE, sizes, TIGHT_FONT_SCALE } from '#/theme';
 
 /** How far the texts inside grow with the system setting. A page's own text has no limit. */
 export const TextScaleLimit = createContext<number | undefined>(undefined);
@@ -17,3 +17,10 @@ export const PinnedText = ({ children }: { children: ReactNode }) => (
 
 /** True when texts that share a line need one each. */
 export const useLargeText = () => useWindowDimensions().fontScale > TIGHT_FONT_SCALE;
+
+/** How much a page leaves free at its end, so that a toast need cover nothing. */
+export function useToastRoom(): number {
+  const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), PINNED_FONT_SCALE);
+  // Larger text is taller and also takes more lines.
+  return sizes.toastRoom * scale ** 2;
+}

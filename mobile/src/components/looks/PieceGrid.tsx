@@ -6,6 +6,7 @@ import { EvenRows } from '#/components/design-system/EvenRows';
 import { Icon } from '#/components/design-system/Icon';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { useToastRoom } from '#/components/design-system/text-scale';
 import { useGridColumns, useGridWidth } from '#/components/design-system/useGridColumns';
 import type { LookView } from '#/state/lookbook/lookbook';
 import { colors, grid, radii, sizes, space, TIGHT_FONT_SCALE, typography } from '#/theme';
@@ -67,7 +68,7 @@ export function PieceGrid<P extends Piece>(props: Props<P>) {
       onRowWidth={setRowWidth}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: useToastRoom() }]}
     />
   );
 }
@@ -111,7 +112,7 @@ const Tile = memo(function Tile(props: TileProps) {
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GRID_INSET, paddingBottom: sizes.toastRoom },
+  content: { paddingHorizontal: GRID_INSET },
   tile: { margin: grid.gap / 2 },
   picture: { borderRadius: radii.tile, marginBottom: space.xs },
   picked: {

@@ -2,14 +2,14 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '#/components/design-system/ListRow';
+import { useToastRoom } from '#/components/design-system/text-scale';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { DeleteLooksDialog } from '#/components/looks/DeleteLooksDialog';
 import { useAppNavigation } from '#/navigation/types';
 import { setArchived } from '#/state/lookbook/look-actions';
 import type { LookView } from '#/state/lookbook/lookbook';
-import { sizes } from '#/theme';
 import { t } from '#/translations';
 
 interface Props {
@@ -23,7 +23,7 @@ export function MoreActions({ look, isOwn, children }: Props) {
   const navigation = useAppNavigation();
   const deleting = useOverlay();
   return (
-    <View style={styles.actions}>
+    <View style={{ paddingBottom: useToastRoom() }}>
       {children}
       {isOwn && (
         <ListRow
@@ -47,5 +47,3 @@ export function MoreActions({ look, isOwn, children }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ actions: { paddingBottom: sizes.toastRoom } });

@@ -3,6 +3,7 @@ import { Button } from '#/components/design-system/Button';
 import { HeaderWord } from '#/components/design-system/Header';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Text } from '#/components/design-system/Text';
+import { useToastRoom } from '#/components/design-system/text-scale';
 import { useIsPainted } from '#/components/design-system/useValueAfterPaint';
 import { useSeenParts } from '#/screens/same-outfit/hooks/useSeenParts';
 import type { LookView } from '#/state/lookbook/lookbook';
@@ -72,7 +73,7 @@ export function StackPage({ verdicts, total, isFirst, onConfirm, onFinish, ...ac
             <StackCard {...verdict} {...actions} />
           </View>
         ))}
-        <View style={styles.end}>
+        <View style={[styles.end, { minHeight: useToastRoom() }]}>
           {later > 0 && (
             <Text variant="small" tone="muted" centered>
               {t('merging.stacks.more', { count: later })}
@@ -84,4 +85,4 @@ export function StackPage({ verdicts, total, isFirst, onConfirm, onFinish, ...ac
   );
 }
 
-const styles = StyleSheet.create({ end: { minHeight: sizes.toastRoom, paddingTop: space.lg } });
+const styles = StyleSheet.create({ end: { paddingTop: space.lg } });
