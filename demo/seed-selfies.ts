@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { RECOGNITION_LIMITS } from '@lookbook/core/api/recognition';
 import { addDays, type CalendarDate } from '@lookbook/core/dates';
+import { RECOGNITION_LIMITS } from '@lookbook/core/limits';
 import { tagsFromNames } from '@lookbook/core/looks/tags';
 import type { Look } from '@lookbook/core/records/look';
 import { type Person, succeeded } from '../server/test/support/caller';

@@ -27,3 +27,12 @@ export const LIMITS = {
   uploadPixels: 110_000_000,
   jsonBytes: 256 * 1024,
 } as const;
+
+/** How many of each one call takes or gives. */
+export const RECOGNITION_LIMITS = {
+  similar: 5,
+  pairs: 1000,
+  photos: 200,
+  examples: 20,
+  alike: 200,
+};

@@ -9,3 +9,5 @@ export function median(values: readonly number[]): number {
   const sorted = new Int32Array(values).sort();
   return Math.ceil((sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2);
 }
+
+export const percent = (share: number): number => Math.round(share * 100);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { UnreachableError } from './api/errors';
@@ -65,7 +65,7 @@ export function App() {
   );
 }
 
-function Account() {
+const Account = memo(function Account() {
   const { status, user } = useAccount();
   switch (status) {
     case 'loading':
@@ -99,7 +99,7 @@ function Account() {
         </EmptyState>
       );
   }
-}
+});
 
 function Crashed({ reset }: { reset: () => void }) {
   return (

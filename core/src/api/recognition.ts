@@ -1,16 +1,9 @@
 import * as z from 'zod';
+import { RECOGNITION_LIMITS } from '../limits';
 import { idField } from './fields';
 import { imageKeyField } from './images';
 
 export const BODY_PARTS = ['torso', 'legs', 'feet', 'body'] as const;
-/** How many of each one call takes or gives. */
-export const RECOGNITION_LIMITS = {
-  similar: 5,
-  pairs: 1000,
-  photos: 200,
-  examples: 20,
-  alike: 200,
-};
 
 const imageKeysField = (max: number) =>
   z.array(imageKeyField).min(1, 'Name a photo.').max(max, `Name at most ${max} photos.`);

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { BUILT_IN_TAGS, type BuiltInCategory, type BuiltInTag } from '../looks/tags';
+import { percent } from '../numbers';
 import type { WornLook } from '../wears/worn-look';
 import { ENOUGH_WEARS, type Period, periodStart, shareOf } from './period';
 import { type Tally, tallyTags } from './tag-tally';
@@ -54,8 +55,6 @@ export function realStyle(
   const standout = enough ? largestDifference([...shares.occasion, ...shares.mood]) : null;
   return { wearCount, enough, shares, standout };
 }
-
-export const percent = (share: number): number => Math.round(share * 100);
 
 /** In whole points, as the bars are labelled, so that the sentence agrees with them. */
 const pointsApart = (share: TagShare) => percent(share.wearShare) - percent(share.lookShare);

@@ -1,6 +1,7 @@
 import type { QuizAnswers } from '../api/stylists';
-import { percent, type RealStyle } from '../insights/style';
+import type { RealStyle } from '../insights/style';
 import { tagsIn } from '../looks/tags';
+import { percent } from '../numbers';
 import { statedTags } from './quiz';
 
 /** The tag categories that the quiz asks about. */

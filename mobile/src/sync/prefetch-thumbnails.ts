@@ -1,8 +1,25 @@
+import { pause } from '#/api/backoff';
 import type { PhotoStore } from './engine/photo-store';
 import type { SavedCopy } from './engine/saved-copy';
 import { type LookView, storedPhotosOf } from './lookbook-view';
 import { PHOTOS } from './records/photo';
 import { PIECES } from './records/piece';
+
+export const SCREENFUL = 12;
+
+export const firstScreenful = (looks: readonly LookView[]) =>
+  looks.filter(look => !look.archived).slice(0, SCREENFUL);
+
+/** On a slow connection the grid then shows without them. */
+const FIRST_THUMBNAILS_MS = 1000;
+
+/** Lets a new device draw its first tiles once, with their photos. */
+export async function fetchFirstThumbnails(photos: PhotoStore, looks: readonly LookView[]) {
+  const arrived = new AbortController();
+  const fetches = firstScreenful(looks).map(look => photos.uri(look.photo, 'thumb'));
+  void Promise.allSettled(fetches).then(() => arrived.abort());
+  await pause(FIRST_THUMBNAILS_MS, arrived.signal);
+}
 
 /** Each copy's `imagesGained` when its last prefetch began, unless that one fell short. */
 const fetchedAt = new WeakMap<SavedCopy, number>();

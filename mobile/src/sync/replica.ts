@@ -16,7 +16,7 @@ import { WriteQueue } from './engine/write-queue';
 import { Writer } from './engine/writer';
 import { type LookbookView } from './lookbook-view';
 import { takeOverOlderMessages } from './older-messages';
-import { prefetchThumbnails } from './prefetch-thumbnails';
+import { fetchFirstThumbnails, prefetchThumbnails } from './prefetch-thumbnails';
 import { type Editor, editorFor, MODEL, type QueuedWrite } from './records';
 import { LOOKBOOK } from './records/lookbook';
 import { CHAT, type ChatView } from './records/thread';
@@ -67,6 +67,7 @@ export class Replica {
       device,
       onChange,
       onPage: (ownerId, page) => this.clients.renew({ [ownerId]: page.accessEndsAt }),
+      beforeFirstShown: copy => this.beforeFirstShown(copy),
       onAccessEnded: ownerId => this.clients.drop(ownerId),
       afterPass: (pulled, hasFailed) => this.afterPass(pulled, hasFailed),
     });
@@ -176,6 +177,12 @@ export class Replica {
     );
     if (!shallow(lookbooks, this.lookbooks)) this.lookbooks = lookbooks;
     this.options.onChange({ ...views, ...queue, lookbooks: this.lookbooks });
+  }
+
+  private async beforeFirstShown(copy: OpenCopy): Promise<void> {
+    if (copy.saved.feed !== LOOKBOOK || !this.local.copies.includes(copy)) return;
+    const { looks } = copy.update(this.local.queue.writes) as LookbookView;
+    await fetchFirstThumbnails(this.photos, looks);
   }
 
   private async afterPass(pulled: readonly OpenCopy[], hasFailed: boolean): Promise<void> {

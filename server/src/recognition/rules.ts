@@ -4,11 +4,11 @@ import {
   type NotTheSame,
   type PhotoRegions,
   type RankedLooks,
-  RECOGNITION_LIMITS,
   type Regions,
   type RegionsQuery,
   type SimilarLooks,
 } from '@lookbook/core/api/recognition';
+import { RECOGNITION_LIMITS } from '@lookbook/core/limits';
 import { requireViewer } from '../access';
 import { lockCaller } from '../accounts/lock';
 import type { Account } from '../accounts/sessions';

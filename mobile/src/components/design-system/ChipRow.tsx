@@ -1,10 +1,12 @@
 import { type ReactNode, useReducer, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, grid, sizes, space } from '#/theme';
 import { StickyPlace, StickyRow } from './sticky-row';
 import { PinnedText } from './text-scale';
+import { useIsPainted } from './useValueAfterPaint';
 
 const PADDING = grid.margin - space.xxs;
+const NARROWEST_CHIP = 1.5 * sizes.target;
 
 interface RowChip {
   key: string;
@@ -13,7 +15,10 @@ interface RowChip {
 }
 
 /** One line of chips that scrolls sideways. Selected chips stop at its edges, and so stay in view. */
-export function ChipRow({ label, chips }: { label: string; chips: readonly RowChip[] }) {
+export function ChipRow({ label, chips: all }: { label: string; chips: readonly RowChip[] }) {
+  const mostInView = useWindowDimensions().width / NARROWEST_CHIP;
+  // Those past the edge follow the first frame.
+  const chips = useIsPainted() ? all : all.filter((chip, at) => at < mostInView || chip.selected);
   // Widths matter only while something is selected, so measuring alone renders nothing.
   const [widths] = useState(() => new Map<string | undefined, number>());
   const [, redraw] = useReducer((draws: number) => draws + 1, 0);

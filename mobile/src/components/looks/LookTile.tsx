@@ -59,23 +59,21 @@ export const LookTile = memo(function LookTile(props: LookTileProps) {
         onPress={() => onPress(look)}
         onLongPress={onLongPress && (() => onLongPress(look))}
       >
-        <View style={styles.tile}>
-          <Photo photo={look.photo} style={styles.photo} />
-          {(look.favourite || !!look.authorName) && (
-            <View style={styles.marks}>
-              {look.favourite && <Icon glyph={Heart} tone="danger" tiny filled />}
-              {!!look.authorName && <Icon glyph={Sparkles} tiny />}
+        <Photo photo={look.photo} style={styles.photo} />
+        {(look.favourite || !!look.authorName) && (
+          <View style={styles.marks}>
+            {look.favourite && <Icon glyph={Heart} tone="danger" tiny filled />}
+            {!!look.authorName && <Icon glyph={Sparkles} tiny />}
+          </View>
+        )}
+        {look.syncState !== 'saved' && <SyncBadge look={look} style={styles.sync} />}
+        {selecting && (
+          <View style={[styles.photo, styles.over, selected && styles.selected]}>
+            <View style={[styles.corner, styles.checkbox]}>
+              <Disc glyph={selected ? Check : undefined} on={selected} />
             </View>
-          )}
-          {look.syncState !== 'saved' && <SyncBadge look={look} style={styles.sync} />}
-          {selecting && (
-            <View style={[styles.photo, selected && styles.selected]}>
-              <View style={[styles.corner, styles.checkbox]}>
-                <Disc glyph={selected ? Check : undefined} on={selected} />
-              </View>
-            </View>
-          )}
-        </View>
+          </View>
+        )}
         <TileCaption text={badge} isNew={!props.badge && !look.lastWornAt} strong={wornToday} />
       </Tappable>
       {onWear && !selecting && (
@@ -124,13 +122,8 @@ export const Disc = memo(function Disc({ glyph, on }: { glyph?: Glyph; on: boole
 });
 
 const styles = StyleSheet.create({
-  tile: {
-    aspectRatio: grid.tileRatio,
-    justifyContent: 'flex-end',
-    gap: space.xs,
-    paddingBottom: space.sm,
-  },
-  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
+  photo: { width: '100%', aspectRatio: grid.tileRatio, borderRadius: radii.tile },
+  over: { position: 'absolute' },
   marks: {
     position: 'absolute',
     top: space.xs + space.xxs,
@@ -140,7 +133,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.overPhoto,
   },
-  sync: { marginLeft: space.xs, marginBottom: -space.xs, paddingVertical: space.xxs },
+  sync: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: sizes.tileCaption + space.xs,
+    paddingVertical: space.xxs,
+  },
   caption: {
     height: sizes.tileCaption,
     flexDirection: 'row',
@@ -160,9 +158,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.xxs,
     borderRadius: radii.control,
+    overflow: 'hidden',
     backgroundColor: colors.overPhoto,
   },
-
   selected: { borderWidth: sizes.selectionBorder, borderColor: colors.control },
   corner: {
     position: 'absolute',
@@ -185,9 +183,7 @@ const styles = StyleSheet.create({
 });
 
 const WEAR_PILL = (
-  <View style={styles.wearPill}>
-    <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-      {WEAR}
-    </Text>
-  </View>
+  <Text style={styles.wearPill} variant="captionStrong" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+    {WEAR}
+  </Text>
 );

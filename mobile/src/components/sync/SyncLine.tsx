@@ -1,4 +1,4 @@
-import { percent } from '@lookbook/core/insights/style';
+import { percent } from '@lookbook/core/numbers';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreachableError } from '#/api/errors';

@@ -22,6 +22,7 @@ import { useScheduledReminders } from '#/state/days/reminder';
 import { holdInPlace, releaseHeld, useFilter } from '#/state/lookbook/filters';
 import { logWear } from '#/state/lookbook/look-actions';
 import { type LookView, useLookbookAfterPaint } from '#/state/lookbook/lookbook';
+import { useIsArriving } from '#/state/lookbook/sync-status';
 import { today, useToday } from '#/state/session/today';
 import { sizes, space } from '#/theme';
 import { t } from '#/translations';
@@ -46,6 +47,7 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
   const { ownerId } = lookbook;
   const { ids: selectedIds, select, toggle, stop } = useSelection();
   const selectionFilter = useFilter(ownerId, selectedIds !== undefined);
+  const isArriving = useIsArriving(lookbook.status);
   const adding = useOverlay();
   const [planned] = openOn(lookbook, useToday());
   useHiddenNews(lookbook);
@@ -149,10 +151,16 @@ export function LookbookScreen({ navigation }: ScreenProps<'Lookbook'>) {
         }
       />
       {/* They load late, so they lie where their arrival moves no tile. */}
-      <TightText>
-        {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
-        <Questions lookbook={lookbook} hidden={!!(selectedIds ?? planned)} style={styles.drafts} />
-      </TightText>
+      {!isArriving && (
+        <TightText>
+          {!selectedIds && <DraftOffers most={1} style={styles.drafts} />}
+          <Questions
+            lookbook={lookbook}
+            hidden={!!(selectedIds ?? planned)}
+            style={styles.drafts}
+          />
+        </TightText>
+      )}
       <AddLookSheet {...adding.props} />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { keepForReload, takeKept } from '#/device/system/reload';
 import { onSignInEnd } from '#/state/session/lifetime';
 import { today, useToday } from '#/state/session/today';
 import { type LookbookView, type LookView, useLookbookAfterPaint } from './lookbook';
-import { useReplicaState } from './replica-state';
+import { useIsArriving } from './sync-status';
 
 interface Browsing {
   filter: LookFilter;
@@ -100,9 +100,8 @@ export function useFilteredLooks(ownerId: string): FilteredLooks {
   useEffect(() => {
     if (isWeatherOld) changeFilter(ownerId, now => ({ ...now, weather: [] }));
   }, [ownerId, isWeatherOld]);
-  // The order is wrong until every wear is here. After a failure, what has arrived is better than nothing.
-  const isArriving = useReplicaState(state => status === 'loading' && !state.failure);
-  const all = isArriving ? NONE : looks;
+  // The order is wrong until every wear is here.
+  const all = useIsArriving(status) ? NONE : looks;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `releases` stands for `held`
   const arranged = useMemo(() => arrangeLooks(all, order, held), [all, order, releases]);
   return useMemo(

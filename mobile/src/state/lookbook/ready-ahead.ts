@@ -6,8 +6,9 @@ import { byShelf, offeredPieces } from '#/state/boards/tray';
 import { historysFirstLooks } from '#/state/insights/figures';
 import { likeliestPicture, type PieceSource } from '#/state/pieces/pieces';
 import { sessionIfAny } from '#/state/session/session';
+import { SCREENFUL } from '#/sync/prefetch-thumbnails';
 import type { LookView, PhotoRef } from './lookbook';
-import { readyThumbnails, SCREENFUL } from './ready-thumbnails';
+import { readyThumbnails } from './ready-thumbnails';
 
 /** Enough for the first screenful under any usual filter, and for the first few flicks. */
 const GRID_TILES = 108;

@@ -1,8 +1,7 @@
 import { loadPictures } from '#/device/photos/load-pictures';
 import type { PhotoStore } from '#/sync/engine/photo-store';
 import { type PhotoRef, storedPhotosOf } from '#/sync/lookbook-view';
-
-export const SCREENFUL = 12;
+import { SCREENFUL } from '#/sync/prefetch-thumbnails';
 
 /** Lets these tiles be drawn once, with their photos. A screenful at a time, to stall nothing. */
 export async function readyThumbnails(photos: PhotoStore, shown: readonly { photo: PhotoRef }[]) {

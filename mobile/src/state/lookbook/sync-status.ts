@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { UnreachableError } from '#/api/errors';
+import type { LookbookView } from '#/sync/lookbook-view';
 import { MODEL } from '#/sync/records';
 import type { ReplicaState } from '#/sync/replica';
 import { t } from '#/translations';
@@ -13,6 +14,10 @@ export const useIsOffline = (): boolean => useReplicaState(isOffline);
 /** A lookbook has yet to arrive whole for the first time. */
 export const isLoading = ({ lookbooks }: Pick<ReplicaState, 'lookbooks'>): boolean =>
   Object.values(lookbooks).some(lookbook => lookbook.status === 'loading');
+
+/** Its first sync is under way. After a failure, what has arrived is better than nothing. */
+export const useIsArriving = (status: LookbookView['status']): boolean =>
+  useReplicaState(state => status === 'loading' && !state.failure);
 
 export const useSyncStatus = () =>
   useReplicaState(

@@ -1,4 +1,5 @@
-import { RECOGNITION_LIMITS, type Regions } from '@lookbook/core/api/recognition';
+import type { Regions } from '@lookbook/core/api/recognition';
+import { RECOGNITION_LIMITS } from '@lookbook/core/limits';
 import { useEffect } from 'react';
 import { backoffDelay, pause } from '#/api/backoff';
 import { ApiError } from '#/api/errors';

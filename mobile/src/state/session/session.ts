@@ -8,8 +8,9 @@ import { watchConnectivity, watchForeground } from '#/device/system/connectivity
 import { newId } from '#/device/system/ids';
 import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
-import { readyThumbnails, SCREENFUL } from '#/state/lookbook/ready-thumbnails';
+import { readyThumbnails } from '#/state/lookbook/ready-thumbnails';
 import { lookbookNow, NO_REPLICA, useReplicaState } from '#/state/lookbook/replica-state';
+import { firstScreenful } from '#/sync/prefetch-thumbnails';
 import { Replica } from '#/sync/replica';
 import { endSignIn } from './lifetime';
 import { announceServerEvent } from './server-events';
@@ -77,7 +78,7 @@ export async function openSession(place: ServerPlace, user: User, credentials: C
   const onChange = useReplicaState.setState;
   const replica = await Replica.open({ user, device, space, connection, today, onChange });
   const looks = lookbookNow(user.id)?.looks ?? [];
-  await readyThumbnails(replica.photos, looks.filter(look => !look.archived).slice(0, SCREENFUL));
+  await readyThumbnails(replica.photos, firstScreenful(looks));
 
   const socket = new LiveSocket(serverUrl, credentials.token, event => {
     syncOn(event, replica);

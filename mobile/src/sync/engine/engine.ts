@@ -5,7 +5,7 @@ import { logError } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import type { LocalState } from './local-state';
 import type { OpenCopy } from './open-copy';
-import { Puller } from './puller';
+import { Puller, type PullerParts } from './puller';
 import { Sender } from './sender';
 import { SyncLoop } from './sync-loop';
 import { Uploader, type UploadState } from './uploader';
@@ -18,7 +18,7 @@ export interface EngineState extends UploadState {
   reached?: number;
 }
 
-export interface EngineParts {
+export interface EngineParts extends Pick<PullerParts, 'beforeFirstShown'> {
   local: LocalState;
   http: AxiosInstance;
   device: SyncDevice;
@@ -43,12 +43,12 @@ export class Engine {
   private readonly pulled = new Set<OpenCopy>();
 
   constructor(private readonly parts: EngineParts) {
-    const { local, http, device, onChange } = parts;
+    const { local, http, device, onChange, beforeFirstShown } = parts;
     const onPage = ({ saved }: OpenCopy, page: SyncPage) => {
       if (!saved.progress?.complete) onChange({ reached: page.hasMore ? page.reached : undefined });
       return parts.onPage(saved.ownerId, page);
     };
-    this.puller = new Puller({ local, http, newId: device.newId, onPage });
+    this.puller = new Puller({ local, http, newId: device.newId, onPage, beforeFirstShown });
     this.sender = new Sender(local, http, device);
     this.loop = new SyncLoop(
       () => this.pass(),

@@ -37,6 +37,8 @@ export interface PullerParts {
   http: AxiosInstance;
   newId(): string;
   onPage(copy: OpenCopy, page: SyncPage): Promise<void>;
+  /** A first sync is whole. Screens see it once this resolves. */
+  beforeFirstShown(copy: OpenCopy): Promise<void>;
 }
 
 /** Brings saved copies up to date. Nothing else changes them. */
@@ -70,7 +72,9 @@ export class Puller {
       if (!isNews && sent.length === 0) continue;
       const save = async () => {
         if (isNews) await local.save(copy, changesIn(page, held), progress);
-        if (!page.hasMore) await local.dropWrites(sent);
+        if (page.hasMore) return;
+        await local.dropWrites(sent);
+        if (!before?.complete) await this.parts.beforeFirstShown(copy);
       };
       // No screen shows part of a first sync, so its view is worked out once.
       await (complete ? local.change(save) : local.changeUnseen(save));

@@ -1,6 +1,5 @@
 import { type Merge, mergeSchema } from '@lookbook/core/api/looks';
-import { RECOGNITION_LIMITS } from '@lookbook/core/api/recognition';
-import { LIMITS } from '@lookbook/core/limits';
+import { LIMITS, RECOGNITION_LIMITS } from '@lookbook/core/limits';
 import { inMergeOrder, mergedLook } from '@lookbook/core/looks/merge';
 import * as z from 'zod';
 import { isChildOf } from '#/sync/engine/records';

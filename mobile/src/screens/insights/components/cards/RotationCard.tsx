@@ -1,5 +1,5 @@
 import { looksPerMonth, rotation } from '@lookbook/core/insights/rotation';
-import { percent } from '@lookbook/core/insights/style';
+import { percent } from '@lookbook/core/numbers';
 import { StyleSheet } from 'react-native';
 import { Text } from '#/components/design-system/Text';
 import { InsightCard } from '#/components/insights/InsightCard';

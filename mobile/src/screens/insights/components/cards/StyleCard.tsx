@@ -1,11 +1,7 @@
 import { ENOUGH_WEARS } from '@lookbook/core/insights/period';
-import {
-  largestDifference,
-  percent,
-  realStyle,
-  type TagShare,
-} from '@lookbook/core/insights/style';
+import { largestDifference, realStyle, type TagShare } from '@lookbook/core/insights/style';
 import { BUILT_IN_CATEGORIES, type BuiltInCategory } from '@lookbook/core/looks/tags';
+import { percent } from '@lookbook/core/numbers';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '#/components/design-system/Chip';
