@@ -180,9 +180,10 @@ export class Replica {
   }
 
   private async beforeFirstShown(copy: OpenCopy): Promise<void> {
-    if (copy.saved.feed !== LOOKBOOK || !this.local.copies.includes(copy)) return;
-    const { looks } = copy.update(this.local.queue.writes) as LookbookView;
-    await fetchFirstThumbnails(this.photos, looks);
+    const { local } = this;
+    if (copy.saved.feed !== LOOKBOOK) return;
+    const view = await local.changeUnseen(async () => copy.update(local.queue.writes));
+    await fetchFirstThumbnails(this.photos, (view as LookbookView).looks);
   }
 
   private async afterPass(pulled: readonly OpenCopy[], hasFailed: boolean): Promise<void> {

@@ -5,7 +5,11 @@ import { playHistory } from './support/history';
 import { histories } from './support/steps';
 
 // Retries are steps of a history, and never a timer's.
-vi.mock('#/api/backoff', () => ({ backoffDelay: () => 3_600_000, PATIENCE_MS: 3_600_000 }));
+vi.mock('#/api/backoff', () => ({
+  backoffDelay: () => 3_600_000,
+  PATIENCE_MS: 3_600_000,
+  pause: async () => {},
+}));
 
 const HISTORIES = Number(process.env.HISTORIES ?? 30);
 const SEED = Number(process.env.SEED ?? 1);

@@ -55,3 +55,18 @@ test('only a pull that brings an image, or follows a failed download, looks for 
   await phone.sync();
   await expect.poll(() => phone.replica.photos.savedUri(photo)).not.toBeNull();
 });
+
+test('a first sync shows its Looks with their thumbnails, or without them if those are slow', async () => {
+  const { person, lookId } = await clientWithPhones(server);
+  for (const isSlow of [false, true]) {
+    const phone = await new Phone(server.url, person).start();
+    onTestFinished(() => phone.kill());
+    phone.network.carry = (call, name) =>
+      isSlow && name === 'GET image' ? new Promise(() => {}) : call();
+    vi.spyOn(phone.replica.photos, 'prefetch').mockResolvedValue(true);
+    await phone.sync();
+    const { photo } = phone.look(lookId);
+    if (isSlow) expect(phone.replica.photos.knownThumbnail(photo)).toBeUndefined();
+    else await expect.poll(() => phone.replica.photos.knownThumbnail(photo)).toBeDefined();
+  }
+});

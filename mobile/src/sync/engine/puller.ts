@@ -72,12 +72,12 @@ export class Puller {
       if (!isNews && sent.length === 0) continue;
       const save = async () => {
         if (isNews) await local.save(copy, changesIn(page, held), progress);
-        if (page.hasMore) return;
-        await local.dropWrites(sent);
-        if (!before?.complete) await this.parts.beforeFirstShown(copy);
+        if (!page.hasMore) await local.dropWrites(sent);
       };
       // No screen shows part of a first sync, so its view is worked out once.
-      await (complete ? local.change(save) : local.changeUnseen(save));
+      await (before?.complete ? local.change(save) : local.changeUnseen(save));
+      if (complete && !before?.complete)
+        await this.parts.beforeFirstShown(copy).finally(() => local.refresh());
     }
     const missing = saved.feed.types.filter(type => !held.includes(type));
     if (missing.length === 0) return;
