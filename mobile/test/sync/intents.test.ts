@@ -177,6 +177,40 @@ describe('photos', () => {
     expect(await serverLooks(person)).toEqual([]);
   });
 
+  test('deleting a Look whose replaced photo has not been sent asks nothing', async () => {
+    const { person, phone, lookId } = await clientWithPhones(server);
+    await whileOffline(phone, async () => {
+      await phone.replaceCover(lookId);
+      await phone.deleteLook(lookId);
+    });
+    await phone.sync();
+    expect([phone.writes, await serverLooks(person)]).toEqual([[], []]);
+  });
+
+  test.each([
+    ['answerLost', [{ kind: 'newPhotos' }], [true]],
+    ['dropped', [], []],
+  ])(
+    'a deletion that asks first keeps the edits of a new Look (%s)',
+    async (fault, asked, kept) => {
+      const { person, phone, other } = await clientWithPhones(server);
+      const lookId = await whileOffline(phone, () => phone.addLook());
+      phone.network.once('POST /looks', () => ((phone.network.offline = true), fault));
+      await phone.sync();
+      await phone.edit(lookId, { favourite: true });
+      await phone.deleteLook(lookId);
+      await other.sync();
+      if (other.look(lookId)) await other.addPhoto(lookId);
+      await other.sync();
+
+      phone.network.offline = false;
+      await phone.sync();
+      expect(phone.problems).toEqual(asked);
+      const left = (await serverLooks(person)).filter(look => look.id === lookId);
+      expect(left.map(look => look.favourite)).toEqual(kept);
+    },
+  );
+
   test("one split off offline looks the same once sent, and takes its day's wear", async () => {
     const { phone, lookId } = await clientWithPhones(server);
     const shown = () =>

@@ -83,6 +83,7 @@ export class Sender {
       }
       const saved = local.copyFor(write)?.saved;
       const refusal = { error, saved, queue: queue.writes, newId: device.newId };
+      if (model.isMoot(write, refusal)) return local.dropWrites([write]);
       const next = model.typeOf(write).refused?.(write, refusal) ?? [
         parked(write, { kind: 'refused', message: error.message }),
       ];

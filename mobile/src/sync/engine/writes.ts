@@ -83,6 +83,8 @@ export const writeType = <W extends Write>(type: WriteType<W>) => type;
 export interface Model {
   feeds: readonly Feed[];
   typeOf(write: Write): WriteType;
+  /** A refusal that the user need not hear of, whatever the write's type. The write then goes. */
+  isMoot(write: Queued, refusal: Refusal): boolean;
   /** A stored entry as today's writes, which are none if it is not one. */
   readWrites(stored: unknown): Queued[];
 }

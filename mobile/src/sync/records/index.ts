@@ -5,7 +5,7 @@ import { lookEdits } from './look-edits';
 import { LOOK_WRITES } from './look-writes';
 import { LOOKBOOK } from './lookbook';
 import { MERGE_WRITES, mergeEdits } from './merge';
-import { stagedPhotoSchema } from './parts';
+import { isAboutOwnDeletion, stagedPhotoSchema } from './parts';
 import { PHOTO_WRITES, photoEdits } from './photo-writes';
 import { PIECE_WRITES, pieceEdits } from './piece-writes';
 import { PLAN_WRITES, planEdits } from './plan-writes';
@@ -82,6 +82,7 @@ function upgraded(stored: unknown): unknown[] {
 export const MODEL: Model = {
   feeds: [LOOKBOOK, CHAT],
   typeOf: write => WRITE_TYPES[write.type as WriteName] as unknown as WriteType,
+  isMoot: isAboutOwnDeletion,
   readWrites: stored =>
     upgraded(stored).map(each => {
       const entry = entrySchema.parse(each);

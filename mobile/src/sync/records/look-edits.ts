@@ -11,7 +11,7 @@ import type { AddLook, DeleteLook, EditLook } from './look-writes';
 import { LOOKBOOK } from './lookbook';
 import { lookName } from './parts';
 import { coverOf, type PhotoFacts, photosOf } from './photo';
-import { replacePhoto } from './photo-writes';
+import { type AddPhoto, replacePhoto } from './photo-writes';
 import { renamedAway } from './piece';
 import { newWear } from './wear-writes';
 
@@ -37,6 +37,7 @@ export interface WantedEdit extends PhotoFacts {
 }
 
 const isAddLook = (write: Queued): write is Queued<AddLook> => write.type === 'addLook';
+const isAddPhoto = (write: Queued): write is Queued<AddPhoto> => write.type === 'addPhoto';
 
 const sharedLookIds = (write: Queued): string[] => {
   const {
@@ -132,19 +133,24 @@ export const lookEdits = (writer: Writer) => ({
       const unsent = new Map(waiting.filter(isAddLook).map(write => [write.lookId, write]));
       // A merge or split that waits has given some of the Look to another, or taken some of it.
       const shared = new Set(waiting.flatMap(sharedLookIds));
-      const isPointless = (write: Queued) => {
-        const id = lookIdOf(write);
-        if (!id || (shared.has(id) && !unsent.get(id)?.problem)) return false;
-        return Boolean(write.problem ?? write.photo ?? unsent.has(id));
-      };
       // Once its photo is uploaded, a Look that seems unsent may only have lost its answer.
       const mayBeOnServer = (lookId: string) => {
         const write = unsent.get(lookId);
         return !write || (!write.problem && (!!write.photo.imageKey || shared.has(lookId)));
       };
+      // Edits go ahead of the deletion, since the server may ask first and the user think again.
+      const isPointless = (write: Queued) => {
+        const id = lookIdOf(write);
+        if (!id || (shared.has(id) && !unsent.get(id)?.problem)) return false;
+        return Boolean(write.problem ?? write.photo ?? !mayBeOnServer(id));
+      };
+      const replacements = waiting.filter(isAddPhoto);
       const added = lookIds.filter(mayBeOnServer).map((lookId): DeleteLook & Write => {
         const look = records.get(LOOKS, lookId);
-        const seenPhotoIds = look && photosOf(look, records).map(photo => photo.id);
+        const seenPhotoIds = look && [
+          ...photosOf(look, records).map(photo => photo.id),
+          ...replacements.flatMap(write => (write.lookId === lookId && write.replaces) || []),
+        ];
         return { type: 'deleteLook', lookId, seenPhotoIds, subject: subjectOf(look) };
       });
       return { added, dropped: waiting.filter(isPointless) };

@@ -1,7 +1,9 @@
 // What the lookbook's writes have in common.
 import { foldName } from '@lookbook/core/text';
 import * as z from 'zod';
+import { isNotFound } from '#/api/errors';
 import { parked, type Queued, type Refusal } from '#/sync/engine/writes';
+import { lookIdOf } from '#/sync/lookbook-view';
 
 /** Names a Look in a write's `changes` and `needs`: that it exists or, with a part, that part. */
 export const lookName = (lookId: string, part = '') => `look ${lookId} ${part}`;
@@ -18,10 +20,14 @@ export const photoFields = {
   fingerprint: z.string().nullish(),
 };
 
-/** The delete wins. The user is told, unless they have deleted that Look as well. */
-export function parkIfLookDeleted(write: Queued & { lookId: string }, { error, queue }: Refusal) {
-  if (!error.is('look_deleted')) return undefined;
-  const isDeletion = (other: Queued) =>
-    other.type === 'deleteLook' && 'lookId' in other && other.lookId === write.lookId;
-  return queue.some(isDeletion) ? [] : [parked(write, { kind: 'lookDeleted' })];
+/** The Look is not there, and the user has deleted it as well. */
+export function isAboutOwnDeletion(write: Queued, { error, queue }: Refusal): boolean {
+  const lookId = lookIdOf(write);
+  const deletesIt = (other: Queued) => other.type === 'deleteLook' && lookIdOf(other) === lookId;
+  const isGone = error.is('look_deleted') || isNotFound(error);
+  return isGone && write.type !== 'deleteLook' && queue.some(deletesIt);
 }
+
+/** The delete wins, and the user is told. */
+export const parkIfLookDeleted = (write: Queued, { error }: Refusal) =>
+  error.is('look_deleted') ? [parked(write, { kind: 'lookDeleted' })] : undefined;
