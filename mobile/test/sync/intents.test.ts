@@ -230,6 +230,19 @@ describe('photos', () => {
   });
 });
 
+test('a photo that was split off and deleted leaves a device that missed the split', async () => {
+  const { phone, other, lookId } = await clientWithPhones(server);
+  await phone.addPhoto(lookId, { fingerprint: 'second' });
+  await phone.sync();
+  await other.sync();
+  const splitId = await phone.editor.splitPhoto(lookId, phone.look(lookId).photos[1].id);
+  await phone.sync();
+  await phone.deleteLook(splitId);
+  await phone.sync();
+  await other.sync();
+  expect(fingerprints(other.look(lookId))).toEqual([null]);
+});
+
 test('deleting an unsent Look spares a photo that was split off it', async () => {
   const { phone } = await clientWithPhones(server);
   const splitId = await whileOffline(phone, async () => {

@@ -8,6 +8,7 @@ import {
 } from '@lookbook/core/looks/changes';
 import { withCurrentNames } from '@lookbook/core/looks/renames';
 import type { Look, LookContent } from '@lookbook/core/records/look';
+import type { LookPhoto } from '@lookbook/core/records/photo';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import {
   requireLookWriter,
@@ -22,7 +23,7 @@ import { attachPhoto, photosOf, removePhotoRow } from '../photos/queries';
 import { renamesIn, takeNamesBack } from '../pieces/queries';
 import { conflict, invalid } from '../refusal';
 import { recountDelivered } from '../styling/queries';
-import { leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import { leaveTombstone, leaveTombstones, refuseIfDeleted } from '../sync/tombstones';
 import { storedTime } from '../time';
 import { type Act, requireLook } from './locate';
 import { countLooks, findLook, insertLook, saveLook } from './queries';
@@ -127,22 +128,35 @@ export async function editLook(act: Act, id: string, changes: LookChanges): Prom
 /** A Look that has not arrived yet is deleted in advance. One that was merged is gone already. */
 export async function deleteLooks(act: Act, deletions: readonly LookDeletion[]): Promise<void> {
   requireLookWriter(act, act.account, act.viewer);
-  const imageKeys: string[] = [];
+  const goneIds: string[] = [];
+  const gonePhotos: LookPhoto[] = [];
   for (const { id, seenPhotoIds } of deletions) {
     const look = await findLook(act.db, act.ownerId, id);
-    if (look) {
-      requireMayDelete(act.viewer, look);
-      const photos = await photosOf(act, id);
-      await requireMayRemovePhotos(act, act.account, act.viewer, photos);
-      if (seenPhotoIds && photos.some(photo => !seenPhotoIds.includes(photo.id))) {
-        throw conflict('new_photos', 'That Look has photos that were added somewhere else.');
-      }
-      await act.db.deleteFrom('looks').where('id', '=', id).execute();
-      imageKeys.push(...photos.map(photo => photo.imageKey));
-      await recountDelivered(act, look.serviceId);
-      await announceThreadsAbout(act, look);
+    if (!look) {
+      await leaveTombstone(act, 'look', id);
+      continue;
     }
-    await leaveTombstone(act, 'look', id);
+    requireMayDelete(act.viewer, look);
+    const photos = await photosOf(act, id);
+    await requireMayRemovePhotos(act, act.account, act.viewer, photos);
+    if (seenPhotoIds && photos.some(photo => !seenPhotoIds.includes(photo.id))) {
+      throw conflict('new_photos', 'That Look has photos that were added somewhere else.');
+    }
+    await act.db.deleteFrom('looks').where('id', '=', id).execute();
+    goneIds.push(id);
+    gonePhotos.push(...photos);
+    await recountDelivered(act, look.serviceId);
+    await announceThreadsAbout(act, look);
   }
-  await discardImages(act, imageKeys);
+  await leaveTombstones(act, 'look', goneIds);
+  // A device may know a photo under the Look that it was split from, which stays.
+  await leaveTombstones(
+    act,
+    'photo',
+    gonePhotos.map(photo => photo.id),
+  );
+  await discardImages(
+    act,
+    gonePhotos.map(photo => photo.imageKey),
+  );
 }

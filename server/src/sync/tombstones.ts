@@ -1,4 +1,5 @@
 import type { Db, Tables } from '../database/tables';
+import { inBatches } from '../lists';
 import { Refusal } from '../refusal';
 import type { LookbookWrite } from './lookbook-write';
 
@@ -41,4 +42,19 @@ export async function leaveTombstone(
     .insertInto('tombstones')
     .values({ ownerId: lookbook.ownerId, position, kind, id, mergedInto, stylistId })
     .execute();
+}
+
+const ROWS_PER_INSERT = 500;
+
+/** The same for many records that have just been deleted. */
+export async function leaveTombstones(lookbook: LookbookWrite, kind: string, ids: string[]) {
+  const { db, ownerId, nextPosition } = lookbook;
+  for (const some of inBatches(ids, ROWS_PER_INSERT)) {
+    const rows = some.map(id => ({ ownerId, position: nextPosition(), kind, id }));
+    await db
+      .insertInto('tombstones')
+      .values(rows.map(row => ({ ...row, mergedInto: null, stylistId: null })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
 }

@@ -103,8 +103,15 @@ class Household {
     const before = phone.writes.map(({ id }) => id);
     await phone.editor.discard(write);
     const givenUp = before.filter(id => !phone.writes.some(each => each.id === id));
+    // A second deletion takes the place of one that was waiting for an answer.
+    const isSameDeletion = intent =>
+      write.type === 'deleteLook' &&
+      intent.kinds.includes('deleteLook') &&
+      intent.phone === phone &&
+      intent.lookId === write.lookId;
     for (const intent of this.intents) {
-      if (intent.writeIds.some(id => givenUp.includes(id))) intent.holds = false;
+      if (intent.writeIds.some(id => givenUp.includes(id)) || isSameDeletion(intent))
+        intent.holds = false;
     }
   }
 
