@@ -78,3 +78,23 @@ test('a restyled Look waits as a draft while offline, and leaves when access end
     .not.toContainEqual(expect.stringContaining(client.id));
   await expect.poll(() => storedIn(page, 'drafts', 'photos')).toEqual([]);
 });
+
+test('the tray keeps its place while a garment is selected', async ({ page, client, openAs }) => {
+  const shirts = (from: number) => Array.from({ length: 12 }, (_, at) => `shirt ${from + at}`);
+  const [look] = await addLooks(client, [
+    { pieces: ['jeans'] },
+    { pieces: shirts(10) },
+    { pieces: shirts(30) },
+  ]);
+  await openAs(client, `/looks/${look.id}`);
+  await tap(page, 'look-restyle');
+  const tray = page.getByTestId('board-pieces');
+  const offset = () => tray.evaluate(list => list.scrollTop);
+  await tray.evaluate(list => (list.scrollTop = 400));
+  await expect(page.getByTestId('board-piece-shirt 38')).toBeAttached();
+
+  await tap(page, 'board-item-jeans', 'board-done');
+  await expect.poll(offset).toBe(400);
+  await tap(page, 'board-filter-top');
+  await expect.poll(offset).toBe(0);
+});

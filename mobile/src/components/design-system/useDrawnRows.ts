@@ -51,7 +51,8 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 1,
     onScroll: ({ nativeEvent: { contentOffset } }) => {
-      if (sharedRef) sharedRef.current = contentOffset.y;
+      // A browser's last event can come after the list has gone, and then says 0.
+      if (sharedRef && scroll.current) sharedRef.current = contentOffset.y;
       setOffset(rowsIn(contentOffset.y) * rowHeight);
     },
     onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
