@@ -22,6 +22,11 @@ const MISHAPS = {
 const FAIR_REFUSALS =
   /piece could not be found|only photo|Look has been deleted|photo has been removed|at most 12 pieces/;
 
+const MADE_BY = {
+  'That Look could not be found.': 'split',
+  'That photo could not be found.': 'addPhoto',
+};
+
 /** Three phones of one client, whose every call and id follows from the steps. */
 class Household {
   wire = new Wire();
@@ -95,9 +100,10 @@ class Household {
       const both = keepBothNotes(theirNotes, write.changes.notes, write.baseNotes);
       return phone.editor.chooseNotes(write.id, both);
     }
-    // A Look that was to be split off does not exist if the split was refused.
-    const wasSplit = this.intents.some(intent => intent.kinds.includes('split') && !intent.holds);
-    if (wasSplit && message === 'That Look could not be found.') expect(kind).toBe('refused');
+    // What was to be made by a split or an addition that was given up does not exist.
+    const maker = MADE_BY[message];
+    const wasGivenUp = this.intents.some(intent => intent.kinds.includes(maker) && !intent.holds);
+    if (wasGivenUp) expect(kind).toBe('refused');
     else if (kind === 'refused') expect(message).toMatch(FAIR_REFUSALS);
     else expect(['lookDeleted', 'newPhotos']).toContain(kind);
     const before = phone.writes.map(({ id }) => id);
