@@ -41,7 +41,7 @@ export function expectIntentsMet(intents, { looks, prices, messages, homeOf }) {
     intents.filter(intent => kinds.some(kind => intent.kinds.includes(kind)));
   const related = joinedBy(of('merge').map(({ lookId, otherId }) => [lookId, otherId]));
   const alike = joinedBy(of('rename', 'mergePieces').map(({ piece, to }) => [piece, to]));
-  const same = joinedBy(of('rename').map(({ piece, to }) => [piece, to]));
+  const same = joinedBy(holding(of('rename')).map(({ piece, to }) => [piece, to]));
   const near = (lookId, ...kinds) => of(...kinds).filter(intent => related(intent.lookId, lookId));
   const lookAt = id => looks.find(look => look.id === homeOf(id));
 
