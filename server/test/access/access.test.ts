@@ -91,6 +91,8 @@ it.each(['stranger', 'otherStylist', 'declined', 'lapsed', 'requested'] as const
 // It comes last, since the tests above make every call.
 it.skipIf(AT_SCALE)("no call reads through other people's records", async () => {
   const isWide = ({ step }) =>
-    /^SCAN (?!installation|runningBackups|stylistProfiles)|AUTOMATIC|\(state=\?\)/.test(step);
+    /^SCAN (?!\d+-ROW VALUES|installation|runningBackups|stylistProfiles)|AUTOMATIC|\(state=\?\)/.test(
+      step,
+    );
   expect((await planSteps()).filter(isWide)).toEqual([]);
 });
