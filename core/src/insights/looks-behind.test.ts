@@ -57,10 +57,10 @@ test('every figure equals the list that it opens', () => {
         countUnworn(withoutNewBy(unworn, 'stylist')),
       );
 
-      const worn = listPieces(looks, new Map(), period, TODAY).filter(piece => piece.wearCount);
-      expect(inOrder(worn, 'mostWorn').slice(0, 2)).toMatchObject(
-        mostWornPieces(looks, period, TODAY, 2),
-      );
+      const worn = inOrder(listPieces(looks, new Map(), period, TODAY), 'mostWorn')
+        .filter(piece => piece.wearCount)
+        .map(({ shelf: _shelf, ...piece }) => piece);
+      expect(mostWornPieces(looks, period, TODAY, 2)).toEqual(worn.slice(0, 2));
     }),
     { seed: 1, numRuns: 150 },
   );

@@ -7,7 +7,9 @@ import { unwornLooks } from './unworn';
 import { wornElsewhere } from './worn-elsewhere';
 
 describe('pieces', () => {
-  const ranked = inOrder(listPieces(HISTORY, new Map(), '90d', TODAY), 'mostWorn');
+  const ranked = inOrder(listPieces(HISTORY, new Map(), '90d', TODAY), 'mostWorn').map(
+    ({ shelf: _shelf, ...piece }) => piece,
+  );
 
   test('two Looks that share a piece on one day wear it once', () => {
     // The blazer: the suit's five days and the knit's two, of which day 10 is the same day.
@@ -24,8 +26,8 @@ describe('pieces', () => {
   });
 
   test('the most worn are the head of that list, without the unworn', () => {
-    expect(ranked.slice(0, 2)).toMatchObject(mostWornPieces(HISTORY, '90d', TODAY, 2));
-    expect(ranked.slice(0, 6)).toMatchObject(mostWornPieces(HISTORY, '90d', TODAY, 9));
+    expect(mostWornPieces(HISTORY, '90d', TODAY, 2)).toEqual(ranked.slice(0, 2));
+    expect(mostWornPieces(HISTORY, '90d', TODAY, 9)).toEqual(ranked.slice(0, 6));
   });
 
   test("spellings fold into one piece, shown in the oldest Look's", () => {
