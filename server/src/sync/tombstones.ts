@@ -50,10 +50,17 @@ const ROWS_PER_INSERT = 500;
 export async function leaveTombstones(lookbook: LookbookWrite, kind: string, ids: string[]) {
   const { db, ownerId, nextPosition } = lookbook;
   for (const some of inBatches(ids, ROWS_PER_INSERT)) {
-    const rows = some.map(id => ({ ownerId, position: nextPosition(), kind, id }));
+    const rows = some.map(id => ({
+      ownerId,
+      position: nextPosition(),
+      kind,
+      id,
+      mergedInto: null,
+      stylistId: null,
+    }));
     await db
       .insertInto('tombstones')
-      .values(rows.map(row => ({ ...row, mergedInto: null, stylistId: null })))
+      .values(rows)
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }

@@ -1,3 +1,4 @@
+import { clamp } from '@lookbook/core/numbers';
 import { createContext, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PINNED_FONT_SCALE, sizes, TIGHT_FONT_SCALE } from '#/theme';
@@ -20,7 +21,7 @@ export const useLargeText = () => useWindowDimensions().fontScale > TIGHT_FONT_S
 
 /** How much a page leaves free at its end, so that a toast need cover nothing. */
 export function useToastRoom(): number {
-  const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), PINNED_FONT_SCALE);
+  const scale = clamp(useWindowDimensions().fontScale, 1, PINNED_FONT_SCALE);
   // Larger text is taller and also takes more lines.
   return sizes.toastRoom * scale ** 2;
 }

@@ -149,8 +149,12 @@ export function replacePhoto(writer: Writer, ownerId: string, wanted: NewPhoto):
   const { lookId, photo, replaces, takenOn, fingerprint, isCut } = wanted;
   const unsent = replaces && unsentWriteOf(writer, replaces);
   if (unsent) {
-    const origin = !isCut && { isCut: undefined };
-    const facts = { takenOn, fingerprint, ...origin };
+    // A cut of the user's own unsent photo is still theirs.
+    const facts = {
+      takenOn,
+      fingerprint,
+      isCut: unsent.type === 'addPhoto' ? isCut && unsent.isCut : undefined,
+    };
     return { amended: [{ ...unsent, photo, ...facts, problem: undefined }] };
   }
   const records = writer.records(LOOKBOOK, ownerId);
