@@ -1,17 +1,11 @@
-import {
-  type BrowserContext,
-  type BrowserContextOptions,
-  expect,
-  type Page,
-  test as base,
-} from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
 import type { ServerOptions } from '../../server/src/start';
 import { type Person, signUp, signUpStylist } from '../../server/test/support/caller';
 import { startTestServer, type TestServer } from '../../server/test/support/server';
 import { Faults } from './faults';
-import { holdBackgroundLoading } from './offline';
-import { openSignedIn } from './phone';
-import { steadyTheFinger } from './steady-finger';
+import { storeSession } from './phone';
+import { type Phone, Phones } from './phones';
+import { openSteadyAddress } from './steady-address';
 
 interface Fixtures {
   /** Set with `test.use`. */
@@ -21,23 +15,42 @@ interface Fixtures {
   client: Person;
   stylist: Person;
   faults: Faults;
+  /** An empty phone for the length of the test. `test.use` reaches it in the settings named below. */
+  borrowPhone: (options?: BrowserContextOptions) => Promise<Page>;
   /** Opens the app in `page`, signed in as that person. */
   openAs: (person: Person, path?: string) => Promise<void>;
   /** Opens the app on another device; without a person it is signed out. */
   openDevice: (person?: Person, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-async function prepare(context: BrowserContext, faults: Faults) {
-  faults.watch(context);
-  await holdBackgroundLoading(context);
+interface WorkerFixtures {
+  address: Awaited<ReturnType<typeof openSteadyAddress>>;
+  phones: Phones;
 }
 
-export const test = base.extend<Fixtures>({
+async function open(page: Page, { url }: TestServer, person: Person | undefined, path: string) {
+  if (person) await storeSession(page, url, person);
+  await page.goto(path);
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  address: [
+    async ({}, use) => {
+      const address = await openSteadyAddress();
+      await use(address);
+      address.close();
+    },
+    { scope: 'worker' },
+  ],
+  phones: [({ browser }, use) => use(new Phones(browser)), { scope: 'worker' }],
+
   serverOptions: [{}, { option: true }],
 
-  server: async ({ serverOptions }, use) => {
+  server: async ({ serverOptions, address }, use) => {
     const server = await startTestServer(serverOptions);
-    await use(server);
+    address.leadTo(server.app.server);
+    await use({ ...server, url: address.url });
+    address.leadTo(undefined);
     server.app.server.closeAllConnections();
     await server.close();
   },
@@ -52,30 +65,30 @@ export const test = base.extend<Fixtures>({
     expect(faults.unexpected, 'console errors and calls to outside hosts').toEqual([]);
   },
 
-  context: async ({ context, faults }, use) => {
-    await prepare(context, faults);
-    await use(context);
-  },
-
-  page: async ({ page }, use) => {
-    steadyTheFinger(page);
-    await use(page);
-  },
-
-  openAs: ({ page, server }, use) =>
-    use((person, path = '/') => openSignedIn(page, server.url, person, path)),
-
-  openDevice: async ({ browser, server, faults }, use) => {
-    const contexts: BrowserContext[] = [];
-    await use(async (person, path = '/', options = {}) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      await prepare(context, faults);
-      const page = await context.newPage();
-      steadyTheFinger(page);
-      await (person ? openSignedIn(page, server.url, person, path) : page.goto(path));
-      return page;
+  borrowPhone: async (
+    { phones, faults, baseURL, viewport, timezoneId, geolocation, permissions },
+    use,
+  ) => {
+    const lent: Phone[] = [];
+    await use(async options => {
+      const settings = { baseURL, viewport, timezoneId, geolocation, permissions, ...options };
+      const phone = await phones.lend(settings);
+      lent.push(phone);
+      faults.watch(phone.page.context());
+      return phone.page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(lent.map(phone => phones.takeBack(phone)));
   },
+
+  page: async ({ borrowPhone }, use) => use(await borrowPhone()),
+  context: ({ page }, use) => use(page.context()),
+
+  openAs: ({ page, server }, use) => use((person, path = '/') => open(page, server, person, path)),
+
+  openDevice: ({ borrowPhone, server }, use) =>
+    use(async (person, path = '/', options) => {
+      const page = await borrowPhone(options);
+      await open(page, server, person, path);
+      return page;
+    }),
 });

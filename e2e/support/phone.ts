@@ -10,31 +10,14 @@ export const PHONE = {
   timezoneId: 'UTC',
 } satisfies BrowserContextOptions;
 
-const keepSecret = (secret: string) => localStorage.setItem('lookbook.session', secret);
-const secretOf = (serverUrl: string, { token, user }: SignedIn) =>
-  JSON.stringify({ token, user, serverUrl });
+/** It is on the app's origin, and runs no script. */
+export const RESTING_PAGE = '/privacy';
 
 /** Leaves in the browser what the sign-in screen would, so that the app opens signed in. */
-export async function storeSession(page: Page, serverUrl: string, signedIn: SignedIn) {
-  const blank = `${serverUrl}/blank`;
-  // Without an icon of its own, the browser would ask the server for one.
-  const body = '<link rel="icon" href="data:,">';
-  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body }));
-  await page.goto(blank);
-  await page.evaluate(keepSecret, secretOf(serverUrl, signedIn));
-  await page.unroute(blank);
-}
-
-/** The same in one step, which spares the browser a page. A reload finds what the app has left. */
-export async function openSignedIn(
-  page: Page,
-  serverUrl: string,
-  signedIn: SignedIn,
-  path: string,
-) {
-  const script = await page.addInitScript(keepSecret, secretOf(serverUrl, signedIn));
-  await page.goto(path);
-  await script.dispose();
+export async function storeSession(page: Page, serverUrl: string, { token, user }: SignedIn) {
+  if (!page.url().endsWith(RESTING_PAGE)) await page.goto(RESTING_PAGE);
+  const secret = JSON.stringify({ token, user, serverUrl });
+  await page.evaluate(secret => localStorage.setItem('lookbook.session', secret), secret);
 }
 
 /** From the Welcome screen. */
