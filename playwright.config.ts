@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { PHONE } from './e2e/support/phone';
 import { chromiumOptions } from './scripts/chromium';
 
+const chromium = chromiumOptions();
+// A page lives for seconds: too briefly to repay optimising its code, or compiling what never runs.
+chromium.args.push('--js-flags=--max-lazy --no-maglev --no-turbofan --no-flush-bytecode');
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build-app.ts',
@@ -15,7 +19,7 @@ export default defineConfig({
     ...PHONE,
     // Layout is the same at any density, and Chromium paints in software here.
     deviceScaleFactor: 1,
-    launchOptions: chromiumOptions(),
+    launchOptions: chromium,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -10,14 +10,16 @@ const LISTENED_TO = ['console', 'page', 'request', 'weberror', 'websocket'];
 /** Spies on the calls whose effect no wipe takes back. */
 function spyOnLastingChanges(page: Page) {
   const spy = <Target extends object>(target: Target, methods: (keyof Target)[]) =>
-    methods.map(method => mock.method(target, method as never));
+    methods.map(
+      method => mock.method(target as Record<keyof Target, () => void>, method as never).mock,
+    );
   const spies = [
     ...spy(page, ['addInitScript', 'exposeFunction', 'routeWebSocket']),
     ...spy(page, ['emulateMedia', 'setViewportSize']),
     ...spy(page.context(), ['addInitScript', 'grantPermissions', 'setGeolocation']),
     ...spy(page.clock, ['install', 'setFixedTime', 'setSystemTime']),
   ];
-  return () => spies.some(({ mock }) => mock.callCount() > 0);
+  return () => spies.some(calls => calls.callCount() > 0);
 }
 
 async function startPhone(browser: Browser, options: BrowserContextOptions) {

@@ -1,20 +1,17 @@
 // Babel compiles the app as it does for the phone, and the libraries that hold Flow or worklets.
 // The rest only need to become CommonJS, which esbuild does many times quicker.
-const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
+const path = require('node:path');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
+const { hashOf, toolchain } = require('../../toolchain');
 
 // An absolute path, so that the config also applies to `core` and to hoisted packages.
 const configFile = require.resolve('../../babel.config.js');
 const babel = babelJest.createTransformer({ configFile });
 
-const hashOf = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
-const toolchain = hashOf(
-  ...[__filename, configFile, require.resolve('../../../package-lock.json')].map(file =>
-    readFileSync(file),
-  ),
-);
+const ROOT = path.join(__dirname, '../../..');
+const thisFile = readFileSync(__filename, 'utf8');
 
 const FLOW = /@(no)?flow\b/;
 const MAY_HOLD_WORKLETS = /['"](worklet|react-native-reanimated)['"]/;
@@ -28,7 +25,8 @@ const needsBabel = (source, file) =>
 
 module.exports = {
   // Without Jest's own settings, so that the two platforms share what has been compiled.
-  getCacheKey: (source, file, { instrument }) => hashOf(toolchain, file, source, instrument),
+  getCacheKey: (source, file, { instrument }) =>
+    hashOf(toolchain, thisFile, path.relative(ROOT, file), source, instrument),
 
   process(source, file, options) {
     if (needsBabel(source, file)) return babel.process(source, file, options);
