@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@lookbook/core/dates';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { type Person, signUp } from './support/caller';
+import { pair } from './support/services';
 import { useServer } from './support/use-server';
 
 const server = useServer();
@@ -81,4 +82,16 @@ describe('wears', () => {
     expect(days).toEqual(['2024-01-10', '2024-01-05', '2024-01-01']);
     expect(second.nextCursor).toBeNull();
   });
+});
+
+it('shows a stylist each wear once, however its note changes', async () => {
+  const { client, stylist } = await pair(server, 'in_progress');
+  const { id } = await client.addLook();
+  const sync = async (query = '') => (await stylist.get(`/sync?ownerId=${client.id}${query}`)).body;
+  const setNote = note => client.patch(`/looks/${id}/wears/2024-01-10`, { note });
+  const logged = await client.logWear(id, '2024-01-10');
+  const { cursor } = await sync();
+  for (const note of ['Gala', 'Too warm']) expect((await setNote(note)).status).toBe(200);
+  expect((await sync(`&cursor=${cursor}`)).wears).toEqual([]);
+  expect((await sync()).wears).toEqual([logged]);
 });

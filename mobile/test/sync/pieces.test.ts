@@ -60,3 +60,23 @@ test('a deletion can be undone until it is released', async () => {
   await other.sync();
   expect(names(other)).toEqual([]);
 });
+
+test('a stray copy of a refused price undoes no later one, and Retry still sets it', async () => {
+  const { phone, other, lookId } = await clientWithPhones(server);
+  const price = priceCents => phone.editor.editPiece('hat', { priceCents, currency: 'USD' });
+  const priceOnServer = () => other.sync().then(() => other.lookbook.pieces.get('hat').priceCents);
+  phone.network.once('PATCH /pieces', 'repeated');
+  await price(1000);
+  await phone.sync();
+  expect(phone.writes).toMatchObject([{ problem: { kind: 'refused' } }]);
+
+  await phone.edit(lookId, { pieces: ['hat'] });
+  await price(2000);
+  await phone.sync();
+  await phone.network.deliverLate();
+  expect(await priceOnServer()).toBe(2000);
+
+  await phone.editor.retry([phone.writes[0].id]);
+  await phone.sync();
+  expect(await priceOnServer()).toBe(1000);
+});

@@ -1,7 +1,7 @@
 import type { Look } from '@lookbook/core/records/look';
 import type { Tables } from '../database/tables';
 import type { LookbookWrite } from '../sync/lookbook-write';
-import { leaveTombstone } from '../sync/tombstones';
+import { leaveTombstones } from '../sync/tombstones';
 import { announceThreadsAbout } from './announce';
 import { READ_MARK, selectMessages, timeAfter } from './threads';
 
@@ -32,7 +32,7 @@ async function joinThreads(lookbook: LookbookWrite, from: ThreadRow, into: Threa
   const joined = { lastMessageAt, ...Object.fromEntries(marks) };
   await db.updateTable('threads').set(joined).where('id', '=', into.id).execute();
   await db.deleteFrom('threads').where('id', '=', from.id).execute();
-  await leaveTombstone(lookbook, 'thread', from.id, { stylistId: from.stylistId });
+  await leaveTombstones(lookbook, 'thread', [from.id], { stylistId: from.stylistId });
 }
 
 /** Where a stylist has a thread on both Looks, the two become one. */

@@ -4,7 +4,7 @@ import { paged } from '../cursor';
 import { PARTY_COLUMN } from '../styling/queries';
 import type { LookbookWrite } from '../sync/lookbook-write';
 import { type SyncedType, within } from '../sync/synced-type';
-import { leaveTombstone } from '../sync/tombstones';
+import { leaveTombstones } from '../sync/tombstones';
 import { mergeThreads } from './merge';
 import { listThreads, selectMessages } from './threads';
 
@@ -60,5 +60,6 @@ export async function eraseMessagesFrom(lookbook: LookbookWrite, stylistId: stri
     .where('ownerId', '=', lookbook.ownerId)
     .where('senderId', '=', stylistId)
     .execute();
-  for (const { id } of messages) await leaveTombstone(lookbook, 'message', id, { stylistId });
+  const ids = messages.map(message => message.id);
+  await leaveTombstones(lookbook, 'message', ids, { stylistId });
 }

@@ -18,6 +18,7 @@ import * as plans from './migrations/16-plans';
 import * as pieceDetails from './migrations/17-piece-details';
 import * as unseenInEmails from './migrations/18-unseen-in-emails';
 import * as fewerIndexes from './migrations/19-fewer-indexes';
+import * as notedWears from './migrations/20-noted-wears';
 import type { Db } from './tables';
 
 /** Only ever added to: old data and old backups are brought up to date by these very steps. */
@@ -41,6 +42,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '17-piece-details': pieceDetails,
   '18-unseen-in-emails': unseenInEmails,
   '19-fewer-indexes': fewerIndexes,
+  '20-noted-wears': notedWears,
 };
 
 /** Each version of the schema is named after its last step. Oldest first. */

@@ -128,7 +128,11 @@ export interface Tables {
     /** Empty if never worn, which sorts first everywhere; NULL does not. */
     lastWornAt: string;
   };
-  wears: Synced & WearEntry;
+  wears: Synced &
+    WearEntry & {
+      /** Its position before its note first changed. A stylist goes by this, and so sees no change. */
+      loggedPosition?: number | null;
+    };
   /** Other ids under which a wear's day was logged, so that each can be undone alone. */
   wearEchoes: { id: string; wearId: string };
   plans: Synced & Plan;

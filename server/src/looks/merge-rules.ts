@@ -3,7 +3,7 @@ import { inMergeOrder, mergedLook } from '@lookbook/core/looks/merge';
 import type { Look } from '@lookbook/core/records/look';
 import { requireWearer } from '../access';
 import { conflict, notFound } from '../refusal';
-import { deleted, findTombstone, leaveTombstone } from '../sync/tombstones';
+import { deleted, findTombstone, leaveTombstones } from '../sync/tombstones';
 import { SYNCED_TYPES } from '../sync/types';
 import { recountWears } from '../wears/queries';
 import { type Act, followLook } from './locate';
@@ -35,7 +35,7 @@ export async function mergeLooks(act: Act, id: string, merge: Merge): Promise<Lo
   for (const look of looks.slice(1)) {
     for (const type of SYNCED_TYPES) await type.merge?.(act, look, merged);
     await act.db.deleteFrom('looks').where('id', '=', look.id).execute();
-    await leaveTombstone(act, 'look', look.id, { mergedInto: merged.id });
+    await leaveTombstones(act, 'look', [look.id], { mergedInto: merged.id });
   }
   return recountWears(act, merged);
 }

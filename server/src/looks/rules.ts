@@ -23,7 +23,7 @@ import { attachPhoto, photosOf, removePhotoRow } from '../photos/queries';
 import { renamesIn, takeNamesBack } from '../pieces/queries';
 import { conflict, invalid } from '../refusal';
 import { recountDelivered } from '../styling/queries';
-import { leaveTombstone, leaveTombstones, refuseIfDeleted } from '../sync/tombstones';
+import { leaveTombstones, refuseIfDeleted } from '../sync/tombstones';
 import { storedTime } from '../time';
 import { type Act, requireLook } from './locate';
 import { countLooks, findLook, insertLook, saveLook } from './queries';
@@ -133,7 +133,7 @@ export async function deleteLooks(act: Act, deletions: readonly LookDeletion[]):
   for (const { id, seenPhotoIds } of deletions) {
     const look = await findLook(act.db, act.ownerId, id);
     if (!look) {
-      await leaveTombstone(act, 'look', id);
+      await leaveTombstones(act, 'look', [id]);
       continue;
     }
     requireMayDelete(act.viewer, look);

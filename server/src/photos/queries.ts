@@ -7,7 +7,7 @@ import type { Db } from '../database/tables';
 import { attachImage, discardImages } from '../images/attachments';
 import type { Act } from '../looks/locate';
 import type { LookbookWrite } from '../sync/lookbook-write';
-import { leaveTombstone } from '../sync/tombstones';
+import { leaveTombstones } from '../sync/tombstones';
 
 export const selectPhotos = (db: Db) =>
   db.selectFrom('photos').select(['id', 'lookId', 'imageKey', 'takenOn', 'fingerprint']);
@@ -39,6 +39,6 @@ export async function movePhoto(lookbook: LookbookWrite, photo: LookPhoto, lookI
 export async function removePhotoRow(act: Act, photo: LookPhoto): Promise<void> {
   await requireMayRemovePhotos(act, act.account, act.viewer, [photo]);
   await act.db.deleteFrom('photos').where('id', '=', photo.id).execute();
-  await leaveTombstone(act, 'photo', photo.id);
+  await leaveTombstones(act, 'photo', [photo.id]);
   await discardImages(act, [photo.imageKey]);
 }

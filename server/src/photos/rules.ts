@@ -6,7 +6,7 @@ import { requireLookWriter, requireWearer } from '../access';
 import { type Act, followLook, requireLook } from '../looks/locate';
 import { createLook, editableLook, saveWithCover } from '../looks/rules';
 import { conflict, notFound } from '../refusal';
-import { deleted, findTombstone, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import { deleted, findTombstone, leaveTombstones, refuseIfDeleted } from '../sync/tombstones';
 import { eraseWear, findWear, insertWear, recountWears } from '../wears/queries';
 import { attachPhoto, findPhoto, movePhoto, photosOf, removePhotoRow } from './queries';
 
@@ -39,7 +39,7 @@ async function without(act: Act, look: Look, photo: LookPhoto) {
 export async function removePhoto(act: Act, id: string): Promise<void> {
   requireLookWriter(act, act.account, act.viewer);
   const photo = await findPhoto(act, id);
-  if (!photo) return leaveTombstone(act, 'photo', id);
+  if (!photo) return leaveTombstones(act, 'photo', [id]);
   const look = await editableLook(act, photo.lookId);
   const { cover } = await without(act, look, photo);
   await removePhotoRow(act, photo);

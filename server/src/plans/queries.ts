@@ -1,7 +1,7 @@
 import type { Plan } from '@lookbook/core/records/plan';
 import type { Db, Tables } from '../database/tables';
 import type { LookbookWrite } from '../sync/lookbook-write';
-import { leaveTombstone } from '../sync/tombstones';
+import { leaveTombstones } from '../sync/tombstones';
 
 export const selectPlans = (db: Db) =>
   db.selectFrom('plans').select(['id', 'lookId', 'date', 'createdAt']);
@@ -19,5 +19,5 @@ export const findPlans = (db: Db, match: Partial<Tables['plans']>): Promise<Plan
 export async function erasePlan(lookbook: LookbookWrite, id: string): Promise<void> {
   const { db, ownerId } = lookbook;
   await db.deleteFrom('plans').where('id', '=', id).where('ownerId', '=', ownerId).execute();
-  await leaveTombstone(lookbook, 'plan', id);
+  await leaveTombstones(lookbook, 'plan', [id]);
 }

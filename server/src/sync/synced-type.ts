@@ -16,8 +16,12 @@ export interface Span extends Scope {
   to: number;
 }
 
-export const within = ({ ownerId, from, to }: Span, table: SyncedTable): RawBuilder<boolean> => {
-  const [owner, position] = [sql.ref(`${table}.ownerId`), sql.ref(`${table}.position`)];
+export const within = (
+  { ownerId, from, to }: Span,
+  table: SyncedTable,
+  column = 'position',
+): RawBuilder<boolean> => {
+  const [owner, position] = [sql.ref(`${table}.ownerId`), sql.ref(`${table}.${column}`)];
   return sql`${owner} = ${ownerId} and ${position} > ${from} and ${position} <= ${to}`;
 };
 

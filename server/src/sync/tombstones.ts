@@ -30,38 +30,27 @@ export async function refuseIfDeleted(lookbook: LookbookWrite, kind: string, id:
   if (await findTombstone(lookbook, kind, id)) throw deleted(kind);
 }
 
-export async function leaveTombstone(
-  lookbook: LookbookWrite,
-  kind: string,
-  id: string,
-  { mergedInto = null, stylistId = null }: Details = {},
-) {
-  if (await findTombstone(lookbook, kind, id)) return;
-  const position = stylistId ? lookbook.nextThreadPosition() : lookbook.nextPosition();
-  await lookbook.db
-    .insertInto('tombstones')
-    .values({ ownerId: lookbook.ownerId, position, kind, id, mergedInto, stylistId })
-    .execute();
-}
-
 const ROWS_PER_INSERT = 500;
 
-/** The same for many records that have just been deleted. */
-export async function leaveTombstones(lookbook: LookbookWrite, kind: string, ids: string[]) {
-  const { db, ownerId, nextPosition } = lookbook;
-  for (const some of inBatches(ids, ROWS_PER_INSERT)) {
-    const rows = some.map(id => ({
-      ownerId,
-      position: nextPosition(),
-      kind,
-      id,
-      mergedInto: null,
-      stylistId: null,
-    }));
-    await db
-      .insertInto('tombstones')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing())
+/** A record that has one already keeps it, so that a repeated deletion is no news. */
+export async function leaveTombstones(
+  lookbook: LookbookWrite,
+  kind: string,
+  ids: readonly string[],
+  { mergedInto = null, stylistId = null }: Details = {},
+) {
+  const { db, ownerId } = lookbook;
+  const nextPosition = stylistId ? lookbook.nextThreadPosition : lookbook.nextPosition;
+  for (const some of inBatches([...new Set(ids)], ROWS_PER_INSERT)) {
+    const standing = await db
+      .selectFrom('tombstones')
+      .select(['id', 'ownerId'])
+      .where('id', 'in', some)
+      .where('kind', '=', kind)
       .execute();
+    const rows = some
+      .filter(id => !standing.some(other => other.id === id && other.ownerId === ownerId))
+      .map(id => ({ ownerId, position: nextPosition(), kind, id, mergedInto, stylistId }));
+    if (rows.length > 0) await db.insertInto('tombstones').values(rows).execute();
   }
 }

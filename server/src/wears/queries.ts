@@ -4,7 +4,7 @@ import { insertNew } from '../database/insert';
 import type { Db } from '../database/tables';
 import { saveLook } from '../looks/queries';
 import type { LookbookWrite } from '../sync/lookbook-write';
-import { leaveTombstone } from '../sync/tombstones';
+import { leaveTombstones } from '../sync/tombstones';
 
 export const selectWears = (db: Db) =>
   db.selectFrom('wears').select(['id', 'lookId', 'ownerId', 'wornOn', 'createdAt', 'note']);
@@ -32,8 +32,15 @@ export async function insertWear(lookbook: LookbookWrite, wear: WearEntry): Prom
 
 export async function saveNote(lookbook: LookbookWrite, wear: WearEntry, note: string) {
   if (note === wear.note) return wear;
-  const change = { note, position: lookbook.nextPosition() };
-  await lookbook.db.updateTable('wears').set(change).where('id', '=', wear.id).execute();
+  await lookbook.db
+    .updateTable('wears')
+    .set(({ fn }) => ({
+      note,
+      position: lookbook.nextPosition(),
+      loggedPosition: fn.coalesce('loggedPosition', 'position'),
+    }))
+    .where('id', '=', wear.id)
+    .execute();
   return { ...wear, note };
 }
 
@@ -77,7 +84,5 @@ export async function deleteWear(lookbook: LookbookWrite, id: string): Promise<s
 
 /** Tombstones keep a delayed call from logging the day again, under any of its ids. */
 export async function eraseWear(lookbook: LookbookWrite, id: string): Promise<void> {
-  for (const each of [id, ...(await deleteWear(lookbook, id))]) {
-    await leaveTombstone(lookbook, 'wear', each);
-  }
+  await leaveTombstones(lookbook, 'wear', [id, ...(await deleteWear(lookbook, id))]);
 }

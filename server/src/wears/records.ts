@@ -21,8 +21,10 @@ export const SYNCED_WEARS: SyncedType<WearEntry> = {
   record: WEAR,
   table: 'wears',
   async read(span) {
-    const wears = selectWears(span.db).where(within(span, 'wears'));
-    return wearsSeenBy(span.viewer, await wears.execute());
+    const changed = selectWears(span.db).where(within(span, 'wears'));
+    const noted = selectWears(span.db).where(within(span, 'wears', 'loggedPosition'));
+    const logged = changed.where('loggedPosition', 'is', null).unionAll(noted);
+    return wearsSeenBy(span.viewer, await (span.viewer.isOwner ? changed : logged).execute());
   },
 
   /** One a day: a second for that day stays as an echo of the first. */

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { type Act, actAtLook, requireLook } from '../looks/locate';
 import { conflict, invalid } from '../refusal';
 import { type LookbookWrite, writeLookbook } from '../sync/lookbook-write';
-import { deleted, leaveTombstone, refuseIfDeleted } from '../sync/tombstones';
+import { deleted, leaveTombstones, refuseIfDeleted } from '../sync/tombstones';
 import {
   addEchoes,
   deleteEcho,
@@ -75,7 +75,7 @@ export const removeWear = (context: Context, account: Account, id: string, isUnd
     const wear = await findWear(db, { id });
     const viewer = await requireViewer(lookbook, account, wear?.ownerId ?? account.id, 'entry');
     requireWearer(account, viewer);
-    await leaveTombstone(lookbook, 'wear', id);
+    await leaveTombstones(lookbook, 'wear', [id]);
     if (wear) {
       await (isUndo ? undoWear(lookbook, wear) : eraseWear(lookbook, id));
       await recountWears(lookbook, await requireLook(lookbook, wear.lookId));

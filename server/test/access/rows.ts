@@ -52,6 +52,11 @@ export const ROWS: Row[] = [
   image('of a message', READERS, s => s.message.imageKey),
   image('not yet attached', { owner: 200, otherwise: 404 }, s => s.unattachedKey),
   {
+    route: 'DELETE /edits/{id}',
+    call: (actor, { client }) => actor.delete(`/edits/${randomUUID()}?ownerId=${client.id}`),
+    statuses: { owner: 204, ...each(READING, 204), otherwise: 404 },
+  },
+  {
     route: 'POST /auth/sign-up',
     call: (actor, { client: { password } }) =>
       actor.post('/auth/sign-up', {

@@ -6,7 +6,7 @@ import { logAs } from '#/device/system/log';
 import type { SyncDevice } from '#/device/types';
 import type { LocalState } from './local-state';
 import { readyWrites } from './order';
-import { parked, type Queued } from './writes';
+import type { Queued } from './writes';
 
 /** Long enough that pulls cost little beside the sending, and short enough to show progress. */
 const RUN_MS = 1000;
@@ -83,10 +83,7 @@ export class Sender {
       }
       const saved = local.copyFor(write)?.saved;
       const refusal = { error, saved, queue: queue.writes, newId: device.newId };
-      if (model.isMoot(write, refusal)) return local.dropWrites([write]);
-      const next = model.typeOf(write).refused?.(write, refusal) ?? [
-        parked(write, { kind: 'refused', message: error.message }),
-      ];
+      const next = model.afterRefusal(write, refusal);
       await queue.put(next);
       if (!next.some(({ id }) => id === write.id)) await local.dropWrites([write]);
     });

@@ -71,7 +71,7 @@ export interface WriteType<W extends Write = Write> {
   sendMany?(writes: Queued<W>[], http: AxiosInstance, ownerId: string): Promise<unknown>;
   /** Refusals which mean that there is nothing left to do. */
   doneOn?: HandledErrorCode[];
-  /** The writes to store after a refusal; it goes unless it is among them. By default it parks. */
+  /** Its part in the model's `afterRefusal`. By default it parks. */
   refused?(write: Queued<W>, refusal: Refusal): Queued[] | undefined;
   describe(write: Queued<W>): Description;
 }
@@ -83,8 +83,8 @@ export const writeType = <W extends Write>(type: WriteType<W>) => type;
 export interface Model {
   feeds: readonly Feed[];
   typeOf(write: Write): WriteType;
-  /** A refusal that the user need not hear of, whatever the write's type. The write then goes. */
-  isMoot(write: Queued, refusal: Refusal): boolean;
+  /** The writes to store after a refusal. The refused one goes unless it is among them. */
+  afterRefusal(write: Queued, refusal: Refusal): Queued[];
   /** A stored entry as today's writes, which are none if it is not one. */
   readWrites(stored: unknown): Queued[];
 }

@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import type { Writer } from '#/sync/engine/writer';
-import type { Model, Queued, WriteType } from '#/sync/engine/writes';
+import {
+  type Model,
+  parked,
+  type Queued,
+  type Refusal,
+  type WriteType,
+} from '#/sync/engine/writes';
 import { lookEdits } from './look-edits';
 import { LOOK_WRITES } from './look-writes';
 import { LOOKBOOK } from './lookbook';
@@ -12,6 +18,7 @@ import { PLAN_WRITES, planEdits } from './plan-writes';
 import { CHAT } from './thread';
 import { THREAD_WRITES, threadEdits } from './thread-writes';
 import { WEAR_WRITES, wearEdits } from './wear-writes';
+import { withdrawEdit, withWithdrawal } from './withdrawal';
 
 const WRITE_TYPES = {
   ...LOOK_WRITES,
@@ -21,6 +28,7 @@ const WRITE_TYPES = {
   ...PIECE_WRITES,
   ...PLAN_WRITES,
   ...THREAD_WRITES,
+  withdrawEdit,
 };
 
 type WriteName = keyof typeof WRITE_TYPES;
@@ -79,10 +87,25 @@ function upgraded(stored: unknown): unknown[] {
   return [rest, { ...rest, ...cover, type: 'addPhoto', id: `${edit.id}.photo` }];
 }
 
+const typeOf: Model['typeOf'] = write =>
+  WRITE_TYPES[write.type as WriteName] as unknown as WriteType;
+
+function afterRefusal(write: Queued, refusal: Refusal): Queued[] {
+  if (isAboutOwnDeletion(write, refusal)) return [];
+  const { error, newId } = refusal;
+  const type = typeOf(write);
+  const kept = type.refused?.(write, refusal) ?? [
+    parked(write, { kind: 'refused', message: error.message }),
+  ];
+  // A deleted Look refuses every later attempt too.
+  if (error.is('look_deleted')) return kept;
+  return withWithdrawal(write, kept, { newId, names: type.changes(write) });
+}
+
 export const MODEL: Model = {
   feeds: [LOOKBOOK, CHAT],
-  typeOf: write => WRITE_TYPES[write.type as WriteName] as unknown as WriteType,
-  isMoot: isAboutOwnDeletion,
+  typeOf,
+  afterRefusal,
   readWrites: stored =>
     upgraded(stored).map(each => {
       const entry = entrySchema.parse(each);
