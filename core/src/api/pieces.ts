@@ -22,6 +22,11 @@ export const pieceChangesSchema = pieceSchema
       .nullable()
       .describe('A crop alone is of the photo that it has. Null lets the app choose.'),
     standalone: z.literal(true).describe('Adds the piece if no Look names it.'),
+    merge: z
+      .literal(true)
+      .describe(
+        'The sender has a piece of that `name`, whose details stay even if no Look has it now.',
+      ),
     newPieces: newPiecesField,
     editId: editIdField,
   })

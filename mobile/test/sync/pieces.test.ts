@@ -80,3 +80,19 @@ test('a stray copy of a refused price undoes no later one, and Retry still sets 
   await phone.sync();
   expect(await priceOnServer()).toBe(1000);
 });
+
+test('a merge keeps the price of a piece that has meanwhile left its last Look', async () => {
+  const { phone, other, lookId } = await clientWithPhones(server);
+  await phone.edit(lookId, { pieces: ['mac', 'raincoat'] });
+  await phone.editor.editPiece('raincoat', { priceCents: 9000, currency: 'EUR' });
+  await phone.sync();
+  await other.sync();
+  await whileOffline(other, async () => {
+    await other.editor.editPiece('mac', { name: 'raincoat' });
+    await phone.edit(lookId, { pieces: ['mac'] });
+    await phone.sync();
+  });
+  await other.sync();
+  expect(names(other)).toEqual(['raincoat']);
+  expect(other.lookbook.pieces.get('raincoat').priceCents).toBe(9000);
+});

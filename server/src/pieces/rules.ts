@@ -34,6 +34,9 @@ async function requirePiece(lookbook: LookbookWrite, name: string, changes: Piec
   return stored;
 }
 
+const pieceMergedInto = async (lookbook: LookbookWrite, name: string, { merge }: PieceChanges) =>
+  (await pieceInUse(lookbook, name)) ?? (merge && (await findPiece(lookbook, name)));
+
 /** Takes the piece's new photo, and erases those that it no longer has. */
 async function settlePhotos(lookbook: LookbookWrite, before: (Piece | undefined)[], after: Piece) {
   const { ownerId } = lookbook;
@@ -67,7 +70,7 @@ async function applyChanges(lookbook: LookbookWrite, givenName: string, changes:
   const meant = meantName(givenName, changes.newPieces ?? [], renames);
   const source = await requirePiece(lookbook, meant, changes);
   const name = nameGiven(changes, renames);
-  const merged = name === undefined ? undefined : await pieceInUse(lookbook, name);
+  const merged = name === undefined ? undefined : await pieceMergedInto(lookbook, name, changes);
   const { piece, left } = changedPieces(source, { ...changes, name }, renames, merged);
   await settlePhotos(lookbook, [source, merged], piece);
   if (name !== undefined) await renameInLooks(lookbook, source.name, name);

@@ -49,12 +49,13 @@ const editPiece = writeType<EditPiece>({
     const isNew = write.changes.standalone && !stored.standalone;
     const source = isNew ? { ...stored, name: meant } : stored;
     const name = nameGiven(write.changes, find);
-    let merged = name !== undefined && recordOf(name).standalone ? recordOf(name) : undefined;
+    const target = name === undefined ? undefined : recordOf(name);
+    let merged = write.changes.merge || target?.standalone ? target : undefined;
     if (name !== undefined) {
       const [from, to] = [foldName(source.name), foldName(name)];
       for (const look of draft.all(LOOKS)) {
         const keys = look.pieces.map(foldName);
-        if (keys.includes(to)) merged ??= recordOf(name);
+        if (keys.includes(to)) merged = target;
         if (!keys.includes(from) && !keys.includes(to)) continue;
         draft.put(LOOKS, { ...look, pieces: withPieceRenamed(look.pieces, source.name, name) });
       }
@@ -93,7 +94,9 @@ export const pieceEdits = (writer: Writer) => ({
     await writer.write(writer.userId, () => {
       const records = writer.records(LOOKBOOK, writer.userId);
       const given = wanted.name ?? (wanted.standalone && name);
-      const changes = given ? { ...wanted, newPieces: renamedAway([given], records) } : wanted;
+      const changes = { ...wanted };
+      if (given) changes.newPieces = renamedAway([given], records);
+      if (wanted.name && isInALook(records, foldName(wanted.name))) changes.merge = true;
       const editId = writer.newId();
       const write: EditPiece = { type: 'editPiece', name, changes, editId, ...staged };
       return { added: [write] };
