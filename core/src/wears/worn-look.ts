@@ -27,14 +27,18 @@ export const newestWearFirst = (a: WearEntry, b: WearEntry): number =>
 export function wearHistory<Wear extends WearEntry>(entries: readonly Wear[]) {
   const wears: Wear[] = [];
   const wornDays: DayNumber[] = [];
-  // An insertion sort: this runs for every Look at start-up, and entries come mostly oldest first.
-  for (let index = 0; index < entries.length; index++) {
+  // An insertion sort from the end: this runs for every Look at start-up, and entries come mostly
+  // oldest first, so most are only appended.
+  for (let index = entries.length - 1; index >= 0; index--) {
     const entry = entries[index]!;
     const day = dayNumber(entry.wornOn);
-    let at = 0;
-    while (at < wornDays.length && wornDays[at]! > day) at++;
-    if (wornDays[at] === day) {
-      wears[at] = { ...wears[at]!, note: joinWearNotes(wears[at]!.note, entry.note) };
+    let at = wornDays.length;
+    while (at > 0 && wornDays[at - 1]! <= day) at--;
+    if (at === wornDays.length) {
+      wears[at] = entry;
+      wornDays[at] = day;
+    } else if (wornDays[at] === day) {
+      wears[at] = { ...entry, note: joinWearNotes(entry.note, wears[at]!.note) };
     } else {
       wears.splice(at, 0, entry);
       wornDays.splice(at, 0, day);

@@ -5,7 +5,7 @@ import { AboveKeyboard } from '#/components/design-system/input-views';
 import { useToastClearance } from '#/components/design-system/Screen';
 import { Tappable } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
-import { PinnedText } from '#/components/design-system/text-scale';
+import { PinnedText, useToastRoom } from '#/components/design-system/text-scale';
 import { hideToast, type ToastAction, useWantedToast } from '#/state/session/toasts';
 import { colors, motion, radii, sizes, space } from '#/theme';
 
@@ -73,12 +73,13 @@ export function ToastHost() {
   }, [toast]);
   useEffect(() => hideToast, []);
   const isGuarding = useExpiry();
+  const room = useToastRoom();
   return (
     // The library avoids the keyboard on iOS only.
     <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.host, { marginBottom: bottom }]}>
         {isGuarding && (
-          <View testID="toast-guard" onStartShouldSetResponder={() => true} style={styles.guard} />
+          <View testID="toast-guard" onStartShouldSetResponder={() => true} style={[styles.guard, { height: room }]} />
         )}
         <Toast
           config={config}
@@ -107,7 +108,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: sizes.toastRoom,
     pointerEvents: 'auto',
   },
   toast: {

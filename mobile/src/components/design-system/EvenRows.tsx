@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, type ScrollViewProps, StyleSheet, View } from '
 import { PageScroll } from './PageScroll';
 import { useDrawnRows } from './useDrawnRows';
 
-const USUAL_SHARE = 0.6;
+const USUAL_SHARE = 0.75;
 
 interface Props extends Omit<ScrollViewProps, 'children' | 'onScroll' | 'onLayout'> {
   count: number;

@@ -22,15 +22,17 @@ interface Rows {
 /** Which of the equally tall rows below a scroll view's header to draw. No row is measured. */
 export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const windowHeight = useWindowDimensions().height;
-  const [viewHeight, setViewHeight] = useState(windowHeight * usualShare);
+  const [measuredHeight, setMeasuredHeight] = useState<number>();
+  const viewHeight = measuredHeight ?? windowHeight * usualShare;
   const [headerHeight, setHeaderHeight] = useState(0);
   /** Rounded up to whole rows, so that scrolling renders once for each. */
   const [offset, setOffset] = useState(0);
 
   const rowsIn = (height: number) => Math.max(0, Math.ceil(height / rowHeight));
   // At the very top no rows lie behind, and the header leaves room for fewer.
-  const places =
-    ROWS_AHEAD + (offset ? rowsIn(viewHeight) + ROWS_AHEAD : rowsIn(viewHeight - headerHeight));
+  const toViewsEnd = offset ? ROWS_AHEAD + rowsIn(viewHeight) : rowsIn(viewHeight - headerHeight);
+  // A list's first frame has only what is in view.
+  const places = toViewsEnd + (measuredHeight === undefined ? 0 : ROWS_AHEAD);
   const drawn = Math.min(count, places);
   const firstInView = Math.floor((offset - headerHeight) / rowHeight);
   const first = Math.max(0, Math.min(firstInView - ROWS_AHEAD, count - drawn));
@@ -55,7 +57,7 @@ export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
       if (sharedRef && scroll.current) sharedRef.current = contentOffset.y;
       setOffset(rowsIn(contentOffset.y) * rowHeight);
     },
-    onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
+    onLayout: ({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height),
   };
   const onHeaderLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setHeaderHeight(nativeEvent.layout.height);
