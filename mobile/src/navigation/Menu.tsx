@@ -12,6 +12,7 @@ import {
 import { type Glyph, Icon } from '#/components/design-system/Icon';
 import { Tappable, type TappableProps } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
+import { PinnedText } from '#/components/design-system/text-scale';
 import { nameWithUnread, UnreadDot } from '#/components/design-system/UnreadDot';
 import { useOverlay } from '#/components/design-system/useOverlay';
 import { useHasUnreadThreads } from '#/state/threads/chats';
@@ -33,32 +34,34 @@ export const Menu = memo(function Menu({ user, onChoose }: Props) {
       testID="menu"
       contentContainerStyle={[styles.menu, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <View style={styles.person}>
-        <Text variant="title" tone="inverse" numberOfLines={2}>
-          {user.displayName}
-        </Text>
-        <Text variant="small" tone="inverse" numberOfLines={1}>
-          {user.email}
-        </Text>
-      </View>
-      <View role="navigation" style={styles.items}>
-        {MENU[user.role].map(name => (
+      <PinnedText>
+        <View style={styles.person}>
+          <Text variant="title" tone="inverse" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text variant="small" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+            {user.email}
+          </Text>
+        </View>
+        <View role="navigation" style={styles.items}>
+          {MENU[user.role].map(name => (
+            <Item
+              key={name}
+              testID={`menu-${slugOf(name)}`}
+              label={t(`menu.${name}`)}
+              icon={DESTINATION_ICONS[name]}
+              unread={unread && name === 'Threads'}
+              onPress={() => onChoose(name)}
+            />
+          ))}
           <Item
-            key={name}
-            testID={`menu-${slugOf(name)}`}
-            label={t(`menu.${name}`)}
-            icon={DESTINATION_ICONS[name]}
-            unread={unread && name === 'Threads'}
-            onPress={() => onChoose(name)}
+            testID="menu-sign-out"
+            label={t('menu.signOut')}
+            icon={LogOut}
+            onPress={signingOut.open}
           />
-        ))}
-        <Item
-          testID="menu-sign-out"
-          label={t('menu.signOut')}
-          icon={LogOut}
-          onPress={signingOut.open}
-        />
-      </View>
+        </View>
+      </PinnedText>
       <SignOutDialog {...signingOut.props} />
     </ScrollView>
   );

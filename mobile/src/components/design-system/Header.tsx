@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '#/theme';
+import { sizes, space, TIGHT_FONT_SCALE } from '#/theme';
 import { t } from '#/translations';
 import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
@@ -50,7 +50,14 @@ export function Header(props: HeaderProps) {
       <TightText>
         <View style={end}>{left ?? <IconButton variant="raised" {...leave} />}</View>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" centered numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            centered
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={1 / TIGHT_FONT_SCALE}
+          >
             {title}
           </Text>
           {!!subtitle && (
