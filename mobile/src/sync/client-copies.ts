@@ -93,16 +93,17 @@ export class ClientCopies {
     const { queue, space } = this.local;
     return this.local.change(async () => {
       const editedIds = await space.looksBeingEdited(ownerId);
+      // First, so that a kill cannot erase a draft without a word.
+      await queue.put(editedIds.map((lookId, index) => this.erasedDraft(ownerId, lookId, index)));
       await this.local.dropOwner(ownerId);
       await space.clearEditDraftsOf(ownerId);
       await this.erasePicturesOf(ownerId);
       await queue.remove(changesToSentLooks(queue.writes, ownerId).filter(isMinor));
-      await queue.put([
-        ...changesToSentLooks(queue.writes, ownerId)
+      await queue.put(
+        changesToSentLooks(queue.writes, ownerId)
           .filter(write => !isErasureNotice(write))
           .map(setAside),
-        ...editedIds.map((lookId, index) => this.erasedDraft(ownerId, lookId, index)),
-      ]);
+      );
       await space.preferences.removeMany([chatKey(ownerId)]);
       await this.deadlines.removeMany([ownerId]);
     });
@@ -138,9 +139,9 @@ export class ClientCopies {
     }
   }
 
-  /** An edit that changes nothing, parked to say that the unsaved one is gone. */
+  /** An edit that changes nothing, parked to say that the unsaved one is gone. A Look has one. */
   private erasedDraft(ownerId: string, lookId: string, index: number): QueuedWrite {
-    const id = this.device.newId();
+    const id = `erased.${lookId}`;
     const position = this.local.queue.nextPosition + index;
     const problem = { kind: 'draftErased' } as const;
     return { type: 'editLook', id, editId: id, position, ownerId, lookId, changes: {}, problem };

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@lookbook/core/dates';
 import { expect, test, vi } from 'vitest';
+import { draftKey } from '#/device/storage/account-space';
 import { succeeded } from '../../../server/test/support/caller';
 import { pair } from '../../../server/test/support/services';
 import { useServer } from '../../../server/test/support/use-server';
@@ -138,4 +139,20 @@ test("an unsent crop of a photo in the client's lookbook leaves with it, and a n
     { lookId: retaken.id, problem: { kind: 'clientGone' } },
   ]);
   expect(phone.disk.files('outbox')).toHaveLength(1);
+});
+
+test('an unsaved edit that leaves with its client is told of once, wherever a kill falls', async () => {
+  for (let kills = 0, survived = false; !survived; kills++) {
+    const { client, phone } = await workspaceOnPhone('accepted');
+    const [{ id: lookId }] = phone.state.lookbooks[client.id].looks;
+    const { replica } = phone;
+    await replica.local.space.drafts.setMany({ [draftKey('edit', lookId, client.id)]: '{}' });
+    let operations = 0;
+    phone.killAt(() => operations++ === kills);
+    await replica.clients.drop(client.id).catch(() => {});
+    survived = !phone.life.dead;
+    phone.disk.onOperation = () => {};
+    await startOfflineAfter(phone, 31);
+    expect(phone.writes).toMatchObject([{ lookId, problem: { kind: 'draftErased' } }]);
+  }
 });

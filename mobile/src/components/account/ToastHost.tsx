@@ -79,7 +79,11 @@ export function ToastHost() {
     <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.host, { marginBottom: bottom }]}>
         {isGuarding && (
-          <View testID="toast-guard" onStartShouldSetResponder={() => true} style={[styles.guard, { height: room }]} />
+          <View
+            testID="toast-guard"
+            onStartShouldSetResponder={() => true}
+            style={[styles.guard, { height: room }]}
+          />
         )}
         <Toast
           config={config}
