@@ -15,7 +15,7 @@ interface Fixtures {
   client: Person;
   stylist: Person;
   faults: Faults;
-  /** An empty phone for the length of the test. `test.use` reaches it in the settings named below. */
+  /** An empty phone for the test. Of `test.use`, it follows only the settings that it names. */
   borrowPhone: (options?: BrowserContextOptions) => Promise<Page>;
   /** Opens the app in `page`, signed in as that person. */
   openAs: (person: Person, path?: string) => Promise<void>;
