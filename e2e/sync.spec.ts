@@ -135,8 +135,13 @@ test('a failed upload keeps the draft, with Retry and Discard', async ({
   await page.getByRole('button', { name: 'Discard' }).first().click();
   await page.getByTestId('sync-discard-confirm').click();
   await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
-  await page.getByRole('button', { name: 'Retry' }).click();
+  // An upload now waits, so that Retry neither fails again nor goes before it is pressed.
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route('**/api/v1/images', route => released.then(() => route.continue()));
   await unblock();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  release();
   await expect(page.getByTestId('sync-empty')).toBeVisible();
   expect(succeeded(await client.get('/looks')).looks).toHaveLength(2);
 });
