@@ -6,6 +6,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  holdCalls,
   idsOnScreen,
   pickFiles,
   tap,
@@ -32,9 +33,7 @@ test('imports 100 photos in 5 taps and in the order picked, while the app stays 
   const picked = await Promise.all(
     Array.from({ length: 100 }, (_, n) => asFile(`${100 - n}.jpg`, canvas(100 + n, 200).jpeg())),
   );
-  let releaseUploads = () => {};
-  const uploadsMayGo = new Promise<void>(resolve => (releaseUploads = resolve));
-  await page.route('**/api/v1/images', route => uploadsMayGo.then(() => route.continue()));
+  const releaseUploads = await holdCalls(page, '**/api/v1/images');
   await openAs(client);
 
   const taps = await countTaps(page, async () => {

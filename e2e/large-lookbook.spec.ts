@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addLooks, daysAgo, expect, idsOnScreen, tap, test, tile } from './support';
+import { addLooks, daysAgo, expect, holdCalls, idsOnScreen, tap, test, tile } from './support';
 
 /** The three oldest were worn, so an order that has not seen the wears is told apart. */
 const FORTY = [...Array(3).fill({ wornOn: [daysAgo(2)] }), ...Array(37).fill({ tags: ['casual'] })];
@@ -15,9 +15,7 @@ test('a first sync shows progress and then the true order, and a reload far belo
   openAs,
 }) => {
   const looks = await addLooks(client, [...FORTY, ...Array(14).fill({})]);
-  let release;
-  const released = new Promise(done => (release = done));
-  await page.context().route('**/api/v1/sync*', route => released.then(() => route.continue()));
+  const release = await holdCalls(page.context(), '**/api/v1/sync*');
   await openAs(client);
   await expect(page.getByTestId('skeleton')).toBeVisible();
   release();

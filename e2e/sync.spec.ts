@@ -3,6 +3,7 @@ import {
   daysAgo,
   expect,
   expectAccessible,
+  holdCalls,
   keepAppOnDevice,
   photoFile,
   pickFiles,
@@ -136,9 +137,7 @@ test('a failed upload keeps the draft, with Retry and Discard', async ({
   await page.getByTestId('sync-discard-confirm').click();
   await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
   // An upload now waits, so that Retry neither fails again nor goes before it is pressed.
-  let release;
-  const released = new Promise(resolve => (release = resolve));
-  await page.route('**/api/v1/images', route => released.then(() => route.continue()));
+  const release = await holdCalls(page, '**/api/v1/images');
   await unblock();
   await page.getByRole('button', { name: 'Retry' }).click();
   release();

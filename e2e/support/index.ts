@@ -5,6 +5,7 @@ export { book, pair, quizAnswers, takeQuiz, takeStep } from '../../server/test/s
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
 export { countTaps, doubleTap, idsOnScreen, longPress, swipe, tap } from './gestures';
+export { holdCalls } from './held-calls';
 export { expectGrid, expectOnServer, expectWornDays, tile } from './lookbook';
 export { addLooks, daysAgo, photoFile, pickFiles } from './looks';
 export { goOffline, keepAppOnDevice } from './offline';
