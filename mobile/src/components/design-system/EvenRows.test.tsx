@@ -64,3 +64,18 @@ test('a list that shrinks beneath the scroll position draws its last rows', () =
   screen.rerender(rows({ count: 3, rowHeight: 160 }));
   expect(drawnRows()).toEqual([0, 1, 2]);
 });
+
+test.each([
+  ['the header', ['header', 'view']],
+  ['the view', ['view', 'header']],
+])('no row in view leaves for a moment when %s is measured first', (_, order) => {
+  render(rows({ count: 50, rowHeight: 100, usualShare: 0.3 }));
+  const measure = {
+    header: () => layOut(screen.getByText('Header'), 300),
+    view: () => layOut(screen.getByTestId('rows'), 700),
+  };
+  for (const part of order) {
+    measure[part]();
+    expect(drawnRows()).toEqual(expect.arrayContaining([0, 1, 2, 3]));
+  }
+});

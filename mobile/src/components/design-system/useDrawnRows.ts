@@ -23,8 +23,9 @@ interface Rows {
 export function useDrawnRows({ count, rowHeight, usualShare }: Rows) {
   const windowHeight = useWindowDimensions().height;
   const [measuredHeight, setMeasuredHeight] = useState<number>();
-  const viewHeight = measuredHeight ?? windowHeight * usualShare;
   const [headerHeight, setHeaderHeight] = useState(0);
+  // The header may be measured first, and must not take the room of rows that are already drawn.
+  const viewHeight = measuredHeight ?? headerHeight + windowHeight * usualShare;
   /** Rounded up to whole rows, so that scrolling renders once for each. */
   const [offset, setOffset] = useState(0);
 
