@@ -7,6 +7,7 @@ import {
   expectOnServer,
   expectWornDays,
   goOffline,
+  holdCalls,
   test,
   tile,
 } from './support';
@@ -90,11 +91,15 @@ test("a Look's photo is removed with Undo, cropped for good, and split off with 
     days.map(day => ({ takenOn: day, wornOn: [day] })),
   );
   await client.post(`/looks/${look.id}/merge`, { lookIds: [twin.id] });
+  // A first sync fetches the photos' records last. The day must not be forgotten meanwhile.
+  const releasePhotos = await holdCalls(page, /\/sync\?.*types=photos$/);
   await openAs(client, '/worn');
-  await page
-    .getByTestId(/^wear-row-/)
-    .last()
-    .tap();
+  await page.getByTestId(`wear-row-${twin.wears[0].id}`).tap();
+  await page.getByTestId('look-photos-open').tap();
+  await expect(page.getByTestId('photos-awaited')).toBeVisible();
+  await expect(page.getByTestId('photo-crop')).toBeHidden();
+  await page.goBack();
+  releasePhotos();
   await page.getByTestId('look-photo-count').tap();
   const twinPhoto = page.getByTestId(`look-photos-${twin.id}`);
   await expect(twinPhoto).toBeChecked();

@@ -58,7 +58,9 @@ export const newPhotoSchema = z.object({
   imageKey: imageKeyField,
   ...photoFacts,
   cover: z.boolean().optional(),
-  replaces: idField.optional().describe('A photo to delete, if the Look still has it.'),
+  replaces: idField
+    .optional()
+    .describe('A photo to delete, by id or `imageKey`, if the Look has it.'),
 });
 
 export const splitSchema = z.object({
@@ -77,7 +79,10 @@ export const mergeSchema = z.object({
 
 const deletionSchema = z.object({
   id: idField,
-  seenPhotoIds: z.array(idField).optional().describe('It is refused if the Look has any other.'),
+  seenPhotoIds: z
+    .array(idField)
+    .optional()
+    .describe('By id or `imageKey`. It is refused if the Look has any other.'),
 });
 
 const batchOf = <Item extends z.ZodType>(item: Item) => z.array(item).max(LIMITS.batch).default([]);

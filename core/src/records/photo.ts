@@ -19,6 +19,12 @@ export const photoSchema = z.object({
 
 export type LookPhoto = z.infer<typeof photoSchema>;
 
+/** By its id, or by its image's key: all that a Look says of its cover. */
+export const photoNamed = <Photo extends Pick<LookPhoto, 'id' | 'imageKey'>>(
+  photos: readonly Photo[],
+  name: string | undefined,
+): Photo | undefined => photos.find(({ id, imageKey }) => id === name || imageKey === name);
+
 export const PHOTO = recordType<LookPhoto, 'photos'>({
   name: 'photos',
   kind: 'photo',

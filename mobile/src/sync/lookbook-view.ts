@@ -20,6 +20,7 @@ export type { PhotoRef, StoredPhoto, WearView };
 
 export interface PhotoView {
   id: string;
+  imageKey: string;
   photo: PhotoRef;
   takenOn: CalendarDate | null;
   fingerprint: string | null;
@@ -71,12 +72,17 @@ export const storedPhotosOf = (shown: readonly { photo: PhotoRef }[]): StoredPho
 export const photoOn = (look: LookView, day: CalendarDate): PhotoRef =>
   look.photos.find(({ takenOn }) => takenOn === day)?.photo ?? look.photo;
 
+/** The records of its photos have not all arrived, so it may have others, and dates, unseen. */
+export const awaitsPhotos = ({ photos }: LookView): boolean =>
+  photos.some(({ id, imageKey }) => id === imageKey);
+
 function viewOf(look: SavedLook, records: Records, syncState: SyncState = 'saved'): LookView {
   const { ownerId } = look;
   const history = wearHistory(records.childrenOf(WEARS, look.id));
   const cover = photoAt(ownerId, look.imageKey);
   const photos = photosOf(look, records).map(({ id, imageKey, takenOn, fingerprint }, index) => ({
     id,
+    imageKey,
     photo: index === 0 ? cover : photoAt(ownerId, imageKey),
     takenOn,
     fingerprint,

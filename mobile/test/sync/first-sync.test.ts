@@ -1,9 +1,9 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SYNC_PAGE_RECORDS } from '../../../server/src/sync/pages';
 import { copyLook } from '../../../server/test/support/bulk';
 import { signUp } from '../../../server/test/support/caller';
 import { useServer } from '../../../server/test/support/use-server';
-import { clientWithPhones } from './support/account';
+import { clientWithPhones, serverLooks } from './support/account';
 import { Phone } from './support/phone';
 
 const server = useServer();
@@ -69,4 +69,47 @@ test('a first sync shows its Looks with their thumbnails, or without them if tho
     if (isSlow) expect(phone.replica.photos.knownThumbnail(photo)).toBeUndefined();
     else await expect.poll(() => phone.replica.photos.knownThumbnail(photo)).toBeDefined();
   }
+});
+
+describe("cut off before the photos' records", () => {
+  /** One Look, whose cover is not the photo that it was made with. */
+  async function cutOff() {
+    const person = await signUp(server);
+    const [first, cover] = [await person.addLook(), await person.addLook()];
+    await person.post(`/looks/${first.id}/merge`, { lookIds: [cover.id] });
+    await person.patch(`/looks/${first.id}`, { coverId: cover.id });
+    const phone = await new Phone(server.url, person).start();
+    onTestFinished(() => phone.kill());
+    phone.network.once('GET /sync', undefined);
+    phone.network.once('GET /sync', () => ((phone.network.offline = true), 'dropped'));
+    await phone.sync();
+    expect(phone.look(first.id).photos).toHaveLength(1);
+    const isKept = async ({ imageKey }) => (await person.get(`/images/${imageKey}`)).status === 200;
+    const reconnect = () => ((phone.network.offline = false), phone.sync());
+    return { person, phone, first, cover, isKept, reconnect };
+  }
+
+  test('a new cover replaces the photo that was shown, and no other', async () => {
+    const { phone, first, cover, isKept, reconnect } = await cutOff();
+    await phone.replaceCover(first.id);
+    await reconnect();
+    expect([await isKept(first), await isKept(cover)]).toEqual([true, false]);
+    expect(phone.look(first.id).photos.slice(1)).toMatchObject([{ id: first.id }]);
+  });
+
+  test('a delete asks about a photo that was not shown', async () => {
+    const { phone, first, isKept, reconnect } = await cutOff();
+    await phone.deleteLook(first.id);
+    await reconnect();
+    expect(await isKept(first)).toBe(true);
+    expect(phone.state.writes).toMatchObject([{ problem: { kind: 'newPhotos' } }]);
+  });
+
+  test('a delete does not ask about the photo that was shown', async () => {
+    const { person, phone, first, reconnect } = await cutOff();
+    await person.delete(`/photos/${first.id}`);
+    await phone.deleteLook(first.id);
+    await reconnect();
+    expect(await serverLooks(person)).toEqual([]);
+  });
 });

@@ -53,7 +53,8 @@ test('a saved copy and queue in format 1 open whole', async () => {
     photo: { ownerId: 'owner', imageKey: 'key' },
     photos: [
       {
-        id: 'saved',
+        id: 'key',
+        imageKey: 'key',
         photo: { ownerId: 'owner', imageKey: 'key' },
         takenOn: null,
         fingerprint: null,

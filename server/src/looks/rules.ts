@@ -8,7 +8,7 @@ import {
 } from '@lookbook/core/looks/changes';
 import { withCurrentNames } from '@lookbook/core/looks/renames';
 import type { Look, LookContent } from '@lookbook/core/records/look';
-import type { LookPhoto } from '@lookbook/core/records/photo';
+import { type LookPhoto, photoNamed } from '@lookbook/core/records/photo';
 import { lacksStylistNotes } from '@lookbook/core/stylists/access';
 import {
   requireLookWriter,
@@ -139,7 +139,8 @@ export async function deleteLooks(act: Act, deletions: readonly LookDeletion[]):
     requireMayDelete(act.viewer, look);
     const photos = await photosOf(act, id);
     await requireMayRemovePhotos(act, act.account, act.viewer, photos);
-    if (seenPhotoIds && photos.some(photo => !seenPhotoIds.includes(photo.id))) {
+    const seen = seenPhotoIds?.map(name => photoNamed(photos, name));
+    if (seen && photos.some(photo => !seen.includes(photo))) {
       throw conflict('new_photos', 'That Look has photos that were added somewhere else.');
     }
     await act.db.deleteFrom('looks').where('id', '=', id).execute();

@@ -1,7 +1,7 @@
 import type { NewPhoto, Split } from '@lookbook/core/api/looks';
 import { latestPhotoFirst, splitContent } from '@lookbook/core/looks/merge';
 import type { Look } from '@lookbook/core/records/look';
-import type { LookPhoto } from '@lookbook/core/records/photo';
+import { type LookPhoto, photoNamed } from '@lookbook/core/records/photo';
 import { requireLookWriter, requireWearer } from '../access';
 import { type Act, followLook, requireLook } from '../looks/locate';
 import { createLook, editableLook, saveWithCover } from '../looks/rules';
@@ -17,7 +17,7 @@ export async function addPhoto(act: Act, lookId: string, photo: NewPhoto) {
   const replayed = await findPhoto(act, photo.id);
   if (replayed) return { photo: replayed, isNew: false };
 
-  const replaced = (await photosOf(act, look.id)).find(({ id }) => id === photo.replaces);
+  const replaced = photoNamed(await photosOf(act, look.id), photo.replaces);
   await attachPhoto(act, look, photo);
   if (replaced) await removePhotoRow(act, replaced);
   if (photo.cover || replaced?.imageKey === look.imageKey) {

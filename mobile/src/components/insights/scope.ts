@@ -21,8 +21,8 @@ export function useScope(givenOwnerId: string | undefined, period: Period = RECE
       /** The params that keep another screen on this lookbook. */
       owner,
       openLook: (look: LookView) => navigation.push('LookDetail', { lookId: look.id, ...owner }),
-      openWear: ({ id: lookId, photos }: LookView, day: CalendarDate) =>
-        navigation.push('LookDetail', { lookId, ...owner, ...(photos.length > 1 && { day }) }),
+      openWear: (look: LookView, day: CalendarDate) =>
+        navigation.push('LookDetail', { lookId: look.id, day, ...owner }),
       openPiece: (name: string) => navigation.navigate('Piece', { name, ...owner }),
       openFigure: (figure: Figure) =>
         navigation.navigate('FigureLooks', { period, ...figure, ...owner }),

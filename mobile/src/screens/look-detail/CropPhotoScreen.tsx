@@ -9,7 +9,12 @@ import { Text } from '#/components/design-system/Text';
 import { CropFrame } from '#/components/looks/crop/CropFrame';
 import { CropSteps } from '#/components/looks/crop/CropSteps';
 import { type ScreenProps, useAppNavigation } from '#/navigation/types';
-import { type LookView, type PhotoView, useLookbook } from '#/state/lookbook/lookbook';
+import {
+  awaitsPhotos,
+  type LookView,
+  type PhotoView,
+  useLookbook,
+} from '#/state/lookbook/lookbook';
 import { replaceWithCut } from '#/state/lookbook/photo-actions';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useWholePhoto } from '#/state/lookbook/whole-photo';
@@ -84,7 +89,7 @@ function Cropping({ look, photo, isSaving, setSaved }: Props) {
             testID="crop-save"
             label={t('photos.crop.save')}
             busy={isSaving}
-            disabled={!isChanged || !whole.data || !rights.delete}
+            disabled={!isChanged || !whole.data || !rights.delete || awaitsPhotos(look)}
             onPress={() => void save()}
           />
         </>

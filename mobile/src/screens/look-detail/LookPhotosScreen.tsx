@@ -1,3 +1,4 @@
+import { photoNamed } from '@lookbook/core/records/photo';
 import { StyleSheet, View } from 'react-native';
 import { readableColumn, Screen } from '#/components/design-system/Screen';
 import { Photo } from '#/components/looks/Photo';
@@ -32,7 +33,7 @@ interface Props {
 
 function Photos({ look, photoId, onShow }: Props) {
   const rights = useLookRights(look);
-  const shown = look.photos.find(({ id }) => id === photoId) ?? look.photos[0]!;
+  const shown = photoNamed(look.photos, photoId) ?? look.photos[0]!;
   // A stylist may not erase the photos of a Look that the client has made their own.
   const mayChange = rights.delete;
   return (

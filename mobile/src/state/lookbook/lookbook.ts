@@ -7,7 +7,7 @@ import { emptyView, type LookbookView, type LookView } from '#/sync/lookbook-vie
 import { lookbookNow, useReplicaState } from './replica-state';
 
 export type { LookbookView, LookView, PhotoRef, PhotoView, WearView } from '#/sync/lookbook-view';
-export { photoOn } from '#/sync/lookbook-view';
+export { awaitsPhotos, photoOn } from '#/sync/lookbook-view';
 
 /** Whose lookbook a screen shows, and whether it is the user's own. A client's is opened here. */
 export function useOwner(givenOwnerId?: string): { ownerId: string; isOwn: boolean } {

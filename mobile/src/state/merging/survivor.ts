@@ -1,8 +1,9 @@
+import { photoNamed } from '@lookbook/core/records/photo';
 import { useState } from 'react';
 import type { LookbookView, LookView } from '#/sync/lookbook-view';
 
 export const hasPhoto = (look: LookView, photoId: string | undefined): boolean =>
-  look.photos.some(photo => photo.id === photoId);
+  photoNamed(look.photos, photoId) !== undefined;
 
 /**
  * That Look, or the one that it was merged into, which is known by holding one of its photos.

@@ -3,6 +3,7 @@ import type { PieceCategory } from '@lookbook/core/garments/categories';
 import type { OwnedPiece } from '@lookbook/core/insights/pieces';
 import { looksShowing, partFor, regionFor } from '@lookbook/core/pieces/picture';
 import { categoryOf } from '@lookbook/core/pieces/wardrobe';
+import { photoNamed } from '@lookbook/core/records/photo';
 import { useMemo } from 'react';
 import {
   type LookbookView,
@@ -42,8 +43,8 @@ function chosenPicture({ ownerId, looks, pieces }: PieceSource, piece: Owned): P
   if (!photoId) return undefined;
   for (const among of [piece.looks, looks]) {
     for (const look of among) {
-      const found = look.photos.find(({ id }) => id === photoId);
-      if (found) return { photo: found.photo, photoId, crop, source: 'chosen' };
+      const found = photoNamed(look.photos, photoId);
+      if (found) return { photo: found.photo, photoId: found.id, crop, source: 'chosen' };
     }
   }
   return undefined;

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@lookbook/core/dates';
 import { splitContent } from '@lookbook/core/looks/merge';
+import { photoNamed } from '@lookbook/core/records/photo';
 import * as z from 'zod';
 import type { Draft } from '#/sync/engine/records';
 import type { QueueChange, Writer } from '#/sync/engine/writer';
@@ -59,7 +60,7 @@ const addPhoto = writeType<AddPhoto>({
     const look = draft.get(LOOKS, write.lookId);
     if (!look || draft.get(PHOTOS, write.photoId)) return;
     const photo = stagedRecord(write.photoId, write);
-    const replaced = photosOf(look, draft).find(({ id }) => id === write.replaces);
+    const replaced = photoNamed(photosOf(look, draft), write.replaces);
     draft.put(PHOTOS, photo);
     if (replaced) draft.remove(PHOTOS, replaced.id);
     if (write.cover || replaced?.imageKey === look.imageKey) {
@@ -162,7 +163,7 @@ export function replacePhoto(writer: Writer, ownerId: string, wanted: NewPhoto):
   const write: AddPhoto & Write = {
     type: 'addPhoto',
     photoId: writer.newId(),
-    cover: look && coverOf(look, records).id === replaces,
+    cover: look && Boolean(photoNamed([coverOf(look, records)], replaces)),
     ...{ lookId, photo, replaces, takenOn, fingerprint, isCut, subject: subjectOf(look) },
   };
   return { added: [write] };

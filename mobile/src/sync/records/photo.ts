@@ -19,10 +19,10 @@ export const stagedRecord = (
   fingerprint: write.fingerprint ?? null,
 });
 
-/** Until its record has been fetched, the cover is taken to be the photo that the Look began with. */
+/** Until its record has been fetched, the cover goes by its image's key: any id would be a guess. */
 export const coverOf = ({ id, imageKey }: SavedLook, records: Records): LookPhoto =>
   records.childrenOf(PHOTOS, id).find(photo => photo.imageKey === imageKey) ?? {
-    ...{ id, lookId: id, imageKey },
+    ...{ id: imageKey, lookId: id, imageKey },
     ...{ takenOn: null, fingerprint: null },
   };
 

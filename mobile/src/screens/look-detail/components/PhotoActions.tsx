@@ -7,7 +7,7 @@ import { type Glyph, Icon } from '#/components/design-system/Icon';
 import { Tappable, type TappableProps } from '#/components/design-system/Tappable';
 import { Text } from '#/components/design-system/Text';
 import { useAppNavigation } from '#/navigation/types';
-import type { LookView, PhotoView } from '#/state/lookbook/lookbook';
+import { awaitsPhotos, type LookView, type PhotoView } from '#/state/lookbook/lookbook';
 import { chooseCover, removePhoto, splitPhoto } from '#/state/lookbook/photo-actions';
 import { space, TIGHT_FONT_SCALE, type Tone } from '#/theme';
 import { t } from '#/translations';
@@ -24,6 +24,13 @@ export function PhotoActions({ look, photo, isOwn }: Props) {
   const isCover = photo === look.photos[0];
   const params = { lookId: look.id, photoId: photo.id, ...(!isOwn && { ownerId: look.ownerId }) };
   const open = (lookId: string) => navigation.push('LookDetail', { lookId });
+  if (awaitsPhotos(look)) {
+    return (
+      <Text testID="photos-awaited" variant="small" tone="muted" centered>
+        {t('photos.awaited')}
+      </Text>
+    );
+  }
   return (
     // New controls for each photo, so that a double tap does not also remove the next one.
     <View key={photo.id} style={styles.row}>
