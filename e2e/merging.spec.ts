@@ -1,3 +1,4 @@
+import { caller } from '../server/test/support/caller';
 import {
   addLooks,
   daysAgo,
@@ -8,10 +9,15 @@ import {
   expectWornDays,
   goOffline,
   holdCalls,
+  signIn,
   test,
   tile,
 } from './support';
-import { savedLooks } from './support/capture';
+import { draftHolds, savedLooks } from './support/capture';
+import { RESTING_PAGE } from './support/phone';
+
+/** A first sync fetches these last. */
+const PHOTO_RECORDS = /\/sync\?.*types=photos$/;
 
 const names = (prefix: string) => Array.from({ length: 7 }, (_, at) => `${prefix} ${at}`);
 
@@ -80,6 +86,36 @@ test('an edit that is open when its Look is merged away is saved to the survivor
   await expectOnServer(client, kept, { occasionTags: ['work', 'evening', 'travel'] });
 });
 
+test('an unsaved edit finds the survivor of a merge that was made while signed out', async ({
+  page,
+  server,
+  client,
+  openAs,
+}) => {
+  const [kept, twin] = await addLooks(client, [{ tags: ['travel'] }, {}]);
+  await openAs(client, `/look-form?lookId=${twin.id}`);
+  await page.getByTestId('look-form-tag-evening').tap();
+  await draftHolds(page, 'evening');
+  await page.goto(RESTING_PAGE);
+  await client.post(`/looks/${kept.id}/merge`, { lookIds: [twin.id] });
+  const { email, password } = client;
+  const elsewhere = caller(
+    server,
+    (await client.post('/auth/sign-in', { email, password })).body.token,
+  );
+  await client.post('/auth/sign-out');
+
+  const releasePhotos = await holdCalls(page, PHOTO_RECORDS);
+  await page.goto('/');
+  await signIn(page, client);
+  await expectGrid(page, [kept]);
+  await page.getByTestId('draft-continue').tap();
+  await expect(page.getByText('You can save once the lookbook has synced.')).toBeVisible();
+  releasePhotos();
+  await page.getByTestId('look-form-save').tap();
+  await expectOnServer(elsewhere, kept, { occasionTags: ['work', 'evening', 'travel'] });
+});
+
 test("a Look's photo is removed with Undo, cropped for good, and split off with its day", async ({
   page,
   client,
@@ -91,8 +127,7 @@ test("a Look's photo is removed with Undo, cropped for good, and split off with 
     days.map(day => ({ takenOn: day, wornOn: [day] })),
   );
   await client.post(`/looks/${look.id}/merge`, { lookIds: [twin.id] });
-  // A first sync fetches the photos' records last. The day must not be forgotten meanwhile.
-  const releasePhotos = await holdCalls(page, /\/sync\?.*types=photos$/);
+  const releasePhotos = await holdCalls(page, PHOTO_RECORDS);
   await openAs(client, '/worn');
   await page.getByTestId(`wear-row-${twin.wears[0].id}`).tap();
   await page.getByTestId('look-photos-open').tap();

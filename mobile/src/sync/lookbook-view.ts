@@ -41,6 +41,8 @@ export interface LookbookView {
   ownerId: string;
   /** `loading` until the first sync is whole; `ended` once a stylist's access is gone. */
   status: 'loading' | 'ready' | 'ended';
+  /** Part of a sync is still to come, such as the photos that tell where a merged Look went. */
+  isPartial?: boolean;
   /** Archived ones too, least recently worn first. An unchanged Look keeps its identity. */
   looks: readonly LookView[];
   /** Changed in place, as a copy for each wear would be felt. Watch `looks` to learn of a change. */
@@ -176,7 +178,7 @@ export function watchLookbook(ownerId: string): (sources: ViewSources) => Lookbo
     });
   }
 
-  return ({ records, touched, writes, isWhole }) => {
+  return ({ records, touched, writes, isWhole, isPartial }) => {
     const before = states;
     states = syncStatesIn(writes);
     latest = records;
@@ -192,6 +194,7 @@ export function watchLookbook(ownerId: string): (sources: ViewSources) => Lookbo
       ...(touched?.of(PIECES.record).size !== 0 && piecesIn(records)),
       plans: touched?.of(PLANS.record).size === 0 ? view.plans : plansIn(records),
       status: isWhole ? 'ready' : 'loading',
+      isPartial,
     });
   };
 }

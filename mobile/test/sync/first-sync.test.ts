@@ -37,6 +37,21 @@ test('a long first sync tells its progress, shows what came if it fails, and goe
   expect(phone.state.reached).toBeUndefined();
 });
 
+test('a later sync that fails between two pages leaves the lookbook partial, also after a restart', async () => {
+  const { person, phone } = await clientWithPhones(server);
+  vi.spyOn(phone.replica.photos, 'prefetch').mockResolvedValue(true);
+  await copyLook(server, await person.addLook(), SYNC_PAGE_RECORDS);
+  phone.network.once('GET /sync', undefined);
+  phone.network.once('GET /sync', 'dropped');
+  await phone.sync();
+  await phone.restart();
+  expect(phone.lookbook).toMatchObject({ status: 'ready', isPartial: true });
+
+  vi.spyOn(phone.replica.photos, 'prefetch').mockResolvedValue(true);
+  await phone.sync();
+  expect(phone.lookbook.isPartial).toBe(false);
+});
+
 test('only a pull that brings an image, or follows a failed download, looks for thumbnails', async () => {
   const { person, phone, lookId } = await clientWithPhones(server);
   const prefetch = vi.spyOn(phone.replica.photos, 'prefetch');
@@ -95,6 +110,13 @@ describe("cut off before the photos' records", () => {
     await reconnect();
     expect([await isKept(first), await isKept(cover)]).toEqual([true, false]);
     expect(phone.look(first.id).photos.slice(1)).toMatchObject([{ id: first.id }]);
+  });
+
+  test('the lookbook says that it is partial until they come', async () => {
+    const { phone, reconnect } = await cutOff();
+    expect(phone.lookbook).toMatchObject({ status: 'ready', isPartial: true });
+    await reconnect();
+    expect(phone.lookbook.isPartial).toBe(false);
   });
 
   test('a delete asks about a photo that was not shown', async () => {

@@ -5,7 +5,7 @@ import { Photo } from '#/components/looks/Photo';
 import { formatFullDate } from '#/format/dates';
 import { kindLabel, lookName } from '#/format/looks';
 import type { ScreenProps } from '#/navigation/types';
-import { type LookView, useLookbook } from '#/state/lookbook/lookbook';
+import { awaitsPhotos, type LookView, useLookbook } from '#/state/lookbook/lookbook';
 import { useLookRights } from '#/state/lookbook/useLookRights';
 import { useFollowedLook } from '#/state/merging/survivor';
 import { radii, space } from '#/theme';
@@ -36,11 +36,12 @@ function Photos({ look, photoId, onShow }: Props) {
   const shown = photoNamed(look.photos, photoId) ?? look.photos[0]!;
   // A stylist may not erase the photos of a Look that the client has made their own.
   const mayChange = rights.delete;
+  const undated = awaitsPhotos(look) ? undefined : t('photos.noDate');
   return (
     <Screen
       testID="look-photos"
       title={t('photos.title')}
-      subtitle={shown.takenOn ? formatFullDate(shown.takenOn) : t('photos.noDate')}
+      subtitle={shown.takenOn ? formatFullDate(shown.takenOn) : undated}
       scroll={false}
       right={mayChange && <AddPhotoButton look={look} />}
       footer={

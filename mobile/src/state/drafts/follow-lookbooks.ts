@@ -13,7 +13,8 @@ function isObsolete(draft: Draft, lookbook: LookbookView | undefined): boolean {
   if (!lookbook) return false;
   if (lookbook.status === 'ended') return !outlivesAccess(draft);
   const has = (id = '') => lookbook.lookById.has(id);
-  const lookIsDeleted = !!draft.lookWasSeen && lookbook.status === 'ready' && !has(draft.lookId);
+  const isSettled = lookbook.status === 'ready' && !lookbook.isPartial;
+  const lookIsDeleted = !!draft.lookWasSeen && isSettled && !has(draft.lookId);
   // The app can be killed between queueing a draft's Looks and dropping the draft.
   const wasSaved = isLookDraft(draft) && !draft.value.saving && has(draft.photos[0]?.id);
   return lookIsDeleted || wasSaved;

@@ -51,7 +51,7 @@ export function formObstacle(draft: LookDraft, target: Target) {
     !isNew && lookbook.status === 'ready' && !lookbook.lookById.has(draft.lookId ?? draft.id);
   return (
     targetObstacle(target, isNew ? 1 : 0) ??
-    (isGone ? t('capture.blocked.deleted') : undefined) ??
+    (isGone ? t(`capture.blocked.${lookbook.isPartial ? 'syncing' : 'deleted'}`) : undefined) ??
     fieldsObstacle(draft.value.fields, byStylist, isNew && draft.photos.some(isUnusable)) ??
     (draft.photos.some(photo => photo.picked) ? t('capture.photo.preparing') : undefined)
   );

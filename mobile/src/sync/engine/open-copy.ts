@@ -58,7 +58,8 @@ export class OpenCopy {
     if (touched && !isExtension) this.overlay.compare(earlier, touched);
 
     const isWhole = Boolean(this.saved.progress?.complete);
-    this.view = this.updateView({ records: this.overlay, touched, writes, isWhole });
+    const { isPartial } = this.saved;
+    this.view = this.updateView({ records: this.overlay, touched, writes, isWhole, isPartial });
     this.applied = writes;
     this.hasSaved = false;
     this.touched = new Touched();

@@ -52,8 +52,8 @@ export class Puller {
   async pull(copy: OpenCopy, sent: readonly Queued[]): Promise<void> {
     const { local } = this.parts;
     const { saved } = copy;
-    const held = saved.feed.types.filter(({ record, isDeferred }) =>
-      saved.progress ? saved.progress.versions[record.name] === record.version : !isDeferred,
+    const held = saved.feed.types.filter(type =>
+      saved.progress ? saved.isCurrent(type) : !type.isDeferred,
     );
     const next = this.pages(copy, held, saved.progress?.cursor);
     let wasLong = false;
@@ -66,6 +66,7 @@ export class Puller {
         cursor: page.cursor,
         epoch: page.epoch,
         complete,
+        hasMore: page.hasMore,
         versions: versionsOf(held),
       };
       const isNews = page.cursor !== before?.cursor || complete !== before.complete;

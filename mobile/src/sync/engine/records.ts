@@ -89,6 +89,8 @@ export interface ViewSources {
   writes: readonly Queued[];
   /** The copy has caught up with the server at least once. */
   isWhole: boolean;
+  /** Pages or types are still to come, so a record that is missing may yet arrive. */
+  isPartial: boolean;
 }
 
 /** Record types that are fetched under one cursor and shown as one view. */

@@ -11,6 +11,8 @@ export interface SyncProgress {
   epoch: string;
   /** The copy has caught up with the server at least once. */
   complete: boolean;
+  /** The last page that was saved has another after it. */
+  hasMore?: boolean;
   /** The types that the cursor stands for, each with the version that its records have. */
   versions: Record<string, number>;
 }
@@ -48,6 +50,15 @@ export class SavedCopy implements Records {
       await storage.clear().catch(asStorageError);
       return new SavedCopy(feed, ownerId);
     }
+  }
+
+  /** The cursor stands for the type's records, in today's version. */
+  isCurrent({ record }: StoredType): boolean {
+    return this.progress?.versions[record.name] === record.version;
+  }
+
+  get isPartial(): boolean {
+    return Boolean(this.progress?.hasMore) || !this.feed.types.every(type => this.isCurrent(type));
   }
 
   get<Item>(type: StoredType<Item>, key: string): Item | undefined {
