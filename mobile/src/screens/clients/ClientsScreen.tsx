@@ -11,7 +11,7 @@ import { QuizReminder } from '#/components/styling/QuizReminder';
 import { SyncLine } from '#/components/sync/SyncLine';
 import type { ScreenProps } from '#/navigation/types';
 import { onServerEvent } from '#/state/session/server-events';
-import { useClients } from '#/state/styling/clients';
+import { refetchClients, useClients } from '#/state/styling/clients';
 import { useProfile } from '#/state/styling/services';
 import { t } from '#/translations';
 import { ClientList } from './components/ClientList';
@@ -31,12 +31,12 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const refresh = () => {
         timer = undefined;
-        void refetch({ cancelRefetch: false });
+        void refetchClients();
       };
       const stopListening = onServerEvent(({ type }) => {
         if (type === 'lookbook_changed') timer ??= setTimeout(refresh, GATHER_CHANGES_MS);
       });
-      refresh();
+      void refetch({ cancelRefetch: false });
       return () => {
         stopListening();
         clearTimeout(timer);

@@ -23,8 +23,21 @@ export const queryClient = new QueryClient({
   },
 });
 
-export const refetchAll = (topic: OnlineKey[0]) =>
-  queryClient.invalidateQueries({ queryKey: [topic] });
+/**
+ * Everything whose key begins so. A call that is left to finish may predate the change, so another
+ * follows it. The library always leaves a first call to finish.
+ */
+export async function refetchAll(queryKey?: OnlineKey, options = { cancelRefetch: true }) {
+  const leftToFinish = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(query => !options.cancelRefetch || query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey }, options);
+  await queryClient.invalidateQueries(
+    { predicate: query => leftToFinish.includes(query) },
+    options,
+  );
+}
 
 /** Data that only the server has, such as services. */
 export const useOnlineData = <Data>(key: OnlineKey, fetch: () => Promise<Data>, enabled = true) =>
@@ -35,9 +48,9 @@ export const useOnlineAction = <Data, Input = void>(
 ) => useMutation(options, queryClient);
 
 onServerEvent(({ type }) => {
-  if (type === 'ready') void queryClient.invalidateQueries();
+  if (type === 'ready') void refetchAll();
   // The client list counts unread threads.
-  if (type === 'services_changed' || type === 'threads_changed') void refetchAll('services');
+  if (type === 'services_changed' || type === 'threads_changed') void refetchAll(['services']);
 });
 
 onSignInEnd(() => queryClient.clear());

@@ -14,7 +14,7 @@ import { fetchClient, fetchClients } from '#/api/styling';
 import { keepOnlyClients, openClientLookbook } from '#/state/lookbook/lookbook';
 import { lookbookNow, useReplicaState } from '#/state/lookbook/replica-state';
 import { useUser } from '#/state/session/account';
-import { queryClient, useOnlineData } from '#/state/session/queries';
+import { queryClient, refetchAll, useOnlineData } from '#/state/session/queries';
 import { session } from '#/state/session/session';
 import { readNote, readSavedClient, readSavedClients, writeNote } from './client-notes';
 
@@ -58,6 +58,9 @@ useReplicaState.subscribe(({ lookbooks }, before) => {
   queryClient.setQueryData(CLIENTS, left);
   void queryClient.invalidateQueries({ queryKey: CLIENTS }, { cancelRefetch: false });
 });
+
+/** It cancels no call, or frequent changes on a slow connection would let none finish. */
+export const refetchClients = () => refetchAll(CLIENTS, { cancelRefetch: false });
 
 /** The stylist's clients. While the server cannot be asked, `saved` has those on this device. */
 export function useClients() {

@@ -1,8 +1,8 @@
 import { block, fetchBlocks, unblock } from '#/api/safety';
-import { queryClient, useOnlineAction, useOnlineData } from '#/state/session/queries';
+import { refetchAll, useOnlineAction, useOnlineData } from '#/state/session/queries';
 
 // A block changes services, threads and matches alike.
-const showEverythingAnew = () => void queryClient.invalidateQueries();
+const showEverythingAnew = () => void refetchAll();
 
 export const useBlocks = () => useOnlineData(['other', 'blocks'], fetchBlocks).data?.blocks ?? [];
 export const useBlock = (onBlocked: () => void) =>

@@ -14,7 +14,7 @@ const MATCHES = ['other', 'matches'] as const;
 const PROFILE = ['other', 'profile'] as const;
 
 // Also after a refusal, which usually means that the other side has moved the service on.
-const showCurrentServices = () => refetchAll('services');
+const showCurrentServices = () => refetchAll(['services']);
 
 /** The user's own services, newest first. */
 export const useServices = (enabled = true) =>
@@ -30,7 +30,7 @@ export const useSubmitQuiz = (onSaved: () => void) =>
     mutationFn: submitQuiz,
     onSuccess: async matches => {
       queryClient.setQueryData(MATCHES, matches);
-      await queryClient.invalidateQueries({ queryKey: PROFILE });
+      await refetchAll(PROFILE);
       onSaved();
     },
   });
@@ -48,7 +48,7 @@ export const useRequestService = () =>
   useOnlineAction({
     mutationFn: requestService,
     onSettled: showCurrentServices,
-    onError: () => queryClient.invalidateQueries({ queryKey: MATCHES }),
+    onError: () => refetchAll(MATCHES),
   });
 
 export const useServiceStep = (serviceId: string) =>
