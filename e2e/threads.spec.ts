@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { Person } from '../server/test/support/caller';
 import {
   addLooks,
@@ -277,6 +277,28 @@ test('a closed service leaves its thread read-only, and the next stylist starts 
 
   await book(client, await signUpStylist(server), 'accepted');
   await expect(page.getByTestId('thread-empty')).toBeVisible();
+  await write(page, 'A second opinion?');
+  await expect(page.getByTestId(/^message-/)).toHaveText([/A second opinion\?Sent/]);
+});
+
+test('a late answer about the account does not bring the last stylist back', async ({
+  page,
+  server,
+  client,
+  stylist,
+  subject,
+  openAs,
+}) => {
+  await say(stylist, subject.lookId, 'Old advice');
+  await takeStep(client, subject.serviceId, 'close');
+  const asked = new Promise<Route>(hold => void page.route('**/me', hold, { times: 1 }));
+  await openAs(client, subject.path);
+  const late = await asked;
+  const response = await late.fetch();
+
+  await book(client, await signUpStylist(server), 'accepted');
+  await expect(page.getByTestId('thread-empty')).toBeVisible();
+  await late.fulfill({ response });
   await write(page, 'A second opinion?');
   await expect(page.getByTestId(/^message-/)).toHaveText([/A second opinion\?Sent/]);
 });

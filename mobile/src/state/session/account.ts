@@ -225,8 +225,15 @@ function showSignedOut(serverUrl: string, ending?: Ending): void {
   useAccount.setState({ status: 'signedOut', serverUrl, ending });
 }
 
+let refreshes = 0;
+
 function refreshUser(): void {
-  if (secret) fetchUser().then(rememberUser).catch(logAs('account.refresh'));
+  if (!secret) return;
+  const turn = ++refreshes;
+  fetchUser()
+    // An answer that was overtaken may predate the change that the later call is about.
+    .then(user => (turn === refreshes ? rememberUser(user) : undefined))
+    .catch(logAs('account.refresh'));
 }
 
 onServerEvent(({ type }) => {
