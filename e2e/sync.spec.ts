@@ -14,6 +14,7 @@ import {
   tap,
   test,
 } from './support';
+import { RESTING_PAGE } from './support/phone';
 
 const line = page => page.getByTestId('sync-line');
 const tiles = page => page.locator('[data-testid^="look-tile-"]');
@@ -332,10 +333,11 @@ test('an account that a restored server never had is offered to its owner, and t
   const [look] = await addLooks(client, [{ wornOn: [daysAgo(1)] }]);
   await openAs(client);
   await expect(tiles(page).locator('img')).toHaveCount(1);
+  await page.goto(RESTING_PAGE);
   const { db } = server.context;
   await db.updateTable('installation').set({ epoch: 'restored' }).execute();
   await db.deleteFrom('users').where('id', '=', client.id).execute();
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByTestId('welcome-restored')).toContainText('same email');
 
   const someoneElse = await signUp(server);
