@@ -1,9 +1,13 @@
 import { mock } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { logPolicyRefusals } from './faults';
 import { holdBackgroundLoading } from './offline';
 import { RESTING_PAGE } from './phone';
 import { steadyTheFinger } from './steady-finger';
+
+/** Chromium has been seen never to answer about storage that it has just cleared. */
+const WIPE_MS = 10_000;
 
 const LISTENED_TO = ['console', 'page', 'request', 'weberror', 'websocket'];
 
@@ -78,8 +82,10 @@ export class Phones {
   }
 
   async takeBack(phone: Phone): Promise<void> {
-    if (!phone.canBeWiped()) return phone.page.context().close();
-    await phone.wipe();
-    this.idle.unshift(phone);
+    const isWiped =
+      phone.canBeWiped() &&
+      (await Promise.race([phone.wipe().then(() => true), sleep(WIPE_MS, false, { ref: false })]));
+    if (isWiped) this.idle.unshift(phone);
+    else await phone.page.context().close();
   }
 }
