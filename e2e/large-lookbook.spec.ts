@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import { addLooks, daysAgo, expect, holdCalls, idsOnScreen, tap, test, tile } from './support';
 
-/** The three oldest were worn, so an order that has not seen the wears is told apart. */
-const FORTY = [...Array(3).fill({ wornOn: [daysAgo(2)] }), ...Array(37).fill({ tags: ['casual'] })];
+/**
+ * The three oldest were worn, so an order that has not seen the wears is told apart. That was
+ * yesterday, so no question about a missed day arrives late and shortens the grid.
+ */
+const FORTY = [...Array(3).fill({ wornOn: [daysAgo(1)] }), ...Array(37).fill({ tags: ['casual'] })];
 
 const expectTop = (page: Page, looks: { id: string }[]) =>
   expect
